@@ -1,0 +1,67 @@
+import { z } from "zod/v3";
+import { CATEGORIES } from "../catalogue/kinds";
+
+export const MAX_NOTE_CHARACTERS = 2000;
+export const MAX_PHOTOS_PER_FIND = 10;
+
+const instant = z.string().datetime();
+
+export const photoSchema = z.object({
+  id: z.string().uuid(),
+  statueId: z.string(),
+  /** Relative to the documents directory, which iOS moves on each update. */
+  fileUri: z.string(),
+  source: z.enum(["CAMERA", "GALLERY"]),
+  addedAt: instant,
+  width: z.number().int().positive(),
+  height: z.number().int().positive(),
+});
+
+/** A find holds its photos, so that one write saves both or neither. */
+export const findSchema = z.object({
+  statueId: z.string(),
+  /** Names the find after its statue has left the catalogue. */
+  statueTitle: z.string(),
+  /** A calendar day in the user's own time. */
+  foundAt: z.string().date(),
+  note: z.string(),
+  createdAt: instant,
+  updatedAt: instant,
+  foundWithinMetres: z.number().nonnegative().nullable(),
+  photos: z.array(photoSchema),
+});
+
+export const walkProgressSchema = z.object({
+  walkId: z.string(),
+  state: z.enum(["NOT_STARTED", "ACTIVE", "COMPLETED"]),
+  startedAt: instant.nullable(),
+  /** The first completion. It stays while the walk is followed again. */
+  completedAt: instant.nullable(),
+  skippedStopIds: z.array(z.string()),
+});
+
+export const earnedBadgeSchema = z.object({ badgeId: z.string(), earnedAt: instant });
+
+export const settingsSchema = z.object({
+  onboardingDone: z.boolean().default(false),
+  filterCategories: z.array(z.enum(CATEGORIES)).default([]),
+  filterDistricts: z.array(z.string()).default([]),
+  filterFound: z.enum(["ALL", "FOUND", "NOT_FOUND"]).default("ALL"),
+  downloadedRegions: z.array(z.string()).default([]),
+  catalogVersion: z.number().int().default(0),
+  mapCamera: z
+    .object({ lat: z.number(), lon: z.number(), zoom: z.number() })
+    .nullable()
+    .default(null),
+  radarMuted: z.boolean().default(false),
+});
+
+export type Photo = z.infer<typeof photoSchema>;
+export type Find = z.infer<typeof findSchema>;
+export type WalkProgress = z.infer<typeof walkProgressSchema>;
+export type EarnedBadge = z.infer<typeof earnedBadgeSchema>;
+export type Settings = z.infer<typeof settingsSchema>;
+
+export type FindsByStatue = Readonly<Record<string, Find>>;
+export type ProgressByWalk = Readonly<Record<string, WalkProgress>>;
+export type EarnedByBadge = Readonly<Record<string, EarnedBadge>>;
