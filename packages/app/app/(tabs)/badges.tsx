@@ -1,0 +1,5 @@
+import { Screen } from "@/components/shell/Screen";
+
+export default function Tab() {
+  return <Screen title="Badges">{null}</Screen>;
+}

@@ -1,0 +1,22 @@
+const { readdirSync } = require("node:fs");
+
+// Each fake stands in for one native library, so that the app's own phone code runs.
+const fakes = readdirSync(`${__dirname}/test/support/fakes`).map(
+  (file) => `<rootDir>/test/support/fakes/${file}`,
+);
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ["<rootDir>/test/phone/**/*.test.{ts,tsx}"],
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  setupFilesAfterEnv: fakes,
+  transformIgnorePatterns: [
+    "/node_modules/(?!(.*react-native|expo|@expo|@rnmapbox|standard-navigation|supercluster|kdbush))",
+    "/node_modules/react-native-reanimated/plugin/",
+    "/node_modules/@react-native/babel-preset/",
+  ],
+});
+
+module.exports = { projects: [project("ios"), project("android")], testTimeout: 120_000 };

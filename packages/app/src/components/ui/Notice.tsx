@@ -1,0 +1,51 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { corner, space } from "@/theme/measures";
+import { type Tone, tones } from "@/theme/palettes";
+import { usePalette } from "@/theme/usePalette";
+import { Copy } from "./Copy";
+import { Icon, type IconName } from "./Icon";
+import { Grow, Row } from "./Row";
+
+interface NoticeProps {
+  title?: string;
+  text?: string;
+  tone?: Tone;
+  icon?: IconName;
+  /** Buttons that deal with it. */
+  children?: ReactNode;
+}
+
+export function Notice({
+  title,
+  text,
+  tone = "plain",
+  icon = "information-circle-outline",
+  children,
+}: NoticeProps) {
+  const palette = usePalette();
+  const { wash, ink } = tones[tone];
+  return (
+    <View
+      role={tone === "alarm" ? "alert" : undefined}
+      style={[styles.notice, { backgroundColor: palette[wash] }]}
+    >
+      <Row>
+        <Icon name={icon} colour={ink} />
+        <Grow>
+          {!!title && (
+            <Copy kind="strong" colour={ink}>
+              {title}
+            </Copy>
+          )}
+          {!!text && <Copy colour={ink}>{text}</Copy>}
+        </Grow>
+      </Row>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { padding: space.md, gap: space.sm, borderRadius: corner.md },
+});

@@ -1,0 +1,16 @@
+import type { ComponentType } from "react";
+
+export interface Question {
+  title: string;
+  message: string;
+  yes: string;
+  no?: string;
+  destructive?: boolean;
+}
+
+export interface Dialogs {
+  /** Resolves false when the dialog is dismissed. */
+  confirm(question: Question): Promise<boolean>;
+  /** Mounted once, at the root. */
+  Host: ComponentType;
+}

@@ -1,0 +1,31 @@
+import { act, cleanup, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { forgetStores } from "./fakes/zustand";
+
+export { screen };
+
+/** Lets timers and the promises that follow them run. */
+export const wait = (milliseconds = 0) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+
+/** Starts, or restarts, the real app on whatever the fake phone has stored. */
+export async function launch(path = "/") {
+  cleanup();
+  forgetStores();
+  const app = renderRouter("./app", { initialUrl: path });
+  await wait();
+  return app;
+}
+
+/** Launches as a returning user would find the app. */
+export async function open(path = "/") {
+  return launch(path);
+}
+
+export async function tap(label) {
+  fireEvent.press(await screen.findByLabelText(label));
+  await wait();
+}
+
+export async function type(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await wait();
+}
