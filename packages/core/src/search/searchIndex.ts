@@ -1,0 +1,78 @@
+import uFuzzy from "@leeoniya/ufuzzy";
+import type { District, Statue } from "../catalogue/types";
+import { foldWords } from "./fold";
+import { FILLER_WORDS, LOCAL_WORDS } from "./vocabulary";
+
+export const MAX_QUERY_CHARACTERS = 100;
+
+/** Shorter words match only at a word's start, and with no slip. */
+const LOOSE_FROM_LETTERS = 4;
+
+interface Entry {
+  statue: Statue;
+  title: string;
+  names: string;
+  everything: string;
+}
+
+const spaced = (...texts: (string | null | undefined)[]) =>
+  ` ${foldWords(texts.join(" ")).join(" ")} `;
+
+function entryFor(statue: Statue, district: District | undefined): Entry {
+  const title = spaced(statue.title);
+  // The title also goes in run together, for "mrbean" and "winniethepooh".
+  const names = title + title.replaceAll(" ", "") + spaced(statue.localTitle);
+  const rest = spaced(statue.subject, statue.addressHint, district?.town, district?.name);
+  return { statue, title, names, everything: names + rest };
+}
+
+function termsOf(query: string): string[] {
+  const words = foldWords(query.slice(0, MAX_QUERY_CHARACTERS));
+  const telling = words.filter((word) => !FILLER_WORDS.has(word));
+  return telling.length > 0 ? telling : words;
+}
+
+function holds(text: string, term: string): boolean {
+  if (text.includes(term.length < LOOSE_FROM_LETTERS ? ` ${term}` : term)) return true;
+  return LOCAL_WORDS.get(term)?.some((local) => text.includes(` ${local} `)) ?? false;
+}
+
+function relevance({ title, names }: Entry, terms: string[]): number {
+  const inNames = terms.filter((term) => names.includes(` ${term}`)).length;
+  return inNames * 2 + (title.startsWith(` ${terms[0]}`) ? 1 : 0);
+}
+
+/** Returns a search that gives the statues matching every word of a query, best first. */
+export function createSearch(
+  statues: readonly Statue[],
+  districtById: ReadonlyMap<string, District>,
+): (query: string) => readonly Statue[] {
+  // Built at the first key, not at launch.
+  let entries: Entry[] | undefined;
+
+  function matching(all: Entry[], term: string): Set<Entry | undefined> {
+    const exact = all.filter((entry) => holds(entry.everything, term));
+    if (exact.length > 0 || term.length < LOOSE_FROM_LETTERS) return new Set(exact);
+    // A word that stands nowhere is taken for a slip of one letter.
+    const near = new uFuzzy({ intraMode: 1 }).filter(
+      all.map((entry) => entry.everything),
+      term,
+    );
+    return new Set(near?.map((index) => all[index]));
+  }
+
+  return (query) => {
+    if (query.trim() === "") return statues;
+    const terms = termsOf(query);
+    if (terms.length === 0) return [];
+    const all = (entries ??= statues.map((statue) =>
+      entryFor(statue, districtById.get(statue.districtId)),
+    ));
+    const matches = terms.map((term) => matching(all, term));
+    return all
+      .filter((entry) => matches.every((match) => match.has(entry)))
+      .map((entry) => ({ statue: entry.statue, score: relevance(entry, terms) }))
+      .sort((a, b) => b.score - a.score)
+      .map(({ statue }) => statue);
+  };
+}
