@@ -1,5 +1,5 @@
 import { describe, expect, test } from "bun:test";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { CATEGORIES, REGION_TYPES, STATUE_STATUSES } from "../src/catalogue/kinds";
 import { applyFilters, isFiltering, NO_FILTERS, toggled } from "../src/filters/applyFilters";
 import { groupDistricts } from "../src/filters/districtGroups";
