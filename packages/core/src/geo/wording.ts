@@ -1,4 +1,6 @@
-import { normaliseAngle } from "./sphere";
+import { isPrecise } from "./fix";
+import { distanceMetres, normaliseAngle } from "./sphere";
+import type { Fix, Point } from "./types";
 
 const COMPASS_POINTS = [
   "north",
@@ -17,6 +19,10 @@ export function formatDistance(metres: number): string {
   const km = Math.round(metres / 100) / 10;
   return `${km < 100 ? km.toFixed(1) : Math.round(km)} km`;
 }
+
+/** "85 m", or "About 85 m" from a rough fix. */
+export const formatDistanceFrom = (fix: Fix, to: Point): string =>
+  `${isPrecise(fix) ? "" : "About "}${formatDistance(distanceMetres(fix, to))}`;
 
 export const compassPoint = (bearing: number): string =>
   COMPASS_POINTS[Math.round(normaliseAngle(bearing) / 45)] ?? "north";

@@ -1,0 +1,17 @@
+import type { Fix } from "@statue-hunt/core/geo/types";
+
+/** "off" is the phone's own location switch; "coarse" is permission for an approximate position. */
+export type PositionAccess = "unasked" | "denied" | "off" | "coarse" | "granted";
+
+export interface PositionListener {
+  onAccess(access: PositionAccess): void;
+  /** Only positions that hold now: never one replayed from a cache. */
+  onFix(fix: Fix): void;
+}
+
+export interface Position {
+  /** Shows the system's prompt, unless it has been answered for good. */
+  ask(): Promise<PositionAccess>;
+  /** Reports the access, then any fixes. It never prompts, and is silent once stopped. */
+  watch(listener: PositionListener): () => void;
+}
