@@ -1,17 +1,19 @@
 import type { LonLat } from "../geo/types";
 
-export type Manoeuvre =
-  | "depart"
-  | "straight"
-  | "slight-left"
-  | "left"
-  | "sharp-left"
-  | "slight-right"
-  | "right"
-  | "sharp-right"
-  | "turn-back"
-  | "steps"
-  | "bridge";
+export const MANOEUVRES = [
+  "depart",
+  "straight",
+  "slight-left",
+  "left",
+  "sharp-left",
+  "slight-right",
+  "right",
+  "sharp-right",
+  "turn-back",
+  "steps",
+  "bridge",
+] as const;
+export type Manoeuvre = (typeof MANOEUVRES)[number];
 
 export interface WalkStep {
   manoeuvre: Manoeuvre;
@@ -28,6 +30,8 @@ export interface WalkLeg {
   lengthMetres: number;
   minutes: number;
   steps: WalkStep[];
+  /** From stop i + 1 back to stop i, in walking order, so `atMetres` falls. */
+  stepsBack: WalkStep[];
 }
 
 export interface WalkStop {

@@ -1,0 +1,478 @@
+# Written by `npm run catalogue -- route`. To change the way, add via points to the walk.
+# Worked out from map data © OpenStreetMap contributors, ODbL 1.0.
+madeFor:
+  - dead-squirrel at 47.512671, 19.048969
+  - ushanka-returns at 47.509357, 19.045336
+  - lunar-rover at 47.505784, 19.052240
+  - axe at 47.505012, 19.049993
+  - kermit at 47.503881, 19.050233
+  - money-blower at 47.503411, 19.052526
+  - dirty-fred at 47.500877, 19.045907
+  - pinocchio at 47.500769, 19.046013
+  - balloon-dog at 47.497368, 19.047444
+  - mr-beans-teddy at 47.497455, 19.051484
+hasSteps: true
+legs:
+  - steps:
+      - manoeuvre: depart
+        text: Head south along Falk Miksa utca
+        street: Falk Miksa utca
+        line:
+          - 47.512697, 19.048990
+          - 47.512741, 19.048871
+          - 47.510621, 19.048153
+      - manoeuvre: right
+        text: Turn right onto Stollár Béla utca
+        street: Stollár Béla utca
+        line:
+          - 47.510621, 19.048153
+          - 47.510893, 19.046350
+      - manoeuvre: left
+        text: Turn left onto Széchenyi rakpart
+        street: Széchenyi rakpart
+        line:
+          - 47.510893, 19.046350
+          - 47.510081, 19.046162
+      - manoeuvre: right
+        text: Turn right onto Id. Antall József rakpart
+        street: Id. Antall József rakpart
+        line:
+          - 47.510081, 19.046162
+          - 47.510117, 19.046077
+          - 47.510125, 19.046018
+          - 47.510154, 19.045975
+          - 47.510125, 19.045900
+          - 47.510125, 19.045835
+          - 47.510088, 19.045824
+          - 47.510070, 19.045749
+      - manoeuvre: left
+        text: Turn left to stay on Id. Antall József rakpart
+        street: Id. Antall József rakpart
+        line:
+          - 47.510070, 19.045749
+          - 47.510038, 19.045733
+          - 47.509327, 19.045566
+    stepsBack:
+      - manoeuvre: depart
+        text: Head north along Id. Antall József rakpart
+        street: Id. Antall József rakpart
+        afterMetres: 0
+      - manoeuvre: right
+        text: Turn right to stay on Id. Antall József rakpart
+        street: Id. Antall József rakpart
+        afterMetres: 84
+      - manoeuvre: left
+        text: Turn left onto Széchenyi rakpart
+        street: Széchenyi rakpart
+        afterMetres: 122
+      - manoeuvre: right
+        text: Turn right onto Olimpia park
+        street: Olimpia park
+        afterMetres: 213
+      - manoeuvre: straight
+        text: Continue onto Stollár Béla utca
+        street: Stollár Béla utca
+        afterMetres: 273
+      - manoeuvre: left
+        text: Turn left onto Falk Miksa utca
+        street: Falk Miksa utca
+        afterMetres: 352
+  - steps:
+      - manoeuvre: depart
+        text: Head south along Kossuth Lajos tér
+        street: Kossuth Lajos tér
+        line:
+          - 47.509327, 19.045566
+          - 47.509048, 19.045486
+          - 47.508893, 19.045486
+      - manoeuvre: left
+        text: Turn left to stay on Kossuth Lajos tér
+        street: Kossuth Lajos tér
+        line:
+          - 47.508893, 19.045486
+          - 47.508871, 19.045481
+          - 47.508860, 19.045524
+          - 47.508715, 19.045481
+          - 47.508697, 19.045728
+          - 47.508646, 19.045717
+          - 47.508614, 19.045953
+          - 47.508592, 19.046216
+      - manoeuvre: steps
+        text: Take the steps
+        line:
+          - 47.508592, 19.046216
+          - 47.508577, 19.046382
+      - manoeuvre: straight
+        text: Continue onto Kossuth Lajos tér
+        street: Kossuth Lajos tér
+        line:
+          - 47.508577, 19.046382
+          - 47.508487, 19.046527
+          - 47.508411, 19.047455
+      - manoeuvre: right
+        text: Turn right to stay on Kossuth Lajos tér
+        street: Kossuth Lajos tér
+        line:
+          - 47.508411, 19.047455
+          - 47.507349, 19.047503
+      - manoeuvre: left
+        text: Turn left to stay on Kossuth Lajos tér
+        street: Kossuth Lajos tér
+        line:
+          - 47.507349, 19.047503
+          - 47.507338, 19.047670
+          - 47.507345, 19.047906
+          - 47.507197, 19.047911
+      - manoeuvre: straight
+        text: Continue onto Alkotmány utca
+        street: Alkotmány utca
+        line:
+          - 47.507197, 19.047911
+          - 47.507374, 19.049606
+          - 47.507353, 19.049783
+      - manoeuvre: right
+        text: Turn right onto Honvéd utca
+        street: Honvéd utca
+        line:
+          - 47.507353, 19.049783
+          - 47.506668, 19.049912
+          - 47.506055, 19.050052
+      - manoeuvre: left
+        text: Turn left onto Báthory utca
+        street: Báthory utca
+        line:
+          - 47.506055, 19.050052
+          - 47.506063, 19.050175
+          - 47.506012, 19.050186
+          - 47.506160, 19.051597
+      - manoeuvre: right
+        text: Turn right onto Hold utca
+        street: Hold utca
+        line:
+          - 47.506160, 19.051597
+          - 47.505965, 19.051666
+          - 47.505870, 19.051784
+      - manoeuvre: slight-left
+        text: Bear left to stay on Hold utca
+        street: Hold utca
+        line:
+          - 47.505870, 19.051784
+          - 47.505816, 19.051881
+          - 47.505773, 19.052101
+          - 47.505760, 19.052235
+    stepsBack:
+      - manoeuvre: depart
+        text: Head west along Hold utca
+        street: Hold utca
+        afterMetres: 0
+      - manoeuvre: slight-right
+        text: Bear right to stay on Hold utca
+        street: Hold utca
+        afterMetres: 37
+      - manoeuvre: left
+        text: Turn left onto Báthory utca
+        street: Báthory utca
+        afterMetres: 73
+      - manoeuvre: right
+        text: Turn right onto Honvéd utca
+        street: Honvéd utca
+        afterMetres: 195
+      - manoeuvre: left
+        text: Turn left onto Alkotmány utca
+        street: Alkotmány utca
+        afterMetres: 341
+      - manoeuvre: right
+        text: Turn right onto Kossuth Lajos tér
+        street: Kossuth Lajos tér
+        afterMetres: 530
+      - manoeuvre: left
+        text: Turn left to stay on Kossuth Lajos tér
+        street: Kossuth Lajos tér
+        afterMetres: 648
+      - manoeuvre: steps
+        text: Take the steps
+        afterMetres: 733
+      - manoeuvre: straight
+        text: Continue onto Kossuth Lajos tér
+        street: Kossuth Lajos tér
+        afterMetres: 746
+      - manoeuvre: right
+        text: Turn right to stay on Kossuth Lajos tér
+        street: Kossuth Lajos tér
+        afterMetres: 830
+  - steps:
+      - manoeuvre: depart
+        text: Head back west along Hold utca
+        street: Hold utca
+        line:
+          - 47.505760, 19.052235
+          - 47.505773, 19.052101
+          - 47.505816, 19.051881
+          - 47.505870, 19.051784
+      - manoeuvre: left
+        text: Turn left onto Aulich utca
+        street: Aulich utca
+        line:
+          - 47.505870, 19.051784
+          - 47.504997, 19.050797
+      - manoeuvre: right
+        text: Turn right onto Szabadság tér
+        street: Szabadság tér
+        line:
+          - 47.504997, 19.050797
+          - 47.505052, 19.050685
+          - 47.505080, 19.050604
+          - 47.505113, 19.050416
+      - manoeuvre: slight-left
+        text: Bear left to stay on Szabadság tér
+        street: Szabadság tér
+        line:
+          - 47.505113, 19.050416
+          - 47.505109, 19.050223
+          - 47.505095, 19.050111
+          - 47.505052, 19.049960
+    stepsBack:
+      - manoeuvre: depart
+        text: Head east along Szabadság tér
+        street: Szabadság tér
+        afterMetres: 0
+      - manoeuvre: slight-right
+        text: Bear right to stay on Szabadság tér
+        street: Szabadság tér
+        afterMetres: 35
+      - manoeuvre: left
+        text: Turn left onto Aulich utca
+        street: Aulich utca
+        afterMetres: 67
+      - manoeuvre: right
+        text: Turn right onto Hold utca
+        street: Hold utca
+        afterMetres: 189
+  - steps:
+      - manoeuvre: depart
+        text: Head south-east along Szabadság tér
+        street: Szabadság tér
+        line:
+          - 47.505052, 19.049960
+          - 47.505030, 19.049901
+          - 47.504983, 19.049816
+          - 47.504914, 19.049724
+          - 47.504754, 19.050035
+      - manoeuvre: slight-right
+        text: Bear right to stay on Szabadság tér
+        street: Szabadság tér
+        line:
+          - 47.504754, 19.050035
+          - 47.504657, 19.049960
+          - 47.504544, 19.049955
+          - 47.504435, 19.050025
+          - 47.504367, 19.050148
+          - 47.503882, 19.050248
+    stepsBack:
+      - manoeuvre: depart
+        text: Head north along Szabadság tér
+        street: Szabadság tér
+        afterMetres: 0
+      - manoeuvre: slight-left
+        text: Bear left to stay on Szabadság tér
+        street: Szabadság tér
+        afterMetres: 104
+  - steps:
+      - manoeuvre: depart
+        text: Head south along Szabadság tér
+        street: Szabadság tér
+        line:
+          - 47.503882, 19.050248
+          - 47.503348, 19.050363
+      - manoeuvre: left
+        text: Turn left to stay on Szabadság tér
+        street: Szabadság tér
+        line:
+          - 47.503348, 19.050363
+          - 47.503403, 19.050899
+          - 47.503145, 19.050953
+          - 47.503178, 19.051232
+          - 47.503203, 19.051355
+          - 47.503192, 19.051484
+          - 47.503294, 19.052519
+          - 47.503349, 19.052627
+    stepsBack:
+      - manoeuvre: depart
+        text: Head west along Szabadság tér
+        street: Szabadság tér
+        afterMetres: 0
+      - manoeuvre: right
+        text: Turn right to stay on Szabadság tér
+        street: Szabadság tér
+        afterMetres: 199
+  - steps:
+      - manoeuvre: depart
+        text: Head south along Hercegprímás utca
+        street: Hercegprímás utca
+        line:
+          - 47.503349, 19.052627
+          - 47.503294, 19.052519
+          - 47.502957, 19.052594
+      - manoeuvre: right
+        text: Turn right onto Szabadság tér
+        street: Szabadság tér
+        line:
+          - 47.502957, 19.052594
+          - 47.502837, 19.051135
+          - 47.502598, 19.048893
+      - manoeuvre: left
+        text: Turn left onto Nádor utca
+        street: Nádor utca
+        line:
+          - 47.502598, 19.048893
+          - 47.501196, 19.049199
+      - manoeuvre: right
+        text: Turn right onto Vigyázó Ferenc utca
+        street: Vigyázó Ferenc utca
+        line:
+          - 47.501196, 19.049199
+          - 47.500985, 19.047187
+          - 47.501040, 19.047166
+          - 47.500953, 19.046264
+          - 47.500822, 19.046178
+          - 47.500786, 19.046200
+          - 47.500743, 19.046028
+          - 47.500830, 19.045975
+          - 47.500844, 19.045926
+          - 47.500877, 19.045907
+    stepsBack:
+      - manoeuvre: depart
+        text: Head east along the path
+        afterMetres: 0
+      - manoeuvre: straight
+        text: Continue onto Vigyázó Ferenc utca
+        street: Vigyázó Ferenc utca
+        afterMetres: 86
+      - manoeuvre: left
+        text: Turn left onto Nádor utca
+        street: Nádor utca
+        afterMetres: 280
+      - manoeuvre: right
+        text: Turn right onto Szabadság tér
+        street: Szabadság tér
+        afterMetres: 438
+      - manoeuvre: left
+        text: Turn left onto Hercegprímás utca
+        street: Hercegprímás utca
+        afterMetres: 719
+  - steps:
+      - manoeuvre: depart
+        text: Head south and take the steps
+        line:
+          - 47.500877, 19.045907
+          - 47.500844, 19.045926
+          - 47.500830, 19.045975
+          - 47.500743, 19.046028
+    stepsBack:
+      - manoeuvre: depart
+        text: Head north and take the steps
+        afterMetres: 0
+  - steps:
+      - manoeuvre: depart
+        text: Head north-east and take the steps
+        line:
+          - 47.500743, 19.046028
+          - 47.500786, 19.046200
+      - manoeuvre: right
+        text: Turn right onto Széchenyi István tér
+        street: Széchenyi István tér
+        line:
+          - 47.500786, 19.046200
+          - 47.500474, 19.046350
+          - 47.500482, 19.046393
+          - 47.500355, 19.046452
+          - 47.500257, 19.046516
+          - 47.500188, 19.046586
+          - 47.499924, 19.046704
+          - 47.499721, 19.046838
+          - 47.499423, 19.046967
+          - 47.499257, 19.047010
+          - 47.498782, 19.047208
+          - 47.498590, 19.047246
+          - 47.498322, 19.047487
+          - 47.498296, 19.047503
+          - 47.498278, 19.047444
+          - 47.498235, 19.047471
+      - manoeuvre: straight
+        text: Continue onto Eötvös tér
+        street: Eötvös tér
+        line:
+          - 47.498235, 19.047471
+          - 47.498162, 19.047225
+          - 47.497836, 19.047214
+          - 47.497503, 19.047380
+          - 47.497372, 19.047457
+    stepsBack:
+      - manoeuvre: depart
+        text: Head north along Belgrád rakpart
+        street: Belgrád rakpart
+        afterMetres: 0
+      - manoeuvre: straight
+        text: Continue onto Eötvös tér
+        street: Eötvös tér
+        afterMetres: 34
+      - manoeuvre: straight
+        text: Continue onto Széchenyi István tér
+        street: Széchenyi István tér
+        afterMetres: 136
+      - manoeuvre: steps
+        text: Turn left and take the steps
+        afterMetres: 420
+  - steps:
+      - manoeuvre: depart
+        text: Head south along Belgrád rakpart
+        street: Belgrád rakpart
+        line:
+          - 47.497372, 19.047457
+          - 47.496680, 19.047863
+      - manoeuvre: left
+        text: Turn left onto Wekerle Sándor utca
+        street: Wekerle Sándor utca
+        line:
+          - 47.496680, 19.047863
+          - 47.496868, 19.048507
+          - 47.497169, 19.049386
+          - 47.497231, 19.049429
+      - manoeuvre: right
+        text: Turn right onto Dorottya utca
+        street: Dorottya utca
+        line:
+          - 47.497231, 19.049429
+          - 47.497184, 19.049526
+          - 47.496756, 19.049950
+      - manoeuvre: left
+        text: Turn left onto Vörösmarty tér
+        street: Vörösmarty tér
+        line:
+          - 47.496756, 19.049950
+          - 47.497060, 19.050701
+          - 47.497151, 19.050679
+          - 47.497176, 19.050894
+          - 47.497314, 19.050862
+          - 47.497394, 19.051501
+    stepsBack:
+      - manoeuvre: depart
+        text: Head west along Harmincad utca
+        street: Harmincad utca
+        afterMetres: 0
+      - manoeuvre: straight
+        text: Continue onto Vörösmarty tér
+        street: Vörösmarty tér
+        afterMetres: 49
+      - manoeuvre: right
+        text: Turn right onto Dorottya utca
+        street: Dorottya utca
+        afterMetres: 157
+      - manoeuvre: left
+        text: Turn left onto Wekerle Sándor utca
+        street: Wekerle Sándor utca
+        afterMetres: 223
+      - manoeuvre: right
+        text: Turn right onto Belgrád rakpart
+        street: Belgrád rakpart
+        afterMetres: 357

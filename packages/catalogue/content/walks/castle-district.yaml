@@ -1,0 +1,55 @@
+id: castle-district
+order: 1
+title: The Quay and the Castle
+region: Budapest, Castle District
+summary: Toys and tall tales along the Danube, with a climb over Castle Hill
+introduction: >
+  Buda keeps its grand views for everyone and its jokes for those who look down. Three miniatures
+  line the quay opposite Parliament, among them the worm that started it all in Budapest. Then you
+  climb by the Fisherman's Bastion, cross Castle Hill to a rabbit who has taken the best lookout,
+  and come back down to the river for the two that hide best.
+startsAt: Bem rakpart, just south of Batthyány tér
+endsAt: The Buda foot of Elisabeth Bridge
+stops:
+  - statue: sad-tank
+    story: >
+      This tank remembers the revolution of 1956, but all the fight has gone out of it. It has
+      shrunk to a toy, and its gun hangs limp across the water from Parliament.
+    lookFor: >
+      Find the Kossuth Bridge memorial stone on the upper quay; the tank is beside it. It carries
+      the slogan of 1956 that told the Russians to go home.
+  - statue: rubiks-cube
+    story: >
+      A minute further south, a happier piece of Hungarian history. Ernő Rubik's puzzle seems to
+      have slipped from somebody's hand and is bouncing towards the river.
+    lookFor: Check the side of the stairway that drops from the upper quay to the lower one.
+  - statue: chief-worm
+    story: >
+      Budapest's first miniature arrived here in 2016. He is the bait, and the sidekick, from the
+      cartoon A nagy ho-ho-horgász, the series from which the sculptor picked up Hungarian. An
+      older twin lives in Uzhhorod.
+    lookFor: >
+      About 15 cm of worm on the river-side parapet, near the Halász utca tram stop. In winter he
+      may be wearing a knitted scarf.
+  - statue: checkered-eared-rabbit
+    via:
+      - 47.502150, 19.034950 # Fisherman's Bastion
+      - 47.500400, 19.034400 # Tárnok utca
+    story: >
+      Your reward for the climb is the hero of a 1970s cartoon from the Pannónia studio. He has
+      been sweeping the city with his spyglass since November 2018.
+    lookFor: >
+      He is on the stone wall beside the upper funicular station, facing the Chain Bridge. Few are
+      easier to spot.
+  - statue: no-compote
+    story: >
+      "The Russians are already in the pantry" is the catchphrase of The Corporal and the Others,
+      a comedy of 1965. In September 2022 the line got a pantry of its own, with a soldier inside.
+    lookFor: >
+      A tiny door between the stones of the quay wall, opposite Várkert Bazár. It is easy to miss,
+      and it opens.
+  - statue: ratatouille-rat
+    story: >
+      Pixar's cooking rat has swapped the kitchen for a spray can. What he writes, Lecsó, is both
+      a pepper stew and the Hungarian title of his film.
+    lookFor: Look for the word first, on the riverside wall just north of Elisabeth Bridge.

@@ -1,0 +1,71 @@
+id: city-centre
+order: 2
+title: Small Jokes, Grand Buildings
+region: Budapest, City Centre
+summary: From Parliament past the National Bank to the Danube promenade
+introduction: >
+  Parliament, the National Bank, the Academy, an old embassy: the centre of Pest takes itself
+  seriously, and something small is answering back at nearly every door. The walk opens with a
+  crime scene, follows the case of a fur hat thrown in the Danube, and ends with a bear who was
+  left behind. It has the most stops of any walk.
+startsAt: Falk Miksa utca, at Szent István körút
+endsAt: Harmincad utca, by Erzsébet tér
+stops:
+  - statue: dead-squirrel
+    story: >
+      The Columbo on this corner is another sculptor's work, and he had nothing to investigate
+      until 2018. Now there is a body, an outline around it and a pistol in its paw.
+    lookFor: Go behind Columbo and look at the pavement, at the foot of the electrical cabinet.
+  - statue: ushanka-returns
+    story: >
+      In 2019 a miniature fur hat was thrown in the Danube. On 9 May 2023 it climbed out again,
+      having grown a frog's legs. Keep it in mind: the tool that did the deed is two stops ahead.
+    lookFor: >
+      It is on the stone river steps behind the Parliament Visitor Centre. Take care by the water,
+      and leave it for another day if the river is high.
+  - statue: lunar-rover
+    story: >
+      Hold utca means Moon Street, so this is the place to honour Ferenc Pavlics, who worked on the
+      wheels of the Apollo rover. The sculptor's family had their first Budapest flat in this
+      street.
+    lookFor: Look on top of the round concrete bollards at Aulich utca. One is playing the Moon.
+  - statue: axe
+    story: >
+      Here is the sculptor's reply to the destruction of his fur hat. In January 2020 he put the
+      axe itself on show, resting on the same kind of cushion as its victim.
+    lookFor: Follow the top of the park fence, opposite the gate of Szabadság tér 15.
+  - statue: kermit
+    story: >
+      The host of The Muppet Show has settled near the old state television building. People have
+      tried to steal him, and he has had to be fixed down again.
+    lookFor: >
+      Search at ankle height along the green iron fence, across from the Hütte café. He often has
+      a scarf in winter.
+  - statue: money-blower
+    story: >
+      In the hyperinflation of 1946, pengő notes were worth about as much as fallen leaves. This
+      worker, here since July 2026 for the forint's anniversary, clears them with a leaf blower.
+    lookFor: >
+      Search the fence at the corner of the National Bank. The pin marks the corner, not the figure.
+  - statue: dirty-fred
+    story: >
+      The rogue captain of Jenő Rejtő's novels has put in beside the Academy of Sciences, 85 years
+      after his book of 1940. He has brought a ship's crate ashore.
+    lookFor: >
+      He is on a stone block along the quay by the Academy. We do not know which side of the road,
+      so allow a little longer.
+  - statue: pinocchio
+    story: >
+      Every lie makes the puppet's nose grow. To judge by this one, which appeared in July 2026,
+      he has had a great deal to say.
+    lookFor: He hangs at the river-side stop of tram 2. The pin marks the platform, not the figure.
+  - statue: balloon-dog
+    story: >
+      A balloon dog with a real dog's interest in a bone. It winks at the artist Jeff Koons, and at
+      Ilona Staller, who was born in Budapest.
+    lookFor: Look between the posts of the promenade railing, opposite the Corso restaurant.
+  - statue: mr-beans-teddy
+    story: >
+      The British Embassy left this building in 2017, after some 70 years. Mr. Bean's bear turned
+      up in November 2020, and is also known as the Brexit teddy.
+    lookFor: He is on the wall beside the entrance of Harmincad utca 6.

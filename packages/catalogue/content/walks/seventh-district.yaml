@@ -1,0 +1,57 @@
+id: seventh-district
+order: 3
+title: Writers, Songs and Legends
+region: Budapest, Erzsébetváros
+summary: From the Great Synagogue to Winnie the Pooh, through the seventh district
+introduction: >
+  Erzsébetváros is a district of stories, and these miniatures mark where they began: the
+  restaurant where the composer of Gloomy Sunday played, the café that writers would not let close,
+  the house where Pooh's Hungarian voice was born. You start in the old Jewish quarter and work
+  outwards, from the famous streets to the quiet ones.
+startsAt: Dohány utca at Károly körút, by the Great Synagogue
+endsAt: Damjanich utca, a few streets from City Park
+stops:
+  - statue: theodor-herzl
+    story: >
+      The father of political Zionism was born next to the Great Synagogue in 1860. In October
+      2018 he came back to the neighbourhood, with his bicycle.
+    lookFor: Check the trolleybus pole by the crossing, at about eye level.
+  - statue: rezso-seress
+    story: >
+      The man who wrote Gloomy Sunday spent years as the house pianist of the Kispipa restaurant.
+      He still keeps a place at its door.
+    lookFor: Face the restaurant at Akácfa utca 38 and search the left side of its front.
+  - statue: diver
+    story: >
+      Legend has it that writers threw the key of the New York Café in the Danube, so that it could
+      never shut. Ferenc Molnár usually gets the blame. At last somebody has fished it out.
+    lookFor: Try the top of the hydrant on the corner of Osvát utca, then the wall beside it.
+  - statue: fourteen-carat-car
+    story: >
+      The car from the title of a Jenő Rejtő novel is parked near the writer's birthplace. At over
+      half a metre long, it is a giant among these miniatures.
+    lookFor: >
+      Look for gilded windows on the brick edge of a flower bed, in front of the Pesti Magyar
+      Színház.
+  - statue: hanna-szenes
+    story: >
+      Hanna Szenes was a poet, born in Budapest, who parachuted into occupied Europe. She was
+      executed in 1944, aged 23. Her figure came to the park that bears her name on Women's Day 2020.
+    lookFor: She leaps over a limestone map of Hungary, on the fence at a corner of the park.
+  - statue: garfield
+    story: >
+      For his 45th birthday, the comic-strip cat was given a place at the Veterinary University.
+      He is painted in colour, which is unusual for this sculptor.
+    lookFor: A small relief on the university's rear brick fence, opposite Dembinszky utca 2.
+  - statue: noahs-ark
+    story: >
+      Across the campus from the cat are all the other animals. The ark has run aground in just
+      the right place, between a synagogue and the vets.
+    lookFor: >
+      Try the stone post at the corner of the garden that faces the bike station. Look through the
+      windows for the rainbow.
+  - statue: winnie-the-pooh
+    story: >
+      Hungarians know the bear as Micimackó, a name he owes to Frigyes Karinthy, who made the
+      Hungarian version of the book. This is the house where Karinthy was born.
+    lookFor: Pooh is stretching upwards on the front of Damjanich utca 27.

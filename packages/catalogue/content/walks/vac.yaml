@@ -1,0 +1,29 @@
+id: vac
+order: 7
+title: A Poet, a Cartoonist and an Empress
+region: Vác
+summary: From the railway station through the main square to the Triumphal Arch
+introduction: >
+  Hungary's first railway ran from Pest to Vác, so the right way to begin is to step off the train.
+  Each of the town's miniatures remembers somebody who left a mark here: a poet with a hen, a
+  cartoonist and an empress who, they say, did not trust the local builders.
+startsAt: Vác railway station
+endsAt: The Triumphal Arch on Köztársaság út
+stops:
+  - statue: vac-morzsa-and-hen
+    story: >
+      Petőfi wrote his poem Anyám tyúkja in Vác in February 1848, when his parents lived in the
+      town. Its hen and its dog, Morzsa, came to the station in 2021, as the railway turned 175.
+    lookFor: They have a plinth of their own by the main station building.
+  - statue: vac-slingshot
+    story: >
+      This slingshot waits outside the home of the drawings of Ferenc Sajdik, who drew Pom Pom and
+      the Great Angler.
+    lookFor: >
+      Look for a three-sided plinth in front of Pannónia House, at the north tip of the three-sided
+      square. The pin marks the house.
+  - statue: vac-maria-theresa
+    story: >
+      The arch went up for Maria Theresa's visit in 1764, and legend says that she dared not drive
+      under it. Here the mere thought has her about to faint.
+    lookFor: She is on a plinth next to the arch, with her back to it. The pin marks the arch.

@@ -1,0 +1,54 @@
+import { isSet, type Tags } from "./streets";
+
+/** How many metres of pavement a walker would rather take than one metre of each kind of way. */
+const EFFORT: Record<string, number> = {
+  pedestrian: 1,
+  footway: 1,
+  living_street: 1.05,
+  residential: 1.15,
+  unclassified: 1.2,
+  path: 1.25,
+  cycleway: 1.3,
+  tertiary: 1.3,
+  service: 1.4,
+  track: 1.5,
+  steps: 1.6,
+  platform: 1.6,
+  secondary: 2,
+  primary: 2.5,
+  corridor: 6,
+  trunk: 8,
+};
+
+/** Budapest's lower quays are fast roads at water level, and close in a flood. */
+const LOWER_QUAYS = new Set(
+  [
+    "Angelo Rotta",
+    "Carl Lutz",
+    "Friedrich Born",
+    "Henryk Sławik",
+    "Id. Antall József",
+    "Jane Haining",
+    "Raoul Wallenberg",
+    "Salkaházi Sára",
+    "Slachta Margit",
+    "Sztehlo Gábor",
+    "Valdemar és Nina Langlet",
+  ].map((name) => `${name} rakpart`),
+);
+
+const FOOT_WAYS = new Set(["pedestrian", "footway", "path", "steps", "cycleway", "corridor"]);
+const CLOSED = new Set(["no", "private"]);
+
+const isForWalkers = (tags: Tags): boolean => FOOT_WAYS.has(tags.highway);
+
+/** Never below 1, so that distance is a safe estimate for A*. Null where nobody should walk. */
+export function effortOf(tags: Tags): number | null {
+  const effort = EFFORT[tags.highway.replace(/_link$/, "")];
+  if (effort === undefined || CLOSED.has(tags.foot ?? tags.access ?? "")) return null;
+  if (isSet(tags.tunnel)) return isForWalkers(tags) ? effort * 1.5 : null;
+  if (isForWalkers(tags)) return effort;
+  // Slip roads, car parks and drives seldom have a pavement.
+  const isForCars = tags.highway.endsWith("_link") || tags.service != null;
+  return effort * (isForCars ? 1.5 : 1) * (LOWER_QUAYS.has(tags.name ?? "") ? 3 : 1);
+}

@@ -1,0 +1,35 @@
+import type { Point } from "@statue-hunt/core/geo/types";
+import { z } from "zod/v3";
+
+const tag = z.string().nullish();
+const position = z.tuple([z.number(), z.number()]).rest(z.number());
+
+const wayFeature = z.object({
+  properties: z.object({
+    highway: z.string(),
+    name: tag,
+    bridge: tag,
+    tunnel: tag,
+    service: tag,
+    foot: tag,
+    access: tag,
+  }),
+  geometry: z.object({ type: z.literal("LineString"), coordinates: z.array(position) }),
+});
+
+export type Way = z.infer<typeof wayFeature>;
+export type Tags = Way["properties"];
+
+/** OpenStreetMap also writes `bridge=viaduct`, and sometimes `bridge=no`. */
+export const isSet = (value: Tags["bridge"]): boolean => value != null && value !== "no";
+
+const featureCollection = z.object({ features: z.array(z.unknown()) });
+
+/** The streets and paths of a GeoJSON document. Exports also hold points and areas: left out. */
+export const waysIn = (geoJson: unknown): Way[] =>
+  (featureCollection.safeParse(geoJson).data?.features ?? []).flatMap(
+    (feature) => wayFeature.safeParse(feature).data ?? [],
+  );
+
+export const pointsOf = ({ geometry }: Way): Point[] =>
+  geometry.coordinates.map(([lon, lat]) => ({ lat, lon }));

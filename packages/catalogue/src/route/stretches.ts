@@ -1,0 +1,110 @@
+import { signedAngle } from "@statue-hunt/core/geo/sphere";
+import simplify from "simplify-js";
+import type { Ground, Piece } from "./naming";
+import { cornersOf, headingOf, lengthOf, type XY } from "./plane";
+import { lowest } from "./spanIndex";
+
+/** What one instruction covers. */
+export interface Stretch {
+  street: string | null;
+  ground: Ground;
+  pieces: Piece[];
+  /** The pieces without the kinks and crossings at either end, which would skew a turn. */
+  body: Piece[];
+}
+
+/** Smaller changes of direction go without saying. */
+export const TURN_DEGREES = 35;
+/** Crossing to the other pavement moves a walker sideways by about this much. */
+const WOBBLE_METRES = 10;
+const SIGHT_METRES = 35;
+const WORTH_SAYING_METRES: Record<Ground, number> = {
+  level: 30,
+  steps: 8,
+  bridge: 20,
+  passage: 20,
+};
+/** A new name, or none, for the way straight ahead matters only if it lasts. */
+const STRAIGHT_ON_METRES = 70;
+
+const inSight = (pieces: Piece[]): Piece[] =>
+  pieces.filter((_, index) => lengthOf(pieces.slice(0, index)) < SIGHT_METRES);
+
+export const entryHeading = ({ body }: Stretch): number => headingOf(inSight(body));
+const exitHeading = ({ body }: Stretch): number => headingOf(inSight(body.toReversed()));
+
+/** Positive to the right. */
+export const turnBetween = (before: Stretch, after: Stretch): number =>
+  signedAngle(entryHeading(after) - exitHeading(before));
+
+const isStraightOn = (before: Stretch, after: Stretch): boolean =>
+  Math.abs(turnBetween(before, after)) < TURN_DEGREES;
+
+const isAlike = (a: Piece | Stretch, b: Piece | Stretch): boolean =>
+  a.street === b.street && a.ground === b.ground;
+
+function cutAtChanges(pieces: Piece[]): Stretch[] {
+  const bends = new Set<XY>(simplify(cornersOf(pieces), WOBBLE_METRES, true));
+  const runs: Stretch[] = [];
+  for (const piece of pieces) {
+    const run = runs.at(-1);
+    const last = run?.pieces.at(-1);
+    if (run && last && isAlike(last, piece) && !bends.has(last.to)) {
+      run.pieces.push(piece);
+      run.body.push(piece);
+    } else
+      runs.push({ street: piece.street, ground: piece.ground, pieces: [piece], body: [piece] });
+  }
+  return runs;
+}
+
+/** Steps and bridges lead one way however they bend. */
+function joinAlike(stretches: Stretch[]): Stretch[] {
+  const joined: Stretch[] = [];
+  for (const next of stretches) {
+    const last = joined.at(-1);
+    if (last && isAlike(last, next) && (last.ground !== "level" || isStraightOn(last, next))) {
+      const pieces = [...last.pieces, ...next.pieces];
+      joined.splice(-1, 1, { ...last, pieces, body: [...last.body, ...next.body] });
+    } else joined.push(next);
+  }
+  return joined;
+}
+
+/** Under 1 for a stretch that is too short to mention. */
+function weightOf(stretch: Stretch, before: Stretch | undefined): number {
+  const goesOn =
+    stretch.ground === "level" && before?.ground === "level" && isStraightOn(before, stretch);
+  const needed = goesOn ? STRAIGHT_ON_METRES : WORTH_SAYING_METRES[stretch.ground];
+  return lengthOf(stretch.pieces) / needed;
+}
+
+/** Gives a kink to the neighbour that runs most like it, so the turn is announced where it is. */
+function absorb(stretches: Stretch[], kink: Stretch): Stretch[] {
+  const index = stretches.indexOf(kink);
+  const [before, after] = [stretches[index - 1], stretches[index + 1]];
+  const mismatch = (a?: Stretch, b?: Stretch) =>
+    a && b ? Math.abs(turnBetween(a, b)) + (a.ground === b.ground ? 0 : 180) : Infinity;
+  const goesBack = mismatch(before, kink) <= Math.max(mismatch(kink, after), TURN_DEGREES);
+  return stretches.flatMap((stretch) => {
+    if (stretch === kink) return [];
+    if (stretch !== (goesBack ? before : after)) return stretch;
+    const [first, second] = goesBack ? [stretch, kink] : [kink, stretch];
+    return { ...stretch, pieces: [...first.pieces, ...second.pieces] };
+  });
+}
+
+/** Cuts a leg at every bend and change of street, then merges the least notable stretch first. */
+export function stretchesOf(pieces: Piece[]): Stretch[] {
+  let stretches = joinAlike(cutAtChanges(pieces));
+  while (stretches.length > 1) {
+    const weighed = stretches.map((stretch, index) => ({
+      stretch,
+      weight: weightOf(stretch, stretches[index - 1]),
+    }));
+    const least = lowest(weighed, ({ weight }) => weight);
+    if (!least || least.weight >= 1) break;
+    stretches = joinAlike(absorb(stretches, least.stretch));
+  }
+  return stretches;
+}
