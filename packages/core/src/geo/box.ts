@@ -24,3 +24,6 @@ export const boxHolds = (box: Box, { lat, lon }: Point): boolean =>
 
 export const boxesOverlap = (a: Box, b: Box): boolean =>
   a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
+
+export const circleBox = (centre: Point, radiusMetres: number): Box =>
+  growBox(boxAround([centre]), radiusMetres);
