@@ -1,1 +1,2 @@
 export { RootLayout as default } from "@/components/shell/RootLayout";
+export { CrashScreen as ErrorBoundary } from "@/components/shell/CrashScreen";
