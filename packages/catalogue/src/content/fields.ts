@@ -13,6 +13,8 @@ export const id = text.pipe(
   z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, "may hold only small letters, digits and hyphens"),
 );
 
+export const sources = z.array(text).min(1, "needs at least one entry");
+
 /** A field that may be left out or left empty. */
 export const optional = <Field extends z.ZodTypeAny>(field: Field) =>
   z.preprocess(

@@ -19,3 +19,22 @@ export type Access = (typeof ACCESS_KINDS)[number];
 
 export const BADGE_KINDS = ["FINDS", "PHOTOS", "WALKS", "CATEGORY_COMPLETE"] as const;
 export type BadgeKind = (typeof BADGE_KINDS)[number];
+
+/** The Ionicons that a badge may wear. */
+export const BADGE_ICONS = [
+  "aperture",
+  "camera",
+  "compass",
+  "eye",
+  "film",
+  "footsteps",
+  "hourglass",
+  "images",
+  "map",
+  "musical-notes",
+  "search",
+  "sparkles",
+  "trophy",
+  "walk",
+] as const;
+export type BadgeIcon = (typeof BADGE_ICONS)[number];

@@ -1,5 +1,5 @@
 import type { Box, Point } from "../geo/types";
-import type { Access, BadgeKind, Category, RegionType, StatueStatus } from "./kinds";
+import type { Access, BadgeIcon, BadgeKind, Category, RegionType, StatueStatus } from "./kinds";
 
 export interface Statue extends Point {
   id: string;
@@ -43,8 +43,7 @@ export interface Badge {
   /** What it takes with this catalogue, also where the rule is "all of them". */
   threshold: number;
   category: Category | null;
-  /** An Ionicons name. */
-  icon: string;
+  icon: BadgeIcon;
 }
 
 export interface ArtistSection {

@@ -1,0 +1,215 @@
+# Districts, in the order that the app lists them. One without statues is not shown.
+# A Budapest district carries its name, or that of its best-known quarter.
+# "centre" can be rough: it only catches pins that land far away.
+# Budapest's centres are worked out from boundaries © OpenStreetMap contributors (ODbL).
+
+- id: budapest-1
+  region: capital
+  town: Budapest
+  number: I
+  name: Várkerület
+  centre: 47.50, 19.04
+
+- id: budapest-2
+  region: capital
+  town: Budapest
+  number: II
+  name: Rózsadomb
+  centre: 47.54, 18.98
+
+- id: budapest-3
+  region: capital
+  town: Budapest
+  number: III
+  name: Óbuda-Békásmegyer
+  centre: 47.57, 19.03
+
+- id: budapest-4
+  region: capital
+  town: Budapest
+  number: IV
+  name: Újpest
+  centre: 47.58, 19.10
+
+- id: budapest-5
+  region: capital
+  town: Budapest
+  number: V
+  name: Belváros-Lipótváros
+  centre: 47.50, 19.05
+
+- id: budapest-6
+  region: capital
+  town: Budapest
+  number: VI
+  name: Terézváros
+  centre: 47.51, 19.07
+
+- id: budapest-7
+  region: capital
+  town: Budapest
+  number: VII
+  name: Erzsébetváros
+  centre: 47.50, 19.07
+
+- id: budapest-8
+  region: capital
+  town: Budapest
+  number: VIII
+  name: Józsefváros
+  centre: 47.49, 19.08
+
+- id: budapest-9
+  region: capital
+  town: Budapest
+  number: IX
+  name: Ferencváros
+  centre: 47.46, 19.09
+
+- id: budapest-10
+  region: capital
+  town: Budapest
+  number: X
+  name: Kőbánya
+  centre: 47.48, 19.16
+
+- id: budapest-11
+  region: capital
+  town: Budapest
+  number: XI
+  name: Újbuda
+  centre: 47.46, 19.02
+
+- id: budapest-12
+  region: capital
+  town: Budapest
+  number: XII
+  name: Hegyvidék
+  centre: 47.50, 18.98
+
+- id: budapest-13
+  region: capital
+  town: Budapest
+  number: XIII
+  name: Angyalföld
+  centre: 47.54, 19.07
+
+- id: budapest-14
+  region: capital
+  town: Budapest
+  number: XIV
+  name: Zugló
+  centre: 47.52, 19.11
+
+- id: budapest-15
+  region: capital
+  town: Budapest
+  number: XV
+  name: Rákospalota
+  centre: 47.56, 19.14
+
+- id: budapest-16
+  region: capital
+  town: Budapest
+  number: XVI
+  name: Mátyásföld
+  centre: 47.52, 19.20
+
+- id: budapest-17
+  region: capital
+  town: Budapest
+  number: XVII
+  name: Rákosmente
+  centre: 47.48, 19.27
+
+- id: budapest-18
+  region: capital
+  town: Budapest
+  number: XVIII
+  name: Pestszentlőrinc-Pestszentimre
+  centre: 47.43, 19.21
+
+- id: budapest-19
+  region: capital
+  town: Budapest
+  number: XIX
+  name: Kispest
+  centre: 47.45, 19.14
+
+- id: budapest-20
+  region: capital
+  town: Budapest
+  number: XX
+  name: Pesterzsébet
+  centre: 47.43, 19.12
+
+- id: budapest-21
+  region: capital
+  town: Budapest
+  number: XXI
+  name: Csepel
+  centre: 47.42, 19.06
+
+- id: budapest-22
+  region: capital
+  town: Budapest
+  number: XXII
+  name: Budafok-Tétény
+  centre: 47.41, 19.00
+
+- id: budapest-23
+  region: capital
+  town: Budapest
+  number: XXIII
+  name: Soroksár
+  centre: 47.39, 19.15
+
+- id: szigliget
+  region: countryside
+  town: Szigliget
+  centre: 46.80, 17.44
+
+- id: tihany
+  region: countryside
+  town: Tihany
+  centre: 46.91, 17.89
+
+- id: vac
+  region: countryside
+  town: Vác
+  centre: 47.78, 19.13
+
+- id: veszprem
+  region: countryside
+  town: Veszprém
+  centre: 47.10, 17.91
+
+- id: uzhhorod
+  region: abroad
+  town: Uzhhorod
+  country: Ukraine
+  centre: 48.61, 22.30
+
+- id: barcelona
+  region: abroad
+  town: Barcelona
+  country: Spain
+  centre: 41.37, 2.15
+
+- id: pula
+  region: abroad
+  town: Pula
+  country: Croatia
+  centre: 44.87, 13.85
+
+- id: seoul
+  region: abroad
+  town: Seoul
+  country: South Korea
+  centre: 37.56, 126.99
+
+- id: stockholm
+  region: abroad
+  town: Stockholm
+  country: Sweden
+  centre: 59.33, 18.10

@@ -1,0 +1,743 @@
+# Statues outside Hungary. docs/catalogue.md explains each field.
+# Nobody has checked these on site. Categories and accuracies are model-labelled.
+# Pins from OpenStreetMap are © OpenStreetMap contributors (ODbL).
+#
+# Left out until its position is known: the original of the Budapest frog, in Perechyn, Ukraine
+# (id perechyn-frog).
+
+- id: stockholm-alfred-nobel
+  title: Alfred Nobel
+  localTitle: Alfred Nobel
+  subject: founder of the Nobel Prize
+  category: history
+  district: stockholm
+  address: Nobelgatan, Hungarian Embassy
+  position: 59.332389, 18.100577
+  accuracyMetres: 60
+  access: street
+  year: 2020
+  status: active
+  emblem: medal
+  spot: >-
+    At the embassy fence, looking at Nobelparken.
+  description: >-
+    From the fence of the Hungarian Embassy, Alfred Nobel looks out at Nobelparken. The sculptor's
+    first piece in Scandinavia was a joint project with the embassy, marking 100 years of
+    Hungarian-Swedish relations.
+  visitorNote: >-
+    The pin comes from a photo's location tag, so it may be some way off.
+  editorNote: >-
+    The pin comes from the location tag of a December 2020 photo of the sculptor, so it may be some
+    way off.
+  sources:
+    - https://stockholm.mfa.gov.hu/swe/news/kolodko-mihaly-elso-miniszobra-stockholmban
+    - https://www.mitti.se/nyheter/mininobel-pa-nobel-ser-mot-nobel-under-nobel/reptlq!19SzRg4PZTrSx9duLj@@iQ/
+    - github.com/peti-339/kolodko, kolodko/Kolodko_Miháy.jpg (EXIF GPS, 17 Dec 2020)
+
+- id: seoul-franz-liszt
+  title: Franz Liszt (Seoul)
+  localTitle: Liszt Ferenc
+  subject: composer
+  category: culture
+  district: seoul
+  address: In front of UNESCO House
+  position: 37.5638, 126.9852
+  accuracyMetres: 150
+  access: street
+  status: active
+  emblem: grand-piano
+  description: >-
+    Liszt gets about: he is in Budapest, in Uzhhorod and here in Seoul too. Commissioned by the
+    Hungarian cultural institute, this was the sculptor's first piece in Asia.
+  visitorNote: >-
+    The pin is only a rough estimate of the landmark.
+  editorNote: >-
+    The pin is a rough estimate of the landmark and was not checked on a map.
+  sources:
+    - github.com/gkp332/szobrok-, szobor.md
+    - https://www.elperiodico.com/es/barcelona/20260204/chuck-norris-rana-gustavo-caballe-mercury-barcelona-budapest-126446170
+
+- id: pula-legionary
+  title: Roman Legionary (Pula)
+  subject: drunk Roman legionary
+  category: history
+  district: pula
+  address: Pula Arena
+  position: 44.8732, 13.8502
+  accuracyMetres: 150
+  status: active
+  emblem: centurion-helmet
+  description: >-
+    The drunk legionary of Óbuda has a twin, who is no more sober. Posted at Pula's Roman
+    amphitheatre, he links one Roman town with another.
+  visitorNote: >-
+    It may be inside the arena, which charges for entry. The pin is only a rough estimate of the
+    landmark.
+  editorNote: >-
+    Known from one source. We do not know whether it is inside the arena, which charges for entry.
+    The pin is a rough estimate of the landmark and was not checked on a map.
+  sources:
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+
+- id: barcelona-mercury-caballe
+  title: Freddie Mercury and Montserrat Caballé
+  localTitle: Freddie Mercury i Montserrat Caballé
+  subject: two singers
+  category: pop culture
+  district: barcelona
+  address: Magic Fountain of Montjuïc
+  position: 41.3712, 2.1517
+  accuracyMetres: 120
+  access: street
+  year: 2026
+  status: removed
+  emblem: microphone
+  spot: >-
+    They were on a stairway leading to the fountain.
+  description: >-
+    In January 2026 the two singers appeared on a stairway to the Magic Fountain, in memory of their
+    duet Barcelona. They had no permit, and their run lasted twelve days.
+  visitorNote: >-
+    Taken down by the city council, which had it in store in February 2026. The pin is only a rough
+    estimate of the landmark.
+  editorNote: >-
+    The city council took it down and was holding it in a store in February 2026; we do not know
+    what happened next. The pin is a rough estimate of the landmark and was not checked on a map.
+  sources:
+    - https://www.elperiodico.com/es/barcelona/20260204/chuck-norris-rana-gustavo-caballe-mercury-barcelona-budapest-126446170
+    - https://www.elperiodico.com/es/barcelona/20260202/ayuntamiento-barcelona-retira-estatuas-caballe-mercury-montjuic-126371280
+
+- id: uzhhorod-mykolaichyk
+  title: St Nicholas's Helper
+  localTitle: Миколайчик
+  subject: St Nicholas's helper
+  category: fairy tale
+  district: uzhhorod
+  address: Teatralna Square
+  position: 48.622069, 22.298199
+  accuracyMetres: 10
+  access: street
+  year: 2010
+  status: active
+  emblem: santa-hat
+  spot: >-
+    On the riverside railing.
+  description: >-
+    Uzhhorod's miniatures all began with this little helper, unveiled on 19 December 2010. Rub his
+    nose and make a wish.
+  sources:
+    - http://tt.org.ua/en/uzhgorod-district/mini-sculptures.html
+    - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
+    - an Uzhhorod city guide app (repository not confirmed)
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-statue-of-liberty
+  title: Little Liberty (Ungvár Lighthouse)
+  localTitle: Свободка (Маяк Унгвар)
+  subject: tiny Statue of Liberty
+  category: pop culture
+  district: uzhhorod
+  address: Pravoslavna Embankment 1
+  position: 48.621217, 22.297856
+  accuracyMetres: 20
+  access: street
+  year: 2011
+  status: active
+  emblem: lighthouse
+  spot: >-
+    On the footbridge railing at the Petőfi Square end.
+  description: >-
+    This Statue of Liberty is 30 cm tall and weighs about 4 kg, and her LED torch makes her a
+    lighthouse, at least in jest. She was made for the town's regatta of home-built boats, and gets
+    dressed up for holidays.
+  sources:
+    - http://tt.org.ua/en/uzhgorod-district/mini-sculptures.html
+    - https://go-to.rest/blog/de/uzhgorod-leuchtturm-mini-skulptur-svobodka
+    - an Uzhhorod city guide app (repository not confirmed)
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-franz-liszt
+  title: Franz Liszt (Uzhhorod)
+  localTitle: Ференц Ліст
+  subject: composer
+  category: culture
+  district: uzhhorod
+  address: Zhupanatska Square
+  position: 48.624201, 22.297312
+  accuracyMetres: 20
+  access: street
+  year: 2012
+  status: active
+  emblem: piano-keys
+  description: >-
+    This Liszt has had an eventful life: he was lost in a storm in 2012, railing and all, and then
+    found again. He first stood opposite the Philharmonic, and was the model for the figure at
+    Budapest's airport.
+  visitorNote: >-
+    Moved here from its first site on the embankment.
+  editorNote: >-
+    Moved from its first site on the embankment.
+  sources:
+    - github.com/gkp332/szobrok-, szobor.md
+    - http://uzhgorod.in/en/ferents-list-s-sculpture-that-disappeared-during-a-hurricane-was-found/
+    - an Uzhhorod city guide app (repository not confirmed)
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-svejk
+  title: The Good Soldier Švejk
+  localTitle: Бравий вояк Швейк
+  subject: Hašek's soldier
+  category: culture
+  district: uzhhorod
+  address: Kyivska Embankment
+  position: 48.62141, 22.297453
+  accuracyMetres: 20
+  access: street
+  year: 2012
+  status: active
+  emblem: dumpling
+  spot: >-
+    On an old stretch of railing with wartime bullet marks.
+  description: >-
+    Hašek's good soldier reports for duty armed with a dumpling. He is a token of Czech-Ukrainian
+    friendship, and was unveiled by the author's grandson.
+  sources:
+    - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
+    - https://go-to.rest/place/en/mini_sculpture_brave_soldier_schweik_146
+    - an Uzhhorod city guide app (repository not confirmed)
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-kroton-knot
+  title: Kroton's Knot
+  localTitle: Вузол Кротона
+  subject: strongman's knot
+  category: history
+  district: uzhhorod
+  address: Kyivska Embankment
+  position: 48.621492, 22.297193
+  accuracyMetres: 20
+  access: street
+  year: 2012
+  status: active
+  emblem: strong-man
+  spot: >-
+    Part of the railing.
+  description: >-
+    A knot in the railing honours the strongman Ivan Firtsak, who toured dozens of countries and was
+    known as Kroton. It was made with the help of the smith Vasyl Kryvanych.
+  sources:
+    - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
+    - an Uzhhorod city guide app (repository not confirmed)
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-havrylo-hliuk
+  title: Havrylo Hliuk
+  localTitle: Гаврило Глюк
+  subject: painter in a jeep
+  category: culture
+  district: uzhhorod
+  address: Havryla Hliuka Square
+  position: 48.625797, 22.302832
+  accuracyMetres: 20
+  access: street
+  year: 2012
+  status: active
+  emblem: jeep
+  description: >-
+    The Transcarpathian painter used to drive his Willys up into the mountains to paint. Here he is,
+    still at the wheel.
+  sources:
+    - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
+    - an Uzhhorod city guide app (repository not confirmed)
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-carpathia
+  title: Carpathia
+  localTitle: Карпатія
+  subject: Titanic rescue ship
+  category: history
+  district: uzhhorod
+  address: Teatralna Square
+  position: 48.622083, 22.298086
+  accuracyMetres: 10
+  access: street
+  year: 2013
+  status: active
+  emblem: cargo-ship
+  spot: >-
+    On the quay railing, a few metres from St Nicholas's Helper.
+  description: >-
+    The steamer that rescued the survivors of the Titanic shares her name with the local mountains.
+    She tied up at this railing as the town's seventh miniature.
+  editorNote: >-
+    Two sources date it to April 2013; one says 2012.
+  sources:
+    - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
+    - https://old.day.kyiv.ua/en/profile/viktoria-sabo
+    - an Uzhhorod city guide app (repository not confirmed)
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-jihlava-hedgehogs
+  title: Jihlava Hedgehogs
+  localTitle: Їглавські їжачки
+  subject: hedgehog family
+  category: culture
+  district: uzhhorod
+  address: Kyivska Embankment
+  position: 48.622293, 22.294021
+  accuracyMetres: 20
+  access: street
+  year: 2013
+  status: active
+  emblem: hedgehog
+  spot: >-
+    On the railing.
+  description: >-
+    This hedgehog family is the emblem of Jihlava, Uzhhorod's Czech twin town, and was made with the
+    smith Vasyl Kryvanych. There were four of them, but the smallest was given to Jihlava's mayor.
+  sources:
+    - http://uzhgorod.in/en/uzhgorod-is-filled-with-hedgehogs-photos-uzhgorod-in/
+    - an Uzhhorod city guide app (repository not confirmed)
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-jon-lord
+  title: Jon Lord
+  localTitle: Джон Лорд
+  subject: Deep Purple keyboardist
+  category: pop culture
+  district: uzhhorod
+  address: Nezalezhnosti Embankment
+  position: 48.622475, 22.296944
+  accuracyMetres: 20
+  access: street
+  year: 2014
+  status: active
+  emblem: musical-keyboard
+  spot: >-
+    On the railing at the start of the lime avenue.
+  description: >-
+    The keyboard player and co-founder of Deep Purple appears in flares and headphones. His fans
+    went round the bars collecting coins for the statue.
+  sources:
+    - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
+    - an Uzhhorod city guide app (repository not confirmed)
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-rubiks-cube
+  title: Rubik's Cube (Uzhhorod)
+  localTitle: Кубик Рубіка
+  subject: puzzle cube
+  category: culture
+  district: uzhhorod
+  address: Steps to the footbridge, Pravoslavna Embankment
+  position: 48.621257, 22.297796
+  accuracyMetres: 20
+  access: street
+  year: 2014
+  status: active
+  emblem: cube
+  spot: >-
+    On the stair railing, next to Little Liberty.
+  description: >-
+    The puzzle got this statue for its 40th birthday. It was unveiled on 22 December 2014, with the
+    Hungarian consul among the guests.
+  sources:
+    - https://go-to.rest/blog/de/zauberw-rfel-mini-skulptur
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-little-uzh
+  title: Little Uzh
+  localTitle: Малий Уж
+  subject: a lost river branch
+  category: history
+  district: uzhhorod
+  address: Fedyntsia Street, by the Hirchychne Zerno passage
+  position: 48.625091, 22.298392
+  accuracyMetres: 20
+  access: street
+  year: 2015
+  status: active
+  emblem: water-mill
+  description: >-
+    Until about 1930 an arm of the river Uzh ran here, and it once drove a watermill. The water has
+    vanished, and this miniature marks where it flowed.
+  sources:
+    - an Uzhhorod city guide app (repository not confirmed)
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-michael-strank
+  title: Michael Strank
+  localTitle: Майкл Стренк
+  subject: Iwo Jima marine
+  category: history
+  district: uzhhorod
+  address: Tykha Street
+  position: 48.625937, 22.296445
+  accuracyMetres: 10
+  access: street
+  year: 2015
+  status: active
+  emblem: flying-flag
+  spot: >-
+    In front of a school entrance.
+  description: >-
+    Michael Strank, a US Marine sergeant of Lemko descent, was one of the men who raised the flag on
+    Iwo Jima. You may have seen him portrayed in Flags of Our Fathers.
+  sources:
+    - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
+    - an Uzhhorod city guide app (repository not confirmed)
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-bela-bartok
+  title: Béla Bartók
+  localTitle: Бейла Барток
+  subject: composer
+  category: culture
+  district: uzhhorod
+  address: Pravoslavna Embankment 12
+  position: 48.62056, 22.29967
+  accuracyMetres: 25
+  access: street
+  year: 2015
+  status: active
+  emblem: musical-notes
+  spot: >-
+    On the railing opposite the Hungarian consulate.
+  description: >-
+    The composer, who collected Ukrainian folk songs, has a place on the railing opposite the
+    Hungarian consulate. He was unveiled on 25 September 2015, to mark 70 years since his death.
+  sources:
+    - https://go-to.rest/place/de/bale_bartoks_miniskulptur_170
+    - an Uzhhorod city guide app (repository not confirmed)
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-harry-houdini
+  title: Harry Houdini (Uzhhorod)
+  localTitle: Гаррі Гудіні
+  subject: escape artist
+  category: culture
+  district: uzhhorod
+  address: Bohdan Khmelnytsky Square
+  position: 48.621356, 22.286929
+  accuracyMetres: 20
+  access: street
+  status: active
+  emblem: padlock
+  spot: >-
+    On a pedestal hung with padlocks, in front of Hotel Uzhhorod.
+  description: >-
+    People hang padlocks on Houdini's pedestal, so that the escape artist will undo their troubles.
+    His grandmother is said to have lived nearby. The first cast went to Budapest.
+  sources:
+    - https://ua.igotoworld.com/en/poi_object/88312_skulptura-garri-gudini.htm
+    - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-andy-warhol
+  title: Andy Warhol
+  localTitle: Енді Уорхол
+  subject: pop artist with a camera
+  category: pop culture
+  district: uzhhorod
+  address: Bokshay Art Museum, Zhupanatska 3
+  position: 48.625372, 22.296508
+  accuracyMetres: 20
+  access: street
+  status: active
+  emblem: photo-camera
+  spot: >-
+    On the museum railing.
+  description: >-
+    While you look for him, the pop artist is watching you through his camera. Warhol, whose parents
+    were Rusyns from Miková, has picked a spot at the regional art museum.
+  sources:
+    - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
+    - https://foter.ro/nagyitas/gerillaszobrok-amikor-nem-a-meret-szamit
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-mykola-shuhai
+  title: Mykola Shuhai
+  localTitle: Микола Шугай
+  subject: Carpathian outlaw
+  category: history
+  district: uzhhorod
+  address: Olbrachta Street
+  position: 48.620629, 22.303882
+  accuracyMetres: 20
+  access: street
+  status: active
+  emblem: robin-hood-hat
+  spot: >-
+    On the railing at the Pid Zamkom café.
+  description: >-
+    The Carpathian outlaw was a bandit to some and a Robin Hood to others. Ivan Olbracht made him
+    the hero of a novel in 1933, and here he is in the street that bears the novelist's name.
+  sources:
+    - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-csontvary
+  title: Tivadar Csontváry Kosztka
+  localTitle: Тівадар Чонтварі Костка
+  subject: painter on skates
+  category: culture
+  district: uzhhorod
+  address: Pravoslavna Embankment
+  position: 48.621237, 22.298118
+  accuracyMetres: 20
+  access: street
+  status: active
+  emblem: ice-skate
+  spot: >-
+    On the railing a few metres from the footbridge.
+  description: >-
+    The Hungarian painter, who went to school in this town, glides along the railing on skates. The
+    pose is taken from his own memories.
+  sources:
+    - https://rferl.org/amp/budapest-ukrainian-guerrilla-artist-russia-war/32502127.html
+    - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-istvan-laudon
+  title: István Laudon
+  localTitle: Іштван Лаудон
+  subject: teacher and botanist
+  category: history
+  district: uzhhorod
+  address: Ferenc Rákóczi Street 5
+  position: 48.625974, 22.292749
+  accuracyMetres: 20
+  access: street
+  status: active
+  emblem: ginkgo-leaf
+  spot: >-
+    On the fence of his former arboretum.
+  description: >-
+    This local teacher and naturalist brought plants home from his travels. Only a small square of
+    his garden is left, and he keeps it company from the fence.
+  sources:
+    - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-bercsenyi-and-csaky
+  title: Miklós Bercsényi and Krisztina Csáky
+  localTitle: Міклош Берчені і Крістіна Чакі
+  subject: noble lovers
+  category: history
+  district: uzhhorod
+  address: Pravoslavna Embankment
+  position: 48.6209, 22.298636
+  accuracyMetres: 20
+  access: street
+  status: active
+  emblem: lovers
+  description: >-
+    The count and countess of Uzhhorod Castle are caught in the moment before a kiss. At other times
+    he was a leader of the Hungarian war of independence.
+  editorNote: >-
+    The street name is worked out from the pin.
+  sources:
+    - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-ferenc-erkel
+  title: Ferenc Erkel
+  localTitle: Ференц Еркель
+  subject: opera composer
+  category: culture
+  district: uzhhorod
+  address: Petőfi Square 20
+  position: 48.619536, 22.295789
+  accuracyMetres: 20
+  access: street
+  year: 2018
+  status: active
+  emblem: g-clef
+  spot: >-
+    On the wall by the children's art school entrance.
+  description: >-
+    The founder of Hungarian national opera sits on a stone from one of the town's old bridges. Look
+    at its grooves, and you may see a musical stave.
+  sources:
+    - https://www.0312.ua/amp/news/2187078/kolekcia-unikalnih-uzgorodskih-mini-skulpturok-popovnilas-novinkou
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-ferenc-kolcsey
+  title: Ferenc Kölcsey
+  localTitle: Ференц Келчеї
+  subject: poet
+  category: culture
+  district: uzhhorod
+  address: Hungarian House
+  position: 48.61499, 22.30117
+  accuracyMetres: 20
+  year: 2019
+  status: active
+  emblem: quill-ink
+  spot: >-
+    Seated on the railing.
+  description: >-
+    The Hungarian poet and politician took his seat on the railing of the Hungarian House on 30
+    January 2019. That made him the town's 38th miniature.
+  sources:
+    - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-janos-arany
+  title: János Arany
+  localTitle: Янош Арань
+  subject: poet
+  category: culture
+  district: uzhhorod
+  address: Uzhhorod National University, Hungarian philology department
+  position: 48.634733, 22.290821
+  accuracyMetres: 60
+  access: indoors
+  year: 2018
+  status: active
+  emblem: scroll-quill
+  spot: >-
+    Indoors, in a corridor at about chest height.
+  description: >-
+    A poet no bigger than a fist lives in a corridor of the Hungarian philology department. He was
+    placed on 25 October 2018, for the department's 55th year.
+  visitorNote: >-
+    Indoors, in a university building.
+  editorNote: >-
+    Indoors in a university building.
+  sources:
+    - https://foter.ro/nagyitas/gerillaszobrok-amikor-nem-a-meret-szamit
+    - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-holy-crown
+  title: Holy Crown
+  localTitle: Свята корона
+  subject: Hungarian crown on a cushion
+  category: history
+  district: uzhhorod
+  address: Pravoslavna Embankment
+  position: 48.62015, 22.29938
+  accuracyMetres: 30
+  access: street
+  year: 2019
+  status: active
+  emblem: crown
+  spot: >-
+    On the railing.
+  description: >-
+    You do not often find a crown left out on a railing. This copy of St Stephen's has rested here
+    on its cushion since 19 March 2019.
+  sources:
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-chief-worm
+  title: Chief Worm (Uzhhorod)
+  localTitle: Черв'ячок Кукоц
+  subject: cartoon bait worm
+  category: fairy tale
+  district: uzhhorod
+  address: Embankment by the Philharmonic
+  position: 48.621585, 22.299434
+  accuracyMetres: 20
+  access: street
+  year: 2016
+  status: active
+  emblem: earth-worm
+  spot: >-
+    Behind a railing post near the steps to the river.
+  description: >-
+    The twin of Budapest's cartoon bait worm was unveiled by the river in November 2016. Anglers rub
+    his nose for luck.
+  visitorNote: >-
+    Stolen in 2020 and since replaced.
+  editorNote: >-
+    Stolen in 2020 and since replaced.
+  sources:
+    - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-hanukkiah
+  title: Hanukkiah
+  localTitle: Ханукія
+  subject: Hanukkah lamp
+  category: culture
+  district: uzhhorod
+  address: Yevhen Fentsyk Square
+  position: 48.621544, 22.299479
+  accuracyMetres: 20
+  access: street
+  year: 2016
+  status: active
+  emblem: candles
+  spot: >-
+    On the railing.
+  description: >-
+    The lamp of the Jewish festival of lights stands on the railing all year round. Unveiled on 27
+    December 2016, it was the town's 27th miniature.
+  sources:
+    - https://go-to.rest/de/location/page/91
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-united-ukraine
+  title: United Ukraine
+  localTitle: Єдина
+  subject: chocolate bar shaped like Ukraine
+  category: history
+  district: uzhhorod
+  address: Dovzhenka Street, opposite Poshtova Square
+  position: 48.624524, 22.29567
+  accuracyMetres: 20
+  access: street
+  year: 2016
+  status: active
+  emblem: chocolate-bar
+  spot: >-
+    On a wall; very hard to see.
+  description: >-
+    Here Ukraine is a bar of chocolate that everyone wants to bite, made to mark 25 years of
+    independence. Be patient: one visitor searched for 15 minutes.
+  editorNote: >-
+    The year is worked out from the 25th anniversary of independence.
+  sources:
+    - https://go-to.rest/place/en/mini_sculpture_united_ukraine_164/
+    - https://ecency.com/hive-165469/@scrodinger/mini-sculptures-small-but-weighty-reasons-to-visit-uzhhorod-10-united-ukraine-ua-en
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-hasta-la-vista-lenin
+  title: Hasta la vista, Lenin
+  localTitle: Hasta la vista, Lenin!
+  subject: Lenin's railway carriage
+  category: history
+  district: uzhhorod
+  address: By the bus and railway stations
+  position: 48.609164, 22.298584
+  accuracyMetres: 10
+  access: street
+  year: 2017
+  status: active
+  emblem: steam-locomotive
+  description: >-
+    A hundred years after the October Revolution, Lenin gets a mock farewell by the station, with a
+    First World War carriage to leave in. It was made with the smith Roman Murnyk.
+  sources:
+    - https://go-to.rest/blog/de/mini-skulptur-hasta-la-vista-lenin
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-napoleon
+  title: Napoleon
+  localTitle: Наполеон Бонапарт
+  subject: French emperor
+  category: history
+  district: uzhhorod
+  address: Southern edge of town
+  position: 48.594984, 22.314549
+  accuracyMetres: 40
+  status: active
+  emblem: pirate-hat
+  description: >-
+    Napoleon never came to Uzhhorod, but the film Waterloo was shot nearby. The emperor keeps his
+    distance on the southern edge of town, far from the other miniatures.
+  sources:
+    - https://foter.ro/nagyitas/gerillaszobrok-amikor-nem-a-meret-szamit
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json

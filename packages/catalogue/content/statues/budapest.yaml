@@ -1,0 +1,1574 @@
+# Statues in Budapest. docs/catalogue.md explains each field.
+# Nobody has checked these on site. Categories and accuracies are model-labelled.
+# Pins from OpenStreetMap are © OpenStreetMap contributors (ODbL).
+
+- id: chief-worm
+  title: Chief Worm
+  localTitle: Főkukac
+  subject: cartoon bait worm
+  category: fairy tale
+  district: budapest-1
+  address: Bem rakpart 15
+  position: 47.502405, 19.03992
+  accuracyMetres: 10
+  access: street
+  year: 2016
+  status: active
+  emblem: earth-worm
+  spot: >-
+    On the stone parapet of the upper quay, river side, near the Halász utca tram stop.
+  description: >-
+    This is where the Budapest story begins: the sculptor's first miniature in the city, about 15 cm
+    of bait worm. He is the sidekick in A nagy ho-ho-horgász, the cartoon from which the sculptor
+    picked up his Hungarian. He has an older twin in Uzhhorod, and when winter comes he gets knitted
+    scarves.
+  sources:
+    - https://magyarnemzet.hu/kultura/2024/10/kolodko-mihaly-szobrai-seo
+    - https://funzine.hu/2022/11/13/goodapest/oszi-seta-a-budai-rakpart-miniszobrainak-nyomaban/
+    - github.com/Enriquesilvac/kolodko, index.html
+    - github.com/psorapeter/Kolodko, eletrajz.txt
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+    - a fan's web map (repository unknown)
+    - OpenStreetMap, August 2021
+
+- id: sad-tank
+  title: Sad Tank
+  localTitle: Szomorú tank
+  subject: tank with a drooping gun
+  category: history
+  district: budapest-1
+  address: Bem rakpart 27
+  position: 47.505437, 19.03948
+  accuracyMetres: 10
+  access: street
+  year: 2017
+  status: active
+  emblem: tank
+  spot: >-
+    On the upper quay beside the Kossuth Bridge memorial stone, opposite Parliament.
+  description: >-
+    A toy-sized tank sits opposite Parliament with its gun hanging limp, no danger to anyone. It
+    recalls the 1956 revolution and carries that year's slogan telling the Russians to go home. The
+    Rubik's Cube is a minute's walk to the south.
+  sources:
+    - github.com/Enriquesilvac/kolodko, index.html
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
+    - https://magyarnemzet.hu/kultura/2024/10/kolodko-mihaly-szobrai-seo
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+    - a fan's web map (repository unknown)
+    - github.com/Balogh-Kristof/kolodko_project, kepek/krisztian/tank.jpg (EXIF GPS)
+    - OpenStreetMap, August 2021
+
+- id: rubiks-cube
+  title: Rubik's Cube
+  localTitle: Rubik-kocka
+  subject: the Hungarian puzzle cube
+  category: culture
+  district: budapest-1
+  address: Bem rakpart at Vám utca, south of Batthyány tér
+  position: 47.504768, 19.039665
+  accuracyMetres: 10
+  access: street
+  year: 2019
+  status: active
+  emblem: cube
+  spot: >-
+    On the side of a stairway going down from the upper quay to the lower one.
+  description: >-
+    Someone seems to have dropped a puzzle on the way down to the river. This salute to Ernő Rubik's
+    cube is caught in mid-tumble on the steps, with Parliament straight across the water.
+  sources:
+    - https://funzine.hu/en/2024/11/23/goodapest-en-2/mini-statue-hopping-best-of-mihaly-kolodkos-work-in-budapest
+    - github.com/Enriquesilvac/kolodko, index.html
+    - https://hirmagazin.eu/rejto-jeno-klasszikusanak-es-noe-barkajanak-miniszobra-bukkant-fel-budapest-utcain/?amp=1
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+    - a fan's web map (repository unknown)
+    - a German-language quest game's location table, July 2026 (repository unknown)
+    - OpenStreetMap, August 2021
+
+- id: checkered-eared-rabbit
+  title: Rabbit with Checkered Ears
+  localTitle: A kockásfülű nyúl
+  subject: cartoon rabbit with a spyglass
+  category: fairy tale
+  district: budapest-1
+  address: Szent György tér, Buda Castle
+  position: 47.497577, 19.038758
+  accuracyMetres: 10
+  access: street
+  year: 2018
+  status: active
+  emblem: rabbit
+  spot: >-
+    On the stone wall beside the upper funicular station, facing the Chain Bridge.
+  description: >-
+    The hero of a 1970s cartoon from the Pannónia studio has been scanning the city through a
+    spyglass since November 2018. He is among the easiest of the statues to spot, which makes him a
+    fine first find.
+  visitorNote: >-
+    Go to the top of the funicular, not the bottom.
+  editorNote: >-
+    One fan map shows it at the lower funicular station. That is wrong: it is at the top.
+  sources:
+    - https://funzine.hu/sl/2024/02/21/kult/najmanjsi-junaki-budimpeste-7-mini-kipov-ki-vas-vabijo-na-sprehod-in-raziskovanje-mesta/
+    - github.com/Enriquesilvac/kolodko, index.html
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
+    - https://www.bpeletetazeveknek.org/post/gerillaszobr%C3%A1szat
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+    - a fan's web map (repository unknown)
+    - OpenStreetMap, August 2021
+
+- id: no-compote
+  title: No Compote
+  localTitle: Nincs kompót
+  subject: soldier hiding in a pantry
+  category: history
+  district: budapest-1
+  address: Friedrich Born rakpart, opposite Várkert Bazár
+  position: 47.494984, 19.043118
+  accuracyMetres: 20
+  access: street
+  year: 2022
+  status: active
+  emblem: mason-jar
+  spot: >-
+    Set between the stones of the quay wall, behind a tiny door; hard to spot.
+  description: >-
+    Open the tiny door in the quay wall and you will find a Russian soldier sitting in the pantry.
+    The scene quotes the 1965 comedy The Corporal and the Others, whose catchphrase warns that the
+    Russians are already in there. He moved in during September 2022.
+  editorNote: >-
+    Two news items date it to September 2022; one student page says 2021.
+  sources:
+    - https://funzine.hu/2022/11/13/goodapest/oszi-seta-a-budai-rakpart-miniszobrainak-nyomaban/
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
+    - github.com/gkp332/szobrok-, szobor.md
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+
+- id: ratatouille-rat
+  title: Ratatouille Rat
+  localTitle: Lecsó
+  subject: Remy the rat as a graffiti artist
+  category: pop culture
+  district: budapest-1
+  address: Döbrentei tér quay, Buda foot of Elisabeth Bridge
+  position: 47.490246, 19.047088
+  accuracyMetres: 30
+  access: street
+  year: 2021
+  status: active
+  emblem: rat
+  spot: >-
+    On the riverside wall just north of the bridge; look for the word Lecsó.
+  description: >-
+    Remy, the cooking rat of the Pixar film, has taken up graffiti and is caught with the spray can
+    in his paw. The word to look for is Lecsó, which is both the film's Hungarian title and a pepper
+    stew. He has been at it since August 2021.
+  sources:
+    - https://funzine.hu/2022/11/13/goodapest/oszi-seta-a-budai-rakpart-miniszobrainak-nyomaban/
+    - https://funzine.hu/sl/2024/02/21/kult/najmanjsi-junaki-budimpeste-7-mini-kipov-ki-vas-vabijo-na-sprehod-in-raziskovanje-mesta/
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+    - a fan's web map (repository unknown)
+
+- id: swinging-vuk
+  title: Swinging Vuk
+  localTitle: Himbálózó Vuk
+  subject: fox cub riding a bomb
+  category: fairy tale
+  district: budapest-1
+  address: Szent Gellért rakpart, behind Rudas Baths
+  position: 47.489123, 19.046878
+  accuracyMetres: 60
+  access: street
+  year: 2023
+  status: active
+  emblem: fox
+  spot: >-
+    Hanging on the Gellért Hill rock face at the spring cave.
+  description: >-
+    Vuk, the fox cub of István Fekete's novel and the 1981 cartoon, swings from the rock face on a
+    bomb. People have disagreed about what it means since he arrived in January 2023, so bring a
+    theory of your own.
+  visitorNote: >-
+    The pin marks the spring plaque on the rock face, not the figure.
+  editorNote: >-
+    The pin marks the spring plaque on the rock face, not the figure. Confirm on site.
+  sources:
+    - https://funzine.hu/sl/2024/02/21/kult/najmanjsi-junaki-budimpeste-7-mini-kipov-ki-vas-vabijo-na-sprehod-in-raziskovanje-mesta/
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - https://thatch.co/guide/1tlqkfd84vci5/view
+    - OpenStreetMap, July 2026
+
+- id: buda-dog-market
+  title: Dog Market in Buda
+  localTitle: Egyszer volt Budán kutyavásár
+  subject: four small dog sculptures
+  category: fairy tale
+  district: budapest-1
+  address: Batthyány utca 26, corner of Hattyú utca
+  position: 47.507168, 19.031716
+  accuracyMetres: 20
+  access: street
+  year: 2022
+  status: active
+  emblem: sitting-dog
+  spot: >-
+    Four pieces spread along the stone parapet of a pocket park.
+  description: >-
+    In the tale of King Matthias the dog market was held only once, but on this parapet it never
+    closes. There are four pieces to find, one of them a basket of puppies. See if you can pick out
+    the puli, the vizsla and the king's portrait on the stone.
+  sources:
+    - https://mybuda.hu/lattatok-mar-a-varosszerte-hires-uj-es-ujjnyi-budai-kutyakat
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
+    - http://www.retro.co.za/blog/?p=5257
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+    - a fan's web map (repository unknown)
+
+- id: mekk-elek
+  title: Mekk Elek the Handyman
+  localTitle: Mekk Elek
+  subject: puppet goat handyman
+  category: fairy tale
+  district: budapest-2
+  address: Széll Kálmán tér
+  position: 47.506803, 19.025449
+  accuracyMetres: 10
+  access: street
+  year: 2018
+  status: active
+  emblem: goat
+  spot: >-
+    At the foot of the stairs towards the castle; left of the metro exit, over the crossing.
+  description: >-
+    The bungling goat of a Hungarian puppet series has set up as a handyman at the foot of the
+    stairs, all 15 to 20 cm of him. His sign is a nod to the days when this was Moscow Square. The
+    first cast was stolen, so this one goes by the nickname 2.0.
+  editorNote: >-
+    The first cast was stolen in June 2018 and replaced in July 2018.
+  sources:
+    - https://papageno.hu/intermezzo/2018/07/ujra-teljes-letszamban-lathatok-a-legismertebb-magyar-mesefigurak-szobrai-budapesten-video
+    - https://magyarnemzet.hu/kultura/2024/10/kolodko-mihaly-szobrai-seo
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - github.com/psorapeter/Kolodko, eletrajz.txt
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+    - a fan's web map (repository unknown)
+    - OpenStreetMap, August 2021
+
+- id: paddington-and-bear
+  title: Paddington and Masha's Bear
+  localTitle: Paddington (Medve utca)
+  subject: two storybook bears
+  category: fairy tale
+  district: budapest-2
+  address: Medve utca, corner of Vitéz utca
+  position: 47.509062, 19.035873
+  accuracyMetres: 10
+  access: street
+  year: 2024
+  status: active
+  emblem: bear-face
+  spot: >-
+    On the guard rail around a street tree.
+  description: >-
+    Medve utca means Bear Street, and one Christmas Eve it gained two. Paddington, who is British,
+    sits on the belly of his Russian colleague from Masha and the Bear.
+  editorNote: >-
+    The Hungarian title is our description, not an official name.
+  sources:
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - https://www.newsgram.com/art/2023/07/14/small-wonder-the-ukrainian-sculptor-having-an-outsized-impact-on-budapest
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+    - a fan's web map (repository unknown)
+
+- id: wind-up-trabant
+  title: Wind-up Trabant
+  localTitle: Felhúzható Trabant
+  subject: limestone toy Trabant
+  category: history
+  district: budapest-2
+  address: Angelo Rotta rakpart, Buda foot of Margaret Bridge
+  position: 47.514878, 19.039494
+  accuracyMetres: 20
+  access: street
+  year: 2022
+  status: active
+  emblem: city-car
+  spot: >-
+    On the stone parapet of the promenade.
+  description: >-
+    East Germany's people's car becomes a clockwork toy, carved from limestone with a key in its
+    side. Winding would not get it far, as it has no wheels. It has been parked here since April
+    2022.
+  visitorNote: >-
+    It is at the Buda end of the bridge, not the Pest end.
+  editorNote: >-
+    One fan app shows it on the Pest side. That is wrong: it is in Buda.
+  sources:
+    - https://kulturazo.hu/component/content/article/84-uti-celok/165-trabant-parkol-a-parton?Itemid=437
+    - https://player.hu/eletmod/trabant-kolodko
+    - https://magyarnemzet.hu/kultura/2024/10/kolodko-mihaly-szobrai-seo
+    - https://de.trip.com/things-to-do/detail/97830181
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+
+- id: queen-elizabeth
+  title: Empire (Queen Elizabeth II)
+  localTitle: II. Erzsébet királynő
+  subject: the Queen on a yellow submarine
+  category: pop culture
+  district: budapest-2
+  address: Millenáris Park
+  position: 47.511389, 19.024906
+  accuracyMetres: 250
+  access: street
+  status: active
+  emblem: submarine
+  description: >-
+    Hat on and handbag at the ready, the Queen stands on top of a Yellow Submarine. Her unusual
+    transport is a reminder of the royal honours given to the Beatles.
+  visitorNote: >-
+    The exact spot is unknown: the pin is the middle of the park.
+  editorNote: >-
+    Known from one fan app, which names only the park, so the pin is the middle of the park. That
+    app calls it Empire; the Hungarian title is our description.
+  sources:
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - OpenStreetMap, August 2021 (streets and buildings, used to place the pin)
+
+- id: pasaret-florists
+  title: Aunt Aranka and Uncle Béla
+  localTitle: Aranka néni és Béla bácsi
+  subject: flower-seller couple
+  category: culture
+  district: budapest-2
+  address: Pasaréti tér
+  position: 47.52351, 18.993081
+  accuracyMetres: 20
+  access: street
+  year: 2022
+  status: active
+  emblem: flowers
+  spot: >-
+    On a concrete flower by the bus 29 stop, opposite the church.
+  description: >-
+    For decades a couple sold flowers on this square. The neighbourhood's tribute keeps Aunt Aranka
+    and Uncle Béla here still, two bronze figures on a concrete bloom.
+  sources:
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - https://funzine.hu/tag/kolodko-mihaly/page/2
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+
+- id: in-vino-veritas
+  title: In Vino Veritas
+  localTitle: In vino veritas
+  subject: drunk Roman legionary
+  category: history
+  district: budapest-3
+  address: Military amphitheatre, Pacsirtamező utca / Nagyszombat utca
+  position: 47.532907, 19.039555
+  accuracyMetres: 30
+  access: street
+  status: active
+  emblem: amphora
+  spot: >-
+    At the amphitheatre ruins, eastern side.
+  description: >-
+    The jug is empty and the Roman legionary is tipsy, so the case is easily solved. Look for the
+    signature on the crest of his helmet. He is said to have a twin in Pula.
+  sources:
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - github.com/psorapeter/Kolodko, eletrajz.txt
+    - a fan's web map (repository unknown)
+
+- id: chuck-norris
+  title: Chuck Norris, Tied Up
+  localTitle: Chuck Norris
+  subject: action hero in ropes
+  category: pop culture
+  district: budapest-4
+  address: Megyeri Bridge, Pest end
+  position: 47.604961, 19.096959
+  accuracyMetres: 30
+  access: street
+  year: 2024
+  status: active
+  emblem: rope-coil
+  spot: >-
+    On the southern footway, by the glass sign reading Pest.
+  description: >-
+    Chuck Norris was a favourite in the online vote to name this bridge, but the rules would not
+    allow it. On 1 April 2024 he made it on to the bridge after all, trussed up in ropes.
+  sources:
+    - https://funzine.hu/sl/2025/01/23/utazas/5-briljantnih-kolodkovih-skulptur-iz-preteklega-leta-ki-jih-je-vredno-obiskati-v-budimpesti-in-okolici/
+    - https://hungary.postsen.com/local/371884/CHUCK-NORRIS-IS-TIED-IN-A-TUNGSTEN-ON-THE-MEYERI-BRIDGE.html
+    - https://www.elperiodico.com/es/barcelona/20260204/chuck-norris-rana-gustavo-caballe-mercury-barcelona-budapest-126446170
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+
+- id: dead-squirrel
+  title: Dead Squirrel
+  localTitle: Halott mókus
+  subject: squirrel crime scene
+  category: pop culture
+  district: budapest-5
+  address: Falk Miksa utca at Szent István körút
+  position: 47.512671, 19.048969
+  accuracyMetres: 10
+  access: street
+  year: 2018
+  status: active
+  emblem: squirrel
+  spot: >-
+    On the pavement at the foot of an electrical cabinet, behind the Columbo statue.
+  description: >-
+    A squirrel lies inside a crime-scene outline, a pistol in its paw. Luckily Columbo is standing
+    right next to it. The detective is another sculptor's work, but now he has a case.
+  editorNote: >-
+    A public-art register dates it to 4 June 2018; one essay says 2017.
+  sources:
+    - https://romancherevko.medium.com/mykhailo-kolodko-sculpting-cultural-codes-provoking-inspiring-e4329f7c77cf
+    - https://semmelweis.hu/hok/en/2021/04/02/easter-challenge/
+    - github.com/Hunrise/Kolodko-project, szobrok.md
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+    - a fan's web map (repository unknown)
+    - a German-language quest game's location table, July 2026 (repository unknown)
+    - OpenStreetMap, August 2021
+
+- id: ushanka-returns
+  title: The Ushanka Returns
+  localTitle: Usánka visszatér
+  subject: fur hat with frog legs
+  category: history
+  district: budapest-5
+  address: Id. Antall József rakpart
+  position: 47.509357, 19.045336
+  accuracyMetres: 15
+  access: street
+  year: 2023
+  status: active
+  emblem: ushanka
+  spot: >-
+    On the stone river steps behind the Parliament Visitor Centre.
+  description: >-
+    The fur hat that was thrown into the Danube in 2019 did not stay there. It grew frog's legs, and
+    on 9 May 2023 it climbed out on to the river steps.
+  visitorNote: >-
+    Take care on the steps by the water. It is probably out of reach in a flood.
+  editorNote: >-
+    It sits on steps by the water. Warn visitors to take care; it is probably out of reach in a
+    flood.
+  sources:
+    - https://funzine.hu/2023/07/11/goodapest/izgalmas-setautvonalon-fedezhetjuk-fel-kolodko-mihaly-legujabb-miniszobrait/
+    - github.com/psorapeter/Kolodko, usanka.txt
+    - https://funzine.hu/2023/05/11/goodapest/a-duna-partra-maszott-ki-a-vizbol-kolodko-mihaly-legujabb-miniszobra
+    - github.com/psorapeter/Kolodko, index.html
+    - a fan's web map (repository unknown)
+
+- id: ushanka
+  title: Ushanka
+  localTitle: Usánka
+  subject: Soviet fur hat on a cushion
+  category: history
+  district: budapest-5
+  address: Szabadság tér 15
+  position: 47.505076, 19.049972
+  accuracyMetres: 15
+  access: street
+  year: 2019
+  status: removed
+  emblem: ushanka
+  spot: >-
+    It was on the park fence where the Axe now lies.
+  description: >-
+    A fur hat with a red star lay here on a ceremonial cushion, to say that Russian influence
+    lingers. It lasted only a few days before an MP hacked it off and threw it into the Danube. The
+    story goes on with The Axe and The Ushanka Returns.
+  visitorNote: >-
+    Knocked off and thrown in the Danube on 25 November 2019. The Axe now lies on the same spot.
+  editorNote: >-
+    Knocked off and thrown in the Danube on 25 November 2019. The Axe now lies on the same spot, so
+    the two pins overlap.
+  sources:
+    - github.com/psorapeter/Kolodko, usanka.txt
+    - https://index.hu/kultur/2020/01/03/kolodko-mihaly-szobor-usanka-mi-hazank-mozgalom-kisbalta/
+    - https://www.newsgram.com/art/2023/07/14/small-wonder-the-ukrainian-sculptor-having-an-outsized-impact-on-budapest
+    - github.com/psorapeter/Kolodko, index.html
+
+- id: axe
+  title: The Axe
+  localTitle: Balta
+  subject: axe on a cushion
+  category: history
+  district: budapest-5
+  address: Szabadság tér 15
+  position: 47.505012, 19.049993
+  accuracyMetres: 10
+  access: street
+  year: 2020
+  status: active
+  emblem: hatchet
+  spot: >-
+    On top of the park fence opposite the gate of number 15, between Vécsey utca and Honvéd utca.
+  description: >-
+    When the Ushanka was destroyed, the sculptor answered with a statue of the tool that did it. The
+    axe has rested here since January 2020, on the same kind of cushion as its victim.
+  sources:
+    - github.com/psorapeter/Kolodko, balta.txt
+    - https://index.hu/kultur/2020/01/03/kolodko-mihaly-szobor-usanka-mi-hazank-mozgalom-kisbalta/
+    - github.com/Hunrise/Kolodko-project, szobrok.md
+    - https://funzine.hu/2023/07/11/goodapest/izgalmas-setautvonalon-fedezhetjuk-fel-kolodko-mihaly-legujabb-miniszobrait/
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+    - github.com/psorapeter/Kolodko, index.html
+    - a fan's web map (repository unknown)
+    - github.com/davutayd/MonuTell, src/data/monuments.js (at 3432c98^)
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - OpenStreetMap, August 2021
+
+- id: kermit
+  title: Kermit the Frog
+  localTitle: Breki
+  subject: Muppet frog
+  category: pop culture
+  district: budapest-5
+  address: Szabadság tér 10
+  position: 47.503881, 19.050233
+  accuracyMetres: 10
+  access: street
+  year: 2017
+  status: active
+  emblem: frog
+  spot: >-
+    At ankle height at the foot of a green iron park fence, across from the Hütte café.
+  description: >-
+    The host of The Muppet Show sits at ankle height, not far from the old state television
+    building. He has had to be fixed back in place after attempts to steal him. Come in winter and
+    you will often find him in a scarf.
+  editorNote: >-
+    Two fan maps put it 35-95 m further east; four other sources agree on this pin.
+  sources:
+    - github.com/Hunrise/Kolodko-project, szobrok.md
+    - github.com/psorapeter/Kolodko, breki.txt
+    - github.com/Enriquesilvac/kolodko, index.html
+    - https://semmelweis.hu/hok/en/2021/04/02/easter-challenge/
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
+    - github.com/psorapeter/Kolodko, index.html
+    - github.com/davutayd/MonuTell, src/data/monuments.js (at 3432c98^)
+    - OpenStreetMap, August 2021
+
+- id: susu-dragon
+  title: Süsü the Dragon
+  localTitle: Süsü (Bodrogi Gyula)
+  subject: actor in a dragon costume
+  category: fairy tale
+  district: budapest-5
+  address: Szabadság tér, former Hungarian Television building
+  position: 47.50366, 19.049671
+  accuracyMetres: 20
+  access: street
+  year: 2020
+  status: active
+  emblem: dragon-head
+  spot: >-
+    Fixed to the building.
+  description: >-
+    Süsü is the one-headed dragon of a puppet series that began in 1977, and here he lifts that one
+    head off. Underneath is Gyula Bodrogi, the actor who gave him his voice. The piece went up in
+    April 2020.
+  visitorNote: >-
+    May be gone: it was mapped in August 2021, but guides from 2026 leave it out.
+  editorNote: >-
+    May be gone: it was on the map in August 2021, but three guides from 2026 leave it out. We found
+    no report of removal or theft. Check on site before adding it to a walk.
+  sources:
+    - https://www.borsonline.hu/aktualis/2020/04/bodrogi-gyula-nem-hasonlit-ram-a-susu-szobor
+    - http://budnews.hu/news/Culture/1635/hungarian-cartoon-character-gets-mini-statue-in-budapest
+    - OpenStreetMap, August 2021
+
+- id: lunar-rover
+  title: Lunar Rover
+  localTitle: Holdjáró
+  subject: astronaut in a moon buggy
+  category: history
+  district: budapest-5
+  address: Hold utca 12, corner of Aulich utca
+  position: 47.505784, 19.05224
+  accuracyMetres: 10
+  access: street
+  year: 2019
+  status: active
+  emblem: astronaut-helmet
+  spot: >-
+    On top of a round concrete bollard.
+  description: >-
+    Hold utca means Moon Street, so a round bollard plays the Moon and an astronaut drives across
+    it. The buggy honours Ferenc Pavlics, who worked on the wheels of the Apollo rover.
+  sources:
+    - github.com/psorapeter/Kolodko, holdjaro.txt
+    - github.com/Hunrise/Kolodko-project, szobrok.md
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+    - github.com/psorapeter/Kolodko, index.html
+    - a fan's web map (repository unknown)
+    - OpenStreetMap, August 2021
+
+- id: money-blower
+  title: Money Blower
+  subject: worker blowing away banknotes
+  category: history
+  district: budapest-5
+  address: Hold utca at Bank utca, National Bank
+  position: 47.503411, 19.052526
+  accuracyMetres: 40
+  access: street
+  year: 2026
+  status: active
+  emblem: banknote
+  spot: >-
+    On the fence at the bank's corner.
+  description: >-
+    At the corner of the National Bank, a worker scatters pengő notes with a leaf blower. The scene
+    recalls the hyperinflation of 1946, and it appeared in July 2026 to mark the forint's
+    anniversary.
+  visitorNote: >-
+    The pin marks the street corner, not the figure.
+  editorNote: >-
+    The pin marks the street corner, not the figure. Guides name the corner of Hold utca with Bank
+    utca or with Szabadság tér; on the map these are one junction.
+  sources:
+    - github.com/Enriquesilvac/kolodko, index.html
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
+    - OpenStreetMap, August 2021 (streets and buildings, used to place the pin)
+
+- id: mr-beans-teddy
+  title: Mr. Bean's Teddy
+  localTitle: Mr. Bean mackója
+  subject: the TV teddy bear
+  category: pop culture
+  district: budapest-5
+  address: Harmincad utca 6
+  position: 47.497455, 19.051484
+  accuracyMetres: 10
+  access: street
+  year: 2020
+  status: active
+  emblem: bear-head
+  spot: >-
+    On the wall beside the entrance of the former British Embassy.
+  description: >-
+    The British Embassy left this building in 2017, after some 70 years. In November 2020 Mr. Bean's
+    toy bear turned up beside the door, and he also answers to the name of the Brexit teddy.
+  sources:
+    - https://funzine.hu/en/2024/11/23/goodapest-en-2/mini-statue-hopping-best-of-mihaly-kolodkos-work-in-budapest
+    - github.com/gkp332/szobrok-, szobor.md
+    - http://www.retro.co.za/blog/?p=5257
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+    - a fan's web map (repository unknown)
+    - OpenStreetMap, August 2021
+
+- id: balloon-dog
+  title: Balloon Dog (Libido)
+  localTitle: Lufikutya (Libido)
+  subject: balloon dog and bone
+  category: pop culture
+  district: budapest-5
+  address: Dunakorzó, by the InterContinental hotel
+  position: 47.497368, 19.047444
+  accuracyMetres: 10
+  access: street
+  year: 2019
+  status: active
+  emblem: balloon-dog
+  spot: >-
+    Between the posts of the promenade railing, opposite the Corso restaurant.
+  description: >-
+    Between the posts of the promenade railing, a balloon dog noses at a bone. It is a wink at Jeff
+    Koons, with a second one for Budapest-born Ilona Staller.
+  sources:
+    - github.com/Enriquesilvac/kolodko, index.html
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - https://hirmagazin.eu/rejto-jeno-klasszikusanak-es-noe-barkajanak-miniszobra-bukkant-fel-budapest-utcain/?amp=1
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+    - a fan's web map (repository unknown)
+    - OpenStreetMap, August 2021
+
+- id: dirty-fred
+  title: Dirty Fred the Captain
+  localTitle: Piszkos Fred, a kapitány
+  subject: pulp-novel sea captain
+  category: culture
+  district: budapest-5
+  address: Széchenyi István tér, edge of Id. Antall József rakpart
+  position: 47.500877, 19.045907
+  accuracyMetres: 70
+  access: street
+  year: 2025
+  status: active
+  emblem: captain-hat-profile
+  spot: >-
+    On a stone block by the Academy of Sciences.
+  description: >-
+    The rogue captain of Jenő Rejtő's novels has come ashore by the Academy of Sciences, bringing a
+    ship's crate with him. He turned up in the last days of the year, 85 years after the book of
+    1940.
+  visitorNote: >-
+    The pin marks the stretch of quay by the Academy. The stone block may be on either side of the
+    road.
+  editorNote: >-
+    The pin marks the stretch of quay by the Academy; we do not know which side of the road the
+    stone block is on. The year is worked out from a news item (85 years after 1940).
+  sources:
+    - https://www.grantv.hu/index.php/hirek-3/128-dunakanyar/3387-piszkos-fred-a-kapitany-letelepedett-a-pesti-rakpart-egyik-kotoembjere
+    - github.com/Enriquesilvac/kolodko, index.html
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
+    - OpenStreetMap, August 2021 (streets and buildings, used to place the pin)
+
+- id: pinocchio
+  title: Pinocchio
+  localTitle: Pinokkió
+  subject: long-nosed puppet
+  category: fairy tale
+  district: budapest-5
+  address: Széchenyi István tér, tram 2 stop
+  position: 47.500769, 19.046013
+  accuracyMetres: 30
+  access: street
+  year: 2026
+  status: active
+  emblem: puppet
+  spot: >-
+    Hanging at the river-side tram stop.
+  description: >-
+    His nose grows with every lie, and here it is very long indeed. The puppet has been hanging
+    about at the tram stop since July 2026.
+  visitorNote: >-
+    The pin marks the river-side tram platform, not the figure.
+  editorNote: >-
+    The pin marks the river-side tram platform, not the figure. Two guides name this stop; one fan
+    app shows Vigadó tér, which we did not follow.
+  sources:
+    - github.com/Enriquesilvac/kolodko, index.html
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - OpenStreetMap, August 2021 (streets and buildings, used to place the pin)
+    - BKK (Budapest transport) stop list, in github.com/budaidev/RealEstate, data/bkk/stops.txt
+
+- id: skala-kope
+  title: Skála Kópé
+  localTitle: Skála Kópé
+  subject: department-store mascot
+  category: pop culture
+  district: budapest-6
+  address: Nyugati tér
+  position: 47.509954, 19.056062
+  accuracyMetres: 20
+  access: street
+  year: 2022
+  status: active
+  emblem: shopping-bag
+  spot: >-
+    On the edge of a flower bed facing the former Skála Metró entrance.
+  description: >-
+    In the 1980s he was the advertising mascot of the Skála stores; now he lounges on a deckchair,
+    wearing his red heart outside his chest. He was announced on 1 April 2022.
+  editorNote: >-
+    One fan map shows it 85 m north, by the station; written descriptions support this pin.
+  sources:
+    - https://fidelio.hu/vizual/a-nyugatinal-bukkant-fel-a-legujabb-kolodko-miniszobor-170104.html
+    - github.com/Hunrise/Kolodko-project, szobrok.md
+    - github.com/Enriquesilvac/kolodko, index.html
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+    - a fan's web map (repository unknown)
+
+- id: theodor-herzl
+  title: Theodor Herzl
+  localTitle: Herzl Tivadar
+  subject: Herzl with a bicycle
+  category: history
+  district: budapest-7
+  address: Dohány utca at Károly körút
+  position: 47.495792, 19.059304
+  accuracyMetres: 10
+  access: street
+  year: 2018
+  status: active
+  emblem: dutch-bike
+  spot: >-
+    On a trolleybus pole by the crossing, about eye level.
+  description: >-
+    The father of political Zionism was born in 1860, next to the Great Synagogue. On 25 October
+    2018 he came back in miniature, bringing a bicycle.
+  sources:
+    - github.com/krinyoo1/Kolodk-Mih-ly, Kolodk-Mih-ly-1.2/markdown/szobrok.md
+    - github.com/Enriquesilvac/kolodko, index.html
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
+    - OpenStreetMap, August 2021
+
+- id: diver
+  title: The Diver and the Key
+  localTitle: Búvár és a kulcs
+  subject: deep-sea diver with a key
+  category: culture
+  district: budapest-7
+  address: Dohány utca 53, corner of Osvát utca
+  position: 47.498981, 19.070747
+  accuracyMetres: 10
+  access: street
+  year: 2019
+  status: active
+  emblem: diving-helmet
+  spot: >-
+    On top of a hydrant beside the New York Café.
+  description: >-
+    Legend has it that writers threw the key of the New York Café into the Danube so that it could
+    never shut, and Ferenc Molnár usually gets the blame. Now a deep-sea diver has fished it out.
+  visitorNote: >-
+    If it is not on the hydrant, look on the wall.
+  editorNote: >-
+    A public-art register dates it to 28 August 2019; one student page says 2014. One guide says it
+    is on the wall rather than a hydrant.
+  sources:
+    - github.com/Hunrise/Kolodko-project, szobrok.md
+    - github.com/Enriquesilvac/kolodko, index.html
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+    - a fan's web map (repository unknown)
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - OpenStreetMap, August 2021
+
+- id: fourteen-carat-car
+  title: The Fourteen-Carat Car
+  localTitle: A tizennégy karátos autó
+  subject: roadster from a novel
+  category: culture
+  district: budapest-7
+  address: Hevesi Sándor tér
+  position: 47.503674, 19.072577
+  accuracyMetres: 15
+  access: street
+  year: 2019
+  status: active
+  emblem: race-car
+  spot: >-
+    On the brick edge of a flower bed in front of the Pesti Magyar Színház.
+  description: >-
+    The title car of a Jenő Rejtő novel has pulled up near the writer's birthplace, gilded windows
+    and all. At over half a metre long, it is a giant by this sculptor's standards.
+  sources:
+    - https://hirmagazin.eu/rejto-jeno-klasszikusanak-es-noe-barkajanak-miniszobra-bukkant-fel-budapest-utcain/?amp=1
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - http://www.retro.co.za/blog/?p=5257
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+    - a fan's web map (repository unknown)
+    - OpenStreetMap, August 2021
+
+- id: noahs-ark
+  title: Noah's Ark
+  localTitle: Noé bárkája
+  subject: the ark
+  category: culture
+  district: budapest-7
+  address: Bethlen Gábor tér
+  position: 47.503591, 19.078912
+  accuracyMetres: 30
+  access: street
+  year: 2019
+  status: active
+  emblem: peace-dove
+  spot: >-
+    On a stone post at the corner of the garden facing the bike station.
+  description: >-
+    Between a synagogue and the veterinary university is just the place for an ark, and this one
+    came to rest here on 28 August 2019. Peer through its windows to find the rainbow.
+  visitorNote: >-
+    Maps disagree by up to 50 m. Start at the garden's south-west corner.
+  editorNote: >-
+    Maps disagree by up to 50 m. The pin is the south-west corner of the garden, which fits the
+    description best. Confirm on site.
+  sources:
+    - https://hirmagazin.eu/rejto-jeno-klasszikusanak-es-noe-barkajanak-miniszobra-bukkant-fel-budapest-utcain/?amp=1
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - http://www.retro.co.za/blog/?m=202506
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
+    - a fan's web map (repository unknown)
+    - OpenStreetMap, August 2021
+
+- id: hanna-szenes
+  title: Hanna Szenes
+  localTitle: Szenes Hanna
+  subject: poet and parachutist
+  category: history
+  district: budapest-7
+  address: Szenes Hanna park
+  position: 47.505519, 19.071756
+  accuracyMetres: 10
+  access: street
+  year: 2020
+  status: active
+  emblem: parachute
+  spot: >-
+    On the fence at a corner of the park.
+  description: >-
+    Hanna Szenes, a poet born in Budapest, parachuted into occupied Europe and was executed in 1944,
+    aged 23. Here she leaps over a limestone map of Hungary. The figure was placed on Women's Day
+    2020.
+  sources:
+    - https://funzine.hu/sl/2025/02/26/kult/9-mini-kipov-ki-cakajo-na-odkritje-v-budimpesti-navdihnjena-z-zgodovinsko-osebnostjo/
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - http://www.retro.co.za/blog/?m=202506
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
+    - OpenStreetMap, August 2021
+
+- id: rezso-seress
+  title: Rezső Seress
+  localTitle: Seress Rezső
+  subject: composer of Gloomy Sunday
+  category: culture
+  district: budapest-7
+  address: Akácfa utca 38
+  position: 47.499829, 19.065861
+  accuracyMetres: 15
+  access: street
+  year: 2019
+  status: active
+  emblem: pianist
+  spot: >-
+    On the left side of the Kispipa restaurant's front.
+  description: >-
+    The man who wrote Gloomy Sunday was for years the house pianist of this restaurant in the old
+    Jewish quarter. Now he has a place on its front.
+  sources:
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+    - OpenStreetMap, August 2021
+
+- id: winnie-the-pooh
+  title: Winnie the Pooh
+  localTitle: Micimackó
+  subject: the honey-loving bear
+  category: fairy tale
+  district: budapest-7
+  address: Damjanich utca 27
+  position: 47.507679, 19.078633
+  accuracyMetres: 15
+  access: street
+  year: 2023
+  status: active
+  emblem: honeypot
+  spot: >-
+    On the facade of Frigyes Karinthy's birthplace.
+  description: >-
+    Pooh stretches upward on the house where Frigyes Karinthy was born. He has good reason to call:
+    Karinthy made the Hungarian version of the book and gave the bear his Hungarian name, Micimackó.
+  visitorNote: >-
+    The pin marks the street front of the house, not the figure.
+  editorNote: >-
+    The pin marks the street front of the house; the sources give only the address.
+  sources:
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+    - OpenStreetMap, August 2021 (streets and buildings, used to place the pin)
+
+- id: garfield
+  title: Garfield
+  localTitle: Garfield
+  subject: comic-strip cat
+  category: pop culture
+  district: budapest-7
+  address: Opposite Dembinszky utca 2
+  position: 47.504294, 19.075844
+  accuracyMetres: 20
+  access: street
+  year: 2023
+  status: active
+  emblem: cat
+  spot: >-
+    A small relief on the Veterinary University's rear brick fence.
+  description: >-
+    For his 45th birthday the comic-strip cat got a spot on the Veterinary University's fence.
+    Unusually for this sculptor, he is painted in colour. Noah's Ark lies across the campus.
+  sources:
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
+    - http://www.retro.co.za/blog/?m=202506
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+
+- id: miksa-roth
+  title: Miksa Róth
+  localTitle: Róth Miksa
+  subject: stained-glass master
+  category: culture
+  district: budapest-7
+  address: Róth Miksa Memorial House, Nefelejcs utca
+  position: 47.503442, 19.081112
+  accuracyMetres: 25
+  access: indoors
+  status: active
+  emblem: window
+  spot: >-
+    Indoors, in the ground-floor study.
+  description: >-
+    Hungary's best-known glass artist made windows for Parliament, but here he holds an empty frame
+    and waits for an idea. He is quite at home, having lived in this house for 33 years.
+  visitorNote: >-
+    Inside a museum: opening hours apply, and probably a ticket.
+  editorNote: >-
+    Inside a museum: opening hours apply, and probably a ticket.
+  sources:
+    - https://www.errearra.org/blog/page/19
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - OpenStreetMap, July 2026
+
+- id: harry-houdini
+  title: Harry Houdini
+  localTitle: Harry Houdini
+  subject: escape artist
+  category: culture
+  district: budapest-7
+  address: K11 cultural centre, Király utca 11
+  position: 47.498796, 19.058141
+  accuracyMetres: 20
+  access: indoors
+  status: active
+  emblem: manacles
+  spot: >-
+    Indoors, in the lobby.
+  description: >-
+    The escape artist was born in Budapest in 1874, and he has yet to get out of this lobby. He is
+    one of the few pieces kept indoors, and has a companion in Uzhhorod.
+  visitorNote: >-
+    Indoors: it can be seen only while the centre is open.
+  editorNote: >-
+    Indoors: it can be seen only while the centre is open.
+  sources:
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - https://ua.igotoworld.com/en/poi_object/88312_skulptura-garri-gudini.htm
+    - OpenStreetMap, August 2021
+
+- id: forward-to-the-past
+  title: Forward to the Past
+  localTitle: Előre a múltba
+  subject: small Trabant-like car
+  category: pop culture
+  district: budapest-8
+  address: Baross tér, in front of Keleti station
+  position: 47.500408, 19.082493
+  accuracyMetres: 80
+  access: street
+  year: 2023
+  status: removed
+  emblem: backward-time
+  description: >-
+    In February 2023 a small car, much like a Trabant, pulled up in front of Keleti station. Its
+    title threw Back to the Future into reverse.
+  visitorNote: >-
+    Reported gone in mid-2025; nobody has confirmed why. The pin marks only the station forecourt.
+  editorNote: >-
+    One visitor reported it gone in mid-2025 and guessed it was stolen; guides from 2026 leave it
+    out. Nobody confirms a theft or says why it went. The pin marks only the station forecourt.
+  sources:
+    - https://funzine.hu/sl/2023/07/18/kult/vznemirljiva-sprehajalna-pot-za-odkrivanje-najnovejsih-mini-skulptur-mihalyja-kolodka/
+    - http://www.retro.co.za/blog/?m=202506
+    - OpenStreetMap, August 2021 (streets and buildings, used to place the pin)
+
+- id: meerkat
+  title: Meerkat
+  localTitle: Szurikáta
+  subject: meerkat with a backpack
+  category: culture
+  district: budapest-8
+  address: Bókay János utca 53, Semmelweis children's clinic
+  position: 47.484105, 19.078593
+  accuracyMetres: 20
+  access: street
+  year: 2022
+  status: active
+  emblem: backpack
+  spot: >-
+    On the clinic's fence.
+  description: >-
+    This meerkat in a hoodie and sunglasses is the mascot of a foundation for children with
+    diabetes, and its backpack stands for their medical kit. It took up its post on 18 September
+    2022, to mark a century of insulin.
+  sources:
+    - https://turizmusonline.hu/cikkek/belfold/hatizsakos_szurikata_a_gyermekklinika_kis_lakoiert.html
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+
+- id: franz-joseph
+  title: Franz Joseph in a Hammock
+  localTitle: Ferenc József (Ferenc Jóska)
+  subject: emperor in a hammock
+  category: history
+  district: budapest-9
+  address: Liberty Bridge, Pest half
+  position: 47.486266, 19.055722
+  accuracyMetres: 20
+  access: street
+  year: 2021
+  status: active
+  emblem: imperial-crown
+  spot: >-
+    On the railing at the Pest tower, on the right when walking from Fővám tér.
+  description: >-
+    Franz Joseph opened this bridge in 1896, and at first it bore his name. Since May 2021 he has
+    been taking it easy here in a hammock, a nod to the car-free Szabihíd summers.
+  visitorNote: >-
+    Take the upstream footway. If he is not at the tower, try a little nearer Pest or mid-bridge.
+  editorNote: >-
+    The pin is at the Pest tower, on the upstream footway. Other maps put it 40 m nearer Pest or
+    mid-bridge. The border of districts V and IX runs along the bridge: the pin is a few metres
+    inside V, but we keep IX, as a city guide lists it.
+  sources:
+    - https://funzine.hu/sl/2025/02/26/kult/9-mini-kipov-ki-cakajo-na-odkritje-v-budimpesti-navdihnjena-z-zgodovinsko-osebnostjo/
+    - github.com/gkp332/szobrok-, szobor.md
+    - github.com/Enriquesilvac/kolodko, index.html
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+    - a fan's web map (repository unknown)
+    - OpenStreetMap, August 2021
+    - OpenStreetMap, July 2026
+
+- id: lisa-simpson
+  title: Lisa Simpson as Joan of Arc
+  localTitle: Jeanne d'Arc (Lisa Simpson)
+  subject: Lisa tied to a stake
+  category: pop culture
+  district: budapest-9
+  address: Fővám tér 13, south corner of Corvinus University
+  position: 47.484656, 19.059268
+  accuracyMetres: 25
+  access: street
+  year: 2024
+  status: active
+  emblem: fleur-de-lys
+  spot: >-
+    Tied to a railing post by the riverside benches, where tram 2 leaves the underpass.
+  description: >-
+    Lisa is painted yellow and tied to a railing post, in a scene from the episode in which she
+    plays Joan of Arc. This is her second cast, which dates from June 2024.
+  visitorNote: >-
+    Older guides send you to Jászai Mari tér, where the original was stolen in 2020.
+  editorNote: >-
+    The 2019 original at Jászai Mari tér was stolen in 2020; older guides still send people there.
+  sources:
+    - https://funzine.hu/sl/2025/01/23/utazas/5-briljantnih-kolodkovih-skulptur-iz-preteklega-leta-ki-jih-je-vredno-obiskati-v-budimpesti-in-okolici/
+    - github.com/gkp332/szobrok-, szobor.md
+    - github.com/Enriquesilvac/kolodko, index.html
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
+    - https://infostart.hu/kultura/2019/08/05/simpson-csalados-szoborral-gazdagodott-budapest
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+
+- id: headphones
+  title: Headphones
+  localTitle: Füles
+  subject: headphones that play music
+  category: culture
+  district: budapest-9
+  address: Müpa, Komor Marcell utca 1
+  position: 47.4699, 19.071124
+  accuracyMetres: 60
+  access: street
+  year: 2023
+  status: active
+  emblem: headphones
+  spot: >-
+    On the handrail of the steps to the main entrance.
+  description: >-
+    Lean in close, because these headphones really do play music: 15 pieces, on a loop. They were
+    placed in March 2023, for the concert hall's 18th birthday.
+  visitorNote: >-
+    The pin marks the front that faces the National Theatre, which is probably the main entrance.
+  editorNote: >-
+    The published pin is the middle of the building. We moved it to the front facing the National
+    Theatre, which we take to be the main entrance. Confirm on site.
+  sources:
+    - https://funzine.hu/2023/07/11/goodapest/izgalmas-setautvonalon-fedezhetjuk-fel-kolodko-mihaly-legujabb-miniszobrait/
+    - github.com/gkp332/szobrok-, szobor.md
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+    - OpenStreetMap, August 2021 (streets and buildings, used to place the pin)
+
+- id: brewery-horses
+  title: Brewery Horses
+  localTitle: Söröslovak
+  subject: dray horses and beer cart
+  category: history
+  district: budapest-10
+  address: Dreher Brewery, Dreher Antal út 3
+  position: 47.490968, 19.14696
+  accuracyMetres: 30
+  access: street
+  year: 2020
+  status: active
+  emblem: horse-head
+  spot: >-
+    On a limestone bridge in front of the brewery.
+  description: >-
+    Two horses haul a cart of barrels, delivering beer as it was done in the early 1900s. The
+    brewery commissioned them, and they have been pulling since July 2020.
+  visitorNote: >-
+    If they are not at the pin, try the works entrance, about 30 m west.
+  editorNote: >-
+    Two maps differ by about 30 m; the other point is west of the pin, at the works entrance.
+  sources:
+    - github.com/gkp332/szobrok-, szobor.md
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+    - OpenStreetMap, August 2021
+
+- id: antal-dreher
+  title: Antal Dreher
+  localTitle: Dreher Antal
+  subject: brewery founder on a barrel
+  category: history
+  district: budapest-10
+  address: Dreher Brewery, Kőbánya
+  position: 47.490576, 19.146477
+  accuracyMetres: 100
+  access: private
+  year: 2020
+  status: active
+  emblem: barrel
+  spot: >-
+    Inside the works, standing on a barrel.
+  description: >-
+    The elder Dreher stands on a barrel inside the works, walking stick in hand. The brewery
+    commissioned him as one of a pair with the Brewery Horses out in front.
+  visitorNote: >-
+    Inside the brewery: seen only on a factory tour. The pin may mark another work named after
+    Dreher, 90 m away.
+  editorNote: >-
+    Inside the brewery: seen only on a factory tour. The map has two works named after Dreher, 90 m
+    apart, and names no sculptor, so the pin may be the wrong one.
+  sources:
+    - github.com/gkp332/szobrok-, szobor.md
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - OpenStreetMap, August 2021
+
+- id: yoda
+  title: Yoda
+  localTitle: Yoda mester
+  subject: Jedi master
+  category: pop culture
+  district: budapest-11
+  address: Szent Gellért tér, metro 4 station
+  position: 47.483473, 19.053841
+  accuracyMetres: 60
+  access: indoors
+  year: 2024
+  status: active
+  emblem: meditation
+  spot: >-
+    In the underpass, on the metal rail at the top of the escalators.
+  description: >-
+    The green sage of Star Wars sits at the top of the metro escalators, next to the technical
+    university. He appeared just after 20 August 2024, and the transport authority made him welcome.
+  visitorNote: >-
+    Underground: station hours apply and GPS will be poor. The pin is the metro entrance, and he may
+    be beyond the ticket check.
+  editorNote: >-
+    Underground: the pin is the metro entrance, GPS will be poor and station hours apply. We do not
+    know whether it is before the ticket check. One article dates it to September 2024.
+  sources:
+    - https://funzine.hu/sl/2025/01/23/utazas/5-briljantnih-kolodkovih-skulptur-iz-preteklega-leta-ki-jih-je-vredno-obiskati-v-budimpesti-in-okolici/
+    - https://funzine.hu/en/2024/11/23/goodapest-en-2/mini-statue-hopping-best-of-mihaly-kolodkos-work-in-budapest
+    - github.com/krinyoo1/Kolodk-Mih-ly, Kolodk-Mih-ly-1.2/markdown/szobrok.md
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - BKK (Budapest transport) stop list, in github.com/budaidev/RealEstate, data/bkk/stops.txt
+
+- id: footprint
+  title: Footprint
+  localTitle: Lábnyom
+  subject: Khanty hunter carrying a deer
+  category: culture
+  district: budapest-11
+  address: Buda end of Rákóczi Bridge
+  position: 47.46891, 19.064321
+  accuracyMetres: 250
+  access: street
+  year: 2026
+  status: active
+  emblem: footprint
+  spot: >-
+    On a rocky base, facing the MOL tower.
+  description: >-
+    A Khanty hunter shoulders the deer he has killed, facing the MOL tower. Revealed at New Year
+    2026, he has been read as a comment on our ecological footprint.
+  visitorNote: >-
+    The exact spot is unknown: the pin marks only the Buda end of the bridge.
+  editorNote: >-
+    The exact spot is unknown; the pin marks only the Buda end of the bridge. Find it on site before
+    adding it to a walk.
+  sources:
+    - https://funzine.hu/2026/01/05/goodapest/ujabb-kolodko-szobor-bukkant-fel-a-fovaros-legmagasabb-pontjanal/
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - OpenStreetMap, August 2021 (streets and buildings, used to place the pin)
+
+- id: leo-and-fred
+  title: Leo and Fred
+  localTitle: Leó és Fred
+  subject: circus lion and his trainer
+  category: fairy tale
+  district: budapest-11
+  address: Kopaszi-gát
+  position: 47.46605, 19.063221
+  accuracyMetres: 100
+  access: street
+  status: active
+  emblem: lion
+  spot: >-
+    By the amphitheatre steps.
+  description: >-
+    Even a circus act needs time off. The cartoon lion and his trainer take a break beside their
+    wagon, in a park by the river.
+  visitorNote: >-
+    The pin marks the curved terraces on the bay, which are probably the amphitheatre.
+  editorNote: >-
+    Known from one fan app. The pin marks the curved terraces on the bay, which we take to be the
+    amphitheatre. Confirm on site.
+  sources:
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - OpenStreetMap, August 2021 (streets and buildings, used to place the pin)
+
+- id: russian-warship
+  title: Message (Russian Warship)
+  localTitle: Üzenet
+  subject: warship on a stone finger
+  category: history
+  district: budapest-13
+  address: Moszkva sétány
+  position: 47.535783, 19.058104
+  accuracyMetres: 40
+  access: street
+  year: 2022
+  status: active
+  emblem: battleship
+  spot: >-
+    On top of a stone post on a small mound at the start of the promenade.
+  description: >-
+    A cigar-sized Putin sits in the cruiser Moskva, on top of a stone post that turns out to be a
+    raised middle finger. Placed in March 2022, it quotes the defiance of the guards of Snake
+    Island.
+  visitorNote: >-
+    If it is not at the pin, try 50 m further north.
+  editorNote: >-
+    One fan map shows it 50 m further north.
+  sources:
+    - https://rferl.org/amp/budapest-ukrainian-guerrilla-artist-russia-war/32502127.html
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - https://www.ukrinform.ua/rubric-culture/3429225-uzgorodskij-mitec-zrobiv-skulpturu-pro-ruskij-voennij-korabl.html
+    - https://player.hu/eletmod/trabant-kolodko
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+    - a fan's web map (repository unknown)
+
+- id: dracula
+  title: Dracula
+  localTitle: Drakula
+  subject: Béla Lugosi reading
+  category: pop culture
+  district: budapest-14
+  address: Vajdahunyad Castle, City Park
+  position: 47.514732, 19.082435
+  accuracyMetres: 15
+  access: street
+  year: 2023
+  status: stolen
+  emblem: vampire-dracula
+  spot: >-
+    It sat with legs dangling, beside the castle.
+  description: >-
+    In May 2023 the count appeared beside Vajdahunyad Castle, legs dangling, lost in a book. He had
+    the face of Béla Lugosi, whose bust is on the same castle.
+  visitorNote: >-
+    Reportedly taken in July 2026, though it may have been replaced since. As of 2025 the sculptor
+    was said not to have claimed it as his.
+  editorNote: >-
+    One fan app says it was taken in July 2026 and police are looking for it; a September 2026 guide
+    also says it is gone. We found no news report, and it may have been replaced. A 2025 article
+    says the sculptor had not claimed it.
+  sources:
+    - https://funzine.hu/sl/2025/02/26/kult/9-mini-kipov-ki-cakajo-na-odkritje-v-budimpesti-navdihnjena-z-zgodovinsko-osebnostjo/
+    - github.com/gkp332/szobrok-, szobor.md
+    - github.com/Enriquesilvac/kolodko, index.html
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+    - a fan's web map (repository unknown)
+    - github.com/davutayd/MonuTell, src/data/monuments.js (at 3432c98^)
+
+- id: stalins-boots
+  title: Among Us (Stalin's Boots)
+  localTitle: Among Us (Sztálin csizmája)
+  subject: boots on a skateboard
+  category: history
+  district: budapest-14
+  address: Ötvenhatosok tere, Museum of Ethnography
+  position: 47.51245, 19.080041
+  accuracyMetres: 60
+  access: street
+  year: 2022
+  status: active
+  emblem: skateboard
+  spot: >-
+    On a low ledge on the Heroes' Square side of the museum.
+  description: >-
+    When Stalin's statue fell here in 1956, only the boots were left. This pair has bones poking out
+    and rides a skateboard, to tease the ramp-shaped museum.
+  visitorNote: >-
+    May be gone: guides from 2026 leave it out. The pin marks the Heroes' Square end of the museum.
+  editorNote: >-
+    May be gone: guides from 2026 leave it out, but we found no report of removal or theft. The pin
+    marks the Heroes' Square end of the museum. Check on site before adding it to a walk.
+  sources:
+    - https://ng.24.hu/foto/onok-kuldtek/2022/11/20/sztalin-csizmaja-miniszobor/
+    - https://turizmusonline.hu/cikkek/belfold/ujabb_kolodko_miniszobor_a_fovarosban.html
+    - http://www.retro.co.za/blog/?p=5257
+    - OpenStreetMap, August 2021 (streets and buildings, used to place the pin)
+
+- id: urinal
+  title: Urinal
+  localTitle: Piszoár
+  subject: miniature urinal
+  category: culture
+  district: budapest-14
+  address: City Park, by Vajdahunyad Castle
+  position: 47.516117, 19.081712
+  accuracyMetres: 20
+  access: street
+  status: active
+  emblem: fountain
+  spot: >-
+    By the lakeside path, just north of the bridge to the castle gate.
+  description: >-
+    It is exactly what the title says: a urinal, in miniature. By August 2021 it had been installed
+    just a few steps from the gate of Vajdahunyad Castle.
+  visitorNote: >-
+    May be gone: it was mapped in August 2021, but guides from 2026 leave it out.
+  editorNote: >-
+    May be gone: it was on the map in August 2021 and a later cycling guide mentions it, but guides
+    from 2026 leave it out. We found no report of removal or theft. Check on site before adding it
+    to a walk.
+  sources:
+    - https://dailynewshungary.com/photos-lets-discover-the-wonderful-world-of-kolodko-mini-statues-in-budapest-by-bike/kolodko-mini-statues-budapest-10
+    - OpenStreetMap, August 2021
+
+- id: vilmos-zsigmondy
+  title: Vilmos Zsigmondy
+  localTitle: Zsigmondy Vilmos
+  subject: well-driller as a bather
+  category: history
+  district: budapest-14
+  address: City Park, opposite Széchenyi Baths
+  position: 47.517762, 19.082867
+  accuracyMetres: 70
+  access: street
+  year: 2026
+  status: active
+  emblem: bathtub
+  spot: >-
+    On a metal park railing facing the main entrance.
+  description: >-
+    His borehole gave Széchenyi Baths their hot water, so he has earned a soak. The well-driller has
+    been taking the waters himself since 14 September 2026.
+  visitorNote: >-
+    The pin marks the garden outside the Kós Károly sétány entrance. An older Zsigmondy memorial
+    nearby is a different work.
+  editorNote: >-
+    The pin marks the garden outside the Kós Károly sétány entrance, which we take to be the main
+    one; the railing is not mapped. An older Zsigmondy memorial nearby is a different work.
+  sources:
+    - github.com/Enriquesilvac/kolodko, index.html
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - OpenStreetMap, August 2021 (streets and buildings, used to place the pin)
+
+- id: dr-bubo
+  title: Dr. Bubó and the Nervous Rabbit
+  localTitle: Dr. Bubó
+  subject: owl doctor and patient
+  category: fairy tale
+  district: budapest-14
+  address: Bethesda Children's Hospital
+  position: 47.517847, 19.088462
+  accuracyMetres: 850
+  access: street
+  status: active
+  emblem: owl
+  spot: >-
+    On the hospital's fence.
+  description: >-
+    The owl doctor of a Hungarian cartoon has opened a practice on the fence of a children's
+    hospital. His patient is a very anxious rabbit.
+  visitorNote: >-
+    The hospital has more than one site. The pin is the main one, at Bethesda utca 3; the statue may
+    instead be near Ilka utca, about 830 m south-east.
+  editorNote: >-
+    Known from one fan app, which does not say which hospital site is meant. The pin is the main
+    site at Bethesda utca 3; the app points about 830 m south-east, near Ilka utca. Find it on site
+    before adding it to a walk.
+  sources:
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - OpenStreetMap, August 2021 (streets and buildings, used to place the pin)
+    - https://hu.wikipedia.org/wiki/Bethesda_Gyermekkórház
+
+- id: lucky-saint-nicholas
+  title: Lucky Saint Nicholas
+  localTitle: Mikulás
+  subject: Saint Nicholas charm
+  category: fairy tale
+  district: budapest-16
+  address: Erzsébetligeti Theatre
+  position: 47.511039, 19.202896
+  accuracyMetres: 50
+  access: indoors
+  status: active
+  emblem: present
+  spot: >-
+    Indoors, in the foyer.
+  description: >-
+    A small Saint Nicholas waits in a theatre foyer, far out in the eastern suburbs. He is meant to
+    bring luck, which may repay the journey.
+  visitorNote: >-
+    Indoors: theatre opening hours apply.
+  editorNote: >-
+    Indoors: theatre opening hours apply. Known from one fan app; the Hungarian title is our
+    description.
+  sources:
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - OpenStreetMap, August 2021 (streets and buildings, used to place the pin)
+
+- id: franz-liszt-airport
+  title: Franz Liszt
+  localTitle: Liszt Ferenc
+  subject: composer on a suitcase
+  category: culture
+  district: budapest-18
+  address: Liszt Ferenc Airport, Terminal 2A
+  position: 47.43315, 19.261689
+  accuracyMetres: 25
+  access: street
+  year: 2018
+  status: active
+  emblem: suitcase
+  spot: >-
+    On a granite post a few steps from the bus stop.
+  description: >-
+    Even with the airport named after him, Liszt has to wait on his luggage. Unlike most of the
+    miniatures he had an official unveiling. His older twin is in Uzhhorod.
+  visitorNote: >-
+    The pin dates from 2021, and he may have been moved since.
+  editorNote: >-
+    The pin dates from 2021; check that it has not been moved since.
+  sources:
+    - https://funzine.hu/sl/2025/02/26/kult/9-mini-kipov-ki-cakajo-na-odkritje-v-budimpesti-navdihnjena-z-zgodovinsko-osebnostjo/
+    - github.com/gkp332/szobrok-, szobor.md
+    - OpenStreetMap, August 2021

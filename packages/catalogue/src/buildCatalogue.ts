@@ -1,0 +1,52 @@
+import type { ContentFolder } from "./content/ContentFolder";
+import { loadBadges } from "./guide/loadBadges";
+import { loadRiver } from "./guide/loadRiver";
+import { loadSculptor } from "./guide/loadSculptor";
+import type { DataFiles } from "./output/dataFolder";
+import { fingerprint } from "./output/fingerprint";
+import { drawPictures, recipeOf } from "./pictures/drawPictures";
+import { planRegions } from "./regions/planRegions";
+import { loadDistricts } from "./statues/loadDistricts";
+import { loadStatues } from "./statues/loadStatues";
+import { loadWalks } from "./walks/loadWalks";
+
+/**
+ * What the data folder should hold, or undefined when `content.problems` says why it cannot be
+ * built. Each stage runs only on sound input, so that one mistake is not reported as many.
+ */
+export async function buildCatalogue(
+  content: ContentFolder,
+  present: DataFiles,
+): Promise<DataFiles | undefined> {
+  const isFaulty = () => content.problems.length > 0;
+
+  const knownDistricts = loadDistricts(content);
+  if (isFaulty()) return undefined;
+  const { statues, pictures } = loadStatues(content, knownDistricts);
+  const artist = loadSculptor(content);
+  const river = loadRiver(content);
+  if (isFaulty()) return undefined;
+  const walks = loadWalks(content, new Map(statues.map((statue) => [statue.id, statue])));
+  if (isFaulty()) return undefined;
+  const badges = loadBadges(content, statues, walks);
+  const pictureFiles = await drawPictures(pictures, present);
+  if (isFaulty()) return undefined;
+
+  const districts = [...knownDistricts.values()]
+    .map(({ district }) => district)
+    .filter(({ id }) => statues.some((statue) => statue.districtId === id));
+  const regions = planRegions(districts, statues, walks);
+  const outlines = walks.map(({ id, title, stopIds }) => ({ id, title, stopIds }));
+  const lists = { statues, districts, walks, outlines, badges, artist, regions, river };
+
+  const digest = fingerprint(JSON.stringify(lists), ...pictures.map(recipeOf));
+  const catalogVersion = Number.parseInt(digest.slice(0, 7), 16) + 1;
+  return new Map([
+    ...Object.entries(lists).map(([name, list]) => [`${name}.json`, recordPerLine(list)] as const),
+    ["version.json", Buffer.from(`${JSON.stringify({ catalogVersion })}\n`)],
+    ...pictureFiles,
+  ]);
+}
+
+const recordPerLine = (list: unknown[]): Buffer =>
+  Buffer.from(`[\n${list.map((record) => JSON.stringify(record)).join(",\n")}\n]\n`);

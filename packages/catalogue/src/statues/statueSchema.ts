@@ -1,0 +1,30 @@
+import { ACCESS_KINDS, CATEGORIES, STATUE_STATUSES } from "@statue-hunt/core/catalogue/kinds";
+import { z } from "zod/v3";
+import { id, oneOf, optional, position, sources, text, wholeNumber } from "../content/fields";
+
+export const statueSchema = z
+  .object({
+    id,
+    title: text,
+    localTitle: optional(text),
+    subject: text,
+    category: oneOf(CATEGORIES),
+    district: text,
+    address: text,
+    position,
+    accuracyMetres: wholeNumber(1, 1000),
+    access: optional(oneOf(ACCESS_KINDS)),
+    year: optional(wholeNumber(2000, 2099)),
+    status: oneOf(STATUE_STATUSES),
+    emblem: optional(text),
+    photo: optional(text),
+    photoCredit: optional(text),
+    spot: optional(text),
+    description: text,
+    visitorNote: optional(text),
+    editorNote: optional(text),
+    sources,
+  })
+  .strict();
+
+export type StatueRecord = z.infer<typeof statueSchema>;
