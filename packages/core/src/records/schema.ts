@@ -4,13 +4,17 @@ import { CATEGORIES } from "../catalogue/kinds";
 export const MAX_NOTE_CHARACTERS = 2000;
 export const MAX_PHOTOS_PER_FIND = 10;
 
-const instant = z.string().datetime();
+export const instant = z.string().datetime();
+const catalogueId = z.string().regex(/^[\w-]{1,100}$/);
+
+export const PHOTO_FOLDER = "photos";
+/** Relative to the documents directory, which iOS moves on each update. */
+export const photoPath = z.string().regex(/^photos\/[a-z0-9-]{1,100}\.jpg$/);
 
 export const photoSchema = z.object({
   id: z.string().uuid(),
-  statueId: z.string(),
-  /** Relative to the documents directory, which iOS moves on each update. */
-  fileUri: z.string(),
+  statueId: catalogueId,
+  fileUri: photoPath,
   source: z.enum(["CAMERA", "GALLERY"]),
   addedAt: instant,
   width: z.number().int().positive(),
@@ -19,7 +23,7 @@ export const photoSchema = z.object({
 
 /** A find holds its photos, so that one write saves both or neither. */
 export const findSchema = z.object({
-  statueId: z.string(),
+  statueId: catalogueId,
   /** Names the find after its statue has left the catalogue. */
   statueTitle: z.string(),
   /** A calendar day in the user's own time. */
@@ -31,8 +35,13 @@ export const findSchema = z.object({
   photos: z.array(photoSchema),
 });
 
+/** What the editor holds. It may break the rules that Save checks. */
+export const draftSchema = findSchema
+  .pick({ statueId: true, note: true, photos: true, updatedAt: true })
+  .extend({ foundAt: z.string() });
+
 export const walkProgressSchema = z.object({
-  walkId: z.string(),
+  walkId: catalogueId,
   state: z.enum(["NOT_STARTED", "ACTIVE", "COMPLETED"]),
   startedAt: instant.nullable(),
   /** The first completion. It stays while the walk is followed again. */
@@ -40,7 +49,7 @@ export const walkProgressSchema = z.object({
   skippedStopIds: z.array(z.string()),
 });
 
-export const earnedBadgeSchema = z.object({ badgeId: z.string(), earnedAt: instant });
+export const earnedBadgeSchema = z.object({ badgeId: catalogueId, earnedAt: instant });
 
 export const settingsSchema = z.object({
   onboardingDone: z.boolean().default(false),
@@ -58,6 +67,7 @@ export const settingsSchema = z.object({
 
 export type Photo = z.infer<typeof photoSchema>;
 export type Find = z.infer<typeof findSchema>;
+export type Draft = z.infer<typeof draftSchema>;
 export type WalkProgress = z.infer<typeof walkProgressSchema>;
 export type EarnedBadge = z.infer<typeof earnedBadgeSchema>;
 export type Settings = z.infer<typeof settingsSchema>;
@@ -65,3 +75,12 @@ export type Settings = z.infer<typeof settingsSchema>;
 export type FindsByStatue = Readonly<Record<string, Find>>;
 export type ProgressByWalk = Readonly<Record<string, WalkProgress>>;
 export type EarnedByBadge = Readonly<Record<string, EarnedBadge>>;
+
+export interface Records {
+  finds: FindsByStatue;
+  walks: ProgressByWalk;
+  badges: EarnedByBadge;
+  settings: Settings;
+}
+
+export const DEFAULT_SETTINGS = settingsSchema.parse({});

@@ -1,0 +1,37 @@
+import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { removeIfPresent } from "../photoFiles/removeIfPresent";
+import type { Share } from "./types";
+
+// The receiving app may read a file long after the sheet has closed, so a copy stays here until the
+// next share or launch.
+const outbox = () => new Directory(Paths.cache, "Outbox");
+
+function newFile(name: string): File {
+  removeIfPresent(outbox());
+  const file = new File(outbox(), name);
+  file.create({ intermediates: true });
+  return file;
+}
+
+export const share: Share = {
+  async text({ name, mimeType, text }) {
+    const file = newFile(name);
+    file.write(text);
+    await shareAsync(file.uri, { mimeType });
+  },
+
+  async stream({ name, mimeType }, fill) {
+    const file = newFile(name);
+    const handle = file.open(FileMode.WriteOnly);
+    try {
+      await fill((bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
+    } catch (error) {
+      removeIfPresent(file);
+      throw error;
+    }
+    await shareAsync(file.uri, { mimeType });
+  },
+
+  clearCopies: async () => removeIfPresent(outbox()),
+};

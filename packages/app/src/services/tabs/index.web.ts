@@ -1,0 +1,21 @@
+import type { WatchedTabs } from "./types";
+
+const WRITING = "hunt/writing";
+const OPEN_TAB = "hunt/open-tab";
+
+export const tabs: WatchedTabs = {
+  exclusively: async (task) => navigator.locks.request(WRITING, task),
+
+  async isAlone() {
+    const { held = [] } = await navigator.locks.query();
+    return held.filter(({ name }) => name === OPEN_TAB).length <= 1;
+  },
+
+  join(onWriteElsewhere) {
+    const left = new AbortController();
+    const untilLeft = new Promise((resolve) => left.signal.addEventListener("abort", resolve));
+    void navigator.locks.request(OPEN_TAB, { mode: "shared" }, () => untilLeft);
+    window.addEventListener("storage", onWriteElsewhere, { signal: left.signal });
+    return () => left.abort();
+  },
+};

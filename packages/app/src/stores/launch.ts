@@ -1,0 +1,58 @@
+import { catchUp, type Harm, inspect, setDamageAside } from "@statue-hunt/core/storage/launch";
+import { NewerDataRefusal } from "@statue-hunt/core/storage/Refusal";
+import { create } from "zustand";
+import { photoFiles } from "@/services/photoFiles";
+import { share } from "@/services/share";
+import { tabs } from "@/services/tabs";
+import { clearLeftovers } from "@/storage/clearLeftovers";
+import { logbook } from "@/storage/logbook";
+import { commit, publishRecords } from "./records";
+
+export type Launch =
+  | { stage: "loading" | "ready" | "unreadable" }
+  | { stage: "newer"; message: string }
+  | { stage: "harmed"; harm: Harm };
+
+export const useLaunch = create<Launch>(() => ({ stage: "loading" }));
+
+const enter = (launch: Launch) => useLaunch.setState(launch, true);
+
+/** Housekeeping waits for nobody, and what fails is tried again at the next launch. */
+function openApp(): void {
+  publishRecords();
+  enter({ stage: "ready" });
+  commit("Couldn't update your records", () => catchUp(logbook)).catch(() => {});
+  share.clearCopies().catch(() => {});
+  if (logbook.finds.rows.length > 0) void photoFiles.protect();
+}
+
+export async function loadRecords(): Promise<void> {
+  try {
+    const harm = await logbook.transact(() => inspect(logbook, clearLeftovers));
+    if (harm.damagedKeys.length + harm.photosWithoutRecords > 0) enter({ stage: "harmed", harm });
+    else openApp();
+  } catch (error) {
+    const isNewer = error instanceof NewerDataRefusal;
+    enter(isNewer ? { stage: "newer", message: error.message } : { stage: "unreadable" });
+  }
+}
+
+/** Damage that can't be set aside yet stays where it is, and no write replaces it. */
+export async function continuePastDamage(): Promise<void> {
+  await logbook.transact(() => setDamageAside(logbook)).catch(() => {});
+  openApp();
+}
+
+/** Shows what other browser tabs save. Returns the way to stop. */
+export function followOtherTabs(): () => void {
+  let isWaiting = false;
+  return tabs.join(() => {
+    // A restore elsewhere reports each of its writes, and one read after it covers them all.
+    if (isWaiting) return;
+    isWaiting = true;
+    logbook
+      .transact(() => void (isWaiting = false), [])
+      .then(() => logbook.transact(publishRecords))
+      .catch(() => (isWaiting = false));
+  });
+}

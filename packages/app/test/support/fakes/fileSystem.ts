@@ -1,0 +1,132 @@
+/** The phone's files: uri to bytes. */
+export const disk = new Map();
+const folders = new Set();
+let documents, shouldFail;
+
+export function putFile(uri, bytes) {
+  disk.set(uri, Uint8Array.from(bytes));
+  return uri;
+}
+
+const urisUnder = (folder) => [...disk.keys()].filter((uri) => uri.startsWith(`${folder}/`));
+
+export const documentUri = (path) => `${documents}/${path}`;
+
+/** Paths relative to the documents directory, as a Photo holds them. */
+export const storedPhotos = () =>
+  urisUnder(documentUri("photos")).map((uri) => uri.slice(documents.length + 1));
+
+/** Fails each "read", "write", "move" or "delete" of a uri for which `test` holds. */
+export function failDisk(test = (_operation, _uri) => false) {
+  shouldFail = test;
+}
+
+/** What an update does on iOS. */
+export function moveDocuments(root) {
+  for (const uri of urisUnder(documents)) {
+    disk.set(root + uri.slice(documents.length), disk.get(uri));
+    disk.delete(uri);
+  }
+  documents = root;
+}
+
+function check(operation, uri, mustExist = true) {
+  if (shouldFail(operation, uri)) throw new Error("ENOSPC (No space left on device)");
+  if (mustExist && !disk.has(uri)) throw new Error(`${uri} does not exist`);
+}
+
+function checkFolderOf(uri) {
+  const folder = uri.slice(0, uri.lastIndexOf("/"));
+  if (!new Directory(folder).exists) throw new Error(`${folder} does not exist`);
+}
+
+class Entry {
+  constructor(...parts) {
+    this.uri = parts.map((part) => part.uri ?? part).join("/");
+    this.name = this.uri.split("/").pop();
+  }
+}
+
+class Directory extends Entry {
+  get exists() {
+    return folders.has(this.uri) || urisUnder(this.uri).length > 0;
+  }
+  create() {
+    folders.add(this.uri);
+  }
+  list() {
+    return urisUnder(this.uri).map((uri) => new File(uri));
+  }
+  delete() {
+    if (!this.exists) throw new Error(`${this.uri} does not exist`);
+    for (const file of this.list()) file.delete();
+    folders.delete(this.uri);
+  }
+}
+
+class File extends Entry {
+  get exists() {
+    return disk.has(this.uri);
+  }
+  get size() {
+    return disk.get(this.uri)?.length ?? 0;
+  }
+  create({ intermediates = false } = {}) {
+    if (this.exists) throw new Error(`${this.uri} already exists`);
+    if (!intermediates) checkFolderOf(this.uri);
+    putFile(this.uri, []);
+  }
+  write(content) {
+    check("write", this.uri, false);
+    checkFolderOf(this.uri);
+    putFile(this.uri, Buffer.from(content));
+  }
+  async bytes() {
+    check("read", this.uri);
+    return disk.get(this.uri).slice();
+  }
+  async move(target) {
+    check("move", this.uri);
+    target.write(disk.get(this.uri));
+    disk.delete(this.uri);
+  }
+  delete() {
+    check("delete", this.uri);
+    disk.delete(this.uri);
+  }
+  open() {
+    check("read", this.uri);
+    const { uri } = this;
+    return {
+      offset: 0,
+      readBytes(length) {
+        return disk.get(uri).slice(this.offset, (this.offset += length));
+      },
+      writeBytes: (bytes) => this.write(Buffer.concat([disk.get(uri), bytes])),
+      close() {},
+    };
+  }
+}
+
+const mockFileSystem = {
+  Directory,
+  File,
+  FileMode: { ReadOnly: "r", WriteOnly: "w" },
+  Paths: {
+    get document() {
+      return new Directory(documents);
+    },
+    cache: new Directory("file:///cache"),
+    availableDiskSpace: 20e9,
+    totalDiskSpace: 64e9,
+  },
+};
+
+jest.mock("expo-file-system", () => mockFileSystem);
+
+beforeEach(() => {
+  disk.clear();
+  folders.clear();
+  documents = "file:///documents";
+  failDisk();
+});

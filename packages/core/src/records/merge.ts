@@ -1,0 +1,34 @@
+import type { Find, Photo } from "./schema";
+
+/** Keeps the words of both notes. Joining the same note again adds nothing. */
+export function joinNotes(first: string, second: string): string {
+  if (first.includes(second)) return first;
+  return second.includes(first) ? second : `${first}\n\n${second}`;
+}
+
+export const photosNotIn = (photos: readonly Photo[], others: readonly Photo[] = []): Photo[] =>
+  photos.filter(({ fileUri }) => !others.some((other) => other.fileUri === fileUri));
+
+export type FindEdit = Pick<Find, "foundAt" | "note" | "photos">;
+
+/**
+ * Applies an edit that began from `opened` to the find as it is `stored` now. The two differ when
+ * another browser tab has saved in the meantime, and then both changes are kept.
+ */
+export function mergeEdit(edit: FindEdit, opened: Find | null, stored: Find | undefined): FindEdit {
+  const removedElsewhere = photosNotIn(opened?.photos ?? [], stored?.photos);
+  const kept = photosNotIn(edit.photos, removedElsewhere);
+  if (!stored) return { foundAt: edit.foundAt, note: edit.note, photos: kept };
+
+  const addedElsewhere = photosNotIn(stored.photos, opened?.photos);
+  return {
+    foundAt: edit.foundAt === opened?.foundAt ? stored.foundAt : edit.foundAt,
+    note: mergeNote(edit.note, opened?.note ?? "", stored.note),
+    photos: [...kept, ...photosNotIn(addedElsewhere, kept)],
+  };
+}
+
+function mergeNote(edited: string, opened: string, stored: string): string {
+  if (stored === opened) return edited;
+  return edited === opened ? stored : joinNotes(stored, edited);
+}

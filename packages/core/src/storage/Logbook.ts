@@ -1,0 +1,123 @@
+import {
+  DEFAULT_SETTINGS,
+  draftSchema,
+  earnedBadgeSchema,
+  findSchema,
+  type Records,
+  type Settings,
+  settingsSchema,
+  walkProgressSchema,
+} from "../records/schema";
+import {
+  ERASING_KEY,
+  KEY_PREFIX,
+  looseFileSchema,
+  SCHEMA_VERSION,
+  setAsideSchema,
+  VERSION_KEY,
+} from "./format";
+import type { Catalogue, Device } from "./ports";
+import { NewerDataRefusal, Refusal } from "./Refusal";
+import { type Damage, Table, type TableHost } from "./Table";
+
+export const SETTINGS_ID = "user";
+
+/** Whoever has unreadable settings is no new user. */
+const RECOVERED_SETTINGS = { ...DEFAULT_SETTINGS, onboardingDone: true };
+
+/** Everything a user has stored. It is read and written inside `transact` only. */
+export class Logbook implements TableHost {
+  readonly finds = new Table(this, "find", findSchema, (find) => find.statueId);
+  readonly drafts = new Table(this, "draft", draftSchema, (draft) => draft.statueId);
+  readonly walks = new Table(this, "walk", walkProgressSchema, (walk) => walk.walkId);
+  readonly badges = new Table(this, "badge", earnedBadgeSchema, (badge) => badge.badgeId);
+  readonly settings = new Table(this, "settings", settingsSchema, () => SETTINGS_ID);
+  readonly looseFiles = new Table(this, "loose", looseFileSchema, (file) => file.fileUri);
+  readonly setAsides = new Table(this, "aside", setAsideSchema, (aside) => aside.id);
+  readonly userTables = [this.finds, this.drafts, this.walks, this.badges, this.settings];
+
+  /** Whether a "Delete all my data" is still to be finished. */
+  isErasing = false;
+  /** Whether storage holds no key of ours at all. */
+  isBlank = true;
+  private isStamped = false;
+  private queue: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    readonly device: Device,
+    readonly catalogue: Catalogue,
+  ) {}
+
+  get repository() {
+    return this.device.repository;
+  }
+
+  get records(): Records {
+    const fallback = this.settings.damage.length > 0 ? RECOVERED_SETTINGS : DEFAULT_SETTINGS;
+    const settings: Settings = this.settings.get(SETTINGS_ID) ?? fallback;
+    return { finds: this.finds.byId, walks: this.walks.byId, badges: this.badges.byId, settings };
+  }
+
+  /** Damaged records that have not been set aside yet. */
+  get damage(): Damage[] {
+    return this.userTables.flatMap((table) => table.damage);
+  }
+
+  nowIso(): string {
+    return this.device.now().toISOString();
+  }
+
+  /**
+   * Runs one task at a time, across tabs too, on a fresh read. A task that is run often names the
+   * `keys` it touches, and only those are read.
+   */
+  transact<Result>(task: () => Promise<Result> | Result, keys?: string[]): Promise<Result> {
+    const result = this.queue.then(() =>
+      this.device.tabs.exclusively(async () => {
+        await this.refresh(keys);
+        return task();
+      }),
+    );
+    this.queue = result.catch(() => {});
+    return result;
+  }
+
+  async storedKeys(): Promise<string[]> {
+    return (await this.repository.keys()).filter((key) => key.startsWith(KEY_PREFIX));
+  }
+
+  async refresh(only?: readonly string[]): Promise<void> {
+    const keys = only ? [VERSION_KEY, ERASING_KEY, ...only] : await this.storedKeys();
+    const texts = await this.repository.read(keys);
+    const version = texts.get(VERSION_KEY);
+    if (version === null) throw new Error("The schema version could not be read");
+    if (Number(version) > SCHEMA_VERSION) throw new NewerDataRefusal();
+    this.isStamped = Number(version) === SCHEMA_VERSION;
+    this.isErasing = texts.has(ERASING_KEY);
+    this.isBlank = texts.size === 0;
+    for (const table of [...this.userTables, this.looseFiles, this.setAsides]) {
+      table.absorb(texts, only);
+    }
+  }
+
+  async beforeWrite(): Promise<void> {
+    if (this.isErasing) {
+      throw new Refusal("Deleting your data was interrupted. Restart the app to finish it.");
+    }
+    if (this.isStamped) return;
+    await this.repository.write(VERSION_KEY, String(SCHEMA_VERSION));
+    this.isStamped = true;
+  }
+
+  async setAside({ key, text }: Damage): Promise<void> {
+    if (text === null) {
+      throw new Refusal("The earlier record can't be read just now, so it was left as it is.");
+    }
+    if (!key.startsWith(this.looseFiles.keyOf(""))) {
+      // Nobody can tell which photos a damaged record held, so none may be swept away after it.
+      await this.looseFiles.remove(Object.keys(this.looseFiles.byId));
+    }
+    if (this.setAsides.rows.some((aside) => aside.key === key && aside.text === text)) return;
+    await this.setAsides.put({ id: this.device.newId(), key, text, setAsideAt: this.nowIso() });
+  }
+}

@@ -1,0 +1,77 @@
+import type { Statue } from "../catalogue/types";
+import { distanceMetres } from "../geo/sphere";
+import type { Fix } from "../geo/types";
+import { calendarDay, dayProblem, noteProblem } from "../records/findRules";
+import { type FindEdit, mergeEdit, photosNotIn } from "../records/merge";
+import { type Find, MAX_PHOTOS_PER_FIND, type Photo } from "../records/schema";
+import { dropDraft, photosOnDevice } from "./drafts";
+import type { Logbook } from "./Logbook";
+import { deleteUnheld, markDropped, pathsIn } from "./looseFiles";
+import { Refusal } from "./Refusal";
+
+export interface FindInput extends FindEdit {
+  statueId: string;
+  /** A fresh position, if there is one. */
+  fix: Fix | null;
+  /** The find as it was when the editor opened. */
+  opened: Find | null;
+}
+
+/** What an edit leaves alone passes: a merge can exceed the limits, and a flight can undo a day. */
+function problemWith({ foundAt, note, photos, opened }: FindInput, today: string): string | null {
+  if (photos.length > Math.max(MAX_PHOTOS_PER_FIND, opened?.photos.length ?? 0)) {
+    return `Limit of ${MAX_PHOTOS_PER_FIND} photos`;
+  }
+  return (
+    (foundAt === opened?.foundAt ? null : dayProblem(foundAt, today)) ??
+    (note === opened?.note ? null : noteProblem(note))
+  );
+}
+
+const metresAway = ({ fix, foundAt }: FindInput, statue: Statue | undefined, today: string) =>
+  statue && fix && foundAt === today ? Math.round(distanceMetres(fix, statue)) : null;
+
+/** The files are in place already, and one write commits the find with them. */
+export async function saveFind(book: Logbook, input: FindInput): Promise<void> {
+  const { statueId, opened } = input;
+  const today = calendarDay(book.device.now());
+  const problem = problemWith(input, today);
+  if (problem) throw new Refusal(problem);
+
+  const stored = book.finds.get(statueId);
+  const edit = mergeEdit(input, opened, stored);
+  const added = photosNotIn(edit.photos, stored?.photos);
+  if ((await photosOnDevice(book, added)).length < added.length) {
+    throw new Refusal("A photo is no longer on this device. Remove it, then save again.");
+  }
+
+  const statue = book.catalogue.statueById.get(statueId);
+  const dropped = photosNotIn(stored?.photos ?? [], edit.photos);
+  const now = book.nowIso();
+  await markDropped(book, dropped);
+  await book.finds.put({
+    ...edit,
+    statueId,
+    statueTitle: statue?.title ?? (stored ?? opened)?.statueTitle ?? statueId,
+    createdAt: stored?.createdAt ?? now,
+    updatedAt: now,
+    foundWithinMetres: stored ? stored.foundWithinMetres : metresAway(input, statue, today),
+  });
+  await tidyUp(book, statueId, dropped);
+}
+
+export async function deleteFind(book: Logbook, statueId: string): Promise<void> {
+  const dropped = book.finds.get(statueId)?.photos ?? [];
+  await markDropped(book, dropped);
+  await book.finds.remove([statueId]);
+  await tidyUp(book, statueId, dropped);
+}
+
+async function tidyUp(book: Logbook, statueId: string, dropped: Photo[]): Promise<void> {
+  try {
+    await dropDraft(book, statueId);
+    await deleteUnheld(book, [...pathsIn([{ photos: dropped }])]);
+  } catch {
+    // The change itself is committed, and the next launch sweeps up what is left.
+  }
+}
