@@ -38,8 +38,15 @@ export type TileSource =
   /** OpenMapTiles vector tiles, in the browser only. The template holds {z}, {x} and {y}. */
   | { kind: "own"; urlTemplate: string };
 
+export interface Insets {
+  top: number;
+  bottom: number;
+}
+
+export type Background = "streets" | "grid";
+
 export interface MapHandle {
-  /** Centres a point in the part of the map that the insets leave clear. */
+  /** Centres a point in the part of the map that the insets leave clear. The zoom stays unless given. */
   flyTo(centre: Point, zoom?: number): void;
   fit(box: Box): void;
   zoomBy(steps: number): void;
@@ -62,11 +69,13 @@ export interface MapViewProps {
   /** False gives a still picture that takes no gestures. */
   interactive?: boolean;
   /** Points covered by the screen's own controls; the scale and credits keep clear of them. */
-  insets?: { top: number; bottom: number };
+  insets?: Insets;
   /** One id, or several that share a spot, nearest the tap first. Clusters open by themselves. */
   onPressPins?(ids: string[]): void;
   onPressBackground?(): void;
+  /** The user, not the app, has begun to pan or zoom. */
+  onUserMove?(): void;
   /** Called once the map is laid out, then whenever it comes to rest. */
   onCameraRest?(camera: Camera, visible: Box): void;
-  onBackgroundChange?(background: "streets" | "grid"): void;
+  onBackgroundChange?(background: Background): void;
 }

@@ -1,0 +1,65 @@
+import { useCallback, useEffect, useState } from "react";
+import { createPortal } from "react-dom";
+import { StyleSheet, View } from "react-native";
+import { BrowserMap } from "./browser/BrowserMap";
+import { BrowserMarker } from "./browser/BrowserMarker";
+import { BrowserShapes } from "./browser/BrowserShapes";
+import { STYLE_SHEET } from "./browser/styleSheet";
+import { mapColours } from "./look/colours";
+import { GRID_CREDITS } from "./parts/credits";
+import { MapFooter } from "./parts/MapFooter";
+import { gridShape, riverShape } from "./scene/shapes";
+import { useScene } from "./scene/useScene";
+import type { MapViewProps } from "./types";
+
+export function MapView({ ref, ...props }: MapViewProps) {
+  const { label, dark, route, river, user, insets, interactive = true } = props;
+  const { pilot, viewport, markers, selected, press, pressBackground, reportBackground } = useScene(
+    props,
+    ref,
+  );
+  const colours = mapColours(dark);
+  const [map] = useState(() => new BrowserMap(pilot, pressBackground));
+  const mount = useCallback(
+    (element: HTMLDivElement) => map.mount(element, interactive),
+    [map, interactive],
+  );
+
+  useEffect(
+    () => map.ground.show((at) => [riverShape(river, at.camera, colours), gridShape(at, colours)]),
+    [map, river, colours],
+  );
+  useEffect(() => reportBackground("grid"), [reportBackground]);
+
+  return (
+    <View style={[styles.frame, { backgroundColor: colours.ground }]}>
+      <style href="map" precedence="default">
+        {STYLE_SHEET}
+      </style>
+      <div
+        ref={mount}
+        className="map-surface"
+        style={{ color: colours.ink }}
+        aria-label={label}
+        {...(interactive ? { role: "group", tabIndex: 0 } : { role: "img" })}
+      />
+      {createPortal(
+        <>
+          {markers.map((marker) => (
+            <BrowserMarker key={marker.key} {...{ map, pilot, press, marker, interactive }} />
+          ))}
+          <BrowserShapes {...{ map, route, user, selected, colours }} />
+        </>,
+        map.pinned.element,
+      )}
+      <MapFooter
+        camera={viewport.camera}
+        credits={GRID_CREDITS}
+        colours={colours}
+        bottom={insets?.bottom ?? 0}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1, overflow: "hidden" } });

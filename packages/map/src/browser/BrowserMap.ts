@@ -1,0 +1,114 @@
+import { easeOut } from "ol/easing";
+import DoubleClickZoom from "ol/interaction/DoubleClickZoom";
+import DragPan from "ol/interaction/DragPan";
+import KeyboardPan from "ol/interaction/KeyboardPan";
+import KeyboardZoom from "ol/interaction/KeyboardZoom";
+import MouseWheelZoom from "ol/interaction/MouseWheelZoom";
+import PinchZoom from "ol/interaction/PinchZoom";
+import Kinetic from "ol/Kinetic";
+import OlMap from "ol/Map";
+import { EXTENT, HALF_SIZE } from "ol/proj/epsg3857";
+import View from "ol/View";
+import type { Pilot } from "../camera/Pilot";
+import { MAX_ZOOM, MIN_ZOOM, worldSize } from "../camera/projection";
+import type { Camera } from "../types";
+import { cameraOf, centreOf } from "./olCamera";
+import { PinnedLayer } from "./PinnedLayer";
+import { ShapeLayer } from "./ShapeLayer";
+
+/** A finger that slips by fewer points than this has still tapped. */
+const TAP_SLOP = 6;
+const MOVING_KEYS = /^(Arrow.*|\+|-)$/;
+
+const prefersStillness = () => matchMedia("(prefers-reduced-motion: reduce)").matches;
+
+function gestures() {
+  const duration = prefersStillness() ? 0 : 200;
+  return [
+    new DoubleClickZoom({ duration }),
+    new DragPan(duration ? { kinetic: new Kinetic(-0.005, 0.05, 100) } : {}),
+    new PinchZoom({ duration }),
+    new KeyboardPan({ duration: duration / 2 }),
+    new KeyboardZoom({ duration }),
+    new MouseWheelZoom({ duration }),
+  ];
+}
+
+/** The OpenLayers map and its layers, tied to the pilot. Street tiles go in at z-index 1. */
+export class BrowserMap {
+  readonly ground = new ShapeLayer(0);
+  readonly shapes = new ShapeLayer(2);
+  readonly pinned = new PinnedLayer(3);
+  readonly ol: OlMap;
+  /** A drag that starts on a pin carries the pin along, so the browser ends it with a click. */
+  wasDragged = false;
+  private readonly pilot: Pilot;
+
+  constructor(pilot: Pilot, onPressBackground: () => void) {
+    this.pilot = pilot;
+    const view = new View({
+      resolutions: Array.from({ length: MAX_ZOOM + 1 }, (_, z) => (2 * HALF_SIZE) / worldSize(z)),
+      minZoom: MIN_ZOOM,
+      extent: EXTENT,
+      constrainOnlyCenter: true,
+      multiWorld: true,
+      enableRotation: false,
+      smoothResolutionConstraint: false,
+      smoothExtentConstraint: false,
+    });
+    const layers = [this.ground, this.shapes, this.pinned];
+    const ol = new OlMap({ view, layers, controls: [], interactions: [], moveTolerance: TAP_SLOP });
+    this.ol = ol;
+
+    ol.on("change:size", () => {
+      const [width = 0, height = 0] = ol.getSize() ?? [];
+      pilot.resize({ width, height });
+    });
+    ol.on("postrender", () => pilot.moved(cameraOf(view.getState())));
+    ol.on("moveend", () => view.getAnimating() || pilot.rested(cameraOf(view.getState())));
+    ol.on("pointerdrag", () => {
+      if (!this.wasDragged) pilot.grabbed();
+      this.wasDragged = true;
+    });
+    ol.on("dblclick", pilot.grabbed);
+    ol.on("click", ({ originalEvent: { target } }) => {
+      if (!(target instanceof Node && this.pinned.element.contains(target))) onPressBackground();
+    });
+  }
+
+  /** Shows the map in an element, until the returned function is called. */
+  mount(element: HTMLElement, interactive: boolean) {
+    const { ol, pilot } = this;
+    const listening = new AbortController();
+    const options = { signal: listening.signal, passive: true };
+    element.addEventListener("pointerdown", () => (this.wasDragged = false), options);
+    element.addEventListener("wheel", pilot.grabbed, options);
+    element.addEventListener(
+      "keydown",
+      ({ key }) => MOVING_KEYS.test(key) && pilot.grabbed(),
+      options,
+    );
+    ol.getInteractions().extend(interactive ? gestures() : []);
+    // Focusing a pin beyond the edge would scroll an element that merely hides its overflow.
+    ol.getViewport()?.style.setProperty("overflow", "clip");
+    const detach = pilot.attach((camera, milliseconds) => this.moveTo(camera, milliseconds));
+    ol.setTarget(element);
+    ol.renderSync();
+    return () => {
+      detach();
+      listening.abort();
+      ol.getInteractions().clear();
+      ol.setTarget(undefined);
+    };
+  }
+
+  private moveTo(camera: Camera, milliseconds: number) {
+    const view = this.ol.getView();
+    const center = centreOf(camera);
+    view.cancelAnimations();
+    if (milliseconds > 0 && !prefersStillness())
+      return view.animate({ center, zoom: camera.zoom, duration: milliseconds, easing: easeOut });
+    view.setZoom(camera.zoom);
+    view.setCenter(center);
+  }
+}

@@ -1,0 +1,41 @@
+import { useEffect } from "react";
+import type { MapColours } from "../look/colours";
+import { USER_DOT_SIZE, UserDot } from "../parts/UserDot";
+import { accuracyShape, routeShapes, searchShape } from "../scene/shapes";
+import { useFix } from "../scene/useFix";
+import type { MapViewProps, Pin } from "../types";
+import type { BrowserMap } from "./BrowserMap";
+import { Pinned } from "./Pinned";
+
+interface BrowserShapesProps extends Pick<MapViewProps, "route" | "user"> {
+  map: BrowserMap;
+  selected: Pin | undefined;
+  colours: MapColours;
+}
+
+/** The route, the circles and the user's dot: all that a new position draws again. */
+export function BrowserShapes({ map, route, user, selected, colours }: BrowserShapesProps) {
+  const fix = useFix(user);
+  useEffect(() => {
+    const shapes = [
+      searchShape(selected, colours),
+      accuracyShape(fix, colours),
+      ...routeShapes(route, colours),
+    ];
+    map.shapes.show(() => shapes);
+  }, [map, route, fix, selected, colours]);
+  return (
+    fix && (
+      <Pinned
+        layer={map.pinned}
+        lat={fix.lat}
+        lon={fix.lon}
+        size={USER_DOT_SIZE}
+        anchorY={0.5}
+        style={{ zIndex: 2 }}
+      >
+        <UserDot colour={colours.user} />
+      </Pinned>
+    )
+  );
+}

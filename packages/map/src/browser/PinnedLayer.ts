@@ -1,0 +1,50 @@
+import type { Point } from "@statue-hunt/core/geo/types";
+import Layer from "ol/layer/Layer";
+import type { FrameState } from "ol/Map";
+import { projector, type Viewport } from "../camera/projection";
+import { viewportOf } from "./olCamera";
+
+/** Browsers place elements less exactly the further they are from the origin. */
+const FURTHEST_SLIDE = 20_000;
+
+const translate = (element: HTMLElement, x: number, y: number) => {
+  element.style.transform = `translate(${Math.round(x)}px,${Math.round(y)}px)`;
+};
+
+/** Holds elements to places on the map. A pan slides them as one; only a zoom moves each. */
+export class PinnedLayer extends Layer {
+  readonly element = document.createElement("div");
+  private readonly places = new Map<HTMLElement, Point>();
+  private origin: Viewport | null = null;
+
+  constructor(zIndex: number) {
+    super({ zIndex });
+    this.element.style.cssText = "position:absolute;will-change:transform";
+  }
+
+  pin(element: HTMLElement, place: Point) {
+    this.places.set(element, place);
+    this.position(element, place);
+    return () => void this.places.delete(element);
+  }
+
+  override render(frame: FrameState) {
+    const viewport = viewportOf(frame);
+    const { camera } = viewport;
+    const project = projector(viewport);
+    let slide = this.origin?.camera.zoom === camera.zoom && project(this.origin.camera);
+    if (!slide || Math.hypot(slide.x, slide.y) > FURTHEST_SLIDE) {
+      this.origin = { camera, width: 0, height: 0 };
+      for (const [element, place] of this.places) this.position(element, place);
+      slide = project(camera);
+    }
+    translate(this.element, slide.x, slide.y);
+    return this.element;
+  }
+
+  private position(element: HTMLElement, place: Point) {
+    if (!this.origin) return;
+    const { x, y } = projector(this.origin)(place);
+    translate(element, x, y);
+  }
+}

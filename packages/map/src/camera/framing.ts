@@ -1,0 +1,59 @@
+import type { Box, Point } from "@statue-hunt/core/geo/types";
+import type { Camera, Insets } from "../types";
+import {
+  clamp,
+  fromWorld,
+  MAX_ZOOM,
+  MIN_ZOOM,
+  projector,
+  shifted,
+  toWorld,
+  type Viewport,
+  worldSize,
+} from "./projection";
+
+/** What the camera should show. It is worked out again when the room for it changes. */
+export type Framing = (viewport: Viewport, insets: Insets) => Camera;
+
+/** Room for a whole pin, which stands above its point, and for the credits below. */
+const MARGIN = { side: 40, top: 56, bottom: 36 };
+const CLOSEST_FIT = 17;
+const LEAST_ROOM = 48;
+
+export const centring =
+  (point: Point, wantedZoom: number): Framing =>
+  (_viewport, { top, bottom }) => {
+    const zoom = clamp(wantedZoom, MIN_ZOOM, MAX_ZOOM);
+    return { ...shifted(point, 0, (bottom - top) / 2, zoom), zoom };
+  };
+
+export const fitting =
+  ([west, south, east, north]: Box, leastZoom = MIN_ZOOM): Framing =>
+  (viewport, insets) => {
+    const top = insets.top + MARGIN.top;
+    const bottom = insets.bottom + MARGIN.bottom;
+    const from = toWorld({ lon: west, lat: north });
+    const to = toWorld({ lon: east, lat: south });
+    const scale = Math.min(
+      Math.max(LEAST_ROOM, viewport.width - 2 * MARGIN.side) / (to.x - from.x),
+      Math.max(LEAST_ROOM, viewport.height - top - bottom) / (to.y - from.y),
+    );
+    const zoom = Math.max(leastZoom, Math.min(CLOSEST_FIT, Math.log2(scale / worldSize(0))));
+    const middle = fromWorld({ x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 });
+    return centring(middle, zoom)(viewport, { top, bottom });
+  };
+
+/** The shortest pan that brings a pin out from under the screen's controls and edges. */
+export const revealing =
+  (point: Point): Framing =>
+  (viewport, insets) => {
+    const { camera, width, height } = viewport;
+    const { x, y } = projector(viewport)(point);
+    const right = x - clamp(x, MARGIN.side, width - MARGIN.side);
+    const down = y - clamp(y, insets.top + MARGIN.top, height - insets.bottom - MARGIN.bottom);
+    return { ...shifted(camera, right, down, camera.zoom), zoom: camera.zoom };
+  };
+
+/** Zooms about the middle of the part of the map that the insets leave clear. */
+export const zoomed = (camera: Camera, steps: number, { top, bottom }: Insets): Framing =>
+  centring(shifted(camera, 0, (top - bottom) / 2, camera.zoom), camera.zoom + steps);

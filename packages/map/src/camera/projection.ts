@@ -1,0 +1,79 @@
+import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from "@statue-hunt/core/geo/sphere";
+import type { Box, Point } from "@statue-hunt/core/geo/types";
+import type { Camera } from "../types";
+
+export interface XY {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Viewport extends Size {
+  camera: Camera;
+}
+
+export const MIN_ZOOM = 1;
+export const MAX_ZOOM = 19;
+
+export function clamp(value: number, least: number, most: number): number {
+  "worklet";
+  return Math.min(most, Math.max(least, value));
+}
+
+/** The width of the whole world, in points. */
+export function worldSize(zoom: number): number {
+  "worklet";
+  return 512 * 2 ** zoom;
+}
+
+/** Web Mercator, from (0, 0) in the north-west to (1, 1) in the south-east. */
+export const toWorld = ({ lat, lon }: Point): XY => ({
+  x: lon / 360 + 0.5,
+  y: clamp(0.5 - Math.atanh(Math.sin(lat * RADIANS_PER_DEGREE)) / (2 * Math.PI), 0, 1),
+});
+
+export const fromWorld = ({ x, y }: XY): Point => ({
+  lon: (x - 0.5) * 360,
+  lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEGREE,
+});
+
+/** Gives the function from a place to its position on the screen. */
+export function projector({ camera, width, height }: Viewport): (point: Point) => XY {
+  const centre = toWorld(camera);
+  const scale = worldSize(camera.zoom);
+  return (point) => {
+    const { x, y } = toWorld(point);
+    return { x: (x - centre.x) * scale + width / 2, y: (y - centre.y) * scale + height / 2 };
+  };
+}
+
+/** The place that lies so many points to the right of another, and so many below it. */
+export function shifted(point: Point, right: number, down: number, zoom: number): Point {
+  const { x, y } = toWorld(point);
+  const scale = worldSize(zoom);
+  return fromWorld({ x: clamp(x + right / scale, 0, 1), y: clamp(y + down / scale, 0, 1) });
+}
+
+export function pointsApart(a: Point, b: Point, zoom: number): number {
+  const [from, to] = [toWorld(a), toWorld(b)];
+  return Math.hypot(to.x - from.x, to.y - from.y) * worldSize(zoom);
+}
+
+export const looksSame = (a: Viewport, b: Viewport): boolean =>
+  a.width === b.width &&
+  a.height === b.height &&
+  Math.abs(a.camera.zoom - b.camera.zoom) < 1e-6 &&
+  pointsApart(a.camera, b.camera, a.camera.zoom) < 0.01;
+
+export function visibleBox({ camera, width, height }: Viewport): Box {
+  const southWest = shifted(camera, -width / 2, height / 2, camera.zoom);
+  const northEast = shifted(camera, width / 2, -height / 2, camera.zoom);
+  return [southWest.lon, southWest.lat, northEast.lon, northEast.lat];
+}
+
+export const metresPerPoint = ({ lat, zoom }: Camera): number =>
+  (360 * METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE)) / worldSize(zoom);

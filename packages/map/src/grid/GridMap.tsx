@@ -1,0 +1,95 @@
+import { StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import type { SharedValue } from "react-native-reanimated";
+import { withOverscan } from "../camera/Pilot";
+import type { Viewport } from "../camera/projection";
+import { mapColours, type MapColours } from "../look/colours";
+import { markerBox } from "../look/markerBox";
+import { GRID_CREDITS } from "../parts/credits";
+import { MapFooter } from "../parts/MapFooter";
+import { MarkerButton } from "../parts/MarkerButton";
+import { USER_DOT_SIZE, UserDot } from "../parts/UserDot";
+import { isSelected } from "../scene/markers";
+import { accuracyShape, gridShape, riverShape, routeShapes, searchShape } from "../scene/shapes";
+import { useFix } from "../scene/useFix";
+import type { RendererProps } from "../scene/useScene";
+import type { FixSource } from "../types";
+import { Grounded } from "./Grounded";
+import type { Pose } from "./pose";
+import { ShapeSheet } from "./ShapeSheet";
+import { useGridCamera } from "./useGridCamera";
+
+/** The phone's map when there are no streets to show. It needs no token, network or map library. */
+export function GridMap({
+  scene,
+  dark,
+  river,
+  route,
+  user,
+  insets,
+  interactive = true,
+}: RendererProps) {
+  const { viewport, markers, selected, press } = scene;
+  const { pose, moves, taps } = useGridCamera(scene, interactive);
+  const colours = mapColours(dark);
+  const sheet = withOverscan(viewport);
+  const shapes = [
+    riverShape(river, sheet.camera, colours),
+    gridShape(sheet, colours),
+    searchShape(selected, colours),
+    ...routeShapes(route, colours),
+  ];
+  return (
+    <>
+      <GestureDetector gesture={moves}>
+        <View collapsable={false} style={[styles.surface, { backgroundColor: colours.ground }]}>
+          <GestureDetector gesture={taps}>
+            <View collapsable={false} style={StyleSheet.absoluteFill} />
+          </GestureDetector>
+          <ShapeSheet pose={pose} sheet={sheet} shapes={shapes} />
+          <UserOnGrid pose={pose} sheet={sheet} user={user} colours={colours} />
+          {markers.map((marker) => (
+            <Grounded
+              key={marker.key}
+              pose={pose}
+              at={marker}
+              {...markerBox(marker)}
+              zIndex={Number(isSelected(marker))}
+            >
+              <MarkerButton marker={marker} onPress={interactive ? press : undefined} />
+            </Grounded>
+          ))}
+        </View>
+      </GestureDetector>
+      <MapFooter
+        camera={viewport.camera}
+        credits={GRID_CREDITS}
+        colours={colours}
+        bottom={insets?.bottom ?? 0}
+      />
+    </>
+  );
+}
+
+interface UserOnGridProps {
+  pose: SharedValue<Pose>;
+  sheet: Viewport;
+  user: FixSource | undefined;
+  colours: MapColours;
+}
+
+function UserOnGrid({ pose, sheet, user, colours }: UserOnGridProps) {
+  const fix = useFix(user);
+  return (
+    fix && (
+      <>
+        <ShapeSheet pose={pose} sheet={sheet} shapes={[accuracyShape(fix, colours)]} />
+        <Grounded pose={pose} at={fix} size={USER_DOT_SIZE} anchorY={0.5} zIndex={2}>
+          <UserDot colour={colours.user} />
+        </Grounded>
+      </>
+    )
+  );
+}
+
+const styles = StyleSheet.create({ surface: { position: "absolute", inset: 0, zIndex: 0 } });

@@ -1,0 +1,90 @@
+import { useLayoutEffect, useMemo } from "react";
+import { Gesture } from "react-native-gesture-handler";
+import {
+  Easing,
+  type SharedValue,
+  useAnimatedReaction,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+import type { Scene } from "../scene/useScene";
+import { cameraOf, dragged, type Pose, poseOf, zoomedAbout } from "./pose";
+
+const GLIDE_MS = 600;
+/** A cubic ease-out starts at three times its mean speed, so this glide leaves at the finger's. */
+const GLIDE_SECONDS = GLIDE_MS / 1000 / 3;
+const DOUBLE_TAP_MS = 200;
+
+/** Reanimated skips the movement when the system asks for reduced motion. */
+function glide(pose: SharedValue<Pose>, to: Pose, duration: number, onRest: (pose: Pose) => void) {
+  "worklet";
+  pose.set(
+    withTiming(to, { duration, easing: Easing.out(Easing.cubic) }, (finished) => {
+      if (finished) scheduleOnRN(onRest, to);
+    }),
+  );
+}
+
+/** The grid's camera lives on the UI thread, so that a pan or pinch never waits for React. */
+export function useGridCamera({ pilot, viewport, pressBackground }: Scene, interactive: boolean) {
+  const { width, height } = viewport;
+  const pose = useSharedValue(poseOf(pilot.camera()));
+  const { grabbed, moved, rested } = useMemo(
+    () => ({
+      grabbed: pilot.grabbed,
+      moved: (at: Pose) => pilot.moved(cameraOf(at)),
+      rested: (at: Pose) => pilot.rested(cameraOf(at)),
+    }),
+    [pilot],
+  );
+
+  useLayoutEffect(
+    () =>
+      pilot.attach((camera, milliseconds) => {
+        if (milliseconds === 0) pose.set(poseOf(camera));
+        else glide(pose, poseOf(camera), milliseconds, rested);
+      }),
+    [pilot, pose, rested],
+  );
+  useAnimatedReaction(
+    () => pose.get(),
+    (at) => scheduleOnRN(moved, at),
+    [moved],
+  );
+
+  const gestures = useMemo(() => {
+    const pan = Gesture.Pan()
+      .enabled(interactive)
+      .averageTouches(true)
+      .onStart(() => scheduleOnRN(grabbed))
+      .onChange(({ changeX, changeY }) => pose.set(dragged(pose.get(), changeX, changeY)))
+      .onEnd(({ velocityX, velocityY }) => {
+        const to = dragged(pose.get(), velocityX * GLIDE_SECONDS, velocityY * GLIDE_SECONDS);
+        glide(pose, to, GLIDE_MS, rested);
+      });
+    const pinch = Gesture.Pinch()
+      .enabled(interactive)
+      .onStart(() => scheduleOnRN(grabbed))
+      .onChange(({ scaleChange, focalX, focalY }) => {
+        const focus = { x: focalX - width / 2, y: focalY - height / 2 };
+        pose.set(zoomedAbout(pose.get(), Math.log2(scaleChange), focus));
+      })
+      .onEnd(() => scheduleOnRN(rested, pose.get()));
+    const doubleTap = Gesture.Tap()
+      .enabled(interactive)
+      .numberOfTaps(2)
+      .maxDelay(DOUBLE_TAP_MS)
+      .onStart(({ x, y }) => {
+        scheduleOnRN(grabbed);
+        const focus = { x: x - width / 2, y: y - height / 2 };
+        glide(pose, zoomedAbout(pose.get(), 1, focus), DOUBLE_TAP_MS, rested);
+      });
+    const tap = Gesture.Tap()
+      .enabled(interactive)
+      .onStart(() => scheduleOnRN(pressBackground));
+    return { moves: Gesture.Simultaneous(pan, pinch), taps: Gesture.Exclusive(doubleTap, tap) };
+  }, [interactive, pose, width, height, grabbed, rested, pressBackground]);
+
+  return { pose, ...gestures };
+}

@@ -1,0 +1,38 @@
+import { FillLayer, LineLayer, ShapeSource } from "@rnmapbox/maps";
+import type { Feature } from "geojson";
+import { memo } from "react";
+import type { Shape } from "../scene/shapes";
+
+/** Stays mounted while its shape is empty, since Mapbox stacks layers in the order they arrive. */
+export const MapboxShape = memo(function MapboxShape({ shape }: { shape: Shape }) {
+  const { id, lines, colour, width, dash, fillOpacity } = shape;
+  const features = lines.map((line): Feature => ({
+    type: "Feature",
+    properties: {},
+    geometry: fillOpacity
+      ? { type: "Polygon", coordinates: [line] }
+      : { type: "LineString", coordinates: line },
+  }));
+  const fill = (
+    <FillLayer key="fill" id={`${id}-fill`} style={{ fillColor: colour, fillOpacity }} />
+  );
+  const line = (
+    <LineLayer
+      key="line"
+      id={`${id}-line`}
+      style={{
+        lineColor: colour,
+        lineWidth: width,
+        lineCap: "round",
+        lineJoin: "round",
+        // Mapbox measures dashes in line widths.
+        ...(dash && { lineDasharray: dash.map((length) => length / width) }),
+      }}
+    />
+  );
+  return (
+    <ShapeSource id={id} shape={{ type: "FeatureCollection", features }}>
+      {fillOpacity ? [fill, line] : line}
+    </ShapeSource>
+  );
+});

@@ -1,0 +1,63 @@
+import { Linking, StyleSheet, Text, View } from "react-native";
+import type { MapColours } from "../look/colours";
+import { scaleBar } from "../scene/scaleBar";
+import type { Camera } from "../types";
+import type { Credit } from "./credits";
+
+interface MapFooterProps {
+  camera: Camera;
+  credits: Credit[];
+  colours: MapColours;
+  bottom: number;
+}
+
+/** The scale bar and credits, in the bottom left corner. */
+export function MapFooter({ camera, credits, colours, bottom }: MapFooterProps) {
+  const { width, text } = scaleBar(camera);
+  const print = [styles.print, { color: colours.inkQuiet, backgroundColor: colours.plate }];
+  return (
+    <View style={[styles.footer, { bottom }]}>
+      <View
+        accessible
+        role="img"
+        aria-label={`Scale: ${text}`}
+        style={[styles.scale, { width, borderColor: colours.inkQuiet }]}
+      >
+        <Text
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          style={[styles.print, { color: colours.ink }]}
+        >
+          {text}
+        </Text>
+      </View>
+      <View style={styles.credits}>
+        {credits.map(({ text, url }) => (
+          <Text
+            key={text}
+            maxFontSizeMultiplier={1.2}
+            style={[print, !url && styles.inert]}
+            {...(url && { role: "link", onPress: () => void Linking.openURL(url) })}
+          >
+            {text}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    padding: 4,
+    gap: 3,
+    pointerEvents: "box-none",
+  },
+  scale: { marginLeft: 4, borderBottomWidth: 2, pointerEvents: "none" },
+  credits: { flexDirection: "row", flexWrap: "wrap", gap: 2, pointerEvents: "box-none" },
+  print: { fontSize: 10, lineHeight: 14, fontWeight: "500", paddingHorizontal: 3, borderRadius: 4 },
+  inert: { pointerEvents: "none" },
+});

@@ -1,0 +1,82 @@
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  useSyncExternalStore,
+} from "react";
+import { Dimensions } from "react-native";
+import { fitting, revealing } from "../camera/framing";
+import { Pilot, withOverscan } from "../camera/Pilot";
+import { type Viewport, visibleBox } from "../camera/projection";
+import type { Background, MapViewProps, Pin } from "../types";
+import type { Marker } from "./markers";
+import { PinIndex } from "./PinIndex";
+
+/** All that a renderer draws, and what it calls when the user acts. */
+export interface Scene {
+  pilot: Pilot;
+  viewport: Viewport;
+  markers: Marker[];
+  selected: Pin | undefined;
+  press(marker: Marker): void;
+  pressBackground(): void;
+  reportBackground(background: Background): void;
+}
+
+export type RendererProps = Omit<MapViewProps, "ref"> & { scene: Scene };
+
+export function useScene(props: Omit<MapViewProps, "ref">, ref: MapViewProps["ref"]): Scene {
+  const { start, pins, selectedId, insets: { top, bottom } = { top: 0, bottom: 0 } } = props;
+  // The window stands in for the map's size until layout, so the first render has pins.
+  const [pilot] = useState(() => {
+    const { width, height } = Dimensions.get("window");
+    return new Pilot(start, { width, height }, { top, bottom });
+  });
+  const viewport = useSyncExternalStore(pilot.onRedraw, pilot.sceneViewport);
+  const index = useMemo(() => new PinIndex(pins), [pins]);
+  const selected = useMemo(() => pins.find((pin) => pin.id === selectedId), [pins, selectedId]);
+  const markers = useMemo(
+    () => index.markersIn(withOverscan(viewport), selected),
+    [index, viewport, selected],
+  );
+
+  // The handlers below never change, so that a marker is drawn again only when it differs.
+  const latest = useRef({ props, index });
+  useLayoutEffect(() => {
+    latest.current = { props, index };
+  });
+
+  useImperativeHandle(ref, () => pilot, [pilot]);
+  useLayoutEffect(() => pilot.cover({ top, bottom }), [pilot, top, bottom]);
+  useEffect(() => {
+    pilot.observe({
+      onRest: (at) => latest.current.props.onCameraRest?.(at.camera, visibleBox(at)),
+      onGrab: () => latest.current.props.onUserMove?.(),
+    });
+  }, [pilot]);
+
+  const press = useCallback(
+    (marker: Marker) => {
+      const { props, index } = latest.current;
+      if (marker.type === "cluster") {
+        props.onUserMove?.();
+        return pilot.frame(fitting(marker.tally.box, index.openingZoom(marker)));
+      }
+      pilot.frame(revealing(marker));
+      props.onPressPins?.(index.pinsUnder(marker, pilot.camera().zoom).map((pin) => pin.id));
+    },
+    [pilot],
+  );
+  const pressBackground = useCallback(() => latest.current.props.onPressBackground?.(), []);
+  const reported = useRef<Background>(null);
+  const reportBackground = useCallback((background: Background) => {
+    if (background !== reported.current) latest.current.props.onBackgroundChange?.(background);
+    reported.current = background;
+  }, []);
+
+  return { pilot, viewport, markers, selected, press, pressBackground, reportBackground };
+}
