@@ -1,0 +1,67 @@
+import type { Region } from "@statue-hunt/core/catalogue/types";
+import { percentOf, type Phase } from "@statue-hunt/map/packs/downloadState";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/ui/Button";
+import { Copy } from "@/components/ui/Copy";
+import { Meter } from "@/components/ui/Meter";
+import { Grow, Row } from "@/components/ui/Row";
+import { tileService } from "@/services/tileSource";
+import { useConnection } from "@/stores/connection";
+import { pauseDownload, startDownload, useCanDownload, useDownload } from "@/stores/packs";
+import { space } from "@/theme/measures";
+import type { Colour } from "@/theme/palettes";
+import { describeDownload } from "./describeDownload";
+
+const LOOKS: Record<Phase, { action?: string; colour: Colour; meter?: true }> = {
+  absent: { action: "Download", colour: "inkQuiet" },
+  running: { action: "Pause", colour: "inkQuiet", meter: true },
+  stalled: { action: "Retry", colour: "cautionInk", meter: true },
+  paused: { action: "Resume", colour: "inkQuiet", meter: true },
+  failed: { action: "Retry", colour: "alarmInk", meter: true },
+  done: { colour: "accentInk" },
+  removing: { colour: "inkQuiet" },
+};
+
+interface DownloadRowProps {
+  region: Region;
+  title: string;
+  trailing?: ReactNode;
+}
+
+/** A region's download: its state, its progress and the one action that moves it on. */
+export function DownloadRow({ region, title, trailing }: DownloadRowProps) {
+  const download = useDownload(region);
+  const online = useConnection((connection) => connection.online);
+  const canDownload = useCanDownload();
+  const { action, colour, meter } = LOOKS[download.phase];
+  const running = download.phase === "running";
+  const unavailable = !canDownload && download.phase === "absent";
+
+  return (
+    <View style={styles.frame}>
+      <Row gap="xs">
+        <Grow>
+          <Copy kind="strong">{title}</Copy>
+          <Copy kind="caption" colour={colour} role={colour === "alarmInk" ? "alert" : undefined}>
+            {unavailable
+              ? `Unavailable: ${tileService.unavailable.reason}`
+              : describeDownload(download, region, online)}
+          </Copy>
+        </Grow>
+        {action && canDownload && (
+          <Button
+            title={action}
+            label={`${action} ${region.name} map`}
+            disabled={!online && !running}
+            onPress={() => (running ? pauseDownload(region) : startDownload(region))}
+          />
+        )}
+        {trailing}
+      </Row>
+      {meter && <Meter share={percentOf(download) / 100} label={`${region.name} map`} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { gap: space.xs } });

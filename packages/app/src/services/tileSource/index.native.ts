@@ -1,0 +1,17 @@
+import { mapboxPacks } from "@statue-hunt/map/packs/mapboxPacks";
+import { Paths } from "expo-file-system";
+import { hosted } from "./hosted";
+import type { TileService } from "./types";
+
+export const tileService: TileService = {
+  hosted,
+  openPacks() {
+    const source = hosted();
+    return source.kind === "mapbox" ? mapboxPacks(source.token) : null;
+  },
+  freeBytes: async () => Paths.availableDiskSpace,
+  unavailable: {
+    reason: "no Mapbox token",
+    explanation: "This copy of the app was built without a Mapbox token, so it has no street map.",
+  },
+};

@@ -1,0 +1,111 @@
+import type { Region } from "@statue-hunt/core/catalogue/types";
+import { boxHolds } from "@statue-hunt/core/geo/box";
+import type { Point } from "@statue-hunt/core/geo/types";
+import {
+  createDownloader,
+  type Downloader,
+  type Downloads,
+} from "@statue-hunt/map/packs/downloader";
+import { ABSENT, type Download } from "@statue-hunt/map/packs/downloadState";
+import type { TileSource } from "@statue-hunt/map/types";
+import { create } from "zustand";
+import { useShallow } from "zustand/react/shallow";
+import { regions } from "@/catalogue/regions";
+import { tileService } from "@/services/tileSource";
+import { useConnection } from "./connection";
+import { updateSettings, useRecords } from "./records";
+
+interface PacksState {
+  downloader: Downloader | null;
+  downloads: Downloads;
+  /** False until the device has said what it holds. */
+  listed: boolean;
+  ownTilesServed: boolean;
+}
+
+const { ownServer } = tileService;
+
+export const usePacks = create<PacksState>(() => ({
+  downloader: null,
+  downloads: {},
+  listed: false,
+  ownTilesServed: ownServer?.servedLastTime() ?? false,
+}));
+
+/** Made on first use, since deleting all data can come before the app has started. */
+function downloader(): Downloader | null {
+  const packs = usePacks.getState().downloader ? null : tileService.openPacks();
+  if (packs) {
+    const { freeBytes } = tileService;
+    const onChange = (downloads: Downloads) => usePacks.setState({ downloads });
+    usePacks.setState({ downloader: createDownloader({ packs, regions, freeBytes, onChange }) });
+  }
+  return usePacks.getState().downloader;
+}
+
+/** The packs on the device are the truth; the setting only mirrors them. */
+function reconcileSettings() {
+  const { downloads } = usePacks.getState();
+  const downloadedRegions = regions
+    .map(({ id }) => id)
+    .filter((id) => downloads[id]?.phase === "done");
+  if (String(downloadedRegions) !== String(useRecords.getState().settings.downloadedRegions))
+    updateSettings({ downloadedRegions });
+}
+
+function askOwnServer() {
+  if (!useConnection.getState().online) return;
+  ownServer?.askIfServed().then(
+    (ownTilesServed) => usePacks.setState({ ownTilesServed }),
+    () => {},
+  );
+}
+
+/** Call once the records are loaded. Returns the way to stop. */
+export function startOfflineMaps(): () => void {
+  Promise.resolve(downloader()?.load())
+    .then(reconcileSettings, () => {})
+    .then(() => usePacks.setState({ listed: true }));
+  askOwnServer();
+  return useConnection.subscribe((now, before) => now.online !== before.online && askOwnServer());
+}
+
+export const startDownload = (region: Region) =>
+  downloader()?.start(region).then(reconcileSettings);
+
+export const pauseDownload = (region: Region) => downloader()?.pause(region);
+
+export const removePack = async (region: Region) =>
+  downloader()?.remove(region).finally(reconcileSettings);
+
+export const removeAllPacks = async (): Promise<void> => downloader()?.removeAll();
+
+export const useDownload = (region: Region): Download =>
+  usePacks(({ downloads }) => downloads[region.id] ?? ABSENT);
+
+const coveredBoxes = ({ downloads }: PacksState) =>
+  Object.values(downloads).flatMap(({ pack }) => pack.covers);
+
+export const useCanDownload = (): boolean =>
+  usePacks(({ downloader, ownTilesServed }) => !!downloader && (ownTilesServed || !ownServer));
+
+export const useTileSource = (): TileSource =>
+  usePacks(
+    useShallow((state) => {
+      if (ownServer && state.ownTilesServed) return ownServer.source;
+      const hosted = tileService.hosted();
+      // Downloaded maps outlive the server that they came from.
+      const fromPacks = ownServer && hosted.kind === "none" && coveredBoxes(state).length > 0;
+      return fromPacks ? ownServer.source : hosted;
+    }),
+  );
+
+/** False while offline with the centre outside every finished pack. */
+export function useTilesReachable(centre: Point | null): boolean {
+  const online = useConnection((connection) => connection.online);
+  const packsServeSource = useTileSource().kind === "own" || !ownServer;
+  return usePacks((state) => {
+    if (online || !centre || !state.listed) return true;
+    return packsServeSource && coveredBoxes(state).some((box) => boxHolds(box, centre));
+  });
+}

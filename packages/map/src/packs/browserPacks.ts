@@ -1,0 +1,88 @@
+import type { Region } from "@statue-hunt/core/catalogue/types";
+import { type Tile, tilesCovering } from "@statue-hunt/core/geo/tiles";
+import { fetchTile } from "./tileCache";
+import { type Pack, PackError, type PackManager } from "./types";
+
+const CACHE_PREFIX = "map-pack/";
+/** Kept in the same cache as its tiles, so that the browser can only drop them together. */
+const SUMMARY_URL = "/map-pack.json";
+/** Leaves some of the browser's six connections to the map on screen. */
+const PARALLEL_REQUESTS = 4;
+
+async function readSummary(region: Region): Promise<Pack | undefined> {
+  const response = await caches.match(SUMMARY_URL, { cacheName: CACHE_PREFIX + region.id });
+  return response?.json();
+}
+
+/** The tile's size once it is in the cache, or null when the server lacks it. */
+async function keepTile(cache: Cache, url: string, signal: AbortSignal): Promise<number | null> {
+  const kept = await cache.match(url);
+  if (kept) return (await kept.blob()).size;
+  const body = await fetchTile(url, signal);
+  if (body) await cache.put(url, new Response(body));
+  return body && body.byteLength;
+}
+
+/** One cache of tiles for each region, filled from the user's own tile server. */
+export function browserPacks(urlTemplate: string): PackManager {
+  const urlOf = ({ z, x, y }: Tile) =>
+    urlTemplate.replace("{z}", `${z}`).replace("{x}", `${x}`).replace("{y}", `${y}`);
+
+  async function fill(region: Region, onProgress: (pack: Pack) => void, signal: AbortSignal) {
+    const cache = await caches.open(CACHE_PREFIX + region.id);
+    const save = (pack: Pack) => cache.put(SUMMARY_URL, new Response(JSON.stringify(pack)));
+    const { share: shareBefore = 0, covers = [] } = (await readSummary(region)) ?? {};
+    const tiles = tilesCovering(region.boxes, region.zooms);
+    let [bytes, hasStreets] = [0, false];
+
+    for (let done = 0; done < tiles.length;) {
+      const batch = tiles.slice(done, done + PARALLEL_REQUESTS);
+      const results = await Promise.allSettled(
+        batch.map(async (tile) => {
+          const size = await keepTile(cache, urlOf(tile), signal);
+          bytes += size ?? 0;
+          hasStreets ||= size !== null && tile.z === region.zooms[1];
+        }),
+      );
+      for (const result of results) if (result.status === "rejected") throw result.reason;
+      if (signal.aborted) return;
+      done += batch.length;
+      const pack = { share: done / tiles.length, bytes, covers };
+      // A resumed download first counts what it has, which must not wind the meter back.
+      if (pack.share <= shareBefore || done === tiles.length) continue;
+      await save(pack);
+      onProgress(pack);
+    }
+
+    if (!hasStreets) {
+      onProgress({ share: 0, bytes: 0, covers });
+      if (covers.length === 0) await caches.delete(CACHE_PREFIX + region.id);
+      throw new PackError("not-covered");
+    }
+    await save({ share: 1, bytes, covers: region.boxes });
+  }
+
+  return {
+    async list(regions) {
+      const packs = new Map<string, Pack>();
+      for (const region of regions) {
+        const pack = await readSummary(region);
+        if (pack) packs.set(region.id, pack);
+      }
+      return packs;
+    },
+
+    download: (region, onProgress, signal) =>
+      fill(region, onProgress, signal).catch((error: Error) => {
+        if (signal.aborted) return;
+        if (error instanceof PackError) throw error;
+        throw new PackError(error.name === "QuotaExceededError" ? "no-space" : "unreachable");
+      }),
+
+    async remove(matches) {
+      for (const name of await caches.keys())
+        if (name.startsWith(CACHE_PREFIX) && matches(name.slice(CACHE_PREFIX.length)))
+          await caches.delete(name);
+    },
+  };
+}
