@@ -11,9 +11,9 @@
     **Mihály (Mykhailo) Kolodko** was born in 1978 in Uzhhorod, Transcarpathia. He is Hungarian on his
     mother's side, and learned the language as a child from cartoons on television.
 
-    He studied at the town's Erdélyi art school, and in 2002 graduated in Lviv in, of all things,
-    monumental sculpture. He began with full-size public statues, among them Uzhhorod's lamplighter
-    and Sári Fedák in Berehove. Then he started to think small.
+    He studied at the town's Erdélyi art school, and graduated in Lviv in 2002. His subject, of all
+    things, was monumental sculpture. He began with full-size public statues, among them
+    Uzhhorod's lamplighter and Sári Fedák in Berehove. Then he started to think small.
 
     - **December 2010:** his first miniature, *St Nicholas's Helper*, appears in Uzhhorod.
     - **2016:** the *Chief Worm* is his first in Budapest. He moves to Hungary with his family in this

@@ -3,7 +3,8 @@
 # Pins from OpenStreetMap are © OpenStreetMap contributors (ODbL).
 #
 # Left out until its position is known: the original of the Budapest frog, in Perechyn, Ukraine
-# (id perechyn-frog).
+# (id perechyn-frog). Source:
+# github.com/psorapeter/Kolodko, breki.txt
 
 - id: stockholm-alfred-nobel
   title: Alfred Nobel
@@ -17,7 +18,7 @@
   access: street
   year: 2020
   status: active
-  emblem: medal
+  emblem: laurels-trophy
   spot: >-
     At the embassy fence, looking at Nobelparken.
   description: >-
@@ -147,7 +148,7 @@
   spot: >-
     On the footbridge railing at the Petőfi Square end.
   description: >-
-    This Statue of Liberty is 30 cm tall and weighs about 4 kg, and her LED torch makes her a
+    This Statue of Liberty measures 30 cm and weighs about 4 kg, and her LED torch makes her a
     lighthouse, at least in jest. She was made for the town's regatta of home-built boats, and gets
     dressed up for holidays.
   sources:
@@ -219,7 +220,7 @@
   access: street
   year: 2012
   status: active
-  emblem: strong-man
+  emblem: knot
   spot: >-
     Part of the railing.
   description: >-
@@ -263,7 +264,7 @@
   access: street
   year: 2013
   status: active
-  emblem: cargo-ship
+  emblem: dreadnought
   spot: >-
     On the quay railing, a few metres from St Nicholas's Helper.
   description: >-
@@ -669,12 +670,12 @@
   access: street
   year: 2016
   status: active
-  emblem: candles
+  emblem: candle-holder
   spot: >-
     On the railing.
   description: >-
-    The lamp of the Jewish festival of lights stands on the railing all year round. Unveiled on 27
-    December 2016, it was the town's 27th miniature.
+    The lamp of the Jewish festival of lights has a place on the railing. Unveiled on 27 December
+    2016, it was the town's 27th miniature.
   sources:
     - https://go-to.rest/de/location/page/91
     - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
@@ -734,7 +735,7 @@
   position: 48.594984, 22.314549
   accuracyMetres: 40
   status: active
-  emblem: pirate-hat
+  emblem: laurel-crown
   description: >-
     Napoleon never came to Uzhhorod, but the film Waterloo was shot nearby. The emperor keeps his
     distance on the southern edge of town, far from the other miniatures.

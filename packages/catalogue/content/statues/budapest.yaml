@@ -132,7 +132,7 @@
   access: street
   year: 2022
   status: active
-  emblem: mason-jar
+  emblem: wooden-door
   spot: >-
     Set between the stones of the quay wall, behind a tiny door; hard to spot.
   description: >-
@@ -215,7 +215,7 @@
   access: street
   year: 2022
   status: active
-  emblem: sitting-dog
+  emblem: labrador-head
   spot: >-
     Four pieces spread along the stone parapet of a pocket park.
   description: >-
@@ -247,7 +247,7 @@
   description: >-
     The bungling goat of a Hungarian puppet series has set up as a handyman at the foot of the
     stairs, all 15 to 20 cm of him. His sign is a nod to the days when this was Moscow Square. The
-    first cast was stolen, so this one goes by the nickname 2.0.
+    present cast goes by the nickname 2.0.
   editorNote: >-
     The first cast was stolen in June 2018 and replaced in July 2018.
   sources:
@@ -271,7 +271,7 @@
   access: street
   year: 2024
   status: active
-  emblem: bear-face
+  emblem: polar-bear
   spot: >-
     On the guard rail around a street tree.
   description: >-
@@ -351,7 +351,7 @@
   access: street
   year: 2022
   status: active
-  emblem: flowers
+  emblem: flower-pot
   spot: >-
     On a concrete flower by the bus 29 stop, opposite the church.
   description: >-
@@ -396,7 +396,7 @@
   access: street
   year: 2024
   status: active
-  emblem: rope-coil
+  emblem: high-kick
   spot: >-
     On the southern footway, by the glass sign reading Pest.
   description: >-
@@ -572,7 +572,7 @@
   access: street
   year: 2020
   status: active
-  emblem: dragon-head
+  emblem: sea-dragon
   spot: >-
     Fixed to the building.
   description: >-
@@ -627,7 +627,7 @@
   access: street
   year: 2026
   status: active
-  emblem: banknote
+  emblem: money-stack
   spot: >-
     On the fence at the bank's corner.
   description: >-
@@ -657,7 +657,7 @@
   access: street
   year: 2020
   status: active
-  emblem: bear-head
+  emblem: bear-face
   spot: >-
     On the wall beside the entrance of the former British Embassy.
   description: >-
@@ -711,7 +711,7 @@
   access: street
   year: 2025
   status: active
-  emblem: captain-hat-profile
+  emblem: ship-wheel
   spot: >-
     On a stone block by the Academy of Sciences.
   description: >-
@@ -742,7 +742,7 @@
   access: street
   year: 2026
   status: active
-  emblem: puppet
+  emblem: liar
   spot: >-
     Hanging at the river-side tram stop.
   description: >-
@@ -963,7 +963,7 @@
   access: street
   year: 2023
   status: active
-  emblem: honeypot
+  emblem: honey-jar
   spot: >-
     On the facade of Frigyes Karinthy's birthplace.
   description: >-
@@ -1418,7 +1418,7 @@
   access: street
   year: 2022
   status: active
-  emblem: skateboard
+  emblem: boots
   spot: >-
     On a low ledge on the Heroes' Square side of the museum.
   description: >-
@@ -1446,7 +1446,7 @@
   accuracyMetres: 20
   access: street
   status: active
-  emblem: fountain
+  emblem: tap
   spot: >-
     By the lakeside path, just north of the bridge to the castle gate.
   description: >-
@@ -1507,7 +1507,7 @@
     On the hospital's fence.
   description: >-
     The owl doctor of a Hungarian cartoon has opened a practice on the fence of a children's
-    hospital. His patient is a very anxious rabbit.
+    hospital. His patient is an anxious rabbit.
   visitorNote: >-
     The hospital has more than one site. The pin is the main one, at Bethesda utca 3; the statue may
     instead be near Ilka utca, about 830 m south-east.

@@ -69,7 +69,8 @@
     On the parapet of the footbridge over the Séd.
   description: >-
     A bronze girl and a limestone lion, 36 cm long, share the parapet of a footbridge. She recalls
-    St Margaret's childhood here, while he points to the zoo. Together they stand for the future.
+    St Margaret's childhood here, and the lion points to the zoo. Together they stand for the
+    future.
   sources:
     - https://funzine.hu/sl/2023/07/10/utazas/mini-skulpture-okoli-blatnega-jezera-5-ocarljivih-umetnin-ki-jih-ne-smete-zamuditi/
     - https://www.veol.hu/kultura/helyi-kultura/kikerult-a-harmadik-veszpremi-miniszobor-4015625/
@@ -87,7 +88,7 @@
   access: street
   year: 2020
   status: active
-  emblem: chocolate-bar
+  emblem: finch
   spot: >-
     On the brick wall of the promenade between the abbey and Echo Hill.
   description: >-
@@ -118,8 +119,9 @@
   spot: >-
     On the wall of the Benedictine tower, on the side facing Badacsony.
   description: >-
-    A Golf tows a holiday caravan along the castle wall, with a surfboard, or perhaps a paddleboard,
-    riding on top. It was posted without a word of comment, and fans had to work out where it was.
+    A Golf tows a holiday caravan along the wall of the tower, with a surfboard, or perhaps a
+    paddleboard, riding on top. It was posted without a word of comment, and fans had to work out
+    where it was.
   visitorNote: >-
     Inside the castle: a ticket is needed and opening hours apply. The pin marks the upper castle's
     east wall.

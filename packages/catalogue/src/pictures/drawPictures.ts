@@ -6,7 +6,7 @@ import type { Picture } from "./choosePicture";
 const LEDGER = "pictures.lock";
 
 const ENCODINGS = {
-  emblem: { pixels: 400, quality: 60 },
+  emblem: { pixels: 480, quality: 58 },
   photo: { pixels: 600, quality: 75 },
 };
 
@@ -41,7 +41,9 @@ export async function drawPictures(pictures: Picture[], present: DataFiles): Pro
 async function draw({ kind, original, complain }: Picture): Promise<Buffer | undefined> {
   const { pixels, quality } = ENCODINGS[kind];
   try {
-    return await sharp(original)
+    // Emblems are drawn large and then shrunk, which smooths the edges of their lighting.
+    const large = kind === "emblem" ? await sharp(original).png().toBuffer() : original;
+    return await sharp(large)
       .autoOrient()
       .resize(pixels, pixels)
       .webp({ quality, effort: 6 })

@@ -2,20 +2,53 @@ import iconSet from "@iconify-json/game-icons/icons.json";
 
 const ICONS = new Map(Object.entries<{ body: string }>(iconSet.icons));
 
-/** An icon as a bronze relief, lit from the upper left. Undefined when there is no such icon. */
+const PAINTS = `
+  <radialGradient id="field" cx=".34" cy=".26" r="1">
+    <stop offset="0" stop-color="#6a4524"/><stop offset=".55" stop-color="#40290f"/>
+    <stop offset="1" stop-color="#241a0d"/>
+  </radialGradient>
+  <linearGradient id="metal" gradientUnits="userSpaceOnUse" x1="90" y1="0" x2="400" y2="512">
+    <stop offset="0" stop-color="#f7d7a0"/><stop offset=".45" stop-color="#dda561"/>
+    <stop offset="1" stop-color="#b87434"/>
+  </linearGradient>
+  <linearGradient id="rim" x2="1" y2="1">
+    <stop offset="0" stop-color="#e2b273"/><stop offset=".5" stop-color="#b07636"/>
+    <stop offset="1" stop-color="#875222"/>
+  </linearGradient>`;
+
+// A blurred outline serves as a height map, which is shaded, given highlights and cast a shadow.
+const RELIEF = `
+  <filter id="relief" filterUnits="userSpaceOnUse" x="0" y="0" width="1000" height="1000"
+      color-interpolation-filters="sRGB">
+    <feGaussianBlur in="SourceAlpha" stdDeviation="8" result="height"/>
+    <feDiffuseLighting in="height" surfaceScale="15" diffuseConstant="1.2">
+      <feDistantLight azimuth="235" elevation="52"/>
+    </feDiffuseLighting>
+    <feComposite in2="SourceGraphic" operator="arithmetic" k1=".58" k3=".44" result="shaded"/>
+    <feSpecularLighting in="height" surfaceScale="15" specularConstant=".6" specularExponent="36"
+        lighting-color="#fff0d0">
+      <feDistantLight azimuth="235" elevation="32"/>
+    </feSpecularLighting>
+    <feComposite in2="shaded" operator="arithmetic" k2="1" k3="1"/>
+    <feComposite in2="SourceAlpha" operator="in" result="lit"/>
+    <feOffset in="height" dx="8" dy="12"/>
+    <feComponentTransfer result="shadow"><feFuncA type="linear" slope=".7"/></feComponentTransfer>
+    <feComposite in="lit" in2="shadow"/>
+  </filter>`;
+
+/** An icon as a bronze plaque, lit from the upper left. Undefined when there is no such icon. */
 export function emblemSvg(name: string): string | undefined {
   const shape = ICONS.get(name)?.body.replaceAll('fill="currentColor"', "");
   if (!shape) return undefined;
-  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 800 800">
-  <defs>
-    <radialGradient id="field" cx=".35" cy=".28" r=".95">
-      <stop offset="0" stop-color="#7a5029"/><stop offset="1" stop-color="#2e1c0d"/>
-    </radialGradient>
-    <linearGradient id="metal" gradientUnits="userSpaceOnUse" x1="80" y1="0" x2="420" y2="512">
-      <stop offset="0" stop-color="#f6d9a0"/><stop offset="1" stop-color="#b87a38"/>
-    </linearGradient>
-  </defs>
-  <rect width="800" height="800" fill="url(#field)"/>
-  <g transform="translate(144 144)" fill="url(#metal)">${shape}</g>
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 1000 1000">
+  <defs>${PAINTS}${RELIEF}</defs>
+  <rect width="1000" height="1000" fill="url(#field)"/>
+  <g filter="url(#relief)">
+    <rect x="62" y="62" width="876" height="876" rx="120" fill="none" stroke="url(#rim)"
+        stroke-width="20"/>
+    <g transform="translate(500 500) scale(1.32) translate(-256 -256)" fill="url(#metal)">
+      ${shape}
+    </g>
+  </g>
 </svg>`;
 }
