@@ -1,5 +1,8 @@
+import { skipOnboarding } from "./records";
+
 /** Opens a route as a returning user would find the app. */
 export async function open(page, path = "/") {
+  await skipOnboarding(page);
   await page.goto(path);
 }
 

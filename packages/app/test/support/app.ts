@@ -1,5 +1,6 @@
 import { act, cleanup, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 import { forgetStores } from "./fakes/zustand";
+import { skipOnboarding } from "./records";
 
 export { screen };
 
@@ -17,6 +18,7 @@ export async function launch(path = "/") {
 
 /** Launches as a returning user would find the app. */
 export async function open(path = "/") {
+  skipOnboarding();
   return launch(path);
 }
 

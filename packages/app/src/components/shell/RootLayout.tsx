@@ -1,17 +1,26 @@
 import { Stack } from "expo-router";
 import { useEffect } from "react";
+import { RecordsGate } from "@/components/data/RecordsGate";
 import { Toasts } from "@/components/ui/Toasts";
 import { GestureRoot } from "@/providers/GestureRoot";
 import { NavigationTheme } from "@/providers/NavigationTheme";
 import { dialogs } from "@/services/dialogs";
 import { watchConnection } from "@/stores/connection";
+import { startOfflineMaps } from "@/stores/packs";
+
+function Screens() {
+  useEffect(() => startOfflineMaps(), []);
+  return <Stack screenOptions={{ headerShown: false }} />;
+}
 
 export function RootLayout() {
   useEffect(() => watchConnection(), []);
   return (
     <GestureRoot>
       <NavigationTheme>
-        <Stack screenOptions={{ headerShown: false }} />
+        <RecordsGate>
+          <Screens />
+        </RecordsGate>
         <Toasts />
         <dialogs.Host />
       </NavigationTheme>
