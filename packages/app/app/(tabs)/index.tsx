@@ -1,5 +1,1 @@
-import { Screen } from "@/components/shell/Screen";
-
-export default function Tab() {
-  return <Screen title="Map">{null}</Screen>;
-}
+export { MapScreen as default } from "@/components/map/MapScreen";

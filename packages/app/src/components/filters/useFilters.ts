@@ -1,0 +1,37 @@
+import { applyFilters, type Filtered, type Filters } from "@statue-hunt/core/filters/applyFilters";
+import { createSearch } from "@statue-hunt/core/search/searchIndex";
+import { useMemo } from "react";
+import { useShallow } from "zustand/react/shallow";
+import { districtById, statues } from "@/catalogue/statues";
+import { clearPick, useMapTab } from "@/stores/mapTab";
+import { updateSettings, useRecords } from "@/stores/records";
+
+const search = createSearch(statues, districtById);
+
+export const useFilters = (): Filters =>
+  useRecords(
+    useShallow(({ settings: { filterCategories, filterDistricts, filterFound } }) => ({
+      filterCategories,
+      filterDistricts,
+      filterFound,
+    })),
+  );
+
+export function useFiltered(): Filtered {
+  const query = useMapTab((tab) => tab.query);
+  const finds = useRecords((records) => records.finds);
+  const filters = useFilters();
+  const matches = useMemo(() => search(query), [query]);
+  return useMemo(() => applyFilters(matches, filters, finds), [matches, filters, finds]);
+}
+
+/** What would show after a change to the filters. */
+export function shownWith(change: Partial<Filters>) {
+  const { settings, finds } = useRecords.getState();
+  return applyFilters(search(useMapTab.getState().query), { ...settings, ...change }, finds).shown;
+}
+
+export function changeFilters(change: Partial<Filters>): void {
+  clearPick();
+  updateSettings(change);
+}

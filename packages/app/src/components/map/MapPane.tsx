@@ -1,0 +1,84 @@
+import type { Statue } from "@statue-hunt/core/catalogue/types";
+import type { Camera, MapHandle } from "@statue-hunt/map/types";
+import { type Ref, useMemo, useState } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { statueById } from "@/catalogue/statues";
+import { clearPick, pickStatues, useMapTab } from "@/stores/mapTab";
+import { useRecords } from "@/stores/records";
+import { size } from "@/theme/measures";
+import { MapControls } from "./MapControls";
+import { MapDock } from "./MapDock";
+import { PickSheet } from "./PickSheet";
+import { StatueMap } from "./StatueMap";
+import { toPin } from "./toPin";
+import type { CameraMoves } from "./useMapCamera";
+
+interface MapPaneProps {
+  ref: Ref<MapHandle>;
+  start: Camera;
+  moves: CameraMoves;
+  shown: readonly Statue[];
+}
+
+function pressPins(ids: string[]) {
+  Keyboard.dismiss();
+  pickStatues(ids);
+}
+
+function pressBackground() {
+  Keyboard.dismiss();
+  clearPick();
+}
+
+/** The map with everything that floats over it. */
+export function MapPane({ ref, start, moves, shown }: MapPaneProps) {
+  const finds = useRecords((records) => records.finds);
+  const pickedIds = useMapTab((tab) => tab.pickedIds);
+  const [dockHeight, setDockHeight] = useState(0);
+  const insets = useMemo(() => ({ top: 0, bottom: dockHeight }), [dockHeight]);
+
+  const picked = pickedIds.flatMap((id) => statueById.get(id) ?? []);
+  const selected = pickedIds.length === 1 ? statueById.get(pickedIds[0] ?? "") : undefined;
+  // "View on map" can select a statue that the filters hide.
+  const extra = selected && !shown.includes(selected) ? selected : undefined;
+  const pins = useMemo(
+    () => (extra ? [...shown, extra] : shown).map((statue) => toPin(statue, !!finds[statue.id])),
+    [shown, extra, finds],
+  );
+
+  return (
+    <View style={styles.pane}>
+      <StatueMap
+        ref={ref}
+        label="Map of the statues"
+        start={start}
+        pins={pins}
+        selectedId={selected?.id}
+        insets={insets}
+        onPressPins={pressPins}
+        onPressBackground={pressBackground}
+        onCameraRest={moves.onRest}
+      />
+      <MapControls moves={moves} />
+      <View style={styles.bottom}>
+        <View
+          style={styles.dock}
+          onLayout={(event) => setDockHeight(event.nativeEvent.layout.height)}
+        >
+          {picked.length > 0 ? <PickSheet picked={picked} /> : <MapDock moves={moves} />}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1, overflow: "hidden" },
+  bottom: {
+    ...StyleSheet.absoluteFill,
+    justifyContent: "flex-end",
+    alignItems: "center",
+    pointerEvents: "box-none",
+  },
+  dock: { width: "100%", maxWidth: size.column, maxHeight: "75%", pointerEvents: "box-none" },
+});

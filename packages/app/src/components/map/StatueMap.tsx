@@ -1,0 +1,59 @@
+import type { Point } from "@statue-hunt/core/geo/types";
+import type { MapViewProps } from "@statue-hunt/map/types";
+import { MapView } from "@statue-hunt/map/view";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { river } from "@/catalogue/regions";
+import { Pill } from "@/components/ui/Pill";
+import { installApp } from "@/services/installation";
+import { useTileSource, useTilesReachable } from "@/stores/packs";
+import { fixSource } from "@/stores/position";
+import { size, space } from "@/theme/measures";
+import { useIsDark } from "@/theme/usePalette";
+
+type StatueMapProps = Omit<
+  MapViewProps,
+  "dark" | "tiles" | "tilesReachable" | "river" | "user" | "onBackgroundChange"
+>;
+
+/** The map with this app's tiles, theme and position, and the banner that explains the grid. */
+export function StatueMap({ onCameraRest, ...props }: StatueMapProps) {
+  const [centre, setCentre] = useState<Point | null>(null);
+  const [onGrid, setOnGrid] = useState(false);
+  return (
+    <View style={styles.frame}>
+      <MapView
+        {...props}
+        dark={useIsDark()}
+        tiles={useTileSource()}
+        tilesReachable={useTilesReachable(centre)}
+        river={river}
+        user={fixSource}
+        onBackgroundChange={(background) => setOnGrid(background === "grid")}
+        onCameraRest={(camera, visible) => {
+          setCentre(camera);
+          installApp();
+          onCameraRest?.(camera, visible);
+        }}
+      />
+      {onGrid && (
+        <View
+          aria-live="polite"
+          style={[styles.banner, { top: (props.insets?.top ?? 0) + space.sm }]}
+        >
+          <Pill tone="caution" icon="grid-outline" text="Map tiles unavailable offline" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: "hidden" },
+  banner: {
+    position: "absolute",
+    left: space.sm,
+    right: size.floating + space.lg,
+    pointerEvents: "none",
+  },
+});

@@ -1,0 +1,31 @@
+import { CATEGORY_NAMES } from "@statue-hunt/core/catalogue/kinds";
+import { isApproximate, isInPlace } from "@statue-hunt/core/catalogue/statue";
+import type { Statue } from "@statue-hunt/core/catalogue/types";
+import type { Pin } from "@statue-hunt/map/types";
+
+export const GONE_LABEL = "Removed/Stolen";
+
+/** Title, category and state, for a screen reader. */
+export const describeStatue = (statue: Statue, found: boolean): string =>
+  `${statue.title}, ${CATEGORY_NAMES[statue.category]}, ${found ? "found" : "not found"}` +
+  (isInPlace(statue) ? "" : `, ${GONE_LABEL}`);
+
+// The same pin each time lets the renderers skip what has not changed.
+const lastPin = new WeakMap<Statue, Pin>();
+
+export function toPin(statue: Statue, found: boolean): Pin {
+  const known = lastPin.get(statue);
+  if (known?.found === found) return known;
+  const pin: Pin = {
+    id: statue.id,
+    lat: statue.lat,
+    lon: statue.lon,
+    label: describeStatue(statue, found),
+    category: statue.category,
+    found,
+    gone: !isInPlace(statue),
+    searchRadiusMetres: isApproximate(statue) ? statue.accuracyMetres : null,
+  };
+  lastPin.set(statue, pin);
+  return pin;
+}
