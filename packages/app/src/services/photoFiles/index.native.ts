@@ -3,8 +3,8 @@ import { Directory, File, Paths } from "expo-file-system";
 import { removeIfPresent } from "./removeIfPresent";
 import type { DevicePhotoFiles } from "./types";
 
-/** Where the picker, the camera and the encoder leave their copies. */
-const CACHE_FOLDERS = ["ImagePicker", "Camera", "ImageManipulator"];
+/** Where the pickers, the camera and the encoder leave their copies. */
+const CACHE_FOLDERS = ["ImagePicker", "Camera", "ImageManipulator", "DocumentPicker"];
 
 const folder = () => new Directory(Paths.document, PHOTO_FOLDER);
 const fileAt = (path: string) => new File(Paths.document, path);

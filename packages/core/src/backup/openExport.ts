@@ -1,0 +1,62 @@
+import type { Bytes } from "../storage/ports";
+import { Refusal } from "../storage/Refusal";
+import { formatBytes } from "../wording";
+import { checkSize, LIMITS } from "./limits";
+import { decodeManifest, type Manifest, MANIFEST_NAME, NOT_AN_EXPORT } from "./manifest";
+import { checkEntry, unpack } from "./unpack";
+import { type ByteSource, readZipDirectory, type ZipEntry } from "./zipDirectory";
+
+export interface OpenedExport {
+  manifest: Manifest;
+  hasPhoto(path: string): boolean;
+  readPhoto(path: string): Promise<Bytes>;
+}
+
+const LEAVES_ARCHIVE = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
+
+/** Zipping an unzipped export again often puts it inside a folder or two. */
+function findManifest(entries: readonly ZipEntry[]): ZipEntry {
+  const [manifest, another] = entries.filter(({ path }) =>
+    `/${path}`.endsWith(`/${MANIFEST_NAME}`),
+  );
+  if (another) throw new Refusal("This ZIP holds more than one export. Zip each on its own.");
+  if (manifest) return manifest;
+  const isWrapped = entries.some(({ path }) => path.endsWith(".zip"));
+  throw new Refusal(isWrapped ? "This ZIP holds another ZIP. Unzip it first." : NOT_AN_EXPORT);
+}
+
+/** Checks all that can be checked without reading the photos, and writes nothing. */
+export async function openExport(source: ByteSource): Promise<OpenedExport> {
+  if (source.size > LIMITS.archiveBytes) {
+    throw new Refusal(`This file is over the limit of ${formatBytes(LIMITS.archiveBytes)}.`);
+  }
+  const entries = await readZipDirectory(source);
+  if (entries.some(({ path }) => LEAVES_ARCHIVE.test(path))) {
+    throw new Refusal("This ZIP names files outside its own folder, which an export never does.");
+  }
+
+  const manifestEntry = findManifest(entries);
+  checkEntry(manifestEntry, LIMITS.manifestBytes);
+  const manifest = decodeManifest(await unpack(source, manifestEntry));
+
+  const root = manifestEntry.path.slice(0, -MANIFEST_NAME.length);
+  const byPath = new Map(entries.map((entry) => [entry.path, entry]));
+  const photos = manifest.finds.flatMap((find) => find.photos);
+  const photoEntries = photos.flatMap(({ fileUri }) => byPath.get(root + fileUri) ?? []);
+  for (const entry of photoEntries) checkEntry(entry, LIMITS.photoBytes);
+  checkSize({
+    finds: manifest.finds.length,
+    photos: photos.length,
+    bytes: photoEntries.reduce((sum, { bytes }) => sum + bytes, 0),
+  });
+
+  return {
+    manifest,
+    hasPhoto: (path) => byPath.has(root + path),
+    async readPhoto(path) {
+      const entry = byPath.get(root + path);
+      if (!entry) throw new Refusal(`${path} is missing from this file.`);
+      return unpack(source, entry);
+    },
+  };
+}

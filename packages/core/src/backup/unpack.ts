@@ -1,0 +1,56 @@
+import { Inflate, ZipPassThrough } from "fflate";
+import type { Bytes } from "../storage/ports";
+import { Refusal } from "../storage/Refusal";
+import { formatBytes } from "../wording";
+import { type ByteSource, readPacked, type ZipEntry } from "./zipDirectory";
+
+const STORED = 0;
+const DEFLATED = 8;
+/** Deflate can expand a thousandfold, so it is fed a little at a time. */
+const FEED_BYTES = 16_384;
+
+/** Refuses, without reading it, an entry that `unpack` could not or should not read. */
+export function checkEntry(entry: ZipEntry, maxBytes: number): void {
+  if (entry.isEncrypted) {
+    throw new Refusal("This ZIP has a password. Unzip it, then zip it again without one.");
+  }
+  if (entry.method !== STORED && entry.method !== DEFLATED) {
+    throw new Refusal("This ZIP uses an unusual compression. Zip it again with standard settings.");
+  }
+  if (entry.bytes > maxBytes || entry.packedBytes > 2 * maxBytes) {
+    throw new Refusal(`${entry.path} is over the limit of ${formatBytes(maxBytes)}.`);
+  }
+}
+
+/** Null when the data is broken, or holds more than it declared. */
+function inflate(packed: Bytes, declaredBytes: number): Bytes | null {
+  const bytes = new Uint8Array(declaredBytes);
+  let filled = 0;
+  const stream = new Inflate((chunk) => {
+    bytes.set(chunk, filled);
+    filled += chunk.length;
+  });
+  try {
+    for (let at = 0; at < packed.length; at += FEED_BYTES) {
+      stream.push(packed.subarray(at, at + FEED_BYTES), at + FEED_BYTES >= packed.length);
+    }
+    return bytes;
+  } catch {
+    return null;
+  }
+}
+
+/** fflate offers its CRC-32 only through its ZIP writer. */
+function crcOf(bytes: Bytes): number {
+  const file = new ZipPassThrough("");
+  file.ondata = () => {};
+  file.push(bytes, true);
+  return file.crc >>> 0;
+}
+
+export async function unpack(source: ByteSource, entry: ZipEntry): Promise<Bytes> {
+  const packed = await readPacked(source, entry);
+  const bytes = entry.method === STORED ? packed : inflate(packed, entry.bytes);
+  if (bytes && crcOf(bytes) === entry.crc) return bytes;
+  throw new Refusal(`${entry.path} in this file is damaged. Copy or download the export again.`);
+}
