@@ -1,5 +1,6 @@
 import { PHOTO_FOLDER } from "@statue-hunt/core/records/schema";
 import { Directory, File, Paths } from "expo-file-system";
+import { excludeFromBackup } from "../../../modules/backup-exclusion";
 import { removeIfPresent } from "./removeIfPresent";
 import type { DevicePhotoFiles } from "./types";
 
@@ -12,6 +13,7 @@ const fileAt = (path: string) => new File(Paths.document, path);
 /** No photo enters the folder before it is left out of backups. */
 async function prepareFolder(): Promise<void> {
   folder().create({ idempotent: true });
+  await excludeFromBackup(folder().uri);
 }
 
 export const photoFiles: DevicePhotoFiles = {
