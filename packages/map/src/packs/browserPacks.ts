@@ -9,9 +9,14 @@ const SUMMARY_URL = "/map-pack.json";
 /** Leaves some of the browser's six connections to the map on screen. */
 const PARALLEL_REQUESTS = 4;
 
-async function readSummary(region: Region): Promise<Pack | undefined> {
+/** `share` is a share of these boxes, which a later catalogue may change. */
+type Summary = Pack & Pick<Region, "boxes">;
+
+async function readPack(region: Region): Promise<Pack | undefined> {
   const response = await caches.match(SUMMARY_URL, { cacheName: CACHE_PREFIX + region.id });
-  return response?.json();
+  if (!response) return undefined;
+  const { boxes, ...pack }: Summary = await response.json();
+  return String(boxes) === String(region.boxes) ? pack : { ...pack, share: 0 };
 }
 
 /** The tile's size once it is in the cache, or null when the server lacks it. */
@@ -30,8 +35,9 @@ export function browserPacks(urlTemplate: string): PackManager {
 
   async function fill(region: Region, onProgress: (pack: Pack) => void, signal: AbortSignal) {
     const cache = await caches.open(CACHE_PREFIX + region.id);
-    const save = (pack: Pack) => cache.put(SUMMARY_URL, new Response(JSON.stringify(pack)));
-    const { share: shareBefore = 0, covers = [] } = (await readSummary(region)) ?? {};
+    const save = (pack: Pack) =>
+      cache.put(SUMMARY_URL, new Response(JSON.stringify({ ...pack, boxes: region.boxes })));
+    const { share: shareBefore = 0, covers = [] } = (await readPack(region)) ?? {};
     const tiles = tilesCovering(region.boxes, region.zooms);
     let [bytes, hasStreets] = [0, false];
 
@@ -55,8 +61,8 @@ export function browserPacks(urlTemplate: string): PackManager {
     }
 
     if (!hasStreets) {
-      onProgress({ share: 0, bytes: 0, covers });
       if (covers.length === 0) await caches.delete(CACHE_PREFIX + region.id);
+      onProgress({ share: 0, bytes: 0, covers });
       throw new PackError("not-covered");
     }
     await save({ share: 1, bytes, covers: region.boxes });
@@ -66,7 +72,7 @@ export function browserPacks(urlTemplate: string): PackManager {
     async list(regions) {
       const packs = new Map<string, Pack>();
       for (const region of regions) {
-        const pack = await readSummary(region);
+        const pack = await readPack(region);
         if (pack) packs.set(region.id, pack);
       }
       return packs;

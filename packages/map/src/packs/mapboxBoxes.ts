@@ -68,13 +68,14 @@ export async function downloadBox(
 ): Promise<void> {
   const name = boxName(regionId, box);
   const errors: string[] = [];
-  let [whole, listening] = [false, true];
+  let [whole, listening, bytes] = [false, true, 0];
   let stop = () => {};
   const stopped = new Promise<void>((resolve) => (stop = resolve));
 
   function report(progress?: BoxProgress) {
-    // Until it has counted its resources, a resumed pack reports none.
-    if (!progress || progress.share === 0 || !listening) return;
+    // A resumed pack reports nothing until it has counted, and a poll can lag behind the events.
+    if (!listening || !progress || progress.share === 0 || progress.bytes < bytes) return;
+    bytes = progress.bytes;
     onProgress(progress);
     whole = progress.share === 1;
     if (whole) stop();
