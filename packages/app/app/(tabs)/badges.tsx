@@ -1,5 +1,1 @@
-import { Screen } from "@/components/shell/Screen";
-
-export default function Tab() {
-  return <Screen title="Badges">{null}</Screen>;
-}
+export { BadgesScreen as default } from "@/components/badges/BadgesScreen";

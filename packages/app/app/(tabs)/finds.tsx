@@ -1,5 +1,1 @@
-import { Screen } from "@/components/shell/Screen";
-
-export default function Tab() {
-  return <Screen title="My Finds">{null}</Screen>;
-}
+export { MyFindsScreen as default } from "@/components/finds/MyFindsScreen";

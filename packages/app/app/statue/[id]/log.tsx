@@ -1,0 +1,1 @@
+export { LogFindScreen as default } from "@/components/finds/log/LogFindScreen";

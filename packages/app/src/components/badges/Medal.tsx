@@ -1,0 +1,40 @@
+import type { Badge } from "@statue-hunt/core/catalogue/types";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "@/components/ui/Icon";
+import { corner, space } from "@/theme/measures";
+import { usePalette } from "@/theme/usePalette";
+
+/** Bronze with a rim once earned; grey with a padlock until then. */
+export function Medal({ icon, earned }: { icon: Badge["icon"]; earned: boolean }) {
+  const palette = usePalette();
+  return (
+    <View style={[styles.rim, { borderColor: earned ? palette.bronzeInk : palette.line }]}>
+      <View style={[styles.face, { backgroundColor: earned ? palette.bronzeInk : palette.well }]}>
+        <Icon name={icon} size={28} colour={earned ? "bronzeWash" : "outline"} />
+      </View>
+      {!earned && (
+        <View style={[styles.padlock, { backgroundColor: palette.panel }]}>
+          <Icon name="lock-closed" size={14} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rim: { padding: space.hair, borderWidth: 2, borderRadius: corner.round },
+  face: {
+    width: 56,
+    height: 56,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: corner.round,
+  },
+  padlock: {
+    position: "absolute",
+    right: -space.xs,
+    bottom: -space.xs,
+    padding: space.xs,
+    borderRadius: corner.round,
+  },
+});

@@ -1,0 +1,16 @@
+import { router, usePathname } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
+import { statueById } from "@/catalogue/statues";
+import { latestDraft } from "@/stores/drafts";
+
+/** Reopens the form that was open when the app was closed, unless a link leads elsewhere. */
+export function DraftResumer() {
+  const pathname = usePathname();
+  const resume = useEffectEvent((statueId: string) => {
+    if (pathname === "/" && statueById.has(statueId)) router.push(`/statue/${statueId}/log`);
+  });
+  useEffect(() => {
+    void latestDraft().then((draft) => draft && resume(draft.statueId));
+  }, []);
+  return null;
+}

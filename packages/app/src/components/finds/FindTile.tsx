@@ -1,0 +1,65 @@
+import { isInPlace } from "@statue-hunt/core/catalogue/statue";
+import type { Find } from "@statue-hunt/core/records/schema";
+import { countOf } from "@statue-hunt/core/wording";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { statueById } from "@/catalogue/statues";
+import { StatuePicture } from "@/components/statue/StatuePicture";
+import { Copy } from "@/components/ui/Copy";
+import { Figure } from "@/components/ui/Figure";
+import { Icon } from "@/components/ui/Icon";
+import { Pill } from "@/components/ui/Pill";
+import { Row } from "@/components/ui/Row";
+import { Tappable } from "@/components/ui/Tappable";
+import { corner, space } from "@/theme/measures";
+import { usePalette } from "@/theme/usePalette";
+import { formatDay } from "./formatDay";
+import { PhotoImage } from "./PhotoImage";
+
+interface FindTileProps {
+  find: Find;
+  width: number;
+  onOpen(find: Find): void;
+}
+
+export const FindTile = memo(function FindTile({ find, width, onOpen }: FindTileProps) {
+  const backgroundColor = usePalette().well;
+  const statue = statueById.get(find.statueId);
+  const title = statue?.title ?? find.statueTitle;
+  const day = formatDay(find.foundAt);
+  const [cover] = find.photos;
+  const photos = cover ? `, ${countOf(find.photos.length, "photo")}` : "";
+  return (
+    <Tappable
+      label={`${title}, found ${day}${photos}`}
+      onPress={() => onOpen(find)}
+      style={[styles.tile, { width }]}
+    >
+      <View style={[styles.picture, { backgroundColor }]}>
+        {cover && <PhotoImage photo={cover} />}
+        {!cover && statue && <StatuePicture statue={statue} size={width} />}
+        {!cover && !statue && <Icon name="archive-outline" size={44} />}
+      </View>
+      <Copy kind="strong" numberOfLines={2}>
+        {title}
+      </Copy>
+      <Row wrap gap="md">
+        <Figure icon="calendar-outline" text={day} />
+        {cover && <Figure icon="camera-outline" text={`${find.photos.length}`} />}
+      </Row>
+      {statue && !isInPlace(statue) && <Pill text="Removed/Stolen" />}
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: { gap: space.hair, paddingBottom: space.xs },
+  picture: {
+    aspectRatio: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    marginBottom: space.xs,
+    borderRadius: corner.lg,
+    overflow: "hidden",
+  },
+});

@@ -1,0 +1,54 @@
+import { noteLength, noteProblem } from "@statue-hunt/core/records/findRules";
+import { MAX_NOTE_CHARACTERS } from "@statue-hunt/core/records/schema";
+import { useRef } from "react";
+import { StyleSheet, TextInput } from "react-native";
+import { space, typeScale } from "@/theme/measures";
+import { usePalette } from "@/theme/usePalette";
+import { Field, useInputBox } from "./Field";
+
+interface NoteFieldProps {
+  note: string;
+  onChange(note: string): void;
+  /** The field's top when typing starts, and null when it ends. */
+  onTypingAt(top: number | null): void;
+}
+
+const grouped = (count: number) => count.toLocaleString("en-GB");
+
+/** It has no `maxLength`, which would cut a long paste without a word. */
+export function NoteField({ note, onChange, onTypingAt }: NoteFieldProps) {
+  const palette = usePalette();
+  const box = useInputBox();
+  const top = useRef(0);
+  const problem = noteProblem(note);
+  return (
+    <Field
+      label="Note"
+      tally={`${grouped(noteLength(note))}/${grouped(MAX_NOTE_CHARACTERS)}`}
+      problem={problem}
+      onLayout={({ nativeEvent }) => (top.current = nativeEvent.layout.y)}
+    >
+      <TextInput
+        multiline
+        aria-label="Note"
+        placeholder="How did you spot it? Who came along?"
+        placeholderTextColor={palette.inkQuiet}
+        value={note}
+        onChangeText={onChange}
+        onFocus={() => onTypingAt(top.current)}
+        onBlur={() => onTypingAt(null)}
+        style={[
+          box,
+          styles.input,
+          { color: palette.ink },
+          !!problem && { borderColor: palette.alarmInk },
+        ]}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A fixed height scrolls inside, so the line being typed never grows in under the keyboard.
+  input: { ...typeScale.field, height: 136, paddingVertical: space.md, textAlignVertical: "top" },
+});

@@ -1,0 +1,48 @@
+import { MAX_PHOTOS_PER_FIND } from "@statue-hunt/core/records/schema";
+import { countOf } from "@statue-hunt/core/wording";
+import { PermissionNotice } from "@/components/position/PermissionNotice";
+import { Notice } from "@/components/ui/Notice";
+import type { ImportTrouble } from "./usePhotoImport";
+
+export function PhotoNotices({ trouble, full }: { trouble: ImportTrouble; full: boolean }) {
+  const { failed, leftOut, source } = trouble;
+  return (
+    <>
+      {!!failed && (
+        <Notice
+          tone="alarm"
+          icon="alert-circle-outline"
+          title="Couldn't save photo"
+          text={`${countOf(failed, "picture")} could not be read, or storage is full. Everything else is kept.`}
+        />
+      )}
+      {full && (
+        <Notice
+          tone={leftOut ? "caution" : "plain"}
+          title={`Limit of ${MAX_PHOTOS_PER_FIND} photos`}
+          text={`${leftOut ? `${leftOut} more did not fit. ` : ""}Remove one to add another.`}
+        />
+      )}
+      {source === "cameraDenied" && (
+        <PermissionNotice
+          title="Camera access is off"
+          text="Taking a photo here needs the camera. Allow it in Settings, or choose from the gallery."
+        />
+      )}
+      {source === "cameraMissing" && (
+        <Notice
+          tone="caution"
+          icon="camera-outline"
+          title="The camera did not start"
+          text="There may be none, or another app may be using it. You can still choose from the gallery."
+        />
+      )}
+      {source === "galleryRefused" && (
+        <PermissionNotice
+          title="Couldn't read from the gallery"
+          text="Access to photos may be off in Settings, or the picture may be only in the cloud. You can still take a photo."
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import type { Statue } from "@statue-hunt/core/catalogue/types";
+import { calendarDay } from "@statue-hunt/core/records/findRules";
+import type { FindEdit } from "@statue-hunt/core/records/merge";
+import type { Find, Photo } from "@statue-hunt/core/records/schema";
+import { createStore, type StoreApi } from "zustand";
+import { discardDraft, keepDraft, loadDraft } from "@/stores/drafts";
+import { saveFind } from "@/stores/findActions";
+import { freshFix } from "@/stores/position";
+import { useRecords } from "@/stores/records";
+
+/** One visit to the form. Nothing in it reaches the find until `save`. */
+export interface FindSession {
+  statue: Statue;
+  /** The find as it was when the form opened. */
+  opened: Find | null;
+  /** Whether the form opened on what an interrupted visit left. */
+  resumed: boolean;
+  entries: StoreApi<FindEdit>;
+  isChanged(entries: FindEdit): boolean;
+  /** Shows a change at once, and keeps it as a draft that survives a restart. */
+  edit(change: Partial<FindEdit>): Promise<void>;
+  save(): Promise<void>;
+  discard(): Promise<void>;
+}
+
+const idsOf = (photos: Photo[]) => photos.map(({ id }) => id).join();
+
+export async function openFindSession(statue: Statue): Promise<FindSession> {
+  const statueId = statue.id;
+  // The form runs no GPS, and a note can take longer to write than a fix stays fresh.
+  const fixAtOpening = freshFix();
+  const draft = await loadDraft(statueId);
+  const opened = useRecords.getState().finds[statueId] ?? null;
+  const untouched: FindEdit = opened ?? { foundAt: calendarDay(new Date()), note: "", photos: [] };
+  const { foundAt, note, photos } = draft ?? untouched;
+  const entries = createStore(() => ({ foundAt, note, photos }));
+  let ownsDraft = draft !== null;
+
+  return {
+    statue,
+    opened,
+    resumed: draft !== null,
+    entries,
+    isChanged: (now) =>
+      now.foundAt !== untouched.foundAt ||
+      now.note !== untouched.note ||
+      idsOf(now.photos) !== idsOf(untouched.photos),
+    edit(change) {
+      ownsDraft = true;
+      entries.setState(change);
+      return keepDraft({ statueId, ...entries.getState() });
+    },
+    save: () =>
+      saveFind({ statueId, ...entries.getState(), opened, fix: freshFix() ?? fixAtOpening }),
+    async discard() {
+      // A draft begun since in another browser tab is not this form's to drop.
+      if (ownsDraft) await discardDraft(statueId);
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import { useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useEffect } from "react";
+import { Platform } from "react-native";
+import { dialogs } from "@/services/dialogs";
+
+/** Asks before unsaved changes are left by any way back. Whoever does leave drops the draft. */
+export function useLeaveGuard(unsaved: boolean, discard: () => Promise<void>): void {
+  const navigation = useNavigation();
+
+  usePreventRemove(unsaved, async ({ data: { action } }) => {
+    const agreed = await dialogs.confirm({
+      title: "Discard your changes?",
+      message: "What you have changed here is not saved yet.",
+      yes: "Discard",
+      no: "Keep editing",
+      destructive: true,
+    });
+    if (agreed) {
+      await discard();
+      navigation.dispatch(action);
+    } else if (Platform.OS === "web" && action.type === "RESET") {
+      // The browser's own Back has already changed the address.
+      history.forward();
+    }
+  });
+
+  // Not on unmount, which also happens when Android closes the app behind the picker.
+  useEffect(() => {
+    if (!unsaved) return navigation.addListener("beforeRemove", discard);
+  }, [navigation, unsaved, discard]);
+}

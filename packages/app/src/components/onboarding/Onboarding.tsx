@@ -1,0 +1,104 @@
+import { useEffect, useMemo, useState } from "react";
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Modal,
+  PanResponder,
+  Platform,
+  StyleSheet,
+  View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Button } from "@/components/ui/Button";
+import { Copy } from "@/components/ui/Copy";
+import { IconButton } from "@/components/ui/IconButton";
+import { Page, pageStyles } from "@/components/ui/Page";
+import { Grow, Row } from "@/components/ui/Row";
+import { askForPosition } from "@/stores/position";
+import { updateSettings } from "@/stores/records";
+import { size, space, typeScale } from "@/theme/measures";
+import { usePalette } from "@/theme/usePalette";
+import { CARDS } from "./cards";
+import { Dots } from "./Dots";
+
+const LAST = CARDS.length - 1;
+
+const finish = () => updateSettings({ onboardingDone: true });
+
+function finishAndAsk() {
+  // Finishing comes first, because a browser's prompt can be left unanswered for good.
+  void finish();
+  void askForPosition();
+}
+
+export function Onboarding() {
+  const backgroundColor = usePalette().page;
+  const { top, bottom } = useSafeAreaInsets();
+  const [index, setIndex] = useState(0);
+  const card = CARDS[index] ?? CARDS[0];
+  const turn = (by: number) => setIndex((now) => Math.min(LAST, Math.max(0, now + by)));
+
+  const swipe = useMemo(
+    () =>
+      PanResponder.create({
+        onMoveShouldSetPanResponder: (_, { dx, dy }) => Math.abs(dx) > space.lg + Math.abs(dy),
+        onPanResponderRelease: (_, { dx }) => turn(-Math.sign(dx)),
+      }),
+    [],
+  );
+
+  // Android's live regions and the browser's have no counterpart on iOS.
+  useEffect(() => {
+    if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(card.title);
+  }, [card]);
+
+  const back = () => (index === 0 && Platform.OS === "android" ? BackHandler.exitApp() : turn(-1));
+
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent aria-label="Welcome" onRequestClose={back}>
+      <View style={[styles.frame, { backgroundColor, paddingTop: top, paddingBottom: bottom }]}>
+        <Row style={[pageStyles.column, styles.bar]}>
+          {index > 0 && <IconButton icon="arrow-back" label="Previous" onPress={back} />}
+          <Grow />
+          <Button title="Skip" look="bare" onPress={finish} />
+        </Row>
+        <Page tabIndex={0} contentContainerStyle={styles.scroll}>
+          <View {...swipe.panHandlers} aria-live="polite" style={styles.card}>
+            {card.picture}
+            <Copy role="heading" kind="title" style={styles.title}>
+              {card.title}
+            </Copy>
+            <Copy colour="inkSoft" style={styles.text}>
+              {card.text}
+            </Copy>
+            {index === LAST && (
+              <Copy colour="inkQuiet" style={styles.centred}>
+                Next, we ask for your location, to show how far each statue is. You can say no.
+              </Copy>
+            )}
+          </View>
+        </Page>
+        <View style={pageStyles.column}>
+          <Dots count={CARDS.length} current={index} />
+          <Button
+            title={index === LAST ? "Continue" : "Next"}
+            look="main"
+            onPress={index === LAST ? finishAndAsk : () => turn(1)}
+            style={styles.onwards}
+          />
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  bar: { padding: space.xs },
+  scroll: { flexGrow: 1, paddingBottom: space.lg },
+  card: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: space.md },
+  title: { marginTop: space.xl, textAlign: "center" },
+  text: { ...typeScale.field, lineHeight: 24, textAlign: "center" },
+  centred: { textAlign: "center" },
+  onwards: { minHeight: size.floating },
+});

@@ -1,0 +1,57 @@
+import { StyleSheet, View } from "react-native";
+import { statueById } from "@/catalogue/statues";
+import { StatuePicture } from "@/components/statue/StatuePicture";
+import { Icon, type IconName } from "@/components/ui/Icon";
+import { Row } from "@/components/ui/Row";
+import { corner, lift, space } from "@/theme/measures";
+import { usePalette } from "@/theme/usePalette";
+
+const FAN = [
+  { id: "balloon-dog", size: 104, rotate: "-10deg", zIndex: 0 },
+  { id: "diver", size: 144, rotate: "0deg", zIndex: 1 },
+  { id: "checkered-eared-rabbit", size: 104, rotate: "10deg", zIndex: 0 },
+];
+
+/** Three of the catalogue's pictures, held like a hand of cards. */
+export function EmblemFan() {
+  const borderColor = usePalette().page;
+  return (
+    <Row>
+      {FAN.map(({ id, size, rotate, zIndex }) => {
+        const statue = statueById.get(id);
+        return (
+          statue && (
+            <View key={id} style={[styles.held, { borderColor, zIndex, transform: [{ rotate }] }]}>
+              <StatuePicture statue={statue} size={size} />
+            </View>
+          )
+        );
+      })}
+    </Row>
+  );
+}
+
+export function Roundel({ icon }: { icon: IconName }) {
+  const backgroundColor = usePalette().accentWash;
+  return (
+    <View style={[styles.roundel, { backgroundColor }]}>
+      <Icon name={icon} size={72} colour="accentInk" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  held: {
+    marginHorizontal: -space.xl,
+    borderWidth: space.xs,
+    borderRadius: corner.lg + space.xs,
+    ...lift.floating,
+  },
+  roundel: {
+    width: 152,
+    height: 152,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: corner.round,
+  },
+});
