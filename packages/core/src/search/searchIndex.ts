@@ -1,7 +1,7 @@
 import uFuzzy from "@leeoniya/ufuzzy";
 import type { District, Statue } from "../catalogue/types";
 import { foldWords } from "./fold";
-import { FILLER_WORDS, LOCAL_WORDS } from "./vocabulary";
+import { beginsKnownWord, FILLER_WORDS, LOCAL_WORDS } from "./vocabulary";
 
 export const MAX_QUERY_CHARACTERS = 100;
 
@@ -61,9 +61,7 @@ export function createSearch(
     return new Set(near?.map((index) => all[index]));
   }
 
-  return (query) => {
-    if (query.trim() === "") return statues;
-    const terms = termsOf(query);
+  function find(terms: string[]): Statue[] {
     if (terms.length === 0) return [];
     const all = (entries ??= statues.map((statue) =>
       entryFor(statue, districtById.get(statue.districtId)),
@@ -74,5 +72,13 @@ export function createSearch(
       .map((entry) => ({ statue: entry.statue, score: relevance(entry, terms) }))
       .sort((a, b) => b.score - a.score)
       .map(({ statue }) => statue);
+  }
+
+  return (query) => {
+    if (query.trim() === "") return statues;
+    const terms = termsOf(query);
+    const found = find(terms);
+    // "kermit st" is on its way to "kermit statue", and should not flash an empty map.
+    return found.length === 0 && beginsKnownWord(terms.at(-1)) ? find(terms.slice(0, -1)) : found;
   };
 }

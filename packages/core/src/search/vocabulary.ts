@@ -17,3 +17,6 @@ export const LOCAL_WORDS = new Map([
   ["ungvar", ["uzhhorod"]],
   ["uzhgorod", ["uzhhorod"]],
 ]);
+
+export const beginsKnownWord = (start = ""): boolean =>
+  [...FILLER_WORDS, ...LOCAL_WORDS.keys()].some((word) => word.startsWith(start));
