@@ -1,5 +1,1 @@
-import { Screen } from "@/components/shell/Screen";
-
-export default function Tab() {
-  return <Screen title="More">{null}</Screen>;
-}
+export { MoreScreen as default } from "@/components/more/MoreScreen";

@@ -1,6 +1,8 @@
 import { Stack } from "expo-router";
 import { useEffect } from "react";
 import { RecordsGate } from "@/components/data/RecordsGate";
+import { DraftResumer } from "@/components/finds/DraftResumer";
+import { OnboardingGate } from "@/components/onboarding/OnboardingGate";
 import { Toasts } from "@/components/ui/Toasts";
 import { GestureRoot } from "@/providers/GestureRoot";
 import { NavigationTheme } from "@/providers/NavigationTheme";
@@ -10,7 +12,12 @@ import { startOfflineMaps } from "@/stores/packs";
 
 function Screens() {
   useEffect(() => startOfflineMaps(), []);
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <OnboardingGate>
+      <Stack screenOptions={{ headerShown: false }} />
+      <DraftResumer />
+    </OnboardingGate>
+  );
 }
 
 export function RootLayout() {

@@ -1,0 +1,1 @@
+export { StatueScreen as default } from "@/components/statue/StatueScreen";

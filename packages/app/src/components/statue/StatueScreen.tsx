@@ -1,0 +1,36 @@
+import { useLocalSearchParams } from "expo-router";
+import { statueById } from "@/catalogue/statues";
+import { NotFoundScreen } from "@/components/shell/NotFoundScreen";
+import { Screen } from "@/components/shell/Screen";
+import { Copy } from "@/components/ui/Copy";
+import { Page } from "@/components/ui/Page";
+import { Section } from "@/components/ui/Section";
+import { FindSummary } from "@/components/finds/FindSummary";
+import { useWatchPosition } from "@/stores/position";
+import { useRecords } from "@/stores/records";
+import { StatueActions } from "./StatueActions";
+import { StatueHero } from "./StatueHero";
+import { StatueLinks } from "./StatueLinks";
+import { StatuePlace } from "./StatuePlace";
+
+export function StatueScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const statue = statueById.get(id);
+  const find = useRecords((records) => statue && records.finds[statue.id]);
+  useWatchPosition();
+  if (!statue) return <NotFoundScreen what="statue" />;
+  return (
+    <Screen title="Statue" parent="/">
+      <Page>
+        <StatueHero statue={statue} find={find} />
+        <StatueActions statue={statue} found={!!find} />
+        {find && <FindSummary find={find} />}
+        <Section title="The story">
+          <Copy>{statue.description}</Copy>
+        </Section>
+        <StatuePlace statue={statue} found={!!find} />
+        <StatueLinks statue={statue} />
+      </Page>
+    </Screen>
+  );
+}
