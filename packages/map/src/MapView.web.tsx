@@ -5,8 +5,9 @@ import { BrowserMap } from "./browser/BrowserMap";
 import { BrowserMarker } from "./browser/BrowserMarker";
 import { BrowserShapes } from "./browser/BrowserShapes";
 import { STYLE_SHEET } from "./browser/styleSheet";
+import { useStreets } from "./browser/useStreets";
 import { mapColours } from "./look/colours";
-import { GRID_CREDITS } from "./parts/credits";
+
 import { MapFooter } from "./parts/MapFooter";
 import { gridShape, riverShape } from "./scene/shapes";
 import { useScene } from "./scene/useScene";
@@ -14,10 +15,8 @@ import type { MapViewProps } from "./types";
 
 export function MapView({ ref, ...props }: MapViewProps) {
   const { label, dark, route, river, user, insets, interactive = true } = props;
-  const { pilot, viewport, markers, selected, press, pressBackground, reportBackground } = useScene(
-    props,
-    ref,
-  );
+  const scene = useScene(props, ref);
+  const { pilot, viewport, markers, selected, press, pressBackground } = scene;
   const colours = mapColours(dark);
   const [map] = useState(() => new BrowserMap(pilot, pressBackground));
   const mount = useCallback(
@@ -29,7 +28,7 @@ export function MapView({ ref, ...props }: MapViewProps) {
     () => map.ground.show((at) => [riverShape(river, at.camera, colours), gridShape(at, colours)]),
     [map, river, colours],
   );
-  useEffect(() => reportBackground("grid"), [reportBackground]);
+  const credits = useStreets(map, { ...props, scene });
 
   return (
     <View style={[styles.frame, { backgroundColor: colours.ground }]}>
@@ -54,7 +53,7 @@ export function MapView({ ref, ...props }: MapViewProps) {
       )}
       <MapFooter
         camera={viewport.camera}
-        credits={GRID_CREDITS}
+        credits={credits}
         colours={colours}
         bottom={insets?.bottom ?? 0}
       />

@@ -7,12 +7,12 @@ import MouseWheelZoom from "ol/interaction/MouseWheelZoom";
 import PinchZoom from "ol/interaction/PinchZoom";
 import Kinetic from "ol/Kinetic";
 import OlMap from "ol/Map";
-import { EXTENT, HALF_SIZE } from "ol/proj/epsg3857";
+import { EXTENT } from "ol/proj/epsg3857";
 import View from "ol/View";
 import type { Pilot } from "../camera/Pilot";
-import { MAX_ZOOM, MIN_ZOOM, worldSize } from "../camera/projection";
+import { MAX_ZOOM, MIN_ZOOM } from "../camera/projection";
 import type { Camera } from "../types";
-import { cameraOf, centreOf } from "./olCamera";
+import { cameraOf, centreOf, resolutionAt } from "./olCamera";
 import { PinnedLayer } from "./PinnedLayer";
 import { ShapeLayer } from "./ShapeLayer";
 
@@ -47,7 +47,7 @@ export class BrowserMap {
   constructor(pilot: Pilot, onPressBackground: () => void) {
     this.pilot = pilot;
     const view = new View({
-      resolutions: Array.from({ length: MAX_ZOOM + 1 }, (_, z) => (2 * HALF_SIZE) / worldSize(z)),
+      resolutions: Array.from({ length: MAX_ZOOM + 1 }, (_, zoom) => resolutionAt(zoom)),
       minZoom: MIN_ZOOM,
       extent: EXTENT,
       constrainOnlyCenter: true,

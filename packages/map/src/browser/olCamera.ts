@@ -1,9 +1,14 @@
 import type { Coordinate } from "ol/coordinate";
 import type { FrameState } from "ol/Map";
 import { fromLonLat, toLonLat } from "ol/proj";
+import { HALF_SIZE } from "ol/proj/epsg3857";
 import type { State } from "ol/View";
-import type { Viewport } from "../camera/projection";
+import { type Viewport, worldSize } from "../camera/projection";
 import type { Camera } from "../types";
+
+export const resolutionAt = (zoom: number): number => (2 * HALF_SIZE) / worldSize(zoom);
+
+export const zoomAt = (resolution: number): number => Math.log2(resolutionAt(0) / resolution);
 
 export const centreOf = ({ lat, lon }: Camera): Coordinate => fromLonLat([lon, lat]);
 

@@ -2,7 +2,14 @@ import { boxHolds } from "@statue-hunt/core/geo/box";
 import { distanceMetres, toLonLat } from "@statue-hunt/core/geo/sphere";
 import type { Box } from "@statue-hunt/core/geo/types";
 import Supercluster, { type ClusterFeature } from "supercluster";
-import { MAX_ZOOM, MIN_ZOOM, pointsApart, type Viewport, visibleBox } from "../camera/projection";
+import {
+  MAX_ZOOM,
+  MIN_ZOOM,
+  pointsApart,
+  type Viewport,
+  visibleBox,
+  wholeZoom,
+} from "../camera/projection";
 import type { Pin } from "../types";
 import { type GroupMarker, kindOf, type Marker, pinMarker, type Tally } from "./markers";
 import { spreadApart } from "./spreadApart";
@@ -44,10 +51,9 @@ export class PinIndex {
   /** North to south, which is both the order to draw in and the order to read in. */
   markersIn(viewport: Viewport, selected?: Pin): Marker[] {
     const box = visibleBox(viewport);
-    // Renderers hand back a whole zoom with rounding errors.
-    const zoom = Math.min(MAX_ZOOM, viewport.camera.zoom + 1e-6);
+    const { zoom } = viewport.camera;
     const loose = selected?.stopNumber === undefined ? selected : undefined;
-    const markers = this.clusters.getClusters(box, zoom).flatMap((feature): Marker[] => {
+    const markers = this.clusters.getClusters(box, wholeZoom(zoom)).flatMap((feature): Marker[] => {
       if (!("pin" in feature.properties))
         return [this.group({ ...feature, properties: feature.properties }, loose)];
       return feature.properties.pin === loose ? [] : [pinMarker(feature.properties.pin)];

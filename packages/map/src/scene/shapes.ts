@@ -7,6 +7,7 @@ import {
   toWorld,
   type Viewport,
   visibleBox,
+  wholeZoom,
 } from "../camera/projection";
 import type { MapColours } from "../look/colours";
 import type { Camera, Pin, RouteLines } from "../types";
@@ -79,7 +80,7 @@ export function gridShape(viewport: Viewport, colours: MapColours): Shape {
   const [west, south, east, north] = visibleBox(viewport);
   const from = toWorld({ lon: west, lat: north });
   const to = toWorld({ lon: east, lat: south });
-  const step = 2 ** -(Math.floor(viewport.camera.zoom) + 4) * 1.5;
+  const step = 2 ** -(wholeZoom(viewport.camera.zoom) + 4) * 1.5;
   const lines: LonLat[][] = [];
   for (let x = Math.ceil(from.x / step) * step; x <= to.x; x += step) {
     const { lon } = fromWorld({ x, y: 0 });

@@ -1,0 +1,47 @@
+import type OlMap from "ol/Map";
+import { unByKey } from "ol/Observable";
+import { MAX_ZOOM } from "../../camera/projection";
+import { loadTile } from "../../packs/tileCache";
+import type { Background } from "../../types";
+import { viewportOf } from "../olCamera";
+import type { StreetSource } from "../useStreets";
+import { rasterLayer, vectorLayer } from "./tileLayers";
+import { TileLedger } from "./TileLedger";
+
+/** OpenMapTiles stops here. Closer views are drawn from these tiles. */
+const LAST_VECTOR_ZOOM = 14;
+
+/** Puts streets on the map, until the returned function is called. */
+export function addStreets(
+  ol: OlMap,
+  source: StreetSource,
+  onBackground: (background: Background) => void,
+) {
+  const { isVector, urlTemplate, dark } = source;
+  const maxZoom = isVector ? LAST_VECTOR_ZOOM : MAX_ZOOM;
+  const ledger = new TileLedger({
+    maxZoom,
+    fetchTile: ([z, x, y]) =>
+      loadTile(urlTemplate.replace("{z}", `${z}`).replace("{x}", `${x}`).replace("{y}", `${y}`)),
+    onBackground,
+    onRecovery: () => layer.getSource()?.refresh(),
+  });
+  const layer = isVector ? vectorLayer(ledger, maxZoom, dark) : rasterLayer(ledger, maxZoom);
+  const onOnline = () => {
+    ledger.hurry();
+    void ledger.retry();
+  };
+  layer.setZIndex(1);
+  ol.addLayer(layer);
+  const watching = ol.on("postrender", ({ frameState }) =>
+    ledger.watch(frameState ? viewportOf(frameState) : null),
+  );
+  addEventListener("online", onOnline);
+  return () => {
+    removeEventListener("online", onOnline);
+    unByKey(watching);
+    ledger.watch(null);
+    ol.removeLayer(layer);
+    layer.dispose();
+  };
+}

@@ -1,0 +1,44 @@
+import TileLayer from "ol/layer/Tile";
+import VectorTileLayer from "ol/layer/VectorTile";
+import ImageTileSource from "ol/source/ImageTile";
+import VectorTileSource from "ol/source/VectorTile";
+import VectorTile from "ol/VectorTile";
+import { readVectorTile } from "./readVectorTile";
+import { streetColours } from "./streetColours";
+import { streetStyle } from "./streetStyle";
+import type { TileLedger } from "./TileLedger";
+
+// A missing tile is drawn as an empty one. As an error, it would be patched with a blur from
+// another zoom, and the grid would not show.
+
+export function vectorLayer(ledger: TileLedger, maxZoom: number, dark: boolean) {
+  const source = new VectorTileSource({
+    // Only a key: the ledger does the fetching.
+    url: "{z}/{x}/{y}",
+    maxZoom,
+    wrapX: false,
+    transition: 0,
+    async tileLoadFunction(tile) {
+      if (!(tile instanceof VectorTile)) return;
+      const { tileCoord, extent } = tile;
+      tile.setFeatures(
+        (await ledger.load(tileCoord, (bytes) => readVectorTile(bytes, extent ?? []))) ?? [],
+      );
+    },
+  });
+  return new VectorTileLayer({ source, style: streetStyle(streetColours(dark)), declutter: true });
+}
+
+export function rasterLayer(ledger: TileLedger, maxZoom: number) {
+  const source = new ImageTileSource({
+    maxZoom,
+    tileSize: 512,
+    zDirection: 1,
+    wrapX: false,
+    transition: 0,
+    loader: async (...[z, x, y]) =>
+      (await ledger.load([z, x, y], (bytes) => createImageBitmap(new Blob([bytes])))) ??
+      document.createElement("canvas"),
+  });
+  return new TileLayer({ source });
+}
