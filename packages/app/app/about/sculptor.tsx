@@ -1,0 +1,1 @@
+export { SculptorScreen as default } from "@/components/about/SculptorScreen";

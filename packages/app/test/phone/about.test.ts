@@ -1,0 +1,18 @@
+import { open, screen } from "../support/app";
+
+test("About the Sculptor draws its markdown as sections", async () => {
+  await open("/about/sculptor");
+  for (const name of ["Life", "Style", "Guerrilla philosophy"])
+    expect(screen.getByRole("heading", { name })).toBeVisible();
+  expect(screen.getByText("the spot completes the joke")).toHaveStyle({ fontWeight: "600" });
+  expect(screen.queryByText(/\*/)).toBeNull();
+});
+
+test.each([
+  ["disclaimer", [/no tie to Mihály Kolodko or his representatives/, /describe and inform/]],
+  ["privacy", [/never sent to a server/, /^a billing ping$/, /losing the phone/]],
+  ["credits", [/© OpenStreetMap contributors/, /Lorc, Delapouite/, /^CC BY 3.0$/]],
+])("the %s page says what it must", async (page, statements) => {
+  await open(`/about/${page}`);
+  for (const statement of statements) expect(screen.getByText(statement)).toBeVisible();
+});
