@@ -8,11 +8,15 @@ import { viewportOf } from "./olCamera";
 /** Paints shapes on a canvas, at a fraction of the download that a vector layer costs. */
 export class ShapeLayer extends Layer {
   private readonly canvas = document.createElement("canvas");
+  /** Given a bare canvas, OpenLayers paints the next layer on it, at the wrong scale. */
+  private readonly element = document.createElement("div");
   private shapesFor: (viewport: Viewport) => Shape[] = () => [];
 
   constructor(zIndex: number) {
     super({ zIndex });
-    this.canvas.style.cssText = "position:absolute;width:100%;height:100%";
+    this.element.style.cssText = this.canvas.style.cssText =
+      "position:absolute;width:100%;height:100%";
+    this.element.append(this.canvas);
   }
 
   show(shapesFor: (viewport: Viewport) => Shape[]) {
@@ -42,6 +46,6 @@ export class ShapeLayer extends Layer {
       pen.setLineDash(shape.dash ?? []);
       pen.stroke(path);
     }
-    return this.canvas;
+    return this.element;
   }
 }
