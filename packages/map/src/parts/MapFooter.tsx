@@ -23,11 +23,7 @@ export function MapFooter({ camera, credits, colours, bottom }: MapFooterProps) 
         aria-label={`Scale: ${text}`}
         style={[styles.scale, { width, borderColor: colours.inkQuiet }]}
       >
-        <Text
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.2}
-          style={[styles.print, { color: colours.ink }]}
-        >
+        <Text numberOfLines={1} maxFontSizeMultiplier={1.2} style={print}>
           {text}
         </Text>
       </View>
@@ -56,7 +52,7 @@ const styles = StyleSheet.create({
     gap: 3,
     pointerEvents: "box-none",
   },
-  scale: { marginLeft: 4, borderBottomWidth: 2, pointerEvents: "none" },
+  scale: { alignItems: "flex-start", borderBottomWidth: 2, pointerEvents: "none" },
   credits: { flexDirection: "row", flexWrap: "wrap", gap: 2, pointerEvents: "box-none" },
   print: { fontSize: 10, lineHeight: 14, fontWeight: "500", paddingHorizontal: 3, borderRadius: 4 },
   inert: { pointerEvents: "none" },

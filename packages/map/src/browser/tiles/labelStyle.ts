@@ -44,7 +44,11 @@ export function labelStyle(layer: string, kind: string, zoom: number, colours: S
   if (layer === "place") {
     const [from, to, size] = PLACES[kind] ?? [Infinity, 0, 0];
     if (zoom < from || zoom > to) return null;
-    return label(`600 ${size}px`, size > 11 ? colours.placeName : colours.areaName, 50 + size);
+    if (size === 11) return label("600 11px", colours.areaName, 50);
+    // Below the cluster that stands on a town with statues.
+    return label(`600 ${size}px`, colours.placeName, 50 + size, {
+      offsetY: kind === "city" ? 28 : 0,
+    });
   }
   if (layer === "transportation_name") {
     const naming = roadNaming(kind);

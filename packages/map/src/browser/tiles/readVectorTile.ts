@@ -23,10 +23,18 @@ function land(extent: Extent) {
   return new RenderFeature("Polygon", ring, [ring.length], 2, { layer: "land" }, undefined);
 }
 
-function wholeStreets(pieces: RenderFeature[]): RenderFeature[] {
+const isNamedLine = (feature: RenderFeature) =>
+  feature.getType().endsWith("LineString") && Boolean(nameOf(feature));
+
+function wholeLines(pieces: RenderFeature[]): RenderFeature[] {
   const streets = new Map<string, { piece: RenderFeature; lines: Coordinate[][] }>();
   for (const piece of pieces) {
-    const key = `${piece.get("class")} ${nameOf(piece)}`;
+    const key = [
+      piece.get("layer"),
+      piece.get("class"),
+      piece.get("brunnel"),
+      nameOf(piece),
+    ].join();
     const street = streets.get(key) ?? { piece, lines: [] };
     street.lines.push(
       ...inflateCoordinatesArray(piece.getFlatCoordinates(), 0, piece.getEnds() ?? [], 2),
@@ -50,10 +58,10 @@ function wholeStreets(pieces: RenderFeature[]): RenderFeature[] {
 
 export function readVectorTile(bytes: ArrayBuffer, extent: Extent): RenderFeature[] {
   const features = format.readFeatures(bytes, { extent, featureProjection: "EPSG:3857" });
-  const isStreetName = (feature: RenderFeature) => feature.get("layer") === "transportation_name";
+
   return [
     land(extent),
-    ...features.filter((feature) => !isStreetName(feature)),
-    ...wholeStreets(features.filter((feature) => isStreetName(feature) && nameOf(feature))),
+    ...features.filter((feature) => !isNamedLine(feature)),
+    ...wholeLines(features.filter(isNamedLine)),
   ];
 }

@@ -16,7 +16,7 @@ const ROADS: Record<string, Road> = {
   secondary: { fromZoom: 10, width: 11 },
   tertiary: { fromZoom: 11, width: 9 },
   minor: { fromZoom: 12, width: 7 },
-  pedestrian: { fromZoom: 13, width: 5 },
+  pedestrian: { fromZoom: 13, width: 4 },
   service: { fromZoom: 15, width: 3.5 },
 };
 const PATHS = new Set(["path", "track", "steps"]);
