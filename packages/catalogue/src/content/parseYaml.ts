@@ -23,6 +23,7 @@ const CAUSES: Partial<Record<YAMLError["code"], string>> = {
     'text that holds ": " needs double quotes, or else the next line is indented too far',
   BAD_INDENT: "this line is not indented like its neighbours",
   DUPLICATE_KEY: "this field appears twice in one record",
+  MULTIPLE_DOCS: 'remove this "---" line',
   TAB_AS_INDENT: "indent with spaces, not tabs",
 };
 

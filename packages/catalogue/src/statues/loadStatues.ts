@@ -9,6 +9,7 @@ import { type StatueRecord, statueSchema } from "./statueSchema";
 
 const MAX_METRES_FROM_CENTRE = 12_000;
 
+/** The statues in the order of their districts, and what each one's picture is made from. */
 export function loadStatues(content: ContentFolder, districts: DistrictsById) {
   const entries = content
     .filesIn("statues")
@@ -45,7 +46,8 @@ export function loadStatues(content: ContentFolder, districts: DistrictsById) {
       status: record.status,
     });
   }
-  return { statues, pictures };
+  const rank = (statue: Statue) => districts.get(statue.districtId)?.district.sortOrder ?? 0;
+  return { statues: statues.sort((a, b) => rank(a) - rank(b)), pictures };
 }
 
 function checkPosition({ value, complain }: Entry<StatueRecord>, centre: Point) {
