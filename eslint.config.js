@@ -26,6 +26,14 @@ export default tseslint.config(
       ],
       // Metro finds bundled pictures and fonts through require().
       "@typescript-eslint/no-require-imports": ["error", { allow: ["\\.(png|webp|jpg|ttf)$"] }],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
+          message: "fc.assert returns a promise: await it, or a failure goes unnoticed.",
+        },
+      ],
       eqeqeq: ["error", "smart"],
     },
   },

@@ -44,8 +44,8 @@ const naive = (statues, { filterCategories, filterDistricts, filterFound }) =>
     .filter((s) => ({ ALL: true, FOUND: s.found, NOT_FOUND: !s.found })[filterFound]);
 
 describe("filters", () => {
-  test("show what a naive version shows", () => {
-    fc.assert(
+  test("show what a naive version shows", async () => {
+    await fc.assert(
       fc.property(worlds, anyFilters, ({ statues, finds }, filters) => {
         expect(applyFilters(statues, filters, finds).shown).toEqual(naive(statues, filters));
       }),
@@ -53,8 +53,8 @@ describe("filters", () => {
     );
   });
 
-  test("count for each choice what picking it alone would show", () => {
-    fc.assert(
+  test("count for each choice what picking it alone would show", async () => {
+    await fc.assert(
       fc.property(worlds, anyFilters, ({ statues, finds }, filters) => {
         const { byCategory, byDistrict } = applyFilters(statues, filters, finds).counts;
         for (const c of CATEGORIES)
@@ -86,13 +86,13 @@ describe("filters", () => {
   });
 });
 
-test("districts are grouped in order, and their progress leaves out statues that are gone", () => {
+test("districts are grouped in order, and their progress leaves out statues that are gone", async () => {
   const districts = DISTRICT_IDS.map((id, i) => ({
     id,
     sortOrder: -i,
     regionType: REGION_TYPES[i % 2],
   }));
-  fc.assert(
+  await fc.assert(
     fc.property(worlds, ({ statues, finds }) => {
       const groups = groupDistricts(districts, statues, finds);
       expect(groups.map((group) => group.rows.map((row) => row.district.id))).toEqual([
@@ -108,8 +108,8 @@ test("districts are grouped in order, and their progress leaves out statues that
   );
 });
 
-test("the nearest statue not found is in place, public and no farther than any other such", () => {
-  fc.assert(
+test("the nearest statue not found is in place, public and no farther than any other such", async () => {
+  await fc.assert(
     fc.property(worlds, ({ statues, finds }) => {
       const open = statues.filter(
         (s) => !s.found && s.status === "ACTIVE" && s.access === "street",

@@ -1,4 +1,4 @@
-import { act, cleanup, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { act, cleanupAsync, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 import { forgetStores } from "./fakes/zustand";
 import { skipOnboarding } from "./records";
 
@@ -9,7 +9,7 @@ export const wait = (milliseconds = 0) => act(() => jest.advanceTimersByTimeAsyn
 
 /** Starts, or restarts, the real app on whatever the fake phone has stored. */
 export async function launch(path = "/") {
-  cleanup();
+  await cleanupAsync();
   forgetStores();
   const app = renderRouter("./app", { initialUrl: path });
   await wait();

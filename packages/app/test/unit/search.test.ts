@@ -59,8 +59,8 @@ test("typing on through a filler word or a slip never empties the results", () =
       ]);
 });
 
-test("any text is safe to search for, and lists no statue twice", () => {
-  fc.assert(
+test("any text is safe to search for, and lists no statue twice", async () => {
+  await fc.assert(
     fc.property(fc.string({ unit: "grapheme", maxLength: 300 }), (query) => {
       expect(new Set(ids(query)).size).toBe(ids(query).length);
     }),

@@ -10,7 +10,15 @@ import { Logbook } from "../../src/storage/Logbook";
 import { putWalks } from "../../src/storage/progress";
 import { startWalk } from "../../src/walks/state";
 import { exportOf, restoreInto, save, stage } from "../support/hunter";
-import { bytesFor, catalogueOf, commit, deviceWith, launch, MemoryDevice, STATUES } from "../support/memoryDevice";
+import {
+  bytesFor,
+  catalogueOf,
+  commit,
+  deviceWith,
+  launch,
+  MemoryDevice,
+  STATUES,
+} from "../support/memoryDevice";
 import { findOf, photoOf, recordsIn, storedEntries } from "../support/records";
 
 const HISTORIES = 1200;
@@ -94,7 +102,13 @@ async function attempt(start, act, version, at) {
   );
   const left = recordsIn(device.texts);
   const restarted = device.copy();
-  return { ...(await launch(restarted, catalogueAt(version))), device: restarted, left, succeeded, calls };
+  return {
+    ...(await launch(restarted, catalogueAt(version))),
+    device: restarted,
+    left,
+    succeeded,
+    calls,
+  };
 }
 
 function checkAfterRestart(act, before, after, run) {
@@ -116,7 +130,10 @@ function checkAfterRestart(act, before, after, run) {
   for (const path of kept) assert(same(device.files.get(path), bytesFor(path)), `${path} is lost`);
   assert.deepEqual(harm.damagedKeys, []);
   assert(Object.values(walks).filter(({ state }) => state === "ACTIVE").length <= 1);
-  assert.deepEqual(badgesDue(book.catalogue.badges, badges, { ...book.catalogue, finds, walks }), []);
+  assert.deepEqual(
+    badgesDue(book.catalogue.badges, badges, { ...book.catalogue, finds, walks }),
+    [],
+  );
 
   if (act.name !== "erase") {
     assert(same({ ...badges, ...before.badges }, badges), "A badge was revoked or earned twice");
@@ -125,7 +142,11 @@ function checkAfterRestart(act, before, after, run) {
   }
   // A device that also fails to note a file as loose may keep it, which loses nothing.
   const strays = [...device.files.keys()].filter((path) => !kept.has(path));
-  if (wasKilled) assert.deepEqual(strays.filter((path) => !before.strays.includes(path)), []);
+  if (wasKilled)
+    assert.deepEqual(
+      strays.filter((path) => !before.strays.includes(path)),
+      [],
+    );
   return strays;
 }
 

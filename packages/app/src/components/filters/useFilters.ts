@@ -8,14 +8,22 @@ import { updateSettings, useRecords } from "@/stores/records";
 
 const search = createSearch(statues, districtById);
 
-export const useFilters = (): Filters =>
-  useRecords(
+/** A district that has left the catalogue is dropped, since the picker could not undo it. */
+const withKnownDistricts = (filters: Filters): Filters => ({
+  ...filters,
+  filterDistricts: filters.filterDistricts.filter((id) => districtById.has(id)),
+});
+
+export function useFilters(): Filters {
+  const stored = useRecords(
     useShallow(({ settings: { filterCategories, filterDistricts, filterFound } }) => ({
       filterCategories,
       filterDistricts,
       filterFound,
     })),
   );
+  return useMemo(() => withKnownDistricts(stored), [stored]);
+}
 
 export function useFiltered(): Filtered {
   const query = useMapTab((tab) => tab.query);
@@ -28,7 +36,11 @@ export function useFiltered(): Filtered {
 /** What would show after a change to the filters. */
 export function shownWith(change: Partial<Filters>) {
   const { settings, finds } = useRecords.getState();
-  return applyFilters(search(useMapTab.getState().query), { ...settings, ...change }, finds).shown;
+  return applyFilters(
+    search(useMapTab.getState().query),
+    withKnownDistricts({ ...settings, ...change }),
+    finds,
+  ).shown;
 }
 
 export function changeFilters(change: Partial<Filters>): void {

@@ -15,7 +15,7 @@ interface ScreenProps {
 /** The frame of every route: title, Back and connection status over the content. */
 export function Screen({ title, parent, children }: ScreenProps) {
   return (
-    <View style={styles.screen}>
+    <View role="main" style={styles.screen}>
       <TopBar
         title={title}
         onBack={parent ? () => goBack(parent) : undefined}

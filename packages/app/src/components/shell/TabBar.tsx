@@ -1,0 +1,69 @@
+import type { BottomTabBarProps } from "expo-router/js-tabs";
+import { StyleSheet, View } from "react-native";
+import { Copy } from "@/components/ui/Copy";
+import { Icon, type IconName } from "@/components/ui/Icon";
+import { Tappable } from "@/components/ui/Tappable";
+import { size, space } from "@/theme/measures";
+import { usePalette } from "@/theme/usePalette";
+
+export const TABS: { name: string; title: string; icon: IconName }[] = [
+  { name: "index", title: "Map", icon: "map-outline" },
+  { name: "walks", title: "Walks", icon: "walk-outline" },
+  { name: "finds", title: "My Finds", icon: "images-outline" },
+  { name: "badges", title: "Badges", icon: "ribbon-outline" },
+  { name: "more", title: "More", icon: "ellipsis-horizontal-circle-outline" },
+];
+
+/** Five labels share one line, so they grow less than other text. */
+const LARGEST_LABEL = 1.25;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const palette = usePalette();
+  const current = state.routes[state.index]?.name;
+  return (
+    <View
+      role="navigation"
+      style={[
+        styles.bar,
+        { backgroundColor: palette.panel, borderColor: palette.line, paddingBottom: insets.bottom },
+      ]}
+    >
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map(({ name, title, icon }) => {
+          const chosen = name === current;
+          const colour = chosen ? "accentInk" : "inkQuiet";
+          return (
+            <Tappable
+              key={name}
+              role="tab"
+              aria-selected={chosen}
+              label={title}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <View style={[styles.icon, chosen && { backgroundColor: palette.accentWash }]}>
+                <Icon name={icon} size={22} colour={colour} />
+              </View>
+              <Copy
+                kind="caption"
+                colour={colour}
+                maxFontSizeMultiplier={LARGEST_LABEL}
+                style={styles.label}
+              >
+                {title}
+              </Copy>
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: StyleSheet.hairlineWidth },
+  tabs: { flexDirection: "row", width: "100%", maxWidth: size.column, alignSelf: "center" },
+  tab: { flex: 1, alignItems: "center", gap: space.hair, paddingVertical: space.xs },
+  icon: { paddingHorizontal: space.md, paddingVertical: space.hair, borderRadius: space.lg },
+  label: { textAlign: "center" },
+});
