@@ -1,12 +1,5 @@
-import {
-  type Document,
-  isAlias,
-  isNode,
-  LineCounter,
-  parseDocument,
-  visit,
-  type YAMLError,
-} from "yaml";
+import { type Document, isNode, LineCounter, parseDocument } from "yaml";
+import { firstFault } from "./firstFault";
 import type { Problem } from "./problem";
 
 export interface YamlFile {
@@ -18,19 +11,12 @@ export interface YamlFile {
   recordName(index?: number): string | undefined;
 }
 
-const CAUSES: Partial<Record<YAMLError["code"], string>> = {
-  BLOCK_AS_IMPLICIT_KEY:
-    'text that holds ": " needs double quotes, or else the next line is indented too far',
-  BAD_INDENT: "this line is not indented like its neighbours",
-  DUPLICATE_KEY: "this field appears twice in one record",
-  MULTIPLE_DOCS: 'remove this "---" line',
-  TAB_AS_INDENT: "indent with spaces, not tabs",
-};
-
 /** A content file's structure, or the first thing that makes it unreadable. */
 export function parseYaml(file: string, bytes: Uint8Array): YamlFile | Problem {
-  const source = new TextDecoder().decode(bytes);
-  if (/[\0\uFFFD]/.test(source)) return { file, cause: "is not UTF-8; save it again as UTF-8" };
+  const typed = new TextDecoder().decode(bytes);
+  if (/[\0\uFFFD]/.test(typed)) return { file, cause: "is not UTF-8; save it again as UTF-8" };
+  // An editor cannot see which line ending or which kind of space a file holds.
+  const source = typed.replaceAll("\u00A0", " ").replace(/[ \t]*(\r\n?|\n)/g, "\n");
 
   const lineCounter = new LineCounter();
   const document = parseDocument(source, { schema: "failsafe", lineCounter, prettyErrors: false });
@@ -46,29 +32,11 @@ export function parseYaml(file: string, bytes: Uint8Array): YamlFile | Problem {
     return index === undefined ? undefined : `record ${index + 1}`;
   };
 
-  const fault = firstFault(document);
+  const fault = firstFault(document, source);
   if (!fault) return { file, document, lineOf, recordName };
   // The structure cannot be trusted here, so the record is named from the text above the fault.
   const line = lineAt(fault.offset);
   const above = source.split("\n", line).join("\n");
   const record = [...above.matchAll(/^(?:- )?id: *(\S+)/gm)].at(-1)?.[1];
   return { file, line, record, cause: fault.cause };
-}
-
-function firstFault(document: Document): { offset: number; cause: string } | undefined {
-  const [error] = [...document.errors, ...document.warnings];
-  if (error) return { offset: error.pos[0], cause: CAUSES[error.code] ?? error.message };
-
-  // YAML would quietly drop part of these texts.
-  let fault: ReturnType<typeof firstFault>;
-  visit(document, {
-    Node(_, node) {
-      const cutOff = "value" in node && /^\S/.test(node.comment ?? "");
-      if (!cutOff && !isAlias(node) && !node.anchor && !node.tag) return undefined;
-      const cause = 'text that holds " #" or begins with &, * or ! needs double quotes';
-      fault = { offset: node.range?.[0] ?? 0, cause };
-      return visit.BREAK;
-    },
-  });
-  return fault;
 }

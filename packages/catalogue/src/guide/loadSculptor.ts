@@ -4,7 +4,7 @@ import { type ContentFolder, indexById } from "../content/ContentFolder";
 import { id, sources, text } from "../content/fields";
 
 // Markdown keeps a wrapped line's break, which would leave ragged lines on a phone.
-const WRAPPED_LINE = /(?<=\S) *\n *(?!([-*#>]+|\d+\.) )(?=\S)/g;
+const WRAPPED_LINE = /(?<=\S)\n *(?!([-*#>]+|\d+\.) )(?=\S)/g;
 
 const markdown = z
   .string()

@@ -1,0 +1,42 @@
+import { expect, test } from "bun:test";
+import { statSync } from "node:fs";
+import artist from "../data/artist.json";
+import badges from "../data/badges.json";
+import river from "../data/river.json";
+import statues from "../data/statues.json";
+import walks from "../data/walks.json";
+
+test("the emblems average under 5.7 kB, which keeps the app within its size budget", () => {
+  const sizes = statues
+    .filter((statue) => !statue.photoCredit)
+    .map((statue) => statSync(`${import.meta.dir}/../data/${statue.imageAsset}`).size);
+  expect(sizes.reduce((sum, size) => sum + size) / sizes.length).toBeLessThan(5700);
+});
+
+test("badges mark each milestone of finds, photos and walks", () => {
+  const thresholds = (kind) => badges.filter((b) => b.kind === kind).map((b) => b.threshold);
+  expect(thresholds("FINDS")).toEqual([1, 10, 25, 50]);
+  expect(thresholds("PHOTOS")).toEqual([1, 25, 100]);
+  expect(thresholds("WALKS")).toEqual([1, 3, walks.length]);
+  expect(thresholds("CATEGORY_COMPLETE")).toHaveLength(4);
+});
+
+test("the schematic Danube has Buda's statues to its west and Pest's to its east", () => {
+  const riverLonAt = (lat) => {
+    const south = river.findIndex(([, pointLat]) => pointLat <= lat);
+    if (south < 1) return undefined;
+    const [[lonA, latA], [lonB, latB]] = river.slice(south - 1);
+    return lonA + ((lonB - lonA) * (lat - latA)) / (latB - latA);
+  };
+  const alongside = statues.filter((s) => s.regionType === "CAPITAL" && riverLonAt(s.lat));
+  const isInBuda = (statue) => /^budapest-([123]|11|12|22)$/.test(statue.districtId);
+  expect(alongside.length).toBeGreaterThan(40);
+  expect(alongside.filter((s) => isInBuda(s) !== s.lon < riverLonAt(s.lat))).toEqual([]);
+});
+
+test("the sculptor's text keeps paragraphs and bullets, but not the file's line wrapping", () => {
+  const { body } = artist[0];
+  expect(body).toMatch(/\n\n\w/);
+  expect(body).toMatch(/\.\n- /);
+  expect(body).not.toMatch(/[^\n]\n[^\n-]/);
+});
