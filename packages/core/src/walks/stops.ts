@@ -53,3 +53,18 @@ export function stopAfterNext({ waitingIds, nextStopId, allFound }: Standing): s
   const later = waitingIds[waitingIds.indexOf(nextStopId) + 1];
   return later ?? (allFound ? null : (waitingIds[0] ?? null));
 }
+
+export type StopState = "next" | "gone" | "found" | "skipped" | "waiting";
+
+export function stopStateOf(
+  statue: Pick<Statue, "id" | "status">,
+  { waitingIds, nextStopId }: Standing,
+  finds: FindsByStatue,
+): StopState {
+  if (statue.id === nextStopId) return "next";
+  if (!isInPlace(statue)) return "gone";
+  if (finds[statue.id]) return "found";
+  return waitingIds.indexOf(statue.id) < waitingIds.indexOf(nextStopId ?? "")
+    ? "skipped"
+    : "waiting";
+}

@@ -1,0 +1,98 @@
+import { distanceMetres } from "../geo/sphere";
+import type { Fix } from "../geo/types";
+import { type Belief, reviseBelief } from "./belief";
+import { type Course, metresToGoal } from "./course";
+import { type Mark, marksNear } from "./track";
+
+/** Five times the noise that guidance is built for, and well short of the next street. */
+const OFF_ROUTE_METRES = 50;
+const BACK_ON_ROUTE_METRES = 30;
+export const ARRIVAL_METRES = 20;
+/** Beside the statue, this much route is a way round some railing that the walker can see. */
+const LAST_LOOP_METRES = 120;
+/** Searching for a statue means wandering round it. */
+const SEARCH_MARGIN_METRES = 45;
+/** Smaller setbacks are taken for noise, so an instruction that is done never comes back. */
+const SETBACK_METRES = 40;
+const RECOVERY_METRES = 15;
+
+/** What is known of a walker after some fixes. */
+export interface Following {
+  /** Null until the walker has been on the route. */
+  belief: Belief | null;
+  /** The place along the route to show: steadier than the belief. */
+  atMetres: number | null;
+  onRoute: boolean;
+  /** Whether each of the last two fixes was far from the route. */
+  strays: [boolean, boolean];
+  arrived: boolean;
+  wrongWay: boolean;
+}
+
+export const NOT_FOLLOWING: Following = {
+  belief: null,
+  atMetres: null,
+  onRoute: false,
+  strays: [false, false],
+  arrived: false,
+  wrongWay: false,
+};
+
+/** Keeps what is known of the walker's place, and forgets how it stood to the stop. */
+export const loseHeadway = (following: Following): Following => ({
+  ...following,
+  atMetres: null,
+  arrived: false,
+  wrongWay: false,
+});
+
+type Headway = Pick<Following, "atMetres" | "wrongWay">;
+
+/** Follows movement in the walker's direction at once, and against it only when it is plain. */
+function headway(course: Course, before: Following, atMetres: number): Headway {
+  if (before.atMetres === null || !before.onRoute) return { atMetres, wrongWay: false };
+  const gain = metresToGoal(course, before.atMetres) - metresToGoal(course, atMetres);
+  const { wrongWay } = before;
+  if (wrongWay ? gain <= 0 : gain >= 0) return { atMetres, wrongWay };
+  if (Math.abs(gain) < (wrongWay ? RECOVERY_METRES : SETBACK_METRES))
+    return { atMetres: before.atMetres, wrongWay };
+  // A leap is the belief correcting itself, not a walk the wrong way.
+  const leapt = Math.abs(atMetres - (before.belief?.likeliest.atMetres ?? 0)) >= SETBACK_METRES / 2;
+  return { atMetres, wrongWay: !wrongWay && !leapt };
+}
+
+function isAtStop(course: Course, mark: Mark): boolean {
+  const toGoal = metresToGoal(course, mark.atMetres);
+  const besideStatue = distanceMetres(mark, course.statue) <= ARRIVAL_METRES;
+  return toGoal <= (besideStatue ? LAST_LOOP_METRES : ARRIVAL_METRES);
+}
+
+/** One guidance update. The fix must be usable: fresh, and good to 50 m. */
+export function follow(course: Course, before: Following, fix: Fix): Following {
+  const leftRoute = before.belief !== null && !before.onRoute;
+  const corridor = leftRoute ? BACK_ON_ROUTE_METRES : OFF_ROUTE_METRES;
+  const near = marksNear(course.track, fix, Math.max(corridor, 1.5 * (fix.accuracyMetres ?? 0)));
+  const belief = reviseBelief(course, before, fix, near);
+  const strayed = belief === null;
+  // One wild fix is a reflection off a wall. Two of the last three is a walker.
+  const onRoute = !strayed || (before.onRoute && !before.strays.includes(true));
+  const { atMetres, wrongWay } = belief
+    ? headway(course, before, belief.likeliest.atMetres)
+    : before;
+
+  const searchRadius = Math.max(ARRIVAL_METRES, course.statue.accuracyMetres);
+  const outsideSearch = distanceMetres(fix, course.statue) - searchRadius;
+  const arrived = onRoute
+    ? !!belief && isAtStop(course, belief.likeliest) && outsideSearch <= ARRIVAL_METRES
+    : outsideSearch <= 0;
+  const stillSearching = before.arrived && outsideSearch <= SEARCH_MARGIN_METRES;
+
+  return {
+    belief: belief ?? before.belief,
+    atMetres,
+    onRoute,
+    strays: [before.strays[1], strayed && onRoute],
+    arrived: arrived || stillSearching,
+    wrongWay,
+  };
+}

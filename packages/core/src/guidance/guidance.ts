@@ -1,0 +1,65 @@
+import { isPrecise } from "../geo/fix";
+import type { Fix } from "../geo/types";
+import { certainAt } from "./belief";
+import { type Course, metresToGoal } from "./course";
+import { type Directions, directionsFrom } from "./directions";
+import { follow, type Following, NOT_FOLLOWING, loseHeadway } from "./follow";
+import { markAt } from "./track";
+
+/** Leads to one stop: by location while there is one, and by hand from the same step when not. */
+export interface Guidance {
+  course: Course;
+  following: Following;
+  /** Null while there is no usable fix. */
+  fix: Fix | null;
+  /** The walker's place along the route, from the last fix or the last step by hand. */
+  atMetres: number;
+  directions: Directions;
+}
+
+/** However a search wandered, the next leg starts from the stop. */
+function carriedOver({ course, following }: Guidance): Following {
+  const { belief, arrived } = following;
+  const stop = arrived ? markAt(course.track, course.goalMetres) : undefined;
+  return loseHeadway({ ...following, belief: belief && stop ? certainAt(belief, stop) : belief });
+}
+
+/** `atMetres` is the best guess until a fix arrives. `earlier` led to the same walk's last stop. */
+export const beginGuidance = (course: Course, atMetres: number, earlier?: Guidance): Guidance => ({
+  course,
+  following: earlier ? carriedOver(earlier) : NOT_FOLLOWING,
+  fix: null,
+  atMetres,
+  directions: directionsFrom(course, atMetres),
+});
+
+export function takeFix(guidance: Guidance, fix: Fix | null): Guidance {
+  if (fix === guidance.fix) return guidance;
+  if (!fix || !isPrecise(fix)) return guidance.fix ? { ...guidance, fix: null } : guidance;
+  const { course } = guidance;
+  const following = follow(course, guidance.following, fix);
+  const atMetres = following.arrived
+    ? course.goalMetres
+    : (following.atMetres ?? guidance.atMetres);
+  return { course, following, fix, atMetres, directions: directionsFrom(course, atMetres) };
+}
+
+export function stepByHand(guidance: Guidance, by: 1 | -1): Guidance {
+  const { steps } = guidance.directions;
+  const index = Math.min(steps.length, Math.max(0, guidance.directions.index + by));
+  const atMetres = steps[index]?.atMetres ?? guidance.course.goalMetres;
+  // The walker has moved on unseen, so the next fix must not be read as a wrong turn.
+  const following = loseHeadway(guidance.following);
+  return { ...guidance, following, atMetres, directions: { steps, index } };
+}
+
+export const hasArrived = ({ fix, following, directions }: Guidance): boolean =>
+  fix ? following.arrived : directions.index === directions.steps.length;
+
+/** The distance along the route to the stop. Null at the stop, and for someone not on the route. */
+export function metresAlongToStop(guidance: Guidance): number | null {
+  const { course, following, fix, atMetres } = guidance;
+  return hasArrived(guidance) || (fix && !following.onRoute)
+    ? null
+    : metresToGoal(course, atMetres);
+}

@@ -1,0 +1,58 @@
+import { compassPoint } from "../geo/wording";
+import { formatWalkingDistance } from "../walks/wording";
+import type { Advice } from "./advice";
+
+const NOW_METRES = 12;
+
+interface AdviceWords {
+  /** How far off the thing is, where that is known. */
+  figure: string | null;
+  text: string;
+  detail: string | null;
+}
+
+export interface Destination {
+  title: string;
+  /** Where the walk starts, when the stop is its first. */
+  startsAt: string | null;
+}
+
+export function wordAdvice(advice: Advice, { title, startsAt }: Destination): AdviceWords {
+  switch (advice.kind) {
+    case "step": {
+      const { step, inMetres } = advice;
+      const figure =
+        inMetres !== null && inMetres >= NOW_METRES ? formatWalkingDistance(inMetres) : "Now";
+      const detail = `Then keep on for ${formatWalkingDistance(step.lengthMetres)}`;
+      return { figure: inMetres === null ? null : figure, text: step.text, detail };
+    }
+    case "last-stretch": {
+      const detail = advice.street && `Along ${advice.street}`;
+      return {
+        figure: formatWalkingDistance(advice.inMetres),
+        text: `Keep on to ${title}`,
+        detail,
+      };
+    }
+    case "arrived":
+      return { figure: null, text: `Look for ${title}`, detail: null };
+    case "wrong-way":
+      return {
+        figure: null,
+        text: "Wrong way",
+        detail: `Turn round and head ${compassPoint(advice.pointer.bearing)} for ${title}`,
+      };
+    case "off-route":
+      return {
+        figure: formatWalkingDistance(advice.pointer.metres),
+        text: "Off route",
+        detail: `Head ${compassPoint(advice.pointer.bearing)} to get back to it`,
+      };
+    case "approach":
+      return {
+        figure: formatWalkingDistance(advice.pointer.metres),
+        text: `Head ${compassPoint(advice.pointer.bearing)} to ${startsAt ? "the start" : title}`,
+        detail: startsAt,
+      };
+  }
+}

@@ -1,0 +1,29 @@
+import type { Badge } from "../catalogue/types";
+import type { EarnedByBadge, ProgressByWalk, WalkProgress } from "../records/schema";
+
+/** Longer than this, and the walk was spread over days rather than walked. */
+const ONE_OUTING_MINUTES = 12 * 60;
+
+/** From Start to the first completion. Null where that says nothing about the walking. */
+export function minutesTaken({ startedAt, completedAt }: WalkProgress): number | null {
+  if (!startedAt || !completedAt) return null;
+  const minutes = Math.round((Date.parse(completedAt) - Date.parse(startedAt)) / 60_000);
+  return minutes >= 1 && minutes <= ONE_OUTING_MINUTES ? minutes : null;
+}
+
+/** The walk badges earned from this walk's completion until the next walk's. */
+export function badgesWonBy(
+  { completedAt }: WalkProgress,
+  walks: ProgressByWalk,
+  badges: readonly Badge[],
+  earned: EarnedByBadge,
+): Badge[] {
+  if (!completedAt) return [];
+  const later = Object.values(walks).flatMap((other) =>
+    other.completedAt && other.completedAt > completedAt ? other.completedAt : [],
+  );
+  return badges.filter(({ id, kind }) => {
+    const earnedAt = earned[id]?.earnedAt ?? "";
+    return kind === "WALKS" && earnedAt >= completedAt && later.every((next) => earnedAt < next);
+  });
+}

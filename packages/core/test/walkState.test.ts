@@ -1,0 +1,203 @@
+import { describe, expect, test } from "bun:test";
+import * as fc from "fast-check";
+import { listWalks } from "../src/walks/listing";
+import {
+  activeProgress,
+  countWalks,
+  finishWalk,
+  headForStop,
+  settleWalks,
+  startWalk,
+  stopWalk,
+} from "../src/walks/state";
+import { requiredStopIds, standingOf, stopAfterNext, stopStateOf } from "../src/walks/stops";
+import { badgesWonBy, minutesTaken } from "../src/walks/summary";
+import { formatMinutes, formatWalkingDistance } from "../src/walks/wording";
+import { findOf } from "./support/records";
+
+const STOP_IDS = ["a", "b", "c", "d", "e"];
+const QUAY = { id: "quay", title: "Quay", stopIds: ["a", "b", "c", "d"] };
+const HILL = { id: "hill", title: "Hill", stopIds: ["e", "b"] };
+const WALKS = [QUAY, HILL];
+const minute = (count) => new Date(Date.UTC(2025, 4, 4, 12, count)).toISOString();
+
+/** A user's records, changed as the app changes them: every action ends by settling. */
+class Hunter {
+  walks = {};
+  finds = {};
+  minutes = 0;
+
+  constructor(goneIds = []) {
+    const status = (id) => (goneIds.includes(id) ? "STOLEN" : "ACTIVE");
+    this.statues = new Map(STOP_IDS.map((id) => [id, { id, status: status(id) }]));
+  }
+
+  #change(rule) {
+    const now = minute(++this.minutes);
+    this.walks = settleWalks(rule(now) ?? this.walks, this.finds, WALKS, this.statues, now);
+    return this;
+  }
+
+  standing = (walk) => standingOf(walk, this.walks[walk.id], this.finds, this.statues);
+  state = (walk) => this.walks[walk.id]?.state ?? "NOT_STARTED";
+  start = (walk) => this.#change((now) => startWalk(this.walks, walk.id, now));
+  stop = () => this.#change(() => stopWalk(this.walks));
+  finish = (walk) =>
+    this.#change((now) => finishWalk(this.walks, walk, this.finds, this.statues, now));
+  headFor = (walk, id) =>
+    this.#change(() => headForStop(this.walks, walk, id, this.finds, this.statues));
+  skip = (walk) => this.headFor(walk, stopAfterNext(this.standing(walk)));
+  find = (...ids) =>
+    this.#change((createdAt) => {
+      for (const statueId of ids) this.finds[statueId] ??= findOf({ statueId, createdAt });
+    });
+  forget = (id) => this.#change(() => void delete this.finds[id]);
+}
+
+describe("examples", () => {
+  test("finds made beforehand or out of order count, and the last one completes the walk", () => {
+    const hunter = new Hunter().find("b").start(QUAY).find("d", "a");
+    expect(hunter.standing(QUAY)).toMatchObject({ found: 3, required: 4, nextStopId: "c" });
+    expect(hunter.find("c").state(QUAY)).toBe("COMPLETED");
+  });
+
+  test("a walk that was all found already waits for Finish, and leads past every stop", () => {
+    const hunter = new Hunter().find("e", "b").start(HILL).find("e");
+    expect(hunter.standing(HILL)).toMatchObject({ allFound: true, nextStopId: "e" });
+    expect(hunter.skip(HILL).standing(HILL).nextStopId).toBe("b");
+    expect(stopAfterNext(hunter.standing(HILL))).toBeNull();
+    expect(hunter.finish(HILL).state(HILL)).toBe("COMPLETED");
+  });
+
+  test("skipped stops come round again at the end", () => {
+    const hunter = new Hunter(["d"]).start(QUAY).skip(QUAY).find("b");
+    const states = QUAY.stopIds.map((id) =>
+      stopStateOf(hunter.statues.get(id), hunter.standing(QUAY), hunter.finds),
+    );
+    expect(states).toEqual(["skipped", "found", "next", "gone"]);
+    expect(hunter.find("c").standing(QUAY).nextStopId).toBe("a");
+    expect(hunter.find("a").state(QUAY)).toBe("COMPLETED");
+  });
+
+  test("starting another walk rests the first, whose progress still shows", () => {
+    const hunter = new Hunter().start(QUAY).find("a").start(HILL);
+    expect(hunter.walks.quay).toMatchObject({ state: "NOT_STARTED", startedAt: null });
+    expect(hunter.standing(QUAY)).toMatchObject({ found: 1, nextStopId: null });
+    expect(listWalks(WALKS, hunter.walks, hunter.statues)).toEqual([HILL, QUAY]);
+  });
+
+  test("a walk with no stop in place is hidden and leaves the total", () => {
+    const { walks, statues } = new Hunter(["e", "b"]);
+    expect(listWalks(WALKS, walks, statues)).toEqual([QUAY]);
+    expect(countWalks(walks, WALKS, statues)).toEqual({ completed: 0, available: 1 });
+  });
+
+  test("a summary shows the time taken and only the badges of its own walk", () => {
+    const { walks } = new Hunter().start(HILL).find("e").find("b").start(QUAY).find("a", "c", "d");
+    const badges = ["one", "two"].map((id) => ({ id, kind: "WALKS" }));
+    const earned = { one: { earnedAt: minute(3) }, two: { earnedAt: minute(5) } };
+    expect(badgesWonBy(walks.hill, walks, badges, earned)).toEqual([badges[0]]);
+    expect(badgesWonBy(walks.quay, walks, badges, earned)).toEqual([badges[1]]);
+    expect(minutesTaken(walks.hill)).toBe(2);
+    expect(minutesTaken({ startedAt: minute(0), completedAt: minute(3000) })).toBeNull();
+    expect(minutesTaken({ startedAt: minute(9), completedAt: minute(3) })).toBeNull();
+  });
+
+  test("times and distances read as a walker would say them", () => {
+    expect([45, 60, 80].map(formatMinutes)).toEqual(["45 min", "1 h", "1 h 20 min"]);
+    expect([2, 224, 996].map(formatWalkingDistance)).toEqual(["10 m", "220 m", "1.0 km"]);
+  });
+});
+
+describe("after any history", () => {
+  const anyWalk = fc.constantFrom(...WALKS);
+  const anyStop = fc.constantFrom(...STOP_IDS);
+  const anyAction = fc.oneof(
+    fc.tuple(fc.constantFrom("start", "start", "stop", "finish", "skip"), anyWalk),
+    fc.tuple(fc.constantFrom("find", "find", "find", "forget"), anyStop),
+    fc.tuple(fc.constant("headFor"), anyWalk, anyStop),
+  );
+
+  /** Checks a rule for each walk after each action, given how things stood before it. */
+  const always = (name, rule) =>
+    test(name, () => {
+      const history = fc.array(anyAction, { maxLength: 40, size: "max" });
+      const holds = (goneIds, actions) => {
+        const hunter = new Hunter(goneIds);
+        for (const [action, ...args] of actions) {
+          const before = WALKS.map((walk) => ({
+            ...hunter.walks[walk.id],
+            ...hunter.standing(walk),
+          }));
+          hunter[action](...args);
+          WALKS.forEach((walk, index) =>
+            rule({ hunter, walk, action, args, before: before[index] }),
+          );
+        }
+      };
+      fc.assert(fc.property(fc.subarray(STOP_IDS, { maxLength: 2 }), history, holds), {
+        seed: 9,
+        numRuns: 200,
+      });
+    });
+
+  always("at most one walk is active", ({ hunter }) => {
+    expect(WALKS.filter((walk) => hunter.state(walk) === "ACTIVE").length).toBeLessThan(2);
+  });
+
+  always(
+    "a completed walk keeps its first date and never goes back to not started",
+    ({ hunter, walk, before }) => {
+      if (!before.completedAt) return;
+      expect(hunter.walks[walk.id].completedAt).toBe(before.completedAt);
+      expect(hunter.state(walk)).not.toBe("NOT_STARTED");
+    },
+  );
+
+  always(
+    "a walk is first completed by its last find or by Finish, and only so",
+    ({ hunter, walk, action, args, before }) => {
+      if (before.completedAt) return;
+      const lastFind = action === "find" && !before.allFound;
+      const finished = action === "finish" && args[0] === walk;
+      const due =
+        before.state === "ACTIVE" && hunter.standing(walk).allFound && (lastFind || finished);
+      expect(hunter.state(walk) === "COMPLETED").toBe(due);
+    },
+  );
+
+  always("k/n counts the found stops among those in place", ({ hunter, walk }) => {
+    const inPlace = walk.stopIds.filter((id) => hunter.statues.get(id).status === "ACTIVE");
+    const found = inPlace.filter((id) => id in hunter.finds).length;
+    expect(hunter.standing(walk)).toMatchObject({ found, required: inPlace.length });
+  });
+
+  always(
+    "the active walk, and no other, leads to a stop that is still wanted",
+    ({ hunter, walk }) => {
+      const { nextStopId, allFound, required } = hunter.standing(walk);
+      if (activeProgress(hunter.walks)?.walkId !== walk.id || required === 0)
+        return expect(nextStopId).toBeNull();
+      expect(requiredStopIds(walk, hunter.statues)).toContain(nextStopId);
+      expect(nextStopId in hunter.finds).toBe(allFound);
+    },
+  );
+
+  always(
+    "skipping moves on whenever another stop is missing",
+    ({ hunter, walk, action, args, before }) => {
+      if (
+        action !== "skip" ||
+        args[0] !== walk ||
+        !before.nextStopId ||
+        before.required - before.found < 2
+      )
+        return;
+      expect(hunter.standing(walk).nextStopId).not.toBe(before.nextStopId);
+    },
+  );
+
+  always("settling again changes nothing", ({ hunter: { walks, finds, statues } }) => {
+    expect(settleWalks(walks, finds, WALKS, statues, minute(999))).toBe(walks);
+  });
+});
