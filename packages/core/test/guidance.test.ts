@@ -226,7 +226,7 @@ describe("the track", () => {
   const seeded = { seed: 9, numRuns: 200 };
   const metres = fc.integer({ min: -200, max: 1200 });
 
-  test("searching it finds the same marks as measuring to every one", () => {
+  test("searching it finds the same marks as measuring to every one", async () => {
     const finds = (east, north, radius) => {
       const point = at(east / 2, north / 2);
       const found = marksNear(TRACK, point, radius).map(({ mark }) => mark);
@@ -237,10 +237,10 @@ describe("the track", () => {
         clear.filter((mark) => distanceMetres(mark, point) < radius),
       );
     };
-    fc.assert(fc.property(metres, metres, fc.integer({ min: 1, max: 400 }), finds), seeded);
+    await fc.assert(fc.property(metres, metres, fc.integer({ min: 1, max: 400 }), finds), seeded);
   });
 
-  test("splitting it anywhere gives two drawable lines of the right lengths", () => {
+  test("splitting it anywhere gives two drawable lines of the right lengths", async () => {
     const lengthOf = (line) =>
       line
         .slice(1)
@@ -251,6 +251,6 @@ describe("the track", () => {
       expect(lines.map((line) => Math.round(lengthOf(line)))).toEqual([done, 1000 - done]);
       expect(lines.map((line) => line.length)).not.toContain(1);
     };
-    fc.assert(fc.property(metres, splits), seeded);
+    await fc.assert(fc.property(metres, splits), seeded);
   });
 });

@@ -120,7 +120,7 @@ describe("after any history", () => {
 
   /** Checks a rule for each walk after each action, given how things stood before it. */
   const always = (name, rule) =>
-    test(name, () => {
+    test(name, async () => {
       const history = fc.array(anyAction, { maxLength: 40, size: "max" });
       const holds = (goneIds, actions) => {
         const hunter = new Hunter(goneIds);
@@ -135,7 +135,7 @@ describe("after any history", () => {
           );
         }
       };
-      fc.assert(fc.property(fc.subarray(STOP_IDS, { maxLength: 2 }), history, holds), {
+      await fc.assert(fc.property(fc.subarray(STOP_IDS, { maxLength: 2 }), history, holds), {
         seed: 9,
         numRuns: 200,
       });
