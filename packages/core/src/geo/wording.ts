@@ -17,7 +17,7 @@ const COMPASS_POINTS = [
 export function formatDistance(metres: number): string {
   if (Math.round(metres) < 1000) return `${Math.round(metres)} m`;
   const km = Math.round(metres / 100) / 10;
-  return `${km < 100 ? km.toFixed(1) : Math.round(km)} km`;
+  return `${km < 100 ? km.toFixed(1) : Math.round(metres / 1000)} km`;
 }
 
 /** "85 m", or "About 85 m" from a rough fix. */
