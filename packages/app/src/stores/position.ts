@@ -27,14 +27,16 @@ export function freshFix(): Fix | null {
   return fix && isFresh(fix, Date.now()) ? fix : null;
 }
 
+export const givesFixes = (access: PositionAccess): boolean =>
+  access === "granted" || access === "coarse";
+
 let watchingScreens = 0;
 let stopWatch: (() => void) | undefined;
 let renewal: ReturnType<typeof setTimeout> | undefined;
 let expiry: ReturnType<typeof setTimeout> | undefined;
 
 function onAccess(access: PositionAccess) {
-  const allowed = access === "granted" || access === "coarse";
-  usePosition.setState({ access, fix: allowed ? freshFix() : null });
+  usePosition.setState({ access, fix: givesFixes(access) ? freshFix() : null });
 }
 
 function onFix(fix: Fix) {

@@ -32,7 +32,8 @@ async function toAccess(permission: LocationPermissionResponse): Promise<Positio
 }
 
 export const position: Position = {
-  ask: () => requestForegroundPermissionsAsync().then(toAccess),
+  ask: () =>
+    requestForegroundPermissionsAsync().catch(getForegroundPermissionsAsync).then(toAccess),
 
   watch({ onAccess, onFix }) {
     let stopped = false;

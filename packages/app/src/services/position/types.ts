@@ -5,7 +5,7 @@ export type PositionAccess = "unasked" | "denied" | "off" | "coarse" | "granted"
 
 export interface PositionListener {
   onAccess(access: PositionAccess): void;
-  /** Only positions that hold now: never one replayed from a cache. */
+  /** Only recent positions: an old one replayed from a cache is left out. */
   onFix(fix: Fix): void;
 }
 

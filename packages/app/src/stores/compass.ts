@@ -1,0 +1,40 @@
+import { create } from "zustand";
+import { shallow } from "zustand/shallow";
+import { compass } from "@/services/compass";
+import type { CompassAccess, Heading } from "@/services/compass/types";
+
+/** No platform reliably says that it has no compass, so silence has to. */
+const SILENT_FOR_MS = 1500;
+
+interface CompassState {
+  access: CompassAccess | null;
+  heading: Heading | null;
+  /** The first heading may still come. */
+  starting: boolean;
+}
+
+export const useCompass = create<CompassState>(() => ({
+  access: null,
+  heading: null,
+  starting: true,
+}));
+
+export async function askForCompass(): Promise<void> {
+  useCompass.setState({ access: await compass.ask() });
+}
+
+/** Keeps whole degrees, so that a phone held still redraws nothing. */
+export function setHeading(reading: Heading): void {
+  const heading = { ...reading, degrees: Math.round(reading.degrees) };
+  if (!shallow(heading, useCompass.getState().heading))
+    useCompass.setState({ heading, starting: false });
+}
+
+/** Starts the wait for a first heading. The returned function forgets the last one. */
+export function awaitHeading(): () => void {
+  const timer = setTimeout(() => useCompass.setState({ starting: false }), SILENT_FOR_MS);
+  return () => {
+    clearTimeout(timer);
+    useCompass.setState({ heading: null, starting: true });
+  };
+}
