@@ -4,17 +4,26 @@ madeFor:
   - sad-tank at 47.505437, 19.039480
   - rubiks-cube at 47.504768, 19.039665
   - chief-worm at 47.502405, 19.039920
-  - a via point at 47.502150, 19.034950
+  - a via point at 47.502170, 19.036200
+  - a via point at 47.502245, 19.035550
+  - a via point at 47.502366, 19.035283
+  - a via point at 47.502300, 19.035030
+  - a via point at 47.501900, 19.034865
+  - a via point at 47.501650, 19.034250
   - a via point at 47.500400, 19.034400
+  - a via point at 47.497600, 19.037150
   - checkered-eared-rabbit at 47.497577, 19.038758
+  - a via point at 47.495222, 19.041750
   - no-compote at 47.494984, 19.043118
-  - ratatouille-rat at 47.490246, 19.047088
+  - a via point at 47.494240, 19.043685
+  - a via point at 47.492200, 19.045350
+  - ratatouille-rat at 47.490246, 19.047088, seen from 47.490400, 19.046980
 hasSteps: true
 legs:
   - steps:
       - manoeuvre: depart
-        text: Head south along Sztehlo Gábor rakpart
-        street: Sztehlo Gábor rakpart
+        text: Head south along Bem rakpart
+        street: Bem rakpart
         line:
           - 47.505439, 19.039528
           - 47.504754, 19.039591
@@ -23,13 +32,13 @@ legs:
           - 47.504746, 19.039668
     stepsBack:
       - manoeuvre: depart
-        text: Head north along EuroVelo-6 budai Duna-parti kerékpárút
-        street: EuroVelo-6 budai Duna-parti kerékpárút
+        text: Head north along Bem rakpart
+        street: Bem rakpart
         afterMetres: 0
   - steps:
       - manoeuvre: depart
-        text: Head south along EuroVelo-6 budai Duna-parti kerékpárút
-        street: EuroVelo-6 budai Duna-parti kerékpárút
+        text: Head south along Bem rakpart
+        street: Bem rakpart
         line:
           - 47.504746, 19.039668
           - 47.504743, 19.039612
@@ -39,8 +48,8 @@ legs:
           - 47.502405, 19.039920
     stepsBack:
       - manoeuvre: depart
-        text: Head north along EuroVelo-6 budai Duna-parti kerékpárút
-        street: EuroVelo-6 budai Duna-parti kerékpárút
+        text: Head north along Bem rakpart
+        street: Bem rakpart
         afterMetres: 0
   - steps:
       - manoeuvre: depart
@@ -72,48 +81,65 @@ legs:
         line:
           - 47.501315, 19.037467
           - 47.501250, 19.036485
-      - manoeuvre: straight
-        text: Continue onto Donáti utca
+      - manoeuvre: right
+        text: Turn right onto Donáti utca
         street: Donáti utca
         line:
           - 47.501250, 19.036485
-          - 47.501112, 19.036227
-          - 47.501065, 19.036163
-          - 47.501105, 19.036099
+          - 47.501424, 19.036694
+          - 47.501518, 19.036748
+          - 47.501609, 19.036775
+          - 47.501707, 19.036769
+          - 47.501935, 19.036721
+          - 47.502250, 19.036565
       - manoeuvre: steps
-        text: Turn right and take the steps (Jezsuita lépcső)
-        street: Jezsuita lépcső
+        text: Turn left and take the steps (Szeder lépcső)
+        street: Szeder lépcső
         line:
-          - 47.501105, 19.036099
-          - 47.501355, 19.035723
-          - 47.501395, 19.035627
-          - 47.501580, 19.035294
-          - 47.501736, 19.035133
-          - 47.501652, 19.034945
-          - 47.501678, 19.034886
-          - 47.501656, 19.034843
-          - 47.501529, 19.034892
-      - manoeuvre: straight
-        text: Continue along the path
+          - 47.502250, 19.036565
+          - 47.502094, 19.035814
+      - manoeuvre: right
+        text: Turn right onto Szabó Ilonka utca
+        street: Szabó Ilonka utca
         line:
-          - 47.501529, 19.034892
-          - 47.501493, 19.034715
-          - 47.501457, 19.034731
-          - 47.501406, 19.034495
-          - 47.501402, 19.034511
-          - 47.501370, 19.034532
-          - 47.501337, 19.034505
-          - 47.501232, 19.034527
-          - 47.501214, 19.034339
-          - 47.501188, 19.034248
+          - 47.502094, 19.035814
+          - 47.502152, 19.035804
+          - 47.502268, 19.035841
+          - 47.502279, 19.035761
+          - 47.502268, 19.035702
+      - manoeuvre: steps
+        text: Turn left and take the steps (Szeder lépcső)
+        street: Szeder lépcső
+        line:
+          - 47.502268, 19.035702
+          - 47.502247, 19.035546
+      - manoeuvre: steps
+        text: Take the steps (Schulek Frigyes lépcső)
+        street: Schulek Frigyes lépcső
+        line:
+          - 47.502247, 19.035546
+          - 47.502373, 19.035434
+          - 47.502388, 19.035337
+          - 47.502384, 19.035342
+          - 47.502359, 19.035262
+          - 47.502450, 19.035214
+          - 47.502421, 19.035112
+          - 47.502330, 19.035165
+          - 47.502254, 19.034838
+          - 47.502087, 19.034913
+          - 47.502036, 19.034924
+      - manoeuvre: slight-right
+        text: Bear right along the path
+        line:
+          - 47.502036, 19.034924
+          - 47.501779, 19.034811
+          - 47.501554, 19.033819
       - manoeuvre: left
         text: Turn left onto Tárnok utca
         street: Tárnok utca
         line:
-          - 47.501188, 19.034248
-          - 47.501170, 19.034227
-          - 47.501141, 19.034216
-          - 47.501080, 19.034216
+          - 47.501554, 19.033819
+          - 47.501453, 19.033856
           - 47.500964, 19.034092
           - 47.500942, 19.034092
           - 47.500583, 19.034355
@@ -143,25 +169,15 @@ legs:
           - 47.498825, 19.036378
           - 47.498706, 19.036303
           - 47.498061, 19.036785
-      - manoeuvre: left
-        text: Turn left along the path
-        line:
-          - 47.498061, 19.036785
-          - 47.498238, 19.037456
-      - manoeuvre: right
-        text: Turn right onto Színház utca
-        street: Színház utca
-        line:
-          - 47.498238, 19.037456
-          - 47.498140, 19.037520
-          - 47.497724, 19.037831
-          - 47.497662, 19.037864
-          - 47.497615, 19.037907
-          - 47.497532, 19.038019
+          - 47.497764, 19.036989
+          - 47.497423, 19.037274
       - manoeuvre: left
         text: Turn left onto Szent György tér
         street: Szent György tér
         line:
+          - 47.497423, 19.037274
+          - 47.497662, 19.037864
+          - 47.497615, 19.037907
           - 47.497532, 19.038019
           - 47.497499, 19.038137
           - 47.497637, 19.038486
@@ -178,52 +194,60 @@ legs:
         street: Szent György tér
         afterMetres: 0
       - manoeuvre: right
-        text: Turn right onto Színház utca
-        street: Színház utca
-        afterMetres: 77
-      - manoeuvre: left
-        text: Turn left onto Színház köz
-        street: Színház köz
-        afterMetres: 167
-      - manoeuvre: right
         text: Turn right onto Szent György utca
         street: Szent György utca
-        afterMetres: 221
+        afterMetres: 148
       - manoeuvre: straight
         text: Continue onto Dísz tér
         street: Dísz tér
-        afterMetres: 316
+        afterMetres: 308
       - manoeuvre: straight
         text: Continue onto Tárnok utca
         street: Tárnok utca
-        afterMetres: 466
+        afterMetres: 472
       - manoeuvre: right
         text: Turn right along the path
-        afterMetres: 626
+        afterMetres: 702
       - manoeuvre: steps
-        text: Take the steps (Jezsuita lépcső)
-        street: Jezsuita lépcső
-        afterMetres: 735
-      - manoeuvre: left
-        text: Turn left onto Csónak utca
-        street: Csónak utca
-        afterMetres: 877
+        text: Bear left and take the steps (Schulek Frigyes lépcső)
+        street: Schulek Frigyes lépcső
+        afterMetres: 810
       - manoeuvre: steps
-        text: Bear right and take the steps (Ponty utca)
+        text: Take the steps (Szeder lépcső)
+        street: Szeder lépcső
+        afterMetres: 895
+      - manoeuvre: right
+        text: Turn right onto Szabó Ilonka utca
+        street: Szabó Ilonka utca
+        afterMetres: 934
+      - manoeuvre: steps
+        text: Turn left and take the steps (Szeder lépcső)
+        street: Szeder lépcső
+        afterMetres: 965
+      - manoeuvre: right
+        text: Turn right onto Toldy Ferenc utca
+        street: Toldy Ferenc utca
+        afterMetres: 1024
+      - manoeuvre: straight
+        text: Continue onto Donáti utca
+        street: Donáti utca
+        afterMetres: 1060
+      - manoeuvre: steps
+        text: Turn left and take the steps (Ponty utca)
         street: Ponty utca
-        afterMetres: 916
+        afterMetres: 1143
       - manoeuvre: straight
         text: Continue along Ponty utca
         street: Ponty utca
-        afterMetres: 990
+        afterMetres: 1218
       - manoeuvre: left
         text: Turn left onto Fő utca
         street: Fő utca
-        afterMetres: 1122
+        afterMetres: 1349
       - manoeuvre: right
         text: Turn right onto Halász utca
         street: Halász utca
-        afterMetres: 1163
+        afterMetres: 1391
   - steps:
       - manoeuvre: depart
         text: Head south along Szent György tér
@@ -248,8 +272,8 @@ legs:
           - 47.497368, 19.038770
           - 47.497253, 19.038926
           - 47.496593, 19.039747
-      - manoeuvre: straight
-        text: Continue onto Savoyai terasz
+      - manoeuvre: left
+        text: Turn left, then right onto Savoyai terasz
         street: Savoyai terasz
         line:
           - 47.496593, 19.039747
@@ -261,44 +285,47 @@ legs:
           - 47.496539, 19.040278
           - 47.496336, 19.040514
           - 47.495857, 19.040868
-          - 47.495712, 19.040948
+          - 47.495759, 19.040922
       - manoeuvre: straight
         text: Continue onto Sikló utca
         street: Sikló utca
         line:
-          - 47.495712, 19.040948
+          - 47.495759, 19.040922
           - 47.495665, 19.040975
           - 47.495564, 19.041007
           - 47.495136, 19.041372
-      - manoeuvre: left
-        text: Turn left onto Öntőház udvar
-        street: Öntőház udvar
+          - 47.495172, 19.041463
+          - 47.495183, 19.041517
+          - 47.495158, 19.041538
+      - manoeuvre: steps
+        text: Turn left and take the steps (Vízhordó lépcső)
+        street: Vízhordó lépcső
         line:
-          - 47.495136, 19.041372
-          - 47.495194, 19.041506
-          - 47.495212, 19.041490
-          - 47.495237, 19.041565
-          - 47.495295, 19.041785
-          - 47.495270, 19.041801
-          - 47.495393, 19.042155
-          - 47.495419, 19.042144
-          - 47.495419, 19.042155
-          - 47.495469, 19.042166
-          - 47.495487, 19.042187
-          - 47.495502, 19.042214
-          - 47.495506, 19.042246
-          - 47.495560, 19.042418
-      - manoeuvre: right
-        text: Turn right onto Ybl Miklós tér
+          - 47.495158, 19.041538
+          - 47.495379, 19.042177
+      - manoeuvre: steps
+        text: Bear left and take the steps
+        line:
+          - 47.495379, 19.042177
+          - 47.495440, 19.042166
+          - 47.495466, 19.042171
+          - 47.495484, 19.042193
+          - 47.495469, 19.042209
+          - 47.495444, 19.042187
+          - 47.495415, 19.042193
+          - 47.495346, 19.042252
+      - manoeuvre: sharp-right
+        text: Turn sharp right onto Ybl Miklós tér
         street: Ybl Miklós tér
         line:
-          - 47.495560, 19.042418
+          - 47.495346, 19.042252
+          - 47.495404, 19.042493
           - 47.494940, 19.042708
           - 47.494958, 19.042772
           - 47.494396, 19.043072
-      - manoeuvre: turn-back
-        text: Turn back along EuroVelo-6 budai Duna-parti kerékpárút
-        street: EuroVelo-6 budai Duna-parti kerékpárút
+      - manoeuvre: left
+        text: Turn left, then left again to stay on Ybl Miklós tér
+        street: Ybl Miklós tér
         line:
           - 47.494396, 19.043072
           - 47.494473, 19.043292
@@ -306,133 +333,80 @@ legs:
           - 47.494967, 19.043070
     stepsBack:
       - manoeuvre: depart
-        text: Head south-east along EuroVelo-6 budai Duna-parti kerékpárút
-        street: EuroVelo-6 budai Duna-parti kerékpárút
-        afterMetres: 0
-      - manoeuvre: turn-back
-        text: Turn back along Ybl Miklós tér
+        text: Head south-east along Ybl Miklós tér
         street: Ybl Miklós tér
-        afterMetres: 87
-      - manoeuvre: left
-        text: Turn left onto Öntőház udvar
-        street: Öntőház udvar
-        afterMetres: 231
+        afterMetres: 0
+      - manoeuvre: right
+        text: Turn right, then right again to stay on Ybl Miklós tér
+        street: Ybl Miklós tér
+        afterMetres: 57
+      - manoeuvre: steps
+        text: Turn sharp left and take the steps
+        afterMetres: 232
+      - manoeuvre: steps
+        text: Bear right and take the steps (Vízhordó lépcső)
+        street: Vízhordó lépcső
+        afterMetres: 262
       - manoeuvre: right
         text: Turn right onto Sikló utca
         street: Sikló utca
-        afterMetres: 334
+        afterMetres: 316
       - manoeuvre: straight
         text: Continue onto Savoyai terasz
         street: Savoyai terasz
-        afterMetres: 406
+        afterMetres: 409
       - manoeuvre: straight
         text: Continue along the path
-        afterMetres: 594
+        afterMetres: 536
       - manoeuvre: steps
         text: Bear left and take the steps (Habsburg lépcső)
         street: Habsburg lépcső
-        afterMetres: 675
+        afterMetres: 673
       - manoeuvre: right
         text: Turn right onto Szent György tér
         street: Szent György tér
-        afterMetres: 702
+        afterMetres: 699
   - steps:
       - manoeuvre: depart
-        text: Head back south-east along EuroVelo-6 budai Duna-parti kerékpárút
-        street: EuroVelo-6 budai Duna-parti kerékpárút
+        text: Head back south-east along Ybl Miklós tér
+        street: Ybl Miklós tér
         line:
           - 47.494967, 19.043070
-          - 47.494512, 19.043427
-          - 47.494473, 19.043292
-          - 47.493672, 19.043950
+          - 47.494570, 19.043378
+          - 47.494287, 19.043615
+      - manoeuvre: straight
+        text: Continue onto Friedrich Born rakpart
+        street: Friedrich Born rakpart
+        line:
+          - 47.494287, 19.043615
+          - 47.493730, 19.044081
       - manoeuvre: straight
         text: Continue onto Várkert rakpart
         street: Várkert rakpart
         line:
-          - 47.493672, 19.043950
-          - 47.493617, 19.043995
-          - 47.493610, 19.044027
-          - 47.493585, 19.044070
-          - 47.493552, 19.044102
-          - 47.493150, 19.044430
-          - 47.493070, 19.044440
-          - 47.492399, 19.044977
-      - manoeuvre: right
-        text: Turn right along the path
-        line:
-          - 47.492399, 19.044977
-          - 47.492262, 19.044623
-          - 47.492218, 19.044569
-      - manoeuvre: left
-        text: Turn left onto Döbrentei utca
-        street: Döbrentei utca
-        line:
-          - 47.492218, 19.044569
-          - 47.491975, 19.044789
-          - 47.491682, 19.044998
-          - 47.491258, 19.045245
-          - 47.491221, 19.045234
-          - 47.490954, 19.045384
+          - 47.493730, 19.044081
+          - 47.491442, 19.045964
+          - 47.491340, 19.046059
       - manoeuvre: straight
-        text: Continue along the path
+        text: Continue onto Szent Gellért rakpart
+        street: Szent Gellért rakpart
         line:
-          - 47.490954, 19.045384
-          - 47.490649, 19.045556
-          - 47.490591, 19.045599
-          - 47.490456, 19.045771
-          - 47.490402, 19.045910
-          - 47.490301, 19.046114
-          - 47.490203, 19.046082
-          - 47.490159, 19.046109
-      - manoeuvre: steps
-        text: Bear left and take the steps
-        line:
-          - 47.490159, 19.046109
-          - 47.490130, 19.046168
-          - 47.490108, 19.046237
-          - 47.490101, 19.046307
-      - manoeuvre: bridge
-        text: Cross the bridge (Döbrentei tér)
-        street: Döbrentei tér
-        line:
-          - 47.490101, 19.046307
-          - 47.490098, 19.046420
-          - 47.490112, 19.046581
-          - 47.490163, 19.046798
-      - manoeuvre: bridge
-        text: Cross the bridge (Erzsébet híd)
-        street: Erzsébet híd
-        line:
-          - 47.490163, 19.046798
-          - 47.490256, 19.047081
+          - 47.491340, 19.046059
+          - 47.490399, 19.046978
     stepsBack:
       - manoeuvre: depart
-        text: Head south-west and cross the bridge (Erzsébet híd)
-        street: Erzsébet híd
+        text: Head north-west along Szent Gellért rakpart
+        street: Szent Gellért rakpart
         afterMetres: 0
-      - manoeuvre: bridge
-        text: Cross the bridge (Döbrentei tér)
-        street: Döbrentei tér
-        afterMetres: 24
-      - manoeuvre: steps
-        text: Take the steps
-        afterMetres: 62
-      - manoeuvre: slight-right
-        text: Bear right along the path
-        afterMetres: 78
       - manoeuvre: straight
-        text: Continue onto Döbrentei utca
-        street: Döbrentei utca
-        afterMetres: 189
-      - manoeuvre: right
-        text: Turn right onto Hegedűs köz
-        street: Hegedűs köz
-        afterMetres: 344
-      - manoeuvre: left
-        text: Turn left onto Várkert rakpart
+        text: Continue onto Várkert rakpart
         street: Várkert rakpart
-        afterMetres: 381
+        afterMetres: 133
       - manoeuvre: straight
-        text: Continue onto EuroVelo-6 budai Duna-parti kerékpárút
-        street: EuroVelo-6 budai Duna-parti kerékpárút
-        afterMetres: 544
+        text: Continue onto Friedrich Born rakpart
+        street: Friedrich Born rakpart
+        afterMetres: 430
+      - manoeuvre: straight
+        text: Continue onto Ybl Miklós tér
+        street: Ybl Miklós tér
+        afterMetres: 501

@@ -2,13 +2,20 @@
 # Worked out from map data © OpenStreetMap contributors, ODbL 1.0.
 madeFor:
   - dead-squirrel at 47.512671, 19.048969
+  - a via point at 47.509900, 19.047400
   - ushanka-returns at 47.509357, 19.045336
+  - a via point at 47.506200, 19.047470
   - lunar-rover at 47.505784, 19.052240
   - axe at 47.505012, 19.049993
   - kermit at 47.503881, 19.050233
   - money-blower at 47.503411, 19.052526
-  - dirty-fred at 47.500877, 19.045907
-  - pinocchio at 47.500769, 19.046013
+  - a via point at 47.501200, 19.052880
+  - a via point at 47.500450, 19.050500
+  - a via point at 47.501100, 19.048300
+  - dirty-fred at 47.500877, 19.045907, seen from 47.500830, 19.046180
+  - pinocchio at 47.500769, 19.046013, seen from 47.500700, 19.046240
+  - a via point at 47.500610, 19.047000
+  - a via point at 47.499600, 19.047700
   - balloon-dog at 47.497368, 19.047444
   - mr-beans-teddy at 47.497455, 19.051484
 hasSteps: true
@@ -20,63 +27,40 @@ legs:
         line:
           - 47.512697, 19.048990
           - 47.512741, 19.048871
-          - 47.510621, 19.048153
+          - 47.509809, 19.047879
       - manoeuvre: right
-        text: Turn right onto Stollár Béla utca
-        street: Stollár Béla utca
+        text: Turn right onto Markó utca
+        street: Markó utca
         line:
-          - 47.510621, 19.048153
-          - 47.510893, 19.046350
+          - 47.509809, 19.047879
+          - 47.510081, 19.046162
+          - 47.510117, 19.046077
+          - 47.510125, 19.046018
+          - 47.510154, 19.045975
       - manoeuvre: left
         text: Turn left onto Széchenyi rakpart
         street: Széchenyi rakpart
         line:
-          - 47.510893, 19.046350
-          - 47.510081, 19.046162
-      - manoeuvre: right
-        text: Turn right onto Id. Antall József rakpart
-        street: Id. Antall József rakpart
-        line:
-          - 47.510081, 19.046162
-          - 47.510117, 19.046077
-          - 47.510125, 19.046018
           - 47.510154, 19.045975
           - 47.510125, 19.045900
           - 47.510125, 19.045835
           - 47.510088, 19.045824
           - 47.510070, 19.045749
-      - manoeuvre: left
-        text: Turn left to stay on Id. Antall József rakpart
-        street: Id. Antall József rakpart
-        line:
-          - 47.510070, 19.045749
           - 47.510038, 19.045733
           - 47.509327, 19.045566
     stepsBack:
       - manoeuvre: depart
-        text: Head north along Id. Antall József rakpart
-        street: Id. Antall József rakpart
+        text: Head north along Széchenyi rakpart
+        street: Széchenyi rakpart
         afterMetres: 0
       - manoeuvre: right
-        text: Turn right to stay on Id. Antall József rakpart
-        street: Id. Antall József rakpart
+        text: Turn right onto Markó utca
+        street: Markó utca
         afterMetres: 84
-      - manoeuvre: left
-        text: Turn left onto Széchenyi rakpart
-        street: Széchenyi rakpart
-        afterMetres: 122
-      - manoeuvre: right
-        text: Turn right onto Olimpia park
-        street: Olimpia park
-        afterMetres: 213
-      - manoeuvre: straight
-        text: Continue onto Stollár Béla utca
-        street: Stollár Béla utca
-        afterMetres: 273
       - manoeuvre: left
         text: Turn left onto Falk Miksa utca
         street: Falk Miksa utca
-        afterMetres: 352
+        afterMetres: 254
   - steps:
       - manoeuvre: depart
         text: Head south along Kossuth Lajos tér
@@ -115,35 +99,30 @@ legs:
         line:
           - 47.508411, 19.047455
           - 47.507349, 19.047503
+          - 47.506588, 19.047509
+          - 47.505885, 19.047552
       - manoeuvre: left
         text: Turn left to stay on Kossuth Lajos tér
         street: Kossuth Lajos tér
         line:
-          - 47.507349, 19.047503
-          - 47.507338, 19.047670
-          - 47.507345, 19.047906
-          - 47.507197, 19.047911
+          - 47.505885, 19.047552
+          - 47.505849, 19.047750
+          - 47.505780, 19.047965
       - manoeuvre: straight
-        text: Continue onto Alkotmány utca
-        street: Alkotmány utca
+        text: Continue onto Vértanúk tere
+        street: Vértanúk tere
         line:
-          - 47.507197, 19.047911
-          - 47.507374, 19.049606
-          - 47.507353, 19.049783
-      - manoeuvre: right
-        text: Turn right onto Honvéd utca
-        street: Honvéd utca
-        line:
-          - 47.507353, 19.049783
-          - 47.506668, 19.049912
-          - 47.506055, 19.050052
-      - manoeuvre: left
-        text: Turn left onto Báthory utca
+          - 47.505780, 19.047965
+          - 47.505816, 19.048013
+          - 47.505834, 19.048008
+          - 47.505947, 19.048952
+      - manoeuvre: straight
+        text: Continue onto Báthory utca
         street: Báthory utca
         line:
-          - 47.506055, 19.050052
-          - 47.506063, 19.050175
-          - 47.506012, 19.050186
+          - 47.505947, 19.048952
+          - 47.505889, 19.049097
+          - 47.505932, 19.049424
           - 47.506160, 19.051597
       - manoeuvre: right
         text: Turn right onto Hold utca
@@ -173,33 +152,29 @@ legs:
         text: Turn left onto Báthory utca
         street: Báthory utca
         afterMetres: 73
-      - manoeuvre: right
-        text: Turn right onto Honvéd utca
-        street: Honvéd utca
-        afterMetres: 195
-      - manoeuvre: left
-        text: Turn left onto Alkotmány utca
-        street: Alkotmány utca
-        afterMetres: 341
+      - manoeuvre: straight
+        text: Continue onto Vértanúk tere
+        street: Vértanúk tere
+        afterMetres: 263
       - manoeuvre: right
         text: Turn right onto Kossuth Lajos tér
         street: Kossuth Lajos tér
-        afterMetres: 530
+        afterMetres: 388
       - manoeuvre: left
         text: Turn left to stay on Kossuth Lajos tér
         street: Kossuth Lajos tér
-        afterMetres: 648
+        afterMetres: 669
       - manoeuvre: steps
         text: Take the steps
-        afterMetres: 733
+        afterMetres: 754
       - manoeuvre: straight
         text: Continue onto Kossuth Lajos tér
         street: Kossuth Lajos tér
-        afterMetres: 746
+        afterMetres: 767
       - manoeuvre: right
         text: Turn right to stay on Kossuth Lajos tér
         street: Kossuth Lajos tér
-        afterMetres: 830
+        afterMetres: 852
   - steps:
       - manoeuvre: depart
         text: Head back west along Hold utca
@@ -290,6 +265,11 @@ legs:
         line:
           - 47.503348, 19.050363
           - 47.503403, 19.050899
+      - manoeuvre: right
+        text: Turn right, then left to stay on Szabadság tér
+        street: Szabadság tér
+        line:
+          - 47.503403, 19.050899
           - 47.503145, 19.050953
           - 47.503178, 19.051232
           - 47.503203, 19.051355
@@ -302,6 +282,10 @@ legs:
         street: Szabadság tér
         afterMetres: 0
       - manoeuvre: right
+        text: Turn right, then left to stay on Szabadság tér
+        street: Szabadság tér
+        afterMetres: 129
+      - manoeuvre: right
         text: Turn right to stay on Szabadság tér
         street: Szabadság tér
         afterMetres: 199
@@ -312,34 +296,37 @@ legs:
         line:
           - 47.503349, 19.052627
           - 47.503294, 19.052519
-          - 47.502957, 19.052594
+          - 47.502363, 19.052723
+          - 47.500844, 19.053077
       - manoeuvre: right
-        text: Turn right onto Szabadság tér
-        street: Szabadság tér
+        text: Turn right onto Szent István tér
+        street: Szent István tér
         line:
-          - 47.502957, 19.052594
-          - 47.502837, 19.051135
-          - 47.502598, 19.048893
-      - manoeuvre: left
-        text: Turn left onto Nádor utca
+          - 47.500844, 19.053077
+          - 47.500735, 19.052047
+      - manoeuvre: straight
+        text: Continue onto Zrínyi utca
+        street: Zrínyi utca
+        line:
+          - 47.500735, 19.052047
+          - 47.500580, 19.052074
+          - 47.500518, 19.051044
+          - 47.500358, 19.049381
+      - manoeuvre: right
+        text: Turn right onto Nádor utca
         street: Nádor utca
         line:
-          - 47.502598, 19.048893
+          - 47.500358, 19.049381
           - 47.501196, 19.049199
-      - manoeuvre: right
-        text: Turn right onto Vigyázó Ferenc utca
+      - manoeuvre: left
+        text: Turn left onto Vigyázó Ferenc utca
         street: Vigyázó Ferenc utca
         line:
           - 47.501196, 19.049199
           - 47.500985, 19.047187
           - 47.501040, 19.047166
           - 47.500953, 19.046264
-          - 47.500822, 19.046178
-          - 47.500786, 19.046200
-          - 47.500743, 19.046028
-          - 47.500830, 19.045975
-          - 47.500844, 19.045926
-          - 47.500877, 19.045907
+          - 47.500829, 19.046183
     stepsBack:
       - manoeuvre: depart
         text: Head east along the path
@@ -347,61 +334,86 @@ legs:
       - manoeuvre: straight
         text: Continue onto Vigyázó Ferenc utca
         street: Vigyázó Ferenc utca
-        afterMetres: 86
-      - manoeuvre: left
-        text: Turn left onto Nádor utca
-        street: Nádor utca
-        afterMetres: 280
+        afterMetres: 56
       - manoeuvre: right
-        text: Turn right onto Szabadság tér
-        street: Szabadság tér
-        afterMetres: 438
+        text: Turn right onto Nádor utca
+        street: Nádor utca
+        afterMetres: 243
+      - manoeuvre: left
+        text: Turn left onto Zrínyi utca
+        street: Zrínyi utca
+        afterMetres: 337
+      - manoeuvre: straight
+        text: Continue onto Szent István tér
+        street: Szent István tér
+        afterMetres: 541
       - manoeuvre: left
         text: Turn left onto Hercegprímás utca
         street: Hercegprímás utca
-        afterMetres: 719
+        afterMetres: 636
   - steps:
       - manoeuvre: depart
-        text: Head south and take the steps
+        text: Head south along Széchenyi István tér
+        street: Széchenyi István tér
         line:
-          - 47.500877, 19.045907
-          - 47.500844, 19.045926
-          - 47.500830, 19.045975
-          - 47.500743, 19.046028
+          - 47.500829, 19.046183
+          - 47.500822, 19.046178
+          - 47.500701, 19.046246
     stepsBack:
       - manoeuvre: depart
-        text: Head north and take the steps
+        text: Head north along Széchenyi István tér
+        street: Széchenyi István tér
         afterMetres: 0
   - steps:
       - manoeuvre: depart
-        text: Head north-east and take the steps
-        line:
-          - 47.500743, 19.046028
-          - 47.500786, 19.046200
-      - manoeuvre: right
-        text: Turn right onto Széchenyi István tér
+        text: Head east along Széchenyi István tér
         street: Széchenyi István tér
         line:
-          - 47.500786, 19.046200
+          - 47.500701, 19.046246
           - 47.500474, 19.046350
-          - 47.500482, 19.046393
-          - 47.500355, 19.046452
-          - 47.500257, 19.046516
-          - 47.500188, 19.046586
-          - 47.499924, 19.046704
-          - 47.499721, 19.046838
-          - 47.499423, 19.046967
-          - 47.499257, 19.047010
-          - 47.498782, 19.047208
-          - 47.498590, 19.047246
+          - 47.500518, 19.046554
+          - 47.500561, 19.046634
+          - 47.500601, 19.046822
+          - 47.500619, 19.046962
+          - 47.500612, 19.047096
+          - 47.500590, 19.047198
+          - 47.500605, 19.047278
+      - manoeuvre: right
+        text: Turn right to stay on Széchenyi István tér
+        street: Széchenyi István tér
+        line:
+          - 47.500605, 19.047278
+          - 47.499963, 19.047461
+          - 47.499713, 19.047568
+          - 47.499550, 19.047659
+          - 47.499202, 19.047927
+          - 47.499086, 19.048008
+          - 47.498952, 19.048083
+      - manoeuvre: slight-right
+        text: Bear right to stay on Széchenyi István tér
+        street: Széchenyi István tér
+        line:
+          - 47.498952, 19.048083
+          - 47.498840, 19.048088
+          - 47.498767, 19.048072
+          - 47.498684, 19.048002
+      - manoeuvre: slight-right
+        text: Bear right to stay on Széchenyi István tér
+        street: Széchenyi István tér
+        line:
+          - 47.498684, 19.048002
+          - 47.498561, 19.047782
+          - 47.498485, 19.047579
+      - manoeuvre: slight-left
+        text: Bear left onto Eötvös tér
+        street: Eötvös tér
+        line:
+          - 47.498485, 19.047579
+          - 47.498416, 19.047520
+          - 47.498365, 19.047493
           - 47.498322, 19.047487
           - 47.498296, 19.047503
           - 47.498278, 19.047444
-          - 47.498235, 19.047471
-      - manoeuvre: straight
-        text: Continue onto Eötvös tér
-        street: Eötvös tér
-        line:
           - 47.498235, 19.047471
           - 47.498162, 19.047225
           - 47.497836, 19.047214
@@ -416,13 +428,22 @@ legs:
         text: Continue onto Eötvös tér
         street: Eötvös tér
         afterMetres: 34
-      - manoeuvre: straight
-        text: Continue onto Széchenyi István tér
+      - manoeuvre: slight-right
+        text: Bear right onto Széchenyi István tér
         street: Széchenyi István tér
-        afterMetres: 136
-      - manoeuvre: steps
-        text: Turn left and take the steps
-        afterMetres: 420
+        afterMetres: 144
+      - manoeuvre: slight-left
+        text: Bear left to stay on Széchenyi István tér
+        street: Széchenyi István tér
+        afterMetres: 183
+      - manoeuvre: slight-left
+        text: Bear left to stay on Széchenyi István tér
+        street: Széchenyi István tér
+        afterMetres: 214
+      - manoeuvre: left
+        text: Turn left to stay on Széchenyi István tér
+        street: Széchenyi István tér
+        afterMetres: 409
   - steps:
       - manoeuvre: depart
         text: Head south along Belgrád rakpart

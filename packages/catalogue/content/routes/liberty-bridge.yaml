@@ -5,8 +5,8 @@ madeFor:
   - franz-joseph at 47.486266, 19.055722
   - yoda at 47.483473, 19.053841
   - swinging-vuk at 47.489123, 19.046878
-  - ratatouille-rat at 47.490246, 19.047088
-hasSteps: true
+  - ratatouille-rat at 47.490246, 19.047088, seen from 47.490400, 19.046980
+hasSteps: false
 legs:
   - steps:
       - manoeuvre: depart
@@ -33,23 +33,27 @@ legs:
           - 47.486748, 19.056714
           - 47.486683, 19.056585
       - manoeuvre: bridge
-        text: Turn left and cross the bridge (Szabadság híd)
+        text: Turn left onto the bridge (Szabadság híd)
         street: Szabadság híd
         line:
           - 47.486683, 19.056585
           - 47.486250, 19.055740
     stepsBack:
       - manoeuvre: depart
-        text: Head north-east and cross the bridge (Szabadság híd)
+        text: Head north-east over the bridge (Szabadság híd)
         street: Szabadság híd
         afterMetres: 0
       - manoeuvre: right
-        text: Turn right onto Salkaházi Sára rakpart
-        street: Salkaházi Sára rakpart
+        text: Turn right onto Fővám tér
+        street: Fővám tér
         afterMetres: 80
+      - manoeuvre: straight
+        text: Continue onto Salkaházi Sára rakpart
+        street: Salkaházi Sára rakpart
+        afterMetres: 130
   - steps:
       - manoeuvre: depart
-        text: Head south-west and cross the bridge (Szabadság híd)
+        text: Head south-west over the bridge (Szabadság híd)
         street: Szabadság híd
         line:
           - 47.486250, 19.055740
@@ -88,7 +92,7 @@ legs:
         street: Kelenhegyi út
         afterMetres: 175
       - manoeuvre: bridge
-        text: Cross the bridge (Szabadság híd)
+        text: Continue onto the bridge (Szabadság híd)
         street: Szabadság híd
         afterMetres: 223
   - steps:
@@ -151,66 +155,26 @@ legs:
         line:
           - 47.489333, 19.046398
           - 47.489445, 19.046543
-          - 47.489550, 19.046710
-          - 47.489750, 19.046699
-          - 47.489793, 19.046656
-      - manoeuvre: left
-        text: Turn left and go through the passage
-        line:
-          - 47.489793, 19.046656
-          - 47.490174, 19.046329
-      - manoeuvre: left
-        text: Turn left along the path
-        line:
-          - 47.490174, 19.046329
-          - 47.490261, 19.046243
-          - 47.490290, 19.046173
-          - 47.490301, 19.046114
-          - 47.490203, 19.046082
-          - 47.490159, 19.046109
-      - manoeuvre: steps
-        text: Turn sharp left and take the steps
-        line:
-          - 47.490159, 19.046109
-          - 47.490130, 19.046168
-          - 47.490108, 19.046237
-          - 47.490101, 19.046307
-      - manoeuvre: bridge
-        text: Cross the bridge (Döbrentei tér)
-        street: Döbrentei tér
-        line:
-          - 47.490101, 19.046307
-          - 47.490098, 19.046420
-          - 47.490112, 19.046581
-          - 47.490163, 19.046798
-      - manoeuvre: bridge
-        text: Cross the bridge (Erzsébet híd)
-        street: Erzsébet híd
-        line:
-          - 47.490163, 19.046798
-          - 47.490256, 19.047081
-    stepsBack:
-      - manoeuvre: depart
-        text: Head south-west and cross the bridge (Erzsébet híd)
-        street: Erzsébet híd
-        afterMetres: 0
-      - manoeuvre: bridge
-        text: Cross the bridge (Döbrentei tér)
-        street: Döbrentei tér
-        afterMetres: 24
-      - manoeuvre: steps
-        text: Take the steps
-        afterMetres: 62
-      - manoeuvre: sharp-right
-        text: Turn sharp right along the path
-        afterMetres: 78
-      - manoeuvre: right
-        text: Turn right and go through the passage
-        afterMetres: 117
-      - manoeuvre: right
-        text: Turn right along the path
-        afterMetres: 166
+          - 47.489576, 19.046752
+          - 47.489684, 19.047064
+          - 47.489750, 19.047348
+          - 47.489873, 19.047595
       - manoeuvre: left
         text: Turn left onto Szent Gellért rakpart
         street: Szent Gellért rakpart
-        afterMetres: 228
+        line:
+          - 47.489873, 19.047595
+          - 47.490322, 19.047053
+          - 47.490399, 19.046978
+    stepsBack:
+      - manoeuvre: depart
+        text: Head south-east along Szent Gellért rakpart
+        street: Szent Gellért rakpart
+        afterMetres: 0
+      - manoeuvre: right
+        text: Turn right along the path
+        afterMetres: 75
+      - manoeuvre: left
+        text: Turn left onto Szent Gellért rakpart
+        street: Szent Gellért rakpart
+        afterMetres: 185

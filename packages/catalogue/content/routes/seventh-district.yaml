@@ -2,60 +2,78 @@
 # Worked out from map data © OpenStreetMap contributors, ODbL 1.0.
 madeFor:
   - theodor-herzl at 47.495792, 19.059304
+  - a via point at 47.499900, 19.062900
   - rezso-seress at 47.499829, 19.065861
   - diver at 47.498981, 19.070747
   - fourteen-carat-car at 47.503674, 19.072577
+  - a via point at 47.505200, 19.071200
   - hanna-szenes at 47.505519, 19.071756
   - garfield at 47.504294, 19.075844
   - noahs-ark at 47.503591, 19.078912
+  - a via point at 47.504000, 19.080500
   - winnie-the-pooh at 47.507679, 19.078633
 hasSteps: false
 legs:
   - steps:
       - manoeuvre: depart
-        text: Head east along Herzl Tivadar tér
-        street: Herzl Tivadar tér
+        text: Head north-west along Károly körút
+        street: Károly körút
         line:
           - 47.495794, 19.059275
           - 47.495908, 19.059289
-          - 47.495846, 19.059530
-          - 47.495839, 19.059670
-      - manoeuvre: left
-        text: Turn left onto Wesselényi utca
-        street: Wesselényi utca
+          - 47.496093, 19.058822
+      - manoeuvre: right
+        text: Turn right onto Dob utca
+        street: Dob utca
         line:
-          - 47.495839, 19.059670
-          - 47.495984, 19.059847
-          - 47.496647, 19.060603
-          - 47.496669, 19.060818
-          - 47.497050, 19.061832
-          - 47.497510, 19.063125
-          - 47.498039, 19.064498
-          - 47.498296, 19.065109
-          - 47.498659, 19.065828
-          - 47.499231, 19.066697
-      - manoeuvre: left
-        text: Turn left onto Akácfa utca
+          - 47.496093, 19.058822
+          - 47.497031, 19.059885
+          - 47.497727, 19.060695
+          - 47.499282, 19.062395
+          - 47.499731, 19.062910
+      - manoeuvre: straight
+        text: Continue onto Klauzál tér
+        street: Klauzál tér
+        line:
+          - 47.499731, 19.062910
+          - 47.500395, 19.063656
+          - 47.500518, 19.063784
+      - manoeuvre: straight
+        text: Continue onto Dob utca
+        street: Dob utca
+        line:
+          - 47.500518, 19.063784
+          - 47.500956, 19.064584
+      - manoeuvre: right
+        text: Turn right onto Akácfa utca
         street: Akácfa utca
         line:
-          - 47.499231, 19.066697
+          - 47.500956, 19.064584
           - 47.499864, 19.065924
     stepsBack:
       - manoeuvre: depart
-        text: Head south-east along Akácfa utca
+        text: Head north-west along Akácfa utca
         street: Akácfa utca
         afterMetres: 0
-      - manoeuvre: right
-        text: Turn right onto Wesselényi utca
-        street: Wesselényi utca
-        afterMetres: 91
-      - manoeuvre: right
-        text: Turn right onto Herzl Tivadar tér
-        street: Herzl Tivadar tér
-        afterMetres: 750
+      - manoeuvre: left
+        text: Turn left onto Dob utca
+        street: Dob utca
+        afterMetres: 158
+      - manoeuvre: straight
+        text: Continue onto Klauzál tér
+        street: Klauzál tér
+        afterMetres: 235
+      - manoeuvre: straight
+        text: Continue onto Dob utca
+        street: Dob utca
+        afterMetres: 344
+      - manoeuvre: left
+        text: Turn left onto Károly körút
+        street: Károly körút
+        afterMetres: 852
   - steps:
       - manoeuvre: depart
-        text: Head back south-east along Akácfa utca
+        text: Head south-east along Akácfa utca
         street: Akácfa utca
         line:
           - 47.499864, 19.065924
@@ -139,34 +157,26 @@ legs:
         line:
           - 47.503715, 19.072650
           - 47.504225, 19.072024
+          - 47.505084, 19.070887
       - manoeuvre: right
-        text: Turn right onto Dob utca
-        street: Dob utca
+        text: Turn right onto Jósika utca
+        street: Jósika utca
         line:
-          - 47.504225, 19.072024
-          - 47.504657, 19.072850
-      - manoeuvre: left
-        text: Turn left onto Rózsa utca
-        street: Rózsa utca
-        line:
-          - 47.504657, 19.072850
+          - 47.505084, 19.070887
+          - 47.505552, 19.071686
           - 47.505509, 19.071739
     stepsBack:
       - manoeuvre: depart
-        text: Head south-east along Rózsa utca
-        street: Rózsa utca
+        text: Head south-west along Jósika utca
+        street: Jósika utca
         afterMetres: 0
-      - manoeuvre: right
-        text: Turn right onto Dob utca
-        street: Dob utca
-        afterMetres: 126
       - manoeuvre: left
         text: Turn left onto Izabella utca
         street: Izabella utca
-        afterMetres: 205
+        afterMetres: 86
   - steps:
       - manoeuvre: depart
-        text: Head back south-east along Rózsa utca
+        text: Head south-east along Rózsa utca
         street: Rózsa utca
         line:
           - 47.505509, 19.071739
@@ -223,25 +233,22 @@ legs:
         afterMetres: 229
   - steps:
       - manoeuvre: depart
-        text: Head back north along Bethlen Gábor tér
-        street: Bethlen Gábor tér
+        text: Head north-east along István utca
+        street: István utca
         line:
           - 47.503580, 19.078923
-          - 47.503526, 19.078805
-          - 47.504040, 19.078971
-      - manoeuvre: slight-left
-        text: Bear left onto Bethlen Gábor utca
-        street: Bethlen Gábor utca
+          - 47.504316, 19.080548
+      - manoeuvre: left
+        text: Turn left onto Nefelejcs utca
+        street: Nefelejcs utca
         line:
-          - 47.504040, 19.078971
-          - 47.506769, 19.076455
+          - 47.504316, 19.080548
+          - 47.507342, 19.077555
       - manoeuvre: right
         text: Turn right onto Damjanich utca
         street: Damjanich utca
         line:
-          - 47.506769, 19.076455
-          - 47.506892, 19.076734
-          - 47.506979, 19.076756
+          - 47.507342, 19.077555
           - 47.507781, 19.078532
     stepsBack:
       - manoeuvre: depart
@@ -249,10 +256,10 @@ legs:
         street: Damjanich utca
         afterMetres: 0
       - manoeuvre: left
-        text: Turn left onto Bethlen Gábor utca
-        street: Bethlen Gábor utca
-        afterMetres: 195
-      - manoeuvre: slight-right
-        text: Bear right onto Bethlen Gábor tér
-        street: Bethlen Gábor tér
-        afterMetres: 553
+        text: Turn left onto Nefelejcs utca
+        street: Nefelejcs utca
+        afterMetres: 88
+      - manoeuvre: right
+        text: Turn right onto István utca
+        street: István utca
+        afterMetres: 493

@@ -3,8 +3,12 @@
 madeFor:
   - mekk-elek at 47.506803, 19.025449
   - buda-dog-market at 47.507168, 19.031716
+  - a via point at 47.508500, 19.035620
   - paddington-and-bear at 47.509062, 19.035873
-  - wind-up-trabant at 47.514878, 19.039494
+  - a via point at 47.509080, 19.038500
+  - a via point at 47.510800, 19.039550
+  - a via point at 47.514700, 19.039790
+  - wind-up-trabant at 47.514878, 19.039494, seen from 47.514880, 19.039800
 hasSteps: false
 legs:
   - steps:
@@ -72,25 +76,14 @@ legs:
           - 47.507773, 19.033213
           - 47.507806, 19.033406
           - 47.507816, 19.033653
-          - 47.507809, 19.033991
-          - 47.507885, 19.034001
-          - 47.507874, 19.034178
-      - manoeuvre: left
-        text: Turn left onto Fazekas utca
-        street: Fazekas utca
-        line:
-          - 47.507874, 19.034178
-          - 47.509121, 19.034398
-      - manoeuvre: right
-        text: Turn right onto Vitéz utca
-        street: Vitéz utca
-        line:
-          - 47.509121, 19.034398
-          - 47.509019, 19.035680
+          - 47.507806, 19.034168
+          - 47.507769, 19.035069
+          - 47.507766, 19.035557
       - manoeuvre: left
         text: Turn left onto Medve utca
         street: Medve utca
         line:
+          - 47.507766, 19.035557
           - 47.509019, 19.035680
           - 47.509164, 19.035686
           - 47.509160, 19.035878
@@ -100,25 +93,17 @@ legs:
         street: Medve utca
         afterMetres: 0
       - manoeuvre: right
-        text: Turn right onto Vitéz utca
-        street: Vitéz utca
-        afterMetres: 31
-      - manoeuvre: left
-        text: Turn left onto Fazekas utca
-        street: Fazekas utca
-        afterMetres: 127
-      - manoeuvre: right
         text: Turn right onto Csalogány utca
         street: Csalogány utca
-        afterMetres: 267
+        afterMetres: 170
       - manoeuvre: left
         text: Turn left onto Kapás utca
         street: Kapás utca
-        afterMetres: 394
+        afterMetres: 393
       - manoeuvre: right
         text: Turn right onto Hattyú utca
         street: Hattyú utca
-        afterMetres: 475
+        afterMetres: 474
   - steps:
       - manoeuvre: depart
         text: Head east along Vitéz utca
@@ -126,79 +111,64 @@ legs:
         line:
           - 47.509160, 19.035878
           - 47.509135, 19.037043
-      - manoeuvre: left
-        text: Turn left onto Gyorskocsi utca
-        street: Gyorskocsi utca
+      - manoeuvre: straight
+        text: Continue onto Nagy Imre tér
+        street: Nagy Imre tér
         line:
           - 47.509135, 19.037043
-          - 47.510077, 19.037021
-      - manoeuvre: right
-        text: Turn right onto Kacsa utca
-        street: Kacsa utca
-        line:
-          - 47.510077, 19.037021
-          - 47.510132, 19.038148
-          - 47.510143, 19.038196
-          - 47.510172, 19.038244
-          - 47.510186, 19.038352
-          - 47.510208, 19.038346
-          - 47.510306, 19.039114
+          - 47.509063, 19.039071
       - manoeuvre: left
         text: Turn left onto Bem rakpart
         street: Bem rakpart
         line:
-          - 47.510306, 19.039114
-          - 47.511701, 19.039140
-      - manoeuvre: straight
-        text: Continue onto Angelo Rotta rakpart
-        street: Angelo Rotta rakpart
+          - 47.509063, 19.039071
+          - 47.510266, 19.039108
+      - manoeuvre: right
+        text: Turn right, then left to stay on Bem rakpart
+        street: Bem rakpart
         line:
-          - 47.511701, 19.039140
-          - 47.511690, 19.039457
-          - 47.511715, 19.039473
+          - 47.510266, 19.039108
+          - 47.510270, 19.039446
+          - 47.511389, 19.039462
+          - 47.511813, 19.039478
           - 47.512165, 19.039505
           - 47.512353, 19.039532
           - 47.513335, 19.039741
+          - 47.513621, 19.039779
           - 47.513965, 19.039816
+          - 47.514219, 19.039827
+          - 47.514357, 19.039806
+          - 47.514396, 19.039816
+          - 47.514407, 19.039789
+          - 47.514465, 19.039806
+          - 47.514509, 19.039806
       - manoeuvre: straight
-        text: Continue onto Bem rakpart
-        street: Bem rakpart
+        text: Continue through the passage
         line:
-          - 47.513965, 19.039816
-          - 47.513976, 19.039800
-          - 47.513976, 19.039773
-          - 47.513965, 19.039773
-          - 47.513987, 19.039553
-          - 47.514056, 19.039559
-          - 47.514277, 19.039548
-          - 47.514512, 19.039559
-          - 47.514878, 19.039533
+          - 47.514509, 19.039806
+          - 47.514817, 19.039789
+          - 47.514881, 19.039796
     stepsBack:
       - manoeuvre: depart
-        text: Head south along Árpád fejedelem útja
-        street: Árpád fejedelem útja
+        text: Head south through the passage
         afterMetres: 0
       - manoeuvre: straight
         text: Continue onto Bem rakpart
         street: Bem rakpart
         afterMetres: 41
-      - manoeuvre: straight
-        text: Continue onto Angelo Rotta rakpart
-        street: Angelo Rotta rakpart
-        afterMetres: 121
-      - manoeuvre: straight
-        text: Continue onto Bem rakpart
-        street: Bem rakpart
-        afterMetres: 400
       - manoeuvre: right
-        text: Turn right onto Kacsa utca
-        street: Kacsa utca
-        afterMetres: 555
-      - manoeuvre: left
-        text: Turn left onto Gyorskocsi utca
-        street: Gyorskocsi utca
-        afterMetres: 718
+        text: Turn right, then left to stay on Bem rakpart
+        street: Bem rakpart
+        afterMetres: 516
       - manoeuvre: right
         text: Turn right onto Vitéz utca
         street: Vitéz utca
-        afterMetres: 822
+        afterMetres: 675
+      - manoeuvre: straight
+        text: Continue onto Nagy Imre tér
+        street: Nagy Imre tér
+        afterMetres: 727
+      - manoeuvre: straight
+        text: Continue onto Vitéz utca
+        street: Vitéz utca
+        afterMetres: 827

@@ -1,33 +1,17 @@
 # Written by `npm run catalogue -- route`. To change the way, add via points to the walk.
 # Worked out from map data © OpenStreetMap contributors, ODbL 1.0.
 madeFor:
-  - vac-morzsa-and-hen at 47.782337, 19.132934
+  - vac-morzsa-and-hen at 47.782337, 19.132934, seen from 47.782305, 19.132780
   - vac-slingshot at 47.779650, 19.126133
   - vac-maria-theresa at 47.783579, 19.122246
 hasSteps: false
 legs:
   - steps:
       - manoeuvre: depart
-        text: Head east along the path
-        line:
-          - 47.782360, 19.132949
-          - 47.782355, 19.132964
-          - 47.782409, 19.132996
-          - 47.782348, 19.133205
-          - 47.782380, 19.133227
-          - 47.782362, 19.133286
-      - manoeuvre: sharp-right
-        text: Turn sharp right along the path
-        line:
-          - 47.782362, 19.133286
-          - 47.782269, 19.133222
-          - 47.782243, 19.133007
-          - 47.782312, 19.132782
-      - manoeuvre: straight
-        text: Continue onto Széchenyi utca
+        text: Head south-west along Széchenyi utca
         street: Széchenyi utca
         line:
-          - 47.782312, 19.132782
+          - 47.782306, 19.132778
           - 47.782272, 19.132755
           - 47.782222, 19.132674
           - 47.781897, 19.132411
@@ -68,9 +52,6 @@ legs:
         text: Turn left onto Széchenyi utca
         street: Széchenyi utca
         afterMetres: 194
-      - manoeuvre: left
-        text: Turn left along the path
-        afterMetres: 824
   - steps:
       - manoeuvre: depart
         text: Head north-west along Március 15. tér

@@ -1,41 +1,35 @@
 # Written by `npm run catalogue -- route`. To change the way, add via points to the walk.
 # Worked out from map data © OpenStreetMap contributors, ODbL 1.0.
 madeFor:
-  - veszprem-odon-busker at 47.092788, 17.908943
+  - veszprem-odon-busker at 47.092788, 17.908943, seen from 47.092820, 17.908830
+  - a via point at 47.092750, 17.907750
   - veszprem-erno-guard at 47.095151, 17.905515
   - veszprem-leonora at 47.099051, 17.901117
 hasSteps: true
 legs:
   - steps:
       - manoeuvre: depart
-        text: Head north-west along Gizella udvar
-        street: Gizella udvar
+        text: Head south-west and take the steps (Kossuth Lajos utca)
+        street: Kossuth Lajos utca
         line:
-          - 47.092781, 17.908958
-          - 47.092891, 17.909088
-          - 47.092953, 17.909190
-          - 47.093183, 17.908906
-          - 47.093183, 17.908520
-      - manoeuvre: steps
-        text: Bear left and take the steps
-        line:
-          - 47.093183, 17.908520
-          - 47.093186, 17.908326
-      - manoeuvre: straight
-        text: Continue along the path
-        line:
-          - 47.093186, 17.908326
-          - 47.093205, 17.907683
+          - 47.092821, 17.908828
+          - 47.092609, 17.908584
       - manoeuvre: slight-right
-        text: Bear right onto Rákóczi Ferenc utca
-        street: Rákóczi Ferenc utca
+        text: Bear right onto Brusznyai Árpád utca
+        street: Brusznyai Árpád utca
         line:
-          - 47.093205, 17.907683
-          - 47.093318, 17.907672
-          - 47.093343, 17.907629
-          - 47.093347, 17.907586
-          - 47.093413, 17.907457
-          - 47.093508, 17.907339
+          - 47.092609, 17.908584
+          - 47.092642, 17.908112
+          - 47.092624, 17.907844
+      - manoeuvre: right
+        text: Turn right onto Szabadság tér
+        street: Szabadság tér
+        line:
+          - 47.092624, 17.907844
+          - 47.092734, 17.907801
+          - 47.092832, 17.907742
+          - 47.092971, 17.907683
+          - 47.093059, 17.907634
           - 47.093595, 17.907254
           - 47.093745, 17.907130
       - manoeuvre: straight
@@ -71,20 +65,17 @@ legs:
         street: Óváros tér
         afterMetres: 104
       - manoeuvre: straight
-        text: Continue onto Rákóczi Ferenc utca
-        street: Rákóczi Ferenc utca
-        afterMetres: 219
-      - manoeuvre: slight-left
-        text: Bear left onto Szabadság tér
+        text: Continue onto Szabadság tér
         street: Szabadság tér
-        afterMetres: 296
+        afterMetres: 277
+      - manoeuvre: left
+        text: Turn left to stay on Szabadság tér
+        street: Szabadság tér
+        afterMetres: 355
       - manoeuvre: steps
-        text: Take the steps
-        afterMetres: 344
-      - manoeuvre: slight-right
-        text: Bear right onto Gizella udvar
-        street: Gizella udvar
-        afterMetres: 359
+        text: Bear left and take the steps (Kossuth Lajos utca)
+        street: Kossuth Lajos utca
+        afterMetres: 411
   - steps:
       - manoeuvre: depart
         text: Head north-west along Vár utca
@@ -106,6 +97,10 @@ legs:
         line:
           - 47.097112, 17.903278
           - 47.097251, 17.903295
+          - 47.097729, 17.902780
+      - manoeuvre: steps
+        text: Bear left and take the steps
+        line:
           - 47.097729, 17.902780
           - 47.097726, 17.902635
           - 47.097744, 17.902479
@@ -146,6 +141,9 @@ legs:
       - manoeuvre: steps
         text: Turn left and take the steps
         afterMetres: 178
+      - manoeuvre: steps
+        text: Bear right and take the steps
+        afterMetres: 284
       - manoeuvre: straight
         text: Continue onto Vár utca
         street: Vár utca

@@ -33,8 +33,14 @@ stops:
       may be wearing a knitted scarf.
   - statue: checkered-eared-rabbit
     via:
-      - 47.502150, 19.034950 # Fisherman's Bastion
+      - 47.502170, 19.036200 # Szeder lépcső
+      - 47.502245, 19.035550
+      - 47.502366, 19.035283 # The stairs of the Fisherman's Bastion
+      - 47.502300, 19.035030
+      - 47.501900, 19.034865 # Its terrace
+      - 47.501650, 19.034250 # Szentháromság tér
       - 47.500400, 19.034400 # Tárnok utca
+      - 47.497600, 19.037150 # Szent György utca
     story: >
       Your reward for the climb is the hero of a 1970s cartoon from the Pannónia studio. He has
       been sweeping the city with his spyglass since November 2018.
@@ -42,6 +48,8 @@ stops:
       He is on the stone wall beside the upper funicular station, facing the Chain Bridge. Few are
       easier to spot.
   - statue: no-compote
+    via:
+      - 47.495222, 19.041750 # The stairs of Várkert Bazár
     story: >
       "The Russians are already in the pantry" is the catchphrase of The Corporal and the Others,
       a comedy of 1965. In September 2022 the line got a pantry of its own, with a soldier inside.
@@ -49,6 +57,10 @@ stops:
       A tiny door between the stones of the quay wall, opposite Várkert Bazár. It is easy to miss,
       and it opens.
   - statue: ratatouille-rat
+    via:
+      - 47.494240, 19.043685 # The promenade
+      - 47.492200, 19.045350
+    standAt: 47.490400, 19.046980 # On the quay, not on the bridge above it
     story: >
       Pixar's cooking rat has swapped the kitchen for a spray can. What he writes, Lecsó, is both
       a pepper stew and the Hungarian title of his film.

@@ -6,8 +6,8 @@ summary: From Parliament past the National Bank to the Danube promenade
 introduction: >
   Parliament, the National Bank, the Academy, an old embassy: the centre of Pest takes itself
   seriously, and something small is answering back at nearly every door. The walk opens with a
-  crime scene, follows the case of a fur hat thrown in the Danube, and ends with a bear who was
-  left behind. It has the most stops of any walk.
+  crime scene, follows the case of a fur hat thrown in the Danube, and passes the Basilica on
+  its way to the promenade and a very British bear.
 startsAt: Falk Miksa utca, at Szent István körút
 endsAt: Harmincad utca, by Erzsébet tér
 stops:
@@ -17,13 +17,17 @@ stops:
       until 2018. Now there is a body, an outline around it and a pistol in its paw.
     lookFor: Go behind Columbo and look at the pavement, at the foot of the electrical cabinet.
   - statue: ushanka-returns
+    via:
+      - 47.509900, 19.047400 # Markó utca
     story: >
       In 2019 a miniature fur hat was thrown in the Danube. On 9 May 2023 it climbed out again,
       having grown a frog's legs. Keep it in mind: the tool that did the deed is two stops ahead.
     lookFor: >
-      It is on the stone river steps behind the Parliament Visitor Centre. Take care by the water,
-      and leave it for another day if the river is high.
+      It is on the stone river steps behind the Parliament Visitor Centre, beyond the quay road; use
+      the crossing just to the south. Take care by the water, and skip it if the river is high.
   - statue: lunar-rover
+    via:
+      - 47.506200, 19.047470 # In front of Parliament
     story: >
       Hold utca means Moon Street, so this is the place to honour Ferenc Pavlics, who worked on the
       wheels of the Apollo rover. The sculptor's family had their first Budapest flat in this
@@ -43,11 +47,16 @@ stops:
       a scarf in winter.
   - statue: money-blower
     story: >
-      In the hyperinflation of 1946, pengő notes were worth about as much as fallen leaves. This
-      worker, here since July 2026 for the forint's anniversary, clears them with a leaf blower.
+      This worker clears pengő notes with a leaf blower, in memory of the hyperinflation of 1946.
+      He reported for duty in July 2026, on the forint's anniversary.
     lookFor: >
       Search the fence at the corner of the National Bank. The pin marks the corner, not the figure.
   - statue: dirty-fred
+    via:
+      - 47.501200, 19.052880 # Towards the Basilica
+      - 47.500450, 19.050500 # Zrínyi utca
+      - 47.501100, 19.048300 # Vigyázó Ferenc utca
+    standAt: 47.500830, 19.046180 # The pavement beside the tram stop
     story: >
       The rogue captain of Jenő Rejtő's novels has put in beside the Academy of Sciences, 85 years
       after his book of 1940. He has brought a ship's crate ashore.
@@ -55,11 +64,15 @@ stops:
       He is on a stone block along the quay by the Academy. We do not know which side of the road,
       so allow a little longer.
   - statue: pinocchio
+    standAt: 47.500700, 19.046240
     story: >
       Every lie makes the puppet's nose grow. To judge by this one, which appeared in July 2026,
       he has had a great deal to say.
     lookFor: He hangs at the river-side stop of tram 2. The pin marks the platform, not the figure.
   - statue: balloon-dog
+    via:
+      - 47.500610, 19.047000 # Round the square, as the Chain Bridge's approach has no crossing
+      - 47.499600, 19.047700
     story: >
       A balloon dog with a real dog's interest in a bone. It winks at the artist Jeff Koons, and at
       Ilona Staller, who was born in Budapest.

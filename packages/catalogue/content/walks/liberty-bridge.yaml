@@ -37,6 +37,7 @@ stops:
       He hangs on the rock face at the spring cave, behind Rudas Baths. The pin marks the spring's
       plaque, so search around it.
   - statue: ratatouille-rat
+    standAt: 47.490400, 19.046980 # On the quay, not on the bridge above it
     story: >
       The last change of career belongs to Remy, the cook from Ratatouille, who took up the spray
       can in August 2021. Hungarians know his film as Lecsó, after a pepper stew.

@@ -17,6 +17,8 @@ stops:
       2018 he came back to the neighbourhood, with his bicycle.
     lookFor: Check the trolleybus pole by the crossing, at about eye level.
   - statue: rezso-seress
+    via:
+      - 47.499900, 19.062900 # Dob utca
     story: >
       The man who wrote Gloomy Sunday spent years as the house pianist of the Kispipa restaurant.
       He still keeps a place at its door.
@@ -34,6 +36,8 @@ stops:
       Look for gilded windows on the brick edge of a flower bed, in front of the Pesti Magyar
       Színház.
   - statue: hanna-szenes
+    via:
+      - 47.505200, 19.071200 # Jósika utca
     story: >
       Hanna Szenes was a poet, born in Budapest, who parachuted into occupied Europe. She was
       executed in 1944, aged 23. Her figure came to the park that bears her name on Women's Day 2020.
@@ -51,6 +55,8 @@ stops:
       Try the stone post at the corner of the garden that faces the bike station. Look through the
       windows for the rainbow.
   - statue: winnie-the-pooh
+    via:
+      - 47.504000, 19.080500 # Nefelejcs utca
     story: >
       Hungarians know the bear as Micimackó, a name he owes to Frigyes Karinthy, who made the
       Hungarian version of the book. This is the house where Karinthy was born.

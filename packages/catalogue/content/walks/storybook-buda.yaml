@@ -25,11 +25,18 @@ stops:
       Four pieces are spread along the stone parapet of the little park. Can you find the puli, the
       vizsla, the basket of puppies and the king's portrait?
   - statue: paddington-and-bear
+    via:
+      - 47.508500, 19.035620 # Medve utca
     story: >
       Medve utca means Bear Street, and one Christmas Eve two bears moved in. Paddington is
       British; the one whose belly he sits on is Russian, from Masha and the Bear.
     lookFor: Check the guard rails around the trees at the corner of Vitéz utca.
   - statue: wind-up-trabant
+    via:
+      - 47.509080, 19.038500 # Vitéz utca
+      - 47.510800, 19.039550 # The promenade
+      - 47.514700, 19.039790 # Under the bridge, without steps
+    standAt: 47.514880, 19.039800 # On the promenade, not in the road
     story: >
       The Trabant was the people's car of East Germany. This one is a clockwork toy carved from
       limestone, and however much you wound it, it would go nowhere. Can you see why?

@@ -5,12 +5,13 @@ region: Vác
 summary: From the railway station through the main square to the Triumphal Arch
 introduction: >
   Hungary's first railway ran from Pest to Vác, so the right way to begin is to step off the train.
-  Each of the town's miniatures remembers somebody who left a mark here: a poet with a hen, a
-  cartoonist and an empress who, they say, did not trust the local builders.
+  Each stop remembers somebody who left a mark here: a poet with a hen, a cartoonist, and an
+  empress who, they say, was afraid of her own triumphal arch.
 startsAt: Vác railway station
 endsAt: The Triumphal Arch on Köztársaság út
 stops:
   - statue: vac-morzsa-and-hen
+    standAt: 47.782305, 19.132780 # The station forecourt
     story: >
       Petőfi wrote his poem Anyám tyúkja in Vác in February 1848, when his parents lived in the
       town. Its hen and its dog, Morzsa, came to the station in 2021, as the railway turned 175.

@@ -11,11 +11,14 @@ startsAt: The lower end of Kossuth Lajos utca
 endsAt: The footbridge over the Séd, near the Margaret ruins
 stops:
   - statue: veszprem-odon-busker
+    standAt: 47.092820, 17.908830 # The middle of the street
     story: >
       Ödön is the present, and a nod to the town's street music festival. He whistles on top of a
       limestone suitcase, with a snail shell for an instrument.
     lookFor: Search the edge of the park opposite number 1, on your left going down to Hangvilla.
   - statue: veszprem-erno-guard
+    via:
+      - 47.092750, 17.907750 # Szabadság tér
     story: >
       Ernő is the past, on duty in the uniform of the Crown Guard. A local family firm commissioned
       him, and the public voted on his name.

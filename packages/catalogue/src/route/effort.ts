@@ -40,6 +40,8 @@ const LOWER_QUAYS = new Set(
 const FOOT_WAYS = new Set(["pedestrian", "footway", "path", "steps", "cycleway", "corridor"]);
 const CLOSED = new Set(["no", "private"]);
 
+export const isLowerQuay = (tags: Tags): boolean => LOWER_QUAYS.has(tags.name ?? "");
+
 const isForWalkers = (tags: Tags): boolean => FOOT_WAYS.has(tags.highway);
 
 /** Never below 1, so that distance is a safe estimate for A*. Null where nobody should walk. */
@@ -50,5 +52,5 @@ export function effortOf(tags: Tags): number | null {
   if (isForWalkers(tags)) return effort;
   // Slip roads, car parks and drives seldom have a pavement.
   const isForCars = tags.highway.endsWith("_link") || tags.service != null;
-  return effort * (isForCars ? 1.5 : 1) * (LOWER_QUAYS.has(tags.name ?? "") ? 3 : 1);
+  return effort * (isForCars ? 1.5 : 1) * (isLowerQuay(tags) ? 3 : 1);
 }

@@ -1,5 +1,6 @@
 import createGraph, { type Graph, type NodeId } from "ngraph.graph";
 import { aStar } from "ngraph.path";
+import type { Waypoint } from "../walks/waypoints";
 import { effortOf } from "./effort";
 import { gap, type Span, type XY } from "./plane";
 import { indexSpans, lowest } from "./spanIndex";
@@ -16,7 +17,7 @@ interface Surface {
 
 export interface Network {
   /** Where a walker stands to be at a point, or null when no way is within reach. */
-  join(point: XY, reachMetres: number): XY | null;
+  join(point: XY, how: Pick<Waypoint, "reachMetres" | "isPin">): XY | null;
   /** The easiest way through joined points, in order. */
   route(points: XY[]): Segment[];
 }
@@ -79,10 +80,9 @@ export function buildNetwork(segments: Segment[]): Network {
   });
 
   return {
-    join(point, reachMetres) {
-      const best = lowest(
-        near(point, reachMetres),
-        ({ metres, span }) => (metres + KERB_METRES) * span.surface.effort,
+    join(point, { reachMetres, isPin }) {
+      const best = lowest(near(point, reachMetres), ({ metres, span }) =>
+        isPin ? (metres + KERB_METRES) * span.surface.effort : metres,
       );
       if (!best) return null;
       for (const joint of best.span.joints) connect(best.at, joint, best.span.surface);

@@ -1,7 +1,7 @@
 import { boxAround, boxHolds, growBox } from "@statue-hunt/core/geo/box";
 import type { Point } from "@statue-hunt/core/geo/types";
 import type { Route } from "../walks/routeFile";
-import { describeWaypoint, type Waypoint } from "../walks/waypoints";
+import type { Waypoint } from "../walks/waypoints";
 import { directionsFor } from "./directions";
 import { pieceNamer } from "./naming";
 import { buildNetwork, type Segment } from "./network";
@@ -37,11 +37,11 @@ export function planRoute(
   const outOfReach: Waypoint[] = [];
   const pointsByLeg: XY[][] = [];
   for (const waypoint of waypoints) {
-    const point = network.join(toPlane(origin, waypoint), waypoint.reachMetres);
+    const point = network.join(toPlane(origin, waypoint), waypoint);
     if (!point) outOfReach.push(waypoint);
     else {
       pointsByLeg.at(-1)?.push(point);
-      if (waypoint.statueId !== null) pointsByLeg.push([point]);
+      if (waypoint.isStop) pointsByLeg.push([point]);
     }
   }
   if (outOfReach.length > 0) return { outOfReach };
@@ -50,5 +50,5 @@ export function planRoute(
   const piecesByLeg = pointsByLeg.slice(0, -1).map((points) => toPieces(network.route(points)));
   const legs = directionsFor(piecesByLeg, origin);
   const hasSteps = piecesByLeg.flat().some(({ ground }) => ground === "steps");
-  return { route: { madeFor: waypoints.map(describeWaypoint), hasSteps, legs } };
+  return { route: { madeFor: waypoints.map(({ label }) => label), hasSteps, legs } };
 }

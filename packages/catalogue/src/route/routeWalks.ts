@@ -2,7 +2,7 @@ import { boxAround, boxHolds } from "@statue-hunt/core/geo/box";
 import type { Entry } from "../content/ContentFolder";
 import type { WalkPlan } from "../walks/readWalkPlans";
 import type { Route } from "../walks/routeFile";
-import { describeWaypoint, waypointsOf } from "../walks/waypoints";
+import { waypointsOf } from "../walks/waypoints";
 import { planRoute } from "./planRoute";
 import { pointsOf, type Way } from "./streets";
 
@@ -21,7 +21,7 @@ export function routeWalks(ways: Way[], walks: Entry<WalkPlan>[]): Map<string, R
     else
       for (const waypoint of result.outOfReach) {
         const cause = `the street file has no way to walk within ${waypoint.reachMetres} m of`;
-        complain(`${cause} ${describeWaypoint(waypoint)}`, "stops");
+        complain(`${cause} ${waypoint.label}`, "stops");
       }
   }
   return routes;

@@ -1,23 +1,11 @@
-import { signedAngle } from "@statue-hunt/core/geo/sphere";
 import simplify from "simplify-js";
 import type { Ground, Piece } from "./naming";
-import { cornersOf, headingOf, lengthOf, type XY } from "./plane";
+import { cornersOf, lengthOf, type XY } from "./plane";
 import { lowest } from "./spanIndex";
+import { isStraightOn, SIGHT_METRES, type Stretch, TURN_DEGREES, turnBetween } from "./turns";
 
-/** What one instruction covers. */
-export interface Stretch {
-  street: string | null;
-  ground: Ground;
-  pieces: Piece[];
-  /** The pieces without the kinks and crossings at either end, which would skew a turn. */
-  body: Piece[];
-}
-
-/** Smaller changes of direction go without saying. */
-export const TURN_DEGREES = 35;
 /** Crossing to the other pavement moves a walker sideways by about this much. */
 const WOBBLE_METRES = 10;
-const SIGHT_METRES = 35;
 const WORTH_SAYING_METRES: Record<Ground, number> = {
   level: 30,
   steps: 8,
@@ -26,19 +14,6 @@ const WORTH_SAYING_METRES: Record<Ground, number> = {
 };
 /** A new name, or none, for the way straight ahead matters only if it lasts. */
 const STRAIGHT_ON_METRES = 70;
-
-const inSight = (pieces: Piece[]): Piece[] =>
-  pieces.filter((_, index) => lengthOf(pieces.slice(0, index)) < SIGHT_METRES);
-
-export const entryHeading = ({ body }: Stretch): number => headingOf(inSight(body));
-const exitHeading = ({ body }: Stretch): number => headingOf(inSight(body.toReversed()));
-
-/** Positive to the right. */
-export const turnBetween = (before: Stretch, after: Stretch): number =>
-  signedAngle(entryHeading(after) - exitHeading(before));
-
-const isStraightOn = (before: Stretch, after: Stretch): boolean =>
-  Math.abs(turnBetween(before, after)) < TURN_DEGREES;
 
 const isAlike = (a: Piece | Stretch, b: Piece | Stretch): boolean =>
   a.street === b.street && a.ground === b.ground;
@@ -58,12 +33,18 @@ function cutAtChanges(pieces: Piece[]): Stretch[] {
   return runs;
 }
 
-/** Steps and bridges lead one way however they bend. */
+/** A bridge leads one way however it bends, and so do short flights of steps. */
+function needsNoWord(last: Stretch, next: Stretch): boolean {
+  const hasShortPart = Math.min(lengthOf(last.pieces), lengthOf(next.pieces)) < SIGHT_METRES;
+  const isChannelled = last.ground === "steps" ? hasShortPart : last.ground !== "level";
+  return isAlike(last, next) && (isChannelled || isStraightOn(last, next));
+}
+
 function joinAlike(stretches: Stretch[]): Stretch[] {
   const joined: Stretch[] = [];
   for (const next of stretches) {
     const last = joined.at(-1);
-    if (last && isAlike(last, next) && (last.ground !== "level" || isStraightOn(last, next))) {
+    if (last && needsNoWord(last, next)) {
       const pieces = [...last.pieces, ...next.pieces];
       joined.splice(-1, 1, { ...last, pieces, body: [...last.body, ...next.body] });
     } else joined.push(next);
@@ -85,7 +66,8 @@ function absorb(stretches: Stretch[], kink: Stretch): Stretch[] {
   const [before, after] = [stretches[index - 1], stretches[index + 1]];
   const mismatch = (a?: Stretch, b?: Stretch) =>
     a && b ? Math.abs(turnBetween(a, b)) + (a.ground === b.ground ? 0 : 180) : Infinity;
-  const goesBack = mismatch(before, kink) <= Math.max(mismatch(kink, after), TURN_DEGREES);
+  const goesBack =
+    mismatch(before, kink) < Math.max(mismatch(kink, after) - TURN_DEGREES, TURN_DEGREES);
   return stretches.flatMap((stretch) => {
     if (stretch === kink) return [];
     if (stretch !== (goesBack ? before : after)) return stretch;

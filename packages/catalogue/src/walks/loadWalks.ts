@@ -6,10 +6,10 @@ import type { ContentFolder } from "../content/ContentFolder";
 import { assembleWalk } from "./assembleWalk";
 import { readWalkPlans, type WalkPlan } from "./readWalkPlans";
 import { type Route, routeFileOf, routeSchema } from "./routeFile";
-import { describeWaypoint, waypointsOf } from "./waypoints";
+import { waypointsOf } from "./waypoints";
 
 function mismatch(plan: WalkPlan, { madeFor, legs }: Route): string | null {
-  const wanted = waypointsOf(plan.stops).map(describeWaypoint);
+  const wanted = waypointsOf(plan.stops).map(({ label }) => label);
   const added = wanted.find((waypoint) => !madeFor.includes(waypoint));
   if (added) return `it was not made for ${added}`;
   const dropped = madeFor.find((waypoint) => !wanted.includes(waypoint));

@@ -1,14 +1,22 @@
 import type { Statue } from "@statue-hunt/core/catalogue/types";
+import { distanceMetres } from "@statue-hunt/core/geo/sphere";
 import type { Point } from "@statue-hunt/core/geo/types";
 import { z } from "zod/v3";
 import { type ContentFolder, type Entry, indexById } from "../content/ContentFolder";
 import { id, optional, position, text, wholeNumber } from "../content/fields";
+import { reachOf } from "./waypoints";
 
 /** A wider search circle would hold a walk up for too long. */
 const WORST_PIN_METRES = 100;
 
 const stopSchema = z
-  .object({ statue: id, via: optional(z.array(position)), story: text, lookFor: text })
+  .object({
+    statue: id,
+    via: optional(z.array(position)),
+    standAt: optional(position),
+    story: text,
+    lookFor: text,
+  })
   .strict();
 
 const walkSchema = z
@@ -31,6 +39,8 @@ interface PlannedStop {
   statue: Statue;
   /** Passed on the way to this stop. */
   via: Point[];
+  /** Where the route should stop, when the way nearest to the pin is the wrong one. */
+  standAt: Point | null;
   story: string;
   lookFor: string;
 }
@@ -55,6 +65,8 @@ function planStops(walk: Entry<WrittenWalk>, statueById: Map<string, Statue>): P
       return refuse(`has a pin worse than ${WORST_PIN_METRES} m, which is too vague for a walk`);
     if (index === 0 && via.length > 0)
       return refuse("is the start, so it has no via points; put them under the stop they lead to");
+    if (stop.standAt && distanceMetres(stop.standAt, statue) > reachOf(statue))
+      return refuse(`has a standAt more than ${reachOf(statue)} m from its pin`);
     return { ...stop, statue, via };
   });
 }

@@ -1,0 +1,49 @@
+import { offsetPoint, toLonLat } from "@statue-hunt/core/geo/sphere";
+import { planRoute } from "../../src/route/planRoute";
+import { assembleWalk } from "../../src/walks/assembleWalk";
+import { waypointsOf } from "../../src/walks/waypoints";
+
+// Made-up streets, drawn in metres east and north of one point.
+const ORIGIN = { lat: 47.5, lon: 19.04 };
+export const at = ([east, north], origin = ORIGIN) => offsetPoint(origin, east, north);
+
+export const way = (properties, corners, origin) => ({
+  properties,
+  geometry: { type: "LineString", coordinates: corners.map((xy) => toLonLat(at(xy, origin))) },
+});
+
+/** Corners are written as text, "0,0 100,0", to keep each street on one line. */
+const cornersIn = (path) => path.split(" ").map((corner) => corner.split(",").map(Number));
+export const line = (properties, path) => way(properties, cornersIn(path));
+export const street = (name, path) => line({ highway: "residential", name }, path);
+export const footway = (path, more) => line({ highway: "footway", ...more }, path);
+
+/** "Row 0" and "Column 0" meet at the origin. Ways cross at their middle vertices. */
+export function grid(blocks, blockMetres, origin) {
+  const offsets = Array.from({ length: blocks + 1 }, (_, index) => index * blockMetres);
+  const named = (name, corners) => way({ highway: "residential", name }, corners, origin);
+  return offsets.flatMap((fixed, index) => [
+    named(
+      `Row ${index}`,
+      offsets.map((east) => [east, fixed]),
+    ),
+    named(
+      `Column ${index}`,
+      offsets.map((north) => [fixed, north]),
+    ),
+  ]);
+}
+
+export const stopAt = (xy, { via = [], standAt, accuracyMetres = 10 } = {}) => ({
+  statue: { id: `statue-${xy.join("-")}`, ...at(xy), accuracyMetres },
+  via: via.map((point) => at(point)),
+  standAt: standAt ? at(standAt) : null,
+});
+
+export const plan = (ways, stops) => planRoute(ways, waypointsOf(stops));
+export const walkOn = (ways, ...stops) => assembleWalk({ stops }, plan(ways, stops).route);
+
+export const read = (steps) =>
+  steps.map(({ text, lengthMetres }) => `${text}, ${Math.round(lengthMetres)} m`);
+export const directions = (ways, ...stops) =>
+  read(walkOn(ways, ...stops).legs.flatMap((leg) => leg.steps));
