@@ -1,5 +1,1 @@
-import { Screen } from "@/components/shell/Screen";
-
-export default function Tab() {
-  return <Screen title="Walks">{null}</Screen>;
-}
+export { WalksScreen as default } from "@/components/walks/WalksScreen";

@@ -1,0 +1,41 @@
+import type { Manoeuvre } from "@statue-hunt/core/catalogue/walk";
+import Svg, { Path } from "react-native-svg";
+import type { Colour } from "@/theme/palettes";
+import { usePalette } from "@/theme/usePalette";
+
+/** Strokes on a 24-unit square. */
+const STROKES: Record<Manoeuvre, string> = {
+  depart: "M12 15V3M7 8l5-5 5 5M12 19a1.2 1.2 0 1 0 .01 0",
+  straight: "M12 21V3M6 9l6-6 6 6",
+  "slight-left": "M16 21v-7L7 5M7 12V5h7",
+  left: "M18 21v-9a3 3 0 0 0-3-3H4M9 4 4 9l5 5",
+  "sharp-left": "M18 21V4L6 16M6 9v7h7",
+  "slight-right": "M8 21v-7l9-9M17 12V5h-7",
+  right: "M6 21v-9a3 3 0 0 1 3-3h11M15 4l5 5-5 5",
+  "sharp-right": "M6 21V4l12 12M18 9v7h-7",
+  "turn-back": "M19 21V9a5.5 5.5 0 0 0-11 0v9M3.5 13.5 8 18l4.5-4.5",
+  steps: "M3 20h5v-5h5v-5h4V5h4",
+  bridge: "M2 9h20M4 19c0-8 16-8 16 0M4 9v10M20 9v10M12 9v4",
+};
+
+interface ManoeuvreSignProps {
+  manoeuvre: Manoeuvre;
+  size: number;
+  colour: Colour;
+}
+
+export function ManoeuvreSign({ manoeuvre, size, colour }: ManoeuvreSignProps) {
+  const palette = usePalette();
+  return (
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
+      <Path
+        d={STROKES[manoeuvre]}
+        fill="none"
+        stroke={palette[colour]}
+        strokeWidth={2.4}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+}

@@ -1,0 +1,19 @@
+import { isAvailable } from "@statue-hunt/core/walks/stops";
+import { useLocalSearchParams } from "expo-router";
+import { statueById } from "@/catalogue/statues";
+import { walkById } from "@/catalogue/walks";
+import { NotFoundScreen } from "@/components/shell/NotFoundScreen";
+import { Screen } from "@/components/shell/Screen";
+import { useWatchPosition } from "@/stores/position";
+import { WalkDetail } from "./detail/WalkDetail";
+
+export function WalkScreen() {
+  const walk = walkById.get(useLocalSearchParams<{ id: string }>().id);
+  useWatchPosition();
+  if (!walk || !isAvailable(walk, statueById)) return <NotFoundScreen what="walk" />;
+  return (
+    <Screen title={walk.title} parent="/walks">
+      <WalkDetail key={walk.id} walk={walk} />
+    </Screen>
+  );
+}

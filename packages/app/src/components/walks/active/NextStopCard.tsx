@@ -1,0 +1,74 @@
+import type { Statue } from "@statue-hunt/core/catalogue/types";
+import type { Walk, WalkStop } from "@statue-hunt/core/catalogue/walk";
+import { hasArrived, metresAlongToStop } from "@statue-hunt/core/guidance/guidance";
+import { type Standing, stopAfterNext } from "@statue-hunt/core/walks/stops";
+import { formatWalkingDistance } from "@statue-hunt/core/walks/wording";
+import { router } from "expo-router";
+import { StatuePicture } from "@/components/statue/StatuePicture";
+import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
+import { Card } from "@/components/ui/Card";
+import { Copy, Heading } from "@/components/ui/Copy";
+import { Grow, Row } from "@/components/ui/Row";
+import { useGuidance } from "@/stores/guidance";
+import { size } from "@/theme/measures";
+import { SpotHint } from "../SpotHint";
+import { headFor } from "../walkActions";
+
+interface NextStopCardProps {
+  walk: Walk;
+  standing: Standing;
+  stop: WalkStop;
+  statue: Statue;
+}
+
+function StopLine({ walk, stop }: Pick<NextStopCardProps, "walk" | "stop">) {
+  const distance = useGuidance(({ guidance }) => {
+    const metres = guidance && metresAlongToStop(guidance);
+    return metres === null ? "" : ` · in ${formatWalkingDistance(metres)}`;
+  });
+  return (
+    <Copy colour="inkSoft">{`Stop ${walk.stops.indexOf(stop) + 1} of ${walk.stops.length}${distance}`}</Copy>
+  );
+}
+
+/** Names the stop ahead. On arrival it takes over from the directions, with the hint and the story. */
+export function NextStopCard({ walk, standing, stop, statue }: NextStopCardProps) {
+  const arrived = useGuidance(({ guidance }) => !!guidance && hasArrived(guidance));
+  const afterId = stopAfterNext(standing);
+  const { allFound } = standing;
+  return (
+    <Card highlighted>
+      <Row>
+        <StatuePicture statue={statue} size={size.floating} />
+        <Grow>
+          <Heading>{statue.title}</Heading>
+          <StopLine walk={walk} stop={stop} />
+        </Grow>
+        {afterId && (
+          <Button
+            title={allFound ? "Move on" : "Skip"}
+            label={allFound ? "Move on" : "Skip for now"}
+            look="bare"
+            onPress={() => headFor(walk, afterId)}
+          />
+        )}
+      </Row>
+      {arrived && <SpotHint stop={stop} statue={statue} />}
+      <ButtonRow>
+        <Button
+          title="Radar"
+          icon="compass-outline"
+          onPress={() => router.push(`/statue/${statue.id}/radar`)}
+        />
+        <Button
+          title={allFound ? "Edit my find" : "Mark as found"}
+          icon={allFound ? "create-outline" : "checkmark"}
+          look={arrived && !allFound ? "main" : "side"}
+          onPress={() => router.push(`/statue/${statue.id}/log`)}
+        />
+      </ButtonRow>
+      {arrived && <Copy>{stop.story}</Copy>}
+    </Card>
+  );
+}

@@ -1,0 +1,66 @@
+import type { Walk } from "@statue-hunt/core/catalogue/walk";
+import type { WalkProgress } from "@statue-hunt/core/records/schema";
+import { countWalks } from "@statue-hunt/core/walks/state";
+import type { Standing } from "@statue-hunt/core/walks/stops";
+import { badgesWonBy, minutesTaken } from "@statue-hunt/core/walks/summary";
+import { formatMinutes } from "@statue-hunt/core/walks/wording";
+import { router } from "expo-router";
+import { badges } from "@/catalogue/badges";
+import { walkOutlines } from "@/catalogue/outlines";
+import { statueById } from "@/catalogue/statues";
+import { formatDay } from "@/components/finds/formatDay";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Copy, Heading } from "@/components/ui/Copy";
+import { Icon } from "@/components/ui/Icon";
+import { Notice } from "@/components/ui/Notice";
+import { Grow, Row } from "@/components/ui/Row";
+import { useRecords } from "@/stores/records";
+import { Tally } from "../Tally";
+import { figuresOf } from "../WalkFigures";
+
+interface CompletionSummaryProps {
+  walk: Walk;
+  progress: WalkProgress;
+  standing: Standing;
+}
+
+export function CompletionSummary({ walk, progress, standing }: CompletionSummaryProps) {
+  const walks = useRecords((records) => records.walks);
+  const earned = useRecords((records) => records.badges);
+  const photos = useRecords(
+    ({ finds }) => walk.stopIds.flatMap((id) => finds[id]?.photos ?? []).length,
+  );
+  const { completed, available } = countWalks(walks, walkOutlines, statueById);
+  const minutes = minutesTaken(progress);
+  return (
+    <Card highlighted>
+      <Row gap="md">
+        <Icon name="checkmark-circle" size={44} colour="accent" />
+        <Grow>
+          <Heading kind="title">Completed</Heading>
+          <Copy colour="inkQuiet">
+            {progress.completedAt && `${formatDay(progress.completedAt)} · `}
+            {`${completed} of ${available} walks done`}
+          </Copy>
+        </Grow>
+      </Row>
+      <Row>
+        <Tally value={`${standing.found}/${standing.required}`} name="found" />
+        <Tally value={figuresOf(walk).length} name="route" />
+        {minutes !== null && <Tally value={formatMinutes(minutes)} name="taken" />}
+        {photos > 0 && <Tally value={`${photos}`} name={photos === 1 ? "photo" : "photos"} />}
+      </Row>
+      {badgesWonBy(progress, walks, badges, earned).map(({ id, title, description }) => (
+        <Notice key={id} tone="bronze" icon="ribbon" title={title} text={description} />
+      ))}
+      {completed < available && (
+        <Button
+          title="Choose another walk"
+          look="main"
+          onPress={() => router.dismissTo("/walks")}
+        />
+      )}
+    </Card>
+  );
+}

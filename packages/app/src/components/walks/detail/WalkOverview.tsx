@@ -1,0 +1,41 @@
+import type { Walk } from "@statue-hunt/core/catalogue/walk";
+import { routeBox } from "@statue-hunt/core/walks/sketch";
+import type { Standing } from "@statue-hunt/core/walks/stops";
+import { useMemo } from "react";
+import { OfflineMapOffer } from "@/components/offline/OfflineMapOffer";
+import { Button } from "@/components/ui/Button";
+import { Copy } from "@/components/ui/Copy";
+import { Pill } from "@/components/ui/Pill";
+import { Row } from "@/components/ui/Row";
+import { useRecords } from "@/stores/records";
+import { DistanceToStart } from "../DistanceToStart";
+import { FoundMeter } from "../FoundMeter";
+import { start } from "../walkActions";
+import { WalkFigures } from "../WalkFigures";
+import { CompletionSummary } from "./CompletionSummary";
+
+/** The top of the page for a walk that is not under way. */
+export function WalkOverview({ walk, standing }: { walk: Walk; standing: Standing }) {
+  const progress = useRecords(({ walks }) => walks[walk.id]);
+  const area = useMemo(() => routeBox(walk), [walk]);
+  const completed = progress?.state === "COMPLETED";
+  return (
+    <>
+      {completed && <CompletionSummary walk={walk} progress={progress} standing={standing} />}
+      <Copy kind="heading">{walk.summary}</Copy>
+      <Row wrap gap="md">
+        <Pill text={walk.region} />
+        <DistanceToStart walk={walk} />
+      </Row>
+      <WalkFigures walk={walk} />
+      {!completed && <FoundMeter standing={standing} />}
+      <Button
+        title={completed ? "Walk it again" : "Start walk"}
+        icon="walk"
+        look={completed ? "side" : "main"}
+        onPress={() => start(walk)}
+      />
+      <OfflineMapOffer area={area} />
+    </>
+  );
+}
