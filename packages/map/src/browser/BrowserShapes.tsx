@@ -1,3 +1,4 @@
+import type { Point } from "@statue-hunt/core/geo/types";
 import { useEffect } from "react";
 import type { MapColours } from "../look/colours";
 import { USER_DOT_SIZE, UserDot } from "../parts/UserDot";
@@ -5,7 +6,7 @@ import { accuracyShape, routeShapes, searchShape } from "../scene/shapes";
 import { useFix } from "../scene/useFix";
 import type { MapViewProps, Pin } from "../types";
 import type { BrowserMap } from "./BrowserMap";
-import { Pinned } from "./Pinned";
+import { usePinned } from "./usePinned";
 
 interface BrowserShapesProps extends Pick<MapViewProps, "route" | "user"> {
   map: BrowserMap;
@@ -24,18 +25,14 @@ export function BrowserShapes({ map, route, user, selected, colours }: BrowserSh
     ];
     map.shapes.show(() => shapes);
   }, [map, route, fix, selected, colours]);
+  return fix && <PinnedDot map={map} at={fix} colour={colours.user} />;
+}
+
+function PinnedDot({ map, at, colour }: { map: BrowserMap; at: Point; colour: string }) {
+  const pinned = usePinned(map.pinned, at, { size: USER_DOT_SIZE, anchorY: 0.5 }, 2);
   return (
-    fix && (
-      <Pinned
-        layer={map.pinned}
-        lat={fix.lat}
-        lon={fix.lon}
-        size={USER_DOT_SIZE}
-        anchorY={0.5}
-        style={{ zIndex: 2 }}
-      >
-        <UserDot colour={colours.user} />
-      </Pinned>
-    )
+    <div {...pinned}>
+      <UserDot colour={colour} />
+    </div>
   );
 }

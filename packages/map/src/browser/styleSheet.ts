@@ -8,11 +8,11 @@ export const STYLE_SHEET = `
   -webkit-tap-highlight-color: transparent; outline-offset: -3px; pointer-events: none;
   font-family: ${SYSTEM_FONTS} }
 .map-surface[tabindex] { pointer-events: auto; touch-action: none; cursor: grab }
-.map-pinned { position: absolute; pointer-events: none }
+.map-pinned { position: absolute; pointer-events: none; contain: size layout style }
 .map-pinned svg { display: block; pointer-events: none }
-.map-pinned button { display: block; padding: 0; border: 0; border-radius: 50%; background: none;
+button.map-pinned { appearance: none; padding: 0; border: 0; border-radius: 50%; background: none;
   font: inherit; color: inherit; cursor: pointer; pointer-events: auto }
-.map-pinned button:active { opacity: 0.65 }
-.map-pinned:has(:focus-visible) { z-index: 3 !important }
-.map-surface:focus-visible, .map-pinned button:focus-visible { outline: 3px solid currentColor }
+.map-pinned:active { opacity: 0.65 }
+.map-pinned:focus-visible { z-index: 3 !important }
+.map-surface:focus-visible, .map-pinned:focus-visible { outline: 3px solid currentColor }
 `;

@@ -11,18 +11,12 @@ interface Observer {
   onGrab(): void;
 }
 
-/** The scene reaches this many points beyond each edge, so that a pan seldom needs a new one. */
-export const OVERSCAN = 160;
-const REDRAW_AFTER = 120;
+/** Markers are kept this many points beyond each edge, and topped up in small steps during a pan. */
+export const MARKER_OVERSCAN = 56;
+const REDRAW_AFTER = 40;
 const FLIGHT_MS = 350;
 /** A longer flight would be a blur, and would fetch every tile on the way. */
 const LONGEST_FLIGHT = 2000;
-
-export const withOverscan = ({ camera, width, height }: Viewport): Viewport => ({
-  camera,
-  width: width + 2 * OVERSCAN,
-  height: height + 2 * OVERSCAN,
-});
 
 /** Owns the camera, so that it follows the same rules on every renderer and outlives each. */
 export class Pilot implements MapHandle {
@@ -112,7 +106,7 @@ export class Pilot implements MapHandle {
     const before = this.drawn.camera;
     if (
       wholeZoom(camera.zoom) !== wholeZoom(before.zoom) ||
-      before.zoom - camera.zoom > 0.4 ||
+      before.zoom - camera.zoom > 0.2 ||
       pointsApart(before, camera, camera.zoom) > REDRAW_AFTER
     )
       this.redraw();

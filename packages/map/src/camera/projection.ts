@@ -66,6 +66,12 @@ export function pointsApart(a: Point, b: Point, zoom: number): number {
   return Math.hypot(to.x - from.x, to.y - from.y) * worldSize(zoom);
 }
 
+export const widened = ({ camera, width, height }: Viewport, margin: number): Viewport => ({
+  camera,
+  width: width + 2 * margin,
+  height: height + 2 * margin,
+});
+
 export const looksSame = (a: Viewport, b: Viewport): boolean =>
   a.width === b.width &&
   a.height === b.height &&

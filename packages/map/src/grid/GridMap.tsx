@@ -1,16 +1,17 @@
+import { memo, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import type { SharedValue } from "react-native-reanimated";
-import { withOverscan } from "../camera/Pilot";
 import type { Viewport } from "../camera/projection";
 import { mapColours, type MapColours } from "../look/colours";
 import { markerBox } from "../look/markerBox";
 import { GRID_CREDITS } from "../parts/credits";
 import { MapFooter } from "../parts/MapFooter";
-import { MarkerButton } from "../parts/MarkerButton";
+import { MarkerButton, type MarkerButtonProps } from "../parts/MarkerButton";
 import { USER_DOT_SIZE, UserDot } from "../parts/UserDot";
 import { isSelected } from "../scene/markers";
 import { accuracyShape, gridShape, riverShape, routeShapes, searchShape } from "../scene/shapes";
+import { sheetFor, sheetServes } from "../scene/sheet";
 import { useFix } from "../scene/useFix";
 import type { RendererProps } from "../scene/useScene";
 import type { FixSource } from "../types";
@@ -32,13 +33,17 @@ export function GridMap({
   const { viewport, markers, selected, press } = scene;
   const { pose, moves, taps } = useGridCamera(scene, interactive);
   const colours = mapColours(dark);
-  const sheet = withOverscan(viewport);
-  const shapes = [
-    riverShape(river, sheet.camera, colours),
-    gridShape(sheet, colours),
-    searchShape(selected, colours),
-    ...routeShapes(route, colours),
-  ];
+  const [sheet, setSheet] = useState(() => sheetFor(viewport));
+  if (!sheetServes(sheet, viewport)) setSheet(sheetFor(viewport));
+  const shapes = useMemo(
+    () => [
+      riverShape(river, sheet.camera, colours),
+      gridShape(sheet, colours),
+      searchShape(selected, colours),
+      ...routeShapes(route, colours),
+    ],
+    [sheet, river, selected, route, colours],
+  );
   return (
     <>
       <GestureDetector gesture={moves}>
@@ -49,15 +54,12 @@ export function GridMap({
           <ShapeSheet pose={pose} sheet={sheet} shapes={shapes} />
           <UserOnGrid pose={pose} sheet={sheet} user={user} colours={colours} />
           {markers.map((marker) => (
-            <Grounded
+            <GridMarker
               key={marker.key}
               pose={pose}
-              at={marker}
-              {...markerBox(marker)}
-              zIndex={Number(isSelected(marker))}
-            >
-              <MarkerButton marker={marker} onPress={interactive ? press : undefined} />
-            </Grounded>
+              marker={marker}
+              onPress={interactive ? press : undefined}
+            />
           ))}
         </View>
       </GestureDetector>
@@ -71,6 +73,18 @@ export function GridMap({
   );
 }
 
+const GridMarker = memo(function GridMarker({
+  pose,
+  ...button
+}: MarkerButtonProps & { pose: SharedValue<Pose> }) {
+  const { marker } = button;
+  return (
+    <Grounded pose={pose} at={marker} {...markerBox(marker)} zIndex={Number(isSelected(marker))}>
+      <MarkerButton {...button} />
+    </Grounded>
+  );
+});
+
 interface UserOnGridProps {
   pose: SharedValue<Pose>;
   sheet: Viewport;
@@ -78,7 +92,7 @@ interface UserOnGridProps {
   colours: MapColours;
 }
 
-function UserOnGrid({ pose, sheet, user, colours }: UserOnGridProps) {
+const UserOnGrid = memo(function UserOnGrid({ pose, sheet, user, colours }: UserOnGridProps) {
   const fix = useFix(user);
   return (
     fix && (
@@ -90,6 +104,6 @@ function UserOnGrid({ pose, sheet, user, colours }: UserOnGridProps) {
       </>
     )
   );
-}
+});
 
 const styles = StyleSheet.create({ surface: { position: "absolute", inset: 0, zIndex: 0 } });

@@ -1,21 +1,23 @@
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 import { Path, Svg } from "react-native-svg";
-import { OVERSCAN } from "../camera/Pilot";
+
 import type { Viewport } from "../camera/projection";
+import { SHEET_OVERSCAN } from "../scene/sheet";
 import { shapePath } from "../scene/shapePath";
 import type { Shape } from "../scene/shapes";
 import { carryTo, type Pose, poseOf } from "./pose";
 
 interface ShapeSheetProps {
   pose: SharedValue<Pose>;
-  /** Reaches beyond the map's edges by the overscan. */
+
   sheet: Viewport;
   shapes: Shape[];
 }
 
 /** Shapes drawn once for one camera, then slid and stretched to follow the live one. */
-export function ShapeSheet(props: ShapeSheetProps) {
+export const ShapeSheet = memo(function ShapeSheet(props: ShapeSheetProps) {
   const { lat, lon, zoom } = props.sheet.camera;
   // A mounted view would get its new transform a frame after its new drawing, and would jump.
   return (
@@ -23,7 +25,7 @@ export function ShapeSheet(props: ShapeSheetProps) {
       <Sheet key={[lat, lon, zoom].join()} {...props} />
     )
   );
-}
+});
 
 function Sheet({ pose, sheet, shapes }: ShapeSheetProps) {
   const { x, y, zoom } = poseOf(sheet.camera);
@@ -55,5 +57,10 @@ function Sheet({ pose, sheet, shapes }: ShapeSheetProps) {
 }
 
 const styles = StyleSheet.create({
-  sheet: { position: "absolute", left: -OVERSCAN, top: -OVERSCAN, pointerEvents: "none" },
+  sheet: {
+    position: "absolute",
+    left: -SHEET_OVERSCAN,
+    top: -SHEET_OVERSCAN,
+    pointerEvents: "none",
+  },
 });

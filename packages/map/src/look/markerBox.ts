@@ -1,4 +1,4 @@
-import { isSelected, type Marker } from "../scene/markers";
+import { isSelected, isStop, type Marker } from "../scene/markers";
 
 /** Every marker is drawn on a square of this many units. */
 export const ART_SIZE = 44;
@@ -7,7 +7,7 @@ const SELECTED_SIZE = 56;
 
 /** Clusters and a walk's stops are discs. The rest point at their place. */
 export const hasTip = (marker: Marker): boolean =>
-  marker.type === "pin" ? marker.pin.stopNumber === undefined : marker.type === "spot";
+  marker.type === "pin" ? !isStop(marker.pin) : marker.type === "spot";
 
 /** The side of a marker's square in points, and how far down it the marker's place lies. */
 export const markerBox = (marker: Marker) => ({

@@ -1,15 +1,16 @@
+import { memo } from "react";
 import { Pressable, StyleSheet } from "react-native";
 import { MarkerArt } from "../look/MarkerArt";
 import { isSelected, type Marker } from "../scene/markers";
 
-interface MarkerButtonProps {
+export interface MarkerButtonProps {
   marker: Marker;
   /** Without it, the marker is part of a still picture. */
   onPress: ((marker: Marker) => void) | undefined;
 }
 
 /** A marker on either phone renderer. It is a real view, so it needs no map font and can be read out. */
-export function MarkerButton({ marker, onPress }: MarkerButtonProps) {
+export const MarkerButton = memo(function MarkerButton({ marker, onPress }: MarkerButtonProps) {
   if (!onPress) return <MarkerArt marker={marker} />;
   return (
     <Pressable
@@ -22,6 +23,6 @@ export function MarkerButton({ marker, onPress }: MarkerButtonProps) {
       <MarkerArt marker={marker} />
     </Pressable>
   );
-}
+});
 
 const styles = StyleSheet.create({ pressed: { opacity: 0.65 } });

@@ -1,11 +1,17 @@
-import type { Category } from "@statue-hunt/core/catalogue/kinds";
-import type { Box, Point } from "@statue-hunt/core/geo/types";
+import { CATEGORIES } from "@statue-hunt/core/catalogue/kinds";
+import { boxAround } from "@statue-hunt/core/geo/box";
+import { distanceMetres } from "@statue-hunt/core/geo/sphere";
+import type { Point } from "@statue-hunt/core/geo/types";
+import { MAX_ZOOM } from "../camera/projection";
 import type { Pin } from "../types";
 
 /** What decides a pin's colour and symbol. */
-export type PinKind = Category | "GONE";
+export const PIN_KINDS = [...CATEGORIES, "GONE"] as const;
+export type PinKind = (typeof PIN_KINDS)[number];
 
 export const kindOf = (pin: Pin): PinKind => (pin.gone ? "GONE" : pin.category);
+
+export const SAME_SPOT_METRES = 12;
 
 interface Placed extends Point {
   key: string;
@@ -18,15 +24,10 @@ export interface PinMarker extends Placed {
   selected: boolean;
 }
 
-/** What a group of pins holds. */
-export type Tally = Record<PinKind, number> & { found: number; box: Box };
-
 /** A cluster opens as the map zooms in. A spot holds statues too close together for that. */
 export interface GroupMarker extends Placed {
   type: "cluster" | "spot";
-  clusterId: number;
-  count: number;
-  tally: Tally;
+  pins: Pin[];
 }
 
 export type Marker = PinMarker | GroupMarker;
@@ -41,4 +42,14 @@ export const pinMarker = (pin: Pin, selected = false): PinMarker => ({
   selected,
 });
 
+export function groupMarker(pins: Pin[], { lat, lon }: Point, zoom: number): GroupMarker {
+  const [west, south, east, north] = boxAround(pins);
+  const across = distanceMetres({ lon: west, lat: south }, { lon: east, lat: north });
+  const type = across <= SAME_SPOT_METRES || zoom >= MAX_ZOOM ? "spot" : "cluster";
+  const label = `${pins.length} statues${type === "spot" ? " on one spot, choose one" : ", zoom in"}`;
+  return { type, key: `group ${pins[0]?.id}`, label, lat, lon, pins };
+}
+
 export const isSelected = (marker: Marker): boolean => marker.type === "pin" && marker.selected;
+
+export const isStop = (pin: Pin): boolean => pin.stopNumber !== undefined;

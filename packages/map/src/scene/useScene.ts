@@ -9,12 +9,13 @@ import {
   useSyncExternalStore,
 } from "react";
 import { Dimensions } from "react-native";
-import { fitting, revealing } from "../camera/framing";
-import { Pilot, withOverscan } from "../camera/Pilot";
-import { type Viewport, visibleBox } from "../camera/projection";
+import { revealing } from "../camera/framing";
+import { MARKER_OVERSCAN, Pilot } from "../camera/Pilot";
+import { type Viewport, visibleBox, widened } from "../camera/projection";
 import type { Background, MapViewProps, Pin } from "../types";
 import type { Marker } from "./markers";
 import { PinIndex } from "./PinIndex";
+import { opening, pinsUnder } from "./taps";
 
 /** All that a renderer draws, and what it calls when the user acts. */
 export interface Scene {
@@ -40,41 +41,41 @@ export function useScene(props: Omit<MapViewProps, "ref">, ref: MapViewProps["re
   const index = useMemo(() => new PinIndex(pins), [pins]);
   const selected = useMemo(() => pins.find((pin) => pin.id === selectedId), [pins, selectedId]);
   const markers = useMemo(
-    () => index.markersIn(withOverscan(viewport), selected),
+    () => index.markersIn(widened(viewport, MARKER_OVERSCAN), selected),
     [index, viewport, selected],
   );
 
   // The handlers below never change, so that a marker is drawn again only when it differs.
-  const latest = useRef({ props, index });
+  const latest = useRef(props);
   useLayoutEffect(() => {
-    latest.current = { props, index };
+    latest.current = props;
   });
 
   useImperativeHandle(ref, () => pilot, [pilot]);
   useLayoutEffect(() => pilot.cover({ top, bottom }), [pilot, top, bottom]);
   useEffect(() => {
     pilot.observe({
-      onRest: (at) => latest.current.props.onCameraRest?.(at.camera, visibleBox(at)),
-      onGrab: () => latest.current.props.onUserMove?.(),
+      onRest: (at) => latest.current.onCameraRest?.(at.camera, visibleBox(at)),
+      onGrab: () => latest.current.onUserMove?.(),
     });
   }, [pilot]);
 
   const press = useCallback(
     (marker: Marker) => {
-      const { props, index } = latest.current;
+      const props = latest.current;
       if (marker.type === "cluster") {
         props.onUserMove?.();
-        return pilot.frame(fitting(marker.tally.box, index.openingZoom(marker)));
+        return pilot.frame(opening(marker));
       }
       pilot.frame(revealing(marker));
-      props.onPressPins?.(index.pinsUnder(marker, pilot.camera().zoom).map((pin) => pin.id));
+      props.onPressPins?.(pinsUnder(marker, props.pins, pilot.camera().zoom).map((pin) => pin.id));
     },
     [pilot],
   );
-  const pressBackground = useCallback(() => latest.current.props.onPressBackground?.(), []);
+  const pressBackground = useCallback(() => latest.current.onPressBackground?.(), []);
   const reported = useRef<Background>(null);
   const reportBackground = useCallback((background: Background) => {
-    if (background !== reported.current) latest.current.props.onBackgroundChange?.(background);
+    if (background !== reported.current) latest.current.onBackgroundChange?.(background);
     reported.current = background;
   }, []);
 

@@ -1,0 +1,38 @@
+import type { Box } from "@statue-hunt/core/geo/types";
+import Supercluster, { type PointFeature } from "supercluster";
+import type { Pin } from "../types";
+import { groupMarker, type Marker, pinMarker } from "./markers";
+
+/** Pins closer than this many points would cover each other. */
+export const CLUSTER_RADIUS = 48;
+
+export type PinFeature = PointFeature<{ pin: Pin }>;
+
+/** The clusters at one whole zoom. A filter then pays for the zoom in view, not for all nineteen. */
+export class ClusterLevel {
+  private readonly clusters: Supercluster<{ pin: Pin }, object>;
+  private readonly made = new Map<Pin | number, Marker>();
+  private readonly zoom: number;
+
+  constructor(features: PinFeature[], zoom: number) {
+    this.zoom = zoom;
+    this.clusters = new Supercluster({ radius: CLUSTER_RADIUS, minZoom: zoom, maxZoom: zoom });
+    this.clusters.load(features);
+  }
+
+  /** The same marker is always the same object, which lets React skip it during a pan. */
+  markersIn(box: Box): Marker[] {
+    return this.clusters.getClusters(box, this.zoom).map(({ properties, geometry }) => {
+      const id = "pin" in properties ? properties.pin : properties.cluster_id;
+      const marker = this.made.get(id) ?? this.make(id, geometry.coordinates);
+      this.made.set(id, marker);
+      return marker;
+    });
+  }
+
+  private make(id: Pin | number, [lon = 0, lat = 0]: number[]): Marker {
+    if (typeof id !== "number") return pinMarker(id);
+    const pins = this.clusters.getLeaves(id, Infinity).map((leaf) => leaf.properties.pin);
+    return groupMarker(pins, { lat, lon }, this.zoom);
+  }
+}
