@@ -69,8 +69,12 @@ export function useWatchPosition(): void {
   }, [inFront]);
 }
 
+let asking: Promise<PositionAccess> | undefined;
+
+/** Callers share one prompt: iOS would answer only the last of them. */
 export async function askForPosition(): Promise<PositionAccess> {
-  const access = await position.ask();
+  asking ??= position.ask().finally(() => (asking = undefined));
+  const access = await asking;
   onAccess(access);
   resetWatch();
   return access;

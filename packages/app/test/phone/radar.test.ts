@@ -1,9 +1,7 @@
 import { offsetPoint } from "@statue-hunt/core/geo/sphere";
-import { router } from "expo-router";
-import { act } from "expo-router/testing-library";
 import { Linking, Platform, StyleSheet } from "react-native";
 import { statueById } from "@/catalogue/statues";
-import { freshFix } from "@/stores/position";
+import { askForPosition, freshFix } from "@/stores/position";
 import { launch, open, screen, tap, wait } from "../support/app";
 import { setAppState } from "../support/fakes/appState";
 import { breakCamera, denyCamera, runningCameras } from "../support/fakes/camera";
@@ -11,7 +9,7 @@ import { takeHaptics } from "../support/fakes/haptics";
 import { isKeptAwake } from "../support/fakes/keepAwake";
 import {
   allowLocation,
-  delayWatches,
+  delaySystem,
   denyLocation,
   face,
   locationUse,
@@ -21,6 +19,7 @@ import {
   switchLocation,
 } from "../support/fakes/location";
 import { holdPhone } from "../support/motionSensors";
+import { storedRecords } from "../support/records";
 
 const worm = statueById.get("chief-worm");
 const PROMPT = "You're here! Mark as found";
@@ -104,13 +103,16 @@ describe("pointing the way", () => {
 });
 
 describe("arriving", () => {
-  test("check 8: at 10 m the prompt shows with the spot, and opens the find", async () => {
+  test("check 8: at 10 m the prompt shows with the spot, and logs the find", async () => {
     const app = await openRadar(100);
     expect(shows(PROMPT)).toBe(false);
     await moveTo(north(10));
     expect(screen.getByText(worm.spot)).toBeVisible();
     await tap(PROMPT);
     expect(app.getPathname()).toBe("/statue/chief-worm/log");
+    await tap("Save");
+    expect(screen.getByText("You're here! Edit my find")).toBeVisible();
+    expect((await storedRecords()).finds[worm.id].foundWithinMetres).toBeCloseTo(10);
   });
 
   test("the prompt holds through jitter, and buzzes once", async () => {
@@ -239,9 +241,14 @@ describe("without a usable position", () => {
     expect(screen.getByText("100 m")).toBeVisible();
   });
 
-  test("it asks by itself, once", async () => {
+  test("it asks by itself, and shares the prompt with anyone else who asks", async () => {
     refuseLocationPrompt();
+    const answerPrompt = delaySystem();
     await open(radarOf(worm));
+    expect(locationUse().prompts).toBe(1);
+    const asked = askForPosition();
+    await answerPrompt();
+    expect(await asked).toBe("denied");
     expect(screen.getByText("Location permission is off")).toBeVisible();
     expect(locationUse()).toMatchObject({ prompts: 1, positionWatches: 0, headingWatches: 0 });
   });
@@ -275,7 +282,9 @@ describe("without a usable position", () => {
     });
     await face(40);
     expect([shows("Waiting for GPS"), shows("10 m"), shows(PROMPT)]).toEqual([true, false, false]);
-    expect(freshFix()).toBeNull();
+    await tap("Mark as found");
+    await tap("Save");
+    expect((await storedRecords()).finds[worm.id].foundWithinMetres).toBeNull();
   });
 
   test("standing still keeps the fix, and losing the signal does not", async () => {
@@ -309,11 +318,7 @@ describe("saving the battery", () => {
 
   test.each([
     ["in a pocket", () => setAppState("background"), () => setAppState("active")],
-    [
-      "behind another screen",
-      () => act(() => router.push("/about/privacy")),
-      () => act(() => router.back()),
-    ],
+    ["behind Log Find", () => tap("Mark as found"), () => tap("Back")],
   ])("everything stops %s, and one of each returns", async (_, leave, comeBack) => {
     await openRadar(30);
     await tap("Camera view");
@@ -328,7 +333,7 @@ describe("saving the battery", () => {
   });
 
   test("watches that finish starting after the user has left are stopped", async () => {
-    const finishStarting = delayWatches();
+    const finishStarting = delaySystem();
     await openRadar(30);
     expect(running()).toEqual([1, 1, 0, 1]);
     await setAppState("background");

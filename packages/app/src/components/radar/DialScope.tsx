@@ -16,7 +16,7 @@ export function DialScope({ statue }: { statue: Statue }) {
     <View style={styles.scope}>
       <View
         onLayout={({ nativeEvent: { layout } }) =>
-          setDiameter(Math.min(layout.width, layout.height))
+          setDiameter(Math.max(SMALLEST_DIAL, Math.min(layout.width, layout.height)))
         }
         style={styles.room}
       >

@@ -10,6 +10,7 @@ jest.mock("expo-location", () => ({
   async requestForegroundPermissionsAsync() {
     if (mockPhone.status === "undetermined") {
       mockPhone.prompts++;
+      await mockPhone.starting;
       mockPhone.status = mockPhone.answer;
     }
     return mockPermission();
@@ -96,8 +97,8 @@ export function loseSignal() {
 export const face = (bearing, { accuracy = 3, declination = 0, trueHeading = bearing } = {}) =>
   emit(mockPhone.headingWatches, { trueHeading, magHeading: bearing - declination, accuracy });
 
-/** New watches run, but their promises wait until the returned function is called. */
-export function delayWatches() {
+/** Prompts stay open, and new watches run but do not resolve, until the returned function is called. */
+export function delaySystem() {
   let release;
   mockPhone.starting = new Promise((resolve) => (release = resolve));
   return () => act(async () => release());
