@@ -72,6 +72,18 @@ test("crossing a wide road to the promenade is announced", () => {
   ]);
 });
 
+test("a short name straight ahead goes unsaid, unless the stop is there", () => {
+  const ways = [
+    first,
+    street("Small Square", "0,100 0,150"),
+    street("First Street", "0,150 0,300"),
+  ];
+  expect(directions(ways, start, stopAt([0, 300]))).toEqual([
+    "Head north along First Street, 300 m",
+  ]);
+  expect(directions(ways, start, stopAt([0, 145])).at(-1)).toBe("Continue onto Small Square, 45 m");
+});
+
 test("flights with a landing between them are one set of steps", () => {
   const ways = [
     first,

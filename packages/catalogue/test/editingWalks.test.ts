@@ -1,10 +1,8 @@
-import { afterEach, beforeEach, describe, expect, test } from "bun:test";
-import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { beforeEach, describe, expect, test } from "bun:test";
 import { join } from "node:path";
 import { readDataFolder } from "../src/output/dataFolder";
 import { runRouteCommand } from "../src/route/runRouteCommand";
-import { updateData } from "../src/updateData";
+import { catalogueDrafts } from "./support/draftCatalogue";
 import { grid } from "./support/streets";
 
 const WALK = "content/walks/veszprem.yaml";
@@ -34,39 +32,36 @@ const GUARD = "  - statue: veszprem-erno-guard\n";
 // Made-up streets over the middle of Veszprém, so close together that every pin is near one.
 const STREETS = { type: "FeatureCollection", features: grid(50, 20, { lat: 47.092, lon: 17.9 }) };
 
-let root;
+const newDraft = catalogueDrafts();
+let draft;
 beforeEach(() => {
-  root = mkdtempSync(join(tmpdir(), "walks-"));
-  for (const folder of ["content", "data"])
-    cpSync(join(import.meta.dir, "..", folder), join(root, folder), { recursive: true });
-  writeFileSync(join(root, WALK), WRITTEN);
+  draft = newDraft();
+  draft.write(WALK, WRITTEN);
 });
-afterEach(() => rmSync(root, { recursive: true }));
 
 function edit(file, before, after) {
-  const text = readFileSync(join(root, file), "utf8");
-  expect(text).toMatch(before);
-  writeFileSync(join(root, file), text.replace(before, after));
+  expect(draft.read(file)).toMatch(before);
+  draft.write(file, draft.read(file).replace(before, after));
 }
 
 function route(streets, ...walkIds) {
-  writeFileSync(join(root, "streets.geojson"), streets);
-  return runRouteCommand(root, join(root, "streets.geojson"), walkIds);
+  draft.write("streets.geojson", streets);
+  return runRouteCommand(draft.root, join(draft.root, "streets.geojson"), walkIds);
 }
 
 async function expectRefusal(run, cause) {
-  const before = readDataFolder(root);
+  const before = readDataFolder(draft.root);
   const { ok, lines } = await run();
   expect(lines.join("\n")).toMatch(cause);
   expect(ok).toBe(false);
-  const after = readDataFolder(root);
+  const after = readDataFolder(draft.root);
   for (const files of [before, after]) files.delete("streets.geojson");
   expect(after).toEqual(before);
 }
 
 describe("the catalogue check", () => {
   beforeEach(() => route(JSON.stringify(STREETS)));
-  const expectMistake = (cause) => expectRefusal(() => updateData(root, false), cause);
+  const expectMistake = (cause) => expectRefusal(draft.build, cause);
 
   test.each([
     ["a new via point", /( +- 47.*\n)/, "$1      - 47.0941, 17.9061\n", /not made for a via point/],
@@ -95,8 +90,8 @@ describe("the catalogue check", () => {
 
   test("needs no new route for new words", async () => {
     edit(WALK, /title: .*/, "title: Three Tenses");
-    expect((await updateData(root, false)).ok).toBe(true);
-    expect(readFileSync(join(root, "data/walks.json"), "utf8")).toContain("Three Tenses");
+    expect((await draft.build()).ok).toBe(true);
+    expect(draft.read("data/walks.json")).toContain("Three Tenses");
   });
 });
 
@@ -109,12 +104,12 @@ describe("the route command", () => {
       "Wrote content/routes/veszprem.yaml",
     ]);
     expect(ok).toBe(true);
-    expect(readFileSync(join(root, "data/walks.json"), "utf8")).toMatch(/along (Row|Column) \d/);
-    expect((await updateData(root, true)).ok).toBe(true);
+    expect(draft.read("data/walks.json")).toMatch(/along (Row|Column) \d/);
+    expect((await draft.check()).ok).toBe(true);
   });
 
   test("gives the same route from an export with a byte order mark, points and heights", async () => {
-    const written = () => readFileSync(join(root, "content/routes/veszprem.yaml"), "utf8");
+    const written = () => draft.read("content/routes/veszprem.yaml");
     await route(streets);
     const clean = written();
     const features = STREETS.features.map(({ properties, geometry }) => ({
@@ -144,5 +139,8 @@ describe("the route command", () => {
   );
 
   test("refuses a file that is not there", () =>
-    expectRefusal(() => runRouteCommand(root, join(root, "none"), []), /cannot be read/));
+    expectRefusal(
+      () => runRouteCommand(draft.root, join(draft.root, "none"), []),
+      /cannot be read/,
+    ));
 });

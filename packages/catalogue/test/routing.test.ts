@@ -87,7 +87,7 @@ describe("reaching a stop", () => {
   });
 });
 
-test("on a grid, any stops are joined by the shortest way, with sound distances", () => {
+test("on a grid, any stops are joined by the shortest way, with sound distances", async () => {
   const ways = grid(4, 100);
   const block = fc.integer({ min: 0, max: 4 }).map((index) => index * 100);
   const corners = fc.uniqueArray(fc.tuple(block, block), {
@@ -95,7 +95,7 @@ test("on a grid, any stops are joined by the shortest way, with sound distances"
     maxLength: 5,
     selector: String,
   });
-  fc.assert(
+  await fc.assert(
     fc.property(corners, (points) => {
       const walk = walkOn(ways, ...points.map((point) => stopAt(point)));
       expectSoundDistances(walk);

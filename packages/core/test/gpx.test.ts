@@ -63,9 +63,9 @@ test("a stolen stop keeps its number and says that it has gone", () => {
   expect(waypoints[1].properties).toMatchObject({ name: "2. Főkukac", desc: "Removed/Stolen" });
 });
 
-test("a title stays text, whatever it holds", () => {
+test("a title stays text, whatever it holds", async () => {
   const markup = fc.constantFrom("</name>", "&amp;", "]]>", "<!--", '"', "🐛", "ő");
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(fc.oneof(markup, fc.string())), (parts) => {
       const title = parts.join("");
       const { waypoints } = exported({ tank: { ...tank, title: `\u0000${title}\u001b` } });

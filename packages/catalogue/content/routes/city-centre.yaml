@@ -417,6 +417,12 @@ legs:
           - 47.498235, 19.047471
           - 47.498162, 19.047225
           - 47.497836, 19.047214
+          - 47.497658, 19.047305
+      - manoeuvre: straight
+        text: Continue onto Belgrád rakpart
+        street: Belgrád rakpart
+        line:
+          - 47.497658, 19.047305
           - 47.497503, 19.047380
           - 47.497372, 19.047457
     stepsBack:
@@ -473,6 +479,11 @@ legs:
           - 47.496756, 19.049950
           - 47.497060, 19.050701
           - 47.497151, 19.050679
+          - 47.497176, 19.050894
+      - manoeuvre: straight
+        text: Continue onto Harmincad utca
+        street: Harmincad utca
+        line:
           - 47.497176, 19.050894
           - 47.497314, 19.050862
           - 47.497394, 19.051501

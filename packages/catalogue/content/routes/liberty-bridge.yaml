@@ -1,7 +1,7 @@
 # Written by `npm run catalogue -- route`. To change the way, add via points to the walk.
 # Worked out from map data © OpenStreetMap contributors, ODbL 1.0.
 madeFor:
-  - lisa-simpson at 47.484656, 19.059268
+  - lisa-simpson at 47.484656, 19.059268, seen from 47.484640, 19.059160
   - franz-joseph at 47.486266, 19.055722
   - yoda at 47.483473, 19.053841
   - swinging-vuk at 47.489123, 19.046878
@@ -13,11 +13,7 @@ legs:
         text: Head north-west along Salkaházi Sára rakpart
         street: Salkaházi Sára rakpart
         line:
-          - 47.484678, 19.059284
-          - 47.484649, 19.059370
-          - 47.484598, 19.059359
-          - 47.484595, 19.059278
-          - 47.484606, 19.059203
+          - 47.484638, 19.059157
           - 47.485160, 19.058409
           - 47.485813, 19.057658
           - 47.485798, 19.057631
@@ -27,7 +23,6 @@ legs:
           - 47.486545, 19.056875
           - 47.486585, 19.056827
           - 47.486560, 19.056784
-          - 47.486574, 19.056768
           - 47.486589, 19.056752
           - 47.486636, 19.056843
           - 47.486748, 19.056714

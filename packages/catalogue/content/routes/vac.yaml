@@ -80,3 +80,7 @@ legs:
         text: Head south-east along Köztársaság út
         street: Köztársaság út
         afterMetres: 0
+      - manoeuvre: straight
+        text: Continue onto Március 15. tér
+        street: Március 15. tér
+        afterMetres: 468

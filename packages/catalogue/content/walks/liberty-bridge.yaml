@@ -12,6 +12,7 @@ startsAt: The riverside at the south corner of Corvinus University, by Fővám t
 endsAt: The Buda foot of Elisabeth Bridge
 stops:
   - statue: lisa-simpson
+    standAt: 47.484640, 19.059160 # On the promenade
     story: >
       Lisa appears as she does in the episode where she plays Joan of Arc. The first cast, at
       Jászai Mari tér, was stolen in 2020; this one has stood at the stake since June 2024.

@@ -15,7 +15,7 @@ interface Surface {
   effort: number;
 }
 
-export interface Network {
+interface Network {
   /** Where a walker stands to be at a point, or null when no way is within reach. */
   join(point: XY, how: Pick<Waypoint, "reachMetres" | "isPin">): XY | null;
   /** The easiest way through joined points, in order. */

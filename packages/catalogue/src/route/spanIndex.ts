@@ -1,14 +1,14 @@
 import Flatbush from "flatbush";
 import { gap, nearestOn, type Span, type XY } from "./plane";
 
-export interface Nearby<S> {
+interface Nearby<S> {
   span: S;
   /** The point of the span that is nearest. */
   at: XY;
   metres: number;
 }
 
-export type SpanSearch<S> = (point: XY, withinMetres: number) => Nearby<S>[];
+type SpanSearch<S> = (point: XY, withinMetres: number) => Nearby<S>[];
 
 export function indexSpans<S extends Span>(spans: S[]): SpanSearch<S> {
   if (spans.length === 0) return () => [];

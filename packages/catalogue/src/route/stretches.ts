@@ -53,9 +53,14 @@ function joinAlike(stretches: Stretch[]): Stretch[] {
 }
 
 /** Under 1 for a stretch that is too short to mention. */
-function weightOf(stretch: Stretch, before: Stretch | undefined): number {
+function weightOf(stretch: Stretch, before?: Stretch, after?: Stretch): number {
+  // The street that a statue is in matters even for a short way.
+  const namesStop = !after && stretch.street !== null;
   const goesOn =
-    stretch.ground === "level" && before?.ground === "level" && isStraightOn(before, stretch);
+    !namesStop &&
+    stretch.ground === "level" &&
+    before?.ground === "level" &&
+    isStraightOn(before, stretch);
   const needed = goesOn ? STRAIGHT_ON_METRES : WORTH_SAYING_METRES[stretch.ground];
   return lengthOf(stretch.pieces) / needed;
 }
@@ -82,7 +87,7 @@ export function stretchesOf(pieces: Piece[]): Stretch[] {
   while (stretches.length > 1) {
     const weighed = stretches.map((stretch, index) => ({
       stretch,
-      weight: weightOf(stretch, stretches[index - 1]),
+      weight: weightOf(stretch, stretches[index - 1], stretches[index + 1]),
     }));
     const least = lowest(weighed, ({ weight }) => weight);
     if (!least || least.weight >= 1) break;

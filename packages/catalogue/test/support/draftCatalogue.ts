@@ -22,6 +22,7 @@ export function catalogueDrafts() {
       writeFileSync(join(root, file), contents);
     };
     return {
+      root,
       read,
       write,
       edit(file, from, to) {

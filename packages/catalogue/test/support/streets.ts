@@ -7,7 +7,7 @@ import { waypointsOf } from "../../src/walks/waypoints";
 const ORIGIN = { lat: 47.5, lon: 19.04 };
 export const at = ([east, north], origin = ORIGIN) => offsetPoint(origin, east, north);
 
-export const way = (properties, corners, origin) => ({
+const way = (properties, corners, origin) => ({
   properties,
   geometry: { type: "LineString", coordinates: corners.map((xy) => toLonLat(at(xy, origin))) },
 });
