@@ -5,7 +5,7 @@ import sirv from "sirv";
 import {
   TILES_PATH,
   TILES_SERVED_PATH,
-} from "../../packages/app/src/services/tileSource/ownServer";
+} from "../../packages/core/src/geo/ownTileServer";
 import { HASHED_FILE } from "./site";
 import { sendTile, type TileFolder } from "./tileFolder";
 

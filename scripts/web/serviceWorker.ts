@@ -4,6 +4,7 @@
 import { PrecacheController, PrecacheRoute } from "workbox-precaching";
 import { NavigationRoute, registerRoute } from "workbox-routing";
 import { NetworkOnly } from "workbox-strategies";
+import { TILES_SERVED_PATH } from "../../packages/core/src/geo/ownTileServer";
 
 declare const self: ServiceWorkerGlobalScope;
 declare const BUILD: { id: string; files: { url: string; revision: string | null }[] };
@@ -34,6 +35,11 @@ registerRoute(new PrecacheRoute(precache));
 registerRoute(
   ({ sameOrigin, url }) => sameOrigin && /^\/(_expo|assets)\//.test(url.pathname),
   async ({ request }) => (await caches.match(request, { ignoreVary: true })) ?? fetch(request),
+);
+
+// The page would log a failure as an error. With no answer, it keeps the last one that it had.
+registerRoute(TILES_SERVED_PATH, ({ request }) =>
+  fetch(request).catch(() => new Response(null, { status: 204 })),
 );
 
 async function dropOldBuilds() {

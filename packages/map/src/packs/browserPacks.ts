@@ -1,6 +1,6 @@
 import type { Region } from "@statue-hunt/core/catalogue/types";
-import { type Tile, tilesCovering } from "@statue-hunt/core/geo/tiles";
-import { fetchTile } from "./tileCache";
+import { tilesCovering } from "@statue-hunt/core/geo/tiles";
+import { fetchTile, tileUrl } from "./tileCache";
 import { type Pack, PackError, type PackManager } from "./types";
 
 const CACHE_PREFIX = "map-pack/";
@@ -30,9 +30,6 @@ async function keepTile(cache: Cache, url: string, signal: AbortSignal): Promise
 
 /** One cache of tiles for each region, filled from the user's own tile server. */
 export function browserPacks(urlTemplate: string): PackManager {
-  const urlOf = ({ z, x, y }: Tile) =>
-    urlTemplate.replace("{z}", `${z}`).replace("{x}", `${x}`).replace("{y}", `${y}`);
-
   async function fill(region: Region, onProgress: (pack: Pack) => void, signal: AbortSignal) {
     const cache = await caches.open(CACHE_PREFIX + region.id);
     const save = (pack: Pack) =>
@@ -45,7 +42,7 @@ export function browserPacks(urlTemplate: string): PackManager {
       const batch = tiles.slice(done, done + PARALLEL_REQUESTS);
       const results = await Promise.allSettled(
         batch.map(async (tile) => {
-          const size = await keepTile(cache, urlOf(tile), signal);
+          const size = await keepTile(cache, tileUrl(urlTemplate, tile), signal);
           bytes += size ?? 0;
           hasStreets ||= size !== null && tile.z === region.zooms[1];
         }),

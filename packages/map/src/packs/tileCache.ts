@@ -1,4 +1,8 @@
+import type { Tile } from "@statue-hunt/core/geo/tiles";
 import { PackError } from "./types";
+
+export const tileUrl = (template: string, { z, x, y }: Tile): string =>
+  template.replace("{z}", `${z}`).replace("{x}", `${x}`).replace("{y}", `${y}`);
 
 /** Null for a tile that the server does not have. */
 export async function fetchTile(url: string, signal?: AbortSignal): Promise<ArrayBuffer | null> {

@@ -1,2 +1,5 @@
-/** A phone app is installed already. */
+// A phone app is installed already.
+
 export function installApp(): void {}
+
+export function installUnlessMapIsFirst(): void {}

@@ -15,7 +15,12 @@ beforeEach(() => {
   mockState = { isConnected: true, isInternetReachable: true };
 });
 
-export async function setOnline(online) {
+/** A change that sends no event, as when the app is suspended. */
+export function setOnlineUnheard(online) {
   mockState = { isConnected: online, isInternetReachable: online };
+}
+
+export async function setOnline(online) {
+  setOnlineUnheard(online);
   await act(async () => mockListeners.forEach((listener) => listener(mockState)));
 }

@@ -1,0 +1,129 @@
+import AxeBuilder from "@axe-core/playwright";
+import { button, open, openTab, tap, text } from "../support/app";
+import { storedRecords } from "../support/records";
+import { cutNetwork, installed, restoreNetwork, test } from "../support/site";
+import { expect } from "../support/test";
+import { waterShare } from "../support/tiles";
+
+const banner = (page) => text(page, "Map tiles unavailable offline");
+const downloaded = (page) => text(page, /^Downloaded · \d/);
+const downloadedRegions = async (page) => (await storedRecords(page)).settings.downloadedRegions;
+
+async function expectStreets(page) {
+  await expect.poll(() => waterShare(page)).toBeGreaterThan(0.25);
+  await expect(banner(page)).toBeHidden();
+}
+
+async function expectGrid(page) {
+  await expect(banner(page)).toBeVisible();
+  await expect.poll(() => waterShare(page)).toBeLessThan(0.1);
+}
+
+/** Drags the map and lets go at rest, so that it does not glide on. */
+async function panNorth(page, points) {
+  await page.mouse.move(8, 270);
+  await page.mouse.down();
+  await page.mouse.move(8, 270 + points, { steps: 8 });
+  await page.mouse.move(8, 270 + points, { steps: 8 });
+  await page.mouse.up();
+}
+
+async function downloadBudapest(page) {
+  await open(page, "/offline-maps");
+  await tap(page, "Download Budapest map");
+  await expect(downloaded(page)).toBeVisible();
+}
+
+test("check 11: offline, streets show inside a downloaded region and the grid outside it", async ({
+  page,
+  context,
+  site,
+}) => {
+  await open(page, "/more");
+  await tap(page, /^Download offline map/);
+  await tap(page, "Download Budapest map");
+  await expect(downloaded(page)).toBeVisible();
+  await installed(page);
+
+  // No map has been drawn yet, so every tile from here on comes from the pack.
+  await cutNetwork(context, site);
+  await page.goto("/");
+  await expect(text(page, "Offline")).toBeVisible();
+  await expectStreets(page);
+  await panNorth(page, 250);
+  await expect
+    .poll(async () => (await storedRecords(page)).settings.mapCamera?.lat)
+    .toBeGreaterThan(47.51);
+  await expectStreets(page);
+
+  await expect(async () => {
+    await panNorth(page, 300);
+    await expect(banner(page)).toBeVisible({ timeout: 1000 });
+  }).toPass();
+  await expectGrid(page);
+
+  await restoreNetwork(context, site);
+  await expectStreets(page);
+});
+
+test("the map offers its region, and Retry fetches only what a failure left out", async ({
+  page,
+  site,
+}) => {
+  await open(page, "/");
+  await expect(text(page, "Budapest offline map")).toBeVisible();
+  await expectStreets(page);
+  site.hangsUpOn = (path) => path.startsWith("/tiles/14/");
+  await tap(page, "Download Budapest map");
+  await expect(text(page, /^Failed at \d+%\. Check your connection\.$/)).toBeVisible();
+
+  await page.goto("/offline-maps");
+  await expect(text(page, /^Paused at \d+%/)).toBeVisible();
+  await tap(page, "Resume Budapest map");
+  await expect(button(page, "Retry Budapest map")).toBeVisible();
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+
+  Object.assign(site, { hangsUpOn: () => false, answered: [] });
+  await tap(page, "Retry Budapest map");
+  await expect(downloaded(page)).toBeVisible();
+  const zooms = site.answered.flatMap((path) => /^\/tiles\/(\d+)/.exec(path)?.[1] ?? []);
+  expect(new Set(zooms)).toEqual(new Set(["14"]));
+  await expect.poll(() => downloadedRegions(page)).toEqual(["budapest"]);
+
+  await tap(page, "Remove Budapest map");
+  await tap(page, "Remove");
+  await expect(button(page, "Download Budapest map")).toBeVisible();
+  expect(await page.evaluate(() => caches.match("/tiles/0/0/0.pbf"))).toBeUndefined();
+});
+
+test("a region that the tile server lacks is not called downloaded", async ({ page }) => {
+  await open(page, "/offline-maps");
+  await tap(page, "Download Veszprém map");
+  await expect(text(page, "Failed. Your tile server has no streets here.")).toBeVisible();
+  await expect(text(page, "0 kB used")).toBeVisible();
+});
+
+test("a map that the browser has dropped is offered again", async ({ page }) => {
+  await downloadBudapest(page);
+  await expect.poll(() => downloadedRegions(page)).toEqual(["budapest"]);
+  await page.evaluate(() => caches.delete("map-pack/budapest"));
+  await page.reload();
+  await expect(button(page, "Download Budapest map")).toBeVisible();
+  await expect.poll(() => downloadedRegions(page)).toEqual([]);
+});
+
+test("served without tiles, the same build keeps its maps and says why there are no more", async ({
+  page,
+  site,
+}) => {
+  await downloadBudapest(page);
+  await site.stop();
+  await site.start({ tiles: false });
+  await page.reload();
+  await expect(text(page, "Downloads are unavailable")).toBeVisible();
+  await expect(text(page, "Unavailable: no tile server").first()).toBeVisible();
+  await expect(button(page, /^Download /)).toHaveCount(0);
+  await tap(page, "Back");
+  await openTab(page, "Map");
+  await expectStreets(page);
+});
