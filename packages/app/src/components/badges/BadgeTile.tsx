@@ -1,4 +1,4 @@
-import type { badgeProgress } from "@statue-hunt/core/badges/progress";
+import type { BadgeProgress } from "@statue-hunt/core/badges/progress";
 import type { Badge } from "@statue-hunt/core/catalogue/types";
 import { StyleSheet, View } from "react-native";
 import { formatDay } from "@/components/finds/formatDay";
@@ -12,7 +12,7 @@ import { Medal } from "./Medal";
 interface BadgeTileProps {
   badge: Badge;
   earnedAt: string | undefined;
-  progress: ReturnType<typeof badgeProgress>;
+  progress: BadgeProgress;
   width: number;
 }
 

@@ -4,11 +4,11 @@ import { countOf } from "@statue-hunt/core/wording";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { statueById } from "@/catalogue/statues";
+import { GonePill } from "@/components/statue/GonePill";
 import { StatuePicture } from "@/components/statue/StatuePicture";
 import { Copy } from "@/components/ui/Copy";
 import { Figure } from "@/components/ui/Figure";
 import { Icon } from "@/components/ui/Icon";
-import { Pill } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Row";
 import { Tappable } from "@/components/ui/Tappable";
 import { corner, space } from "@/theme/measures";
@@ -47,7 +47,7 @@ export const FindTile = memo(function FindTile({ find, width, onOpen }: FindTile
         <Figure icon="calendar-outline" text={day} />
         {cover && <Figure icon="camera-outline" text={`${find.photos.length}`} />}
       </Row>
-      {statue && !isInPlace(statue) && <Pill text="Removed/Stolen" />}
+      {statue && !isInPlace(statue) && <GonePill />}
     </Tappable>
   );
 });

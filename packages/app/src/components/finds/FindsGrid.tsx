@@ -1,9 +1,9 @@
 import { newestFirst } from "@statue-hunt/core/records/findOrder";
 import type { Find, FindsByStatue } from "@statue-hunt/core/records/schema";
-import { router } from "expo-router";
 import { useCallback, useMemo, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { statueById } from "@/catalogue/statues";
+import { openStatue } from "@/components/statue/openStatue";
 import { Copy } from "@/components/ui/Copy";
 import { pageStyles } from "@/components/ui/Page";
 import { Row } from "@/components/ui/Row";
@@ -42,7 +42,7 @@ export function FindsGrid({ finds }: { finds: FindsByStatue }) {
 
   const open = useCallback((find: Find) => {
     if (isArchived(find)) setReadingId(find.statueId);
-    else router.push(`/statue/${find.statueId}`);
+    else openStatue(find.statueId);
   }, []);
 
   const renderLine = ({ item }: { item: Line }) =>

@@ -56,7 +56,11 @@ export function Onboarding() {
 
   return (
     <Modal statusBarTranslucent navigationBarTranslucent aria-label="Welcome" onRequestClose={back}>
-      <View style={[styles.frame, { backgroundColor, paddingTop: top, paddingBottom: bottom }]}>
+      {/* The frame takes the browser's first focus, which would otherwise ring Skip. */}
+      <View
+        tabIndex={-1}
+        style={[styles.frame, { backgroundColor, paddingTop: top, paddingBottom: bottom }]}
+      >
         <Row style={[pageStyles.column, styles.bar]}>
           {index > 0 && <IconButton icon="arrow-back" label="Previous" onPress={back} />}
           <Grow />
@@ -64,21 +68,23 @@ export function Onboarding() {
         </Row>
         <Page tabIndex={0} contentContainerStyle={styles.scroll}>
           <View {...swipe.panHandlers} aria-live="polite" style={styles.card}>
-            {card.picture}
-            <Copy role="heading" kind="title" style={styles.title}>
-              {card.title}
-            </Copy>
-            <Copy colour="inkSoft" style={styles.text}>
-              {card.text}
-            </Copy>
-            {index === LAST && (
-              <Copy colour="inkQuiet" style={styles.centred}>
-                Next, we ask for your location, to show how far each statue is. You can say no.
+            <View style={styles.picture}>{card.picture}</View>
+            <View style={styles.words}>
+              <Copy role="heading" kind="title" style={styles.centred}>
+                {card.title}
               </Copy>
-            )}
+              <Copy colour="inkSoft" style={styles.text}>
+                {card.text}
+              </Copy>
+            </View>
           </View>
         </Page>
         <View style={pageStyles.column}>
+          {index === LAST && (
+            <Copy kind="caption" colour="inkQuiet" style={styles.centred}>
+              Next, we ask for your location, to show how far each statue is.
+            </Copy>
+          )}
           <Dots count={CARDS.length} current={index} />
           <Button
             title={index === LAST ? "Continue" : "Next"}
@@ -93,11 +99,13 @@ export function Onboarding() {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1 },
+  frame: { flex: 1, outlineStyle: "solid", outlineWidth: 0 },
   bar: { padding: space.xs },
   scroll: { flexGrow: 1, paddingBottom: space.lg },
-  card: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: space.md },
-  title: { marginTop: space.xl, textAlign: "center" },
+  card: { flexGrow: 1, gap: space.xl },
+  picture: { flexGrow: 1, alignItems: "center", justifyContent: "flex-end" },
+  // The same share for each card's words keeps its picture from jumping.
+  words: { minHeight: "45%", gap: space.md },
   text: { ...typeScale.field, lineHeight: 24, textAlign: "center" },
   centred: { textAlign: "center" },
   onwards: { minHeight: size.floating },

@@ -7,9 +7,9 @@ import { corner, lift, space } from "@/theme/measures";
 import { usePalette } from "@/theme/usePalette";
 
 const FAN = [
-  { id: "balloon-dog", size: 104, rotate: "-10deg", zIndex: 0 },
-  { id: "diver", size: 144, rotate: "0deg", zIndex: 1 },
-  { id: "checkered-eared-rabbit", size: 104, rotate: "10deg", zIndex: 0 },
+  { id: "balloon-dog", size: 84, rotate: "-10deg", zIndex: 0 },
+  { id: "diver", size: 128, rotate: "0deg", zIndex: 1 },
+  { id: "checkered-eared-rabbit", size: 84, rotate: "10deg", zIndex: 0 },
 ];
 
 /** Three of the catalogue's pictures, held like a hand of cards. */
@@ -35,21 +35,21 @@ export function Roundel({ icon }: { icon: IconName }) {
   const backgroundColor = usePalette().accentWash;
   return (
     <View style={[styles.roundel, { backgroundColor }]}>
-      <Icon name={icon} size={72} colour="accentInk" />
+      <Icon name={icon} size={64} colour="accentInk" />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   held: {
-    marginHorizontal: -space.xl,
+    marginHorizontal: -space.md,
     borderWidth: space.xs,
     borderRadius: corner.lg + space.xs,
     ...lift.floating,
   },
   roundel: {
-    width: 152,
-    height: 152,
+    width: 136,
+    height: 136,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: corner.round,

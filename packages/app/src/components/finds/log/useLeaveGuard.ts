@@ -1,12 +1,13 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect } from "react";
-import { Platform } from "react-native";
 import { dialogs } from "@/services/dialogs";
+import { useBrowserBack } from "./useBrowserBack";
 
 /** Asks before unsaved changes are left by any way back. Whoever does leave drops the draft. */
 export function useLeaveGuard(unsaved: boolean, discard: () => Promise<void>): void {
   const navigation = useNavigation();
+  useBrowserBack(unsaved, discard);
 
   usePreventRemove(unsaved, async ({ data: { action } }) => {
     const agreed = await dialogs.confirm({
@@ -16,13 +17,9 @@ export function useLeaveGuard(unsaved: boolean, discard: () => Promise<void>): v
       no: "Keep editing",
       destructive: true,
     });
-    if (agreed) {
-      await discard();
-      navigation.dispatch(action);
-    } else if (Platform.OS === "web" && action.type === "RESET") {
-      // The browser's own Back has already changed the address.
-      history.forward();
-    }
+    if (!agreed) return;
+    await discard();
+    navigation.dispatch(action);
   });
 
   // Not on unmount, which also happens when Android closes the app behind the picker.

@@ -1,0 +1,3 @@
+import type { UseBrowserBack } from "./types";
+
+export const useBrowserBack: UseBrowserBack = () => {};
