@@ -22,14 +22,19 @@ const anyRows = fc
       photos: fc.option(fc.nat(3), { freq: 3 }),
     }),
   )
-  .map((rows) => rows.map((row, index) => ({ ...row, id: `s${index}`, found: row.photos !== null })));
+  .map((rows) =>
+    rows.map((row, index) => ({ ...row, id: `s${index}`, found: row.photos !== null })),
+  );
 
 const huntOf = (rows) => ({
   statues: rows.filter(({ status }) => status !== "ARCHIVED"),
   finds: Object.fromEntries(
     rows
       .filter(({ found }) => found)
-      .map(({ id, photos }) => [id, findOf({ statueId: id, photos: Array(photos).fill(photoOf(id, 1)) })]),
+      .map(({ id, photos }) => [
+        id,
+        findOf({ statueId: id, photos: Array(photos).fill(photoOf(id, 1)) }),
+      ]),
   ),
   walks: {},
   outlines: [],
@@ -40,15 +45,25 @@ test("a badge is due exactly when the plain reading of its rule says so", () =>
     fc.property(anyRows, fc.integer({ min: 1, max: 6 }), (rows, threshold) => {
       const active = rows.filter(({ status }) => status === "ACTIVE");
       const rules = [
-        [{ id: "finds", kind: "FINDS", threshold }, active.filter(({ found }) => found).length >= threshold],
-        [{ id: "photos", kind: "PHOTOS", threshold }, rows.reduce((sum, row) => sum + row.photos, 0) >= threshold],
+        [
+          { id: "finds", kind: "FINDS", threshold },
+          active.filter(({ found }) => found).length >= threshold,
+        ],
+        [
+          { id: "photos", kind: "PHOTOS", threshold },
+          rows.reduce((sum, row) => sum + row.photos, 0) >= threshold,
+        ],
         ...CATEGORIES.map((category) => {
           const wanted = active.filter((row) => row.category === category);
           const badge = { id: category, kind: "CATEGORY_COMPLETE", threshold, category };
           return [badge, wanted.length > 0 && wanted.every(({ found }) => found)];
         }),
       ];
-      const due = badgesDue(rules.map(([badge]) => badge), {}, huntOf(rows));
+      const due = badgesDue(
+        rules.map(([badge]) => badge),
+        {},
+        huntOf(rows),
+      );
       expect(due).toEqual(rules.filter(([, isDue]) => isDue).map(([badge]) => badge));
     }),
     seeded,
@@ -58,7 +73,8 @@ test("each find counts in exactly one total", () =>
   fc.assert(
     fc.property(anyRows, (rows) => {
       const { finds, statues } = huntOf(rows);
-      const count = (...statuses) => rows.filter((row) => row.found && statuses.includes(row.status)).length;
+      const count = (...statuses) =>
+        rows.filter((row) => row.found && statuses.includes(row.status)).length;
       expect(totalsOf(finds, statues)).toMatchObject({
         found: count("ACTIVE"),
         noLongerInPlace: count("REMOVED", "STOLEN"),
@@ -70,7 +86,14 @@ test("each find counts in exactly one total", () =>
   ));
 
 test("progress reads as a line, and stops at the threshold", () => {
-  const hunt = huntOf(Array.from({ length: 7 }, (_, n) => ({ id: `s${n}`, status: "ACTIVE", found: true, photos: 1 })));
+  const hunt = huntOf(
+    Array.from({ length: 7 }, (_, n) => ({
+      id: `s${n}`,
+      status: "ACTIVE",
+      found: true,
+      photos: 1,
+    })),
+  );
   const lineOf = (kind, threshold) => badgeProgress({ kind, threshold }, hunt).line;
   expect([lineOf("FINDS", 10), lineOf("PHOTOS", 1), lineOf("WALKS", 3)]).toEqual([
     "7/10 statues",
@@ -82,7 +105,9 @@ test("progress reads as a line, and stops at the threshold", () => {
 test("over any saves and deletes, a badge is announced once and keeps its date", () =>
   fc.assert(
     fc.property(
-      fc.array(fc.tuple(fc.constantFrom(...idsOf(STATUES)), fc.constantFrom("save", "photo", "delete"))),
+      fc.array(
+        fc.tuple(fc.constantFrom(...idsOf(STATUES)), fc.constantFrom("save", "photo", "delete")),
+      ),
       async (acts) => {
         const { book } = await launch(new MemoryDevice());
         const announced = [];
@@ -90,7 +115,10 @@ test("over any saves and deletes, a badge is announced once and keeps its date",
           book.device.minutes++;
           const held = book.records.badges;
           const photos = act === "photo" ? [await stage(book, id)] : [];
-          const change = act === "delete" ? commit(book, () => deleteFind(book, id)) : save(book, id, { photos });
+          const change =
+            act === "delete"
+              ? commit(book, () => deleteFind(book, id))
+              : save(book, id, { photos });
           announced.push(...idsOf(await change));
           expect(book.records.badges).toMatchObject(held);
         }
@@ -116,7 +144,13 @@ test("a crash after the last find of a walk is healed at the next launch, walk f
 test("a catalogue change can complete a category, and can't take that back", async () => {
   const device = new MemoryDevice();
   await save((await launch(device)).book, "worm");
-  const frogStolen = STATUES.map((each) => (each.id === "frog" ? { ...each, status: "STOLEN" } : each));
-  expect(idsOf((await launch(device, catalogueOf(frogStolen, 2))).awarded)).toEqual(["fairy-tales"]);
-  expect((await launch(device, catalogueOf(STATUES, 3))).book.badges.get("fairy-tales")).toBeDefined();
+  const frogStolen = STATUES.map((each) =>
+    each.id === "frog" ? { ...each, status: "STOLEN" } : each,
+  );
+  expect(idsOf((await launch(device, catalogueOf(frogStolen, 2))).awarded)).toEqual([
+    "fairy-tales",
+  ]);
+  expect(
+    (await launch(device, catalogueOf(STATUES, 3))).book.badges.get("fairy-tales"),
+  ).toBeDefined();
 });

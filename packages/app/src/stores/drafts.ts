@@ -4,15 +4,12 @@ import { logbook } from "@/storage/logbook";
 
 // A draft is a safety net under the editor, so trouble with one never gets in the user's way.
 
-/** Leaves out photos that another tab has deleted since. */
 export const loadDraft = (statueId: string): Promise<Draft | null> =>
   logbook
-    .transact(async () => {
-      const draft = logbook.drafts.get(statueId);
-      return draft
-        ? { ...draft, photos: await drafts.photosOnDevice(logbook, draft.photos) }
-        : null;
-    }, [logbook.drafts.keyOf(statueId)])
+    .transact(
+      () => drafts.resumeDraft(logbook, statueId),
+      [logbook.drafts.keyOf(statueId), logbook.finds.keyOf(statueId)],
+    )
     .catch(() => null);
 
 /** The newest of the drafts that were there at launch or have been kept since. */

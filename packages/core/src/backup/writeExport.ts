@@ -21,6 +21,8 @@ async function describe(book: Logbook): Promise<Manifest> {
   const finds = book.finds.rows;
   const claimed = pathsIn([...finds, ...book.drafts.rows]);
   const onDevice = await book.device.photos.list();
+  // A loose file is on its way out, unless a damaged record may hold it.
+  const isLeaving = (path: string) => book.damage.length === 0 && book.looseFiles.get(path);
   const damaged = [...book.setAsides.rows, ...book.setAsides.damage, ...book.damage];
   return {
     kind: EXPORT_KIND,
@@ -31,7 +33,7 @@ async function describe(book: Logbook): Promise<Manifest> {
     badges: book.badges.rows,
     settings: book.records.settings,
     damaged: damaged.map(({ key, text }) => ({ key, text: text ?? "" })),
-    unclaimedPhotos: onDevice.filter((path) => !claimed.has(path) && !book.looseFiles.get(path)),
+    unclaimedPhotos: onDevice.filter((path) => !claimed.has(path) && !isLeaving(path)),
   };
 }
 

@@ -35,10 +35,10 @@ export const findSchema = z.object({
   photos: z.array(photoSchema),
 });
 
-/** What the editor holds. It may break the rules that Save checks. */
+/** What the editor holds. It may break the rules that Save checks. `opened` is the find it began from. */
 export const draftSchema = findSchema
   .pick({ statueId: true, note: true, photos: true, updatedAt: true })
-  .extend({ foundAt: z.string() });
+  .extend({ foundAt: z.string(), opened: findSchema.nullable().optional() });
 
 export const walkProgressSchema = z.object({
   walkId: catalogueId,

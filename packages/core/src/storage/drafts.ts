@@ -1,3 +1,4 @@
+import { mergeEdit } from "../records/merge";
 import { type Draft, type Photo, PHOTO_FOLDER } from "../records/schema";
 import type { Logbook } from "./Logbook";
 import { markLoose, sweepLooseFiles } from "./looseFiles";
@@ -16,6 +17,15 @@ export async function stagePhoto(book: Logbook, { uri, ...details }: NewPhoto): 
 export async function photosOnDevice(book: Logbook, photos: readonly Photo[]): Promise<Photo[]> {
   const sizes = await Promise.all(photos.map(({ fileUri }) => book.device.photos.sizeOf(fileUri)));
   return photos.filter((_, index) => sizes[index] !== null);
+}
+
+/** The draft, brought up to date with what a restore or another tab has done to its find since. */
+export async function resumeDraft(book: Logbook, statueId: string): Promise<Draft | null> {
+  const draft = book.drafts.get(statueId);
+  if (!draft) return null;
+  const stored = book.finds.get(statueId);
+  const edit = draft.opened === undefined ? draft : mergeEdit(draft, draft.opened, stored);
+  return { ...draft, ...edit, photos: await photosOnDevice(book, edit.photos) };
 }
 
 export const newestDraft = (book: Logbook): Draft | null =>

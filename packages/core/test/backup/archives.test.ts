@@ -5,26 +5,31 @@ import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { LIMITS } from "../../src/backup/limits";
 import { openExport } from "../../src/backup/openExport";
 import { Refusal } from "../../src/storage/Refusal";
+import { readFormatOne } from "../support/formatOne";
 import { exportOf, restoreInto, sourceOf } from "../support/hunter";
 import { catalogueOf, deviceWith, launch, MemoryDevice } from "../support/memoryDevice";
-import { findOf, recordsIn, storedEntries } from "../support/records";
+import { findOf, storedEntries } from "../support/records";
 
 const fixture = (path) => new Uint8Array(readFileSync(`${import.meta.dir}/../fixtures/${path}`));
-const storedPairs = Object.entries(JSON.parse(strFromU8(fixture("format-1/stored.json"))));
-const expected = recordsIn(storedPairs);
-const photoPaths = Object.values(expected.finds).flatMap(({ photos }) => photos.map((each) => each.fileUri));
-const original = fixture("format-1/export.zip");
+const {
+  entries: storedPairs,
+  records: expected,
+  photos,
+  zip: original,
+} = readFormatOne(`${import.meta.dir}/../..`);
+const photoPaths = [...photos.keys()];
 const files = unzipSync(original);
 const json = strFromU8(files["records.json"]);
 
 const withJson = (text) => zipSync({ ...files, "records.json": strToU8(text) });
 const withFields = (fields) => withJson(JSON.stringify({ ...JSON.parse(json), ...fields }));
 const noBadges = { ...catalogueOf(), badges: [] };
-const newPhone = async () => (await launch(deviceWith(storedEntries({ settings: {} })), noBadges)).book;
+const newPhone = async () =>
+  (await launch(deviceWith(storedEntries({ settings: {} })), noBadges)).book;
 
 function expectFormatOne({ records, device }) {
   expect(records).toEqual(expected);
-  expect(device.files).toEqual(new Map(photoPaths.map((path) => [path, fixture(`format-1/${path}`)])));
+  expect(device.files).toEqual(photos);
 }
 
 test("data stored in format 1 opens unchanged", async () => {
@@ -62,7 +67,10 @@ describe("a refusal names the cause and changes nothing", () => {
   const huge = new Uint8Array(LIMITS.photoBytes + 1);
   const lastPhotoAt = Buffer.from(original).lastIndexOf(Buffer.from([0xff, 0xd9]));
   const manyFinds = Array.from({ length: LIMITS.finds + 1 }, (_, n) => findOf(`s${n}`));
-  const manyFiles = Array.from({ length: LIMITS.entries + 1 }, (_, n) => [`f${n}`, new Uint8Array()]);
+  const manyFiles = Array.from({ length: LIMITS.entries + 1 }, (_, n) => [
+    `f${n}`,
+    new Uint8Array(),
+  ]);
 
   test.each([
     ["an empty file", new Uint8Array(), "not an export"],
@@ -88,7 +96,11 @@ describe("a refusal names the cause and changes nothing", () => {
     ["an oversized photo", zipSync({ ...files, [photoPaths[0]]: huge }), "over the limit of 20 MB"],
     ["an entry larger than it says", understated(zipSync({ "records.json": huge })), "is damaged"],
     ["too many finds", withFields({ finds: manyFinds }), "at most 2000 finds"],
-    ["too many files", zipSync(Object.fromEntries(manyFiles), { level: 0 }), "more than 50000 files"],
+    [
+      "too many files",
+      zipSync(Object.fromEntries(manyFiles), { level: 0 }),
+      "more than 50000 files",
+    ],
   ])("%s", async (_name, zip, cause) => {
     const book = await newPhone();
     const before = book.device.copy();
@@ -101,9 +113,14 @@ test("an oversized file is refused unread, and a preview reads no photo", async 
   const unreadable = { size: LIMITS.archiveBytes + 1, read: () => expect.unreachable() };
   await expect(openExport(unreadable)).rejects.toThrow("over the limit of 4.0 GB");
 
-  const source = sourceOf(zipSync({ ...files, [photoPaths[0]]: new Uint8Array(5e6) }, { level: 0 }));
+  const source = sourceOf(
+    zipSync({ ...files, [photoPaths[0]]: new Uint8Array(5e6) }, { level: 0 }),
+  );
   let bytesRead = 0;
-  await openExport({ ...source, read: (start, length) => ((bytesRead += length), source.read(start, length)) });
+  await openExport({
+    ...source,
+    read: (start, length) => ((bytesRead += length), source.read(start, length)),
+  });
   expect(bytesRead).toBeLessThan(100_000);
 });
 
@@ -119,12 +136,15 @@ test("whichever byte is wrong or last, nothing but true records and photos gets 
     fc.property(fc.constantFrom(...zips), fc.nat(), fc.boolean(), async (zip, place, isCut) => {
       const at = place % zip.length;
       const { book } = await launch(new MemoryDevice());
-      const outcome = await restoreInto(book, isCut ? zip.subarray(0, at) : flipped(zip, at)).catch((error) => error);
+      const outcome = await restoreInto(book, isCut ? zip.subarray(0, at) : flipped(zip, at)).catch(
+        (error) => error,
+      );
       if (outcome instanceof Error) {
         expect(outcome).toBeInstanceOf(Refusal);
         expect([book.finds.rows.length, book.device.files.size]).toEqual([0, 0]);
       }
-      for (const { photos, ...find } of book.finds.rows) expect(expected.finds[find.statueId]).toMatchObject(find);
+      for (const { photos: _, ...find } of book.finds.rows)
+        expect(expected.finds[find.statueId]).toMatchObject(find);
       for (const [path, bytes] of book.device.files) expect(bytes).toEqual(files[path]);
     }),
     { seed: 6, numRuns: 1500, unbiased: true },

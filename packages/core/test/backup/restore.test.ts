@@ -4,6 +4,7 @@ import { unzipSync, zipSync } from "fflate";
 import { describePlan } from "../../src/backup/describePlan";
 import { openExport } from "../../src/backup/openExport";
 import { changesNothing, planRestore } from "../../src/backup/planRestore";
+import { resumeDraft } from "../../src/storage/drafts";
 import { Refusal } from "../../src/storage/Refusal";
 import { exportOf, restoreInto, save, sourceOf } from "../support/hunter";
 import { bytesFor, deviceWith, launch, MemoryDevice } from "../support/memoryDevice";
@@ -26,13 +27,22 @@ const anyFind = (statueId, firstSerial) =>
   fc.record({
     note: fc.oneof(fc.constantFrom("", "Rainy", "Rainy day"), fc.string({ unit: "grapheme" })),
     foundAt: fc.constantFrom("2024-05-01", "2024-05-02"),
-    photos: fc.subarray([...Array(12).keys()].map((n) => photoOf(statueId, firstSerial + n)), { maxLength: 10 }),
+    photos: fc.subarray(
+      [...Array(12).keys()].map((n) => photoOf(statueId, firstSerial + n)),
+      { maxLength: 10 },
+    ),
     statueId: fc.constant(statueId),
   });
 const anyWalk = (walkId) =>
   fc
     .constantFrom(["NOT_STARTED", null], ["ACTIVE", null], ["ACTIVE", AT], ["COMPLETED", AT])
-    .map(([state, completedAt]) => ({ walkId, state, startedAt: AT, completedAt, skippedStopIds: [] }));
+    .map(([state, completedAt]) => ({
+      walkId,
+      state,
+      startedAt: AT,
+      completedAt,
+      skippedStopIds: [],
+    }));
 const someOf = (...items) =>
   fc.tuple(...items.map((item) => fc.option(item, { freq: 3 }))).map((all) => all.filter(Boolean));
 const activeIn = (walks) => Object.values(walks).filter(({ state }) => state === "ACTIVE");
@@ -67,7 +77,8 @@ test("a merge keeps every note, photo, badge and completion, and a second one ch
         for (const { statueId, note, photos } of Object.values(side.finds)) {
           expect(finds[statueId].note).toContain(note);
           expect(finds[statueId].photos).toEqual(expect.arrayContaining(photos));
-          for (const { fileUri } of photos) expect(book.device.files.get(fileUri)).toEqual(bytesFor(fileUri));
+          for (const { fileUri } of photos)
+            expect(book.device.files.get(fileUri)).toEqual(bytesFor(fileUri));
         }
         for (const { walkId, completedAt } of Object.values(side.walks)) {
           if (completedAt) expect(walks[walkId].completedAt).not.toBeNull();
@@ -105,6 +116,17 @@ test("the preview says what is new, and a merged find over the limits can still 
   expect(book.finds.get("worm").note).toEndWith("x\n\nThere");
 });
 
+test("a draft from before a restore resumes with what the restore added", async () => {
+  const book = await phoneWith({});
+  const draft = { statueId: "worm", foundAt: "2025-05-01", note: "Here", photos: [], opened: null };
+  await book.transact(() => book.drafts.put({ ...draft, updatedAt: AT }));
+  await restoreInto(book, wormExport);
+  expect(await resumeDraft(book, "worm")).toMatchObject({
+    note: "There\n\nHere",
+    photos: worm.photos,
+  });
+});
+
 test("two partial logs together earn a badge that neither had", async () => {
   const book = await phoneWith({ finds: [findOf("frog")] });
   expect((await restoreInto(book, wormExport)).map(({ id }) => id)).toEqual(["fairy-tales"]);
@@ -113,7 +135,9 @@ test("two partial logs together earn a badge that neither had", async () => {
 test("a photo taken out of the ZIP is announced, and the rest is restored", async () => {
   const { [worm.photos[0].fileUri]: _, ...rest } = unzipSync(wormExport);
   const { book } = await launch(new MemoryDevice());
-  expect((await preview(book, zipSync(rest))).text).toEndWith("Can't be restored: 1 missing photo.");
+  expect((await preview(book, zipSync(rest))).text).toEndWith(
+    "Can't be restored: 1 missing photo.",
+  );
   await restoreInto(book, zipSync(rest));
   expect(book.finds.get("worm").photos).toEqual(worm.photos.slice(1));
 });

@@ -45,7 +45,14 @@ const catalogueAt = (version) =>
 async function edit(book, { statueId, note, keep, add }) {
   const photos = (book.finds.get(statueId)?.photos ?? []).slice(0, keep);
   for (let count = 0; count < add; count++) photos.push(await stage(book, statueId));
-  const draft = { statueId, foundAt: "2025-05-01", note, photos, updatedAt: book.nowIso() };
+  const draft = {
+    statueId,
+    foundAt: "2025-05-01",
+    note,
+    photos,
+    opened: null,
+    updatedAt: book.nowIso(),
+  };
   await book.transact(() => book.drafts.put(draft), [book.drafts.keyOf(statueId)]);
   return { note, photos };
 }
@@ -183,5 +190,4 @@ test(`${HISTORIES} histories survive a fault at every step of their last act`, a
     }
   }
   for (const count of Object.values(faultsByAct)) expect(count).toBeGreaterThan(300);
-  if (process.env.SHOW) console.log(faultsByAct);
 }, 300_000);

@@ -32,7 +32,8 @@ describe("the rules of a find", () => {
     expect(calendarDay(new Date(2025, 11, 31, 23, 55))).toBe("2025-12-31");
     expect(dayProblem("2025-05-04", "2025-05-04")).toBeNull();
     expect(dayProblem("2025-05-05", "2025-05-04")).toContain("future");
-    for (const day of ["", "2025-02-30", "4/5/2025"]) expect(dayProblem(day, "2025-05-04")).toContain("Choose");
+    for (const day of ["", "2025-02-30", "4/5/2025"])
+      expect(dayProblem(day, "2025-05-04")).toContain("Choose");
   });
 
   test("Save holds to them, and to ten photos", async () => {
@@ -78,7 +79,9 @@ test("a full disk refuses a save in plain words, and still lets the user delete"
   for (const id of ["worm", "frog"]) await save(book, id, { photos: [await stage(book, id)] });
   fillDisk(book.device);
   const error = await save(book, "tank").catch((cause) => explain("Couldn't save", cause));
-  expect(error.message).toBe("Couldn't save. This device is out of space. Free some, then try again.");
+  expect(error.message).toBe(
+    "Couldn't save. This device is out of space. Free some, then try again.",
+  );
 
   await commit(book, () => deleteFind(book, "worm"));
   expect([book.finds.rows.length, book.device.files.size]).toEqual([1, 1]);
@@ -88,18 +91,22 @@ test("a full disk refuses a save in plain words, and still lets the user delete"
 
 test("nothing new is accepted while a deletion that the next launch would finish is pending", async () => {
   const book = await newBook();
-  const erasing = book.transact(() => eraseEverything(book, () => Promise.reject(new Error("Busy"))));
+  const erasing = book.transact(() =>
+    eraseEverything(book, () => Promise.reject(new Error("Busy"))),
+  );
   await expect(erasing).rejects.toThrow("Busy");
   await expect(save(book, "worm")).rejects.toThrow("Restart the app");
 });
 
 test("a crash while going back to an earlier walk never leaves two active", async () => {
   const book = await newBook();
-  const start = (id) => commit(book, () => putWalks(book, startWalk(book.walks.byId, id, book.nowIso())));
+  const start = (id) =>
+    commit(book, () => putWalks(book, startWalk(book.walks.byId, id, book.nowIso())));
   await start("quay");
   await start("square");
   let writes = 0;
-  book.device.intercept = (name, apply) => (name === "write" && writes++ ? Promise.reject(new Error("Killed")) : apply());
+  book.device.intercept = (name, apply) =>
+    name === "write" && writes++ ? Promise.reject(new Error("Killed")) : apply();
   await expect(start("quay")).rejects.toThrow("Killed");
   expect(book.walks.rows.map(({ state }) => state)).toEqual(["NOT_STARTED", "NOT_STARTED"]);
 });
@@ -136,6 +143,8 @@ describe("two tabs", () => {
     expect(device.files.has(staged.fileUri)).toBe(true);
     device.openTabs = 1;
     await launch(device);
-    await expect(save(first, "frog", { photos: [staged] })).rejects.toThrow("no longer on this device");
+    await expect(save(first, "frog", { photos: [staged] })).rejects.toThrow(
+      "no longer on this device",
+    );
   });
 });

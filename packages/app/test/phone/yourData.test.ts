@@ -1,0 +1,226 @@
+import { strFromU8, unzipSync } from "fflate";
+import { Image, Platform } from "react-native";
+import { readFormatOne } from "../../../core/test/support/formatOne";
+import { launch, open, screen, tap, type, wait } from "../support/app";
+import { answerDialog } from "../support/fakes/alerts";
+import { failStorage, stored } from "../support/fakes/asyncStorage";
+import { excludedUris } from "../support/fakes/backupExclusion";
+import { pickDocument } from "../support/fakes/documentPicker";
+import {
+  disk,
+  documentUri,
+  failDisk,
+  moveDocuments,
+  putFile,
+  storedPhotos,
+} from "../support/fakes/fileSystem";
+import { failSharing, shared } from "../support/fakes/sharing";
+import { choosePhotos, logFind, picture } from "../support/finds";
+import { storedRecords } from "../support/records";
+
+const formatOne = readFormatOne(`${__dirname}/../../../core`);
+const WORM_KEY = "hunt/find/chief-worm";
+const ONBOARDING = "Tiny statues, hidden in plain sight";
+
+function installFormatOne() {
+  for (const [key, text] of formatOne.entries) stored.set(key, text);
+  for (const [path, bytes] of formatOne.photos) putFile(documentUri(path), bytes);
+}
+
+const photoBytes = () => new Map(storedPhotos().map((path) => [path, disk.get(documentUri(path))]));
+const cachedFiles = () => [...disk.keys()].filter((uri) => uri.startsWith("file:///cache/"));
+
+async function exportData() {
+  await tap("Export my data");
+  await screen.findByText(/is saved somewhere other than this device/);
+  const { "records.json": json, ...photos } = unzipSync(shared.at(-1).bytes);
+  return { ...shared.at(-1), manifest: JSON.parse(strFromU8(json)), photos };
+}
+
+async function deleteAll() {
+  await tap("Delete all my data");
+  await answerDialog("Continue");
+  await answerDialog("Delete everything");
+  await wait();
+}
+
+async function restoreFrom(bytes) {
+  pickDocument(bytes);
+  await tap("Restore from export");
+  const { message } = await answerDialog("Restore");
+  await wait();
+  return message;
+}
+
+test("check 12: deleting all data leaves no record, photo or copy, and shows onboarding", async () => {
+  installFormatOne();
+  await open("/statue/kermit/log");
+  await choosePhotos([picture("left in a draft")]);
+  const app = await open("/more");
+  await exportData();
+  putFile("file:///cache/Camera/left-by-a-crash.jpg", [1]);
+
+  await tap("Delete all my data");
+  await answerDialog("Continue");
+  await answerDialog("Cancel");
+  expect(storedPhotos()).toHaveLength(4);
+
+  await deleteAll();
+  expect(await screen.findByText(ONBOARDING)).toBeVisible();
+  expect([...stored.keys(), ...disk.keys()]).toEqual([]);
+  await tap("Skip");
+  expect(app.getPathname()).toBe("/");
+});
+
+test("an interrupted deletion is finished at the next launch", async () => {
+  installFormatOne();
+  await open("/more");
+  failDisk((operation) => operation === "delete");
+  await deleteAll();
+  expect(screen.getByText(/Couldn't delete all your data/)).toBeVisible();
+  failDisk();
+  await launch("/finds");
+  expect(await screen.findByText(ONBOARDING)).toBeVisible();
+  expect([storedRecords().finds, disk.size]).toEqual([{}, 0]);
+});
+
+test("export, delete all and restore give back identical records and photo bytes", async () => {
+  installFormatOne();
+  await open("/statue/kermit");
+  await logFind({ note: "New", photos: [picture("a"), picture("b")] });
+  expect([...excludedUris]).toEqual(Platform.OS === "ios" ? [documentUri("photos")] : []);
+  await open("/more");
+  const before = { records: storedRecords(), photos: photoBytes() };
+  const { bytes, name, mimeType } = await exportData();
+  expect([name, mimeType]).toEqual([
+    expect.stringMatching(/^statue-hunt-.*\.zip$/),
+    "application/zip",
+  ]);
+  await deleteAll();
+
+  await open("/more");
+  expect(await restoreFrom(bytes)).toContain(
+    "New to this device: 4 finds, 5 photos, 2 walks, 3 badges.",
+  );
+  expect(screen.getByText("Your export has been restored.")).toBeVisible();
+  expect({ records: storedRecords(), photos: photoBytes() }).toEqual(before);
+
+  pickDocument(bytes);
+  await tap("Restore from export");
+  expect(await screen.findByText(/nothing that this device lacks/)).toBeVisible();
+  expect(cachedFiles()).toEqual([]);
+});
+
+test("a cut-off file, a full disk and a failed share each say so and change nothing", async () => {
+  await open("/more");
+  const before = new Map(stored);
+  pickDocument(formatOne.zip.subarray(0, 4000));
+  await tap("Restore from export");
+  expect(await screen.findByText(/incomplete or damaged/)).toBeVisible();
+
+  failDisk((operation) => operation === "write" && storedPhotos().length === 2);
+  await restoreFrom(formatOne.zip);
+  expect(screen.getByText(/Couldn't restore your data. This device is out of space/)).toBeVisible();
+
+  failDisk((operation) => operation === "write");
+  await tap("Export my data");
+  expect(
+    await screen.findByText(/Couldn't export your data. This device is out of space/),
+  ).toBeVisible();
+  expect([stored, disk.size, shared]).toEqual([before, 0, []]);
+
+  failDisk();
+  failSharing();
+  await tap("Export my data");
+  expect(await screen.findByText(/Couldn't hand the export to another app/)).toBeVisible();
+});
+
+test("photos show, export and delete after an update has moved the app's folder", async () => {
+  await open("/statue/kermit");
+  await logFind({ photos: [picture("a")] });
+  const [path] = storedPhotos();
+  moveDocuments("file:///moved/documents");
+
+  await open("/finds");
+  const shown = screen.UNSAFE_getAllByType(Image).map((image) => image.props.source.uri);
+  expect(shown).toContain(`file:///moved/documents/${path}`);
+  await open("/more");
+  expect((await exportData()).photos).toEqual(Object.fromEntries(photoBytes()));
+  await open("/statue/kermit/log");
+  await tap("Delete find");
+  await answerDialog("Delete");
+  await wait();
+  expect([...disk.keys()]).toEqual([]);
+});
+
+test("a truncated find is reported, kept aside and exported, and the others open", async () => {
+  installFormatOne();
+  const text = stored.get(WORM_KEY).slice(0, 120);
+  stored.set(WORM_KEY, text);
+  await launch("/more");
+  expect(screen.getByText(/1 record can't be read \(Chief Worm\)/)).toBeVisible();
+  await tap("Continue");
+
+  expect(screen.getByText(/1 damaged record/)).toBeVisible();
+  const { manifest, photos } = await exportData();
+  expect(manifest.damaged).toEqual([{ key: WORM_KEY, text }]);
+  expect(manifest.finds).toHaveLength(2);
+  expect(photos).toEqual(Object.fromEntries(formatOne.photos));
+});
+
+test("a failed read, or data from a newer version, gets a message and is left untouched", async () => {
+  installFormatOne();
+  failStorage((operation) => operation === "read");
+  await launch("/finds");
+  expect(screen.getByText("Couldn't read your finds")).toBeVisible();
+  expect([...stored]).toEqual(formatOne.entries);
+
+  failStorage((operation, key) => operation === "read" && key === WORM_KEY);
+  await tap("Try again");
+  await tap("Continue");
+  expect(screen.getByText("Sad Tank")).toBeVisible();
+  expect(stored.get(WORM_KEY)).toBe(new Map(formatOne.entries).get(WORM_KEY));
+
+  failStorage();
+  stored.set("hunt/schemaVersion", "2");
+  const before = new Map(stored);
+  await launch("/finds");
+  expect(screen.getByText(/saved by a newer version/)).toBeVisible();
+  expect([stored, photoBytes()]).toEqual([before, formatOne.photos]);
+});
+
+test("a full disk keeps the editor open and awards no badge, and Save works afterwards", async () => {
+  const app = await open("/statue/kermit/log");
+  await type("Note", "Not lost");
+  await choosePhotos([picture("a")]);
+  failStorage((operation, key) => operation === "write" && key.includes("/find/"));
+  await tap("Save");
+  expect(screen.getByText(/out of space/)).toBeVisible();
+  expect(app.getPathname()).toBe("/statue/kermit/log");
+  expect(storedRecords().badges).toEqual({});
+
+  failStorage();
+  await tap("Save");
+  expect(screen.getByText("Badge earned: First find")).toBeVisible();
+  expect(storedRecords().finds.kermit).toMatchObject({
+    note: "Not lost",
+    photos: [{ fileUri: storedPhotos()[0] }],
+  });
+});
+
+test("a new catalogue that renames one statue and drops another keeps both finds", async () => {
+  installFormatOne();
+  stored.set(WORM_KEY, stored.get(WORM_KEY).replace("Chief Worm", "Its earlier name"));
+  await launch("/finds");
+  expect(storedRecords().settings.catalogVersion).not.toBe(
+    formatOne.records.settings.catalogVersion,
+  );
+  expect([storedRecords().finds, photoBytes()]).toEqual([
+    formatOne.records.finds,
+    formatOne.photos,
+  ]);
+  expect(screen.getByText("Chief Worm")).toBeVisible();
+  expect(screen.getByText("Archived")).toBeVisible();
+  await tap(/^A dropped statue/);
+  expect(screen.getByText("Still mine")).toBeVisible();
+});

@@ -1,0 +1,16 @@
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
+import { recordsIn } from "./records";
+
+/** What the first release stored and exported, given the path of `packages/core`. */
+export function readFormatOne(corePackage) {
+  const read = (path) =>
+    new Uint8Array(readFileSync(join(corePackage, "test/fixtures/format-1", path)));
+  const entries = Object.entries(JSON.parse(Buffer.from(read("stored.json")).toString()));
+  const records = recordsIn(entries);
+  const paths = Object.values(records.finds).flatMap(({ photos }) =>
+    photos.map((photo) => photo.fileUri),
+  );
+  const photos = new Map(paths.map((path) => [path, read(path)]));
+  return { entries, records, photos, zip: read("export.zip") };
+}
