@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { dialogs } from "@/services/dialogs";
 import { clearLeftovers } from "@/storage/clearLeftovers";
 import { logbook } from "@/storage/logbook";
+import { restartScreens } from "@/stores/launch";
 import { commit, useRecords } from "@/stores/records";
 import { runJob } from "./job";
 
@@ -29,7 +30,8 @@ export const deleteData = (): Promise<void> =>
     await commit(FAILURE, async () => {
       await eraseEverything(logbook, clearLeftovers);
       useRecords.setState({ unsavedSettings: null });
-      router.navigate("/");
     });
+    router.navigate("/");
+    restartScreens();
     return null;
   });

@@ -3,6 +3,7 @@ import { openExport } from "@statue-hunt/core/backup/openExport";
 import { changesNothing, planRestore } from "@statue-hunt/core/backup/planRestore";
 import { restore } from "@statue-hunt/core/backup/restore";
 import type { ByteSource } from "@statue-hunt/core/backup/zipDirectory";
+import { formatDay } from "@/components/finds/formatDay";
 import { dialogs } from "@/services/dialogs";
 import { photoFiles } from "@/services/photoFiles";
 import { pickZip } from "@/services/zipPicker";
@@ -15,7 +16,7 @@ const FAILURE = "Couldn't restore your data";
 async function restoreFrom(source: ByteSource): Promise<string | null> {
   const file = await openExport(source);
   const plan = await logbook.transact(() => planRestore(logbook, file));
-  const message = describePlan(file.manifest, plan);
+  const message = describePlan(file.manifest, plan, formatDay(file.manifest.exportedAt));
   if (changesNothing(plan)) return message;
   if (!(await dialogs.confirm({ title: "Restore this export?", message, yes: "Restore" }))) {
     return null;

@@ -1,5 +1,5 @@
 import { catchUp, type Harm, inspect, setDamageAside } from "@statue-hunt/core/storage/launch";
-import { NewerDataRefusal } from "@statue-hunt/core/storage/Refusal";
+import { Refusal } from "@statue-hunt/core/storage/Refusal";
 import { create } from "zustand";
 import { photoFiles } from "@/services/photoFiles";
 import { share } from "@/services/share";
@@ -10,12 +10,19 @@ import { commit, publishRecords } from "./records";
 
 export type Launch =
   | { stage: "loading" | "ready" | "unreadable" }
-  | { stage: "newer"; message: string }
+  | { stage: "refused"; message: string }
   | { stage: "harmed"; harm: Harm };
 
-export const useLaunch = create<Launch>(() => ({ stage: "loading" }));
+export const useLaunch = create<{ launch: Launch; restarts: number }>(() => ({
+  launch: { stage: "loading" },
+  restarts: 0,
+}));
 
-const enter = (launch: Launch) => useLaunch.setState(launch, true);
+const enter = (launch: Launch) => useLaunch.setState({ launch });
+
+/** Builds every screen anew, so that none holds on to deleted data, such as where the map was. */
+export const restartScreens = (): void =>
+  useLaunch.setState(({ restarts }) => ({ restarts: restarts + 1 }));
 
 /** Housekeeping waits for nobody, and what fails is tried again at the next launch. */
 function openApp(): void {
@@ -32,8 +39,8 @@ export async function loadRecords(): Promise<void> {
     if (harm.damagedKeys.length + harm.photosWithoutRecords > 0) enter({ stage: "harmed", harm });
     else openApp();
   } catch (error) {
-    const isNewer = error instanceof NewerDataRefusal;
-    enter(isNewer ? { stage: "newer", message: error.message } : { stage: "unreadable" });
+    if (error instanceof Refusal) enter({ stage: "refused", message: error.message });
+    else enter({ stage: "unreadable" });
   }
 }
 

@@ -1,4 +1,3 @@
-import { calendarDay } from "../records/findRules";
 import { countOf } from "../wording";
 import type { Manifest } from "./manifest";
 import { changesNothing, type RestorePlan } from "./planRestore";
@@ -10,7 +9,7 @@ const listOf = (counts: Record<string, number>): string =>
     .join(", ");
 
 /** What the file holds and what restoring it would do, for the user to agree to. */
-export function describePlan(manifest: Manifest, plan: RestorePlan): string {
+export function describePlan(manifest: Manifest, plan: RestorePlan, exportDay: string): string {
   const holds = listOf({
     find: manifest.finds.length,
     photo: manifest.finds.reduce((sum, { photos }) => sum + photos.length, 0),
@@ -30,7 +29,7 @@ export function describePlan(manifest: Manifest, plan: RestorePlan): string {
     "unclaimed photo": manifest.unclaimedPhotos.length,
   });
   return [
-    `Exported on ${calendarDay(new Date(manifest.exportedAt))}: ${holds || "no records"}.`,
+    `Exported on ${exportDay}: ${holds || "no records"}.`,
     changesNothing(plan)
       ? "It holds nothing that this device lacks."
       : `New to this device: ${adds}. Nothing here is removed or overwritten.`,

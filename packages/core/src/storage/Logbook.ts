@@ -17,10 +17,13 @@ import {
   VERSION_KEY,
 } from "./format";
 import type { Catalogue, Device } from "./ports";
-import { NewerDataRefusal, Refusal } from "./Refusal";
+import { Refusal } from "./Refusal";
 import { type Damage, Table, type TableHost } from "./Table";
 
 export const SETTINGS_ID = "user";
+
+const NEWER_DATA =
+  "Your finds were saved by a newer version of this app. They have been left untouched. Update the app to open them.";
 
 /** Whoever has unreadable settings is no new user. */
 const RECOVERED_SETTINGS = { ...DEFAULT_SETTINGS, onboardingDone: true };
@@ -91,7 +94,7 @@ export class Logbook implements TableHost {
     const texts = await this.repository.read(keys);
     const version = texts.get(VERSION_KEY);
     if (version === null) throw new Error("The schema version could not be read");
-    if (Number(version) > SCHEMA_VERSION) throw new NewerDataRefusal();
+    if (Number(version) > SCHEMA_VERSION) throw new Refusal(NEWER_DATA);
     this.isStamped = Number(version) === SCHEMA_VERSION;
     this.isErasing = texts.has(ERASING_KEY);
     this.isBlank = texts.size === 0;

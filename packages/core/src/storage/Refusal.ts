@@ -1,14 +1,6 @@
 /** An error whose message is written for the user. */
 export class Refusal extends Error {}
 
-export class NewerDataRefusal extends Refusal {
-  constructor() {
-    super(
-      "Your finds were saved by a newer version of this app. They have been left untouched. Update the app to open them.",
-    );
-  }
-}
-
 // What browsers, SQLite, Android and iOS call a full disk.
 const NO_SPACE = /quota|disk is full|ENOSPC|no space|enough space|out of space/i;
 

@@ -20,7 +20,7 @@ async function phoneWith(records) {
 async function preview(book, zip) {
   const file = await openExport(sourceOf(zip));
   const plan = await book.transact(() => planRestore(book, file));
-  return { plan, text: describePlan(file.manifest, plan) };
+  return { plan, text: describePlan(file.manifest, plan, "4 May 2025") };
 }
 
 const anyFind = (statueId, firstSerial) =>
@@ -106,7 +106,7 @@ test("the preview says what is new, and a merged find over the limits can still 
     finds: [{ statueId: "worm", note: "x".repeat(2000), photos: photosOf("worm", 7, 7) }],
   });
   expect((await preview(book, wormExport)).text.split("\n\n")).toEqual([
-    "Exported on 2025-05-04: 1 find, 8 photos, 2 badges.",
+    "Exported on 4 May 2025: 1 find, 8 photos, 2 badges.",
     "New to this device: 6 photos, 1 note. Nothing here is removed or overwritten.",
     "Where a find has two different notes, both are kept.",
   ]);

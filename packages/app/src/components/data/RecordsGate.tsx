@@ -1,10 +1,10 @@
-import { type ReactNode, useEffect } from "react";
+import { Fragment, type ReactNode, useEffect } from "react";
 import { followOtherTabs, loadRecords, useLaunch } from "@/stores/launch";
 import { RecoveryScreen } from "./RecoveryScreen";
 
 /** Holds the app back until the records are read, so that nothing acts on an empty log. */
 export function RecordsGate({ children }: { children: ReactNode }) {
-  const launch = useLaunch();
+  const { launch, restarts } = useLaunch();
   useEffect(() => {
     const stop = followOtherTabs();
     void loadRecords();
@@ -12,5 +12,6 @@ export function RecordsGate({ children }: { children: ReactNode }) {
   }, []);
 
   if (launch.stage === "loading") return null;
-  return launch.stage === "ready" ? children : <RecoveryScreen launch={launch} />;
+  if (launch.stage !== "ready") return <RecoveryScreen launch={launch} />;
+  return <Fragment key={restarts}>{children}</Fragment>;
 }

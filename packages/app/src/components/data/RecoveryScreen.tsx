@@ -22,9 +22,9 @@ function describe({ damagedKeys, photosWithoutRecords }: Harm): string {
 }
 
 function Message({ launch }: { launch: Launch }) {
-  if (launch.stage === "newer") {
+  if (launch.stage === "refused") {
     return (
-      <EmptyState icon="arrow-up-circle-outline" title="Update the app" text={launch.message} />
+      <EmptyState icon="warning-outline" title="Can't open your finds" text={launch.message} />
     );
   }
   if (launch.stage === "harmed") {
@@ -51,7 +51,7 @@ function Message({ launch }: { launch: Launch }) {
 
 export function RecoveryScreen({ launch }: { launch: Launch }) {
   return (
-    <View style={[styles.screen, { backgroundColor: usePalette().page }]}>
+    <View role="main" style={[styles.screen, { backgroundColor: usePalette().page }]}>
       <TopBar title="Your data" />
       <Page>
         <Message launch={launch} />

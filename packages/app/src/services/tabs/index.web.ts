@@ -1,10 +1,16 @@
+import { Refusal } from "@statue-hunt/core/storage/Refusal";
 import type { WatchedTabs } from "./types";
 
 const WRITING = "hunt/writing";
 const OPEN_TAB = "hunt/open-tab";
 
 export const tabs: WatchedTabs = {
-  exclusively: async (task) => navigator.locks.request(WRITING, task),
+  async exclusively(task) {
+    if (!isSecureContext) {
+      throw new Refusal("A browser keeps finds safe only at an https address, or on localhost.");
+    }
+    return navigator.locks.request(WRITING, task);
+  },
 
   async isAlone() {
     const { held = [] } = await navigator.locks.query();
@@ -12,6 +18,7 @@ export const tabs: WatchedTabs = {
   },
 
   join(onWriteElsewhere) {
+    if (!isSecureContext) return () => {};
     const left = new AbortController();
     const untilLeft = new Promise((resolve) => left.signal.addEventListener("abort", resolve));
     void navigator.locks.request(OPEN_TAB, { mode: "shared" }, () => untilLeft);
