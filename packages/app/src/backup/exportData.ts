@@ -23,5 +23,6 @@ export const exportData = (): Promise<void> =>
     // The share sheet does not say whether the user saved the file or cancelled.
     const advice = `Check that ${name} is saved somewhere other than this device.`;
     if (!unreadablePhotos) return advice;
-    return `${countOf(unreadablePhotos, "photo")} could not be read and had to be left out. ${advice}`;
+    const leftOut = countOf(unreadablePhotos, "photo");
+    throw new Refusal(`${leftOut} could not be read and had to be left out. ${advice}`);
   });

@@ -2,8 +2,8 @@ import type { OnProgress } from "@statue-hunt/core/backup/writeExport";
 import { explain, Refusal } from "@statue-hunt/core/storage/Refusal";
 import { create } from "zustand";
 
-export interface Outcome {
-  tone: "plain" | "alarm";
+interface Outcome {
+  tone: "good" | "caution" | "alarm";
   text: string;
 }
 
@@ -37,9 +37,9 @@ export async function runJob(failure: string, work: () => Promise<string | null>
   if (useJob.getState().isRunning) return;
   useJob.setState({ isRunning: true, isCancelled: false, outcome: null });
   const outcome = await work().then(
-    (text): Outcome | null => (text ? { tone: "plain", text } : null),
+    (text): Outcome | null => (text ? { tone: "good", text } : null),
     (error): Outcome => ({
-      tone: useJob.getState().isCancelled ? "plain" : "alarm",
+      tone: useJob.getState().isCancelled ? "caution" : "alarm",
       text: explain(failure, error).message,
     }),
   );

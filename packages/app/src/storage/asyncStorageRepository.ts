@@ -1,5 +1,23 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { Repository } from "@statue-hunt/core/storage/ports";
+import { Platform } from "react-native";
+
+const IOS_INLINE_CHARACTERS = 1024;
+
+async function writeOnIos(key: string, text: string): Promise<void> {
+  const old = await AsyncStorage.getItem(key);
+  // A long value has a file of its own and a short one is in the manifest. When a value shrinks, its
+  // file goes first, so a crash would lose both versions. Trailing spaces keep it a file.
+  const hasFile = old !== null && old.length > IOS_INLINE_CHARACTERS;
+  try {
+    await AsyncStorage.setItem(key, hasFile ? text.padEnd(IOS_INLINE_CHARACTERS + 1) : text);
+  } catch (error) {
+    // A failed write stays in the library's memory, where it would be read as saved until a restart.
+    const undo = old === null ? AsyncStorage.removeItem(key) : AsyncStorage.setItem(key, old);
+    await undo.catch(() => {});
+    throw error;
+  }
+}
 
 /** One unreadable value fails a whole batch, so the rest are then read one by one. */
 async function readSingly(keys: readonly string[]) {
@@ -21,7 +39,8 @@ export const asyncStorageRepository: Repository = {
       () => readSingly(keys),
     );
   },
-  write: (key, text) => AsyncStorage.setItem(key, text),
+  write: (key, text) =>
+    Platform.OS === "ios" ? writeOnIos(key, text) : AsyncStorage.setItem(key, text),
   async remove(keys) {
     if (keys.length > 0) await AsyncStorage.multiRemove(keys);
   },

@@ -222,6 +222,36 @@ test("a full disk keeps the editor open and awards no badge, and Save works afte
   });
 });
 
+test("discarding an edit whose save failed keeps the photo that it removed", async () => {
+  installFormatOne();
+  await open("/statue/chief-worm");
+  await tap("Edit my find");
+  await tap("Remove photo 1");
+  failStorage((operation, key) => operation === "write" && key === WORM_KEY);
+  await tap("Save");
+  await tap("Back");
+  await answerDialog("Discard");
+  await wait();
+  expect(photoBytes()).toEqual(formatOne.photos);
+});
+
+test("on iOS a long find stays long enough to be replaced in one step", async () => {
+  seedRecords({ finds: [{ statueId: "kermit", note: "x".repeat(1500) }] });
+  await open("/statue/kermit/log");
+  await type("Note", "Short");
+  await tap("Save");
+  expect(stored.get("hunt/find/kermit").length > 1024).toBe(Platform.OS === "ios");
+  await open("/statue/kermit");
+  expect(screen.getByText("Short")).toBeVisible();
+});
+
+test("a launch clears the copies that a crash left in the caches", async () => {
+  for (const folder of ["ImagePicker", "DocumentPicker", "Outbox"])
+    putFile(`file:///cache/${folder}/copy`, [1]);
+  await open("/more");
+  expect(cachedFiles()).toEqual([]);
+});
+
 test("a new catalogue that renames one statue and drops another keeps both finds", async () => {
   installFormatOne();
   stored.set(WORM_KEY, stored.get(WORM_KEY).replace("Chief Worm", "Its earlier name"));

@@ -17,7 +17,7 @@ export const EXPORT_FORMAT = 1;
 export const NOT_AN_EXPORT =
   "This is not an export from this app. Choose the ZIP file that “Export my data” made.";
 
-const headerSchema = z.object({ kind: z.literal(EXPORT_KIND), format: z.number() });
+const headerSchema = z.object({ kind: z.literal(EXPORT_KIND), format: z.unknown() });
 
 const manifestSchema = headerSchema.extend({
   format: z.literal(EXPORT_FORMAT),
@@ -47,7 +47,7 @@ export function decodeManifest(bytes: Uint8Array): Manifest {
   const json = parseJson(bytes);
   const header = headerSchema.safeParse(json);
   if (!header.success) throw new Refusal(NOT_AN_EXPORT);
-  if (header.data.format > EXPORT_FORMAT) {
+  if (Number(header.data.format) > EXPORT_FORMAT) {
     throw new Refusal("This export is from a newer version of the app. Update the app first.");
   }
   const manifest = manifestSchema.safeParse(json);

@@ -4,7 +4,7 @@ import { CATEGORIES } from "../catalogue/kinds";
 export const MAX_NOTE_CHARACTERS = 2000;
 export const MAX_PHOTOS_PER_FIND = 10;
 
-export const instant = z.string().datetime();
+export const instant = z.string().datetime("Expected a UTC time like 2025-05-04T10:00:00Z");
 const catalogueId = z.string().regex(/^[\w-]{1,100}$/);
 
 export const PHOTO_FOLDER = "photos";
@@ -27,7 +27,7 @@ export const findSchema = z.object({
   /** Names the find after its statue has left the catalogue. */
   statueTitle: z.string(),
   /** A calendar day in the user's own time. */
-  foundAt: z.string().date(),
+  foundAt: z.string().date("Expected a day like 2025-05-04"),
   note: z.string(),
   createdAt: instant,
   updatedAt: instant,

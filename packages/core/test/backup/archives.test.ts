@@ -85,6 +85,7 @@ describe("a refusal names the cause and changes nothing", () => {
     ["a password", fixture("rezipped/password.zip"), "has a password"],
     ["bzip2", fixture("rezipped/bzip2.zip"), "unusual compression"],
     ["a newer format", withFields({ format: 2, finds: "new" }), "newer version"],
+    ["a format in quotes", withFields({ format: "1" }), "mistake at format"],
     ["broken JSON", withJson(json.slice(0, -5)), "not valid JSON"],
     ["a mistyped date", withJson(json.replace("2024-05-03", "03/05/2024")), "finds.1.foundAt"],
     ["a record's path out of the archive", withJson(json.replace('"photos/', '"../')), "fileUri"],

@@ -1,4 +1,5 @@
 import { countOf } from "@statue-hunt/core/wording";
+import { View } from "react-native";
 import { deleteData } from "@/backup/deleteData";
 import { exportData } from "@/backup/exportData";
 import { cancelJob, useJob } from "@/backup/job";
@@ -14,7 +15,12 @@ import { useRecords } from "@/stores/records";
 
 function JobStatus() {
   const { progress, outcome } = useJob();
-  if (outcome) return <Notice {...outcome} />;
+  if (outcome)
+    return (
+      <View role="status">
+        <Notice {...outcome} />
+      </View>
+    );
   if (!progress) return null;
   const { verb, done, total } = progress;
   return (
@@ -42,6 +48,7 @@ export function YourDataCard() {
       </Copy>
       {damagedCount > 0 && (
         <Notice
+          tone="caution"
           icon="warning-outline"
           text={`Kept aside and included in every export: ${countOf(damagedCount, "damaged record")}.`}
         />
