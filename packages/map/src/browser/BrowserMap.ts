@@ -20,10 +20,8 @@ import { ShapeLayer } from "./ShapeLayer";
 const TAP_SLOP = 6;
 const MOVING_KEYS = /^(Arrow.*|\+|-)$/;
 
-const prefersStillness = () => matchMedia("(prefers-reduced-motion: reduce)").matches;
-
 function gestures() {
-  const duration = prefersStillness() ? 0 : 200;
+  const duration = matchMedia("(prefers-reduced-motion: reduce)").matches ? 0 : 200;
   return [
     new DoubleClickZoom({ duration }),
     new DragPan(duration ? { kinetic: new Kinetic(-0.005, 0.05, 100) } : {}),
@@ -106,7 +104,7 @@ export class BrowserMap {
     const view = this.ol.getView();
     const center = centreOf(camera);
     view.cancelAnimations();
-    if (milliseconds > 0 && !prefersStillness())
+    if (milliseconds > 0)
       return view.animate({ center, zoom: camera.zoom, duration: milliseconds, easing: easeOut });
     view.setZoom(camera.zoom);
     view.setCenter(center);

@@ -20,6 +20,8 @@ const LONGEST_FLIGHT = 2000;
 
 /** Owns the camera, so that it follows the same rules on every renderer and outlives each. */
 export class Pilot implements MapHandle {
+  /** The system asks for reduced motion. */
+  private isStill = false;
   private live: Viewport;
   private drawn: Viewport;
   /** The app's last request, until the user takes over. */
@@ -78,7 +80,7 @@ export class Pilot implements MapHandle {
     const from = this.live.camera;
     const to = framing({ ...this.live, camera: this.heading() }, this.insets);
     const isNear = pointsApart(from, to, Math.min(from.zoom, to.zoom)) < LONGEST_FLIGHT;
-    this.go(to, isNear ? FLIGHT_MS : 0);
+    this.go(to, isNear && !this.isStill ? FLIGHT_MS : 0);
   }
 
   /** A hidden map has no size, and keeps its last one. */
@@ -95,6 +97,10 @@ export class Pilot implements MapHandle {
     this.insets = insets;
     if (grew && this.framing) this.frame(this.framing);
   }
+
+  setStill = (isStill: boolean) => {
+    this.isStill = isStill;
+  };
 
   grabbed = () => {
     this.framing = this.destination = null;

@@ -1,4 +1,5 @@
-import { useLayoutEffect, useMemo } from "react";
+import { useEffect, useLayoutEffect, useMemo } from "react";
+import { AccessibilityInfo } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 import {
   Easing,
@@ -16,7 +17,6 @@ const GLIDE_MS = 600;
 const GLIDE_SECONDS = GLIDE_MS / 1000 / 3;
 const DOUBLE_TAP_MS = 200;
 
-/** Reanimated skips the movement when the system asks for reduced motion. */
 function glide(pose: SharedValue<Pose>, to: Pose, duration: number, onRest: (pose: Pose) => void) {
   "worklet";
   pose.set(
@@ -53,6 +53,12 @@ export function useGridCamera({ pilot, viewport, pressBackground }: Scene, inter
     [moved],
   );
 
+  // Reanimated would turn the glide after a fling into a jump.
+  const isStill = useSharedValue(false);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then((is) => isStill.set(is));
+  }, [isStill]);
+
   const gestures = useMemo(() => {
     const pan = Gesture.Pan()
       .enabled(interactive)
@@ -60,7 +66,8 @@ export function useGridCamera({ pilot, viewport, pressBackground }: Scene, inter
       .onStart(() => scheduleOnRN(grabbed))
       .onChange(({ changeX, changeY }) => pose.set(dragged(pose.get(), changeX, changeY)))
       .onEnd(({ velocityX, velocityY }) => {
-        const to = dragged(pose.get(), velocityX * GLIDE_SECONDS, velocityY * GLIDE_SECONDS);
+        const seconds = isStill.get() ? 0 : GLIDE_SECONDS;
+        const to = dragged(pose.get(), velocityX * seconds, velocityY * seconds);
         glide(pose, to, GLIDE_MS, rested);
       });
     const pinch = Gesture.Pinch()
@@ -84,7 +91,7 @@ export function useGridCamera({ pilot, viewport, pressBackground }: Scene, inter
       .enabled(interactive)
       .onStart(() => scheduleOnRN(pressBackground));
     return { moves: Gesture.Simultaneous(pan, pinch), taps: Gesture.Exclusive(doubleTap, tap) };
-  }, [interactive, pose, width, height, grabbed, rested, pressBackground]);
+  }, [interactive, pose, isStill, width, height, grabbed, rested, pressBackground]);
 
   return { pose, ...gestures };
 }

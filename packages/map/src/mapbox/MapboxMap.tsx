@@ -1,7 +1,7 @@
 import { Camera as MapboxCamera, type MapState, MapView } from "@rnmapbox/maps";
 import { toLonLat } from "@statue-hunt/core/geo/sphere";
 import { type ComponentRef, useEffect, useRef, useState } from "react";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { MAX_ZOOM, MIN_ZOOM } from "../camera/projection";
 import { MapFooter } from "../parts/MapFooter";
 import type { RendererProps } from "../scene/useScene";
@@ -10,6 +10,9 @@ import { MAPBOX_COLOURS, MapboxContent } from "./MapboxContent";
 import { MAPBOX_STYLE_URL } from "./setup";
 
 const LOGO = { width: 92, height: 28, margin: 8 };
+
+/** Mapbox's own idle event also waits for tiles, which may never come. */
+const REST_AFTER_MS = 200;
 
 const stopAt = (camera: Camera) => ({ centerCoordinate: toLonLat(camera), zoomLevel: camera.zoom });
 
@@ -30,18 +33,20 @@ export function MapboxMap({ isLoaded, onLoaded, ...props }: MapboxMapProps) {
   const { pilot, viewport, pressBackground } = scene;
   const camera = useRef<ComponentRef<typeof MapboxCamera>>(null);
   const isGrabbed = useRef(false);
+  const restTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [start] = useState(() => stopAt(pilot.camera()));
   const bottom = (insets?.bottom ?? 0) + LOGO.margin;
 
   useEffect(() => {
     if (!isLoaded) return;
-    let prefersStillness = false;
-    void AccessibilityInfo.isReduceMotionEnabled().then((is) => (prefersStillness = is));
-    return pilot.attach((to, milliseconds) => {
-      const animationDuration = prefersStillness ? 0 : milliseconds;
+    const detach = pilot.attach((to, animationDuration) => {
       const animationMode = animationDuration > 0 ? "easeTo" : "none";
       camera.current?.setCamera({ ...stopAt(to), animationDuration, animationMode });
     });
+    return () => {
+      detach();
+      clearTimeout(restTimer.current);
+    };
   }, [pilot, isLoaded]);
 
   const onCameraChanged = (state: MapState) => {
@@ -49,6 +54,11 @@ export function MapboxMap({ isLoaded, onLoaded, ...props }: MapboxMapProps) {
     if (state.gestures.isGestureActive && !isGrabbed.current) pilot.grabbed();
     isGrabbed.current = state.gestures.isGestureActive;
     pilot.moved(cameraOf(state));
+    clearTimeout(restTimer.current);
+    restTimer.current = setTimeout(() => {
+      isGrabbed.current = false;
+      pilot.rested(pilot.camera());
+    }, REST_AFTER_MS);
   };
 
   return (
@@ -69,7 +79,7 @@ export function MapboxMap({ isLoaded, onLoaded, ...props }: MapboxMapProps) {
         attributionPosition={{ bottom, left: LOGO.margin + LOGO.width }}
         onDidFinishLoadingStyle={onLoaded}
         onCameraChanged={onCameraChanged}
-        onMapIdle={(state) => isLoaded && pilot.rested(cameraOf(state))}
+
         onPress={pressBackground}
       >
         <MapboxCamera

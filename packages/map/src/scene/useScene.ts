@@ -8,7 +8,7 @@ import {
   useState,
   useSyncExternalStore,
 } from "react";
-import { Dimensions } from "react-native";
+import { AccessibilityInfo, Dimensions } from "react-native";
 import { revealing } from "../camera/framing";
 import { MARKER_OVERSCAN, Pilot } from "../camera/Pilot";
 import { type Viewport, visibleBox, widened } from "../camera/projection";
@@ -58,6 +58,12 @@ export function useScene(props: Omit<MapViewProps, "ref">, ref: MapViewProps["re
       onRest: (at) => latest.current.onCameraRest?.(at.camera, visibleBox(at)),
       onGrab: () => latest.current.onUserMove?.(),
     });
+  }, [pilot]);
+
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(pilot.setStill);
+    const watch = AccessibilityInfo.addEventListener("reduceMotionChanged", pilot.setStill);
+    return () => watch.remove();
   }, [pilot]);
 
   const press = useCallback(

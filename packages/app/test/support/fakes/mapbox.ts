@@ -59,7 +59,6 @@ jest.mock("@rnmapbox/maps", () => {
 function mockMove(events, center, zoom, isGestureActive) {
   const properties = { center, zoom, heading: 0, pitch: 0 };
   events.current.onCameraChanged({ properties, gestures: { isGestureActive } });
-  events.current.onMapIdle({ properties, gestures: { isGestureActive: false } });
 }
 
 beforeEach(() => {
@@ -67,7 +66,8 @@ beforeEach(() => {
   mockMapbox.styleLoads = true;
 });
 
-/** Drags the newest Mapbox map to a camera, as a finger would. */
+/** Drags the newest Mapbox map to a camera, as a finger would, and lets it come to rest. */
 export async function panMapboxTo({ lat, lon, zoom }) {
   await act(async () => mockMove([...mockMapbox.maps].at(-1), [lon, lat], zoom, true));
+  await act(() => jest.advanceTimersByTimeAsync(500));
 }

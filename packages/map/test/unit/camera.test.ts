@@ -1,0 +1,141 @@
+import { describe, expect, mock, test } from "bun:test";
+import { boxAround } from "@statue-hunt/core/geo/box";
+import { offsetPoint } from "@statue-hunt/core/geo/sphere";
+import * as fc from "fast-check";
+import { fromLonLat } from "ol/proj";
+import { HALF_SIZE } from "ol/proj/epsg3857";
+import { fitting, revealing } from "../../src/camera/framing";
+import { Pilot } from "../../src/camera/Pilot";
+import { fromWorld, MAX_ZOOM, projector, shifted, toWorld } from "../../src/camera/projection";
+import { cameraOf, poseOf, zoomedAbout } from "../../src/grid/pose";
+import { HOME, phoneAt } from "../support/pins";
+
+const SEED = { seed: 11 };
+const between = (min, max) => fc.double({ min, max, noNaN: true });
+const anywhere = fc.record({ lat: between(-60, 60), lon: between(-100, 100) });
+const START = { ...HOME, zoom: 14 };
+const SHEET = { top: 60, bottom: 240 };
+
+test("the projection agrees with OpenLayers, and goes both ways", () => {
+  fc.assert(
+    fc.property(anywhere, (point) => {
+      const [east, north] = fromLonLat([point.lon, point.lat]);
+      const world = toWorld(point);
+      expect((world.x * 2 - 1) * HALF_SIZE).toBeCloseTo(east, 3);
+      expect((1 - world.y * 2) * HALF_SIZE).toBeCloseTo(north, 3);
+      expect(fromWorld(world).lat).toBeCloseTo(point.lat, 9);
+    }),
+    SEED,
+  );
+});
+
+test("a fit shows every point clear of the insets, a lone point included", () => {
+  fc.assert(
+    fc.property(fc.array(anywhere, { minLength: 1, maxLength: 4 }), (wide) => {
+      const points = wide.map(({ lat, lon }) => ({ lat, lon: lon / 2 }));
+      const viewport = { camera: START, width: 390, height: 900 };
+      const camera = fitting(boxAround(points))(viewport, SHEET);
+      expect(camera.zoom).toBeLessThanOrEqual(17);
+      for (const { x, y } of points.map(projector({ ...viewport, camera }))) {
+        expect(x).toBeWithin(22, 390 - 22);
+        expect(y).toBeWithin(SHEET.top + 44, 900 - SHEET.bottom);
+      }
+    }),
+    SEED,
+  );
+});
+
+test("a pin is revealed by the shortest pan, or by none", () => {
+  expect(revealing(HOME)(phoneAt(START), SHEET).lat).toBeCloseTo(HOME.lat, 9);
+  const covered = shifted(HOME, 0, 300, 14);
+  const camera = revealing(covered)(phoneAt(START), SHEET);
+  expect(projector(phoneAt(camera))(covered).y).toBeWithin(400, 700 - SHEET.bottom);
+  expect(camera.lon).toBeCloseTo(HOME.lon, 9);
+});
+
+test("a pinch keeps the ground under the fingers still, also at the zoom limits", () => {
+  fc.assert(
+    fc.property(between(-5, 9), between(-190, 190), between(-340, 340), (steps, x, y) => {
+      const ground = shifted(START, x, y, START.zoom);
+      const camera = cameraOf(zoomedAbout(poseOf(START), steps, { x, y }));
+      const after = projector({ camera, width: 0, height: 0 })(ground);
+      expect(Math.hypot(after.x - x, after.y - y)).toBeLessThan(0.01);
+      expect(camera.zoom).toBeLessThanOrEqual(MAX_ZOOM);
+    }),
+    SEED,
+  );
+});
+
+describe("the pilot", () => {
+  const NEARBY = offsetPoint(HOME, 400, 0);
+
+  function fly(start = START) {
+    const pilot = new Pilot(start, { width: 390, height: 700 }, { top: 0, bottom: 0 });
+    const [drive, onRest] = [mock(), mock()];
+    pilot.attach(drive);
+    pilot.observe({ onRest, onGrab() {} });
+    return { pilot, onRest, last: () => drive.mock.lastCall };
+  }
+
+  test("adds up zoom taps made during a flight", () => {
+    const { pilot, last } = fly();
+    pilot.zoomBy(1);
+    pilot.moved({ ...START, zoom: 14.3 });
+    pilot.zoomBy(1);
+    expect(last()[0].zoom).toBe(16);
+  });
+
+  test("jumps to a far place, and to any place under reduced motion", () => {
+    const { pilot, last } = fly();
+    pilot.flyTo(NEARBY);
+    expect(last()[1]).toBeGreaterThan(0);
+    pilot.flyTo({ lat: 37.5, lon: 127 });
+    expect(last()[1]).toBe(0);
+    pilot.setStill(true);
+    pilot.zoomBy(1);
+    expect(last()[1]).toBe(0);
+  });
+
+  test("keeps its target above a sheet that opens, until the user takes over", () => {
+    const { pilot, last } = fly();
+    pilot.flyTo(NEARBY);
+    pilot.cover({ top: 0, bottom: 200 });
+    const lifted = last();
+    expect(projector(phoneAt(lifted[0]))(NEARBY).y).toBeCloseTo(250);
+    pilot.cover({ top: 0, bottom: 0 });
+    pilot.grabbed();
+    pilot.cover({ top: 0, bottom: 300 });
+    expect(last()).toBe(lifted);
+  });
+
+  test("fits again once the real size is known, and ignores being hidden", () => {
+    const { pilot } = fly({ fit: boxAround([HOME, offsetPoint(HOME, 0, 3000)]) });
+    const guessed = pilot.camera().zoom;
+    pilot.resize({ width: 0, height: 0 });
+    expect(pilot.camera().zoom).toBe(guessed);
+    pilot.resize({ width: 390, height: 240 });
+    expect(pilot.camera().zoom).toBeLessThan(guessed - 1);
+  });
+
+  test("gives a new renderer the end of an unfinished flight", () => {
+    const { pilot, last } = fly();
+    pilot.flyTo(NEARBY, 16);
+    const next = mock();
+    pilot.attach(next);
+    expect(next).toHaveBeenCalledWith(last()[0], 0);
+  });
+
+  test("asks for a new scene only after a real move, and reports each rest once", () => {
+    const { pilot, onRest } = fly();
+    const redraw = mock();
+    pilot.onRedraw(redraw);
+    pilot.moved({ ...shifted(HOME, 10, 0, 14), zoom: 14 });
+    expect(redraw).toHaveBeenCalledTimes(0);
+    const further = { ...shifted(HOME, 100, 0, 14), zoom: 14 };
+    pilot.moved(further);
+    pilot.rested(further);
+    pilot.rested(further);
+    expect(redraw).toHaveBeenCalledTimes(1);
+    expect(onRest.mock.calls.map(([at]) => at.camera)).toEqual([START, further]);
+  });
+});
