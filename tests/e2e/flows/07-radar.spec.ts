@@ -58,7 +58,26 @@ test("check 8: at 10 m the prompt shows, and leads to a saved find", async ({ pa
   await expectAccessible(page);
   await tap(page, PROMPT);
   await tap(page, "Save");
+  await expect(page).toHaveURL("/statue/chief-worm");
+  await tap(page, "Radar");
   await expect(button(page, "You're here! Edit my find")).toBeVisible();
+});
+
+test("a find saved from the radar returns to the walk", async ({ page }) => {
+  await moveTo(
+    page,
+    statues.find(({ id }) => id === "veszprem-odon-busker"),
+  );
+  await open(page, "/walks");
+  await tap(page, /Veszprém/);
+  await tap(page, "Start walk");
+  await tap(page, "Radar");
+  await tap(page, PROMPT);
+  await tap(page, "Save");
+  await expect(page).toHaveURL("/walk/veszprem");
+  await expect(text(page, /1\/3/).first()).toBeVisible();
+  await page.goBack();
+  await expect(page).toHaveURL("/walks");
 });
 
 test("check 10: denied, it explains and offers Settings, then recovers", async ({ page }) => {

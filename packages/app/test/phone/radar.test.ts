@@ -111,8 +111,10 @@ describe("arriving", () => {
     await tap(PROMPT);
     expect(app.getPathname()).toBe("/statue/chief-worm/log");
     await tap("Save");
-    expect(screen.getByText("You're here! Edit my find")).toBeVisible();
+    expect(app.getPathname()).toBe("/statue/chief-worm");
     expect((await storedRecords()).finds[worm.id].foundWithinMetres).toBeCloseTo(10);
+    await tap("Radar");
+    expect(screen.getByText("You're here! Edit my find")).toBeVisible();
   });
 
   test("the prompt holds through jitter, and buzzes once", async () => {

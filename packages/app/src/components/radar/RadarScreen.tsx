@@ -21,13 +21,14 @@ import { PinNotices } from "./PinNotices";
 import { RadarControls } from "./RadarControls";
 import { SpotHint } from "./SpotHint";
 import { useCameraMode } from "./useCameraMode";
+import { useLeaveWhenFound } from "./useLeaveWhenFound";
 
 export function RadarScreen() {
   const statue = statueById.get(useLocalSearchParams<{ id: string }>().id);
   if (!statue) return <NotFoundScreen what="statue" />;
   return (
     <Screen title="Radar" parent={`/statue/${statue.id}`}>
-      <Hunt statue={statue} />
+      <Hunt key={statue.id} statue={statue} />
       <ApproachBar statue={statue} />
     </Screen>
   );
@@ -35,6 +36,7 @@ export function RadarScreen() {
 
 function Hunt({ statue }: { statue: Statue }) {
   useWatchPosition();
+  useLeaveWhenFound(statue.id);
   const access = usePosition((state) => state.access);
   useEffect(() => {
     if (access === "unasked") void askForPosition();
