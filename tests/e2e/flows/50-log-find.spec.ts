@@ -32,7 +32,7 @@ test("check 3: a first find ticks the pin, fills My Finds and earns a badge", as
   await tap(page, "Back");
   await expect(button(page, "Chief Worm, Fairy Tale, found")).toBeVisible();
   await openTab(page, "My Finds");
-  await expect(button(page, /^Chief Worm, found/)).toBeVisible();
+  await expect(button(page, /^Chief Worm, \d/)).toBeVisible();
 });
 
 test("check 4: a camera photo shows on the statue's page, also with no network", async ({
@@ -42,7 +42,7 @@ test("check 4: a camera photo shows on the statue's page, also with no network",
   await context.grantPermissions(["camera"]);
   await seedRecords(page, { finds: ["chief-worm"] });
   await open(page, "/finds");
-  await tap(page, /^Chief Worm, found/);
+  await tap(page, /^Chief Worm, \d/);
   await tap(page, "Edit my find");
   await tap(page, "Take photo");
   await tap(page, "Shutter");
@@ -54,7 +54,7 @@ test("check 4: a camera photo shows on the statue's page, also with no network",
 
   await context.setOffline(true);
   await tap(page, "Back");
-  await tap(page, /^Chief Worm, found/);
+  await tap(page, /^Chief Worm, \d/);
   await expect.poll(() => drawnWidth(thumbnails(page))).toBe(photo.width);
 });
 
@@ -140,10 +140,11 @@ test("a photo is kept upright at 2,048 pixels, with no tags and no other copy", 
 });
 
 test("a file that is no picture costs only itself, and small ones stay small", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
   await openForm(page);
   const ticket = { name: "ticket.pdf", mimeType: "application/pdf", buffer: Buffer.from("%PDF") };
   await choosePhotos(page, [picture(10), ticket, picture(30)]);
-  await expect(text(page, "Couldn't save photo")).toBeVisible();
+  await expect(text(page, "Couldn't save photo")).toBeInViewport();
   await saveFind(page);
   await page.reload();
   await expect(thumbnails(page)).toHaveCount(2);
@@ -165,7 +166,7 @@ test("the browser's Back asks first, and keeps the address in step", async ({ pa
   const find = { statueId: "chief-worm", note: "Old", photos: [photoOf("chief-worm", 1)] };
   await seedRecords(page, { finds: [find] });
   await open(page, "/finds");
-  await tap(page, /^Chief Worm, found/);
+  await tap(page, /^Chief Worm, \d/);
   await tap(page, "Edit my find");
   await noteField(page).fill("New");
   await tap(page, "Remove photo 1");
@@ -183,7 +184,7 @@ test("the browser's Back asks first, and keeps the address in step", async ({ pa
   await expect(page).toHaveURL(DETAIL);
   expect((await storedRecords(page)).finds["chief-worm"]).toMatchObject(find);
   await pressBack();
-  await expect(button(page, /^Chief Worm, found/)).toBeVisible();
+  await expect(button(page, /^Chief Worm, \d/)).toBeVisible();
 });
 
 test("a draft survives a restart, and a double click saves it once", async ({ page }) => {

@@ -49,7 +49,7 @@ test("a thousand finds mount a screenful at a time, and an archived one can be d
   }));
   await seedRecords(page, { finds });
   await open(page, "/finds");
-  const tiles = button(page, /^lost-\d+, found/);
+  const tiles = button(page, /^lost-\d+, \d/);
   await expect(text(page, "Archived")).toBeVisible();
   for (let serial = 999; serial > 970; serial -= 2)
     await button(page, new RegExp(`^lost-${serial},`)).scrollIntoViewIfNeeded();

@@ -8,7 +8,7 @@ import { photoOf, seedRecords, storedRecords } from "../support/records";
 
 const inPlace = statues.filter(({ status }) => status === "ACTIVE");
 const tileLabels = () =>
-  screen.getAllByLabelText(/, found \d/).map(({ props }) => props.accessibilityLabel);
+  screen.getAllByLabelText(/, \d+ \w+ \d{4}/).map(({ props }) => props.accessibilityLabel);
 
 describe("onboarding", () => {
   test("shows three cards, then asks for location, on the first launch only", async () => {
@@ -72,13 +72,13 @@ test("My Finds is newest first, with totals, and leads to each statue", async ()
   });
   const app = await open("/finds");
   expect(tileLabels()).toEqual([
-    "The Diver and the Key, found 1 Mar 2024, 2 photos",
-    "Ushanka, found 1 Jan 2024",
-    "Chief Worm, found 31 Dec 2023",
+    "The Diver and the Key, 1 Mar 2024, 2 photos",
+    "Ushanka, 1 Jan 2024, Removed/Stolen",
+    "Chief Worm, 31 Dec 2023",
   ]);
   for (const total of [`2/${inPlace.length}`, "2 photos", "plus 1 no longer in place"])
     expect(screen.getByText(total)).toBeVisible();
-  await tap(/^Ushanka, found/);
+  await tap(/^Ushanka, \d/);
   expect(app.getPathname()).toBe("/statue/ushanka");
 });
 
@@ -87,7 +87,7 @@ test("an archived find can still be read and deleted", async () => {
   seedRecords({ finds: ["diver", { ...lost, photos: [photoOf("lost", 1)] }] });
   await open("/finds");
   expect(screen.getByText("Archived")).toBeVisible();
-  await tap(/^Lost Statue, found/);
+  await tap(/^Lost Statue, \d/);
   expect(screen.getByText("Seen once")).toBeVisible();
   expect(screen.getByLabelText("View photo 1")).toBeVisible();
 

@@ -1,6 +1,13 @@
 import { router } from "expo-router";
 import { act, fireEvent } from "expo-router/testing-library";
-import { DeviceEventEmitter, Image, Platform, ScrollView } from "react-native";
+import {
+  DeviceEventEmitter,
+  Image,
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+} from "react-native";
 import { statueById } from "@/catalogue/statues";
 import { launch, open, screen, tap, type, wait } from "../support/app";
 import { answerDialog } from "../support/fakes/alerts";
@@ -9,7 +16,7 @@ import { failStorage } from "../support/fakes/asyncStorage";
 import { breakCamera, denyCamera, onShutter, runningCameras } from "../support/fakes/camera";
 import { pickDate } from "../support/fakes/datePicker";
 import { disk, documentUri, failDisk, storedPhotos } from "../support/fakes/fileSystem";
-import { readPicture, unreleasedImages } from "../support/fakes/imageManipulator";
+import { putPicture, readPicture, unreleasedImages } from "../support/fakes/imageManipulator";
 import { dieBehindPicker, pickerOptions, refuseGallery } from "../support/fakes/imagePicker";
 import { moveTo } from "../support/fakes/location";
 import { setOnline } from "../support/fakes/network";
@@ -54,7 +61,7 @@ describe("acceptance", () => {
     await tap("Back");
     expect(await screen.findByLabelText("Chief Worm, Fairy Tale, found")).toBeVisible();
     await tap("My Finds");
-    expect(screen.getByLabelText(/^Chief Worm, found/)).toBeVisible();
+    expect(screen.getByLabelText(/^Chief Worm, \d/)).toBeVisible();
   });
 
   test("check 4: a camera photo shows on the statue's page, also with no network", async () => {
@@ -163,6 +170,7 @@ describe("a restart", () => {
     await takePhoto(picture("staged"));
     dieBehindPicker(pending);
     await tap("Choose from gallery");
+    expect(screen.getByLabelText("Save")).toBeDisabled();
 
     const app = await launch();
     await wait();
@@ -173,6 +181,12 @@ describe("a restart", () => {
     await tap("Save");
     expect(savedPictures().map(({ name }) => name)).toEqual(names);
     expect((await launch()).getPathname()).toBe("/");
+  });
+
+  test("in the middle of adding a photo leaves no tagged copy behind", async () => {
+    putPicture("file:///cache/Camera/picture.jpg", picture("interrupted"));
+    await open();
+    expect(cachedFiles()).toEqual([]);
   });
 
   test("follows a link before a draft, and gives the chosen picture to no other statue", async () => {
@@ -319,12 +333,18 @@ describe("Save", () => {
   });
 });
 
-test("the note is scrolled into the room that the keyboard leaves", async () => {
+test("Save rises above the keyboard, and the note scrolls into the room that is left", async () => {
   await open(FORM);
-  const page = screen.UNSAFE_getByProps({ automaticallyAdjustKeyboardInsets: false });
-  const { instance, props } = page.findByType(ScrollView);
-  fireEvent(note(), "layout", { nativeEvent: { layout: { y: 208 } } });
+  const frame = screen.UNSAFE_getByType(KeyboardAvoidingView).children[0];
+  const { instance, props } = frame.findByType(ScrollView);
+  const laidOut = (layout) => ({ nativeEvent: { layout }, persist() {} });
+  await act(async () => frame.props.onLayout(laidOut({ y: 68, height: 500 })));
+  fireEvent(note(), "layout", laidOut({ y: 208 }));
   fireEvent(note(), "focus");
+
+  const shown = Platform.OS === "ios" ? "keyboardWillShow" : "keyboardDidShow";
+  await act(async () => DeviceEventEmitter.emit(shown, { endCoordinates: { screenY: 308 } }));
+  expect(StyleSheet.flatten(frame.props.style).paddingBottom).toBe(260);
   props.onLayout();
   expect(instance.scrollTo).toHaveBeenLastCalledWith({ y: 200 });
 });

@@ -13,10 +13,9 @@ interface BadgeTileProps {
   badge: Badge;
   earnedAt: string | undefined;
   progress: BadgeProgress;
-  width: number;
 }
 
-export function BadgeTile({ badge, earnedAt, progress, width }: BadgeTileProps) {
+export function BadgeTile({ badge, earnedAt, progress }: BadgeTileProps) {
   const { bronzeWash } = usePalette();
   const standing = earnedAt ? `Earned ${formatDay(earnedAt)}` : progress.line;
   const lit = { backgroundColor: bronzeWash, borderColor: bronzeWash };
@@ -25,7 +24,7 @@ export function BadgeTile({ badge, earnedAt, progress, width }: BadgeTileProps) 
       accessible
       role="listitem"
       aria-label={`${badge.title}${earnedAt ? "" : ", locked"}. ${standing}. ${badge.description}`}
-      style={[styles.tile, { width }, !!earnedAt && lit]}
+      style={[styles.tile, !!earnedAt && lit]}
     >
       <Medal icon={badge.icon} earned={!!earnedAt} />
       <View style={styles.words}>
@@ -45,7 +44,7 @@ export function BadgeTile({ badge, earnedAt, progress, width }: BadgeTileProps) 
 }
 
 const styles = StyleSheet.create({
-  tile: { alignItems: "center", paddingTop: space.lg },
+  tile: { flexGrow: 1, alignItems: "center", paddingTop: space.lg },
   words: { flexGrow: 1, alignSelf: "stretch", gap: space.hair },
   centred: { textAlign: "center" },
 });

@@ -14,7 +14,7 @@ export function BadgesScreen() {
   const finds = useRecords((records) => records.finds);
   const walks = useRecords((records) => records.walks);
   const earned = useRecords((records) => records.badges);
-  const { tileWidth } = useTileGrid();
+  const { columns } = useTileGrid();
   const earnedCount = badges.filter(({ id }) => earned[id]).length;
   return (
     <Screen title="Badges">
@@ -23,13 +23,13 @@ export function BadgesScreen() {
         <Tally have={earnedCount} of={badges.length} what="badges earned" />
         <View role="list" style={styles.grid}>
           {badges.map((badge) => (
-            <BadgeTile
-              key={badge.id}
-              badge={badge}
-              earnedAt={earned[badge.id]?.earnedAt}
-              progress={badgeProgress(badge, { finds, walks, statues, outlines: walkOutlines })}
-              width={tileWidth}
-            />
+            <View key={badge.id} style={[styles.cell, { width: `${100 / columns}%` }]}>
+              <BadgeTile
+                badge={badge}
+                earnedAt={earned[badge.id]?.earnedAt}
+                progress={badgeProgress(badge, { finds, walks, statues, outlines: walkOutlines })}
+              />
+            </View>
           ))}
         </View>
       </Page>
@@ -38,5 +38,6 @@ export function BadgesScreen() {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", gap: TILE_GAP },
+  grid: { flexDirection: "row", flexWrap: "wrap", margin: -TILE_GAP / 2 },
+  cell: { padding: TILE_GAP / 2 },
 });

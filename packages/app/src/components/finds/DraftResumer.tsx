@@ -1,6 +1,7 @@
 import { router, usePathname } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 import { statueById } from "@/catalogue/statues";
+import { clearPhotoCaches } from "@/services/photoFiles";
 import { latestDraft } from "@/stores/drafts";
 
 /** Reopens the form that was open when the app was closed, unless a link leads elsewhere. */
@@ -10,6 +11,8 @@ export function DraftResumer() {
     if (pathname === "/" && statueById.has(statueId)) router.push(`/statue/${statueId}/log`);
   });
   useEffect(() => {
+    // A photo that was being added then has left its original, location tags and all, in a cache.
+    void clearPhotoCaches();
     void latestDraft().then((draft) => draft && resume(draft.statueId));
   }, []);
   return null;

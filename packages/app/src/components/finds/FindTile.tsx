@@ -4,6 +4,7 @@ import { countOf } from "@statue-hunt/core/wording";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { statueById } from "@/catalogue/statues";
+import { GONE_LABEL } from "@/components/map/toPin";
 import { GonePill } from "@/components/statue/GonePill";
 import { StatuePicture } from "@/components/statue/StatuePicture";
 import { Copy } from "@/components/ui/Copy";
@@ -28,10 +29,11 @@ export const FindTile = memo(function FindTile({ find, width, onOpen }: FindTile
   const title = statue?.title ?? find.statueTitle;
   const day = formatDay(find.foundAt);
   const [cover] = find.photos;
-  const photos = cover ? `, ${countOf(find.photos.length, "photo")}` : "";
+  const photos = cover && countOf(find.photos.length, "photo");
+  const gone = statue && !isInPlace(statue);
   return (
     <Tappable
-      label={`${title}, found ${day}${photos}`}
+      label={[title, day, photos, gone && GONE_LABEL].filter(Boolean).join(", ")}
       onPress={() => onOpen(find)}
       style={[styles.tile, { width }]}
     >
@@ -43,17 +45,18 @@ export const FindTile = memo(function FindTile({ find, width, onOpen }: FindTile
       <Copy kind="strong" numberOfLines={2}>
         {title}
       </Copy>
-      <Row wrap gap="md">
+      <Row wrap>
         <Figure icon="calendar-outline" text={day} />
-        {cover && <Figure icon="camera-outline" text={`${find.photos.length}`} />}
+        {!!photos && <Figure icon="camera-outline" text={photos} />}
       </Row>
-      {statue && !isInPlace(statue) && <GonePill />}
+      {gone && <GonePill />}
     </Tappable>
   );
 });
 
 const styles = StyleSheet.create({
-  tile: { gap: space.hair, paddingBottom: space.xs },
+  // A desktop scroll bar takes its width from the tiles.
+  tile: { flexShrink: 1, gap: space.hair, paddingBottom: space.xs },
   picture: {
     aspectRatio: 1,
     alignItems: "center",

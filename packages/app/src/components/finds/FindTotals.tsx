@@ -9,11 +9,11 @@ export function FindTotals({ finds }: { finds: FindsByStatue }) {
   const { found, total, noLongerInPlace, archived, photos } = totalsOf(finds, statues);
   return (
     <Tally have={found} of={total} what="statues found">
-      <Figure icon="camera-outline" text={countOf(photos, "photo")} />
       {noLongerInPlace > 0 && (
         <Figure icon="time-outline" text={`plus ${noLongerInPlace} no longer in place`} />
       )}
       {archived > 0 && <Figure icon="archive-outline" text={`${archived} archived`} />}
+      <Figure icon="camera-outline" text={countOf(photos, "photo")} />
     </Tally>
   );
 }

@@ -8,11 +8,11 @@ import type { CameraHandle } from "@/services/camera/types";
 import { corner, space } from "@/theme/measures";
 import { usePalette } from "@/theme/usePalette";
 import { FullScreen } from "../FullScreen";
-import type { ImportTrouble } from "./usePhotoImport";
+import type { ImportOutcome } from "./usePhotoImport";
 
 interface CameraSheetProps {
   onTaken(uri: string): void;
-  onTrouble(trouble: ImportTrouble): void;
+  onTrouble(outcome: ImportOutcome): void;
   onClose(): void;
 }
 
@@ -34,7 +34,7 @@ export function CameraSheet({ onTaken, onTrouble, onClose }: CameraSheetProps) {
   }
 
   function giveUp() {
-    onTrouble({ source: "cameraMissing" });
+    onTrouble({ obstacle: "cameraMissing" });
     onClose();
   }
 

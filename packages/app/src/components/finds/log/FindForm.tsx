@@ -77,6 +77,7 @@ export function FindForm({ session }: { session: FindSession }) {
         photos={entries.photos}
         photoImport={photoImport}
         onChange={(photos) => edit({ photos })}
+        onOutcomeAt={(top) => frame.current?.scrollTo(top)}
       />
       {opened && (
         <Button

@@ -6,6 +6,7 @@ import { space } from "@/theme/measures";
 import { usePalette } from "@/theme/usePalette";
 
 export interface FormFrameHandle {
+  scrollTo(top: number): void;
   /** Names the top of the field being typed in, or null when typing ends. */
   keepInView(top: number | null): void;
 }
@@ -22,10 +23,14 @@ export function FormFrame({ ref, children, footer }: FormFrameProps) {
   const { bottom } = useSafeAreaInsets();
   const page = useRef<ScrollView>(null);
   const typingAt = useRef<number | null>(null);
-  useImperativeHandle(ref, () => ({ keepInView: (top) => void (typingAt.current = top) }));
+  const scrollTo = (top: number) => page.current?.scrollTo({ y: top - space.sm });
+  useImperativeHandle(ref, () => ({
+    scrollTo,
+    keepInView: (top) => void (typingAt.current = top),
+  }));
 
   function revealTyping() {
-    if (typingAt.current !== null) page.current?.scrollTo({ y: typingAt.current - space.sm });
+    if (typingAt.current !== null) scrollTo(typingAt.current);
   }
 
   // Android too needs padding: drawn edge to edge, its window no longer shrinks for the keyboard.

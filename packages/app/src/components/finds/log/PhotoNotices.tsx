@@ -2,10 +2,10 @@ import { MAX_PHOTOS_PER_FIND } from "@statue-hunt/core/records/schema";
 import { countOf } from "@statue-hunt/core/wording";
 import { PermissionNotice } from "@/components/position/PermissionNotice";
 import { Notice } from "@/components/ui/Notice";
-import type { ImportTrouble } from "./usePhotoImport";
+import type { ImportOutcome } from "./usePhotoImport";
 
-export function PhotoNotices({ trouble, full }: { trouble: ImportTrouble; full: boolean }) {
-  const { failed, leftOut, source } = trouble;
+export function PhotoNotices({ outcome, full }: { outcome: ImportOutcome | null; full: boolean }) {
+  const { failed, leftOut, obstacle } = outcome ?? {};
   return (
     <>
       {!!failed && (
@@ -23,13 +23,13 @@ export function PhotoNotices({ trouble, full }: { trouble: ImportTrouble; full: 
           text={`${leftOut ? `${leftOut} more did not fit. ` : ""}Remove one to add another.`}
         />
       )}
-      {source === "cameraDenied" && (
+      {obstacle === "cameraDenied" && (
         <PermissionNotice
           title="Camera access is off"
           text="Taking a photo here needs the camera. Allow it in Settings, or choose from the gallery."
         />
       )}
-      {source === "cameraMissing" && (
+      {obstacle === "cameraMissing" && (
         <Notice
           tone="caution"
           icon="camera-outline"
@@ -37,7 +37,7 @@ export function PhotoNotices({ trouble, full }: { trouble: ImportTrouble; full: 
           text="There may be none, or another app may be using it. You can still choose from the gallery."
         />
       )}
-      {source === "galleryRefused" && (
+      {obstacle === "galleryRefused" && (
         <PermissionNotice
           title="Couldn't read from the gallery"
           text="Access to photos may be off in Settings, or the picture may be only in the cloud. You can still take a photo."

@@ -1,6 +1,5 @@
 import { MAX_PHOTOS_PER_FIND, type Photo } from "@statue-hunt/core/records/schema";
-import { countOf } from "@statue-hunt/core/wording";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { Keyboard } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
@@ -16,22 +15,34 @@ interface PhotosFieldProps {
   photos: Photo[];
   photoImport: PhotoImport;
   onChange(photos: Photo[]): void;
+  /** The field's top, whenever it has new photos or a message to show. */
+  onOutcomeAt(top: number): void;
 }
 
-export function PhotosField({ photos, photoImport, onChange }: PhotosFieldProps) {
-  const { busy, waiting, trouble, setTrouble } = photoImport;
+export function PhotosField({ photos, photoImport, onChange, onOutcomeAt }: PhotosFieldProps) {
+  const { busy, outcome, report } = photoImport;
   const [shooting, setShooting] = useState(false);
   const full = photos.length >= MAX_PHOTOS_PER_FIND;
+
+  const top = useRef(0);
+  const showOutcome = useEffectEvent(() => onOutcomeAt(top.current));
+  useEffect(() => {
+    if (outcome) showOutcome();
+  }, [outcome]);
 
   async function openCamera() {
     Keyboard.dismiss();
     const access = await camera.ask();
     if (access === "granted") setShooting(true);
-    else setTrouble({ source: access === "denied" ? "cameraDenied" : "cameraMissing" });
+    else report({ obstacle: access === "denied" ? "cameraDenied" : "cameraMissing" });
   }
 
   return (
-    <Field label="Photos" tally={`${photos.length}/${MAX_PHOTOS_PER_FIND}`}>
+    <Field
+      label="Photos"
+      tally={`${photos.length}/${MAX_PHOTOS_PER_FIND}`}
+      onLayout={({ nativeEvent }) => (top.current = nativeEvent.layout.y)}
+    >
       <ButtonRow>
         <Button
           title="Take photo"
@@ -46,8 +57,8 @@ export function PhotosField({ photos, photoImport, onChange }: PhotosFieldProps)
           onPress={photoImport.chooseFromGallery}
         />
       </ButtonRow>
-      {busy && <Notice icon="hourglass-outline" text={`Adding ${countOf(waiting, "photo")}…`} />}
-      <PhotoNotices trouble={trouble} full={full} />
+      {busy && <Notice icon="hourglass-outline" text="Adding photos…" />}
+      <PhotoNotices outcome={outcome} full={full} />
       <PhotoGrid
         photos={photos}
         onRemove={(removed) => onChange(photos.filter((photo) => photo !== removed))}
@@ -55,8 +66,8 @@ export function PhotosField({ photos, photoImport, onChange }: PhotosFieldProps)
       {shooting && (
         <CameraSheet
           onClose={() => setShooting(false)}
-          onTaken={(uri) => photoImport.add("CAMERA", [uri])}
-          onTrouble={setTrouble}
+          onTaken={photoImport.addShot}
+          onTrouble={report}
         />
       )}
     </Field>

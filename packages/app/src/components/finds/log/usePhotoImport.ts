@@ -6,63 +6,60 @@ import { clearPhotoCaches } from "@/services/photoFiles";
 import { discardDraft, latestDraft, stagePhoto } from "@/stores/drafts";
 import type { FindSession } from "./findSession";
 
-export interface ImportTrouble {
+/** How the last attempt to add photos ended. */
+export interface ImportOutcome {
   /** Pictures that could not be read or copied. */
   failed?: number;
   /** Pictures past the limit. */
   leftOut?: number;
-  source?: "galleryRefused" | "cameraDenied" | "cameraMissing";
+  obstacle?: "galleryRefused" | "cameraDenied" | "cameraMissing";
 }
 
 export type PhotoImport = ReturnType<typeof usePhotoImport>;
 
 /** Brings pictures into the form one at a time, so that a bad one costs only itself. */
 export function usePhotoImport({ statue, entries, edit, resumed }: FindSession) {
-  const [waiting, setWaiting] = useState(0);
-  const [trouble, setTrouble] = useState<ImportTrouble>({});
+  const [busy, setBusy] = useState(false);
+  const [outcome, report] = useState<ImportOutcome | null>(null);
   const left = useRef(false);
-  const room = () => Math.max(0, MAX_PHOTOS_PER_FIND - entries.getState().photos.length);
+  const room = () => MAX_PHOTOS_PER_FIND - entries.getState().photos.length;
 
-  async function add(source: Photo["source"], uris: string[]) {
-    const queue = [...uris];
-    let failed = 0;
-    setTrouble({});
-    while (!left.current && room() > 0) {
-      setWaiting(Math.min(queue.length, room()));
-      const uri = queue.shift();
-      if (!uri) break;
-      try {
-        const photo = await stagePhoto({
-          statueId: statue.id,
-          source,
-          ...(await encodePhoto(uri)),
-        });
-        if (left.current) await discardDraft(statue.id);
-        else await edit({ photos: [...entries.getState().photos, photo] });
-      } catch {
-        failed++;
-      }
+  async function addOne(source: Photo["source"], uri: string) {
+    const photo = await stagePhoto({ statueId: statue.id, source, ...(await encodePhoto(uri)) });
+    if (left.current) await discardDraft(statue.id);
+    else await edit({ photos: [...entries.getState().photos, photo] });
+  }
+
+  async function addAll(source: Photo["source"], uris: string[]): Promise<ImportOutcome | null> {
+    const tally = { failed: 0, leftOut: 0 };
+    for (const uri of uris) {
+      if (left.current || room() <= 0) tally.leftOut++;
+      else await addOne(source, uri).catch(() => tally.failed++);
     }
+    return uris.length > 0 ? tally : null;
+  }
+
+  /** Busy from the start: a picker closes before its pictures have arrived from the cloud. */
+  async function run(work: () => Promise<ImportOutcome | null>) {
+    setBusy(true);
+    report(null);
+    const result = await work();
     await clearPhotoCaches();
-    setWaiting(0);
-    setTrouble({ failed, leftOut: queue.length });
+    setBusy(false);
+    report(result);
   }
 
-  const addFromGallery = (choice: Promise<string[]>) =>
-    choice.then(
-      (uris) => add("GALLERY", uris),
-      () => setTrouble({ source: "galleryRefused" }),
+  const addChoice = (choose: () => Promise<string[]>) =>
+    run(() =>
+      choose().then(
+        (uris) => addAll("GALLERY", uris),
+        () => ({ obstacle: "galleryRefused" }),
+      ),
     );
-
-  async function chooseFromGallery() {
-    // Android may close the app behind the picker. The draft then says whose choice it was.
-    await edit({});
-    await addFromGallery(gallery.choose(room()));
-  }
 
   const finishInterruptedChoice = useEffectEvent(async () => {
     if (resumed && (await latestDraft())?.statueId === statue.id)
-      await addFromGallery(gallery.takeInterruptedChoice());
+      await addChoice(gallery.takeInterruptedChoice);
   });
   useEffect(() => {
     left.current = false;
@@ -70,5 +67,12 @@ export function usePhotoImport({ statue, entries, edit, resumed }: FindSession) 
     return () => void (left.current = true);
   }, []);
 
-  return { busy: waiting > 0, waiting, trouble, setTrouble, add, chooseFromGallery };
+  return {
+    busy,
+    outcome,
+    report,
+    addShot: (uri: string) => run(() => addAll("CAMERA", [uri])),
+    // Android may close the app behind the picker. The draft then says whose choice it was.
+    chooseFromGallery: () => addChoice(() => edit({}).then(() => gallery.choose(room()))),
+  };
 }
