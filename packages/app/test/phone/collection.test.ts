@@ -65,7 +65,7 @@ test("My Finds is newest first, with totals, and leads to each statue", async ()
   const photos = [photoOf("diver", 1), photoOf("diver", 2)];
   seedRecords({
     finds: [
-      { statueId: "chief-worm", foundAt: "2023-12-31" },
+      { statueId: "chief-worm", foundAt: "2023-12-31", photos: [photoOf("chief-worm", 3)] },
       { statueId: "diver", foundAt: "2024-03-01", photos },
       { statueId: "ushanka", foundAt: "2024-01-01" },
     ],
@@ -74,9 +74,9 @@ test("My Finds is newest first, with totals, and leads to each statue", async ()
   expect(tileLabels()).toEqual([
     "The Diver and the Key, 1 Mar 2024, 2 photos",
     "Ushanka, 1 Jan 2024, Removed/Stolen",
-    "Chief Worm, 31 Dec 2023",
+    "Chief Worm, 31 Dec 2023, 1 photo",
   ]);
-  for (const total of [`2/${inPlace.length}`, "2 photos", "plus 1 no longer in place"])
+  for (const total of [`2/${inPlace.length}`, "3 photos", "plus 1 no longer in place"])
     expect(screen.getByText(total)).toBeVisible();
   await tap(/^Ushanka, \d/);
   expect(app.getPathname()).toBe("/statue/ushanka");

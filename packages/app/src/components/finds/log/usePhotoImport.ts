@@ -57,13 +57,12 @@ export function usePhotoImport({ statue, entries, edit, resumed }: FindSession) 
       ),
     );
 
-  const finishInterruptedChoice = useEffectEvent(async () => {
-    if (resumed && (await latestDraft())?.statueId === statue.id)
-      await addChoice(gallery.takeInterruptedChoice);
+  const finishInterruptedChoice = useEffectEvent((latestStatueId?: string) => {
+    if (resumed && latestStatueId === statue.id) void addChoice(gallery.takeInterruptedChoice);
   });
   useEffect(() => {
     left.current = false;
-    void finishInterruptedChoice();
+    void latestDraft().then((draft) => finishInterruptedChoice(draft?.statueId));
     return () => void (left.current = true);
   }, []);
 
