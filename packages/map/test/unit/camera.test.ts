@@ -8,7 +8,7 @@ import { fitting, revealing } from "../../src/camera/framing";
 import { Pilot } from "../../src/camera/Pilot";
 import { fromWorld, MAX_ZOOM, projector, shifted, toWorld } from "../../src/camera/projection";
 import { cameraOf, poseOf, zoomedAbout } from "../../src/grid/pose";
-import { HOME, phoneAt } from "../support/pins";
+import { HOME, phoneAt } from "../../../core/test/support/pins";
 
 const SEED = { seed: 11 };
 const between = (min, max) => fc.double({ min, max, noNaN: true });

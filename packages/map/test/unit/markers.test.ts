@@ -5,7 +5,7 @@ import { MAX_ZOOM, MIN_ZOOM, pointsApart } from "../../src/camera/projection";
 import { SYMBOL_PATHS } from "../../src/look/symbols";
 import { PinIndex } from "../../src/scene/PinIndex";
 import { opening, pinsUnder } from "../../src/scene/taps";
-import { HOME, phoneAt, pinAt, STACKED } from "../support/pins";
+import { HOME, phoneAt, pinAt, STACKED } from "../../../core/test/support/pins";
 
 const SEED = { seed: 7, numRuns: 200 };
 const NO_INSETS = { top: 0, bottom: 0 };

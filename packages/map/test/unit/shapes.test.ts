@@ -7,7 +7,7 @@ import { mapColours } from "../../src/look/colours";
 import { scaleBar } from "../../src/scene/scaleBar";
 import { shapePath } from "../../src/scene/shapePath";
 import { accuracyShape, routeShapes, searchShape } from "../../src/scene/shapes";
-import { HOME, phoneAt, pinAt } from "../support/pins";
+import { HOME, phoneAt, pinAt } from "../../../core/test/support/pins";
 
 const colours = mapColours(false);
 

@@ -1,9 +1,9 @@
 import { afterEach, beforeEach, expect, jest, mock, test } from "bun:test";
 import { TileLedger } from "../../src/browser/tiles/TileLedger";
-import { HOME, phoneAt } from "../support/pins";
+import { HOME, phoneAt } from "../../../core/test/support/pins";
 
 const HERE = phoneAt({ ...HOME, zoom: 17 });
-const TILE = [14, 9058, 5729];
+const TILE = { z: 14, x: 9058, y: 5729 };
 const BYTES = new ArrayBuffer(1);
 
 beforeEach(() => jest.useFakeTimers());

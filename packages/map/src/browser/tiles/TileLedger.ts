@@ -1,14 +1,14 @@
-import { toWorld, type Viewport, visibleBox, wholeZoom } from "../../camera/projection";
+import { type Tile, tilesCovering } from "@statue-hunt/core/geo/tiles";
+import { type Viewport, visibleBox, wholeZoom } from "../../camera/projection";
 import type { Background } from "../../types";
 
-/** Zoom, column and row. */
-export type TileAddress = readonly number[];
+const keyOf = ({ z, x, y }: Tile) => `${z}/${x}/${y}`;
 
 const FIRST_RETRY_MS = 2000;
 
 interface LedgerOptions {
   maxZoom: number;
-  fetchTile(address: TileAddress): Promise<ArrayBuffer | null>;
+  fetchTile(address: Tile): Promise<ArrayBuffer | null>;
   onBackground(background: Background): void;
   /** A tile that was missing can now be had. */
   onRecovery(): void;
@@ -27,13 +27,13 @@ export class TileLedger {
   }
 
   /** A tile that cannot be decoded is as missing as one that never came. */
-  async load<Tile>(address: TileAddress, decode: (bytes: ArrayBuffer) => Tile | Promise<Tile>) {
+  async load<Content>(address: Tile, decode: (bytes: ArrayBuffer) => Content | Promise<Content>) {
     const tile = await this.options
       .fetchTile(address)
       .then((bytes) => bytes && decode(bytes))
       .catch(() => null);
-    if (!tile && !this.isMissing.get(address.join())) this.hurry();
-    this.isMissing.set(address.join(), !tile);
+    if (!tile && !this.isMissing.get(keyOf(address))) this.hurry();
+    this.isMissing.set(keyOf(address), !tile);
     this.watch(this.viewport);
     return tile;
   }
@@ -44,7 +44,7 @@ export class TileLedger {
     this.viewport = viewport;
     if (!viewport) return this.hurry();
     const [centre] = this.tilesIn({ ...viewport, width: 0, height: 0 });
-    const isMissing = centre && this.isMissing.get(centre.join());
+    const isMissing = centre && this.isMissing.get(keyOf(centre));
     if (isMissing !== undefined) this.options.onBackground(isMissing ? "grid" : "streets");
     if (this.timer === undefined && this.missingInView().length > 0)
       this.timer = setTimeout(this.retry, wasHidden ? 0 : this.retryMs);
@@ -66,20 +66,13 @@ export class TileLedger {
     else this.watch(this.viewport);
   };
 
-  private missingInView(): TileAddress[] {
+  private missingInView(): Tile[] {
     const tiles = this.viewport ? this.tilesIn(this.viewport) : [];
-    return tiles.filter((address) => this.isMissing.get(address.join()));
+    return tiles.filter((address) => this.isMissing.get(keyOf(address)));
   }
 
-  private tilesIn(viewport: Viewport): TileAddress[] {
+  private tilesIn(viewport: Viewport): Tile[] {
     const zoom = Math.min(this.options.maxZoom, wholeZoom(viewport.camera.zoom));
-    const [west, south, east, north] = visibleBox(viewport);
-    const from = toWorld({ lon: west, lat: north });
-    const to = toWorld({ lon: east, lat: south });
-    const tiles: TileAddress[] = [];
-    for (let x = Math.floor(from.x * 2 ** zoom); x <= to.x * 2 ** zoom; x++)
-      for (let y = Math.floor(from.y * 2 ** zoom); y <= to.y * 2 ** zoom; y++)
-        tiles.push([zoom, x, y]);
-    return tiles;
+    return tilesCovering([visibleBox(viewport)], [zoom, zoom]);
   }
 }

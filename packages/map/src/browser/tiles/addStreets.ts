@@ -1,7 +1,7 @@
 import type OlMap from "ol/Map";
 import { unByKey } from "ol/Observable";
 import { MAX_ZOOM } from "../../camera/projection";
-import { loadTile } from "../../packs/tileCache";
+import { loadTile, tileUrl } from "../../packs/tileCache";
 import type { Background } from "../../types";
 import { viewportOf } from "../olCamera";
 import type { StreetSource } from "../useStreets";
@@ -21,8 +21,7 @@ export function addStreets(
   const maxZoom = isVector ? LAST_VECTOR_ZOOM : MAX_ZOOM;
   const ledger = new TileLedger({
     maxZoom,
-    fetchTile: ([z, x, y]) =>
-      loadTile(urlTemplate.replace("{z}", `${z}`).replace("{x}", `${x}`).replace("{y}", `${y}`)),
+    fetchTile: (tile) => loadTile(tileUrl(urlTemplate, tile)),
     onBackground,
     onRecovery: () => layer.getSource()?.refresh(),
   });

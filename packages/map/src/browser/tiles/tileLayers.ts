@@ -20,10 +20,9 @@ export function vectorLayer(ledger: TileLedger, maxZoom: number, dark: boolean) 
     transition: 0,
     async tileLoadFunction(tile) {
       if (!(tile instanceof VectorTile)) return;
-      const { tileCoord, extent } = tile;
-      tile.setFeatures(
-        (await ledger.load(tileCoord, (bytes) => readVectorTile(bytes, extent ?? []))) ?? [],
-      );
+      const [z = 0, x = 0, y = 0] = tile.tileCoord;
+      const read = (bytes: ArrayBuffer) => readVectorTile(bytes, tile.extent ?? []);
+      tile.setFeatures((await ledger.load({ z, x, y }, read)) ?? []);
     },
   });
   return new VectorTileLayer({ source, style: streetStyle(streetColours(dark)), declutter: true });
@@ -36,8 +35,8 @@ export function rasterLayer(ledger: TileLedger, maxZoom: number) {
     zDirection: 1,
     wrapX: false,
     transition: 0,
-    loader: async (...[z, x, y]) =>
-      (await ledger.load([z, x, y], (bytes) => createImageBitmap(new Blob([bytes])))) ??
+    loader: async (z, x, y) =>
+      (await ledger.load({ z, x, y }, (bytes) => createImageBitmap(new Blob([bytes])))) ??
       document.createElement("canvas"),
   });
   return new TileLayer({ source });

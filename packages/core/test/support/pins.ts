@@ -1,5 +1,5 @@
-import { CATEGORIES } from "@statue-hunt/core/catalogue/kinds";
-import { offsetPoint } from "@statue-hunt/core/geo/sphere";
+import { CATEGORIES } from "../../src/catalogue/kinds";
+import { offsetPoint } from "../../src/geo/sphere";
 
 export const HOME = { lat: 47.5, lon: 19.04 };
 

@@ -1,0 +1,134 @@
+import { render } from "@testing-library/react-native";
+import { screen, tap, wait } from "../support/app";
+import { mapbox, panMapboxTo } from "../support/fakes/mapbox";
+import { HOME, pinAt, STACKED } from "../../../core/test/support/pins";
+
+// Required after the router's testing library, which replaces Reanimated with its mock.
+const { MapView } = require("@statue-hunt/map/view");
+
+const STOPS = [
+  pinAt("First stop", 0, 0, { stopNumber: 1, found: true }),
+  pinAt("Second stop", 5, 0, { stopNumber: 2 }),
+];
+let tokens = 0;
+
+beforeEach(() => jest.useFakeTimers());
+
+async function show(overrides = {}) {
+  const props = {
+    label: "Map",
+    dark: false,
+    start: { ...HOME, zoom: 15 },
+    pins: STOPS,
+    // Mapbox is set up once for each token.
+    tiles: { kind: "mapbox", token: `pk.${++tokens}` },
+    tilesReachable: true,
+    onPressPins: jest.fn(),
+    onUserMove: jest.fn(),
+    onCameraRest: jest.fn(),
+    onBackgroundChange: jest.fn(),
+    ...overrides,
+  };
+  render(<MapView {...props} />);
+  await wait();
+  const change = async (changes) => {
+    screen.rerender(<MapView {...props} {...changes} />);
+    await wait();
+  };
+  return { ...props, change, backgrounds: () => props.onBackgroundChange.mock.calls.flat() };
+}
+
+const onMapbox = () => screen.queryAllByTestId("mapbox-marker").length;
+
+test.each(["", "  "])(
+  "a blank token (%j) shows the grid and never touches Mapbox",
+  async (token) => {
+    const map = await show({ tiles: { kind: "mapbox", token } });
+    expect(screen.getByRole("button", { name: "First stop" })).toBeVisible();
+    expect(map.backgrounds()).toEqual(["grid"]);
+    expect(mapbox.calls).toEqual([]);
+  },
+);
+
+test("the token is set, then telemetry turned off, before a map mounts with its logo", async () => {
+  const map = await show();
+  expect(mapbox.calls.slice(0, 3)).toEqual([
+    ["setAccessToken", map.tiles.token],
+    ["setTelemetryEnabled", false],
+    ["mount", "mapbox://styles/mapbox/streets-v12"],
+  ]);
+  expect(screen.getByTestId("mapbox").props).toMatchObject({
+    logoEnabled: true,
+    attributionEnabled: true,
+  });
+  expect(map.backgrounds()).toEqual(["streets"]);
+});
+
+test("on Mapbox, stop numbers are drawn by the app, so they need no map font", async () => {
+  await show();
+  const markers = screen.getAllByTestId("mapbox-marker");
+  const numbers = markers.map((marker) => marker.findByType("RNSVGTSpan").props.content);
+  expect(numbers).toEqual(["1", "2"]);
+  expect(markers.map((marker) => marker.props.allowOverlap)).toEqual([true, true]);
+});
+
+test("with no style and no error, the grid carries the pins until the streets come", async () => {
+  mapbox.styleLoads = false;
+  const map = await show();
+  await tap("Second stop");
+  expect(map.onPressPins).toHaveBeenCalledWith(["Second stop"]);
+  expect(map.backgrounds()).toEqual([]);
+  await wait(5000);
+  expect(map.backgrounds()).toEqual(["grid"]);
+  expect(onMapbox()).toBe(0);
+
+  mapbox.styleLoads = true;
+  await wait(10_000);
+  expect(map.backgrounds()).toEqual(["grid", "streets"]);
+  expect(onMapbox()).toBe(2);
+  expect(screen.getAllByLabelText("Second stop")).toHaveLength(1);
+});
+
+test("the camera stays put from Mapbox to the grid and back", async () => {
+  const map = await show({ pins: [pinAt("Far", 8000, 0)] });
+  expect(screen.queryByLabelText("Far")).toBeNull();
+  const { lat, lon } = map.pins[0];
+  await panMapboxTo({ lat, lon, zoom: 16 });
+  expect(map.onUserMove).toHaveBeenCalledTimes(1);
+
+  await map.change({ tilesReachable: false });
+  expect(onMapbox()).toBe(0);
+  expect(screen.getByLabelText("Far")).toBeVisible();
+  await map.change({ tilesReachable: true });
+  expect(mapbox.calls.at(-1)).toMatchObject([
+    "setCamera",
+    { centerCoordinate: [lon, lat], zoomLevel: 16 },
+  ]);
+  expect(map.onCameraRest.mock.lastCall[0]).toEqual({ lat, lon, zoom: 16 });
+  expect(map.backgrounds()).toEqual(["streets", "grid", "streets"]);
+});
+
+describe.each([
+  ["Mapbox", {}],
+  ["the grid", { tiles: { kind: "none" } }],
+])("on %s", (_, tiles) => {
+  test("a cluster opens, and three statues on one spot are offered together", async () => {
+    const pins = [...STACKED, pinAt("Worm", 200, 0)];
+    const map = await show({ ...tiles, pins, start: { ...HOME, zoom: 11 } });
+    await tap("4 statues, zoom in");
+    expect(screen.getByRole("button", { name: "Worm" })).toBeVisible();
+    await tap("3 statues on one spot, choose one");
+    expect(map.onPressPins.mock.calls).toEqual([[["Axe", "Hat", "Frog"]]]);
+  });
+
+  test("a still map offers no buttons, and shows the user's position", async () => {
+    const fix = { ...HOME, accuracyMetres: 20 };
+    await show({
+      ...tiles,
+      interactive: false,
+      user: { get: () => fix, subscribe: () => () => {} },
+    });
+    expect(screen.queryByRole("button")).toBeNull();
+    expect(screen.getByLabelText("Your position")).toBeVisible();
+  });
+});

@@ -1,0 +1,148 @@
+import { AxeBuilder } from "@axe-core/playwright";
+import { PNG } from "pngjs";
+import { HOME, pinAt, STACKED } from "../../../packages/core/test/support/pins";
+import { button } from "../support/app";
+import { heard, middleOf, slideFingers, test } from "../support/mapHarness";
+import { expect } from "../support/test";
+
+const START = { ...HOME, zoom: 14 };
+const PINS = [
+  pinAt("Worm", 0, 0),
+  pinAt("Duck", 300, 600, { category: "POP_CULTURE" }),
+  pinAt("Tank", 360, 600, { category: "HISTORY" }),
+];
+const zoomOf = async (page) => (await heard(page)).camera.zoom;
+
+test.use({ deviceScaleFactor: 2 });
+
+for (const [platform, name] of [
+  ["web", "the browser's map"],
+  ["native", "the phone's grid"],
+])
+  test.describe(name, () => {
+    test.use({ platform });
+
+    test("pans and pinches under the fingers, and a drag from a pin is no tap", async ({
+      page,
+      showMap,
+    }) => {
+      await showMap({ start: START, pins: PINS });
+      const worm = button(page, "Worm");
+      const from = await middleOf(worm);
+      await slideFingers(page, [from, { x: from.x - 100, y: from.y + 150 }]);
+      await expect.poll(async () => (await heard(page)).camera.lat).toBeGreaterThan(HOME.lat);
+      const to = await middleOf(worm);
+      expect(Math.hypot(to.x - (from.x - 100), to.y - (from.y + 150))).toBeLessThan(35);
+      expect(await heard(page)).toMatchObject({ pins: [], backgroundPresses: 0, userMoves: 1 });
+
+      const spread = (sign) => [100, 200].map((reach) => ({ x: 200, y: 300 + sign * reach }));
+      await slideFingers(page, spread(-1), spread(1));
+      // Twice the span is one zoom, less the movement that it takes to recognise a pinch.
+      await expect.poll(() => zoomOf(page)).toBeGreaterThan(14.6);
+      expect(await zoomOf(page)).toBeLessThan(15.1);
+    });
+
+    test("opens a cluster, and tells pins, a shared spot and the ground apart", async ({
+      page,
+      showMap,
+    }) => {
+      await showMap({ start: START, pins: PINS });
+      await button(page, "2 statues, zoom in").tap();
+      await expect.poll(() => zoomOf(page)).toBe(17);
+      await button(page, "Tank").tap();
+      await expect.poll(async () => (await heard(page)).pins).toEqual([["Tank"]]);
+
+      await showMap({ pins: STACKED });
+      await page.evaluate((home) => window.map.flyTo(home, 19), HOME);
+      await button(page, "3 statues on one spot, choose one").tap();
+      await expect.poll(async () => (await heard(page)).pins[1]).toEqual(["Axe", "Hat", "Frog"]);
+      expect((await heard(page)).backgroundPresses).toBe(0);
+      await page.touchscreen.tap(60, 100);
+      await expect.poll(async () => (await heard(page)).backgroundPresses).toBe(1);
+    });
+
+    test("shows each category and state by its symbol, without colour", async ({
+      page,
+      showMap,
+    }) => {
+      const looks = [
+        ...["FAIRY_TALE", "HISTORY", "CULTURE", "POP_CULTURE"].map((category) => ({ category })),
+        { found: true },
+        { gone: true },
+      ];
+      const outlines = [];
+      for (const [index, look] of looks.entries()) {
+        await showMap({ start: START, pins: [pinAt(`Pin ${index}`, 0, 0, look)] });
+        const { data, width } = PNG.sync.read(await button(page, `Pin ${index}`).screenshot());
+        expect(width).toBeGreaterThanOrEqual(2 * 44);
+        // Every pin colour is dark and every symbol white, so this keeps shapes alone.
+        outlines.push([...data].filter((_, at) => at % 4 === 1).map((green) => green > 190));
+      }
+      for (const [index, a] of outlines.entries())
+        for (const b of outlines.slice(index + 1))
+          expect(a.filter((isLight, at) => isLight !== b[at]).length).toBeGreaterThan(150);
+    });
+  });
+
+test.describe("the browser's map", () => {
+  test("works by keyboard alone, and passes axe", async ({ page, showMap }) => {
+    const fix = { ...HOME, lat: 47.498, accuracyMetres: 40 };
+    await showMap({ start: START, pins: PINS, fix });
+    await expect(page.getByRole("img", { name: "Your position" })).toBeVisible();
+    const axe = new AxeBuilder({ page }).disableRules("page-has-heading-one");
+    expect((await axe.analyze()).violations).toEqual([]);
+
+    for (const key of ["Tab", "Tab", "Enter"]) await page.keyboard.press(key);
+    await expect.poll(() => zoomOf(page)).toBe(17);
+    for (const key of ["Tab", "Enter", "Tab", "Space"]) await page.keyboard.press(key);
+    expect((await heard(page)).pins.flat().sort()).toEqual(["Duck", "Tank"]);
+    await page.keyboard.press("-");
+    await expect.poll(() => zoomOf(page)).toBe(16);
+  });
+
+  test("shows the grid exactly where tiles are missing, until they come", async ({
+    page,
+    showMap,
+  }) => {
+    const red = new PNG({ width: 1, height: 1 });
+    red.data.set([255, 0, 0, 255]);
+    // Stands in for Mapbox: nothing leaves the page.
+    await page.evaluate(
+      (bytes) => {
+        window.lastColumn = 9057;
+        window.fetch = async (url) => {
+          const [, column] = url.match(
+            /streets-v12\/tiles\/512\/14\/(\d+)\/\d+@2x\?access_token=pk/,
+          );
+          return column <= window.lastColumn
+            ? new Response(new Uint8Array(bytes))
+            : new Response(null, { status: 404 });
+        };
+      },
+      [...PNG.sync.write(red)],
+    );
+    const isStreetAt = async (x) => {
+      const { data } = PNG.sync.read(
+        await page.screenshot({ clip: { x, y: 400, width: 1, height: 1 } }),
+      );
+      return data[1] === 0;
+    };
+    const background = async () => (await heard(page)).background;
+
+    // Ten points east of where column 9058 begins.
+    const lon = ((9058 + 10 / 512) / 2 ** 14) * 360 - 180;
+    await showMap({ start: { ...START, lon }, tiles: { kind: "mapbox", token: "pk.test" } });
+    await expect.poll(() => isStreetAt(182)).toBe(true);
+    await expect.poll(background).toBe("grid");
+    expect(await isStreetAt(188)).toBe(false);
+    await expect(page.getByRole("link", { name: "© Mapbox" })).toBeVisible();
+
+    await page.evaluate(() => (window.lastColumn = Infinity));
+    await expect.poll(() => isStreetAt(188)).toBe(true);
+    expect(await background()).toBe("streets");
+
+    await showMap({ tilesReachable: false });
+    await expect.poll(() => isStreetAt(182)).toBe(false);
+    expect(await background()).toBe("grid");
+  });
+});
