@@ -48,7 +48,7 @@ export async function openFindSession(statue: Statue): Promise<FindSession> {
     edit(change) {
       ownsDraft = true;
       entries.setState(change);
-      return keepDraft({ statueId, ...entries.getState() });
+      return keepDraft({ statueId, opened, ...entries.getState() });
     },
     save: () =>
       saveFind({ statueId, ...entries.getState(), opened, fix: freshFix() ?? fixAtOpening }),
