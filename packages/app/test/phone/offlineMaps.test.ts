@@ -1,4 +1,5 @@
 import { act } from "@testing-library/react-native";
+import { removeAllPacks } from "@/stores/packs";
 import { createLine } from "../../../map/test/support/line";
 import { launch, open, screen, tap, wait } from "../support/app";
 import { answerDialog } from "../support/fakes/alerts";
@@ -156,4 +157,32 @@ test("with no token the rows say why, and Mapbox is never called", async () => {
   expect(screen.getAllByText("Unavailable: no Mapbox token")[0]).toBeVisible();
   expect(screen.queryByLabelText("Download Budapest map")).toBeNull();
   expect(mapbox.calls).toEqual([]);
+});
+
+test("a slow first reading of the connection does not overrule a newer event", async () => {
+  let finishReading;
+  const reading = new Promise((resolve) => (finishReading = resolve));
+  const network = jest.requireMock("expo-network");
+  jest.spyOn(network, "getNetworkStateAsync").mockReturnValueOnce(reading);
+  await open("/offline-maps");
+  await setOnline(true);
+  await act(async () => finishReading({ isConnected: false, isInternetReachable: false }));
+  expect(network.getNetworkStateAsync).toHaveBeenCalled();
+  expect(screen.getByText("Online")).toBeVisible();
+});
+
+test("deleting all data stops a running download and removes every pack", async () => {
+  await open("/offline-maps");
+  await press("Download Vác map");
+  offline.line.allow(300);
+  await press("Download Budapest map");
+  await act(async () => {
+    const removal = removeAllPacks();
+    await jest.advanceTimersByTimeAsync(1000);
+    await removal;
+  });
+  offline.line.allow();
+  await wait(2000);
+  expect([offline.stored.size, offline.line.delivered]).toEqual([0, 200 + 300]);
+  expect(screen.getByText("0 kB used")).toBeVisible();
 });

@@ -33,6 +33,7 @@ export function browserRig() {
     blob = async () => ({ size: this.body.byteLength });
     arrayBuffer = async () => this.body;
   };
+  globalThis.navigator = { storage: { persist: async () => true } };
   globalThis.caches = {
     async open(name) {
       const store = stores.get(name) ?? stores.set(name, new Map()).get(name);

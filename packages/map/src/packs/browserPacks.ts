@@ -31,6 +31,8 @@ async function keepTile(cache: Cache, url: string, signal: AbortSignal): Promise
 /** One cache of tiles for each region, filled from the user's own tile server. */
 export function browserPacks(urlTemplate: string): PackManager {
   async function fill(region: Region, onProgress: (pack: Pack) => void, signal: AbortSignal) {
+    // Otherwise the browser may clear the maps when its disk runs low.
+    void navigator.storage.persist();
     const cache = await caches.open(CACHE_PREFIX + region.id);
     const save = (pack: Pack) =>
       cache.put(SUMMARY_URL, new Response(JSON.stringify({ ...pack, boxes: region.boxes })));

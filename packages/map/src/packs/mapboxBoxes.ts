@@ -22,31 +22,29 @@ const countsSchema = z
     bytes: counts.completedResourceSize,
   }));
 
-export type BoxProgress = z.infer<typeof countsSchema>;
+type BoxProgress = z.infer<typeof countsSchema>;
 
 // The counts are private, but `status()` would throw away the handle that `pause()` needs.
-const listedSchema = z.object({
-  metadata: z.object({
-    name: z.string(),
-    regionId: z.string(),
-    box: z.tuple([z.number(), z.number(), z.number(), z.number()]),
-  }),
-  pack: countsSchema,
-});
+const listedSchema = z.object({ name: z.string(), pack: countsSchema });
 
-export interface BoxOrder {
+const boxSchema = z.tuple([z.number(), z.number(), z.number(), z.number()]);
+
+interface BoxOrder {
   regionId: string;
   box: Box;
   zooms: [min: number, max: number];
   styleUrl: string;
 }
 
+/** The name says all that there is to know about a pack. */
 export const boxName = (regionId: string, box: Box): string => `${regionId} ${box.join(",")}`;
 
 export async function listBoxes() {
   return (await offlineManager.getPacks()).flatMap((listed) => {
-    const { data } = listedSchema.safeParse(listed);
-    return data ? [{ ...data.metadata, ...data.pack }] : [];
+    const { name, pack } = listedSchema.parse(listed);
+    const [regionId = "", corners = ""] = name.split(" ");
+    const { data: box } = boxSchema.safeParse(corners.split(",").map(Number));
+    return box ? [{ name, regionId, box, ...pack }] : [];
   });
 }
 
@@ -108,8 +106,7 @@ export async function downloadBox(
         [east, north],
         [west, south],
       ];
-      const metadata = { regionId, box };
-      const options = { name, styleURL: styleUrl, bounds, minZoom, maxZoom, metadata };
+      const options = { name, styleURL: styleUrl, bounds, minZoom, maxZoom };
       await offlineManager.createPack(options, onStatus, onError);
     }
     await poll();

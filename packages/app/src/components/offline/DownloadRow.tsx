@@ -26,11 +26,13 @@ const LOOKS: Record<Phase, { action?: string; colour: Colour; meter?: true }> = 
 interface DownloadRowProps {
   region: Region;
   title: string;
+  /** What the region holds. */
+  summary?: string;
   trailing?: ReactNode;
 }
 
 /** A region's download: its state, its progress and the one action that moves it on. */
-export function DownloadRow({ region, title, trailing }: DownloadRowProps) {
+export function DownloadRow({ region, title, summary, trailing }: DownloadRowProps) {
   const download = useDownload(region);
   const online = useConnection((connection) => connection.online);
   const canDownload = useCanDownload();
@@ -40,9 +42,14 @@ export function DownloadRow({ region, title, trailing }: DownloadRowProps) {
 
   return (
     <View style={styles.frame}>
-      <Row gap="xs">
-        <Grow>
+      <Row wrap gap="xs">
+        <Grow style={styles.text}>
           <Copy kind="strong">{title}</Copy>
+          {!!summary && (
+            <Copy kind="caption" colour="inkSoft">
+              {summary}
+            </Copy>
+          )}
           <Copy kind="caption" colour={colour} role={colour === "alarmInk" ? "alert" : undefined}>
             {unavailable
               ? `Unavailable: ${tileService.unavailable.reason}`
@@ -59,9 +66,15 @@ export function DownloadRow({ region, title, trailing }: DownloadRowProps) {
         )}
         {trailing}
       </Row>
-      {meter && <Meter share={percentOf(download) / 100} label={`${region.name} map`} />}
+      {meter && (running || download.pack.share > 0) && (
+        <Meter share={percentOf(download) / 100} label={`${region.name} map`} />
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ frame: { gap: space.xs } });
+const styles = StyleSheet.create({
+  frame: { gap: space.sm },
+  // With large text, the buttons move to their own line before the name is squeezed.
+  text: { minWidth: 100 },
+});

@@ -1,8 +1,7 @@
 import type { Box } from "@statue-hunt/core/geo/types";
-import type { Region } from "@statue-hunt/core/catalogue/types";
 import { regionInView } from "@statue-hunt/map/packs/regionInView";
-import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { create } from "zustand";
 import { regions } from "@/catalogue/regions";
 import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
@@ -10,6 +9,9 @@ import { useConnection } from "@/stores/connection";
 import { useCanDownload, usePacks } from "@/stores/packs";
 import { space } from "@/theme/measures";
 import { DownloadRow } from "./DownloadRow";
+
+/** By region id, until the next launch. */
+const useDeclined = create<Record<string, true>>(() => ({}));
 
 /** Offers the download for the region in an area, then follows it until it is done. */
 export function OfflineMapOffer({ area }: { area: Box }) {
@@ -19,10 +21,10 @@ export function OfflineMapOffer({ area }: { area: Box }) {
   );
   const online = useConnection((connection) => connection.online);
   const canDownload = useCanDownload();
-  const [declined, setDeclined] = useState<Region[]>([]);
+  const declined = useDeclined();
 
   const worthOffering = phase === "absent" ? online : phase && phase !== "done";
-  if (!region || !canDownload || !worthOffering || declined.includes(region)) return null;
+  if (!region || !canDownload || !worthOffering || declined[region.id]) return null;
   return (
     <Card style={styles.card}>
       <DownloadRow
@@ -32,7 +34,7 @@ export function OfflineMapOffer({ area }: { area: Box }) {
           <IconButton
             icon="close"
             label="Hide the offline map offer"
-            onPress={() => setDeclined([...declined, region])}
+            onPress={() => useDeclined.setState({ [region.id]: true })}
           />
         }
       />
@@ -41,5 +43,5 @@ export function OfflineMapOffer({ area }: { area: Box }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: space.xs, paddingRight: space.xs },
+  card: { paddingVertical: space.sm, paddingRight: space.xs },
 });
