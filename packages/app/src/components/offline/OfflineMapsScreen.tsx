@@ -22,7 +22,7 @@ export function OfflineMapsScreen() {
   const listed = usePacks((packs) => packs.listed);
   return (
     <Screen title="Download offline map" parent="/more">
-      <Page>
+      <Page tabIndex={0}>
         <Copy colour="inkSoft">
           Statues, walks and the radar always work offline. Download a region to keep its streets
           too.
