@@ -16,8 +16,8 @@ const anywhere = fc.record({ lat: between(-60, 60), lon: between(-100, 100) });
 const START = { ...HOME, zoom: 14 };
 const SHEET = { top: 60, bottom: 240 };
 
-test("the projection agrees with OpenLayers, and goes both ways", () => {
-  fc.assert(
+test("the projection agrees with OpenLayers, and goes both ways", async () => {
+  await fc.assert(
     fc.property(anywhere, (point) => {
       const [east, north] = fromLonLat([point.lon, point.lat]);
       const world = toWorld(point);
@@ -29,8 +29,8 @@ test("the projection agrees with OpenLayers, and goes both ways", () => {
   );
 });
 
-test("a fit shows every point clear of the insets, a lone point included", () => {
-  fc.assert(
+test("a fit shows every point clear of the insets, a lone point included", async () => {
+  await fc.assert(
     fc.property(fc.array(anywhere, { minLength: 1, maxLength: 4 }), (wide) => {
       const points = wide.map(({ lat, lon }) => ({ lat, lon: lon / 2 }));
       const viewport = { camera: START, width: 390, height: 900 };
@@ -53,8 +53,8 @@ test("a pin is revealed by the shortest pan, or by none", () => {
   expect(camera.lon).toBeCloseTo(HOME.lon, 9);
 });
 
-test("a pinch keeps the ground under the fingers still, also at the zoom limits", () => {
-  fc.assert(
+test("a pinch keeps the ground under the fingers still, also at the zoom limits", async () => {
+  await fc.assert(
     fc.property(between(-5, 9), between(-190, 190), between(-340, 340), (steps, x, y) => {
       const ground = shifted(START, x, y, START.zoom);
       const camera = cameraOf(zoomedAbout(poseOf(START), steps, { x, y }));

@@ -25,8 +25,8 @@ const pinsOf = (marker) => marker.pins ?? [marker.pin];
 const ids = (pins) => pins.map((pin) => pin.id).sort();
 
 describe("markers", () => {
-  test("stand for every pin exactly once, and never hide the selected one", () => {
-    fc.assert(
+  test("stand for every pin exactly once, and never hide the selected one", async () => {
+    await fc.assert(
       fc.property(somePins(40), anyZoom, (pins, zoom) => {
         const markers = new PinIndex(pins).markersIn(everywhere(zoom), pins[0]);
         expect(ids(markers.flatMap(pinsOf))).toEqual(ids(pins));
@@ -57,8 +57,8 @@ describe("markers", () => {
     }
   });
 
-  test("a walk's stops never cluster, and step apart so that each number shows", () => {
-    fc.assert(
+  test("a walk's stops never cluster, and step apart so that each number shows", async () => {
+    await fc.assert(
       fc.property(somePins(12), anyZoom, (pins, zoom) => {
         const stops = pins.map((pin, n) => ({ ...pin, stopNumber: n + 1 }));
         const markers = new PinIndex(stops).markersIn(everywhere(zoom), stops[0]);
@@ -78,8 +78,8 @@ describe("markers", () => {
 });
 
 describe("taps", () => {
-  test("lead to any pin, even on a small map", () => {
-    fc.assert(
+  test("lead to any pin, even on a small map", async () => {
+    await fc.assert(
       fc.property(somePins(40), fc.constantFrom(160, 700), (pins, height) => {
         const index = new PinIndex(pins);
         const holder = (zoom) =>

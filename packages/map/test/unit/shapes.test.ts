@@ -37,9 +37,9 @@ test("a path keeps a stretch that crosses the screen, and drops those out of sig
   );
 });
 
-test("the scale bar is as long as it says", () => {
+test("the scale bar is as long as it says", async () => {
   const zooms = fc.double({ min: MIN_ZOOM + 4, max: MAX_ZOOM, noNaN: true });
-  fc.assert(
+  await fc.assert(
     fc.property(zooms, fc.integer({ min: -60, max: 60 }), (zoom, lat) => {
       const camera = { lat, lon: 19, zoom };
       const { width, text } = scaleBar(camera);
@@ -52,7 +52,7 @@ test("the scale bar is as long as it says", () => {
   );
 });
 
-test("the pieces of a street join up, whatever their order and direction", () => {
+test("the pieces of a street join up, whatever their order and direction", async () => {
   const street = Array.from({ length: 7 }, (_, x) => [x, 0]);
   const pieces = [
     street.slice(0, 3),
@@ -64,7 +64,7 @@ test("the pieces of a street join up, whatever their order and direction", () =>
     [0, 9],
     [1, 9],
   ];
-  fc.assert(
+  await fc.assert(
     fc.property(fc.shuffledSubarray([...pieces, apart], { minLength: 5 }), (lines) => {
       const joined = joinLines(lines).map((line) => (line[0][0] === 0 ? line : line.toReversed()));
       expect(joined.sort((a, b) => b.length - a.length)).toEqual([street, apart]);
