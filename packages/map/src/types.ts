@@ -41,6 +41,8 @@ export type TileSource =
 export interface Insets {
   top: number;
   bottom: number;
+  /** A column of floating buttons, which framed pins keep clear of. */
+  right?: number;
 }
 
 export type Background = "streets" | "grid";

@@ -1,7 +1,7 @@
 import type { Box, Point } from "@statue-hunt/core/geo/types";
 import type { Camera, Insets, MapHandle, MapViewProps } from "../types";
 import { centring, fitting, type Framing, zoomed } from "./framing";
-import { looksSame, pointsApart, type Size, type Viewport, wholeZoom } from "./projection";
+import { clusterZoom, looksSame, pointsApart, type Size, type Viewport } from "./projection";
 
 /** How a renderer moves its camera. It reports back through `moved` and `rested`. */
 type Drive = (camera: Camera, milliseconds: number) => void;
@@ -111,7 +111,7 @@ export class Pilot implements MapHandle {
     this.live = { ...this.live, camera };
     const before = this.drawn.camera;
     if (
-      wholeZoom(camera.zoom) !== wholeZoom(before.zoom) ||
+      clusterZoom(camera.zoom) !== clusterZoom(before.zoom) ||
       before.zoom - camera.zoom > 0.2 ||
       pointsApart(before, camera, camera.zoom) > REDRAW_AFTER
     )

@@ -32,15 +32,17 @@ export const fitting =
   (viewport, insets) => {
     const top = insets.top + MARGIN.top;
     const bottom = insets.bottom + MARGIN.bottom;
+    const right = insets.right ?? 0;
     const from = toWorld({ lon: west, lat: north });
     const to = toWorld({ lon: east, lat: south });
     const scale = Math.min(
-      Math.max(LEAST_ROOM, viewport.width - 2 * MARGIN.side) / (to.x - from.x),
+      Math.max(LEAST_ROOM, viewport.width - 2 * MARGIN.side - right) / (to.x - from.x),
       Math.max(LEAST_ROOM, viewport.height - top - bottom) / (to.y - from.y),
     );
     const zoom = Math.max(leastZoom, Math.min(CLOSEST_FIT, Math.log2(scale / worldSize(0))));
     const middle = fromWorld({ x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 });
-    return centring(middle, zoom)(viewport, { top, bottom });
+    const camera = centring(middle, zoom)(viewport, { top, bottom });
+    return { ...camera, ...shifted(camera, right / 2, 0, camera.zoom) };
   };
 
 /** The shortest pan that brings a pin out from under the screen's controls and edges. */
@@ -49,7 +51,7 @@ export const revealing =
   (viewport, insets) => {
     const { camera, width, height } = viewport;
     const { x, y } = projector(viewport)(point);
-    const right = x - clamp(x, MARGIN.side, width - MARGIN.side);
+    const right = x - clamp(x, MARGIN.side, width - MARGIN.side - (insets.right ?? 0));
     const down = y - clamp(y, insets.top + MARGIN.top, height - insets.bottom - MARGIN.bottom);
     return { ...shifted(camera, right, down, camera.zoom), zoom: camera.zoom };
   };

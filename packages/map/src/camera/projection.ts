@@ -33,6 +33,9 @@ export function worldSize(zoom: number): number {
 /** Renderers hand back a whole zoom with rounding errors. */
 export const wholeZoom = (zoom: number): number => Math.floor(zoom + 1e-6);
 
+/** Clusters are worked out at whole and half zooms. */
+export const clusterZoom = (zoom: number): number => wholeZoom(2 * zoom) / 2;
+
 /** Web Mercator, from (0, 0) in the north-west to (1, 1) in the south-east. */
 export const toWorld = ({ lat, lon }: Point): XY => ({
   x: lon / 360 + 0.5,

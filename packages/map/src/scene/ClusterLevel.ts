@@ -8,7 +8,7 @@ export const CLUSTER_RADIUS = 48;
 
 export type PinFeature = PointFeature<{ pin: Pin }>;
 
-/** The clusters at one whole zoom. A filter then pays for the zoom in view, not for all nineteen. */
+/** The clusters at one zoom. A filter then pays for the zoom in view, not for all of them. */
 export class ClusterLevel {
   private readonly clusters: Supercluster<{ pin: Pin }, object>;
   private readonly made = new Map<Pin | number, Marker>();
@@ -16,7 +16,10 @@ export class ClusterLevel {
 
   constructor(features: PinFeature[], zoom: number) {
     this.zoom = zoom;
-    this.clusters = new Supercluster({ radius: CLUSTER_RADIUS, minZoom: zoom, maxZoom: zoom });
+    // Supercluster knows only whole zooms, so the fraction goes into the radius.
+    const whole = Math.floor(zoom);
+    const radius = CLUSTER_RADIUS / 2 ** (zoom - whole);
+    this.clusters = new Supercluster({ radius, minZoom: whole, maxZoom: whole });
     this.clusters.load(features);
   }
 

@@ -1,6 +1,6 @@
 import { boxHolds } from "@statue-hunt/core/geo/box";
 import { toLonLat } from "@statue-hunt/core/geo/sphere";
-import { type Viewport, visibleBox, wholeZoom } from "../camera/projection";
+import { clusterZoom, type Viewport, visibleBox } from "../camera/projection";
 import type { Pin } from "../types";
 import { ClusterLevel, type PinFeature } from "./ClusterLevel";
 import { groupMarker, isStop, type Marker, pinMarker } from "./markers";
@@ -20,7 +20,7 @@ function without(selected: Pin, marker: Marker, zoom: number): Marker[] {
 export class PinIndex {
   private readonly stops: Pin[];
   private readonly features: PinFeature[];
-  private readonly levels: ClusterLevel[] = [];
+  private readonly levels = new Map<number, ClusterLevel>();
 
   constructor(pins: readonly Pin[]) {
     this.stops = pins.filter(isStop);
@@ -36,8 +36,10 @@ export class PinIndex {
   /** North to south, which is the order both to draw and to read them in; then a walk's stops. */
   markersIn(viewport: Viewport, selected?: Pin): Marker[] {
     const box = visibleBox(viewport);
-    const zoom = wholeZoom(viewport.camera.zoom);
-    let markers = (this.levels[zoom] ??= new ClusterLevel(this.features, zoom)).markersIn(box);
+    const zoom = clusterZoom(viewport.camera.zoom);
+    const level = this.levels.get(zoom) ?? new ClusterLevel(this.features, zoom);
+    this.levels.set(zoom, level);
+    let markers = level.markersIn(box);
     if (selected && !isStop(selected))
       markers = [
         ...markers.flatMap((marker) => without(selected, marker, zoom)),

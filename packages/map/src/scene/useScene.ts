@@ -31,11 +31,12 @@ export interface Scene {
 export type RendererProps = Omit<MapViewProps, "ref"> & { scene: Scene };
 
 export function useScene(props: Omit<MapViewProps, "ref">, ref: MapViewProps["ref"]): Scene {
-  const { start, pins, selectedId, insets: { top, bottom } = { top: 0, bottom: 0 } } = props;
+  const { start, pins, selectedId } = props;
+  const { top = 0, bottom = 0, right = 0 } = props.insets ?? {};
   // The window stands in for the map's size until layout, so the first render has pins.
   const [pilot] = useState(() => {
     const { width, height } = Dimensions.get("window");
-    return new Pilot(start, { width, height }, { top, bottom });
+    return new Pilot(start, { width, height }, { top, bottom, right });
   });
   const viewport = useSyncExternalStore(pilot.onRedraw, pilot.sceneViewport);
   const index = useMemo(() => new PinIndex(pins), [pins]);
@@ -52,7 +53,7 @@ export function useScene(props: Omit<MapViewProps, "ref">, ref: MapViewProps["re
   });
 
   useImperativeHandle(ref, () => pilot, [pilot]);
-  useLayoutEffect(() => pilot.cover({ top, bottom }), [pilot, top, bottom]);
+  useLayoutEffect(() => pilot.cover({ top, bottom, right }), [pilot, top, bottom, right]);
   useEffect(() => {
     pilot.observe({
       onRest: (at) => latest.current.onCameraRest?.(at.camera, visibleBox(at)),

@@ -14,7 +14,7 @@ const SEED = { seed: 11 };
 const between = (min, max) => fc.double({ min, max, noNaN: true });
 const anywhere = fc.record({ lat: between(-60, 60), lon: between(-100, 100) });
 const START = { ...HOME, zoom: 14 };
-const SHEET = { top: 60, bottom: 240 };
+const SHEET = { top: 60, bottom: 240, right: 40 };
 
 test("the projection agrees with OpenLayers, and goes both ways", async () => {
   await fc.assert(
@@ -32,12 +32,12 @@ test("the projection agrees with OpenLayers, and goes both ways", async () => {
 test("a fit shows every point clear of the insets, a lone point included", async () => {
   await fc.assert(
     fc.property(fc.array(anywhere, { minLength: 1, maxLength: 4 }), (wide) => {
-      const points = wide.map(({ lat, lon }) => ({ lat, lon: lon / 2 }));
+      const points = wide.map(({ lat, lon }) => ({ lat, lon: lon / 3 }));
       const viewport = { camera: START, width: 390, height: 900 };
       const camera = fitting(boxAround(points))(viewport, SHEET);
       expect(camera.zoom).toBeLessThanOrEqual(17);
       for (const { x, y } of points.map(projector({ ...viewport, camera }))) {
-        expect(x).toBeWithin(22, 390 - 22);
+        expect(x).toBeWithin(22, 390 - SHEET.right - 22);
         expect(y).toBeWithin(SHEET.top + 44, 900 - SHEET.bottom);
       }
     }),
