@@ -5,7 +5,7 @@ import {
   storedEntries,
 } from "../../../packages/core/test/support/records";
 
-export { findOf, photoOf } from "../../../packages/core/test/support/records";
+export { photoOf } from "../../../packages/core/test/support/records";
 
 /** Stores `[key, text]` pairs before the page's next load, and never again. */
 export const seedStorage = (page, entries) =>

@@ -1,7 +1,7 @@
 import { catchUp, type Harm, inspect, setDamageAside } from "@statue-hunt/core/storage/launch";
 import { Refusal } from "@statue-hunt/core/storage/Refusal";
 import { create } from "zustand";
-import { clearPhotoCaches, photoFiles } from "@/services/photoFiles";
+import { photoFiles } from "@/services/photoFiles";
 import { share } from "@/services/share";
 import { tabs } from "@/services/tabs";
 import { clearLeftovers } from "@/storage/clearLeftovers";
@@ -26,8 +26,6 @@ export const restartScreens = (): void =>
 
 /** Housekeeping waits for nobody, and what fails is tried again at the next launch. */
 function openApp(): void {
-  // With a draft, the cache may hold a photo that Android picked before it closed the app.
-  if (logbook.drafts.rows.length === 0) void clearPhotoCaches();
   publishRecords();
   enter({ stage: "ready" });
   commit("Couldn't update your records", () => catchUp(logbook)).catch(() => {});

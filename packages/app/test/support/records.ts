@@ -2,7 +2,7 @@ import { recordsIn, SETTINGS_KEY, storedEntries } from "../../../core/test/suppo
 import { stored } from "./fakes/asyncStorage";
 import { documentUri, putFile } from "./fakes/fileSystem";
 
-export { findOf, photoOf } from "../../../core/test/support/records";
+export { photoOf } from "../../../core/test/support/records";
 
 /** Stores `{ finds, walks, badges, settings }` before a launch, with a file for each photo. */
 export function seedRecords(records) {

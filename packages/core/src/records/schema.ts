@@ -38,7 +38,7 @@ export const findSchema = z.object({
 /** What the editor holds. It may break the rules that Save checks. `opened` is the find it began from. */
 export const draftSchema = findSchema
   .pick({ statueId: true, note: true, photos: true, updatedAt: true })
-  .extend({ foundAt: z.string(), opened: findSchema.nullable().optional() });
+  .extend({ foundAt: z.string(), opened: findSchema.nullable() });
 
 export const walkProgressSchema = z.object({
   walkId: catalogueId,

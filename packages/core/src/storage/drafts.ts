@@ -23,8 +23,7 @@ export async function photosOnDevice(book: Logbook, photos: readonly Photo[]): P
 export async function resumeDraft(book: Logbook, statueId: string): Promise<Draft | null> {
   const draft = book.drafts.get(statueId);
   if (!draft) return null;
-  const stored = book.finds.get(statueId);
-  const edit = draft.opened === undefined ? draft : mergeEdit(draft, draft.opened, stored);
+  const edit = mergeEdit(draft, draft.opened, book.finds.get(statueId));
   return { ...draft, ...edit, photos: await photosOnDevice(book, edit.photos) };
 }
 
