@@ -72,8 +72,11 @@ export function startOfflineMaps(): () => void {
   return useConnection.subscribe((now, before) => now.online !== before.online && askOwnServer());
 }
 
-export const startDownload = (region: Region) =>
-  downloader()?.start(region).then(reconcileSettings);
+export async function startDownload(region: Region): Promise<void> {
+  await downloader()?.start(region);
+  // A download that "Delete all my data" has stopped must not write the settings back.
+  if (usePacks.getState().downloads[region.id]?.phase === "done") reconcileSettings();
+}
 
 export const pauseDownload = (region: Region) => downloader()?.pause(region);
 

@@ -171,7 +171,7 @@ test("a slow first reading of the connection does not overrule a newer event", a
   expect(screen.getByText("Online")).toBeVisible();
 });
 
-test("deleting all data stops a running download and removes every pack", async () => {
+test("removing every pack stops a running download, and leaves the settings to the caller", async () => {
   await open("/offline-maps");
   await press("Download Vác map");
   offline.line.allow(300);
@@ -184,5 +184,6 @@ test("deleting all data stops a running download and removes every pack", async 
   offline.line.allow();
   await wait(2000);
   expect([offline.stored.size, offline.line.delivered]).toEqual([0, 200 + 300]);
+  expect(downloadedRegions()).toEqual(["vac"]);
   expect(screen.getByText("0 kB used")).toBeVisible();
 });
