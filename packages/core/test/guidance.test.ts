@@ -3,6 +3,7 @@ import * as fc from "fast-check";
 import { distanceMetres, offsetPoint, toLonLat, toPoint } from "../src/geo/sphere";
 import { advise } from "../src/guidance/advice";
 import { plotCourse } from "../src/guidance/course";
+import { eventBetween } from "../src/guidance/events";
 import { beginGuidance, metresAlongToStop, stepByHand, takeFix } from "../src/guidance/guidance";
 import { handierStopId, leftToWalk, likelyPlace } from "../src/guidance/itinerary";
 import { sightFor } from "../src/guidance/sight";
@@ -110,6 +111,19 @@ describe("by location", () => {
     expect(metresAlongToStop(guidance)).toBeCloseTo(300, -1);
   });
 
+  test("a turn that follows within a few paces is given with the one before", () => {
+    const { course } = guideTo("B");
+    const stepsOnward = [
+      { ...step(190, "right", "Cross over"), lengthMetres: 10 },
+      course.stepsOnward[1],
+    ];
+    const guidance = standAt(beginGuidance({ ...course, stepsOnward }, 0), at(100, 0));
+    expect(words(guidance)).toMatchObject({
+      text: "Cross over",
+      detail: "After 10 m: Up the lane",
+    });
+  });
+
   test("a short cut past a stop that needs no visit is followed", () => {
     const east = Array.from({ length: 100 }, (_, metres) => at(200 + metres, 0));
     const guidance = standAt(walk(guideTo("C"), 0, 200).guidance, ...east);
@@ -133,7 +147,7 @@ describe("by location", () => {
     expect(words(astray)).toEqual({
       figure: "80 m",
       text: "Off route",
-      detail: "Head north to get back to it",
+      detail: "Head north to rejoin it",
     });
     expect(words(standAt(astray, at(150, -40))).text).toBe("Off route");
     expect(words(standAt(astray, at(150, -10))).text).toBe("Up the lane");
@@ -173,9 +187,28 @@ describe("by location", () => {
     expect(handierStopId(WALK, standing(), STATUES, standAt(guideTo("A"), at(300, 0)))).toBe("C");
   });
 
+  test("arriving, walking on and going astray are each reported once", () => {
+    let guidance = guideTo("C", 700);
+    const path = [
+      ...TRACK.marks.filter(({ atMetres }) => atMetres > 700 && atMetres < 900),
+      at(600, 100),
+      at(600, 100),
+    ];
+    const eventsOn = (points) =>
+      points.flatMap(
+        (point) => eventBetween(guidance, (guidance = standAt(guidance, point))) ?? [],
+      );
+    expect(eventsOn(path)).toEqual(["arrived", "walked-on"]);
+    expect(eventsOn([at(300, 0), at(300, -80), at(300, -80), at(300, -90)])).toEqual(["astray"]);
+  });
+
+  test("someone who was never on the route is led to it, and not told off", () => {
+    expect(words(standAt(guideTo("B"), at(100, -200))).text).toBe("Head north to the route");
+  });
+
   test("the map shows the walker, with the way to the route while that is walkable", () => {
     const sightFrom = (east) => sightFor(standAt(guideTo("A"), at(east, 0)));
-    expect(sightFrom(-90)).toHaveProperty("centre");
+    expect(sightFrom(-55)).toHaveProperty("centre");
     expect(sightFrom(-900)).toHaveProperty("box");
     expect(sightFrom(-90_000)).toBeNull();
   });

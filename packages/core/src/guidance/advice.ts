@@ -1,8 +1,9 @@
 import type { WalkStep } from "../catalogue/walk";
 import { bearingDegrees, distanceMetres } from "../geo/sphere";
 import type { Point } from "../geo/types";
+import { ARRIVAL_METRES } from "./arrival";
 import { type Course, metresToGoal } from "./course";
-import { ARRIVAL_METRES } from "./follow";
+
 import type { Guidance } from "./guidance";
 import { markAt, marksNear, type NearMark } from "./track";
 
@@ -13,6 +14,7 @@ const ROUTE_METRE_COST = 0.25;
 /** A longer short cut might lead through a wall or a river. */
 const LEAN_METRES = 20;
 const LOOK_AHEAD_METRES = 30;
+const SOON_METRES = 35;
 
 interface Pointer {
   to: Point;
@@ -22,12 +24,12 @@ interface Pointer {
 
 /** The one thing to tell the walker now. */
 export type Advice =
-  /** A step `inMetres` ahead; null when stepping by hand. */
-  | { kind: "step"; step: WalkStep; inMetres: number | null }
+  /** A step `inMetres` ahead, which is null by hand. `soonAfter` follows too closely to wait. */
+  | { kind: "step"; step: WalkStep; soonAfter: WalkStep | undefined; inMetres: number | null }
   /** The stop comes before any further turn. */
   | { kind: "last-stretch"; street: string | null; inMetres: number }
   | { kind: "arrived" }
-  | { kind: "wrong-way" | "off-route" | "approach"; pointer: Pointer };
+  | { kind: "wrong-way" | "off-route" | "join" | "approach"; pointer: Pointer };
 
 const pointerTo = (from: Point, to: Point): Pointer => ({
   to,
@@ -48,10 +50,10 @@ function wayBack(course: Course, user: Point): Point | null {
 }
 
 function adviseOffRoute({ course, following }: Guidance, user: Point): Advice {
-  const headingForStart = following.belief === null && course.goalMetres === 0;
-  const rejoinAt = headingForStart ? null : wayBack(course, user);
+  const wasOnRoute = following.belief !== null;
+  const rejoinAt = wasOnRoute || course.goalMetres > 0 ? wayBack(course, user) : null;
   return rejoinAt
-    ? { kind: "off-route", pointer: pointerTo(user, rejoinAt) }
+    ? { kind: wasOnRoute ? "off-route" : "join", pointer: pointerTo(user, rejoinAt) }
     : { kind: "approach", pointer: pointerTo(user, course.statue) };
 }
 
@@ -65,7 +67,9 @@ function adviseTurningRound({ course, atMetres }: Guidance, user: Point): Advice
 export function advise(guidance: Guidance): Advice {
   const { course, following, fix, atMetres, directions } = guidance;
   const step = directions.steps[directions.index];
-  if (!fix) return step ? { kind: "step", step, inMetres: null } : { kind: "arrived" };
+  const soonAfter =
+    step && step.lengthMetres < SOON_METRES ? directions.steps[directions.index + 1] : undefined;
+  if (!fix) return step ? { kind: "step", step, soonAfter, inMetres: null } : { kind: "arrived" };
   if (following.arrived) return { kind: "arrived" };
   if (!following.onRoute) return adviseOffRoute(guidance, fix);
   if (following.wrongWay) return adviseTurningRound(guidance, fix);
@@ -81,6 +85,7 @@ export function advise(guidance: Guidance): Advice {
   return {
     kind: "step",
     step,
+    soonAfter,
     inMetres: Math.max(0, toGoal - metresToGoal(course, step.atMetres)),
   };
 }

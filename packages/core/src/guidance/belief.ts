@@ -19,12 +19,13 @@ export interface Belief {
   likeliest: Mark;
   /** How far recent fixes fell from the route. Phones report their accuracy hopefully. */
   scatterMetres: number;
+  fixCount: number;
   takenAt: number;
 }
 
 const FIRST_SCATTER_METRES = 10;
-const SCATTER_MEMORY = 0.95;
-const LEAST_SPREAD_METRES = 4;
+const SCATTER_FIXES = 60;
+const LEAST_SPREAD_METRES = 3;
 const PACE_METRES_PER_SECOND = 1.4;
 /** How much less readily a walker moves away from the stop than towards it. */
 const BACKWARD_EFFORT = 2.5;
@@ -61,11 +62,17 @@ function choose(course: Course, places: Place[], best: Mark, shownAt: number): M
   return chosen;
 }
 
+/** How much to doubt a fix: by its own account, within what the scatter so far bears out. */
+function spreadMetres(scatter: number, { accuracyMetres }: Fix): number {
+  const borneOut = Math.min(3 * scatter, Math.max(1.5 * scatter, accuracyMetres ?? 0));
+  return Math.max(LEAST_SPREAD_METRES, borneOut);
+}
+
 /** How far the walker may well have moved: by the clock, or by a fix too far off to be noise. */
 function strideMetres(before: Belief, fix: Fix, spread: number): number {
-  const seconds = Math.max(1, (fix.takenAt - before.takenAt) / 1000);
-  const plainly = distanceMetres(before.likeliest, fix) - 4 * spread;
-  return 1 + Math.max(seconds * PACE_METRES_PER_SECOND, plainly / 2);
+  const timed = Math.max(1, (fix.takenAt - before.takenAt) / 1000) * PACE_METRES_PER_SECOND;
+  const shown = distanceMetres(before.likeliest, fix);
+  return 1 + Math.max(timed, shown > 4 * spread ? shown / 2 : 0);
 }
 
 function chanceOfReaching(course: Course, mark: Mark, before: Belief, stride: number): number {
@@ -85,7 +92,7 @@ export function reviseBelief(
   near: NearMark[],
 ): Belief | null {
   const scatter = before?.scatterMetres ?? FIRST_SCATTER_METRES;
-  const spread = Math.max(LEAST_SPREAD_METRES, 1.5 * scatter, fix.accuracyMetres ?? 0);
+  const spread = spreadMetres(scatter, fix);
   const stride = before ? strideMetres(before, fix, spread) : 0;
   const weighed = near.map(({ mark, awayMetres }) => {
     const onLeg = mark.atMetres >= course.legStartMetres && mark.atMetres <= course.goalMetres;
@@ -100,12 +107,16 @@ export function reviseBelief(
     .map(({ mark, weight }) => ({ mark, weight: weight / best.weight }))
     .filter(({ weight }) => weight > NEGLIGIBLE_WEIGHT);
   const offLine = Math.min(...near.map(({ awayMetres }) => awayMetres));
+  const likeliest = before
+    ? choose(course, places, best.mark, shownAt ?? before.likeliest.atMetres)
+    : best.mark;
+  const fixCount = (before?.fixCount ?? 0) + 1;
+  const share = 1 / Math.min(fixCount + 1, SCATTER_FIXES);
   return {
     places,
-    likeliest: before
-      ? choose(course, places, best.mark, shownAt ?? before.likeliest.atMetres)
-      : best.mark,
-    scatterMetres: Math.sqrt(SCATTER_MEMORY * scatter ** 2 + (1 - SCATTER_MEMORY) * offLine ** 2),
+    likeliest,
+    scatterMetres: Math.sqrt((1 - share) * scatter ** 2 + share * offLine ** 2),
+    fixCount,
     takenAt: fix.takenAt,
   };
 }

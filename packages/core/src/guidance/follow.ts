@@ -1,17 +1,12 @@
-import { distanceMetres } from "../geo/sphere";
 import type { Fix } from "../geo/types";
+import { arrives, staysSearching } from "./arrival";
 import { type Belief, reviseBelief } from "./belief";
 import { type Course, metresToGoal } from "./course";
-import { type Mark, marksNear } from "./track";
+import { marksNear } from "./track";
 
 /** Five times the noise that guidance is built for, and well short of the next street. */
 const OFF_ROUTE_METRES = 50;
 const BACK_ON_ROUTE_METRES = 30;
-export const ARRIVAL_METRES = 20;
-/** Beside the statue, this much route is a way round some railing that the walker can see. */
-const LAST_LOOP_METRES = 120;
-/** Searching for a statue means wandering round it. */
-const SEARCH_MARGIN_METRES = 45;
 /** Smaller setbacks are taken for noise, so an instruction that is done never comes back. */
 const SETBACK_METRES = 40;
 const RECOVERY_METRES = 15;
@@ -61,12 +56,6 @@ function headway(course: Course, before: Following, atMetres: number): Headway {
   return { atMetres, wrongWay: !wrongWay && !leapt };
 }
 
-function isAtStop(course: Course, mark: Mark): boolean {
-  const toGoal = metresToGoal(course, mark.atMetres);
-  const besideStatue = distanceMetres(mark, course.statue) <= ARRIVAL_METRES;
-  return toGoal <= (besideStatue ? LAST_LOOP_METRES : ARRIVAL_METRES);
-}
-
 /** One guidance update. The fix must be usable: fresh, and good to 50 m. */
 export function follow(course: Course, before: Following, fix: Fix): Following {
   const leftRoute = before.belief !== null && !before.onRoute;
@@ -80,19 +69,16 @@ export function follow(course: Course, before: Following, fix: Fix): Following {
     ? headway(course, before, belief.likeliest.atMetres)
     : before;
 
-  const searchRadius = Math.max(ARRIVAL_METRES, course.statue.accuracyMetres);
-  const outsideSearch = distanceMetres(fix, course.statue) - searchRadius;
-  const arrived = onRoute
-    ? !!belief && isAtStop(course, belief.likeliest) && outsideSearch <= ARRIVAL_METRES
-    : outsideSearch <= 0;
-  const stillSearching = before.arrived && outsideSearch <= SEARCH_MARGIN_METRES;
+  const mark = onRoute ? ((belief ?? before.belief)?.likeliest ?? null) : null;
+  const arrived =
+    arrives(course, fix, mark) || (before.arrived && staysSearching(course, fix, mark));
 
   return {
     belief: belief ?? before.belief,
     atMetres,
     onRoute,
     strays: [before.strays[1], strayed && onRoute],
-    arrived: arrived || stillSearching,
+    arrived,
     wrongWay,
   };
 }

@@ -1,11 +1,12 @@
-import { boxAround } from "../geo/box";
+import { boxAround, growBox } from "../geo/box";
 import { distanceMetres } from "../geo/sphere";
 import type { Box, Point } from "../geo/types";
 import { advise } from "./advice";
 import type { Guidance } from "./guidance";
 import { markAt } from "./track";
 
-const CLOSE_METRES = 120;
+const CLOSE_METRES = 60;
+const MARGIN_METRES = 20;
 const WALKABLE_METRES = 5000;
 
 /**
@@ -19,5 +20,5 @@ export function sightFor(guidance: Guidance): { centre: Point } | { box: Box } |
   const to = "pointer" in advice ? advice.pointer.to : fix;
   const metres = distanceMetres(fix, to);
   if (metres <= CLOSE_METRES) return { centre: fix };
-  return metres <= WALKABLE_METRES ? { box: boxAround([fix, to]) } : null;
+  return metres <= WALKABLE_METRES ? { box: growBox(boxAround([fix, to]), MARGIN_METRES) } : null;
 }

@@ -13,17 +13,24 @@ interface AdviceWords {
 
 export interface Destination {
   title: string;
+  addressHint: string;
   /** Where the walk starts, when the stop is its first. */
   startsAt: string | null;
 }
 
-export function wordAdvice(advice: Advice, { title, startsAt }: Destination): AdviceWords {
+export function wordAdvice(
+  advice: Advice,
+  { title, addressHint, startsAt }: Destination,
+): AdviceWords {
   switch (advice.kind) {
     case "step": {
-      const { step, inMetres } = advice;
+      const { step, soonAfter, inMetres } = advice;
       const figure =
         inMetres !== null && inMetres >= NOW_METRES ? formatWalkingDistance(inMetres) : "Now";
-      const detail = `Then keep on for ${formatWalkingDistance(step.lengthMetres)}`;
+      const length = formatWalkingDistance(step.lengthMetres);
+      const detail = soonAfter
+        ? `After ${length}: ${soonAfter.text}`
+        : `Then keep on for ${length}`;
       return { figure: inMetres === null ? null : figure, text: step.text, detail };
     }
     case "last-stretch": {
@@ -35,7 +42,7 @@ export function wordAdvice(advice: Advice, { title, startsAt }: Destination): Ad
       };
     }
     case "arrived":
-      return { figure: null, text: `Look for ${title}`, detail: null };
+      return { figure: null, text: `Look for ${title}`, detail: addressHint };
     case "wrong-way":
       return {
         figure: null,
@@ -46,7 +53,13 @@ export function wordAdvice(advice: Advice, { title, startsAt }: Destination): Ad
       return {
         figure: formatWalkingDistance(advice.pointer.metres),
         text: "Off route",
-        detail: `Head ${compassPoint(advice.pointer.bearing)} to get back to it`,
+        detail: `Head ${compassPoint(advice.pointer.bearing)} to rejoin it`,
+      };
+    case "join":
+      return {
+        figure: formatWalkingDistance(advice.pointer.metres),
+        text: `Head ${compassPoint(advice.pointer.bearing)} to the route`,
+        detail: null,
       };
     case "approach":
       return {

@@ -5,14 +5,16 @@ import { walkById } from "@/catalogue/walks";
 import { NotFoundScreen } from "@/components/shell/NotFoundScreen";
 import { Screen } from "@/components/shell/Screen";
 import { useWatchPosition } from "@/stores/position";
+import { useRecords } from "@/stores/records";
 import { WalkDetail } from "./detail/WalkDetail";
 
 export function WalkScreen() {
   const walk = walkById.get(useLocalSearchParams<{ id: string }>().id);
+  const active = useRecords(({ walks }) => walk && walks[walk.id]?.state === "ACTIVE");
   useWatchPosition();
   if (!walk || !isAvailable(walk, statueById)) return <NotFoundScreen what="walk" />;
   return (
-    <Screen title={walk.title} parent="/walks">
+    <Screen title={active ? walk.title : "Walk"} parent="/walks">
       <WalkDetail key={walk.id} walk={walk} />
     </Screen>
   );

@@ -32,7 +32,7 @@ export async function start(walk: Walk): Promise<void> {
   if (usePosition.getState().access === "unasked") await askForPosition();
 }
 
-export const stop = (): Promise<void> => change(stopWalk);
+export const leave = (): Promise<void> => change(stopWalk);
 
 export const finish = (walk: Walk): Promise<void> =>
   change((walks, finds, now) => finishWalk(walks, walk, finds, statueById, now));

@@ -1,20 +1,20 @@
 import type { Walk } from "@statue-hunt/core/catalogue/walk";
 import type { Standing } from "@statue-hunt/core/walks/stops";
-import { useEffect, useLayoutEffect } from "react";
+import { useLayoutEffect } from "react";
 import { statueById } from "@/catalogue/statues";
 import { PositionNotice } from "@/components/position/PositionNotice";
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
-import { useInFront } from "@/hooks/useInFront";
+import { Grow, Row } from "@/components/ui/Row";
 import { useStayAwake } from "@/hooks/useStayAwake";
-import { aimGuidance, guideByPosition } from "@/stores/guidance";
+import { aimGuidance } from "@/stores/guidance";
 import { FoundMeter } from "../FoundMeter";
-import { finish } from "../walkActions";
+import { finish, leave } from "../walkActions";
 import { HandierStop } from "./HandierStop";
 import { InstructionBanner } from "./InstructionBanner";
 import { LeftToWalk } from "./LeftToWalk";
 import { NextStopCard } from "./NextStopCard";
-import { useGuidanceAlerts } from "./useGuidanceAlerts";
+import { useFollowing } from "./useFollowing";
 
 interface ActiveWalkProps {
   walk: Walk;
@@ -25,10 +25,8 @@ interface ActiveWalkProps {
 
 /** The top of the page for the walk under way. Each part redraws only for its own figures. */
 export function ActiveWalk({ walk, standing, onAlert }: ActiveWalkProps) {
-  const inFront = useInFront();
   useLayoutEffect(() => aimGuidance(walk), [walk, standing]);
-  useEffect(() => (inFront ? guideByPosition() : undefined), [inFront]);
-  useGuidanceAlerts(onAlert);
+  useFollowing(walk, standing, onAlert);
   useStayAwake();
 
   const stop = walk.stops.find(({ statueId }) => statueId === standing.nextStopId);
@@ -46,14 +44,21 @@ export function ActiveWalk({ walk, standing, onAlert }: ActiveWalkProps) {
         </Notice>
       )}
       <InstructionBanner
+        stopId={statue.id}
         title={statue.title}
+        addressHint={statue.addressHint}
         startsAt={stop === walk.stops[0] ? walk.startsAt : null}
       />
       <HandierStop walk={walk} standing={standing} />
       <NextStopCard walk={walk} standing={standing} stop={stop} statue={statue} />
-      <LeftToWalk walk={walk} standing={standing} />
-      <FoundMeter standing={standing} />
       <PositionNotice />
+      <LeftToWalk walk={walk} standing={standing} />
+      <Row>
+        <Grow>
+          <FoundMeter standing={standing} />
+        </Grow>
+        <Button title="Stop walk" look="bare" onPress={leave} />
+      </Row>
     </>
   );
 }

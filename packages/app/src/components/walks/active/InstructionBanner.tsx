@@ -21,6 +21,7 @@ const LOOKS = {
   step: GOING,
   "last-stretch": GOING,
   approach: GOING,
+  join: GOING,
   arrived: tones.good,
   "off-route": tones.caution,
   "wrong-way": tones.caution,
@@ -37,11 +38,11 @@ function signOf(advice: Advice) {
   };
 }
 
-export function InstructionBanner(destination: Destination) {
+export function InstructionBanner({ stopId, ...destination }: Destination & { stopId: string }) {
   const palette = usePalette();
   const shown = useGuidance(
     useShallow(({ guidance }) => {
-      const advice = guidance && advise(guidance);
+      const advice = guidance?.course.statue.id === stopId ? advise(guidance) : null;
       return advice && { kind: advice.kind, ...signOf(advice), ...wordAdvice(advice, destination) };
     }),
   );

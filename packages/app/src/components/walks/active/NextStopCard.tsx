@@ -25,7 +25,8 @@ interface NextStopCardProps {
 function StopLine({ walk, stop }: Pick<NextStopCardProps, "walk" | "stop">) {
   const distance = useGuidance(({ guidance }) => {
     const metres = guidance && metresAlongToStop(guidance);
-    return metres === null ? "" : ` · in ${formatWalkingDistance(metres)}`;
+    if (!guidance || metres === null) return "";
+    return ` · ${formatWalkingDistance(metres)} ${guidance.atMetres > stop.atMetres ? "back" : "ahead"}`;
   });
   return (
     <Copy colour="inkSoft">{`Stop ${walk.stops.indexOf(stop) + 1} of ${walk.stops.length}${distance}`}</Copy>
@@ -54,7 +55,7 @@ export function NextStopCard({ walk, standing, stop, statue }: NextStopCardProps
           />
         )}
       </Row>
-      {arrived && <SpotHint stop={stop} statue={statue} />}
+
       <ButtonRow>
         <Button
           title="Radar"
@@ -68,6 +69,7 @@ export function NextStopCard({ walk, standing, stop, statue }: NextStopCardProps
           onPress={() => router.push(`/statue/${statue.id}/log`)}
         />
       </ButtonRow>
+      {arrived && <SpotHint stop={stop} statue={statue} />}
       {arrived && <Copy>{stop.story}</Copy>}
     </Card>
   );

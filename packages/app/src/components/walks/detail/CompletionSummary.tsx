@@ -5,19 +5,23 @@ import type { Standing } from "@statue-hunt/core/walks/stops";
 import { badgesWonBy, minutesTaken } from "@statue-hunt/core/walks/summary";
 import { formatMinutes } from "@statue-hunt/core/walks/wording";
 import { router } from "expo-router";
+import { StyleSheet } from "react-native";
 import { badges } from "@/catalogue/badges";
 import { walkOutlines } from "@/catalogue/outlines";
 import { statueById } from "@/catalogue/statues";
+import { Medal } from "@/components/badges/Medal";
 import { formatDay } from "@/components/finds/formatDay";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Copy, Heading } from "@/components/ui/Copy";
 import { Icon } from "@/components/ui/Icon";
-import { Notice } from "@/components/ui/Notice";
+
 import { Grow, Row } from "@/components/ui/Row";
 import { useRecords } from "@/stores/records";
+import { corner, space } from "@/theme/measures";
+import { usePalette } from "@/theme/usePalette";
 import { Tally } from "../Tally";
-import { figuresOf } from "../WalkFigures";
+import { lengthOf } from "../WalkFigures";
 
 interface CompletionSummaryProps {
   walk: Walk;
@@ -26,6 +30,7 @@ interface CompletionSummaryProps {
 }
 
 export function CompletionSummary({ walk, progress, standing }: CompletionSummaryProps) {
+  const palette = usePalette();
   const walks = useRecords((records) => records.walks);
   const earned = useRecords((records) => records.badges);
   const photos = useRecords(
@@ -36,9 +41,9 @@ export function CompletionSummary({ walk, progress, standing }: CompletionSummar
   return (
     <Card highlighted>
       <Row gap="md">
-        <Icon name="checkmark-circle" size={44} colour="accent" />
+        <Icon name="checkmark-circle" size={40} colour="accent" />
         <Grow>
-          <Heading kind="title">Completed</Heading>
+          <Heading>Completed</Heading>
           <Copy colour="inkQuiet">
             {progress.completedAt && `${formatDay(progress.completedAt)} · `}
             {`${completed} of ${available} walks done`}
@@ -47,12 +52,25 @@ export function CompletionSummary({ walk, progress, standing }: CompletionSummar
       </Row>
       <Row>
         <Tally value={`${standing.found}/${standing.required}`} name="found" />
-        <Tally value={figuresOf(walk).length} name="route" />
+        <Tally value={lengthOf(walk)} name="route" />
         {minutes !== null && <Tally value={formatMinutes(minutes)} name="taken" />}
         {photos > 0 && <Tally value={`${photos}`} name={photos === 1 ? "photo" : "photos"} />}
       </Row>
-      {badgesWonBy(progress, walks, badges, earned).map(({ id, title, description }) => (
-        <Notice key={id} tone="bronze" icon="ribbon" title={title} text={description} />
+      {badgesWonBy(progress, walks, badges, earned).map(({ id, title, icon }) => (
+        <Row
+          key={id}
+          gap="md"
+          accessible
+          style={[styles.badge, { backgroundColor: palette.bronzeWash }]}
+        >
+          <Medal icon={icon} earned />
+          <Grow>
+            <Copy kind="overline" colour="bronzeInk">
+              Badge
+            </Copy>
+            <Copy kind="heading">{title}</Copy>
+          </Grow>
+        </Row>
       ))}
       {completed < available && (
         <Button
@@ -64,3 +82,5 @@ export function CompletionSummary({ walk, progress, standing }: CompletionSummar
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ badge: { padding: space.sm, borderRadius: corner.md } });

@@ -18,7 +18,7 @@ export const LegRow = memo(function LegRow({ leg, toNumber }: { leg: WalkLeg; to
   return (
     <View style={[styles.leg, { borderColor: palette.line }]}>
       <Tappable
-        label={`Directions to stop ${toNumber}, ${figures}`}
+        label={`${figures}, Directions to stop ${toNumber}`}
         aria-expanded={open}
         onPress={() => setOpen(!open)}
         style={styles.head}

@@ -1,6 +1,7 @@
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import type { Walk, WalkStop } from "@statue-hunt/core/catalogue/walk";
 import type { StopState } from "@statue-hunt/core/walks/stops";
+import { CATEGORY_LOOK, GONE_LOOK } from "@statue-hunt/map/categoryLook";
 import { router } from "expo-router";
 import { memo, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
@@ -15,21 +16,16 @@ import { Icon } from "@/components/ui/Icon";
 import { Grow, Row } from "@/components/ui/Row";
 import { Tappable } from "@/components/ui/Tappable";
 import { corner, size, space } from "@/theme/measures";
-import { usePalette } from "@/theme/usePalette";
+
 import { SpotHint } from "../SpotHint";
 import { headFor } from "../walkActions";
 
 const LOOKS = {
-  next: { text: "Next stop", ink: "accentInk", disc: "accent", number: "onAccent" },
-  found: { text: "Found", ink: "accentInk", disc: "accentWash", number: "accentInk" },
-  skipped: {
-    text: "Skipped for now",
-    ink: "cautionInk",
-    disc: "cautionWash",
-    number: "cautionInk",
-  },
-  gone: { text: GONE_LABEL, ink: "inkQuiet", disc: "well", number: "inkQuiet" },
-  waiting: { text: null, ink: "inkQuiet", disc: "ink", number: "page" },
+  next: { text: "Next stop", ink: "accentInk" },
+  found: { text: "Found", ink: "accentInk" },
+  skipped: { text: "Skipped for now", ink: "cautionInk" },
+  gone: { text: GONE_LABEL, ink: "inkQuiet" },
+  waiting: { text: null, ink: "inkQuiet" },
 } as const;
 
 interface StopRowProps {
@@ -47,11 +43,12 @@ interface StopRowProps {
 
 export const StopRow = memo(function StopRow(props: StopRowProps) {
   const { walk, stop, statue, number, state, selected, canBeNext, onToggle, onShown } = props;
-  const palette = usePalette();
+
   const row = useRef<View>(null);
   useEffect(() => void (row.current && onShown?.(row.current)), [onShown]);
 
   const look = LOOKS[state];
+  const pinColour = (state === "gone" ? GONE_LOOK : CATEGORY_LOOK[statue.category]).colour;
   const status = look.text ?? statue.addressHint;
   return (
     <View ref={row} collapsable={false}>
@@ -63,8 +60,8 @@ export const StopRow = memo(function StopRow(props: StopRowProps) {
             onPress={() => onToggle(statue.id)}
             style={styles.head}
           >
-            <View style={[styles.disc, { backgroundColor: palette[look.disc] }]}>
-              <Copy kind="strong" colour={look.number}>
+            <View style={[styles.disc, { backgroundColor: pinColour }]}>
+              <Copy kind="strong" style={styles.number}>
                 {number}
               </Copy>
             </View>
@@ -118,5 +115,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     borderRadius: corner.round,
   },
+  number: { color: "white" },
   body: { gap: space.sm, padding: space.xs },
 });

@@ -42,7 +42,7 @@ export function WalkDetail({ walk }: { walk: Walk }) {
             {!active && <WalkTheme walk={walk} />}
             <StopList walk={walk} standing={standing} selection={selection} />
             {active && <WalkTheme walk={walk} />}
-            <WalkFooter walk={walk} active={active} />
+            <WalkFooter walk={walk} />
           </AfterPaint>
         </View>
       </Page>

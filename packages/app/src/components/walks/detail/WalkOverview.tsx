@@ -4,11 +4,11 @@ import type { Standing } from "@statue-hunt/core/walks/stops";
 import { useMemo } from "react";
 import { OfflineMapOffer } from "@/components/offline/OfflineMapOffer";
 import { Button } from "@/components/ui/Button";
-import { Copy } from "@/components/ui/Copy";
+import { Copy, Heading } from "@/components/ui/Copy";
 import { Pill } from "@/components/ui/Pill";
-import { Row } from "@/components/ui/Row";
+
 import { useRecords } from "@/stores/records";
-import { DistanceToStart } from "../DistanceToStart";
+
 import { FoundMeter } from "../FoundMeter";
 import { start } from "../walkActions";
 import { WalkFigures } from "../WalkFigures";
@@ -21,12 +21,10 @@ export function WalkOverview({ walk, standing }: { walk: Walk; standing: Standin
   const completed = progress?.state === "COMPLETED";
   return (
     <>
+      <Heading kind="title">{walk.title}</Heading>
       {completed && <CompletionSummary walk={walk} progress={progress} standing={standing} />}
-      <Copy kind="heading">{walk.summary}</Copy>
-      <Row wrap gap="md">
-        <Pill text={walk.region} />
-        <DistanceToStart walk={walk} />
-      </Row>
+      <Copy colour="inkSoft">{walk.summary}</Copy>
+      <Pill text={walk.region} />
       <WalkFigures walk={walk} />
       {!completed && <FoundMeter standing={standing} />}
       <Button

@@ -1,6 +1,6 @@
 import type { Walk } from "@statue-hunt/core/catalogue/walk";
 import { router } from "expo-router";
-import { memo } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { Copy } from "@/components/ui/Copy";
@@ -9,7 +9,7 @@ import { Grow, Row } from "@/components/ui/Row";
 import { Tappable } from "@/components/ui/Tappable";
 import { useRecords } from "@/stores/records";
 import { space } from "@/theme/measures";
-import { DistanceToStart } from "../DistanceToStart";
+import { useDistanceToStart } from "../DistanceToStart";
 import { FoundMeter } from "../FoundMeter";
 import { useStanding } from "../useStanding";
 import { figuresOf, WalkFigures } from "../WalkFigures";
@@ -21,16 +21,37 @@ const STATE_PILLS = {
   COMPLETED: { text: "Completed", icon: "checkmark-circle" },
 } as const;
 
+interface CardButtonProps {
+  walk: Walk;
+  /** The words on either side of the distance to the start. */
+  before: (string | undefined)[];
+  after: string;
+  children: ReactNode;
+}
+
+/** Says all that the card shows. A new position changes its label and redraws nothing inside. */
+function CardButton({ walk, before, after, children }: CardButtonProps) {
+  const distance = useDistanceToStart(walk);
+  return (
+    <Tappable
+      label={[...before, distance, after].filter(Boolean).join(", ")}
+      onPress={() => router.push(`/walk/${walk.id}`)}
+    >
+      {children}
+    </Tappable>
+  );
+}
+
 export const WalkCard = memo(function WalkCard({ walk }: { walk: Walk }) {
   const state = useRecords(({ walks }) => walks[walk.id]?.state ?? "NOT_STARTED");
   const standing = useStanding(walk);
   const pill = STATE_PILLS[state];
-  const found = `${standing.found}/${standing.required} found`;
-  const facts = [walk.title, walk.region, ...Object.values(figuresOf(walk)), found, pill?.text];
+  const figures = figuresOf(walk).map(({ text }) => text);
   return (
-    <Tappable
-      label={facts.filter(Boolean).join(", ")}
-      onPress={() => router.push(`/walk/${walk.id}`)}
+    <CardButton
+      walk={walk}
+      before={[walk.title, walk.region, pill?.text, walk.summary, ...figures]}
+      after={`${standing.found}/${standing.required} found`}
     >
       <Card highlighted={state === "ACTIVE"}>
         <Row gap="md" style={styles.top}>
@@ -47,10 +68,10 @@ export const WalkCard = memo(function WalkCard({ walk }: { walk: Walk }) {
           </Grow>
         </Row>
         <WalkFigures walk={walk} />
-        {state !== "ACTIVE" && <DistanceToStart walk={walk} />}
+
         <FoundMeter standing={standing} />
       </Card>
-    </Tappable>
+    </CardButton>
   );
 });
 

@@ -1,0 +1,31 @@
+import type { Walk } from "@statue-hunt/core/catalogue/walk";
+import { eventBetween } from "@statue-hunt/core/guidance/events";
+import { type Standing, stopAfterNext } from "@statue-hunt/core/walks/stops";
+import { useEffect } from "react";
+import { useInFront } from "@/hooks/useInFront";
+import { haptics } from "@/services/haptics";
+import { guideByPosition, useGuidance } from "@/stores/guidance";
+import { headFor } from "../walkActions";
+
+/**
+ * Follows the walker while the screen is in front. It buzzes on arriving or going astray, for
+ * someone who is looking at the street, and moves on by itself from a stop with nothing to find.
+ */
+export function useFollowing(walk: Walk, standing: Standing, onAlert: () => void): void {
+  const inFront = useInFront();
+  const moveOnToId = standing.allFound ? stopAfterNext(standing) : null;
+
+  useEffect(() => {
+    if (!inFront) return;
+    return useGuidance.subscribe((now, before) => {
+      const event = before.guidance && now.guidance && eventBetween(before.guidance, now.guidance);
+      if (!event) return;
+      if (event === "walked-on" && moveOnToId) return void headFor(walk, moveOnToId);
+      if (event === "arrived") haptics.celebrate();
+      else haptics.pulse();
+      onAlert();
+    });
+  }, [inFront, walk, moveOnToId, onAlert]);
+
+  useEffect(() => (inFront ? guideByPosition() : undefined), [inFront]);
+}
