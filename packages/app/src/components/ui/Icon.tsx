@@ -1,20 +1,20 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
-import type { ColorValue } from "react-native";
 import type { Colour } from "@/theme/palettes";
 import { usePalette } from "@/theme/usePalette";
+import { Glyph } from "./Glyph";
+import type { IconName } from "./Glyph/types";
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type { IconName };
 
 interface IconProps {
   name: IconName;
   size?: number;
   colour?: Colour;
   /** A colour from outside the palette, such as a category's. */
-  tint?: ColorValue;
+  tint?: string;
 }
 
 /** Decoration only: the control or text beside it carries the meaning. */
 export function Icon({ name, size = 18, colour = "inkQuiet", tint }: IconProps) {
   const palette = usePalette();
-  return <Ionicons aria-hidden name={name} size={size} color={tint ?? palette[colour]} />;
+  return <Glyph name={name} size={size} color={tint ?? palette[colour]} />;
 }
