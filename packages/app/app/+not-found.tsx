@@ -1,1 +1,3 @@
-export { NotFoundScreen as default } from "@/components/shell/NotFoundScreen";
+import { screens } from "@/screens";
+
+export default screens.screen("NotFoundScreen");

@@ -1,1 +1,3 @@
-export { OfflineMapsScreen as default } from "@/components/offline/OfflineMapsScreen";
+import { screens } from "@/screens";
+
+export default screens.screen("OfflineMapsScreen");

@@ -1,1 +1,3 @@
-export { BadgesScreen as default } from "@/components/badges/BadgesScreen";
+import { screens } from "@/screens";
+
+export default screens.screen("BadgesScreen");

@@ -1,1 +1,3 @@
-export { MyFindsScreen as default } from "@/components/finds/MyFindsScreen";
+import { screens } from "@/screens";
+
+export default screens.screen("MyFindsScreen");

@@ -1,1 +1,3 @@
-export { MoreScreen as default } from "@/components/more/MoreScreen";
+import { screens } from "@/screens";
+
+export default screens.screen("MoreScreen");

@@ -1,1 +1,3 @@
-export { WalksScreen as default } from "@/components/walks/WalksScreen";
+import { screens } from "@/screens";
+
+export default screens.screen("WalksScreen");

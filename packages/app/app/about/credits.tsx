@@ -1,1 +1,3 @@
-export { CreditsScreen as default } from "@/components/about/CreditsScreen";
+import { screens } from "@/screens";
+
+export default screens.screen("CreditsScreen");

@@ -1,1 +1,3 @@
-export { DisclaimerScreen as default } from "@/components/about/DisclaimerScreen";
+import { screens } from "@/screens";
+
+export default screens.screen("DisclaimerScreen");

@@ -1,1 +1,3 @@
-export { PrivacyScreen as default } from "@/components/about/PrivacyScreen";
+import { screens } from "@/screens";
+
+export default screens.screen("PrivacyScreen");

@@ -1,1 +1,3 @@
-export { SculptorScreen as default } from "@/components/about/SculptorScreen";
+import { screens } from "@/screens";
+
+export default screens.screen("SculptorScreen");

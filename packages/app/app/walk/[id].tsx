@@ -1,1 +1,3 @@
-export { WalkScreen as default } from "@/components/walks/WalkScreen";
+import { screens } from "@/screens";
+
+export default screens.screen("WalkScreen");

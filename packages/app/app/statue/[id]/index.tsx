@@ -1,1 +1,3 @@
-export { StatueScreen as default } from "@/components/statue/StatueScreen";
+import { screens } from "@/screens";
+
+export default screens.screen("StatueScreen");

@@ -1,1 +1,3 @@
-export { LogFindScreen as default } from "@/components/finds/log/LogFindScreen";
+import { screens } from "@/screens";
+
+export default screens.screen("LogFindScreen");

@@ -1,1 +1,3 @@
-export { RadarScreen as default } from "@/components/radar/RadarScreen";
+import { screens } from "@/screens";
+
+export default screens.screen("RadarScreen");

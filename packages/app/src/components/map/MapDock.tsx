@@ -7,6 +7,7 @@ import { PositionNotice } from "@/components/position/PositionNotice";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
+import { ActiveWalkBar } from "@/components/walks/ActiveWalkBar";
 import { showOnMap } from "@/stores/mapTab";
 import { useRecords } from "@/stores/records";
 import { showToast } from "@/stores/toasts";
@@ -65,6 +66,7 @@ export function MapDock({ moves }: { moves: CameraMoves }) {
         )}
       </Row>
       <OfferForArea />
+      <ActiveWalkBar />
     </View>
   );
 }

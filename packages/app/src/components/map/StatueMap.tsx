@@ -5,7 +5,6 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { river } from "@/catalogue/regions";
 import { Pill } from "@/components/ui/Pill";
-import { installApp } from "@/services/installation";
 import { useTileSource, useTilesReachable } from "@/stores/packs";
 import { fixSource } from "@/stores/position";
 import { size, space } from "@/theme/measures";
@@ -32,7 +31,6 @@ export function StatueMap({ onCameraRest, ...props }: StatueMapProps) {
         onBackgroundChange={(background) => setOnGrid(background === "grid")}
         onCameraRest={(camera, visible) => {
           setCentre(camera);
-          installApp();
           onCameraRest?.(camera, visible);
         }}
       />

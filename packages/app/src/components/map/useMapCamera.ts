@@ -4,6 +4,7 @@ import type { Camera, MapHandle } from "@statue-hunt/map/types";
 import { useEffect, useMemo, useRef, useState } from "react";
 import { create } from "zustand";
 import { statueById } from "@/catalogue/statues";
+import { screens } from "@/screens";
 import { useMapTab } from "@/stores/mapTab";
 import { updateSettings, useRecords } from "@/stores/records";
 
@@ -34,6 +35,7 @@ export function useMapCamera() {
       onRest(mapCamera: Camera, box: Box) {
         useVisibleArea.setState({ box });
         updateSettings({ mapCamera });
+        screens.loadTheRest();
       },
       zoomBy: (steps: number) => map.current?.zoomBy(steps),
       closeInOn: (point: Point) =>

@@ -26,7 +26,7 @@ export function TopBar({ title, onBack, trailing }: TopBarProps) {
       <Row gap="xs" style={[styles.line, onBack && styles.withBack]}>
         {onBack && <IconButton icon="arrow-back" label="Back" colour="ink" onPress={onBack} />}
         <Grow>
-          <Copy role="heading" kind="heading" numberOfLines={1}>
+          <Copy role="heading" aria-level={1} kind="heading" numberOfLines={1}>
             {title}
           </Copy>
         </Grow>

@@ -1,0 +1,14 @@
+export { CreditsScreen } from "@/components/about/CreditsScreen";
+export { DisclaimerScreen } from "@/components/about/DisclaimerScreen";
+export { PrivacyScreen } from "@/components/about/PrivacyScreen";
+export { SculptorScreen } from "@/components/about/SculptorScreen";
+export { BadgesScreen } from "@/components/badges/BadgesScreen";
+export { LogFindScreen } from "@/components/finds/log/LogFindScreen";
+export { MyFindsScreen } from "@/components/finds/MyFindsScreen";
+export { MoreScreen } from "@/components/more/MoreScreen";
+export { OfflineMapsScreen } from "@/components/offline/OfflineMapsScreen";
+export { RadarScreen } from "@/components/radar/RadarScreen";
+export { NotFoundScreen } from "@/components/shell/NotFoundScreen";
+export { StatueScreen } from "@/components/statue/StatueScreen";
+export { WalkScreen } from "@/components/walks/WalkScreen";
+export { WalksScreen } from "@/components/walks/WalksScreen";
