@@ -1,0 +1,184 @@
+import statues from "@statue-hunt/catalogue/data/statues.json";
+import { offsetPoint } from "@statue-hunt/core/geo/sphere";
+import { act, within } from "@testing-library/react-native";
+import { Linking, Platform } from "react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { launch, open, screen, tap, type, wait } from "../support/app";
+import { denyLocation, moveTo } from "../support/fakes/location";
+import { logFind } from "../support/finds";
+import { seedRecords, storedRecords } from "../support/records";
+
+const statue = (id) => statues.find((each) => each.id === id);
+const counter = (shown) => screen.getByText(`${shown} of ${statues.length} shown`);
+const sheet = (name) => screen.queryByLabelText(name, { exact: true });
+
+/** The titles on pins, and how many statues all the markers stand for. */
+function markers() {
+  const labels = (pattern) =>
+    screen
+      .queryAllByLabelText(pattern)
+      .map(({ props }) => props.accessibilityLabel ?? props["aria-label"]);
+  const titles = labels(/, (not )?found(, Removed\/Stolen)?$/).map((label) => label.split(",")[0]);
+  const grouped = labels(/^\d+ statues(, zoom| on one)/).reduce(
+    (sum, label) => sum + parseInt(label),
+    0,
+  );
+  return { titles, total: titles.length + grouped };
+}
+
+async function chooseDistrict(name) {
+  await tap(/^Districts/);
+  await tap(name);
+  await tap(/^Show \d+ statue/);
+}
+
+async function searchAndPick(query, title) {
+  await type("Search statues", query);
+  await tap(new RegExp(`^${title}, .* · `));
+}
+
+test("check 2: a category and a district filter the pins, and outlast a restart", async () => {
+  const wanted = statues.filter(
+    (s) => s.category === "FAIRY_TALE" && s.districtId === "budapest-1",
+  );
+  function expectFiltered() {
+    expect(counter(wanted.length)).toBeVisible();
+    expect(markers().total).toBe(wanted.length);
+    expect(wanted.map((s) => s.title)).toEqual(expect.arrayContaining(markers().titles));
+  }
+  await open();
+  expect(counter(statues.length)).toBeVisible();
+  await tap(/^Fairy Tale, /);
+  await chooseDistrict(/^District I · /);
+  expectFiltered();
+
+  await launch();
+  expectFiltered();
+  expect(screen.getByLabelText(`Fairy Tale, ${wanted.length} statues`)).toBeChecked();
+});
+
+test("a district off screen comes into view, and the camera outlasts a restart", async () => {
+  await open();
+  await chooseDistrict(/^Veszprém, /);
+  expect(markers().total).toBe(3);
+  await tap("Clear filters");
+  await launch();
+  expect(markers().total).toBe(3);
+});
+
+test("the picker chooses a whole group, and shows progress", async () => {
+  seedRecords({ finds: ["veszprem-leonora"] });
+  await open();
+  await tap("Districts");
+  await tap("Countryside, all");
+  expect(screen.getByLabelText("Veszprém, 3 statues, 1/3 found")).toBeChecked();
+  expect(counter(statues.filter((s) => s.regionType === "COUNTRYSIDE").length)).toBeVisible();
+});
+
+test("a stored district that has left the catalogue no longer filters", async () => {
+  seedRecords({ settings: { filterDistricts: ["atlantis"] } });
+  await open();
+  expect(counter(statues.length)).toBeVisible();
+});
+
+test("the search says when the filters hide its match", async () => {
+  await open();
+  await tap("Found");
+  await type("Search statues", "kermit");
+  expect(screen.getByText("Your filters hide 1 statue matching “kermit”")).toBeVisible();
+  await tap("Remove the filters");
+  expect(counter(1)).toBeVisible();
+});
+
+test("statues on one spot are offered together, and each opens its own details", async () => {
+  const app = await open();
+  await searchAndPick("axe", "The Axe");
+  await tap("Clear search");
+  await tap("2 statues on one spot, choose one");
+  await tap(/^Ushanka, .*Removed\/Stolen$/);
+  await tap("Details");
+  expect(app.getPathname()).toBe("/statue/ushanka");
+});
+
+test("the sheet closes when dragged down, and opens the details when dragged up", async () => {
+  async function drag(translationY) {
+    await act(async () => fireGestureHandler(getByGestureTestId("sheet-drag"), [{ translationY }]));
+    await wait(50);
+  }
+  const app = await open();
+  await searchAndPick("garfeild", "Garfield");
+  await drag(20);
+  expect(sheet("Details")).toBeVisible();
+  await drag(120);
+  expect(sheet("Details")).toBeNull();
+  await tap(/^Garfield.*, not found$/);
+  await drag(-120);
+  expect(app.getPathname()).toBe("/statue/garfield");
+});
+
+test("the list and Nearest not found start from the user's position", async () => {
+  seedRecords({ finds: ["sad-tank"] });
+  await moveTo(offsetPoint(statue("sad-tank"), 0, 20));
+  await open();
+  await tap("Nearest not found");
+  expect(within(sheet("Rubik's Cube")).getByText(/^9\d m$/)).toBeVisible();
+  await tap("Show as list");
+  const rows = within(screen.getByLabelText("Statues")).getAllByRole("button");
+  expect(rows[0]).toHaveTextContent(/Sad Tank20 m · History · District I · Found/);
+  expect(rows[1]).toHaveTextContent(/Rubik's Cube/);
+});
+
+test("with location denied, locating explains and Nearest not found uses the map's centre", async () => {
+  denyLocation();
+  const { lat, lon } = statue("garfield");
+  seedRecords({ settings: { mapCamera: { lat, lon, zoom: 15 } } });
+  await open();
+  await tap("Show my position");
+  expect(screen.getByLabelText("Settings")).toBeVisible();
+  await tap("Nearest not found");
+  expect(sheet(statue("garfield").title)).toBeVisible();
+});
+
+test("View on map shows a statue that the filters hide, from any tab", async () => {
+  seedRecords({ finds: ["kermit"], settings: { filterCategories: ["HISTORY"] } });
+  const app = await open("/finds");
+  await tap(/^Kermit/);
+  await tap("View on map");
+  expect(app.getPathname()).toBe("/");
+  expect(markers().titles).toContain("Kermit the Frog");
+});
+
+test("walking directions go to the maps app, or show the coordinates", async () => {
+  const openURL = jest.spyOn(Linking, "openURL").mockRejectedValue(new Error("No activity"));
+  await open("/statue/chief-worm");
+  await tap("Open in walking directions");
+  const host = Platform.OS === "ios" ? "maps.apple.com" : "www.google.com";
+  expect(openURL).toHaveBeenCalledWith(
+    expect.stringMatching(`^https://${host}/.*=47.502405,19.03992&`),
+  );
+  expect(screen.getByText("47.502405,19.03992")).toBeVisible();
+});
+
+test("the main job: filter, log a find, finish a walk, and lose nothing at a restart", async () => {
+  await open();
+  await tap(/^Fairy Tale, /);
+  await chooseDistrict(/^District I · /);
+  await tap("Zoom in");
+  await tap("Chief Worm, Fairy Tale, not found");
+  await tap("Details");
+  await logFind({ note: "Wearing a scarf" });
+  await tap("Back");
+
+  await tap("Walks");
+  await tap(/Veszprém/);
+  await tap("Start walk");
+  for (let stop = 0; stop < 3; stop++) await logFind();
+  expect(storedRecords().walks.veszprem.state).toBe("COMPLETED");
+
+  await launch();
+  expect(screen.getByLabelText("Chief Worm, Fairy Tale, found")).toBeVisible();
+  await launch("/statue/chief-worm");
+  expect(screen.getByText("Wearing a scarf")).toBeVisible();
+  await launch("/walk/veszprem");
+  expect(screen.getByText("Completed")).toBeVisible();
+});
