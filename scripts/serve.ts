@@ -26,7 +26,7 @@ async function serve() {
   const tiles = values.tiles === undefined ? null : openTileFolder(values.tiles);
 
   if (values.build) {
-    const script = fileURLToPath(new URL("build-web.ts", import.meta.url));
+    const script = fileURLToPath(new URL("buildWeb.ts", import.meta.url));
     if (spawnSync(process.execPath, [script], { stdio: "inherit" }).status !== 0)
       throw new Error("The build failed.");
   }
