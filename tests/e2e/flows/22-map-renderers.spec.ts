@@ -26,17 +26,24 @@ for (const [platform, name] of [
       page,
       showMap,
     }) => {
-      await showMap({ start: START, pins: PINS });
+      await showMap({ start: START, pins: [...PINS, pinAt("Rabbit", 0, 1650)] });
       const worm = button(page, "Worm");
       const from = await middleOf(worm);
-      await slideFingers(page, [from, { x: from.x - 100, y: from.y + 150 }]);
+      await expect(button(page, "Rabbit")).toHaveCount(0);
+      const to = { x: from.x - 100, y: from.y + 150 };
+      let lift = await slideFingers(page, [from, to]);
+      // The pin trails the finger only by the movement that it takes to recognise a pan.
+      const lag = ({ x, y }) => Math.hypot(x - to.x, y - to.y);
+      await expect.poll(() => middleOf(worm).then(lag)).toBeLessThan(25);
+      await expect(button(page, "Rabbit")).toBeInViewport();
+      await lift();
       await expect.poll(async () => (await heard(page)).camera.lat).toBeGreaterThan(HOME.lat);
-      const to = await middleOf(worm);
-      expect(Math.hypot(to.x - (from.x - 100), to.y - (from.y + 150))).toBeLessThan(35);
+
       expect(await heard(page)).toMatchObject({ pins: [], backgroundPresses: 0, userMoves: 1 });
 
       const spread = (sign) => [100, 200].map((reach) => ({ x: 200, y: 300 + sign * reach }));
-      await slideFingers(page, spread(-1), spread(1));
+      lift = await slideFingers(page, spread(-1), spread(1));
+      await lift();
       // Twice the span is one zoom, less the movement that it takes to recognise a pinch.
       await expect.poll(() => zoomOf(page)).toBeGreaterThan(14.6);
       expect(await zoomOf(page)).toBeLessThan(15.1);

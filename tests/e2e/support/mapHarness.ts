@@ -24,7 +24,7 @@ export async function middleOf(locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-/** Moves real touch points, each from one place to another, and lifts them without a fling. */
+/** Moves real touch points, each from one place to another. Returns the way to lift them. */
 export async function slideFingers(page, ...fingers) {
   const browser = await page.context().newCDPSession(page);
   const touch = async (type, part) => {
@@ -39,5 +39,5 @@ export async function slideFingers(page, ...fingers) {
   // Gathering speed and slowing to a halt, as a finger that means to stop there does.
   const ease = (t) => t ** 3 * (10 - 15 * t + 6 * t ** 2);
   for (let step = 1; step <= 30; step++) await touch("touchMove", ease(step / 30));
-  await browser.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  return () => browser.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
 }

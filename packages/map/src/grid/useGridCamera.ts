@@ -50,7 +50,7 @@ export function useGridCamera({ pilot, viewport, pressBackground }: Scene, inter
   useAnimatedReaction(
     () => pose.get(),
     (at) => scheduleOnRN(moved, at),
-    [moved],
+    [pose, moved],
   );
 
   // Reanimated would turn the glide after a fling into a jump.

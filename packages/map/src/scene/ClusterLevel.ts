@@ -1,10 +1,14 @@
 import type { Box } from "@statue-hunt/core/geo/types";
 import Supercluster, { type PointFeature } from "supercluster";
+import { MAX_ZOOM } from "../camera/projection";
 import type { Pin } from "../types";
 import { groupMarker, type Marker, pinMarker } from "./markers";
 
 /** Pins closer than this many points would cover each other. */
 export const CLUSTER_RADIUS = 48;
+/** Enough pins to fill the screen with markers are gathered more widely: clearer, and faster. */
+export const CROWDED_RADIUS = 68;
+const CROWD = 200;
 
 export type PinFeature = PointFeature<{ pin: Pin }>;
 
@@ -18,7 +22,9 @@ export class ClusterLevel {
     this.zoom = zoom;
     // Supercluster knows only whole zooms, so the fraction goes into the radius.
     const whole = Math.floor(zoom);
-    const radius = CLUSTER_RADIUS / 2 ** (zoom - whole);
+    const radius =
+      (features.length > CROWD && zoom < MAX_ZOOM ? CROWDED_RADIUS : CLUSTER_RADIUS) /
+      2 ** (zoom - whole);
     this.clusters = new Supercluster({ radius, minZoom: whole, maxZoom: whole });
     this.clusters.load(features);
   }

@@ -3,7 +3,7 @@ import { distanceMetres } from "@statue-hunt/core/geo/sphere";
 import { fitting, type Framing } from "../camera/framing";
 import { pointsApart } from "../camera/projection";
 import type { Pin } from "../types";
-import { CLUSTER_RADIUS } from "./ClusterLevel";
+import { CLUSTER_RADIUS, CROWDED_RADIUS } from "./ClusterLevel";
 import { type GroupMarker, isStop, type Marker, SAME_SPOT_METRES } from "./markers";
 
 /** Shows all of a cluster's pins, and comes close enough to part them even on a small map. */
@@ -14,7 +14,7 @@ export function opening({ pins }: GroupMarker): Framing {
     pointsApart({ lon: west, lat: south }, { lon: east, lat: south }, 0),
     pointsApart({ lon: west, lat: south }, { lon: west, lat: north }, 0),
   );
-  return fitting(box, Math.floor(Math.log2((2 * CLUSTER_RADIUS) / widest)) + 1);
+  return fitting(box, Math.floor(Math.log2((2 * CROWDED_RADIUS) / widest)) + 1);
 }
 
 /** The pins that a tap may have meant, nearest first. Stops step apart, so they cover nothing. */

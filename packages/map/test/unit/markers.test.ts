@@ -53,7 +53,7 @@ describe("markers", () => {
     for (const zoom of [8, 12, 14, 15, 17]) {
       const { length } = index.markersIn(phoneAt({ ...HOME, zoom }));
       expect(length).toBeGreaterThan(0);
-      expect(length).toBeLessThanOrEqual(120);
+      expect(length).toBeLessThanOrEqual(60);
     }
   });
 
@@ -80,7 +80,7 @@ describe("markers", () => {
 describe("taps", () => {
   test("lead to any pin, even on a small map", async () => {
     await fc.assert(
-      fc.property(somePins(40), fc.constantFrom(160, 700), (pins, height) => {
+      fc.property(somePins(300), fc.constantFrom(160, 700), (pins, height) => {
         const index = new PinIndex(pins);
         const holder = (zoom) =>
           index.markersIn(everywhere(zoom)).find((marker) => pinsOf(marker).includes(pins[0]));
