@@ -1,11 +1,15 @@
 import { useEffect, useState } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { usePalette } from "@/theme/usePalette";
+import { installApp } from "./installApp";
 import type { LaterScreens, ScreenLoader } from "./types";
 
 let loaded: LaterScreens | undefined;
 
-const load = async () => (loaded ??= await import("./later"));
+async function load() {
+  installApp();
+  return (loaded ??= await import("./later"));
+}
 
 // Suspense would hold even a loaded screen back for 300 ms.
 function LaterScreen({ name }: { name: keyof LaterScreens }) {

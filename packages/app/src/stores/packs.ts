@@ -11,7 +11,6 @@ import type { TileSource } from "@statue-hunt/map/types";
 import { create } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { regions } from "@/catalogue/regions";
-import { installUnlessMapIsFirst } from "@/services/installation";
 import { tileService } from "@/services/tileSource";
 import { useConnection } from "./connection";
 import { updateSettings, useRecords } from "./records";
@@ -68,7 +67,6 @@ export function startOfflineMaps(): () => void {
     .then(reconcileSettings, () => {})
     .then(() => usePacks.setState({ listed: true }));
   askOwnServer();
-  installUnlessMapIsFirst();
   return useConnection.subscribe((now, before) => now.online !== before.online && askOwnServer());
 }
 

@@ -10,8 +10,3 @@ export function installApp(): void {
   // Registering fails with no network or no storage; the next launch tries again.
   setTimeout(() => navigator.serviceWorker.register("/sw.js").catch(() => {}), HEAD_START_MS);
 }
-
-/** The Map tab installs once its map is up. A link to another screen may never show one. */
-export function installUnlessMapIsFirst(): void {
-  if (location.pathname !== "/") installApp();
-}
