@@ -29,17 +29,22 @@ function between(from: Mark, to: Mark, atMetres: number): Mark {
   };
 }
 
-function layTrack(line: LonLat[]): Track {
+export function cornersOf(line: LonLat[]): Mark[] {
   const corners: Mark[] = [];
-  const marks: Mark[] = [];
-  for (const { lat, lon } of line.map(toPoint)) {
+  for (const point of line.map(toPoint)) {
     const last = corners.at(-1);
-    const atMetres = last ? last.atMetres + distanceMetres(last, { lat, lon }) : 0;
-    const corner = { lat, lon, atMetres };
-    corners.push(corner);
-    while (marks.length * MARK_SPACING_METRES <= atMetres)
-      marks.push(between(last ?? corner, corner, marks.length * MARK_SPACING_METRES));
+    corners.push({ ...point, atMetres: last ? last.atMetres + distanceMetres(last, point) : 0 });
   }
+  return corners;
+}
+
+function layTrack(line: LonLat[]): Track {
+  const corners = cornersOf(line);
+  const marks: Mark[] = [];
+  corners.forEach((corner, index) => {
+    while (marks.length * MARK_SPACING_METRES <= corner.atMetres)
+      marks.push(between(corners[index - 1] ?? corner, corner, marks.length * MARK_SPACING_METRES));
+  });
   return { corners, marks };
 }
 

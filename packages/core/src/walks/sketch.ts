@@ -2,7 +2,7 @@ import type { Walk } from "../catalogue/walk";
 import { boxAround } from "../geo/box";
 import { RADIANS_PER_DEGREE, toPoint } from "../geo/sphere";
 import type { Box, Point } from "../geo/types";
-import { markAt, trackOf } from "../guidance/track";
+import { cornersOf } from "../guidance/track";
 
 export const routeBox = ({ routeGeoJson }: Walk): Box =>
   boxAround(routeGeoJson.coordinates.map(toPoint));
@@ -17,9 +17,11 @@ export function sketchRoute(walk: Walk, side: number): { line: string[]; stops: 
     const y = side / 2 - (lat - (south + north) / 2) * scale;
     return `${x.toFixed(1)} ${y.toFixed(1)}`;
   };
-  const track = trackOf(walk);
+  const corners = cornersOf(walk.routeGeoJson.coordinates);
+  const cornerAt = (atMetres: number) =>
+    corners.find((corner) => corner.atMetres > atMetres - 1) ?? [];
   return {
-    line: track.corners.map(place),
-    stops: walk.stops.flatMap(({ atMetres }) => markAt(track, atMetres) ?? []).map(place),
+    line: corners.map(place),
+    stops: walk.stops.flatMap(({ atMetres }) => cornerAt(atMetres)).map(place),
   };
 }

@@ -1,6 +1,6 @@
 import type { Walk } from "@statue-hunt/core/catalogue/walk";
 import type { Standing } from "@statue-hunt/core/walks/stops";
-import { useLayoutEffect } from "react";
+import { memo, useLayoutEffect } from "react";
 import { statueById } from "@/catalogue/statues";
 import { PositionNotice } from "@/components/position/PositionNotice";
 import { Button } from "@/components/ui/Button";
@@ -24,7 +24,7 @@ interface ActiveWalkProps {
 }
 
 /** The top of the page for the walk under way. Each part redraws only for its own figures. */
-export function ActiveWalk({ walk, standing, onAlert }: ActiveWalkProps) {
+export const ActiveWalk = memo(function ActiveWalk({ walk, standing, onAlert }: ActiveWalkProps) {
   useLayoutEffect(() => aimGuidance(walk), [walk, standing]);
   useFollowing(walk, standing, onAlert);
   useStayAwake();
@@ -61,4 +61,4 @@ export function ActiveWalk({ walk, standing, onAlert }: ActiveWalkProps) {
       </Row>
     </>
   );
-}
+});

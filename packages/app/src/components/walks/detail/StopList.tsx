@@ -7,15 +7,16 @@ import { Section } from "@/components/ui/Section";
 import { useRecords } from "@/stores/records";
 import { LegRow } from "./LegRow";
 import { StopRow } from "./StopRow";
-import type { StopSelection } from "./useStopSelection";
+import type { Selection, SelectionActions } from "./useStopSelection";
 
 interface StopListProps {
   walk: Walk;
   standing: Standing;
-  selection: StopSelection;
+  selection: Selection;
+  actions: SelectionActions;
 }
 
-export function StopList({ walk, standing, selection }: StopListProps) {
+export function StopList({ walk, standing, selection, actions }: StopListProps) {
   const finds = useRecords((records) => records.finds);
   const { nextStopId, waitingIds } = standing;
   return (
@@ -41,8 +42,8 @@ export function StopList({ walk, standing, selection }: StopListProps) {
                   nextStopId !== statue.id &&
                   waitingIds.includes(statue.id)
                 }
-                onToggle={selection.toggleInList}
-                onShown={selected && selection.fromMap ? selection.revealRow : undefined}
+                onToggle={actions.toggleInList}
+                onShown={selected && selection.fromMap ? actions.revealRow : undefined}
               />
               {leg && <LegRow leg={leg} toNumber={index + 2} />}
             </Fragment>

@@ -1,4 +1,5 @@
 import type { Walk } from "@statue-hunt/core/catalogue/walk";
+import { useDeferredValue } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AfterPaint } from "@/components/ui/AfterPaint";
 import { Page } from "@/components/ui/Page";
@@ -20,28 +21,32 @@ export function WalkDetail({ walk }: { walk: Walk }) {
   const palette = usePalette();
   const height = Math.round(useWindowDimensions().height * MAP_SHARE_OF_HEIGHT);
   const standing = useStanding(walk);
-  const { pageRef, contentRef, ...selection } = useStopSelection(standing.nextStopId);
+  const { pageRef, contentRef, selection, actions } = useStopSelection(standing.nextStopId);
   const active = standing.nextStopId !== null;
+  // A tap is answered in the page first; the map, and the list far below, follow a moment later.
+  const mapSelection = useDeferredValue(selection);
+  const listStanding = useDeferredValue(standing);
+  const listActive = listStanding.nextStopId !== null;
   return (
     <>
       <View
         style={[styles.map, { height, backgroundColor: palette.well, borderColor: palette.line }]}
       >
         <AfterPaint>
-          <WalkMap walk={walk} nextStopId={standing.nextStopId} selection={selection} />
+          <WalkMap walk={walk} selection={mapSelection} actions={actions} />
         </AfterPaint>
       </View>
       <Page ref={pageRef} contentContainerStyle={styles.page}>
         <View ref={contentRef} collapsable={false} style={styles.content}>
           {active ? (
-            <ActiveWalk walk={walk} standing={standing} onAlert={selection.showGuidance} />
+            <ActiveWalk walk={walk} standing={standing} onAlert={actions.revealTop} />
           ) : (
             <WalkOverview walk={walk} standing={standing} />
           )}
           <AfterPaint>
-            {!active && <WalkTheme walk={walk} />}
-            <StopList walk={walk} standing={standing} selection={selection} />
-            {active && <WalkTheme walk={walk} />}
+            {!listActive && <WalkTheme walk={walk} />}
+            <StopList walk={walk} standing={listStanding} selection={selection} actions={actions} />
+            {listActive && <WalkTheme walk={walk} />}
             <WalkFooter walk={walk} />
           </AfterPaint>
         </View>

@@ -2,7 +2,7 @@ import type { Walk } from "@statue-hunt/core/catalogue/walk";
 import { splitTrack, trackOf } from "@statue-hunt/core/guidance/track";
 import { routeBox } from "@statue-hunt/core/walks/sketch";
 import type { MapHandle, Pin } from "@statue-hunt/map/types";
-import { useMemo, useRef } from "react";
+import { memo, useDeferredValue, useMemo, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { statueById } from "@/catalogue/statues";
 import { StatueMap } from "@/components/map/StatueMap";
@@ -11,7 +11,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { useGuidance } from "@/stores/guidance";
 import { useRecords } from "@/stores/records";
 import { space } from "@/theme/measures";
-import type { StopSelection } from "./useStopSelection";
+import type { Selection, SelectionActions } from "./useStopSelection";
 import { useWalkCamera } from "./useWalkCamera";
 
 /** The line is drawn again only when the walker has moved this far along it. */
@@ -19,8 +19,8 @@ const REDRAW_METRES = 10;
 
 interface WalkMapProps {
   walk: Walk;
-  nextStopId: string | null;
-  selection: StopSelection;
+  selection: Selection;
+  actions: SelectionActions;
 }
 
 function useStopPins({ stopIds }: Walk): Pin[] {
@@ -38,19 +38,21 @@ function useStopPins({ stopIds }: Walk): Pin[] {
 }
 
 function useRouteLines(walk: Walk, active: boolean) {
-  const doneMetres = useGuidance(({ guidance }) => {
+  const latestMetres = useGuidance(({ guidance }) => {
     if (!active || !guidance) return 0;
     const metres = Math.min(guidance.atMetres, guidance.course.goalMetres);
     return Math.round(metres / REDRAW_METRES) * REDRAW_METRES;
   });
+  const doneMetres = useDeferredValue(latestMetres);
   return useMemo(() => {
     const [done, remaining] = splitTrack(trackOf(walk), doneMetres);
     return { done, remaining };
   }, [walk, doneMetres]);
 }
 
-export function WalkMap({ walk, nextStopId, selection }: WalkMapProps) {
-  const { selectedId, framing, frame, pickOnMap } = selection;
+export const WalkMap = memo(function WalkMap({ walk, selection, actions }: WalkMapProps) {
+  const { nextStopId, selectedId, framing } = selection;
+  const { frame, pickOnMap } = actions;
   const map = useRef<MapHandle>(null);
   const start = useMemo(() => ({ fit: routeBox(walk) }), [walk]);
   useWalkCamera(map, start.fit, selection);
@@ -87,7 +89,7 @@ export function WalkMap({ walk, nextStopId, selection }: WalkMapProps) {
       </View>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   controls: {

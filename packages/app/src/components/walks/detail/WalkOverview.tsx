@@ -1,7 +1,7 @@
 import type { Walk } from "@statue-hunt/core/catalogue/walk";
 import { routeBox } from "@statue-hunt/core/walks/sketch";
 import type { Standing } from "@statue-hunt/core/walks/stops";
-import { useMemo } from "react";
+import { memo, useMemo } from "react";
 import { OfflineMapOffer } from "@/components/offline/OfflineMapOffer";
 import { Button } from "@/components/ui/Button";
 import { Copy, Heading } from "@/components/ui/Copy";
@@ -15,7 +15,13 @@ import { WalkFigures } from "../WalkFigures";
 import { CompletionSummary } from "./CompletionSummary";
 
 /** The top of the page for a walk that is not under way. */
-export function WalkOverview({ walk, standing }: { walk: Walk; standing: Standing }) {
+export const WalkOverview = memo(function WalkOverview({
+  walk,
+  standing,
+}: {
+  walk: Walk;
+  standing: Standing;
+}) {
   const progress = useRecords(({ walks }) => walks[walk.id]);
   const area = useMemo(() => routeBox(walk), [walk]);
   const completed = progress?.state === "COMPLETED";
@@ -36,4 +42,4 @@ export function WalkOverview({ walk, standing }: { walk: Walk; standing: Standin
       <OfflineMapOffer area={area} />
     </>
   );
-}
+});

@@ -1,19 +1,27 @@
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import type { ScrollView, View } from "react-native";
 
-/** What the map shows: the walker (or the route, on a walk not under way), or what was asked for. */
+/** What the map keeps in view. It is free once the user has moved it. */
 type Framing = "walker" | "route" | "stop" | "free";
 
-interface Choice {
-  /** A choice lasts until the walk moves on to another stop. */
+export interface Selection {
+  /** A selection lasts until the walk moves on to another stop. */
   nextStopId: string | null;
   selectedId: string | null;
   framing: Framing;
-  /** The selection came from the map, so its row may be out of sight. */
+  /** It came from the map, so its row may be out of sight. */
   fromMap: boolean;
 }
 
-const freshChoice = (nextStopId: string | null): Choice => ({
+export interface SelectionActions {
+  frame(framing: Framing): void;
+  toggleInList(statueId: string): void;
+  pickOnMap(statueIds: string[]): void;
+  revealRow(row: View): void;
+  revealTop(): void;
+}
+
+const nothingSelected = (nextStopId: string | null): Selection => ({
   nextStopId,
   selectedId: null,
   framing: nextStopId ? "walker" : "route",
@@ -24,42 +32,32 @@ const freshChoice = (nextStopId: string | null): Choice => ({
 export function useStopSelection(nextStopId: string | null) {
   const pageRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const [choice, setChoice] = useState(freshChoice(nextStopId));
-  if (choice.nextStopId !== nextStopId) setChoice(freshChoice(nextStopId));
+  const [selection, select] = useState(nothingSelected(nextStopId));
+  if (selection.nextStopId !== nextStopId) select(nothingSelected(nextStopId));
 
-  const scrollTo = useCallback(
-    (y: number) => pageRef.current?.scrollTo({ y, animated: false }),
-    [],
-  );
-  useEffect(() => void scrollTo(0), [scrollTo, nextStopId]);
+  const actions = useMemo((): SelectionActions => {
+    const scrollTo = (y: number) => pageRef.current?.scrollTo({ y, animated: false });
+    return {
+      frame: (framing) => select((was) => (was.framing === framing ? was : { ...was, framing })),
+      toggleInList: (selectedId) =>
+        select((was) =>
+          was.selectedId === selectedId
+            ? nothingSelected(was.nextStopId)
+            : { ...was, selectedId, framing: "stop", fromMap: false },
+        ),
+      pickOnMap: (ids) =>
+        select((was) => ({ ...was, selectedId: ids[0] ?? null, framing: "free", fromMap: true })),
+      revealRow: (row) =>
+        contentRef.current && row.measureLayout(contentRef.current, (_x, y) => scrollTo(y)),
+      revealTop: () => scrollTo(0),
+    };
+  }, []);
 
-  return {
-    ...choice,
-    pageRef,
-    contentRef,
-    frame: useCallback(
-      (framing: Framing) =>
-        setChoice((was) => (was.framing === framing ? was : { ...was, framing })),
-      [],
-    ),
-    toggleInList: useCallback((id: string) => {
-      setChoice((was) =>
-        was.selectedId === id
-          ? freshChoice(was.nextStopId)
-          : { ...was, selectedId: id, framing: "stop", fromMap: false },
-      );
-    }, []),
-    pickOnMap: useCallback((ids: string[]) => {
-      setChoice((was) => ({ ...was, selectedId: ids[0] ?? null, framing: "free", fromMap: true }));
-    }, []),
-    revealRow: useCallback(
-      (row: View) => {
-        if (contentRef.current) row.measureLayout(contentRef.current, (_x, y) => scrollTo(y));
-      },
-      [scrollTo],
-    ),
-    showGuidance: useCallback(() => scrollTo(0), [scrollTo]),
-  };
+  const shownStopId = useRef(nextStopId);
+  useEffect(() => {
+    if (shownStopId.current !== nextStopId) actions.revealTop();
+    shownStopId.current = nextStopId;
+  }, [actions, nextStopId]);
+
+  return { pageRef, contentRef, selection, actions };
 }
-
-export type StopSelection = Omit<ReturnType<typeof useStopSelection>, "pageRef" | "contentRef">;

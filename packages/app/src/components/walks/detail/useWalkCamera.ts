@@ -4,7 +4,7 @@ import type { MapHandle } from "@statue-hunt/map/types";
 import { type RefObject, useEffect } from "react";
 import { statueById } from "@/catalogue/statues";
 import { useGuidance } from "@/stores/guidance";
-import type { StopSelection } from "./useStopSelection";
+import type { Selection } from "./useStopSelection";
 
 /** About 300 m across a phone: the next corner or two. */
 const STREET_ZOOM = 16;
@@ -13,7 +13,7 @@ const STREET_ZOOM = 16;
 export function useWalkCamera(
   map: RefObject<MapHandle | null>,
   route: Box,
-  { framing, selectedId }: StopSelection,
+  { framing, selectedId }: Selection,
 ): void {
   const stop = framing === "stop" ? statueById.get(selectedId ?? "") : undefined;
   useEffect(() => {
