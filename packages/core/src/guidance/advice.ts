@@ -3,7 +3,6 @@ import { bearingDegrees, distanceMetres } from "../geo/sphere";
 import type { Point } from "../geo/types";
 import { ARRIVAL_METRES } from "./arrival";
 import { type Course, metresToGoal } from "./course";
-
 import type { Guidance } from "./guidance";
 import { markAt, marksNear, type NearMark } from "./track";
 

@@ -1,4 +1,5 @@
 import { listWalks } from "@statue-hunt/core/walks/listing";
+import { useDeferredValue } from "react";
 import { statueById } from "@/catalogue/statues";
 import { walks as allWalks } from "@/catalogue/walks";
 import { Screen } from "@/components/shell/Screen";
@@ -8,19 +9,21 @@ import { useWatchPosition } from "@/stores/position";
 import { useRecords } from "@/stores/records";
 import { WalkCard } from "./list/WalkCard";
 
-const CARDS_IN_VIEW = 4;
+const CARDS_DRAWN_FIRST = 3;
 
 export function WalksScreen() {
-  const walks = useRecords((records) => records.walks);
+  // This list is usually behind the walk that changes them, so it need not keep that one waiting.
+  const walks = useDeferredValue(useRecords((records) => records.walks));
+  const finds = useDeferredValue(useRecords((records) => records.finds));
   useWatchPosition();
   const cards = listWalks(allWalks, walks, statueById).map((walk) => (
-    <WalkCard key={walk.id} walk={walk} />
+    <WalkCard key={walk.id} walk={walk} progress={walks[walk.id]} finds={finds} />
   ));
   return (
     <Screen title="Walks">
       <Page>
-        {cards.slice(0, CARDS_IN_VIEW)}
-        <AfterPaint>{cards.slice(CARDS_IN_VIEW)}</AfterPaint>
+        {cards.slice(0, CARDS_DRAWN_FIRST)}
+        <AfterPaint>{cards.slice(CARDS_DRAWN_FIRST)}</AfterPaint>
       </Page>
     </Screen>
   );

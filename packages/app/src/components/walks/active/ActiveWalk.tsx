@@ -3,6 +3,7 @@ import type { Standing } from "@statue-hunt/core/walks/stops";
 import { memo, useLayoutEffect } from "react";
 import { statueById } from "@/catalogue/statues";
 import { PositionNotice } from "@/components/position/PositionNotice";
+import { AfterPaint } from "@/components/ui/AfterPaint";
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import { Grow, Row } from "@/components/ui/Row";
@@ -51,14 +52,16 @@ export const ActiveWalk = memo(function ActiveWalk({ walk, standing, onAlert }: 
       />
       <HandierStop walk={walk} standing={standing} />
       <NextStopCard walk={walk} standing={standing} stop={stop} statue={statue} />
-      <PositionNotice />
-      <LeftToWalk walk={walk} standing={standing} />
-      <Row>
-        <Grow>
-          <FoundMeter standing={standing} />
-        </Grow>
-        <Button title="Stop walk" look="bare" onPress={leave} />
-      </Row>
+      <AfterPaint>
+        <PositionNotice />
+        <LeftToWalk walk={walk} standing={standing} />
+        <Row>
+          <Grow>
+            <FoundMeter standing={standing} />
+          </Grow>
+          <Button title="Stop walk" look="bare" onPress={leave} />
+        </Row>
+      </AfterPaint>
     </>
   );
 });

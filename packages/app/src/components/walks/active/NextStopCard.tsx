@@ -3,10 +3,9 @@ import type { Walk, WalkStop } from "@statue-hunt/core/catalogue/walk";
 import { hasArrived, metresAlongToStop } from "@statue-hunt/core/guidance/guidance";
 import { type Standing, stopAfterNext } from "@statue-hunt/core/walks/stops";
 import { formatWalkingDistance } from "@statue-hunt/core/walks/wording";
-import { router } from "expo-router";
+import { HuntButtons } from "@/components/statue/HuntButtons";
 import { StatuePicture } from "@/components/statue/StatuePicture";
 import { Button } from "@/components/ui/Button";
-import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Card } from "@/components/ui/Card";
 import { Copy, Heading } from "@/components/ui/Copy";
 import { Grow, Row } from "@/components/ui/Row";
@@ -56,19 +55,7 @@ export function NextStopCard({ walk, standing, stop, statue }: NextStopCardProps
         )}
       </Row>
 
-      <ButtonRow>
-        <Button
-          title="Radar"
-          icon="compass-outline"
-          onPress={() => router.push(`/statue/${statue.id}/radar`)}
-        />
-        <Button
-          title={allFound ? "Edit my find" : "Mark as found"}
-          icon={allFound ? "create-outline" : "checkmark"}
-          look={arrived && !allFound ? "main" : "side"}
-          onPress={() => router.push(`/statue/${statue.id}/log`)}
-        />
-      </ButtonRow>
+      <HuntButtons statueId={statue.id} found={allFound} quiet={!arrived || allFound} />
       {arrived && <SpotHint stop={stop} statue={statue} />}
       {arrived && <Copy>{stop.story}</Copy>}
     </Card>

@@ -15,7 +15,6 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Copy, Heading } from "@/components/ui/Copy";
 import { Icon } from "@/components/ui/Icon";
-
 import { Grow, Row } from "@/components/ui/Row";
 import { useRecords } from "@/stores/records";
 import { corner, space } from "@/theme/measures";

@@ -16,7 +16,6 @@ import { Icon } from "@/components/ui/Icon";
 import { Grow, Row } from "@/components/ui/Row";
 import { Tappable } from "@/components/ui/Tappable";
 import { corner, size, space } from "@/theme/measures";
-
 import { SpotHint } from "../SpotHint";
 import { headFor } from "../walkActions";
 

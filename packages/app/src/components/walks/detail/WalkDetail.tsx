@@ -6,7 +6,7 @@ import { Page } from "@/components/ui/Page";
 import { space } from "@/theme/measures";
 import { usePalette } from "@/theme/usePalette";
 import { ActiveWalk } from "../active/ActiveWalk";
-import { useStanding } from "../useStanding";
+import { useStanding } from "./useStanding";
 import { StopList } from "./StopList";
 import { useStopSelection } from "./useStopSelection";
 import { WalkFooter } from "./WalkFooter";

@@ -3,12 +3,11 @@ import { routeBox } from "@statue-hunt/core/walks/sketch";
 import type { Standing } from "@statue-hunt/core/walks/stops";
 import { memo, useMemo } from "react";
 import { OfflineMapOffer } from "@/components/offline/OfflineMapOffer";
+import { AfterPaint } from "@/components/ui/AfterPaint";
 import { Button } from "@/components/ui/Button";
 import { Copy, Heading } from "@/components/ui/Copy";
 import { Pill } from "@/components/ui/Pill";
-
 import { useRecords } from "@/stores/records";
-
 import { FoundMeter } from "../FoundMeter";
 import { start } from "../walkActions";
 import { WalkFigures } from "../WalkFigures";
@@ -39,7 +38,9 @@ export const WalkOverview = memo(function WalkOverview({
         look={completed ? "side" : "main"}
         onPress={() => start(walk)}
       />
-      <OfflineMapOffer area={area} />
+      <AfterPaint>
+        <OfflineMapOffer area={area} />
+      </AfterPaint>
     </>
   );
 });

@@ -1,17 +1,18 @@
 import type { Walk } from "@statue-hunt/core/catalogue/walk";
+import type { FindsByStatue, WalkProgress } from "@statue-hunt/core/records/schema";
+import { standingOf } from "@statue-hunt/core/walks/stops";
 import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { statueById } from "@/catalogue/statues";
 import { Card } from "@/components/ui/Card";
 import { Copy } from "@/components/ui/Copy";
 import { Pill } from "@/components/ui/Pill";
 import { Grow, Row } from "@/components/ui/Row";
 import { Tappable } from "@/components/ui/Tappable";
-import { useRecords } from "@/stores/records";
 import { space } from "@/theme/measures";
 import { useDistanceToStart } from "../DistanceToStart";
 import { FoundMeter } from "../FoundMeter";
-import { useStanding } from "../useStanding";
 import { figuresOf, WalkFigures } from "../WalkFigures";
 import { RouteShape } from "./RouteShape";
 
@@ -42,9 +43,15 @@ function CardButton({ walk, before, after, children }: CardButtonProps) {
   );
 }
 
-export const WalkCard = memo(function WalkCard({ walk }: { walk: Walk }) {
-  const state = useRecords(({ walks }) => walks[walk.id]?.state ?? "NOT_STARTED");
-  const standing = useStanding(walk);
+interface WalkCardProps {
+  walk: Walk;
+  progress: WalkProgress | undefined;
+  finds: FindsByStatue;
+}
+
+export const WalkCard = memo(function WalkCard({ walk, progress, finds }: WalkCardProps) {
+  const state = progress?.state ?? "NOT_STARTED";
+  const standing = standingOf(walk, progress, finds, statueById);
   const pill = STATE_PILLS[state];
   const figures = figuresOf(walk).map(({ text }) => text);
   return (

@@ -1,0 +1,28 @@
+import { router } from "expo-router";
+import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
+
+interface HuntButtonsProps {
+  statueId: string;
+  found: boolean;
+  /** Something else on the screen is the main action. */
+  quiet?: boolean;
+}
+
+export function HuntButtons({ statueId, found, quiet }: HuntButtonsProps) {
+  return (
+    <ButtonRow>
+      <Button
+        title="Radar"
+        icon="compass-outline"
+        onPress={() => router.push(`/statue/${statueId}/radar`)}
+      />
+      <Button
+        title={found ? "Edit my find" : "Mark as found"}
+        icon={found ? "create-outline" : "checkmark"}
+        look={quiet ? "side" : "main"}
+        onPress={() => router.push(`/statue/${statueId}/log`)}
+      />
+    </ButtonRow>
+  );
+}
