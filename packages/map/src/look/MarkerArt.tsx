@@ -75,7 +75,7 @@ function pinArt(marker: PinMarker) {
 /** The count, in a ring that shows each category's share. */
 function groupArt(marker: GroupMarker) {
   const { pins } = marker;
-  const [outline, y, radius] = hasTip(marker) ? [DROP, HEAD_Y, 11] : [CLUSTER_DISC, MIDDLE, 15];
+  const [outline, y, radius] = hasTip(marker) ? [DROP, HEAD_Y, 12] : [CLUSTER_DISC, MIDDLE, 15];
   const at = (along: number) =>
     `${(MIDDLE + radius * Math.sin(along / radius)).toFixed(1)} ${(y - radius * Math.cos(along / radius)).toFixed(1)}`;
   const ring = [];
@@ -99,7 +99,8 @@ function groupArt(marker: GroupMarker) {
   }
   return (
     <>
-      <Path d={outline} fill={WHITE} stroke={SHADOW} strokeWidth={2} />
+      {hasTip(marker) && <Path d={outline} stroke={SHADOW} strokeWidth={4.5} />}
+      <Path d={outline} fill={WHITE} stroke={hasTip(marker) ? WHITE : SHADOW} strokeWidth={2} />
       {ring}
       {figure(pins.length < 1000 ? `${pins.length}` : `${Math.floor(pins.length / 1000)}k`, y, INK)}
       {pins.every((pin) => pin.found) && check}
