@@ -40,7 +40,7 @@ export default tseslint.config(
   { files: ["**/*.{js,mjs,cjs}"], languageOptions: { globals: globals.node } },
   { files: ["packages/{app,map}/{app,src}/**/*.{ts,tsx}"], ...reactHooks.configs.flat.recommended },
   {
-    files: ["**/*.cjs", "packages/app/*.js", "**/test/**"],
+    files: ["**/*.cjs", "packages/app/bundler/*.js", "packages/app/*.js", "**/test/**"],
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },
   forbidImports(

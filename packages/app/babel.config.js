@@ -1,1 +1,4 @@
-module.exports = { presets: ["babel-preset-expo"] };
+module.exports = (api) => ({
+  presets: ["babel-preset-expo"],
+  plugins: api.caller((caller) => caller?.platform === "web") ? ["./bundler/directWebImports.js"] : [],
+});

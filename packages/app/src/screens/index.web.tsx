@@ -18,7 +18,7 @@ function LaterScreen({ name }: { name: keyof LaterScreens }) {
   useEffect(() => void load().then(setLater, setLater), []);
   if (later instanceof Error) throw later;
   if (!later)
-    return <ActivityIndicator aria-label="Loading" color={palette.accent} style={styles.waiting} />;
+    return <ActivityIndicator aria-label="Loading" color={palette.accent} style={StyleSheet.absoluteFill} />;
   const Screen = later[name];
   return <Screen />;
 }
@@ -29,4 +29,4 @@ export const screens: ScreenLoader = {
   loadTheRest: () => void load().catch(() => {}),
 };
 
-const styles = StyleSheet.create({ waiting: { flex: 1 } });
+

@@ -5,6 +5,7 @@ export { SculptorScreen } from "@/components/about/SculptorScreen";
 export { BadgesScreen } from "@/components/badges/BadgesScreen";
 export { LogFindScreen } from "@/components/finds/log/LogFindScreen";
 export { MyFindsScreen } from "@/components/finds/MyFindsScreen";
+export { StatueList } from "@/components/map/StatueList";
 export { MoreScreen } from "@/components/more/MoreScreen";
 export { OfflineMapsScreen } from "@/components/offline/OfflineMapsScreen";
 export { RadarScreen } from "@/components/radar/RadarScreen";

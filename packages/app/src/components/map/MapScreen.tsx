@@ -3,14 +3,16 @@ import { FilterBar } from "@/components/filters/FilterBar";
 import { changeFilters, shownWith, useFiltered } from "@/components/filters/useFilters";
 import { Screen } from "@/components/shell/Screen";
 import { Covered } from "@/components/ui/Covered";
+import { screens } from "@/screens";
 import { useMapTab } from "@/stores/mapTab";
 import { useWatchPosition } from "@/stores/position";
 import { usePalette } from "@/theme/usePalette";
 import { MapPane } from "./MapPane";
 import { SearchRow } from "./SearchRow";
-import { StatueList } from "./StatueList";
 import { Suggestions } from "./Suggestions";
 import { useMapCamera } from "./useMapCamera";
+
+const StatueList = screens.screen("StatueList");
 
 function PositionWatch() {
   useWatchPosition();
@@ -40,7 +42,7 @@ export function MapScreen() {
           <MapPane ref={map} start={start} moves={moves} shown={filtered.shown} />
           <Suggestions shown={filtered.shown} />
         </Covered>
-        {listing && <StatueList shown={filtered.shown} />}
+        {listing && <StatueList />}
       </View>
     </Screen>
   );
