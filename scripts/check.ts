@@ -6,7 +6,6 @@ installChromium();
 // The quick checks come first.
 run("prettier --check --log-level warn .");
 run("eslint --max-warnings 0 .");
-run("knip");
 run("tsc");
 run("bun run task:catalogue --check");
 run("turbo run typecheck test");

@@ -1,4 +1,6 @@
 module.exports = (api) => ({
   presets: ["babel-preset-expo"],
-  plugins: api.caller((caller) => caller?.platform === "web") ? ["./bundler/directWebImports.js"] : [],
+  plugins: api.caller((caller) => caller?.platform === "web")
+    ? ["./bundler/directWebImports.js"]
+    : [],
 });

@@ -13,7 +13,9 @@ module.exports = ({ template, types }) => ({
         if (!uses.every((use) => use.isMemberExpression({ computed: false }))) continue;
         const files = uses.map((use) => `react-native-web/dist/exports/${use.node.property.name}`);
         uses.forEach((use, index) =>
-          use.replaceWith(template.expression.ast`require(${types.stringLiteral(files[index])}).default`),
+          use.replaceWith(
+            template.expression.ast`require(${types.stringLiteral(files[index])}).default`,
+          ),
         );
         path.remove();
       }

@@ -45,13 +45,13 @@ test("tiles are numbered as map servers number them, and listed once", () => {
   expect(tilesCovering([[-180, -89, 180, 89]], [0, 2])).toHaveLength(1 + 4 + 16);
 });
 
-test("merged boxes hold every box given, and none touches another", () => {
+test("merged boxes hold every box given, and none touches another", async () => {
   const box = fc
     .tuple(fc.nat(40), fc.nat(40), fc.nat(8), fc.nat(8))
     .map(([west, south, wide, high]) => [west, south, west + wide, south + high]);
   const holds = (outer, [west, south, east, north]) =>
     boxHolds(outer, toPoint([west, south])) && boxHolds(outer, toPoint([east, north]));
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(box, { maxLength: 25 }), (given) => {
       const merged = mergeBoxes(given);
       return (

@@ -48,7 +48,7 @@ test("check 2: a category and a district filter the pins, and outlast a restart"
 test("a district off screen comes into view, and the camera outlasts a tab change and a restart", async ({
   page,
 }) => {
-  const pin = button(map(page), /^Leonóra/);
+  const pin = button(map(page), /^LeoNóra/);
   await open(page);
   await chooseDistrict(page, /^Veszprém, /);
   await tap(page, "Clear filters");

@@ -18,7 +18,13 @@ function LaterScreen({ name }: { name: keyof LaterScreens }) {
   useEffect(() => void load().then(setLater, setLater), []);
   if (later instanceof Error) throw later;
   if (!later)
-    return <ActivityIndicator aria-label="Loading" color={palette.accent} style={StyleSheet.absoluteFill} />;
+    return (
+      <ActivityIndicator
+        aria-label="Loading"
+        color={palette.accent}
+        style={StyleSheet.absoluteFill}
+      />
+    );
   const Screen = later[name];
   return <Screen />;
 }
@@ -28,5 +34,3 @@ export const screens: ScreenLoader = {
   // A screen that needs them tries again, and shows the failure.
   loadTheRest: () => void load().catch(() => {}),
 };
-
-

@@ -35,7 +35,10 @@ export function MapPane({ ref, start, moves, shown }: MapPaneProps) {
   const finds = useRecords((records) => records.finds);
   const pickedIds = useMapTab((tab) => tab.pickedIds);
   const [dockHeight, setDockHeight] = useState(0);
-  const insets = useMemo(() => ({ top: 0, right: size.floating, bottom: dockHeight }), [dockHeight]);
+  const insets = useMemo(
+    () => ({ top: 0, right: size.floating, bottom: dockHeight }),
+    [dockHeight],
+  );
 
   const picked = pickedIds.flatMap((id) => statueById.get(id) ?? []);
   const selected = pickedIds.length === 1 ? statueById.get(pickedIds[0] ?? "") : undefined;

@@ -1,13 +1,12 @@
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import { coordinatesOf, walkingDirectionsLink } from "@statue-hunt/core/geo/directionsLink";
-import { router } from "expo-router";
 import { useState } from "react";
 import { Platform } from "react-native";
 import { Button } from "@/components/ui/Button";
-import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Copy } from "@/components/ui/Copy";
 import { Notice } from "@/components/ui/Notice";
 import { links } from "@/services/links";
+import { HuntButtons } from "./HuntButtons";
 
 export function StatueActions({ statue, found }: { statue: Statue; found: boolean }) {
   const [noMapsApp, setNoMapsApp] = useState(false);
@@ -15,19 +14,7 @@ export function StatueActions({ statue, found }: { statue: Statue; found: boolea
     links.open(walkingDirectionsLink(statue, Platform.OS)).catch(() => setNoMapsApp(true));
   return (
     <>
-      <ButtonRow>
-        <Button
-          title="Radar"
-          icon="compass-outline"
-          onPress={() => router.push(`/statue/${statue.id}/radar`)}
-        />
-        <Button
-          title={found ? "Edit my find" : "Mark as found"}
-          icon={found ? "create-outline" : "checkmark"}
-          look="main"
-          onPress={() => router.push(`/statue/${statue.id}/log`)}
-        />
-      </ButtonRow>
+      <HuntButtons statueId={statue.id} found={found} />
       <Button
         title="Open in walking directions"
         icon="walk-outline"

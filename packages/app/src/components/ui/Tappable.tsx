@@ -1,4 +1,6 @@
+import type { KeyboardEvent } from "react";
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -13,11 +15,19 @@ export interface TappableProps extends Omit<PressableProps, "style"> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** react-native-web answers the space bar on buttons only, not on checkboxes, radios or tabs. */
+function clickOnSpace(event: KeyboardEvent<HTMLElement>) {
+  if (event.key !== " ") return;
+  event.preventDefault();
+  event.currentTarget.click();
+}
+
 /** The one pressable: always labelled, large enough for a thumb, and visibly pressed. */
 export function Tappable({ label, role = "button", style, ...rest }: TappableProps) {
   return (
     <Pressable
       {...rest}
+      {...(Platform.OS === "web" && role !== "button" && { onKeyDown: clickOnSpace })}
       role={role}
       aria-label={label}
       style={({ pressed }) => [
