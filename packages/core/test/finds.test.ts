@@ -16,9 +16,9 @@ describe("a photo's stored size", () => {
     expect(storedSize({ width, height })).toEqual({ width: keptWidth, height: keptHeight });
   });
 
-  test("caps the long edge, never enlarges, and keeps the shape to within a pixel", () => {
+  test("caps the long edge, never enlarges, and keeps the shape to within a pixel", async () => {
     const side = fc.integer({ min: 1, max: 20_000 });
-    fc.assert(
+    await fc.assert(
       fc.property(side, side, (width, height) => {
         const kept = storedSize({ width, height });
         const longEdge = Math.max(width, height);
@@ -32,13 +32,13 @@ describe("a photo's stored size", () => {
   });
 });
 
-test("finds are ordered by their day, then by when they were logged, newest first", () => {
+test("finds are ordered by their day, then by when they were logged, newest first", async () => {
   const instant = fc
     .date({ min: new Date("2020-01-01"), max: new Date("2020-01-05"), noInvalidDate: true })
     .map((date) => date.toISOString());
   const find = fc.record({ foundAt: instant.map((iso) => iso.slice(0, 10)), createdAt: instant });
   const since = (a, b, field) => Date.parse(b[field]) - Date.parse(a[field]);
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(find), (finds) => {
       const byClock = finds.toSorted((a, b) => since(a, b, "foundAt") || since(a, b, "createdAt"));
       expect(finds.toSorted(newestFirst)).toEqual(byClock);

@@ -38,8 +38,8 @@ describe("distance and bearing, against GeographicLib", () => {
     expect(bearingDegrees(user, statue)).toBe(180);
   });
 
-  test("on a sphere they agree to a centimetre and a thousandth of a degree", () => {
-    fc.assert(
+  test("on a sphere they agree to a centimetre and a thousandth of a degree", async () => {
+    await fc.assert(
       fc.property(anywhere, evenly(0, 360), fc.integer({ min: 1, max: 19e6 }), (from, way, far) => {
         const to = travel(SPHERE, from, way, far);
         expect(Math.abs(distanceMetres(from, to) - far)).toBeLessThan(0.01);
@@ -49,8 +49,8 @@ describe("distance and bearing, against GeographicLib", () => {
     );
   });
 
-  test("on the real Earth, within 1,000 km, they are out by under 0.6% and 0.25°", () => {
-    fc.assert(
+  test("on the real Earth, within 1,000 km, they are out by under 0.6% and 0.25°", async () => {
+    await fc.assert(
       fc.property(anywhere, evenly(0, 360), fc.integer({ min: 1, max: 1e6 }), (from, way, far) => {
         const to = travel(Geodesic.WGS84, from, way, far);
         expect(Math.abs(distanceMetres(from, to) / far - 1)).toBeLessThan(0.006);
@@ -60,9 +60,9 @@ describe("distance and bearing, against GeographicLib", () => {
     );
   });
 
-  test("they take the short way across the date line, in both directions", () => {
+  test("they take the short way across the date line, in both directions", async () => {
     const step = evenly(0.0001, 2);
-    fc.assert(
+    await fc.assert(
       fc.property(evenly(-80, 80), step, step, evenly(-1, 1), (lat, before, after, climb) => {
         const west = { lat, lon: 180 - before };
         const east = { lat: lat + climb, lon: -180 + after };
@@ -79,8 +79,8 @@ describe("distance and bearing, against GeographicLib", () => {
     );
   });
 
-  test("one spot and opposite ends of the Earth still give numbers", () => {
-    fc.assert(
+  test("one spot and opposite ends of the Earth still give numbers", async () => {
+    await fc.assert(
       fc.property(anywhere, (here) => {
         const opposite = { lat: -here.lat, lon: here.lon + 180 };
         expect(distanceMetres(here, here)).toBe(0);
@@ -91,8 +91,8 @@ describe("distance and bearing, against GeographicLib", () => {
     );
   });
 
-  test("an offset of up to 2 km lands within 2 m", () => {
-    fc.assert(
+  test("an offset of up to 2 km lands within 2 m", async () => {
+    await fc.assert(
       fc.property(inEurope, evenly(-1400, 1400), evenly(-1400, 1400), (from, east, north) => {
         const way = (Math.atan2(east, north) * 180) / Math.PI;
         const exact = travel(SPHERE, from, way, Math.hypot(east, north));
@@ -103,10 +103,10 @@ describe("distance and bearing, against GeographicLib", () => {
   });
 });
 
-test("angles come back in range, pointing the same way", () => {
+test("angles come back in range, pointing the same way", async () => {
   expect([-10, 360, 725].map(normaliseAngle)).toEqual([350, 0, 5]);
   expect([350, 180, 10].map(signedAngle)).toEqual([-10, -180, 10]);
-  fc.assert(
+  await fc.assert(
     fc.property(between(-1e4, 1e4), (angle) => {
       expect(normaliseAngle(angle)).toBeWithin(0, 360);
       expect(signedAngle(angle)).toBeWithin(-180, 180);
@@ -125,8 +125,8 @@ test("GeoJSON positions put longitude first", () => {
 describe("boxes", () => {
   const points = fc.array(inEurope, { minLength: 1 });
 
-  test("a box holds its points, and one of them touches each side", () => {
-    fc.assert(
+  test("a box holds its points, and one of them touches each side", async () => {
+    await fc.assert(
       fc.property(points, (all) => {
         const [lats, lons] = [all.map(({ lat }) => lat), all.map(({ lon }) => lon)];
         const box = boxAround(all);
@@ -142,8 +142,8 @@ describe("boxes", () => {
     );
   });
 
-  test("a box grown by 500 m holds what is 495 m away, and nothing 750 m away", () => {
-    fc.assert(
+  test("a box grown by 500 m holds what is 495 m away, and nothing 750 m away", async () => {
+    await fc.assert(
       fc.property(inEurope, evenly(0, 360), (centre, way) => {
         const box = growBox(boxAround([centre]), 500);
         expect(boxHolds(box, travel(SPHERE, centre, way, 495))).toBe(true);
@@ -153,11 +153,11 @@ describe("boxes", () => {
     );
   });
 
-  test("boxes overlap exactly when they share a point", () => {
+  test("boxes overlap exactly when they share a point", async () => {
     const line = [0, 1, 2, 3, 4];
     const grid = line.flatMap((lat) => line.map((lon) => ({ lat, lon })));
     const box = fc.tuple(fc.constantFrom(...grid), fc.constantFrom(...grid)).map(boxAround);
-    fc.assert(
+    await fc.assert(
       fc.property(box, box, (a, b) => {
         const shared = grid.some((point) => boxHolds(a, point) && boxHolds(b, point));
         expect(boxesOverlap(a, b)).toBe(shared);

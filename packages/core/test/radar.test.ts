@@ -34,8 +34,8 @@ describe("the arrow", () => {
     expect(normaliseAngle(turnTowards(359, 1, 0.5))).toBe(0);
   });
 
-  test("however wound up, it reaches its target within half a turn, and stays", () => {
-    fc.assert(
+  test("however wound up, it reaches its target within half a turn, and stays", async () => {
+    await fc.assert(
       fc.property(whole(-5000, 5000), whole(0, 359), (from, to) => {
         const end = turnTowards(from, to);
         expect(normaliseAngle(end)).toBe(to);
@@ -60,8 +60,8 @@ describe.each([
     expect(degreesApart(headingOf({ heading: 180, pitch, roll: 5 }), 180)).toBeLessThan(0.01);
   });
 
-  test("holds from tipped forward to aimed at the sky", () => {
-    fc.assert(
+  test("holds from tipped forward to aimed at the sky", async () => {
+    await fc.assert(
       fc.property(whole(0, 359), whole(-30, 170), (heading, pitch) => {
         expect(degreesApart(headingOf({ heading, pitch, roll: 0 }), heading)).toBeLessThan(0.01);
       }),
@@ -69,8 +69,8 @@ describe.each([
     );
   });
 
-  test("follows the camera however the upright phone is rolled", () => {
-    fc.assert(
+  test("follows the camera however the upright phone is rolled", async () => {
+    await fc.assert(
       fc.property(whole(0, 359), whole(50, 130), whole(-180, 180), (heading, pitch, roll) => {
         expect(degreesApart(headingOf({ heading, pitch, roll }), heading)).toBeLessThan(0.01);
       }),

@@ -20,8 +20,8 @@ test.each([
   expect(formatDistance(metres)).toBe(text);
 });
 
-test("a distance reads back to within half of its last digit", () => {
-  fc.assert(
+test("a distance reads back to within half of its last digit", async () => {
+  await fc.assert(
     fc.property(ofAnySize(7), (metres) => {
       const [, whole, tenth, kilo] = formatDistance(metres).match(/^(\d+)(\.\d)? (k?)m$/);
       const unit = kilo ? 1000 : 1;
@@ -74,8 +74,8 @@ test.each([
   expect(formatBytes(bytes)).toBe(text);
 });
 
-test("a size has three digits at most, and reads back to within 5%", () => {
-  fc.assert(
+test("a size has three digits at most, and reads back to within 5%", async () => {
+  await fc.assert(
     fc.property(ofAnySize(7), (tensOfKilobytes) => {
       const bytes = tensOfKilobytes * 1e4;
       const [, amount, unit] = formatBytes(bytes).match(/^(\d{1,3}|\d\.\d) ([kMG])B$/);
