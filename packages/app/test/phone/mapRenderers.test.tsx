@@ -1,6 +1,6 @@
-import { render } from "@testing-library/react-native";
+import { act, render } from "@testing-library/react-native";
 import { screen, tap, wait } from "../support/app";
-import { mapbox, panMapboxTo } from "../support/fakes/mapbox";
+import { deliverTiles, mapbox, panMapboxTo } from "../support/fakes/mapbox";
 import { HOME, pinAt, STACKED } from "../../../core/test/support/pins";
 
 // Required after the router's testing library, which replaces Reanimated with its mock.
@@ -84,9 +84,79 @@ test("with no style and no error, the grid carries the pins until the streets co
 
   mapbox.styleLoads = true;
   await wait(10_000);
+  await wait(2500);
   expect(map.backgrounds()).toEqual(["grid", "streets"]);
   expect(onMapbox()).toBe(2);
   expect(screen.getAllByLabelText("Second stop")).toHaveLength(1);
+});
+
+describe("with a style but no tiles", () => {
+  const route = { done: [], remaining: STOPS.map(({ lon, lat }) => [lon, lat]) };
+  const callsOf = (name) => mapbox.calls.filter(([called]) => called === name);
+
+  test("the grid takes over, though the route is drawn, and gives way when they come", async () => {
+    mapbox.hasTilesAt = () => false;
+    const map = await show({ route });
+    await wait(4999);
+    expect(map.backgrounds()).toEqual(["streets"]);
+    await wait(1);
+    expect(map.backgrounds()).toEqual(["streets", "grid"]);
+    expect(screen.queryByTestId("mapbox")).toBeNull();
+    await tap("Second stop");
+    expect(map.onPressPins).toHaveBeenCalledWith(["Second stop"]);
+
+    await deliverTiles();
+    expect(map.backgrounds()).toEqual(["streets", "grid", "streets"]);
+    expect(onMapbox()).toBe(2);
+  });
+
+  test("new maps try again, ever less often, and none is shown until it has streets", async () => {
+    mapbox.hasTilesAt = () => false;
+    const map = await show();
+    for (const seconds of [5, 15, 30, 59]) await wait(seconds * 1000);
+    expect(callsOf("mount")).toHaveLength(3);
+    expect(map.backgrounds()).toEqual(["streets", "grid"]);
+
+    mapbox.hasTilesAt = () => true;
+    await wait(1000);
+    await wait(2500);
+    expect(map.backgrounds()).toEqual(["streets", "grid", "streets"]);
+  });
+
+  test("a pan out of the tiles brings the grid, and a move back the streets", async () => {
+    mapbox.hasTilesAt = ([lon]) => lon < 20;
+    const ref = { current: null };
+    const map = await show({ ref });
+    await panMapboxTo({ lat: 48, lon: 22, zoom: 15 });
+    await wait(5000);
+    expect(map.backgrounds()).toEqual(["streets", "grid"]);
+
+    await act(async () => ref.current.flyTo(HOME));
+    await wait(2500);
+    expect(map.backgrounds()).toEqual(["streets", "grid", "streets"]);
+    expect(map.onCameraRest.mock.lastCall[0].lon).toBeCloseTo(HOME.lon);
+  });
+
+  test("tiles that are only slow bring no grid, and a map at rest is asked no more", async () => {
+    mapbox.hasTilesAt = () => false;
+    const map = await show();
+    await wait(4000);
+    mapbox.hasTilesAt = () => true;
+    await wait(1000);
+    mapbox.calls = [];
+    await wait(600_000);
+    expect([map.backgrounds(), mapbox.calls]).toEqual([["streets"], []]);
+  });
+
+  test("a map that cannot say what it has drawn stays on show", async () => {
+    mapbox.hasTilesAt = () => {
+      throw new Error("failed to query features");
+    };
+    const map = await show();
+    await wait(10_000);
+    expect(callsOf("query")).toHaveLength(1);
+    expect(map.backgrounds()).toEqual(["streets"]);
+  });
 });
 
 test("the camera stays put from Mapbox to the grid and back", async () => {

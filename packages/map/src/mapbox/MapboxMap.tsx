@@ -1,69 +1,56 @@
 import { Camera as MapboxCamera, type MapState, MapView } from "@rnmapbox/maps";
-import { toLonLat } from "@statue-hunt/core/geo/sphere";
-import { type ComponentRef, useEffect, useRef, useState } from "react";
-import { StyleSheet } from "react-native";
+import { useCallback, useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { MAX_ZOOM, MIN_ZOOM } from "../camera/projection";
 import { MapFooter } from "../parts/MapFooter";
 import type { RendererProps } from "../scene/useScene";
-import type { Camera } from "../types";
+import type { Background } from "../types";
 import { MAPBOX_COLOURS, MapboxContent } from "./MapboxContent";
 import { MAPBOX_STYLE_URL } from "./setup";
+import { StreetWatch } from "./StreetWatch";
+import { useMapboxCamera } from "./useMapboxCamera";
 
 const LOGO = { width: 92, height: 28, margin: 8 };
 
-/** Mapbox's own idle event also waits for tiles, which may never come. */
-const REST_AFTER_MS = 200;
-
-const stopAt = (camera: Camera) => ({ centerCoordinate: toLonLat(camera), zoomLevel: camera.zoom });
-
-const cameraOf = ({ properties: { center, zoom } }: MapState): Camera => ({
-  lon: center[0] ?? 0,
-  lat: center[1] ?? 0,
-  zoom,
-});
-
 interface MapboxMapProps extends RendererProps {
-  /** Until its style has loaded, the map waits under the grid and leaves the camera alone. */
-  isLoaded: boolean;
-  onLoaded(): void;
+  /** While it has no streets, the map waits under the grid. */
+  isShown: boolean;
+  onStyle(): void;
+  onBackground(background: Background): void;
 }
 
-export function MapboxMap({ isLoaded, onLoaded, ...props }: MapboxMapProps) {
+export function MapboxMap({ isShown, onStyle, onBackground, ...props }: MapboxMapProps) {
   const { scene, insets, interactive = true } = props;
   const { pilot, viewport, pressBackground } = scene;
-  const camera = useRef<ComponentRef<typeof MapboxCamera>>(null);
-  const isGrabbed = useRef(false);
-  const restTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const [start] = useState(() => stopAt(pilot.camera()));
+  const [hasStyle, setHasStyle] = useState(false);
+  const [streets] = useState(() => new StreetWatch(pilot.sceneViewport, onBackground));
+  const follow = useCallback((map: MapView | null) => streets.follow(map), [streets]);
+  const { camera, start, onMoved } = useMapboxCamera(scene, isShown, hasStyle);
   const bottom = (insets?.bottom ?? 0) + LOGO.margin;
 
-  useEffect(() => {
-    if (!isLoaded) return;
-    const detach = pilot.attach((to, animationDuration) => {
-      const animationMode = animationDuration > 0 ? "easeTo" : "none";
-      camera.current?.setCamera({ ...stopAt(to), animationDuration, animationMode });
-    });
-    return () => {
-      detach();
-      clearTimeout(restTimer.current);
-    };
-  }, [pilot, isLoaded]);
-
-  const onCameraChanged = (state: MapState) => {
-    if (!isLoaded) return;
-    if (state.gestures.isGestureActive && !isGrabbed.current) pilot.grabbed();
-    isGrabbed.current = state.gestures.isGestureActive;
-    pilot.moved(cameraOf(state));
-    clearTimeout(restTimer.current);
-    restTimer.current = setTimeout(() => {
-      isGrabbed.current = false;
-      pilot.rested(pilot.camera());
-    }, REST_AFTER_MS);
-  };
+  // The library calls into native code whenever one of these changes.
+  const events = useMemo(
+    () => ({
+      onDidFinishLoadingStyle() {
+        setHasStyle(true);
+        onStyle();
+        streets.lookSoon();
+      },
+      onCameraChanged(state: MapState) {
+        onMoved(state);
+        if (hasStyle) streets.lookSoon();
+      },
+      onMapIdle() {
+        if (hasStyle && !isShown) void streets.look();
+      },
+    }),
+    [streets, hasStyle, isShown, onStyle, onMoved],
+  );
 
   return (
-    <>
+    <View aria-hidden={!isShown} collapsable={false} style={StyleSheet.absoluteFill}>
       <MapView
+        ref={follow}
         style={StyleSheet.absoluteFill}
         styleURL={MAPBOX_STYLE_URL}
         projection="mercator"
@@ -77,10 +64,8 @@ export function MapboxMap({ isLoaded, onLoaded, ...props }: MapboxMapProps) {
         attributionEnabled
         logoPosition={{ bottom, left: LOGO.margin }}
         attributionPosition={{ bottom, left: LOGO.margin + LOGO.width }}
-        onDidFinishLoadingStyle={onLoaded}
-        onCameraChanged={onCameraChanged}
-
         onPress={pressBackground}
+        {...events}
       >
         <MapboxCamera
           ref={camera}
@@ -88,9 +73,9 @@ export function MapboxMap({ isLoaded, onLoaded, ...props }: MapboxMapProps) {
           minZoomLevel={MIN_ZOOM}
           maxZoomLevel={MAX_ZOOM}
         />
-        {isLoaded && <MapboxContent {...props} />}
+        {isShown && <MapboxContent {...props} />}
       </MapView>
-      {isLoaded && (
+      {isShown && (
         <MapFooter
           camera={viewport.camera}
           credits={[]}
@@ -98,6 +83,6 @@ export function MapboxMap({ isLoaded, onLoaded, ...props }: MapboxMapProps) {
           bottom={bottom + LOGO.height}
         />
       )}
-    </>
+    </View>
   );
 }

@@ -2,21 +2,20 @@ import { useEffect } from "react";
 import { GridMap } from "../grid/GridMap";
 import type { RendererProps } from "../scene/useScene";
 import { MapboxMap } from "./MapboxMap";
-import { useMapboxStyle } from "./useMapboxStyle";
+import { useMapboxBackground } from "./useMapboxBackground";
 
-/** The grid carries the pins until Mapbox is able to, so the map is never blank. */
+/** The grid carries the pins whenever Mapbox has no streets for them, so the map is never blank. */
 export function MapboxOrGrid({ token, ...props }: RendererProps & { token: string }) {
-  const { isPrepared, state, attempt, onLoaded } = useMapboxStyle(token);
+  const { isPrepared, background, attempt, ...listeners } = useMapboxBackground(token);
   const { reportBackground } = props.scene;
+  const hasStreets = background === "streets";
   useEffect(() => {
-    if (state !== "loading") reportBackground(state === "loaded" ? "streets" : "grid");
-  }, [state, reportBackground]);
+    if (background) reportBackground(background);
+  }, [background, reportBackground]);
   return (
     <>
-      {isPrepared && (
-        <MapboxMap key={attempt} {...props} isLoaded={state === "loaded"} onLoaded={onLoaded} />
-      )}
-      {state !== "loaded" && <GridMap {...props} />}
+      {isPrepared && <MapboxMap key={attempt} {...props} {...listeners} isShown={hasStreets} />}
+      {!hasStreets && <GridMap {...props} />}
     </>
   );
 }

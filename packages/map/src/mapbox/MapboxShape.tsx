@@ -2,13 +2,14 @@ import { FillLayer, LineLayer, ShapeSource } from "@rnmapbox/maps";
 import type { Feature } from "geojson";
 import { memo } from "react";
 import type { Shape } from "../scene/shapes";
+import { OWN_SHAPE } from "./StreetWatch";
 
 /** Stays mounted while its shape is empty, since Mapbox stacks layers in the order they arrive. */
 export const MapboxShape = memo(function MapboxShape({ shape }: { shape: Shape }) {
   const { id, lines, colour, width, dash, fillOpacity } = shape;
   const features = lines.map((line): Feature => ({
     type: "Feature",
-    properties: {},
+    properties: { [OWN_SHAPE]: true },
     geometry: fillOpacity
       ? { type: "Polygon", coordinates: [line] }
       : { type: "LineString", coordinates: line },
