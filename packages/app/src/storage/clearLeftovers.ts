@@ -1,5 +1,6 @@
 import { clearPhotoCaches } from "@/services/photoFiles";
 import { share } from "@/services/share";
+import { tileService } from "@/services/tileSource";
 import { removeAllPacks } from "@/stores/packs";
 import { showToast } from "@/stores/toasts";
 
@@ -7,6 +8,7 @@ import { showToast } from "@/stores/toasts";
 export async function clearLeftovers(): Promise<void> {
   await clearPhotoCaches();
   await share.clearCopies();
-  // Maps are not personal, so a pack that won't go must not keep the app from opening.
+  // Map data that won't go must not keep the app from opening.
   await removeAllPacks().catch(() => showToast("Couldn't remove the offline maps"));
+  await tileService.clearViewedTiles?.().catch(() => showToast("Couldn't clear the map's cache"));
 }

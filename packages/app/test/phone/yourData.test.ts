@@ -14,6 +14,7 @@ import {
   putFile,
   storedPhotos,
 } from "../support/fakes/fileSystem";
+import { mapbox } from "../support/fakes/mapbox";
 import { failSharing, shared } from "../support/fakes/sharing";
 import { choosePhotos, logFind, picture } from "../support/finds";
 import { seedRecords, storedRecords } from "../support/records";
@@ -70,6 +71,7 @@ test("check 12: deleting all data leaves no record, photo or copy, and shows onb
   expect([...stored.keys()].filter((key) => !/settings|schemaVersion/.test(key))).toEqual([]);
   expect(storedRecords().settings).toMatchObject({ onboardingDone: false, filterCategories: [] });
   expect(disk.size).toBe(0);
+  expect(mapbox.calls).toEqual([]);
   await tap("Skip");
   expect(app.getPathname()).toBe("/");
 });
@@ -84,6 +86,27 @@ test("deleting all data also forgets where the map was left", async () => {
   await tap("Zoom in");
   await wait(1000);
   expect(storedRecords().settings.mapCamera.lon).toBeCloseTo(19.05, 1);
+});
+
+describe("with a Mapbox token, deleting all data", () => {
+  beforeEach(() => void (process.env.EXPO_PUBLIC_MAPBOX_TOKEN = "pk.test"));
+  afterEach(() => void delete process.env.EXPO_PUBLIC_MAPBOX_TOKEN);
+
+  test("clears the cache of viewed tiles", async () => {
+    await open("/more");
+    await deleteAll();
+    expect(mapbox.calls).toContainEqual(["clearData", undefined]);
+  });
+
+  test("goes ahead when that cache won't clear, and says so", async () => {
+    const library = jest.requireMock("@rnmapbox/maps");
+    jest.spyOn(library, "clearData").mockRejectedValueOnce(new Error("RNMBXModule.clearError"));
+    installFormatOne();
+    await open("/more");
+    await deleteAll();
+    expect(screen.getByText("Couldn't clear the map's cache")).toBeOnTheScreen();
+    expect([storedRecords().finds, disk.size]).toEqual([{}, 0]);
+  });
 });
 
 test("an interrupted deletion is finished at the next launch", async () => {

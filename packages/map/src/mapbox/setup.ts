@@ -17,3 +17,9 @@ export function prepareMapbox(token: string): Promise<void> {
   if (prepared?.token !== token) prepared = { token, done: prepare(token) };
   return prepared.done;
 }
+
+/** Empties Mapbox's cache of the tiles that were looked at. It leaves packs alone. */
+export async function clearViewedTiles(token: string): Promise<void> {
+  await prepareMapbox(token);
+  await Mapbox.clearData();
+}

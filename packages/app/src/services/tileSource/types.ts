@@ -14,6 +14,8 @@ export interface TileService {
   };
   /** Null where packs cannot be kept. */
   openPacks(): PackManager | null;
+  /** Forgets the tiles that were looked at. A page cannot do that to its browser's cache. */
+  clearViewedTiles?(): Promise<void>;
   /** Null when the device does not say. */
   freeBytes(): Promise<number | null>;
   /** Why nothing can be downloaded, when that is so: in a few words, then in full. */
