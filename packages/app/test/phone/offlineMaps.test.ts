@@ -4,6 +4,7 @@ import { createLine } from "../../../map/test/support/line";
 import { launch, open, screen, tap, wait } from "../support/app";
 import { answerDialog } from "../support/fakes/alerts";
 import { setAppState } from "../support/fakes/appState";
+import { setFreeBytes } from "../support/fakes/fileSystem";
 import { mapbox, panMapboxTo } from "../support/fakes/mapbox";
 import { killDownloads, offline, sendProgress } from "../support/fakes/mapboxOffline";
 import { setOnline, setOnlineUnheard } from "../support/fakes/network";
@@ -125,9 +126,13 @@ test("a map that the settings list but the phone has lost is offered again", asy
 
 test("a full phone fails the download, which can be retried and then removed", async () => {
   await open("/offline-maps");
-  offline.line.allow(20, "no-space");
+  offline.line.allow(20);
   await press("Download Vác map");
+  setFreeBytes(50_000);
+  offline.line.allow(0, "no-space");
+  await wait(1000);
   expect(screen.getByText("Failed at 10%. Not enough free space on this device.")).toBeVisible();
+  setFreeBytes();
   offline.line.allow();
   await press("Retry Vác map");
   expect(screen.getByText("2.0 MB used")).toBeVisible();

@@ -39,10 +39,10 @@ const packOf = async (packs, region) => (await packs.list([region])).get(region.
 const holds = async (packs, region) => isFinished(await packOf(packs, region), region);
 
 describe.each([
-  ["Mapbox's", mapboxRig],
-  ["the browser's", browserRig],
-  ["the scripted", scriptedRig],
-])("%s pack manager", (_name, rig) => {
+  ["Mapbox's", mapboxRig, ["unreachable", "refused"]],
+  ["the browser's", browserRig, ["unreachable", "refused", "no-space"]],
+  ["the scripted", scriptedRig, ["unreachable", "refused", "no-space"]],
+])("%s pack manager", (_name, rig, faults) => {
   let line, launch, packs;
   beforeEach(() => {
     ({ line, launch } = rig());
@@ -86,7 +86,7 @@ describe.each([
     expect(line.delivered).toBe(2 * whole);
   });
 
-  test.each(["unreachable", "refused", "no-space"])("reports %s, then resumes", async (fault) => {
+  test.each(faults)("reports %s, then resumes", async (fault) => {
     line.allow(12, fault);
     expect((await begin(packs, city)).outcome).toBe(fault);
     expect((await packOf(packs, city)).share).toBeGreaterThan(0);
@@ -179,6 +179,17 @@ describe("Mapbox's own ways", () => {
     expect(job.outcome).toBe("unreachable");
     expect(await packOf(packs, town)).toBeUndefined();
   });
+
+  test.each(["Failed to load tile 9/401/403", "Deadline exceeded", "Reading from disk failed"])(
+    "an error that only sounds like a refusal or a full disk is neither: %s",
+    async (message) => {
+      offline.line.allow(10);
+      const job = await begin(packs, town);
+      sendError(packName(), message);
+      await settle();
+      expect(job.outcome).toBe("unreachable");
+    },
+  );
 
   test("a pause's late cancellation does not fail the download that follows it", async () => {
     offline.line.allow(10);

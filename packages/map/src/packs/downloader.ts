@@ -1,6 +1,6 @@
 import type { Region } from "@statue-hunt/core/catalogue/types";
 import { ABSENT, type Download, type DownloadEvent, nextDownload } from "./downloadState";
-import { isFinished, type Pack, PackError, type PackManager } from "./types";
+import { isFinished, type Pack, PackError, type PackFault, type PackManager } from "./types";
 
 export const STALL_AFTER_MS = 60_000;
 
@@ -43,6 +43,13 @@ export function createDownloader({ packs, regions, freeBytes, onChange }: Downlo
     return result;
   }
 
+  /** Mapbox does not say when the disk is full, so an unexplained failure is checked against it. */
+  async function faultOf(error: unknown, region: Region): Promise<PackFault> {
+    if (error instanceof PackError && error.fault !== "unreachable") return error.fault;
+    const free = await freeBytes().catch(() => null);
+    return free !== null && free < region.estimatedBytes ? "no-space" : "unreachable";
+  }
+
   async function run(region: Region, signal: AbortSignal) {
     let watchdog: ReturnType<typeof setTimeout> | undefined;
     // A stall cancels nothing: on a slow line the download may still be alive.
@@ -70,7 +77,7 @@ export function createDownloader({ packs, regions, freeBytes, onChange }: Downlo
       if (!pack || !isFinished(pack, region)) throw new PackError("unreachable");
       sendFound(region, pack);
     } catch (error) {
-      const fault = error instanceof PackError ? error.fault : "unreachable";
+      const fault = await faultOf(error, region);
       if (!signal.aborted) send(region, { type: "fail", fault });
     } finally {
       clearTimeout(watchdog);

@@ -52,11 +52,9 @@ export const deleteBox = (name: string): Promise<void> => offlineManager.deleteP
 
 const progressOf = async (name: string) => (await listBoxes()).find((box) => box.name === name);
 
-/** The native code passes on an error's message and drops its type. */
-function faultOf(message: string): PackFault {
-  if (/disk|no space|quota/i.test(message)) return "no-space";
-  return /\b40[13]\b|unauthori|forbidden|token|exceed/i.test(message) ? "refused" : "unreachable";
-}
+/** The native code drops an error's type, and this is the one wording known from Mapbox's logs. */
+const faultOf = (message: string): PackFault =>
+  /HTTP status code 40[13]\b/.test(message) ? "refused" : "unreachable";
 
 /** Creates or resumes one box's pack, and settles once it is whole, paused or failed. */
 export async function downloadBox(

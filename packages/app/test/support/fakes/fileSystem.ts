@@ -21,6 +21,10 @@ export function failDisk(test = (_operation, _uri) => false) {
   shouldFail = test;
 }
 
+export function setFreeBytes(bytes = 20e9) {
+  mockFileSystem.Paths.availableDiskSpace = bytes;
+}
+
 /** What an update does on iOS. */
 export function moveDocuments(root) {
   for (const uri of urisUnder(documents)) {
@@ -117,7 +121,6 @@ const mockFileSystem = {
       return new Directory(documents);
     },
     cache: new Directory("file:///cache"),
-    availableDiskSpace: 20e9,
     totalDiskSpace: 64e9,
   },
 };
@@ -129,4 +132,5 @@ beforeEach(() => {
   folders.clear();
   documents = "file:///documents";
   failDisk();
+  setFreeBytes();
 });

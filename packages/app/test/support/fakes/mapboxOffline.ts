@@ -2,15 +2,15 @@ import { DeviceEventEmitter, NativeModules, Platform } from "react-native";
 import { createLine } from "../../../../map/test/support/line";
 
 // Stands in for RNMBXOfflineModule.kt and .swift of @rnmapbox/maps, with their payloads and their
-// faults, under the library's real JavaScript. Error texts come from Mapbox's closed SDK, so those
-// here are guesses.
+// faults, under the library's real JavaScript. Error texts come from Mapbox's closed SDK. The first
+// two are pieced together from its users' logs, and the app must not depend on the third.
 
 export const RESOURCES_PER_BOX = 200;
 const RESOURCE_BYTES = 10_000;
 const MESSAGES = {
-  unreachable: "Failed to load: couldn't connect to server",
-  refused: "HTTP status code 401",
-  "no-space": "Disk is full",
+  unreachable: "Failed to resolve tileset descriptors: Loading request canceled",
+  refused: "Failed to resolve tileset descriptors: HTTP status code 401",
+  "no-space": "Some words about the disk",
 };
 
 const isAndroid = Platform.OS === "android";
