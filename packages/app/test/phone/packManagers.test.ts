@@ -191,6 +191,15 @@ describe("Mapbox's own ways", () => {
     },
   );
 
+  test("a slow listing does not bring back a pack that is removed meanwhile", async () => {
+    await begin(packs, town);
+    offline.listingDelays.push(new Promise((resolve) => setTimeout(resolve, 100)));
+    const work = Promise.all([packs.list([town]), packs.remove(() => true)]);
+    await settle();
+    await work;
+    expect(await packOf(packs, town)).toBeUndefined();
+  });
+
   test("a pause's late cancellation does not fail the download that follows it", async () => {
     offline.line.allow(10);
     const controller = new AbortController();

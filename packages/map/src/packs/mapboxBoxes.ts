@@ -39,8 +39,19 @@ interface BoxOrder {
 /** The name says all that there is to know about a pack. */
 export const boxName = (regionId: string, box: Box): string => `${regionId} ${box.join(",")}`;
 
+let lastCall: Promise<unknown> = Promise.resolve();
+
+/** The library keeps every pack that it has listed, so a listing must not overlap a removal. */
+function inTurn<Result>(call: () => Promise<Result>): Promise<Result> {
+  const result = lastCall.then(call, call);
+  lastCall = result;
+  return result;
+}
+
+const packNamed = (name: string) => inTurn(() => offlineManager.getPack(name));
+
 export async function listBoxes() {
-  return (await offlineManager.getPacks()).flatMap((listed) => {
+  return (await inTurn(() => offlineManager.getPacks())).flatMap((listed) => {
     const { name, pack } = listedSchema.parse(listed);
     const [regionId = "", corners = ""] = name.split(" ");
     const { data: box } = boxSchema.safeParse(corners.split(",").map(Number));
@@ -48,7 +59,8 @@ export async function listBoxes() {
   });
 }
 
-export const deleteBox = (name: string): Promise<void> => offlineManager.deletePack(name);
+export const deleteBox = (name: string): Promise<void> =>
+  inTurn(() => offlineManager.deletePack(name));
 
 const progressOf = async (name: string) => (await listBoxes()).find((box) => box.name === name);
 
@@ -90,7 +102,7 @@ export async function downloadBox(
   // Events are dropped until `createPack` resolves, and a pack with nothing to fetch sends none.
   const poll = () => progressOf(name).then(report, () => {});
 
-  const existing = await offlineManager.getPack(name);
+  const existing = await packNamed(name);
   if (signal.aborted) return;
   signal.addEventListener("abort", stop);
   const poller = setInterval(poll, POLL_MS);
@@ -110,7 +122,7 @@ export async function downloadBox(
     await poll();
     await stopped;
     // Pausing rejects on Android when the download has ended by itself.
-    if (!whole) await (await offlineManager.getPack(name))?.pause().catch(() => {});
+    if (!whole) await (await packNamed(name))?.pause().catch(() => {});
     await new Promise((resolve) => setTimeout(resolve, TRAILING_ERRORS_MS));
   } finally {
     listening = false;

@@ -19,7 +19,7 @@ const PROGRESS = "MapboxOfflineRegionProgress";
 const ERROR = isAndroid ? "MapboxOfflineRegionError" : "MapboOfflineRegionError";
 
 /** `stored` is Mapbox's tile store, which outlives the app; `created` holds createPack's options. */
-export const offline = { line: createLine(), stored: new Map(), created: [] };
+export const offline = { line: createLine(), stored: new Map(), created: [], listingDelays: [] };
 /** The module's own memory: each pack that it knows of, with its cancel handle. */
 let known = new Map();
 let manager = null;
@@ -71,8 +71,9 @@ const nativeModule = {
     return { bounds, metadata };
   },
 
-  getPacks: async () =>
-    [...offline.stored].map(([name, pack]) => {
+  // The list is taken first, and sent once each pack's geometry and metadata have been read.
+  async getPacks() {
+    const packs = [...offline.stored].map(([name, pack]) => {
       if (!known.has(name)) known.set(name, null);
       const { state, percentage, ...counts } = countsOf(pack);
       return {
@@ -81,7 +82,10 @@ const nativeModule = {
         percentage: pack.required > 0 ? percentage : null,
         metadata: pack.metadata,
       };
-    }),
+    });
+    await offline.listingDelays.shift();
+    return packs;
+  },
 
   async resumePackDownload(name) {
     if (!known.has(name)) throw new Error(`Unknown offline pack: ${name}`);
@@ -123,5 +127,5 @@ export function killDownloads() {
 
 beforeEach(() => {
   killDownloads();
-  Object.assign(offline, { line: createLine(), stored: new Map(), created: [] });
+  Object.assign(offline, { line: createLine(), stored: new Map(), created: [], listingDelays: [] });
 });
