@@ -1,4 +1,6 @@
 import { act, render } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
+import { Svg } from "react-native-svg";
 import { screen, tap, wait } from "../support/app";
 import { deliverTiles, mapbox, panMapboxTo } from "../support/fakes/mapbox";
 import { HOME, pinAt, STACKED } from "../../../core/test/support/pins";
@@ -176,6 +178,19 @@ test("the camera stays put from Mapbox to the grid and back", async () => {
   ]);
   expect(map.onCameraRest.mock.lastCall[0]).toEqual({ lat, lon, zoom: 16 });
   expect(map.backgrounds()).toEqual(["streets", "grid", "streets"]);
+});
+
+test("on the grid, the position's accuracy is drawn to scale without a sheet of its own", async () => {
+  // At zoom 15 in Budapest, a point is 1.61 m.
+  const fix = { ...HOME, accuracyMetres: 161 };
+  await show({
+    tiles: { kind: "none" },
+    pins: [],
+    user: { get: () => fix, subscribe: () => () => {} },
+  });
+  const { width, transform } = StyleSheet.flatten(screen.getByTestId("accuracy-disc").props.style);
+  expect(width * transform.at(-1).scale).toBeCloseTo(200, 0);
+  expect(screen.UNSAFE_getAllByType(Svg)).toHaveLength(1);
 });
 
 describe.each([

@@ -2,7 +2,6 @@ import { memo, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import type { SharedValue } from "react-native-reanimated";
-import type { Viewport } from "../camera/projection";
 import { mapColours, type MapColours } from "../look/colours";
 import { markerBox } from "../look/markerBox";
 import { GRID_CREDITS } from "../parts/credits";
@@ -10,11 +9,12 @@ import { MapFooter } from "../parts/MapFooter";
 import { MarkerButton, type MarkerButtonProps } from "../parts/MarkerButton";
 import { USER_DOT_SIZE, UserDot } from "../parts/UserDot";
 import { isSelected } from "../scene/markers";
-import { accuracyShape, gridShape, riverShape, routeShapes, searchShape } from "../scene/shapes";
+import { gridShape, riverShape, routeShapes, searchShape } from "../scene/shapes";
 import { sheetFor, sheetServes } from "../scene/sheet";
 import { useFix } from "../scene/useFix";
 import type { RendererProps } from "../scene/useScene";
 import type { FixSource } from "../types";
+import { AccuracyDisc } from "./AccuracyDisc";
 import { Grounded } from "./Grounded";
 import type { Pose } from "./pose";
 import { ShapeSheet } from "./ShapeSheet";
@@ -52,7 +52,7 @@ export function GridMap({
             <View collapsable={false} style={StyleSheet.absoluteFill} />
           </GestureDetector>
           <ShapeSheet pose={pose} sheet={sheet} shapes={shapes} />
-          <UserOnGrid pose={pose} sheet={sheet} user={user} colours={colours} />
+          <UserOnGrid pose={pose} user={user} colours={colours} />
           {markers.map((marker) => (
             <GridMarker
               key={marker.key}
@@ -87,17 +87,16 @@ const GridMarker = memo(function GridMarker({
 
 interface UserOnGridProps {
   pose: SharedValue<Pose>;
-  sheet: Viewport;
   user: FixSource | undefined;
   colours: MapColours;
 }
 
-const UserOnGrid = memo(function UserOnGrid({ pose, sheet, user, colours }: UserOnGridProps) {
+const UserOnGrid = memo(function UserOnGrid({ pose, user, colours }: UserOnGridProps) {
   const fix = useFix(user);
   return (
     fix && (
       <>
-        <ShapeSheet pose={pose} sheet={sheet} shapes={[accuracyShape(fix, colours)]} />
+        <AccuracyDisc pose={pose} fix={fix} colours={colours} />
         <Grounded pose={pose} at={fix} size={USER_DOT_SIZE} anchorY={0.5} zIndex={2}>
           <UserDot colour={colours.user} />
         </Grounded>

@@ -11,7 +11,6 @@ import { carryTo, type Pose, poseOf } from "./pose";
 
 interface ShapeSheetProps {
   pose: SharedValue<Pose>;
-
   sheet: Viewport;
   shapes: Shape[];
 }

@@ -1,0 +1,51 @@
+import type { Fix } from "@statue-hunt/core/geo/types";
+import { StyleSheet } from "react-native";
+import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
+import { metresPerPoint, toWorld } from "../camera/projection";
+import type { MapColours } from "../look/colours";
+import { accuracyShape } from "../scene/shapes";
+import { carryTo, type Pose } from "./pose";
+
+const RADIUS = 100;
+
+interface AccuracyDiscProps {
+  pose: SharedValue<Pose>;
+  fix: Fix;
+  colours: MapColours;
+}
+
+/** A stretched view. As a sheet, Android would paint a bitmap larger than the screen at every fix. */
+export function AccuracyDisc({ pose, fix, colours }: AccuracyDiscProps) {
+  const { colour, fillOpacity } = accuracyShape(null, colours);
+  const { x, y } = toWorld(fix);
+  const scaleAtZoomZero = (fix.accuracyMetres ?? 0) / metresPerPoint({ ...fix, zoom: 0 }) / RADIUS;
+  const carried = useAnimatedStyle(
+    () => ({
+      transform: [
+        ...carryTo({ x, y }, pose.get()),
+        { scale: scaleAtZoomZero * 2 ** pose.get().zoom },
+      ],
+    }),
+    [pose, x, y, scaleAtZoomZero],
+  );
+  return (
+    <Animated.View
+      testID="accuracy-disc"
+      style={[styles.disc, { backgroundColor: colour, opacity: fillOpacity }, carried]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    position: "absolute",
+    left: "50%",
+    top: "50%",
+    width: 2 * RADIUS,
+    height: 2 * RADIUS,
+    marginLeft: -RADIUS,
+    marginTop: -RADIUS,
+    borderRadius: RADIUS,
+    pointerEvents: "none",
+  },
+});
