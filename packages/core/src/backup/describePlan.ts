@@ -1,6 +1,10 @@
+import { isOverUsualLimits } from "../records/findRules";
+import { MAX_NOTE_CHARACTERS, MAX_PHOTOS_PER_FIND } from "../records/schema";
 import { countOf } from "../wording";
 import type { Manifest } from "./manifest";
 import { changesNothing, type RestorePlan } from "./planRestore";
+
+const USUAL_LIMITS = `${MAX_PHOTOS_PER_FIND} photos or ${MAX_NOTE_CHARACTERS.toLocaleString("en-GB")} characters`;
 
 /** "3 finds, 1 photo", without what there is none of. */
 const listOf = (counts: Record<string, number>): string =>
@@ -28,12 +32,15 @@ export function describePlan(manifest: Manifest, plan: RestorePlan, exportDay: s
     "damaged record": manifest.damaged.length,
     "unclaimed photo": manifest.unclaimedPhotos.length,
   });
+  const overLimits = plan.finds.filter(isOverUsualLimits).length;
   return [
     `Exported on ${exportDay}: ${holds || "no records"}.`,
     changesNothing(plan)
       ? "It holds nothing that this device lacks."
       : `New to this device: ${adds}. Nothing here is removed or overwritten.`,
     plan.addedNotes > 0 && "Where a find has two different notes, both are kept.",
+    overLimits > 0 &&
+      `${countOf(overLimits, "find")} will hold more than the usual ${USUAL_LIMITS}. Nothing is cut. You can edit such a find, but not add to it.`,
     leftOut && `Can't be restored: ${leftOut}.`,
   ]
     .filter(Boolean)

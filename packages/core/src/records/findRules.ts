@@ -1,11 +1,23 @@
-import { findSchema, MAX_NOTE_CHARACTERS } from "./schema";
 import { countOf } from "../wording";
+import { type Find, findSchema, MAX_NOTE_CHARACTERS, MAX_PHOTOS_PER_FIND } from "./schema";
 
 /** Counts code points, so that an accented letter or a simple emoji is one character. */
 export const noteLength = (note: string): number => Array.from(note.normalize()).length;
 
-export function noteProblem(note: string): string | null {
-  const excess = noteLength(note) - MAX_NOTE_CHARACTERS;
+// A merge keeps every word and photo, so a find can be over the usual limits. What it holds when the
+// editor opens is then its limit: it can be changed freely, and cannot grow.
+
+export const noteLimit = (opened: Find | null): number =>
+  Math.max(MAX_NOTE_CHARACTERS, noteLength(opened?.note ?? ""));
+
+export const photoLimit = (opened: Find | null): number =>
+  Math.max(MAX_PHOTOS_PER_FIND, opened?.photos.length ?? 0);
+
+export const isOverUsualLimits = (find: Find): boolean =>
+  noteLimit(find) > MAX_NOTE_CHARACTERS || photoLimit(find) > MAX_PHOTOS_PER_FIND;
+
+export function noteProblem(note: string, opened: Find | null = null): string | null {
+  const excess = noteLength(note) - noteLimit(opened);
   return excess > 0 ? `The note is ${countOf(excess, "character")} too long.` : null;
 }
 
@@ -13,7 +25,9 @@ export function noteProblem(note: string): string | null {
 export const calendarDay = (date: Date): string =>
   new Date(date.getTime() - date.getTimezoneOffset() * 60_000).toISOString().slice(0, 10);
 
-export function dayProblem(day: string, today: string): string | null {
+/** A day that is saved already passes: a flight westward can put it in the future. */
+export function dayProblem(day: string, today: string, opened: Find | null = null): string | null {
+  if (day === opened?.foundAt) return null;
   if (!findSchema.shape.foundAt.safeParse(day).success) return "Choose the day you found it.";
   return day > today ? "The date can't be in the future." : null;
 }

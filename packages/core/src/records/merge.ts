@@ -1,9 +1,15 @@
 import type { Find, Photo } from "./schema";
 
+const BETWEEN_NOTES = "\n\n";
+
+/** By paragraph, because two phones that swap exports join the same notes in opposite orders. */
+const holds = (note: string, other: string): boolean =>
+  other.split(BETWEEN_NOTES).every((paragraph) => note.includes(paragraph));
+
 /** Keeps the words of both notes. Joining the same note again adds nothing. */
 export function joinNotes(first: string, second: string): string {
-  if (first.includes(second)) return first;
-  return second.includes(first) ? second : `${first}\n\n${second}`;
+  if (holds(first, second)) return first;
+  return holds(second, first) ? second : first + BETWEEN_NOTES + second;
 }
 
 export const photosNotIn = (photos: readonly Photo[], others: readonly Photo[] = []): Photo[] =>

@@ -1,9 +1,9 @@
 import type { Statue } from "../catalogue/types";
 import { distanceMetres } from "../geo/sphere";
 import type { Fix } from "../geo/types";
-import { calendarDay, dayProblem, noteProblem } from "../records/findRules";
+import { calendarDay, dayProblem, noteProblem, photoLimit } from "../records/findRules";
 import { type FindEdit, mergeEdit, photosNotIn } from "../records/merge";
-import { type Find, MAX_PHOTOS_PER_FIND, type Photo } from "../records/schema";
+import type { Find, Photo } from "../records/schema";
 import { dropDraft, photosOnDevice } from "./drafts";
 import type { Logbook } from "./Logbook";
 import { deleteUnheld, markDropped, pathsIn } from "./looseFiles";
@@ -17,15 +17,9 @@ export interface FindInput extends FindEdit {
   opened: Find | null;
 }
 
-/** What an edit leaves alone passes: a merge can exceed the limits, and a flight can undo a day. */
 function problemWith({ foundAt, note, photos, opened }: FindInput, today: string): string | null {
-  if (photos.length > Math.max(MAX_PHOTOS_PER_FIND, opened?.photos.length ?? 0)) {
-    return `Limit of ${MAX_PHOTOS_PER_FIND} photos`;
-  }
-  return (
-    (foundAt === opened?.foundAt ? null : dayProblem(foundAt, today)) ??
-    (note === opened?.note ? null : noteProblem(note))
-  );
+  if (photos.length > photoLimit(opened)) return `Limit of ${photoLimit(opened)} photos`;
+  return dayProblem(foundAt, today, opened) ?? noteProblem(note, opened);
 }
 
 const metresAway = ({ fix, foundAt }: FindInput, statue: Statue | undefined, today: string) =>

@@ -1,4 +1,4 @@
-import { expect, test } from "bun:test";
+import { describe, expect, test } from "bun:test";
 import * as fc from "fast-check";
 import { unzipSync, zipSync } from "fflate";
 import { describePlan } from "../../src/backup/describePlan";
@@ -6,7 +6,7 @@ import { openExport } from "../../src/backup/openExport";
 import { changesNothing, planRestore } from "../../src/backup/planRestore";
 import { resumeDraft } from "../../src/storage/drafts";
 import { Refusal } from "../../src/storage/Refusal";
-import { exportOf, restoreInto, save, sourceOf } from "../support/hunter";
+import { exportOf, restoreInto, save, sourceOf, stage } from "../support/hunter";
 import { bytesFor, deviceWith, launch, MemoryDevice } from "../support/memoryDevice";
 import { findOf, photoOf, storedEntries } from "../support/records";
 
@@ -101,19 +101,64 @@ const photosOf = (statueId, from, count) =>
 const worm = findOf({ statueId: "worm", note: "There", photos: photosOf("worm", 1, 8) });
 const wormExport = await exportOf(await phoneWith({ finds: [worm] }));
 
-test("the preview says what is new, and a merged find over the limits can still be edited", async () => {
-  const book = await phoneWith({
-    finds: [{ statueId: "worm", note: "x".repeat(2000), photos: photosOf("worm", 7, 7) }],
+describe("a merge that passes 10 photos and 2,000 characters", () => {
+  const here = { statueId: "worm", note: "x".repeat(2000), photos: photosOf("worm", 7, 7) };
+  async function merged() {
+    const book = await phoneWith({ finds: [here] });
+    await restoreInto(book, wormExport);
+    return (await launch(book.device)).book;
+  }
+
+  test("is announced with what else is new", async () => {
+    const { text } = await preview(await phoneWith({ finds: [here] }), wormExport);
+    expect(text.split("\n\n")).toEqual([
+      "Exported on 4 May 2025: 1 find, 8 photos, 2 badges.",
+      "New to this device: 6 photos, 1 note. Nothing here is removed or overwritten.",
+      "Where a find has two different notes, both are kept.",
+      "1 find will hold more than the usual 10 photos or 2,000 characters. Nothing is cut. You can edit such a find, but not add to it.",
+    ]);
+    expect((await preview(await phoneWith({}), wormExport)).text).not.toContain("usual");
   });
-  expect((await preview(book, wormExport)).text.split("\n\n")).toEqual([
-    "Exported on 4 May 2025: 1 find, 8 photos, 2 badges.",
-    "New to this device: 6 photos, 1 note. Nothing here is removed or overwritten.",
-    "Where a find has two different notes, both are kept.",
+
+  test("can be edited without giving anything up, and cannot grow", async () => {
+    const book = await merged();
+    const { note, photos } = book.finds.get("worm");
+    expect([note, photos.length]).toEqual([`${here.note}\n\nThere`, 13]);
+
+    const edit = {
+      note: note.replace("There", "Where"),
+      photos: [...photos.slice(1), await stage(book, "worm")],
+    };
+    await save(book, "worm", edit);
+    expect(book.finds.get("worm")).toMatchObject(edit);
+
+    await expect(save(book, "worm", { note: `${note}!` })).rejects.toThrow("1 character too long");
+    const oneMore = [...edit.photos, await stage(book, "worm")];
+    await expect(save(book, "worm", { photos: oneMore })).rejects.toThrow("Limit of 13 photos");
+  });
+
+  test("moves whole to a new phone", async () => {
+    const [book, fresh] = [await merged(), await phoneWith({})];
+    await restoreInto(fresh, await exportOf(book));
+    expect(fresh.records.finds).toEqual(book.records.finds);
+    expect(fresh.device.files).toEqual(book.device.files);
+  });
+});
+
+test("two phones that keep swapping exports hold each note once", async () => {
+  const [one, two] = [
+    await phoneWith({ finds: [findOf({ statueId: "worm", note: "Rain" })] }),
+    await phoneWith({ finds: [findOf({ statueId: "worm", note: "Sun" })] }),
+  ];
+  for (let swap = 0; swap < 2; swap++) {
+    const [fromOne, fromTwo] = [await exportOf(one), await exportOf(two)];
+    await restoreInto(one, fromTwo);
+    await restoreInto(two, fromOne);
+  }
+  expect([one, two].map((book) => book.finds.get("worm").note)).toEqual([
+    "Rain\n\nSun",
+    "Sun\n\nRain",
   ]);
-  await restoreInto(book, wormExport);
-  await save(book, "worm", { foundAt: "2024-01-01" });
-  expect(book.finds.get("worm").photos).toHaveLength(13);
-  expect(book.finds.get("worm").note).toEndWith("x\n\nThere");
 });
 
 test("a draft from before a restore resumes with what the restore added", async () => {

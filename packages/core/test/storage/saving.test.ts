@@ -32,6 +32,7 @@ describe("the rules of a find", () => {
     expect(calendarDay(new Date(2025, 11, 31, 23, 55))).toBe("2025-12-31");
     expect(dayProblem("2025-05-04", "2025-05-04")).toBeNull();
     expect(dayProblem("2025-05-05", "2025-05-04")).toContain("future");
+    expect(dayProblem("2025-05-05", "2025-05-04", { foundAt: "2025-05-05" })).toBeNull();
     for (const day of ["", "2025-02-30", "4/5/2025"])
       expect(dayProblem(day, "2025-05-04")).toContain("Choose");
   });
