@@ -1,10 +1,13 @@
-import { z } from "zod/v3";
+import { datetimeRegex, z } from "zod/v3";
 import { CATEGORIES } from "../catalogue/kinds";
 
 export const MAX_NOTE_CHARACTERS = 2000;
 export const MAX_PHOTOS_PER_FIND = 10;
 
-export const instant = z.string().datetime("Expected a UTC time like 2025-05-04T10:00:00Z");
+// `.datetime()` would compile this pattern again for each value: a thousand times at a launch.
+export const instant = z
+  .string()
+  .regex(datetimeRegex({}), "Expected a UTC time like 2025-05-04T10:00:00Z");
 const catalogueId = z.string().regex(/^[\w-]{1,100}$/);
 
 export const PHOTO_FOLDER = "photos";

@@ -44,16 +44,14 @@ export class Logbook implements TableHost {
   /** Whether storage holds no key of ours at all. */
   isBlank = true;
   private isStamped = false;
+  /** Whether the tables hold all that storage does, but for what another tab has written. */
+  private isInStep = false;
   private queue: Promise<unknown> = Promise.resolve();
 
   constructor(
     readonly device: Device,
     readonly catalogue: Catalogue,
   ) {}
-
-  get repository() {
-    return this.device.repository;
-  }
 
   get records(): Records {
     const fallback = this.settings.damage.length > 0 ? RECOVERED_SETTINGS : DEFAULT_SETTINGS;
@@ -71,13 +69,13 @@ export class Logbook implements TableHost {
   }
 
   /**
-   * Runs one task at a time, across tabs too, on a fresh read. A task that is run often names the
-   * `keys` it touches, and only those are read.
+   * Runs one task at a time, across tabs too, on up-to-date tables. Where other tabs can write, that
+   * takes a read, so a task that is run often names the `keys` it touches.
    */
   transact<Result>(task: () => Promise<Result> | Result, keys?: string[]): Promise<Result> {
     const result = this.queue.then(() =>
       this.device.tabs.exclusively(async () => {
-        await this.refresh(keys);
+        if (!(this.isInStep && this.device.tabs.isOnlyCopy)) await this.refresh(keys);
         return task();
       }),
     );
@@ -85,13 +83,18 @@ export class Logbook implements TableHost {
     return result;
   }
 
+  /** Makes the next task read storage, even where nobody else writes to it. */
+  markStale(): void {
+    this.isInStep = false;
+  }
+
   async storedKeys(): Promise<string[]> {
-    return (await this.repository.keys()).filter((key) => key.startsWith(KEY_PREFIX));
+    return (await this.device.repository.keys()).filter((key) => key.startsWith(KEY_PREFIX));
   }
 
   async refresh(only?: readonly string[]): Promise<void> {
     const keys = only ? [VERSION_KEY, ERASING_KEY, ...only] : await this.storedKeys();
-    const texts = await this.repository.read(keys);
+    const texts = await this.device.repository.read(keys);
     const version = texts.get(VERSION_KEY);
     if (version === null) throw new Error("The schema version could not be read");
     if (Number(version) > SCHEMA_VERSION) throw new Refusal(NEWER_DATA);
@@ -101,16 +104,29 @@ export class Logbook implements TableHost {
     for (const table of [...this.userTables, this.looseFiles, this.setAsides]) {
       table.absorb(texts, only);
     }
+    // A value that the device could not read may come through next time.
+    if (!only) this.isInStep = ![...texts.values()].includes(null);
   }
 
-  async beforeWrite(): Promise<void> {
+  async write(key: string, text: string): Promise<void> {
     if (this.isErasing) {
       throw new Refusal("Deleting your data was interrupted. Restart the app to finish it.");
     }
-    if (this.isStamped) return;
-    await this.repository.write(VERSION_KEY, String(SCHEMA_VERSION));
+    const { repository } = this.device;
+    if (!this.isStamped) await repository.write(VERSION_KEY, String(SCHEMA_VERSION));
     this.isStamped = true;
+    await repository.write(key, text).catch(this.fail);
   }
+
+  async remove(keys: readonly string[]): Promise<void> {
+    await this.device.repository.remove(keys).catch(this.fail);
+  }
+
+  /** A change that failed may be half done. */
+  private fail = (error: unknown): never => {
+    this.markStale();
+    throw error;
+  };
 
   async setAside({ key, text }: Damage): Promise<void> {
     if (text === null) {

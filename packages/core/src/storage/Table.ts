@@ -1,6 +1,5 @@
 import type { z } from "zod/v3";
 import { KEY_PREFIX } from "./format";
-import type { Repository } from "./ports";
 
 /** A stored value that is not a valid record. Its text is null when the device can't read it. */
 export interface Damage {
@@ -10,8 +9,8 @@ export interface Damage {
 
 /** What a table needs from the logbook around it. */
 export interface TableHost {
-  repository: Repository;
-  beforeWrite(): Promise<void>;
+  write(key: string, text: string): Promise<void>;
+  remove(keys: readonly string[]): Promise<void>;
   setAside(damage: Damage): Promise<void>;
 }
 
@@ -69,9 +68,8 @@ export class Table<Row> {
     const key = this.keyOf(this.idOf(row));
     const text = JSON.stringify(this.schema.parse(row));
     if (this.cells.get(key)?.text === text) return;
-    await this.host.beforeWrite();
     await this.protect(key);
-    await this.host.repository.write(key, text);
+    await this.host.write(key, text);
     this.remember({ key, text, row });
   }
 
@@ -86,7 +84,7 @@ export class Table<Row> {
   private async removeKeys(keys: readonly string[]): Promise<void> {
     if (keys.length === 0) return;
     for (const key of keys) await this.protect(key);
-    await this.host.repository.remove(keys);
+    await this.host.remove(keys);
     for (const key of keys) this.forget(key);
   }
 

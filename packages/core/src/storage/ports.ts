@@ -28,6 +28,8 @@ export interface PhotoFiles {
 
 /** The app's other open copies, which share its storage. Only a browser has any. */
 export interface Tabs {
+  /** True where there can never be another, so that what was read once stays true. */
+  isOnlyCopy?: boolean;
   /** Runs the task while no other copy runs one. */
   exclusively<Result>(task: () => Promise<Result>): Promise<Result>;
   isAlone(): Promise<boolean>;

@@ -97,6 +97,7 @@ const anyAct = fc.record({
 /** Does the act on a copy of the device, with its fault at call `at`, then restarts the app. */
 async function attempt(start, act, version, at) {
   const device = start.copy();
+  device.tabs.isOnlyCopy = act.isOnlyCopy;
   const book = new Logbook(device, catalogueAt(version));
   await book.refresh();
   device.minutes++;
@@ -108,6 +109,9 @@ async function attempt(start, act, version, at) {
     () => false,
   );
   const left = recordsIn(device.texts);
+  device.intercept = (_name, apply) => apply();
+  const { finds, walks, badges } = await book.transact(() => book.records);
+  assert(same({ ...left, finds, walks, badges }, left), "The app has lost track of its storage");
   const restarted = device.copy();
   return {
     ...(await launch(restarted, catalogueAt(version))),
@@ -165,7 +169,10 @@ test(`${HISTORIES} histories survive a fault at every step of their last act`, a
   });
   const faultsByAct = Object.fromEntries(Object.keys(ACTS).map((name) => [name, 0]));
 
-  for (const history of histories) {
+  const inBrowserAndOnPhone = (history) =>
+    [false, true].map((isOnlyCopy) => history.map((act) => ({ ...act, isOnlyCopy })));
+
+  for (const history of histories.flatMap(inBrowserAndOnPhone)) {
     let version = 1;
     let { device } = (await launch(new MemoryDevice(), catalogueAt(version))).book;
     let strays = [];
