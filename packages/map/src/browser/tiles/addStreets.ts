@@ -5,7 +5,7 @@ import { loadTile, tileUrl } from "../../packs/tileCache";
 import type { Background } from "../../types";
 import { viewportOf } from "../olCamera";
 import type { StreetSource } from "../useStreets";
-import { rasterLayer, vectorLayer } from "./tileLayers";
+import { rasterLayers, vectorLayers } from "./tileLayers";
 import { TileLedger } from "./TileLedger";
 
 /** OpenMapTiles stops here. Closer views are drawn from these tiles. */
@@ -23,15 +23,17 @@ export function addStreets(
     maxZoom,
     fetchTile: (tile) => loadTile(tileUrl(urlTemplate, tile)),
     onBackground,
-    onRecovery: () => layer.getSource()?.refresh(),
+    onRecovery: () => tiles.source.refresh(),
   });
-  const layer = isVector ? vectorLayer(ledger, maxZoom, dark) : rasterLayer(ledger, maxZoom);
+  const tiles = isVector ? vectorLayers(ledger, maxZoom, dark) : rasterLayers(ledger, maxZoom);
   const onOnline = () => {
     ledger.hurry();
     void ledger.retry();
   };
-  layer.setZIndex(1);
-  ol.addLayer(layer);
+  for (const layer of tiles.layers) {
+    layer.setZIndex(1);
+    ol.addLayer(layer);
+  }
   const watching = ol.on("postrender", ({ frameState }) =>
     ledger.watch(frameState ? viewportOf(frameState) : null),
   );
@@ -40,7 +42,9 @@ export function addStreets(
     removeEventListener("online", onOnline);
     unByKey(watching);
     ledger.watch(null);
-    ol.removeLayer(layer);
-    layer.dispose();
+    for (const layer of tiles.layers) {
+      ol.removeLayer(layer);
+      layer.dispose();
+    }
   };
 }

@@ -56,9 +56,11 @@ function wholeLines(pieces: RenderFeature[]): RenderFeature[] {
   );
 }
 
+/** A tile's features, without what is underground. */
 export function readVectorTile(bytes: ArrayBuffer, extent: Extent): RenderFeature[] {
-  const features = format.readFeatures(bytes, { extent, featureProjection: "EPSG:3857" });
-
+  const features = format
+    .readFeatures(bytes, { extent, featureProjection: "EPSG:3857" })
+    .filter((feature) => feature.get("brunnel") !== "tunnel");
   return [
     land(extent),
     ...features.filter((feature) => !isNamedLine(feature)),

@@ -1,74 +1,41 @@
 import type { FeatureLike } from "ol/Feature";
-import Fill from "ol/style/Fill";
-import Stroke from "ol/style/Stroke";
-import Style from "ol/style/Style";
+import type Style from "ol/style/Style";
 import { zoomAt } from "../olCamera";
+import { groundStyle } from "./groundStyle";
 import { labelStyle } from "./labelStyle";
 import { nameOf } from "./readVectorTile";
-import { line, roadStyle } from "./roadStyle";
 import type { StreetColours } from "./streetColours";
 
-const area = (color: string, zIndex: number, edge?: string) =>
-  new Style({
-    zIndex,
-    fill: new Fill({ color }),
-    stroke: edge ? new Stroke({ color: edge, width: 0.7 }) : undefined,
-  });
+type Styling<Look> = (layer: string, kind: string, zoom: number, colours: StreetColours) => Look;
 
-function groundStyle(layer: string, kind: string, zoom: number, colours: StreetColours): Style[] {
-  switch (layer) {
-    case "land":
-      return [area(colours.land, 0)];
-    case "landuse":
-      if (kind === "cemetery" || kind === "pitch") return [area(colours.park, 2)];
-      return kind === "residential" ? [area(colours.town, 1)] : [];
-    case "landcover":
-      return kind === "wood"
-        ? [area(colours.wood, 3)]
-        : kind === "grass"
-          ? [area(colours.park, 2)]
-          : [];
-    case "park":
-      return [area(colours.park, 1)];
-    case "water":
-      return [area(colours.water, 5)];
-    case "waterway":
-      return kind === "river" || zoom >= 14
-        ? [line(colours.water, kind === "river" ? 2 : 1, 4)]
-        : [];
-    case "building":
-      return zoom < 14
-        ? []
-        : [area(colours.building, 6, zoom < 16 ? undefined : colours.buildingEdge)];
-    case "transportation":
-      return roadStyle(kind, zoom, colours);
-    case "boundary":
-      return kind === "2" ? [line(colours.border, 1.2, 16, [5, 3])] : [];
-    default:
-      return [];
-  }
+/** Features of one kind share one look at each whole zoom. */
+function sharedLook<Look>(styling: Styling<Look>, colours: StreetColours) {
+  const looks = new Map<string, Look>();
+  return (feature: FeatureLike, resolution: number): Look | undefined => {
+    const layer = feature.get("layer");
+    const kind = `${feature.get("class") ?? feature.get("admin_level")}`;
+    const zoom = Math.round(zoomAt(resolution));
+    const key = `${layer} ${kind} ${zoom}`;
+    if (!looks.has(key)) looks.set(key, styling(layer, kind, zoom, colours));
+    return looks.get(key);
+  };
 }
 
 /** Breaks a long name of a place into lines of a few words. */
 const wrap = (name: string) => name.replace(/(.{12,}?) (?=.{5})/g, "$1\n");
 
-/** A street map for the OpenMapTiles schema. Features that look alike share their styles. */
+/** A street map for the OpenMapTiles schema, as a style for its shapes and one for its names. */
 export function streetStyle(colours: StreetColours) {
-  const looks = new Map<string, { ground: Style[]; label: Style | null }>();
-  return (feature: FeatureLike, resolution: number): Style[] => {
-    const { layer, class: kind, admin_level: level, brunnel } = feature.getProperties();
-    if (brunnel === "tunnel") return [];
-    const zoom = Math.round(zoomAt(resolution));
-    const key = `${layer} ${kind ?? level} ${zoom}`;
-    const look = looks.get(key) ?? {
-      ground: groundStyle(layer, `${kind ?? level}`, zoom, colours),
-      label: labelStyle(layer, kind, zoom, colours),
-    };
-    looks.set(key, look);
-    const name = nameOf(feature);
-    if (!look.label || !name) return look.ground;
-    const text = look.label.getText();
-    text?.setText(text.getPlacement() === "line" ? name : wrap(name));
-    return [...look.ground, look.label];
+  const labelLook = sharedLook(labelStyle, colours);
+  return {
+    ground: sharedLook(groundStyle, colours),
+    labels(feature: FeatureLike, resolution: number): Style | undefined {
+      const name = nameOf(feature);
+      const style = name && labelLook(feature, resolution);
+      if (!style) return undefined;
+      const text = style.getText();
+      text?.setText(text.getPlacement() === "line" ? name : wrap(name));
+      return style;
+    },
   };
 }

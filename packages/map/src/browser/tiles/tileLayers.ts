@@ -3,6 +3,7 @@ import VectorTileLayer from "ol/layer/VectorTile";
 import ImageTileSource from "ol/source/ImageTile";
 import VectorTileSource from "ol/source/VectorTile";
 import VectorTile from "ol/VectorTile";
+import { labelLayer } from "./labelLayer";
 import { readVectorTile } from "./readVectorTile";
 import { streetColours } from "./streetColours";
 import { streetStyle } from "./streetStyle";
@@ -11,7 +12,7 @@ import type { TileLedger } from "./TileLedger";
 // A missing tile is drawn as an empty one. As an error, it would be patched with a blur from
 // another zoom, and the grid would not show.
 
-export function vectorLayer(ledger: TileLedger, maxZoom: number, dark: boolean) {
+export function vectorLayers(ledger: TileLedger, maxZoom: number, dark: boolean) {
   const source = new VectorTileSource({
     // Only a key: the ledger does the fetching.
     url: "{z}/{x}/{y}",
@@ -25,10 +26,12 @@ export function vectorLayer(ledger: TileLedger, maxZoom: number, dark: boolean) 
       tile.setFeatures((await ledger.load({ z, x, y }, read)) ?? []);
     },
   });
-  return new VectorTileLayer({ source, style: streetStyle(streetColours(dark)), declutter: true });
+  const style = streetStyle(streetColours(dark));
+  const ground = new VectorTileLayer({ source, style: style.ground });
+  return { source, layers: [ground, labelLayer(ground, style.labels)] };
 }
 
-export function rasterLayer(ledger: TileLedger, maxZoom: number) {
+export function rasterLayers(ledger: TileLedger, maxZoom: number) {
   const source = new ImageTileSource({
     maxZoom,
     tileSize: 512,
@@ -39,5 +42,5 @@ export function rasterLayer(ledger: TileLedger, maxZoom: number) {
       (await ledger.load({ z, x, y }, (bytes) => createImageBitmap(new Blob([bytes])))) ??
       document.createElement("canvas"),
   });
-  return new TileLayer({ source });
+  return { source, layers: [new TileLayer({ source })] };
 }
