@@ -1,4 +1,4 @@
-import { Linking, StyleSheet, Text, View } from "react-native";
+import { Image, Linking, Pressable, StyleSheet, Text, View } from "react-native";
 import type { MapColours } from "../look/colours";
 import { scaleBar } from "../scene/scaleBar";
 import type { Camera } from "../types";
@@ -10,6 +10,9 @@ interface MapFooterProps {
   colours: MapColours;
   bottom: number;
 }
+
+const linkTo = (url: string | undefined) =>
+  url && ({ role: "link", onPress: () => void Linking.openURL(url) } as const);
 
 /** The scale bar and credits, in the bottom left corner. */
 export function MapFooter({ camera, credits, colours, bottom }: MapFooterProps) {
@@ -28,16 +31,22 @@ export function MapFooter({ camera, credits, colours, bottom }: MapFooterProps) 
         </Text>
       </View>
       <View style={styles.credits}>
-        {credits.map(({ text, url }) => (
-          <Text
-            key={text}
-            maxFontSizeMultiplier={1.2}
-            style={[print, !url && styles.inert]}
-            {...(url && { role: "link", onPress: () => void Linking.openURL(url) })}
-          >
-            {text}
-          </Text>
-        ))}
+        {credits.map(({ text, url, logo }) =>
+          logo ? (
+            <Pressable key={text} aria-label={text} {...linkTo(url)}>
+              <Image aria-hidden source={logo} style={styles.logo} />
+            </Pressable>
+          ) : (
+            <Text
+              key={text}
+              maxFontSizeMultiplier={1.2}
+              style={[print, !url && styles.inert]}
+              {...linkTo(url)}
+            >
+              {text}
+            </Text>
+          ),
+        )}
       </View>
     </View>
   );
@@ -53,7 +62,14 @@ const styles = StyleSheet.create({
     pointerEvents: "box-none",
   },
   scale: { alignItems: "flex-start", borderBottomWidth: 2, pointerEvents: "none" },
-  credits: { flexDirection: "row", flexWrap: "wrap", gap: 2, pointerEvents: "box-none" },
+  credits: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: 2,
+    pointerEvents: "box-none",
+  },
   print: { fontSize: 10, lineHeight: 14, fontWeight: "500", paddingHorizontal: 3, borderRadius: 4 },
+  logo: { width: 88, height: 23 },
   inert: { pointerEvents: "none" },
 });

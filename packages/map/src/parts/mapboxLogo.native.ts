@@ -1,0 +1,2 @@
+/** On a phone, Mapbox's view draws its own. */
+export const mapboxLogo = undefined;
