@@ -29,7 +29,7 @@ function installFormatOne() {
 }
 
 const photoBytes = () => new Map(storedPhotos().map((path) => [path, disk.get(documentUri(path))]));
-const cachedFiles = () => [...disk.keys()].filter((uri) => uri.startsWith("file:///cache/"));
+const cachedFiles = () => [...disk.keys()].filter((uri) => /^file:...(cache|tmp)\//.test(uri));
 
 async function exportData() {
   await tap("Export my data");

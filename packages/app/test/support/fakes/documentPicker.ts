@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import { putFile } from "./fileSystem";
 
 let next;
@@ -7,9 +8,12 @@ export function pickDocument(bytes) {
   next = bytes;
 }
 
-async function mockPick() {
+async function mockPick({ copyToCacheDirectory = true } = {}) {
   if (!next) return { canceled: true, assets: null };
-  const uri = putFile("file:///cache/DocumentPicker/picked.zip", next);
+  // Without the copy, iOS gives one of its own and Android an address that cannot be opened at will.
+  let uri = "content://downloads/picked.zip";
+  if (Platform.OS === "ios") uri = putFile("file:///tmp/Inbox/picked.zip", next);
+  if (copyToCacheDirectory) uri = putFile("file:///cache/DocumentPicker/picked.zip", next);
   next = null;
   return { canceled: false, assets: [{ uri, name: "picked.zip" }] };
 }

@@ -55,7 +55,8 @@ class Directory extends Entry {
   get exists() {
     return folders.has(this.uri) || urisUnder(this.uri).length > 0;
   }
-  create() {
+  create({ idempotent = false } = {}) {
+    if (this.exists && !idempotent) throw new Error(`${this.uri} already exists`);
     folders.add(this.uri);
   }
   list() {
@@ -91,6 +92,7 @@ class File extends Entry {
   }
   async move(target) {
     check("move", this.uri);
+    if (target.exists) throw new Error(`${target.uri} already exists`);
     target.write(disk.get(this.uri));
     disk.delete(this.uri);
   }
@@ -98,16 +100,26 @@ class File extends Entry {
     check("delete", this.uri);
     disk.delete(this.uri);
   }
-  open() {
+  open(mode) {
     check("read", this.uri);
     const { uri } = this;
+    let openFor = mode;
+    function need(access) {
+      if (openFor !== access) throw new Error(`${uri} is not open for "${access}"`);
+    }
     return {
       offset: 0,
       readBytes(length) {
-        return disk.get(uri).slice(this.offset, (this.offset += length));
+        need("r");
+        const bytes = disk.get(uri).slice(this.offset, this.offset + length);
+        this.offset += bytes.length;
+        return bytes;
       },
-      writeBytes: (bytes) => this.write(Buffer.concat([disk.get(uri), bytes])),
-      close() {},
+      writeBytes: (bytes) => {
+        need("w");
+        this.write(Buffer.concat([disk.get(uri), bytes]));
+      },
+      close: () => void (openFor = null),
     };
   }
 }

@@ -24,8 +24,15 @@ jest.mock("expo-location", () => ({
     if (mockPhone.location && mockPhone.switchedOn) listener(mockPhone.location);
     return subscription;
   },
-  watchHeadingAsync: (listener) => mockSubscribe(mockPhone.headingWatches, listener),
+  watchHeadingAsync: (listener) => mockWatchHeading(listener),
 }));
+
+/** Without permission, iOS rejects and Android stays silent. */
+async function mockWatchHeading(listener) {
+  if (mockPermission().granted) return mockSubscribe(mockPhone.headingWatches, listener);
+  if (Platform.OS === "ios") throw new Error("Location permission is required");
+  return { remove() {} };
+}
 
 function mockPermission() {
   const { status, coarse, switchedOn } = mockPhone;

@@ -98,7 +98,10 @@ const nativeModule = {
     known.set(name, null);
   },
 
-  deletePack: async (name) => void offline.stored.delete(name),
+  async deletePack(name) {
+    if (!known.has(name)) return;
+    if (!offline.stored.delete(name)) throw new Error(`Pack: ${name} has already been deleted`);
+  },
 };
 
 /** The library's own manager, new at each start of the app. */
