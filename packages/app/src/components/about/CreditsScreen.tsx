@@ -4,7 +4,8 @@ import { LinkRow } from "@/components/ui/LinkRow";
 import { Section } from "@/components/ui/Section";
 import { links } from "@/services/links";
 import { showToast } from "@/stores/toasts";
-import { CREDITS, LIBRARIES_BY_LICENCE } from "./credits";
+import { CREDITS } from "./credits";
+import { LicenceNotices } from "./LicenceNotices";
 import { ReadingScreen } from "./ReadingScreen";
 
 const photographed = statues.filter((statue) => statue.photoCredit);
@@ -31,23 +32,18 @@ export function CreditsScreen() {
       {photographed.length > 0 && (
         <Section title="Photographs">
           {photographed.map(({ id, title, photoCredit }) => (
-            <Attribution key={id} label={title} text={photoCredit} />
+            <Copy key={id} colour="inkSoft">
+              <Copy kind="strong">{title}:</Copy> {photoCredit}
+            </Copy>
           ))}
         </Section>
       )}
       <Section title="Open-source software">
-        {Object.entries(LIBRARIES_BY_LICENCE).map(([licence, libraries]) => (
-          <Attribution key={licence} label={licence} text={libraries} />
-        ))}
+        <Copy colour="inkSoft">
+          The app is built on React Native, Expo, OpenLayers and many smaller libraries.
+        </Copy>
+        <LicenceNotices />
       </Section>
     </ReadingScreen>
-  );
-}
-
-function Attribution({ label, text }: { label: string; text: string | null }) {
-  return (
-    <Copy colour="inkSoft">
-      <Copy kind="strong">{label}:</Copy> {text}
-    </Copy>
   );
 }

@@ -41,13 +41,3 @@ export const CREDITS: Record<string, Credit[]> = {
     },
   ],
 };
-
-export const LIBRARIES_BY_LICENCE = {
-  MIT:
-    "React, React Native, React Native for Web, Expo, Reanimated, Gesture Handler, Screens, Safe " +
-    "Area Context, SVG, Async Storage, DateTimePicker, @rnmapbox/maps, Markdown Display, " +
-    "markdown-it, Zustand, Zod, Day.js, fflate, uFuzzy and Workbox",
-  "BSD 2-Clause": "OpenLayers",
-  ISC: "Supercluster",
-  "Apache 2.0": "idb-keyval",
-};
