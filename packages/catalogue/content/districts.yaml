@@ -1,5 +1,5 @@
 # Districts, in the order that the app lists them. One without statues is not shown.
-# A Budapest district carries its name, or that of its best-known quarter.
+# Budapest's II, XIII, XV and XVI have no name of their own, and one quarter's would mislead.
 # "centre" can be rough: it only catches pins that land far away.
 # Budapest's centres are worked out from boundaries © OpenStreetMap contributors (ODbL).
 
@@ -14,7 +14,6 @@
   region: capital
   town: Budapest
   number: II
-  name: Rózsadomb
   centre: 47.54, 18.98
 
 - id: budapest-3
@@ -91,7 +90,6 @@
   region: capital
   town: Budapest
   number: XIII
-  name: Angyalföld
   centre: 47.54, 19.07
 
 - id: budapest-14
@@ -105,14 +103,12 @@
   region: capital
   town: Budapest
   number: XV
-  name: Rákospalota
   centre: 47.56, 19.14
 
 - id: budapest-16
   region: capital
   town: Budapest
   number: XVI
-  name: Mátyásföld
   centre: 47.52, 19.20
 
 - id: budapest-17
