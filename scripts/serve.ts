@@ -1,8 +1,7 @@
 // Serves the browser app on loopback: serve.ts [--build] [--port <number>] [--tiles <folder>]
-import { spawnSync } from "node:child_process";
 import { existsSync } from "node:fs";
-import { fileURLToPath } from "node:url";
 import { parseArgs } from "node:util";
+import { run } from "./commands";
 import { createSiteServer, listen } from "./web/server";
 import { SITE_FOLDER } from "./web/site";
 import { openTileFolder } from "./web/tileFolder";
@@ -25,11 +24,7 @@ async function serve() {
   const ports = portsToTry(values.port);
   const tiles = values.tiles === undefined ? null : openTileFolder(values.tiles);
 
-  if (values.build) {
-    const script = fileURLToPath(new URL("buildWeb.ts", import.meta.url));
-    if (spawnSync(process.execPath, [script], { stdio: "inherit" }).status !== 0)
-      throw new Error("The build failed.");
-  }
+  if (values.build) run("bun run task:build:web");
   if (!existsSync(`${SITE_FOLDER}/index.html`))
     throw new Error("There is no build to serve. Run `npm run build:web` first.");
 
