@@ -4,10 +4,9 @@ import type { IncomingMessage, ServerResponse } from "node:http";
 import { extname, join, resolve } from "node:path";
 import { promisify } from "node:util";
 import { gzip } from "node:zlib";
+import { LAST_VECTOR_ZOOM } from "../../packages/core/src/geo/ownTileServer";
 
-/** The map draws this zoom and enlarges it for the closer ones. */
-const STREET_ZOOM = "14";
-const LAYOUT = "It must hold OpenMapTiles vector tiles as {z}/{x}/{y}.pbf, from zoom 0 to 14.";
+const LAYOUT = `It must hold OpenMapTiles vector tiles as {z}/{x}/{y}.pbf, from zoom 0 to ${LAST_VECTOR_ZOOM}.`;
 
 export interface TileFolder {
   path: string;
@@ -21,11 +20,11 @@ export function openTileFolder(given: string): TileFolder {
   if (!existsSync(path)) throw refuse("does not exist");
   if (!statSync(path).isDirectory()) throw refuse("is a file, so unpack it into a folder first");
 
-  const streets = join(path, STREET_ZOOM);
+  const streets = join(path, String(LAST_VECTOR_ZOOM));
   const numbered = (folder: string) => readdirSync(folder).filter((name) => /^\d+\b/.test(name));
   const [column] = existsSync(streets) ? numbered(streets) : [];
   const [sample] = column ? numbered(join(streets, column)) : [];
-  if (!sample) throw refuse(`has no tiles under ${STREET_ZOOM}/`);
+  if (!sample) throw refuse(`has no tiles under ${LAST_VECTOR_ZOOM}/`);
   const extension = extname(sample);
   if (![".pbf", ".mvt"].includes(extension)) throw refuse(`holds files such as ${sample}`);
 

@@ -144,3 +144,9 @@ describe("the route command", () => {
       /cannot be read/,
     ));
 });
+
+test("routing reports a faulty district once, and not for each of its statues", async () => {
+  edit("content/districts.yaml", "region: countryside\n  town: Veszprém", "town: Veszprém");
+  const { lines } = await route(JSON.stringify(STREETS));
+  expect(lines).toEqual([expect.stringContaining("region is missing"), "Nothing was written."]);
+});

@@ -3,6 +3,7 @@ import { isInPlace } from "@statue-hunt/core/catalogue/statue";
 import type { Badge, Statue } from "@statue-hunt/core/catalogue/types";
 import type { WalkOutline } from "@statue-hunt/core/catalogue/walk";
 import { MAX_PHOTOS_PER_FIND } from "@statue-hunt/core/records/schema";
+import { isAvailable } from "@statue-hunt/core/walks/stops";
 import { z } from "zod/v3";
 import { type ContentFolder, indexById } from "../content/ContentFolder";
 import { id, oneOf, optional, text } from "../content/fields";
@@ -30,7 +31,7 @@ export function loadBadges(
   walks: WalkOutline[],
 ): Badge[] {
   const inPlace = statues.filter(isInPlace);
-  const inPlaceIds = new Set(inPlace.map((statue) => statue.id));
+  const statueById = new Map(statues.map((statue) => [statue.id, statue]));
   const entries = indexById(content.readList("badges.yaml", badgeSchema));
 
   return [...entries.values()].map(({ value, complain }) => {
@@ -38,7 +39,7 @@ export function loadBadges(
     const available = {
       FINDS: inPlace.length,
       PHOTOS: statues.length * MAX_PHOTOS_PER_FIND,
-      WALKS: walks.filter((walk) => walk.stopIds.some((stop) => inPlaceIds.has(stop))).length,
+      WALKS: walks.filter((walk) => isAvailable(walk, statueById)).length,
       CATEGORY_COMPLETE: inPlace.filter((statue) => statue.category === badge.category).length,
     }[badge.kind];
     const threshold = needs === "all" ? available : Number(needs);

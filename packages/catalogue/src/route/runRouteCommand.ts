@@ -25,7 +25,9 @@ export async function runRouteCommand(
   const isFaulty = () => content.problems.length > 0;
   const listProblems = () => refuse(...content.problems.map(describeProblem));
 
-  const { statues } = loadStatues(content, loadDistricts(content));
+  const districts = loadDistricts(content);
+  if (isFaulty()) return listProblems();
+  const { statues } = loadStatues(content, districts);
   if (isFaulty()) return listProblems();
   const walks = readWalkPlans(content, new Map(statues.map((statue) => [statue.id, statue])));
   if (isFaulty()) return listProblems();

@@ -17,7 +17,7 @@ export const RECEPTIONS = {
   overconfident: { noiseMetres: 10, drift: 0, dropouts: 0.005, accuracyMetres: 5 },
 } satisfies Record<string, Reception>;
 
-export function stopOf(walk: Walk, index: number) {
+function stopOf(walk: Walk, index: number) {
   const stop = walk.stops[index];
   const statue = statueById.get(stop?.statueId ?? "");
   if (!stop || !statue) throw new Error(`${walk.id} has no stop ${index + 1}`);
@@ -31,7 +31,7 @@ export const guideTo = (walk: Walk, index: number, earlier?: Guidance): Guidance
     earlier,
   );
 
-export interface Frame extends Moment {
+interface Frame extends Moment {
   stopIndex: number;
   guidance: Guidance;
   advice: Advice;

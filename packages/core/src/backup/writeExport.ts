@@ -17,7 +17,7 @@ export type OnProgress = (done: number, total: number) => void;
 /** More than a ZIP spends on the headers of one file. */
 const ENTRY_OVERHEAD_BYTES = 300;
 
-async function describe(book: Logbook): Promise<Manifest> {
+async function manifestOf(book: Logbook): Promise<Manifest> {
   const finds = book.finds.rows;
   const claimed = pathsIn([...finds, ...book.drafts.rows]);
   const onDevice = await book.device.photos.list();
@@ -47,7 +47,7 @@ export async function writeExport(
   onProgress: OnProgress,
 ): Promise<number> {
   const { photos } = book.device;
-  const manifest = await describe(book);
+  const manifest = await manifestOf(book);
   const json = encodeManifest(manifest);
   const paths = [...pathsIn(manifest.finds), ...manifest.unclaimedPhotos];
   let bytes = json.length + ENTRY_OVERHEAD_BYTES * (paths.length + 1);

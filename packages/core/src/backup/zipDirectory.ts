@@ -24,7 +24,7 @@ export interface ZipEntry {
   headerAt: number;
 }
 
-export const CUT_OFF = "This file is incomplete or damaged. Copy or download the export again.";
+const CUT_OFF = "This file is incomplete or damaged. Copy or download the export again.";
 
 const SIGNATURE = { file: 0x04034b50, entry: 0x02014b50, end: 0x06054b50, zip64: 0x07064b50 };
 const END_BYTES = 22;

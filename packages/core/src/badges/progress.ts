@@ -5,7 +5,7 @@ import { totalsOf } from "../records/totals";
 import { countWalks } from "../walks/state";
 import { countOf } from "../wording";
 
-export interface Hunt {
+interface Hunt {
   finds: FindsByStatue;
   walks: ProgressByWalk;
   statues: readonly Pick<Statue, "id" | "status" | "category">[];

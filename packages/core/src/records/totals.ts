@@ -2,7 +2,7 @@ import { isInPlace } from "../catalogue/statue";
 import type { Statue } from "../catalogue/types";
 import type { FindsByStatue } from "./schema";
 
-export interface Totals {
+interface Totals {
   /** Found statues that are still in place. */
   found: number;
   /** Statues that are still in place. */

@@ -6,7 +6,7 @@ import { type FindEdit, mergeEdit, photosNotIn } from "../records/merge";
 import type { Find, Photo } from "../records/schema";
 import { dropDraft, photosOnDevice } from "./drafts";
 import type { Logbook } from "./Logbook";
-import { deleteUnheld, markDropped, pathsIn } from "./looseFiles";
+import { deleteUnheld, markDropped } from "./looseFiles";
 import { Refusal } from "./Refusal";
 
 export interface FindInput extends FindEdit {
@@ -64,7 +64,10 @@ export async function deleteFind(book: Logbook, statueId: string): Promise<void>
 async function tidyUp(book: Logbook, statueId: string, dropped: Photo[]): Promise<void> {
   try {
     await dropDraft(book, statueId);
-    await deleteUnheld(book, [...pathsIn([{ photos: dropped }])]);
+    await deleteUnheld(
+      book,
+      dropped.map(({ fileUri }) => fileUri),
+    );
   } catch {
     // The change itself is committed, and the next launch sweeps up what is left.
   }

@@ -1,6 +1,6 @@
 import type { Statue } from "../catalogue/types";
 import type { Walk } from "../catalogue/walk";
-import { isInPlace } from "../catalogue/statue";
+import { GONE_LABEL, isInPlace } from "../catalogue/statue";
 import { toPoint } from "../geo/sphere";
 import type { Point } from "../geo/types";
 
@@ -23,7 +23,7 @@ export function walkToGpx(walk: Walk, statueById: ReadonlyMap<string, Stop>): st
     const statue = statueById.get(statueId);
     if (!statue) return [];
     const name = element("name", `${index + 1}. ${statue.title}`);
-    const hint = element("desc", isInPlace(statue) ? lookFor : "Removed/Stolen");
+    const hint = element("desc", isInPlace(statue) ? lookFor : GONE_LABEL);
     return `  <wpt ${position(statue)}>${name}${hint}</wpt>`;
   });
   const track = walk.routeGeoJson.coordinates.map(

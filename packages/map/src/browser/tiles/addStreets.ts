@@ -1,3 +1,4 @@
+import { LAST_VECTOR_ZOOM } from "@statue-hunt/core/geo/ownTileServer";
 import type OlMap from "ol/Map";
 import { unByKey } from "ol/Observable";
 import { MAX_ZOOM } from "../../camera/projection";
@@ -7,9 +8,6 @@ import { viewportOf } from "../olCamera";
 import type { StreetSource } from "../useStreets";
 import { rasterLayers, vectorLayers } from "./tileLayers";
 import { TileLedger } from "./TileLedger";
-
-/** OpenMapTiles stops here. Closer views are drawn from these tiles. */
-const LAST_VECTOR_ZOOM = 14;
 
 /** Puts streets on the map, until the returned function is called. */
 export function addStreets(
