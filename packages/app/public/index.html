@@ -19,14 +19,22 @@
       }
       body {
         overflow: hidden;
+        font-family:
+          -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif;
       }
       #root {
         display: flex;
+      }
+      #starting {
+        margin: auto;
+        color: #15803d;
+        font-size: 1.375rem;
+        font-weight: 700;
       }
     </style>
   </head>
   <body>
     <noscript>This app needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root"><p id="starting">Statue Hunt</p></div>
   </body>
 </html>

@@ -1,6 +1,7 @@
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { size, space } from "@/theme/measures";
+import { browserTextScale } from "@/theme/textScale";
 
 const NARROWEST_TILE = 136;
 
@@ -11,6 +12,7 @@ export function useTileGrid(): { columns: number; tileWidth: number } {
   const { width, fontScale } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const span = Math.min(width - left - right, size.column) - 2 * space.lg + TILE_GAP;
-  const columns = Math.max(1, Math.floor(span / (NARROWEST_TILE * fontScale + TILE_GAP)));
+  const narrowest = NARROWEST_TILE * fontScale * browserTextScale;
+  const columns = Math.max(1, Math.floor(span / (narrowest + TILE_GAP)));
   return { columns, tileWidth: Math.floor(span / columns) - TILE_GAP };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { type ComponentType, useEffect, useState } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { usePalette } from "@/theme/usePalette";
 import { installApp } from "./installApp";
@@ -12,10 +12,12 @@ async function load() {
 }
 
 // Suspense would hold even a loaded screen back for 300 ms.
-function LaterScreen({ name }: { name: keyof LaterScreens }) {
+function LaterScreen({ name, props }: { name: keyof LaterScreens; props?: object }) {
   const palette = usePalette();
   const [later, setLater] = useState<LaterScreens | Error | undefined>(loaded);
-  useEffect(() => void load().then(setLater, setLater), []);
+  useEffect(() => {
+    if (!later) load().then(setLater, setLater);
+  }, [later]);
   if (later instanceof Error) throw later;
   if (!later)
     return (
@@ -25,12 +27,12 @@ function LaterScreen({ name }: { name: keyof LaterScreens }) {
         style={StyleSheet.absoluteFill}
       />
     );
-  const Screen = later[name];
-  return <Screen />;
+  const Screen = later[name] as ComponentType;
+  return <Screen {...props} />;
 }
 
 export const screens: ScreenLoader = {
-  screen: (name) => () => <LaterScreen name={name} />,
+  screen: (name) => (props?: object) => <LaterScreen name={name} props={props} />,
   // A screen that needs them tries again, and shows the failure.
   loadTheRest: () => void load().catch(() => {}),
 };

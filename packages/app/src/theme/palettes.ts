@@ -10,6 +10,8 @@ const light = {
   inkQuiet: "#556377",
   accent: "#15803d",
   onAccent: "#ffffff",
+  /** On a category's colour. */
+  onFill: "#ffffff",
   accentWash: "#dcfce7",
   accentInk: "#14652f",
   cautionWash: "#fef3c7",
@@ -35,6 +37,7 @@ const dark: Palette = {
   inkQuiet: "#94a3b8",
   accent: "#22c55e",
   onAccent: "#052e16",
+  onFill: "#ffffff",
   accentWash: "#0b3520",
   accentInk: "#4ade80",
   cautionWash: "#422006",

@@ -1,6 +1,9 @@
-import { useColorScheme } from "react-native";
+import { createContext, use } from "react";
 import { type Palette, palettes } from "./palettes";
 
-export const useIsDark = (): boolean => useColorScheme() === "dark";
+/** One subscription to the system's colour scheme serves every element. */
+export const PaletteContext = createContext(palettes.light);
 
-export const usePalette = (): Palette => (useIsDark() ? palettes.dark : palettes.light);
+export const usePalette = (): Palette => use(PaletteContext);
+
+export const useIsDark = (): boolean => usePalette() === palettes.dark;

@@ -4,7 +4,10 @@ import { createSearch } from "@statue-hunt/core/search/searchIndex";
 import { expect, test } from "bun:test";
 import * as fc from "fast-check";
 
-const search = createSearch(statues, new Map(districts.map((district) => [district.id, district])));
+const { search } = createSearch(
+  statues,
+  new Map(districts.map((district) => [district.id, district])),
+);
 const ids = (query) => search(query).map((statue) => statue.id);
 const seeded = { seed: 20270106, numRuns: 200 };
 

@@ -42,13 +42,14 @@ function relevance({ title, names }: Entry, terms: string[]): number {
   return inNames * 2 + (title.startsWith(` ${terms[0]}`) ? 1 : 0);
 }
 
-/** Returns a search that gives the statues matching every word of a query, best first. */
+/** Its `search` gives the statues matching every word of a query, best first. */
 export function createSearch(
   statues: readonly Statue[],
   districtById: ReadonlyMap<string, District>,
-): (query: string) => readonly Statue[] {
-  // Built at the first key, not at launch.
+) {
   let entries: Entry[] | undefined;
+  const indexed = () =>
+    (entries ??= statues.map((statue) => entryFor(statue, districtById.get(statue.districtId))));
 
   function matching(all: Entry[], term: string): Set<Entry | undefined> {
     const exact = all.filter((entry) => holds(entry.everything, term));
@@ -63,9 +64,7 @@ export function createSearch(
 
   function find(terms: string[]): Statue[] {
     if (terms.length === 0) return [];
-    const all = (entries ??= statues.map((statue) =>
-      entryFor(statue, districtById.get(statue.districtId)),
-    ));
+    const all = indexed();
     const matches = terms.map((term) => matching(all, term));
     return all
       .filter((entry) => matches.every((match) => match.has(entry)))
@@ -74,11 +73,16 @@ export function createSearch(
       .map(({ statue }) => statue);
   }
 
-  return (query) => {
+  function search(query: string): readonly Statue[] {
     if (query.trim() === "") return statues;
     const terms = termsOf(query);
     const found = find(terms);
     // "kermit st" is on its way to "kermit statue", and should not flash an empty map.
     return found.length === 0 && beginsKnownWord(terms.at(-1)) ? find(terms.slice(0, -1)) : found;
-  };
+  }
+
+  /** The index is built at the first key, unless this has done it sooner. */
+  const prepare = () => void indexed();
+
+  return { search, prepare };
 }

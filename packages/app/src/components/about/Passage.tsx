@@ -1,7 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import Markdown from "react-native-markdown-display";
 import { Heading } from "@/components/ui/Copy";
-import { space, typeScale } from "@/theme/measures";
+import { space } from "@/theme/measures";
+import { typeScale } from "@/theme/typeScale";
 import { usePalette } from "@/theme/usePalette";
 
 interface PassageProps {

@@ -1,9 +1,10 @@
 import type { BadgeProgress } from "@statue-hunt/core/badges/progress";
 import type { Badge } from "@statue-hunt/core/catalogue/types";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { formatDay } from "@/components/finds/formatDay";
 import { Card } from "@/components/ui/Card";
 import { Copy } from "@/components/ui/Copy";
+import { Frame } from "@/components/ui/elements";
 import { Meter } from "@/components/ui/Meter";
 import { space } from "@/theme/measures";
 import { usePalette } from "@/theme/usePalette";
@@ -27,14 +28,14 @@ export function BadgeTile({ badge, earnedAt, progress }: BadgeTileProps) {
       style={[styles.tile, !!earnedAt && lit]}
     >
       <Medal icon={badge.icon} earned={!!earnedAt} />
-      <View style={styles.words}>
+      <Frame style={styles.words}>
         <Copy kind="strong" style={styles.centred}>
           {badge.title}
         </Copy>
         <Copy kind="caption" colour={earnedAt ? "inkSoft" : "inkQuiet"} style={styles.centred}>
           {badge.description}
         </Copy>
-      </View>
+      </Frame>
       {!earnedAt && <Meter share={progress.have / progress.need} label={badge.title} />}
       <Copy kind="caption" colour={earnedAt ? "bronzeInk" : "inkSoft"} style={styles.centred}>
         {standing}

@@ -1,37 +1,49 @@
 import { badgeProgress } from "@statue-hunt/core/badges/progress";
-import { StyleSheet, View } from "react-native";
+import { useDeferredValue, useMemo } from "react";
+import { StyleSheet } from "react-native";
 import { badges } from "@/catalogue/badges";
 import { walkOutlines } from "@/catalogue/outlines";
 import { statues } from "@/catalogue/statues";
 import { Tally } from "@/components/finds/Tally";
 import { Screen } from "@/components/shell/Screen";
+import { AfterPaint } from "@/components/ui/AfterPaint";
+import { Frame } from "@/components/ui/elements";
 import { Page } from "@/components/ui/Page";
+import { useFindsBehind } from "@/hooks/useFindsBehind";
 import { TILE_GAP, useTileGrid } from "@/hooks/useTileGrid";
 import { useRecords } from "@/stores/records";
 import { BadgeTile } from "./BadgeTile";
 
+const ROWS_DRAWN_FIRST = 3;
+
 export function BadgesScreen() {
-  const finds = useRecords((records) => records.finds);
-  const walks = useRecords((records) => records.walks);
-  const earned = useRecords((records) => records.badges);
+  const finds = useFindsBehind();
+  const walks = useDeferredValue(useRecords((records) => records.walks));
+  const earned = useDeferredValue(useRecords((records) => records.badges));
   const { columns } = useTileGrid();
   const earnedCount = badges.filter(({ id }) => earned[id]).length;
+  const tiles = useMemo(
+    () =>
+      badges.map((badge) => (
+        <Frame key={badge.id} style={[styles.cell, { width: `${100 / columns}%` }]}>
+          <BadgeTile
+            badge={badge}
+            earnedAt={earned[badge.id]?.earnedAt}
+            progress={badgeProgress(badge, { finds, walks, statues, outlines: walkOutlines })}
+          />
+        </Frame>
+      )),
+    [columns, earned, finds, walks],
+  );
   return (
     <Screen title="Badges">
       {/* With no control inside, the page itself must take the keyboard's focus to scroll. */}
       <Page tabIndex={0}>
         <Tally have={earnedCount} of={badges.length} what="badges earned" />
-        <View role="list" style={styles.grid}>
-          {badges.map((badge) => (
-            <View key={badge.id} style={[styles.cell, { width: `${100 / columns}%` }]}>
-              <BadgeTile
-                badge={badge}
-                earnedAt={earned[badge.id]?.earnedAt}
-                progress={badgeProgress(badge, { finds, walks, statues, outlines: walkOutlines })}
-              />
-            </View>
-          ))}
-        </View>
+        <Frame role="list" style={styles.grid}>
+          {tiles.slice(0, columns * ROWS_DRAWN_FIRST)}
+          <AfterPaint>{tiles.slice(columns * ROWS_DRAWN_FIRST)}</AfterPaint>
+        </Frame>
       </Page>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import type { Badge } from "@statue-hunt/core/catalogue/types";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { Frame } from "@/components/ui/elements";
 import { Icon } from "@/components/ui/Icon";
 import { corner, space } from "@/theme/measures";
 import { usePalette } from "@/theme/usePalette";
@@ -8,16 +9,16 @@ import { usePalette } from "@/theme/usePalette";
 export function Medal({ icon, earned }: { icon: Badge["icon"]; earned: boolean }) {
   const palette = usePalette();
   return (
-    <View style={[styles.rim, { borderColor: earned ? palette.bronzeInk : palette.line }]}>
-      <View style={[styles.face, { backgroundColor: earned ? palette.bronzeInk : palette.well }]}>
+    <Frame style={[styles.rim, { borderColor: earned ? palette.bronzeInk : palette.line }]}>
+      <Frame style={[styles.face, { backgroundColor: earned ? palette.bronzeInk : palette.well }]}>
         <Icon name={icon} size={28} colour={earned ? "bronzeWash" : "outline"} />
-      </View>
+      </Frame>
       {!earned && (
-        <View style={[styles.padlock, { backgroundColor: palette.panel }]}>
+        <Frame style={[styles.padlock, { backgroundColor: palette.panel }]}>
           <Icon name="lock-closed" size={14} />
-        </View>
+        </Frame>
       )}
-    </View>
+    </Frame>
   );
 }
 

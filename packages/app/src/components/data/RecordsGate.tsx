@@ -1,10 +1,11 @@
-import { Fragment, type ReactNode, useEffect } from "react";
+import { Fragment, type ReactNode, useDeferredValue, useEffect } from "react";
 import { followOtherTabs, loadRecords, useLaunch } from "@/stores/launch";
 import { RecoveryScreen } from "./RecoveryScreen";
 
 /** Holds the app back until the records are read, so that nothing acts on an empty log. */
 export function RecordsGate({ children }: { children: ReactNode }) {
-  const { launch, restarts } = useLaunch();
+  // Deferred, the first render of the whole app is done in slices that never block input.
+  const { launch, restarts } = useDeferredValue(useLaunch());
   useEffect(() => {
     const stop = followOtherTabs();
     void loadRecords();

@@ -1,9 +1,10 @@
 import type { Harm } from "@statue-hunt/core/storage/launch";
 import { countOf } from "@statue-hunt/core/wording";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { statues } from "@/catalogue/statues";
 import { TopBar } from "@/components/shell/TopBar";
 import { Button } from "@/components/ui/Button";
+import { Frame } from "@/components/ui/elements";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Page } from "@/components/ui/Page";
 import { logbook } from "@/storage/logbook";
@@ -51,12 +52,12 @@ function Message({ launch }: { launch: Launch }) {
 
 export function RecoveryScreen({ launch }: { launch: Launch }) {
   return (
-    <View role="main" style={[styles.screen, { backgroundColor: usePalette().page }]}>
+    <Frame role="main" style={[styles.screen, { backgroundColor: usePalette().page }]}>
       <TopBar title="Your data" />
       <Page>
         <Message launch={launch} />
       </Page>
-    </View>
+    </Frame>
   );
 }
 

@@ -1,5 +1,4 @@
 import { countOf } from "@statue-hunt/core/wording";
-import { View } from "react-native";
 import { deleteData } from "@/backup/deleteData";
 import { exportData } from "@/backup/exportData";
 import { cancelJob, useJob } from "@/backup/job";
@@ -8,6 +7,7 @@ import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Card } from "@/components/ui/Card";
 import { Copy, Heading } from "@/components/ui/Copy";
+import { Frame } from "@/components/ui/elements";
 import { Meter } from "@/components/ui/Meter";
 import { Notice } from "@/components/ui/Notice";
 import { Grow, Row } from "@/components/ui/Row";
@@ -17,9 +17,9 @@ function JobStatus() {
   const { progress, outcome } = useJob();
   if (outcome)
     return (
-      <View role="status">
+      <Frame role="status">
         <Notice {...outcome} />
-      </View>
+      </Frame>
     );
   if (!progress) return null;
   const { verb, done, total } = progress;

@@ -2,14 +2,16 @@ import type { RegionType } from "@statue-hunt/core/catalogue/kinds";
 import { type Filtered, toggled } from "@statue-hunt/core/filters/applyFilters";
 import { groupDistricts } from "@statue-hunt/core/filters/districtGroups";
 import { countOf } from "@statue-hunt/core/wording";
-import { useMemo } from "react";
-import { View } from "react-native";
+import { useCallback, useMemo } from "react";
 import { districts, statues } from "@/catalogue/statues";
+import { AfterPaint } from "@/components/ui/AfterPaint";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
+import { Frame } from "@/components/ui/elements";
 import { ModalSheet } from "@/components/ui/ModalSheet";
 import { useRecords } from "@/stores/records";
 import { DistrictRow, GroupRow } from "./DistrictRow";
+import { currentFilters } from "./useFilters";
 
 const GROUP_NAMES: Record<RegionType, string> = {
   CAPITAL: "Budapest districts",
@@ -27,6 +29,32 @@ interface DistrictPickerProps {
 export function DistrictPicker({ filtered, chosen, onChange, onClose }: DistrictPickerProps) {
   const finds = useRecords((records) => records.finds);
   const groups = useMemo(() => groupDistricts(districts, statues, finds), [finds]);
+  const toggle = useCallback(
+    (...ids: string[]) => onChange(toggled(currentFilters().filterDistricts, ids)),
+    [onChange],
+  );
+  const [capital, ...beyond] = groups.map(({ regionType, rows }) => {
+    const ids = rows.map((row) => row.district.id);
+    const chosenHere = ids.filter((id) => chosen.includes(id)).length;
+    return (
+      <Frame key={regionType}>
+        <GroupRow
+          name={GROUP_NAMES[regionType]}
+          checked={chosenHere === ids.length || (chosenHere > 0 && "mixed")}
+          onPress={() => toggle(...ids)}
+        />
+        {rows.map((row) => (
+          <DistrictRow
+            key={row.district.id}
+            progress={row}
+            matches={filtered.counts.byDistrict.get(row.district.id) ?? 0}
+            checked={chosen.includes(row.district.id)}
+            onToggle={toggle}
+          />
+        ))}
+      </Frame>
+    );
+  });
   const footer = (
     <ButtonRow>
       <Button title="Any district" disabled={chosen.length === 0} onPress={() => onChange([])} />
@@ -39,28 +67,8 @@ export function DistrictPicker({ filtered, chosen, onChange, onClose }: District
   );
   return (
     <ModalSheet title="Districts" footer={footer} onClose={onClose}>
-      {groups.map(({ regionType, rows }) => {
-        const ids = rows.map((row) => row.district.id);
-        const chosenHere = ids.filter((id) => chosen.includes(id)).length;
-        return (
-          <View key={regionType}>
-            <GroupRow
-              name={GROUP_NAMES[regionType]}
-              checked={chosenHere === ids.length || (chosenHere > 0 && "mixed")}
-              onPress={() => onChange(toggled(chosen, ids))}
-            />
-            {rows.map((row) => (
-              <DistrictRow
-                key={row.district.id}
-                progress={row}
-                matches={filtered.counts.byDistrict.get(row.district.id) ?? 0}
-                checked={chosen.includes(row.district.id)}
-                onPress={() => onChange(toggled(chosen, [row.district.id]))}
-              />
-            ))}
-          </View>
-        );
-      })}
+      {capital}
+      <AfterPaint>{beyond}</AfterPaint>
     </ModalSheet>
   );
 }

@@ -1,6 +1,6 @@
 import type { DistrictProgress } from "@statue-hunt/core/filters/districtGroups";
 import { countOf } from "@statue-hunt/core/wording";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Copy } from "@/components/ui/Copy";
 import { Icon } from "@/components/ui/Icon";
@@ -50,20 +50,27 @@ export function GroupRow({ name, ...choice }: Choice & { name: string }) {
   );
 }
 
-interface DistrictRowProps extends Choice {
+interface DistrictRowProps {
   progress: DistrictProgress;
   /** How many of its statues pass the other filters. */
   matches: number;
+  checked: boolean;
+  onToggle(districtId: string): void;
 }
 
-export function DistrictRow({
+export const DistrictRow = memo(function DistrictRow({
   progress: { district, found, inPlace },
   matches,
-  ...choice
+  checked,
+  onToggle,
 }: DistrictRowProps) {
   const progress = inPlace > 0 ? `${found}/${inPlace} found` : "None left in place";
   return (
-    <CheckRow {...choice} label={`${district.name}, ${countOf(matches, "statue")}, ${progress}`}>
+    <CheckRow
+      checked={checked}
+      onPress={() => onToggle(district.id)}
+      label={`${district.name}, ${countOf(matches, "statue")}, ${progress}`}
+    >
       <Grow>
         <Copy kind="strong" colour={matches > 0 ? "ink" : "inkQuiet"}>
           {district.name}
@@ -75,7 +82,7 @@ export function DistrictRow({
       <Copy colour="inkSoft">{matches}</Copy>
     </CheckRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -1,12 +1,11 @@
-import { CATEGORIES, CATEGORY_NAMES } from "@statue-hunt/core/catalogue/kinds";
+import { CATEGORIES } from "@statue-hunt/core/catalogue/kinds";
 import {
   type Filtered,
   isFiltering,
   NO_FILTERS,
-  toggled,
+  type Filters,
 } from "@statue-hunt/core/filters/applyFilters";
 import { countOf } from "@statue-hunt/core/wording";
-import { CATEGORY_LOOK } from "@statue-hunt/map/categoryLook";
 import { useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { districtById, statues } from "@/catalogue/statues";
@@ -14,16 +13,11 @@ import { Chip } from "@/components/ui/Chip";
 import { Copy } from "@/components/ui/Copy";
 import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
-import { Segmented } from "@/components/ui/Segmented";
 import { space } from "@/theme/measures";
+import { CategoryChip } from "./CategoryChip";
 import { DistrictPicker } from "./DistrictPicker";
-import { changeFilters, useFilters } from "./useFilters";
-
-const FOUND_OPTIONS = [
-  { value: "ALL", text: "All" },
-  { value: "FOUND", text: "Found" },
-  { value: "NOT_FOUND", text: "Not found" },
-] as const;
+import { FoundToggle } from "./FoundToggle";
+import { changeFilters } from "./useFilters";
 
 function districtSummary([first, ...more]: string[]): string | undefined {
   if (more.length > 0) return countOf(more.length + 1, "district");
@@ -31,12 +25,12 @@ function districtSummary([first, ...more]: string[]): string | undefined {
 }
 
 interface FilterBarProps {
+  filters: Filters;
   filtered: Filtered;
   onChooseDistricts(ids: string[]): void;
 }
 
-export function FilterBar({ filtered, onChooseDistricts }: FilterBarProps) {
-  const filters = useFilters();
+export function FilterBar({ filters, filtered, onChooseDistricts }: FilterBarProps) {
   const [picking, setPicking] = useState(false);
   const districts = districtSummary(filters.filterDistricts);
   return (
@@ -54,33 +48,17 @@ export function FilterBar({ filtered, onChooseDistricts }: FilterBarProps) {
           trailingIcon="chevron-down"
           onPress={() => setPicking(true)}
         />
-        {CATEGORIES.map((category) => {
-          const count = filtered.counts.byCategory.get(category) ?? 0;
-          const chosen = filters.filterCategories.includes(category);
-          return (
-            <Chip
-              key={category}
-              role="checkbox"
-              aria-checked={chosen}
-              label={`${CATEGORY_NAMES[category]}, ${countOf(count, "statue")}`}
-              text={CATEGORY_NAMES[category]}
-              count={count}
-              chosen={chosen}
-              badge={CATEGORY_LOOK[category]}
-              onPress={() =>
-                changeFilters({ filterCategories: toggled(filters.filterCategories, [category]) })
-              }
-            />
-          );
-        })}
+        {CATEGORIES.map((category) => (
+          <CategoryChip
+            key={category}
+            category={category}
+            count={filtered.counts.byCategory.get(category) ?? 0}
+            chosen={filters.filterCategories.includes(category)}
+          />
+        ))}
       </ScrollView>
       <Row wrap gap="xs" style={styles.summary}>
-        <Segmented
-          label="Show"
-          options={FOUND_OPTIONS}
-          value={filters.filterFound}
-          onChange={(filterFound) => changeFilters({ filterFound })}
-        />
+        <FoundToggle value={filters.filterFound} />
         <Row gap="hair">
           <Copy kind="caption" colour="inkSoft" aria-live="polite">
             {`${filtered.shown.length} of ${statues.length} shown`}

@@ -3,10 +3,13 @@ import { createSearch } from "@statue-hunt/core/search/searchIndex";
 import { useMemo } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { districtById, statues } from "@/catalogue/statues";
+import { useFindsBehind } from "@/hooks/useFindsBehind";
 import { clearPick, useMapTab } from "@/stores/mapTab";
 import { updateSettings, useRecords } from "@/stores/records";
 
-const search = createSearch(statues, districtById);
+const { search, prepare } = createSearch(statues, districtById);
+
+export { prepare as prepareSearch };
 
 /** A district that has left the catalogue is dropped, since the picker could not undo it. */
 const withKnownDistricts = (filters: Filters): Filters => ({
@@ -25,16 +28,15 @@ export function useFilters(): Filters {
   return useMemo(() => withKnownDistricts(stored), [stored]);
 }
 
-export function useFiltered(): Filtered {
+export function useFiltered(filters: Filters): Filtered {
   const query = useMapTab((tab) => tab.query);
-  const finds = useRecords((records) => records.finds);
-  const filters = useFilters();
+  const finds = useFindsBehind();
   const matches = useMemo(() => search(query), [query]);
   return useMemo(() => applyFilters(matches, filters, finds), [matches, filters, finds]);
 }
 
 /** What would show after a change to the filters. */
-export function shownWith(change: Partial<Filters>) {
+export function shownWith(change: Partial<Filters> = {}) {
   const { settings, finds } = useRecords.getState();
   return applyFilters(
     search(useMapTab.getState().query),
@@ -42,6 +44,8 @@ export function shownWith(change: Partial<Filters>) {
     finds,
   ).shown;
 }
+
+export const currentFilters = (): Filters => withKnownDistricts(useRecords.getState().settings);
 
 export function changeFilters(change: Partial<Filters>): void {
   clearPick();

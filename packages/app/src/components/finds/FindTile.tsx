@@ -2,12 +2,13 @@ import { isInPlace } from "@statue-hunt/core/catalogue/statue";
 import type { Find } from "@statue-hunt/core/records/schema";
 import { countOf } from "@statue-hunt/core/wording";
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { statueById } from "@/catalogue/statues";
 import { GONE_LABEL } from "@/components/map/toPin";
 import { GonePill } from "@/components/statue/GonePill";
 import { StatuePicture } from "@/components/statue/StatuePicture";
 import { Copy } from "@/components/ui/Copy";
+import { Frame } from "@/components/ui/elements";
 import { Figure } from "@/components/ui/Figure";
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
@@ -37,11 +38,11 @@ export const FindTile = memo(function FindTile({ find, width, onOpen }: FindTile
       onPress={() => onOpen(find)}
       style={[styles.tile, { width }]}
     >
-      <View style={[styles.picture, { backgroundColor }]}>
+      <Frame style={[styles.picture, { backgroundColor }]}>
         {cover && <PhotoImage photo={cover} />}
         {!cover && statue && <StatuePicture statue={statue} size={width} />}
         {!cover && !statue && <Icon name="archive-outline" size={44} />}
-      </View>
+      </Frame>
       <Copy kind="strong" numberOfLines={2}>
         {title}
       </Copy>

@@ -1,6 +1,6 @@
 import { newestFirst } from "@statue-hunt/core/records/findOrder";
 import type { Find, FindsByStatue } from "@statue-hunt/core/records/schema";
-import { useCallback, useMemo, useState } from "react";
+import { memo, useCallback, useMemo, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { statueById } from "@/catalogue/statues";
 import { openStatue } from "@/components/statue/openStatue";
@@ -34,7 +34,7 @@ function linesOf(finds: FindsByStatue, columns: number): Line[] {
 }
 
 /** Only the rows near the screen are mounted, each tile with one photo. */
-export function FindsGrid({ finds }: { finds: FindsByStatue }) {
+export const FindsGrid = memo(function FindsGrid({ finds }: { finds: FindsByStatue }) {
   const { columns, tileWidth } = useTileGrid();
   const lines = useMemo(() => linesOf(finds, columns), [finds, columns]);
   const [readingId, setReadingId] = useState<string | null>(null);
@@ -72,7 +72,7 @@ export function FindsGrid({ finds }: { finds: FindsByStatue }) {
       {reading && <ArchivedFindSheet find={reading} onClose={() => setReadingId(null)} />}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The list measures its rows without any gap between them, so each brings its own.

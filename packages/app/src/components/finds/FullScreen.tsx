@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { Modal, StyleSheet, View } from "react-native";
+import { Modal, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TopBar } from "@/components/shell/TopBar";
+import { Frame } from "@/components/ui/elements";
 import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
 import { space } from "@/theme/measures";
@@ -30,7 +31,7 @@ export function FullScreen({ title, children, controls, onClose }: FullScreenPro
         title={title}
         trailing={<IconButton icon="close" label="Close" onPress={onClose} />}
       />
-      <View style={styles.picture}>{children}</View>
+      <Frame style={styles.picture}>{children}</Frame>
       {controls && (
         <Row gap="xxl" style={[styles.controls, { backgroundColor, paddingBottom }]}>
           {controls}

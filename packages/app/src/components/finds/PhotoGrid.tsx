@@ -1,6 +1,7 @@
 import type { Photo } from "@statue-hunt/core/records/schema";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { Frame } from "@/components/ui/elements";
 import { Icon } from "@/components/ui/Icon";
 import { Tappable } from "@/components/ui/Tappable";
 import { corner, lift, space } from "@/theme/measures";
@@ -20,9 +21,9 @@ export function PhotoGrid({ photos, onRemove }: PhotoGridProps) {
   const [viewed, setViewed] = useState<number | null>(null);
   if (photos.length === 0) return null;
   return (
-    <View style={styles.grid}>
+    <Frame style={styles.grid}>
       {photos.map((photo, index) => (
-        <View key={photo.id} style={styles.cell}>
+        <Frame key={photo.id} style={styles.cell}>
           <Tappable
             label={`View photo ${index + 1}`}
             onPress={() => setViewed(index)}
@@ -36,17 +37,17 @@ export function PhotoGrid({ photos, onRemove }: PhotoGridProps) {
               onPress={() => onRemove(photo)}
               style={styles.remove}
             >
-              <View style={[styles.disc, { backgroundColor: palette.panel }]}>
+              <Frame style={[styles.disc, { backgroundColor: palette.panel }]}>
                 <Icon name="close" colour="ink" />
-              </View>
+              </Frame>
             </Tappable>
           )}
-        </View>
+        </Frame>
       ))}
       {viewed !== null && (
         <PhotoViewer photos={photos} startAt={viewed} onClose={() => setViewed(null)} />
       )}
-    </View>
+    </Frame>
   );
 }
 

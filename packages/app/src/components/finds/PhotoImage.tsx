@@ -1,19 +1,12 @@
 import type { Photo } from "@statue-hunt/core/records/schema";
-import { Image, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
+import { Picture } from "@/components/ui/elements";
 import { usePhotoUri } from "@/hooks/usePhotoUri";
 
 /** Fills its parent, which carries the label. */
 export function PhotoImage({ photo, fit = "cover" }: { photo: Photo; fit?: "cover" | "contain" }) {
   const uri = usePhotoUri(photo);
-  if (!uri) return null;
-  return (
-    <Image
-      aria-hidden
-      source={{ uri }}
-      resizeMode={fit}
-      // Android would otherwise decode all 2,048 pixels for a thumbnail.
-      resizeMethod="resize"
-      style={StyleSheet.absoluteFill}
-    />
-  );
+  return uri && <Picture source={{ uri }} fit={fit} style={styles.fill} />;
 }
+
+const styles = StyleSheet.create({ fill: { position: "absolute", width: "100%", height: "100%" } });

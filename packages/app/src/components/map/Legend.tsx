@@ -4,8 +4,9 @@ import { MarkerArt } from "@statue-hunt/map/look/MarkerArt";
 import { pinMarker } from "@statue-hunt/map/scene/markers";
 import type { Pin } from "@statue-hunt/map/types";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Copy } from "@/components/ui/Copy";
+import { Frame } from "@/components/ui/elements";
 import { Icon } from "@/components/ui/Icon";
 import { ModalSheet } from "@/components/ui/ModalSheet";
 import { Grow, Row } from "@/components/ui/Row";
@@ -29,7 +30,7 @@ const sample = (look: Partial<Pin>) => <MarkerArt marker={pinMarker({ ...PLAIN_P
 function Key({ sign, name, meaning }: { sign: ReactNode; name: string; meaning?: string }) {
   return (
     <Row gap="md">
-      <View style={styles.sign}>{sign}</View>
+      <Frame style={styles.sign}>{sign}</Frame>
       <Grow>
         <Copy kind="strong">{name}</Copy>
         {meaning && (

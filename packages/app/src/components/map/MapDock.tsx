@@ -1,10 +1,12 @@
 import { nearestNotFound } from "@statue-hunt/core/filters/nearest";
 import type { Point } from "@statue-hunt/core/geo/types";
-import { StyleSheet, View } from "react-native";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
 import { shownWith } from "@/components/filters/useFilters";
 import { OfflineMapOffer } from "@/components/offline/OfflineMapOffer";
 import { PositionNotice } from "@/components/position/PositionNotice";
 import { Button } from "@/components/ui/Button";
+import { Frame } from "@/components/ui/elements";
 import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
 import { ActiveWalkBar } from "@/components/walks/ActiveWalkBar";
@@ -36,10 +38,10 @@ function OfferForArea() {
 }
 
 /** What sits at the foot of the map while no statue is picked. */
-export function MapDock({ moves }: { moves: CameraMoves }) {
+export const MapDock = memo(function MapDock({ moves }: { moves: CameraMoves }) {
   const { withFix, waiting, stopWaiting } = useWithFix();
   return (
-    <View style={styles.dock}>
+    <Frame style={styles.dock}>
       {waiting && <PositionNotice />}
       <Row style={styles.buttons}>
         <Button
@@ -67,9 +69,9 @@ export function MapDock({ moves }: { moves: CameraMoves }) {
       </Row>
       <OfferForArea />
       <ActiveWalkBar />
-    </View>
+    </Frame>
   );
-}
+});
 
 const styles = StyleSheet.create({
   dock: {

@@ -1,10 +1,11 @@
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import type { Camera, MapHandle } from "@statue-hunt/map/types";
-import { type Ref, useMemo, useState } from "react";
+import { memo, type Ref, useMemo, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { statueById } from "@/catalogue/statues";
+import { Frame } from "@/components/ui/elements";
+import { useFindsBehind } from "@/hooks/useFindsBehind";
 import { clearPick, pickStatues, useMapTab } from "@/stores/mapTab";
-import { useRecords } from "@/stores/records";
 import { size } from "@/theme/measures";
 import { MapControls } from "./MapControls";
 import { MapDock } from "./MapDock";
@@ -31,8 +32,8 @@ function pressBackground() {
 }
 
 /** The map with everything that floats over it. */
-export function MapPane({ ref, start, moves, shown }: MapPaneProps) {
-  const finds = useRecords((records) => records.finds);
+export const MapPane = memo(function MapPane({ ref, start, moves, shown }: MapPaneProps) {
+  const finds = useFindsBehind();
   const pickedIds = useMapTab((tab) => tab.pickedIds);
   const [dockHeight, setDockHeight] = useState(0);
   const insets = useMemo(
@@ -50,7 +51,7 @@ export function MapPane({ ref, start, moves, shown }: MapPaneProps) {
   );
 
   return (
-    <View style={styles.pane}>
+    <Frame style={styles.pane}>
       <StatueMap
         ref={ref}
         label="Map of the statues"
@@ -63,17 +64,17 @@ export function MapPane({ ref, start, moves, shown }: MapPaneProps) {
         onCameraRest={moves.onRest}
       />
       <MapControls moves={moves} />
-      <View style={styles.bottom}>
+      <Frame style={styles.bottom}>
         <View
           style={styles.dock}
           onLayout={(event) => setDockHeight(event.nativeEvent.layout.height)}
         >
           {picked.length > 0 ? <PickSheet picked={picked} /> : <MapDock moves={moves} />}
         </View>
-      </View>
-    </View>
+      </Frame>
+    </Frame>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pane: { flex: 1, overflow: "hidden" },

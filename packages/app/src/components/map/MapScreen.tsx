@@ -1,11 +1,13 @@
-import { StyleSheet, View } from "react-native";
+import { useCallback } from "react";
+import { StyleSheet } from "react-native";
 import { FilterBar } from "@/components/filters/FilterBar";
-import { changeFilters, shownWith, useFiltered } from "@/components/filters/useFilters";
+import { changeFilters, shownWith, useFiltered, useFilters } from "@/components/filters/useFilters";
+import { PositionWatch } from "@/components/position/PositionWatch";
 import { Screen } from "@/components/shell/Screen";
 import { Covered } from "@/components/ui/Covered";
+import { Frame } from "@/components/ui/elements";
 import { screens } from "@/screens";
 import { useMapTab } from "@/stores/mapTab";
-import { useWatchPosition } from "@/stores/position";
 import { usePalette } from "@/theme/usePalette";
 import { MapPane } from "./MapPane";
 import { SearchRow } from "./SearchRow";
@@ -14,36 +16,43 @@ import { useMapCamera } from "./useMapCamera";
 
 const StatueList = screens.screen("StatueList");
 
-function PositionWatch() {
-  useWatchPosition();
-  return null;
-}
-
-export function MapScreen() {
+function Finder() {
   const palette = usePalette();
-  const filtered = useFiltered();
+  const filters = useFilters();
+  const filtered = useFiltered(filters);
   const listing = useMapTab((tab) => tab.view === "list");
   const { map, start, moves } = useMapCamera();
 
-  function chooseDistricts(filterDistricts: string[]) {
-    changeFilters({ filterDistricts });
-    if (filterDistricts.length > 0) moves.reveal(shownWith({ filterDistricts }));
-  }
+  const chooseDistricts = useCallback(
+    (filterDistricts: string[]) => {
+      changeFilters({ filterDistricts });
+      if (filterDistricts.length > 0) moves.reveal(shownWith());
+    },
+    [moves],
+  );
 
   return (
-    <Screen title="Map">
-      <PositionWatch />
-      <View style={[styles.finder, { backgroundColor: palette.panel, borderColor: palette.line }]}>
-        <SearchRow best={filtered.shown[0]} />
-        <FilterBar filtered={filtered} onChooseDistricts={chooseDistricts} />
-      </View>
-      <View style={styles.body}>
+    <>
+      <Frame style={[styles.finder, { backgroundColor: palette.panel, borderColor: palette.line }]}>
+        <SearchRow />
+        <FilterBar filters={filters} filtered={filtered} onChooseDistricts={chooseDistricts} />
+      </Frame>
+      <Frame style={styles.body}>
         <Covered covered={listing}>
           <MapPane ref={map} start={start} moves={moves} shown={filtered.shown} />
           <Suggestions shown={filtered.shown} />
         </Covered>
-        {listing && <StatueList />}
-      </View>
+        {listing && <StatueList shown={filtered.shown} />}
+      </Frame>
+    </>
+  );
+}
+
+export function MapScreen() {
+  return (
+    <Screen title="Map">
+      <PositionWatch />
+      <Finder />
     </Screen>
   );
 }

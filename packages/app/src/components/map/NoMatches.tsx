@@ -1,9 +1,10 @@
 import { NO_FILTERS } from "@statue-hunt/core/filters/applyFilters";
 import { countOf } from "@statue-hunt/core/wording";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { changeFilters, shownWith } from "@/components/filters/useFilters";
 import { Button } from "@/components/ui/Button";
 import { Copy } from "@/components/ui/Copy";
+import { Frame } from "@/components/ui/elements";
 import { setQuery, useMapTab } from "@/stores/mapTab";
 import { space } from "@/theme/measures";
 
@@ -12,7 +13,7 @@ export function NoMatches() {
   const query = useMapTab((tab) => tab.query).trim();
   const hidden = shownWith(NO_FILTERS).length;
   return (
-    <View style={styles.frame}>
+    <Frame style={styles.frame}>
       {hidden > 0 ? (
         <>
           <Copy kind="strong">
@@ -29,7 +30,7 @@ export function NoMatches() {
           <Button title="Start again" onPress={() => setQuery("")} />
         </>
       )}
-    </View>
+    </Frame>
   );
 }
 

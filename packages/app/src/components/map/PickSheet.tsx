@@ -1,10 +1,11 @@
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import { useFocusEffect } from "expo-router";
-import { BackHandler, Platform, ScrollView, StyleSheet, View } from "react-native";
+import { BackHandler, Platform, ScrollView, StyleSheet } from "react-native";
 import { openStatue } from "@/components/statue/openStatue";
 import { StatueRow } from "@/components/statue/StatueRow";
 import { Heading } from "@/components/ui/Copy";
 import { DragSheet } from "@/components/ui/DragSheet";
+import { Frame } from "@/components/ui/elements";
 import { IconButton } from "@/components/ui/IconButton";
 import { Grow, Row } from "@/components/ui/Row";
 import { clearPick, pickStatues } from "@/stores/mapTab";
@@ -44,11 +45,11 @@ export function PickSheet({ picked }: { picked: Statue[] }) {
         {only ? (
           <PreviewBody statue={only} />
         ) : (
-          <View>
+          <Frame>
             {picked.map((statue) => (
               <StatueRow key={statue.id} statue={statue} onPress={pickOne} />
             ))}
-          </View>
+          </Frame>
         )}
       </ScrollView>
     </DragSheet>

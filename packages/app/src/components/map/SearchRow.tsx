@@ -1,13 +1,19 @@
-import type { Statue } from "@statue-hunt/core/catalogue/types";
 import { MAX_QUERY_CHARACTERS } from "@statue-hunt/core/search/searchIndex";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
+import { prepareSearch, shownWith } from "@/components/filters/useFilters";
 import { IconButton } from "@/components/ui/IconButton";
 import { Grow, Row } from "@/components/ui/Row";
 import { SearchField } from "@/components/ui/SearchField";
 import { setQuery, showOnMap, useMapTab } from "@/stores/mapTab";
 import { space } from "@/theme/measures";
 
-export function SearchRow({ best }: { best: Statue | undefined }) {
+function showBestMatch() {
+  const [best] = shownWith();
+  if (best) showOnMap(best.id);
+}
+
+export const SearchRow = memo(function SearchRow() {
   const query = useMapTab((tab) => tab.query);
   const listing = useMapTab((tab) => tab.view === "list");
   return (
@@ -19,7 +25,8 @@ export function SearchRow({ best }: { best: Statue | undefined }) {
           value={query}
           maxLength={MAX_QUERY_CHARACTERS}
           onChangeText={setQuery}
-          onSubmitEditing={() => best && query.trim() && !listing && showOnMap(best.id)}
+          onFocus={prepareSearch}
+          onSubmitEditing={() => query.trim() && !listing && showBestMatch()}
         />
       </Grow>
       <IconButton
@@ -29,7 +36,7 @@ export function SearchRow({ best }: { best: Statue | undefined }) {
       />
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

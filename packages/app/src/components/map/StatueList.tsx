@@ -2,7 +2,6 @@ import type { Statue } from "@statue-hunt/core/catalogue/types";
 import { nearestFirst } from "@statue-hunt/core/filters/nearest";
 import { useMemo } from "react";
 import { FlatList, StyleSheet } from "react-native";
-import { useFiltered } from "@/components/filters/useFilters";
 import { openStatue } from "@/components/statue/openStatue";
 import { StatueRow } from "@/components/statue/StatueRow";
 import { Copy } from "@/components/ui/Copy";
@@ -13,8 +12,7 @@ import { usePalette } from "@/theme/usePalette";
 import { NoMatches } from "./NoMatches";
 
 /** The same statues as the map shows, nearest first when the user's position is known. */
-export function StatueList() {
-  const { shown } = useFiltered();
+export function StatueList({ shown }: { shown: readonly Statue[] }) {
   const palette = usePalette();
   const fix = usePosition((position) => position.fix);
   const rows: { statue: Statue; metres?: number }[] = useMemo(

@@ -2,8 +2,9 @@ import type { Point } from "@statue-hunt/core/geo/types";
 import type { MapViewProps } from "@statue-hunt/map/types";
 import { MapView } from "@statue-hunt/map/view";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { river } from "@/catalogue/regions";
+import { Frame } from "@/components/ui/elements";
 import { Pill } from "@/components/ui/Pill";
 import { useTileSource, useTilesReachable } from "@/stores/packs";
 import { fixSource } from "@/stores/position";
@@ -20,7 +21,7 @@ export function StatueMap({ onCameraRest, ...props }: StatueMapProps) {
   const [centre, setCentre] = useState<Point | null>(null);
   const [onGrid, setOnGrid] = useState(false);
   return (
-    <View style={styles.frame}>
+    <Frame style={styles.frame}>
       <MapView
         {...props}
         dark={useIsDark()}
@@ -35,14 +36,14 @@ export function StatueMap({ onCameraRest, ...props }: StatueMapProps) {
         }}
       />
       {onGrid && (
-        <View
+        <Frame
           aria-live="polite"
           style={[styles.banner, { top: (props.insets?.top ?? 0) + space.sm }]}
         >
           <Pill tone="caution" icon="grid-outline" text="Map tiles unavailable offline" />
-        </View>
+        </Frame>
       )}
-    </View>
+    </Frame>
   );
 }
 

@@ -1,9 +1,10 @@
+import { memo } from "react";
 import { Figure } from "@/components/ui/Figure";
 import { useConnection } from "@/stores/connection";
 
-export function ConnectionStatus() {
+export const ConnectionStatus = memo(function ConnectionStatus() {
   const online = useConnection((connection) => connection.online);
   return (
     <Figure icon={online ? "wifi" : "cloud-offline-outline"} text={online ? "Online" : "Offline"} />
   );
-}
+});

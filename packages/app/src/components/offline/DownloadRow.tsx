@@ -1,9 +1,10 @@
 import type { Region } from "@statue-hunt/core/catalogue/types";
 import { percentOf, type Phase } from "@statue-hunt/map/packs/downloadState";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Copy } from "@/components/ui/Copy";
+import { Frame } from "@/components/ui/elements";
 import { Meter } from "@/components/ui/Meter";
 import { Grow, Row } from "@/components/ui/Row";
 import { tileService } from "@/services/tileSource";
@@ -41,7 +42,7 @@ export function DownloadRow({ region, title, summary, trailing }: DownloadRowPro
   const unavailable = !canDownload && download.phase === "absent";
 
   return (
-    <View style={styles.frame}>
+    <Frame style={styles.frame}>
       <Row wrap gap="xs">
         <Grow style={styles.text}>
           <Copy kind="strong">{title}</Copy>
@@ -69,7 +70,7 @@ export function DownloadRow({ region, title, summary, trailing }: DownloadRowPro
       {meter && (running || download.pack.share > 0) && (
         <Meter share={percentOf(download) / 100} label={`${region.name} map`} />
       )}
-    </View>
+    </Frame>
   );
 }
 

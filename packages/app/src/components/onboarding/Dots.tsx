@@ -1,4 +1,5 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { Frame } from "@/components/ui/elements";
 import { Row } from "@/components/ui/Row";
 import { corner, space } from "@/theme/measures";
 import { usePalette } from "@/theme/usePalette";
@@ -8,7 +9,7 @@ export function Dots({ count, current }: { count: number; current: number }) {
   return (
     <Row accessible role="img" aria-label={`Step ${current + 1} of ${count}`} style={styles.dots}>
       {Array.from({ length: count }, (_, index) => (
-        <View
+        <Frame
           key={index}
           style={[
             styles.dot,

@@ -11,12 +11,13 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/ui/Button";
 import { Copy } from "@/components/ui/Copy";
+import { Frame } from "@/components/ui/elements";
 import { IconButton } from "@/components/ui/IconButton";
 import { Page, pageStyles } from "@/components/ui/Page";
 import { Grow, Row } from "@/components/ui/Row";
 import { askForPosition } from "@/stores/position";
 import { updateSettings } from "@/stores/records";
-import { size, space, typeScale } from "@/theme/measures";
+import { size, space } from "@/theme/measures";
 import { usePalette } from "@/theme/usePalette";
 import { CARDS } from "./cards";
 import { Dots } from "./Dots";
@@ -68,18 +69,18 @@ export function Onboarding() {
         </Row>
         <Page tabIndex={0} contentContainerStyle={styles.scroll}>
           <View {...swipe.panHandlers} aria-live="polite" style={styles.card}>
-            <View style={styles.picture}>{card.picture}</View>
-            <View style={styles.words}>
-              <Copy role="heading" kind="title" style={styles.centred}>
+            <Frame style={styles.picture}>{card.picture}</Frame>
+            <Frame style={styles.words}>
+              <Copy role="heading" aria-level={1} kind="title" style={styles.centred}>
                 {card.title}
               </Copy>
-              <Copy colour="inkSoft" style={styles.text}>
+              <Copy kind="lead" colour="inkSoft" style={styles.centred}>
                 {card.text}
               </Copy>
-            </View>
+            </Frame>
           </View>
         </Page>
-        <View style={pageStyles.column}>
+        <Frame style={pageStyles.column}>
           {index === LAST && (
             <Copy kind="caption" colour="inkQuiet" style={styles.centred}>
               Next, we ask for your location, to show how far each statue is.
@@ -92,7 +93,7 @@ export function Onboarding() {
             onPress={index === LAST ? finishAndAsk : () => turn(1)}
             style={styles.onwards}
           />
-        </View>
+        </Frame>
       </View>
     </Modal>
   );
@@ -106,7 +107,6 @@ const styles = StyleSheet.create({
   picture: { flexGrow: 1, alignItems: "center", justifyContent: "flex-end" },
   // The same share for each card's words keeps its picture from jumping.
   words: { minHeight: "45%", gap: space.md },
-  text: { ...typeScale.field, lineHeight: 24, textAlign: "center" },
   centred: { textAlign: "center" },
   onwards: { minHeight: size.floating },
 });

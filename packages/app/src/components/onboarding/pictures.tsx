@@ -1,6 +1,7 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { statueById } from "@/catalogue/statues";
 import { StatuePicture } from "@/components/statue/StatuePicture";
+import { Frame } from "@/components/ui/elements";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { corner, lift, space } from "@/theme/measures";
@@ -21,9 +22,9 @@ export function EmblemFan() {
         const statue = statueById.get(id);
         return (
           statue && (
-            <View key={id} style={[styles.held, { borderColor, zIndex, transform: [{ rotate }] }]}>
+            <Frame key={id} style={[styles.held, { borderColor, zIndex, transform: [{ rotate }] }]}>
               <StatuePicture statue={statue} size={size} />
-            </View>
+            </Frame>
           )
         );
       })}
@@ -34,9 +35,9 @@ export function EmblemFan() {
 export function Roundel({ icon }: { icon: IconName }) {
   const backgroundColor = usePalette().accentWash;
   return (
-    <View style={[styles.roundel, { backgroundColor }]}>
+    <Frame style={[styles.roundel, { backgroundColor }]}>
       <Icon name={icon} size={64} colour="accentInk" />
-    </View>
+    </Frame>
   );
 }
 

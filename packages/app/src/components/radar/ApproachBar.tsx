@@ -3,9 +3,10 @@ import type { Statue } from "@statue-hunt/core/catalogue/types";
 import { pulseIntervalMs } from "@statue-hunt/core/radar/nearness";
 import { router } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/ui/Button";
+import { Frame } from "@/components/ui/elements";
 import { pageStyles } from "@/components/ui/Page";
 import { useInFront } from "@/hooks/useInFront";
 import { haptics } from "@/services/haptics";
@@ -40,8 +41,8 @@ export function ApproachBar({ statue }: { statue: Statue }) {
   const searching = isApproximate(statue) && metres !== null && metres <= statue.accuracyMetres;
   const action = found ? "Edit my find" : "Mark as found";
   return (
-    <View style={[styles.bar, { backgroundColor: palette.panel, borderColor: palette.line }]}>
-      <View role="status" style={[pageStyles.column, styles.content, { paddingBottom }]}>
+    <Frame style={[styles.bar, { backgroundColor: palette.panel, borderColor: palette.line }]}>
+      <Frame role="status" style={[pageStyles.column, styles.content, { paddingBottom }]}>
         {(here || searching) && (
           <SpotHint statue={statue} title={here ? undefined : "You're in the search area"} />
         )}
@@ -51,8 +52,8 @@ export function ApproachBar({ statue }: { statue: Statue }) {
           icon="checkmark-circle-outline"
           onPress={() => router.push(`/statue/${statue.id}/log`)}
         />
-      </View>
-    </View>
+      </Frame>
+    </Frame>
   );
 }
 

@@ -1,6 +1,6 @@
 import { memo } from "react";
-import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
+import { Frame } from "@/components/ui/elements";
 import { usePalette } from "@/theme/usePalette";
 import { Turning } from "./Turning";
 
@@ -12,7 +12,7 @@ interface ArrowProps {
 
 export function Arrow({ angle, direction, size }: ArrowProps) {
   return (
-    <View
+    <Frame
       accessible
       role="img"
       aria-label={`Arrow at ${angle}°, ${direction}`}
@@ -21,7 +21,7 @@ export function Arrow({ angle, direction, size }: ArrowProps) {
       <Turning degrees={angle}>
         <Dart />
       </Turning>
-    </View>
+    </Frame>
   );
 }
 

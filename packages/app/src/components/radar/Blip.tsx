@@ -1,7 +1,8 @@
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { StatuePicture } from "@/components/statue/StatuePicture";
+import { Frame } from "@/components/ui/elements";
 import { corner } from "@/theme/measures";
 import { usePalette } from "@/theme/usePalette";
 
@@ -11,9 +12,9 @@ const RING = 3;
 export const Blip = memo(function Blip({ statue, size }: { statue: Statue; size: number }) {
   const { ink } = usePalette();
   return (
-    <View aria-hidden style={[styles.token, { borderColor: ink }]}>
+    <Frame aria-hidden style={[styles.token, { borderColor: ink }]}>
       <StatuePicture statue={statue} size={size - 2 * RING} />
-    </View>
+    </Frame>
   );
 });
 

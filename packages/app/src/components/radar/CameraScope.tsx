@@ -3,6 +3,7 @@ import { signedAngle } from "@statue-hunt/core/geo/sphere";
 import { markerOffset } from "@statue-hunt/core/radar/aim";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { Frame } from "@/components/ui/elements";
 import { Row } from "@/components/ui/Row";
 import { useInFront } from "@/hooks/useInFront";
 import { camera } from "@/services/camera";
@@ -56,10 +57,10 @@ function Marker({ statue, angle, width }: { statue: Statue; angle: number; width
     aside === 0 ? "in the centre" : `${Math.abs(aside)}° ${aside < 0 ? "left" : "right"}`;
   return (
     <Eased motion="slide" to={(offset * width) / 2}>
-      <View accessible role="img" aria-label={`Marker ${place}`} style={styles.marker}>
+      <Frame accessible role="img" aria-label={`Marker ${place}`} style={styles.marker}>
         <Blip statue={statue} size={TOKEN} />
-        <View style={[styles.stem, { backgroundColor: palette.page, borderColor: palette.ink }]} />
-      </View>
+        <Frame style={[styles.stem, { backgroundColor: palette.page, borderColor: palette.ink }]} />
+      </Frame>
     </Eased>
   );
 }

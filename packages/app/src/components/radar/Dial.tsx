@@ -1,8 +1,9 @@
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import { ringsWithin } from "@statue-hunt/core/radar/nearness";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Copy } from "@/components/ui/Copy";
+import { Frame } from "@/components/ui/elements";
 import { corner, space } from "@/theme/measures";
 import { usePalette } from "@/theme/usePalette";
 import { Arrow } from "./Arrow";
@@ -23,18 +24,18 @@ export function Dial({ statue, aim, diameter }: DialProps) {
   const token = Math.round(diameter * 0.16);
   const north = -(aim?.heading ?? 0);
   return (
-    <View style={[styles.dial, { width: diameter, height: diameter }]}>
+    <Frame style={[styles.dial, { width: diameter, height: diameter }]}>
       <Turning degrees={north}>
         <DialFace litRings={aim ? ringsWithin(aim.metres) : 0} />
       </Turning>
       {aim?.arrow && (
         <>
           <OnRim degrees={north} size={token}>
-            <View aria-hidden style={[styles.north, { backgroundColor: palette.ink }]}>
-              <Copy kind="strong" colour="page" allowFontScaling={false}>
+            <Frame aria-hidden style={[styles.north, { backgroundColor: palette.ink }]}>
+              <Copy kind="strong" colour="page" maxFontSizeMultiplier={1}>
                 N
               </Copy>
-            </View>
+            </Frame>
           </OnRim>
           <OnRim degrees={aim.arrow.angle} size={token}>
             <Blip statue={statue} size={token} />
@@ -42,7 +43,7 @@ export function Dial({ statue, aim, diameter }: DialProps) {
           <Arrow {...aim.arrow} size={diameter * 0.66} />
         </>
       )}
-    </View>
+    </Frame>
   );
 }
 
@@ -58,11 +59,11 @@ function OnRim({
 }) {
   return (
     <Turning degrees={degrees}>
-      <View style={[styles.seat, { width: size, height: size }]}>
+      <Frame style={[styles.seat, { width: size, height: size }]}>
         <Turning degrees={-degrees}>
-          <View style={styles.centre}>{children}</View>
+          <Frame style={styles.centre}>{children}</Frame>
         </Turning>
-      </View>
+      </Frame>
     </Turning>
   );
 }

@@ -1,6 +1,7 @@
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { Frame } from "@/components/ui/elements";
 import { space } from "@/theme/measures";
 import { Dial } from "./Dial";
 import { Readout } from "./Readout";
@@ -13,19 +14,19 @@ export function DialScope({ statue }: { statue: Statue }) {
   const aim = useAim(statue, { upright: false });
   const [diameter, setDiameter] = useState(SMALLEST_DIAL);
   return (
-    <View style={styles.scope}>
+    <Frame style={styles.scope}>
       <View
         onLayout={({ nativeEvent: { layout } }) =>
           setDiameter(Math.max(SMALLEST_DIAL, Math.min(layout.width, layout.height)))
         }
         style={styles.room}
       >
-        <View style={styles.placed}>
+        <Frame style={styles.placed}>
           <Dial statue={statue} aim={aim} diameter={diameter} />
-        </View>
+        </Frame>
       </View>
       <Readout aim={aim} />
-    </View>
+    </Frame>
   );
 }
 

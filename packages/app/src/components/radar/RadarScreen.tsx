@@ -1,16 +1,18 @@
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import { useLocalSearchParams } from "expo-router";
 import { useEffect } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { statueById } from "@/catalogue/statues";
 import { PositionNotice } from "@/components/position/PositionNotice";
+import { PositionWatch } from "@/components/position/PositionWatch";
 import { NotFoundScreen } from "@/components/shell/NotFoundScreen";
 import { Screen } from "@/components/shell/Screen";
 import { Copy, Heading } from "@/components/ui/Copy";
+import { Frame } from "@/components/ui/elements";
 import { Page } from "@/components/ui/Page";
 import { useInFront } from "@/hooks/useInFront";
 import { useStayAwake } from "@/hooks/useStayAwake";
-import { askForPosition, givesFixes, usePosition, useWatchPosition } from "@/stores/position";
+import { askForPosition, givesFixes, usePosition } from "@/stores/position";
 import { space } from "@/theme/measures";
 import { ApproachBar } from "./ApproachBar";
 import { CameraScope } from "./CameraScope";
@@ -28,6 +30,7 @@ export function RadarScreen() {
   if (!statue) return <NotFoundScreen what="statue" />;
   return (
     <Screen title="Radar" parent={`/statue/${statue.id}`}>
+      <PositionWatch />
       <Hunt key={statue.id} statue={statue} />
       <ApproachBar statue={statue} />
     </Screen>
@@ -35,7 +38,6 @@ export function RadarScreen() {
 }
 
 function Hunt({ statue }: { statue: Statue }) {
-  useWatchPosition();
   useLeaveWhenFound(statue.id);
   const access = usePosition((state) => state.access);
   useEffect(() => {
@@ -44,10 +46,10 @@ function Hunt({ statue }: { statue: Statue }) {
 
   return (
     <Page contentContainerStyle={styles.page}>
-      <View>
+      <Frame>
         <Heading kind="title">{statue.title}</Heading>
         <Copy colour="inkSoft">{statue.addressHint}</Copy>
-      </View>
+      </Frame>
       <PinNotices statue={statue} />
       {access &&
         (givesFixes(access) ? (

@@ -1,12 +1,13 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Copy } from "@/components/ui/Copy";
+import { Frame } from "@/components/ui/elements";
 import type { Aim } from "./useAim";
 
 /** The distance, and the arrow in words. It keeps its height while either is unknown. */
 export function Readout({ aim, compact }: { aim: Aim | null; compact?: boolean }) {
   const align = !compact && styles.centred;
   return (
-    <View style={styles.readout}>
+    <Frame style={styles.readout}>
       <Copy
         kind={compact ? "title" : "readout"}
         maxFontSizeMultiplier={1.5}
@@ -17,7 +18,7 @@ export function Readout({ aim, compact }: { aim: Aim | null; compact?: boolean }
       <Copy kind={compact ? "strong" : "heading"} colour="inkSoft" style={align}>
         {aim?.arrow?.direction ?? "finding the way"}
       </Copy>
-    </View>
+    </Frame>
   );
 }
 

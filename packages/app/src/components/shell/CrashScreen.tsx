@@ -1,15 +1,17 @@
 import type { ErrorBoundaryProps } from "expo-router";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Copy } from "@/components/ui/Copy";
+import { Frame } from "@/components/ui/elements";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Page } from "@/components/ui/Page";
+import { SystemTheme } from "@/providers/SystemTheme";
 import { usePalette } from "@/theme/usePalette";
 import { TopBar } from "./TopBar";
 
-export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
+function Apology({ error, retry }: ErrorBoundaryProps) {
   return (
-    <View style={[styles.screen, { backgroundColor: usePalette().page }]}>
+    <Frame style={[styles.screen, { backgroundColor: usePalette().page }]}>
       <TopBar title="Something went wrong" />
       <Page>
         <EmptyState
@@ -23,7 +25,16 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
           </Copy>
         </EmptyState>
       </Page>
-    </View>
+    </Frame>
+  );
+}
+
+/** It stands in for the root layout, so it brings its own theme. */
+export function CrashScreen(props: ErrorBoundaryProps) {
+  return (
+    <SystemTheme>
+      <Apology {...props} />
+    </SystemTheme>
   );
 }
 

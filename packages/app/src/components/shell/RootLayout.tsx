@@ -1,20 +1,20 @@
-import { Stack } from "expo-router";
 import { useEffect } from "react";
 import { RecordsGate } from "@/components/data/RecordsGate";
 import { DraftResumer } from "@/components/finds/DraftResumer";
 import { OnboardingGate } from "@/components/onboarding/OnboardingGate";
 import { Toasts } from "@/components/ui/Toasts";
 import { GestureRoot } from "@/providers/GestureRoot";
-import { NavigationTheme } from "@/providers/NavigationTheme";
+import { SystemTheme } from "@/providers/SystemTheme";
 import { dialogs } from "@/services/dialogs";
 import { watchConnection } from "@/stores/connection";
 import { startOfflineMaps } from "@/stores/packs";
+import { ScreenStack } from "./navigators";
 
 function Screens() {
   useEffect(() => startOfflineMaps(), []);
   return (
     <OnboardingGate>
-      <Stack screenOptions={{ headerShown: false }} />
+      <ScreenStack />
       <DraftResumer />
     </OnboardingGate>
   );
@@ -24,13 +24,13 @@ export function RootLayout() {
   useEffect(() => watchConnection(), []);
   return (
     <GestureRoot>
-      <NavigationTheme>
+      <SystemTheme>
         <RecordsGate>
           <Screens />
         </RecordsGate>
         <Toasts />
         <dialogs.Host />
-      </NavigationTheme>
+      </SystemTheme>
     </GestureRoot>
   );
 }

@@ -1,7 +1,8 @@
 import type { Href } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { ConnectionStatus } from "@/components/offline/ConnectionStatus";
+import { Frame } from "@/components/ui/elements";
 import { goBack } from "./goBack";
 import { TopBar } from "./TopBar";
 
@@ -15,14 +16,14 @@ interface ScreenProps {
 /** The frame of every route: title, Back and connection status over the content. */
 export function Screen({ title, parent, children }: ScreenProps) {
   return (
-    <View role="main" style={styles.screen}>
+    <Frame role="main" style={styles.screen}>
       <TopBar
         title={title}
         onBack={parent ? () => goBack(parent) : undefined}
         trailing={<ConnectionStatus />}
       />
       {children}
-    </View>
+    </Frame>
   );
 }
 

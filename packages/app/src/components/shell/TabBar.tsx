@@ -1,6 +1,7 @@
-import type { BottomTabBarProps } from "expo-router/js-tabs";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Copy } from "@/components/ui/Copy";
+import { Frame } from "@/components/ui/elements";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Tappable } from "@/components/ui/Tappable";
 import { size, space } from "@/theme/measures";
@@ -17,18 +18,24 @@ export const TABS: { name: string; title: string; icon: IconName }[] = [
 /** Five labels share one line, so they grow less than other text. */
 const LARGEST_LABEL = 1.25;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+interface TabBarProps {
+  state: { index: number; routes: readonly { name: string }[] };
+  navigation: { navigate(name: string): void };
+}
+
+export function TabBar({ state, navigation }: TabBarProps) {
+  const insets = useSafeAreaInsets();
   const palette = usePalette();
   const current = state.routes[state.index]?.name;
   return (
-    <View
+    <Frame
       role="navigation"
       style={[
         styles.bar,
         { backgroundColor: palette.panel, borderColor: palette.line, paddingBottom: insets.bottom },
       ]}
     >
-      <View role="tablist" style={styles.tabs}>
+      <Frame role="tablist" style={styles.tabs}>
         {TABS.map(({ name, title, icon }) => {
           const chosen = name === current;
           const colour = chosen ? "accentInk" : "inkQuiet";
@@ -41,9 +48,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               onPress={() => navigation.navigate(name)}
               style={styles.tab}
             >
-              <View style={[styles.icon, chosen && { backgroundColor: palette.accentWash }]}>
+              <Frame style={[styles.icon, chosen && { backgroundColor: palette.accentWash }]}>
                 <Icon name={icon} size={22} colour={colour} />
-              </View>
+              </Frame>
               <Copy
                 kind="caption"
                 colour={colour}
@@ -55,8 +62,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             </Tappable>
           );
         })}
-      </View>
-    </View>
+      </Frame>
+    </Frame>
   );
 }
 

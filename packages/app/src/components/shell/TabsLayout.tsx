@@ -1,12 +1,13 @@
 import { Tabs } from "expo-router/js-tabs";
-import { TabBar, TABS } from "./TabBar";
+import { TabPages } from "./navigators";
+import { TABS } from "./TabBar";
 
 export function TabsLayout() {
   return (
-    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <TabPages>
       {TABS.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />
       ))}
-    </Tabs>
+    </TabPages>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Copy } from "@/components/ui/Copy";
+import { Frame } from "@/components/ui/elements";
 import { IconButton } from "@/components/ui/IconButton";
 import { Grow, Row } from "@/components/ui/Row";
 import { size, space } from "@/theme/measures";
@@ -17,7 +18,7 @@ export function TopBar({ title, onBack, trailing }: TopBarProps) {
   const palette = usePalette();
   const paddingTop = useSafeAreaInsets().top;
   return (
-    <View
+    <Frame
       style={[
         styles.bar,
         { paddingTop, backgroundColor: palette.panel, borderColor: palette.line },
@@ -32,7 +33,7 @@ export function TopBar({ title, onBack, trailing }: TopBarProps) {
         </Grow>
         {trailing}
       </Row>
-    </View>
+    </Frame>
   );
 }
 

@@ -2,11 +2,12 @@ import { isInPlace } from "@statue-hunt/core/catalogue/statue";
 import type { Access } from "@statue-hunt/core/catalogue/kinds";
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import type { Find } from "@statue-hunt/core/records/schema";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { districtById } from "@/catalogue/statues";
 import { formatDay } from "@/components/finds/formatDay";
 import { DistanceTo } from "@/components/position/DistanceTo";
 import { Copy, Heading } from "@/components/ui/Copy";
+import { Frame } from "@/components/ui/elements";
 import { Figure } from "@/components/ui/Figure";
 import { Notice } from "@/components/ui/Notice";
 import { Pill } from "@/components/ui/Pill";
@@ -29,16 +30,16 @@ export function StatueHero({ statue, find }: { statue: Statue; find: Find | unde
   const district = districtById.get(statue.districtId);
   return (
     <>
-      <View style={[styles.picture, { backgroundColor: usePalette().bronzeWash }]}>
+      <Frame style={[styles.picture, { backgroundColor: usePalette().bronzeWash }]}>
         <StatuePicture statue={statue} size={168} />
         <Copy kind="caption" colour="bronzeInk">
           {statue.photoCredit ?? "An emblem of its subject, not a photograph"}
         </Copy>
-      </View>
-      <View>
+      </Frame>
+      <Frame>
         <Heading kind="title">{statue.title}</Heading>
         {localTitle && localTitle !== statue.title && <Copy colour="inkQuiet">{localTitle}</Copy>}
-      </View>
+      </Frame>
       <Row wrap>
         <CategoryPill category={statue.category} />
         {find ? (

@@ -1,6 +1,7 @@
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import { nearbyStatues } from "@statue-hunt/core/filters/nearest";
 import { router } from "expo-router";
+import { memo } from "react";
 import { walkOutlines } from "@/catalogue/outlines";
 import { statues } from "@/catalogue/statues";
 import { Icon } from "@/components/ui/Icon";
@@ -10,7 +11,7 @@ import { openStatue } from "./openStatue";
 import { StatueRow } from "./StatueRow";
 
 /** Where to go next: the walks that stop here, and the statues close by. */
-export function StatueLinks({ statue }: { statue: Statue }) {
+export const StatueLinks = memo(function StatueLinks({ statue }: { statue: Statue }) {
   const walks = walkOutlines.filter((walk) => walk.stopIds.includes(statue.id));
   const nearby = nearbyStatues(statues, statue);
   return (
@@ -37,4 +38,4 @@ export function StatueLinks({ statue }: { statue: Statue }) {
       )}
     </>
   );
-}
+});

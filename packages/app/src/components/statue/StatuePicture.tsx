@@ -1,6 +1,6 @@
 import { pictures } from "@statue-hunt/catalogue/data/pictures.js";
 import type { Statue } from "@statue-hunt/core/catalogue/types";
-import { Image } from "react-native";
+import { Picture } from "@/components/ui/elements";
 import { corner } from "@/theme/measures";
 import { usePalette } from "@/theme/usePalette";
 
@@ -13,13 +13,15 @@ const LARGE_FROM = 96;
 
 /** Decoration only: the statue's title is always beside it. */
 export function StatuePicture({ statue, size }: StatuePictureProps) {
+  const source = pictures[statue.imageAsset];
   const backgroundColor = usePalette().bronzeWash;
   const borderRadius = size < LARGE_FROM ? corner.md : corner.lg;
   return (
-    <Image
-      aria-hidden
-      source={pictures[statue.imageAsset]}
-      style={{ width: size, height: size, borderRadius, backgroundColor }}
-    />
+    source && (
+      <Picture
+        source={source}
+        style={{ width: size, height: size, borderRadius, backgroundColor }}
+      />
+    )
   );
 }

@@ -2,13 +2,13 @@ import { isApproximate } from "@statue-hunt/core/catalogue/statue";
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import { circleBox } from "@statue-hunt/core/geo/box";
 import { router } from "expo-router";
-import { useMemo } from "react";
-import { StyleSheet, View } from "react-native";
+import { memo, useMemo } from "react";
+import { StyleSheet } from "react-native";
 import { StatueMap } from "@/components/map/StatueMap";
 import { toPin } from "@/components/map/toPin";
-import { AfterPaint } from "@/components/ui/AfterPaint";
 import { Button } from "@/components/ui/Button";
 import { Copy } from "@/components/ui/Copy";
+import { Frame } from "@/components/ui/elements";
 import { Figure } from "@/components/ui/Figure";
 import { Section } from "@/components/ui/Section";
 import { showOnMap } from "@/stores/mapTab";
@@ -18,7 +18,13 @@ import { approximateHint } from "./statueWording";
 
 const SURROUNDINGS_METRES = 60;
 
-export function StatuePlace({ statue, found }: { statue: Statue; found: boolean }) {
+export const StatuePlace = memo(function StatuePlace({
+  statue,
+  found,
+}: {
+  statue: Statue;
+  found: boolean;
+}) {
   const palette = usePalette();
   const pins = useMemo(() => [toPin(statue, found)], [statue, found]);
 
@@ -34,21 +40,19 @@ export function StatuePlace({ statue, found }: { statue: Statue; found: boolean 
       {isApproximate(statue) && (
         <Figure icon="scan-circle-outline" text={approximateHint(statue)} />
       )}
-      <View style={[styles.map, { borderColor: palette.line, backgroundColor: palette.well }]}>
-        <AfterPaint>
-          <StatueMap
-            label={`Map around ${statue.title}`}
-            start={{ fit: circleBox(statue, Math.max(SURROUNDINGS_METRES, statue.accuracyMetres)) }}
-            pins={pins}
-            selectedId={statue.id}
-            interactive={false}
-          />
-        </AfterPaint>
-      </View>
+      <Frame style={[styles.map, { borderColor: palette.line, backgroundColor: palette.well }]}>
+        <StatueMap
+          label={`Map around ${statue.title}`}
+          start={{ fit: circleBox(statue, Math.max(SURROUNDINGS_METRES, statue.accuracyMetres)) }}
+          pins={pins}
+          selectedId={statue.id}
+          interactive={false}
+        />
+      </Frame>
       <Button title="View on map" icon="map-outline" onPress={viewOnMap} />
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   map: { height: 200, borderWidth: 1, borderRadius: corner.md, overflow: "hidden" },

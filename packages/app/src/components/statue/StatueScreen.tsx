@@ -1,12 +1,14 @@
 import { useLocalSearchParams } from "expo-router";
+import { useDeferredValue } from "react";
 import { statueById } from "@/catalogue/statues";
+import { PositionWatch } from "@/components/position/PositionWatch";
 import { NotFoundScreen } from "@/components/shell/NotFoundScreen";
 import { Screen } from "@/components/shell/Screen";
+import { AfterPaint } from "@/components/ui/AfterPaint";
 import { Copy } from "@/components/ui/Copy";
 import { Page } from "@/components/ui/Page";
 import { Section } from "@/components/ui/Section";
 import { FindSummary } from "@/components/finds/FindSummary";
-import { useWatchPosition } from "@/stores/position";
 import { useRecords } from "@/stores/records";
 import { StatueActions } from "./StatueActions";
 import { StatueHero } from "./StatueHero";
@@ -17,10 +19,11 @@ export function StatueScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const statue = statueById.get(id);
   const find = useRecords((records) => statue && records.finds[statue.id]);
-  useWatchPosition();
+  const foundBelow = useDeferredValue(!!find);
   if (!statue) return <NotFoundScreen what="statue" />;
   return (
     <Screen title="Statue" parent="/">
+      <PositionWatch />
       <Page>
         <StatueHero statue={statue} find={find} />
         <StatueActions statue={statue} found={!!find} />
@@ -28,8 +31,10 @@ export function StatueScreen() {
         <Section title="The story">
           <Copy>{statue.description}</Copy>
         </Section>
-        <StatuePlace statue={statue} found={!!find} />
-        <StatueLinks statue={statue} />
+        <AfterPaint>
+          <StatuePlace statue={statue} found={foundBelow} />
+          <StatueLinks statue={statue} />
+        </AfterPaint>
       </Page>
     </Screen>
   );

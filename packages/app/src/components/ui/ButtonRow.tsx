@@ -1,13 +1,14 @@
 import { Children, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { space } from "@/theme/measures";
+import { Frame } from "./elements";
 
 /** Buttons share a line, and stack when large text or a narrow phone leaves no room. */
 export function ButtonRow({ children }: { children: ReactNode }) {
   return (
-    <View style={styles.row}>
-      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
-    </View>
+    <Frame style={styles.row}>
+      {Children.map(children, (child) => child && <Frame style={styles.cell}>{child}</Frame>)}
+    </Frame>
   );
 }
 

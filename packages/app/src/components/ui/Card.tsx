@@ -1,12 +1,17 @@
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { StyleSheet } from "react-native";
 import { corner, space } from "@/theme/measures";
 import { usePalette } from "@/theme/usePalette";
+import { Frame } from "./elements";
+import type { FrameProps } from "./elements/types";
 
-export function Card({ highlighted, style, ...rest }: ViewProps & { highlighted?: boolean }) {
+export function Card({ highlighted, style, ...rest }: FrameProps & { highlighted?: boolean }) {
   const palette = usePalette();
   const borderColor = highlighted ? palette.accent : palette.line;
   return (
-    <View {...rest} style={[styles.card, { backgroundColor: palette.panel, borderColor }, style]} />
+    <Frame
+      {...rest}
+      style={[styles.card, { backgroundColor: palette.panel, borderColor }, style]}
+    />
   );
 }
 

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { corner, space } from "@/theme/measures";
 import { usePalette } from "@/theme/usePalette";
 import { Copy } from "./Copy";
+import { Frame } from "./elements";
 import { Icon, type IconName } from "./Icon";
 import { Tappable, type TappableProps } from "./Tappable";
 
@@ -22,11 +23,11 @@ export function Chip({ text, count, chosen, badge, trailingIcon, ...rest }: Chip
     : { backgroundColor: palette.panel, borderColor: palette.line };
   return (
     <Tappable {...rest} style={styles.target}>
-      <View style={[styles.chip, badge && styles.withBadge, look]}>
+      <Frame style={[styles.chip, badge && styles.withBadge, look]}>
         {badge && (
-          <View style={[styles.badge, { backgroundColor: badge.colour }]}>
-            <Icon name={badge.symbol} size={13} tint="white" />
-          </View>
+          <Frame style={[styles.badge, { backgroundColor: badge.colour }]}>
+            <Icon name={badge.symbol} size={13} colour="onFill" />
+          </Frame>
         )}
         <Copy kind="strong" colour={ink}>
           {text}
@@ -37,7 +38,7 @@ export function Chip({ text, count, chosen, badge, trailingIcon, ...rest }: Chip
           </Copy>
         )}
         {trailingIcon && <Icon name={trailingIcon} size={14} colour={ink} />}
-      </View>
+      </Frame>
     </Tappable>
   );
 }

@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet } from "react-native";
+import { Frame } from "./elements";
 
 /** Content that stays mounted and laid out under a cover, out of reach of keys and screen readers. */
 export function Covered({ covered, children }: { covered: boolean; children: ReactNode }) {
   return (
-    <View aria-hidden={covered} style={[styles.fill, covered && outOfReach]}>
+    <Frame aria-hidden={covered} style={[styles.fill, covered && outOfReach]}>
       {children}
-    </View>
+    </Frame>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { space } from "@/theme/measures";
 import { Copy, Heading } from "./Copy";
+import { Frame } from "./elements";
 import { Icon, type IconName } from "./Icon";
 
 interface EmptyStateProps {
@@ -14,14 +15,14 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, text, children }: EmptyStateProps) {
   return (
-    <View style={styles.frame}>
+    <Frame style={styles.frame}>
       <Icon name={icon} size={44} />
       {!!title && <Heading style={styles.centred}>{title}</Heading>}
       <Copy colour="inkSoft" style={styles.centred}>
         {text}
       </Copy>
       {children}
-    </View>
+    </Frame>
   );
 }
 

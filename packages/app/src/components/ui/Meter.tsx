@@ -1,13 +1,14 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { corner } from "@/theme/measures";
 import { usePalette } from "@/theme/usePalette";
+import { Frame } from "./elements";
 
 /** A progress bar. `share` runs from 0 to 1. */
 export function Meter({ share, label }: { share: number; label: string }) {
   const palette = usePalette();
   const percent = Math.floor(Math.min(1, Math.max(0, share)) * 100);
   return (
-    <View
+    <Frame
       accessible
       role="progressbar"
       aria-label={label}
@@ -16,8 +17,8 @@ export function Meter({ share, label }: { share: number; label: string }) {
       aria-valuenow={percent}
       style={[styles.track, { backgroundColor: palette.line }]}
     >
-      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: palette.accent }]} />
-    </View>
+      <Frame style={[styles.fill, { width: `${percent}%`, backgroundColor: palette.accent }]} />
+    </Frame>
   );
 }
 

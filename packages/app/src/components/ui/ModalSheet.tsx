@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { corner, size, space } from "@/theme/measures";
 import { usePalette } from "@/theme/usePalette";
 import { Heading } from "./Copy";
+import { Frame } from "./elements";
 import { IconButton } from "./IconButton";
 import { Grow, Row } from "./Row";
 
@@ -27,13 +28,13 @@ export function ModalSheet({ title, children, footer, onClose }: ModalSheetProps
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View style={[styles.scrim, { backgroundColor: palette.scrim, paddingTop: insets.top }]}>
+      <Frame style={[styles.scrim, { backgroundColor: palette.scrim, paddingTop: insets.top }]}>
         <View
           style={styles.outside}
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
-        <View
+        <Frame
           style={[
             styles.sheet,
             { backgroundColor: palette.panel, paddingBottom: insets.bottom + space.lg },
@@ -46,9 +47,9 @@ export function ModalSheet({ title, children, footer, onClose }: ModalSheetProps
             <IconButton icon="close" label="Close" onPress={onClose} />
           </Row>
           <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
-          {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
-        </View>
-      </View>
+          {footer && <Frame style={[styles.content, styles.footer]}>{footer}</Frame>}
+        </Frame>
+      </Frame>
     </Modal>
   );
 }

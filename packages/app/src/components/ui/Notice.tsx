@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { corner, space } from "@/theme/measures";
 import { type Tone, tones } from "@/theme/palettes";
 import { usePalette } from "@/theme/usePalette";
 import { Copy } from "./Copy";
+import { Frame } from "./elements";
 import { Icon, type IconName } from "./Icon";
 import { Grow, Row } from "./Row";
 
@@ -26,7 +27,7 @@ export function Notice({
   const palette = usePalette();
   const { wash, ink } = tones[tone];
   return (
-    <View
+    <Frame
       role={tone === "alarm" ? "alert" : undefined}
       style={[styles.notice, { backgroundColor: palette[wash] }]}
     >
@@ -42,7 +43,7 @@ export function Notice({
         </Grow>
       </Row>
       {children}
-    </View>
+    </Frame>
   );
 }
 

@@ -1,8 +1,9 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { corner, space } from "@/theme/measures";
 import { type Tone, tones } from "@/theme/palettes";
 import { usePalette } from "@/theme/usePalette";
 import { Copy } from "./Copy";
+import { Frame } from "./elements";
 import { Icon, type IconName } from "./Icon";
 
 interface PillProps {
@@ -15,14 +16,14 @@ interface PillProps {
 
 export function Pill({ text, tone = "plain", icon, fill }: PillProps) {
   const palette = usePalette();
-  const color = fill ? "white" : palette[tones[tone].ink];
+  const colour = fill ? "onFill" : tones[tone].ink;
   return (
-    <View style={[styles.pill, { backgroundColor: fill ?? palette[tones[tone].wash] }]}>
-      {icon && <Icon name={icon} size={12} tint={color} />}
-      <Copy kind="caption" style={[styles.text, { color }]}>
+    <Frame style={[styles.pill, { backgroundColor: fill ?? palette[tones[tone].wash] }]}>
+      {icon && <Icon name={icon} size={12} colour={colour} />}
+      <Copy kind="caption" colour={colour} style={styles.text}>
         {text}
       </Copy>
-    </View>
+    </Frame>
   );
 }
 

@@ -1,5 +1,6 @@
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
-import { corner, size, space, typeScale } from "@/theme/measures";
+import { corner, size, space } from "@/theme/measures";
+import { typeScale } from "@/theme/typeScale";
 import { usePalette } from "@/theme/usePalette";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { space } from "@/theme/measures";
 import { Heading } from "./Copy";
+import { Frame } from "./elements";
 
 interface SectionProps {
   title: string;
@@ -11,12 +12,12 @@ interface SectionProps {
 
 export function Section({ title, count, children }: SectionProps) {
   return (
-    <View style={styles.section}>
+    <Frame style={styles.section}>
       <Heading kind="overline" colour="inkQuiet">
         {count === undefined ? title : `${title} (${count})`}
       </Heading>
       {children}
-    </View>
+    </Frame>
   );
 }
 

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { corner, space } from "@/theme/measures";
 import { usePalette } from "@/theme/usePalette";
 import { Copy } from "./Copy";
+import { Frame } from "./elements";
 import { Tappable } from "./Tappable";
 
 interface SegmentedProps<Value> {
@@ -14,8 +15,8 @@ interface SegmentedProps<Value> {
 export function Segmented<Value>({ label, options, value, onChange }: SegmentedProps<Value>) {
   const palette = usePalette();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
-      <View style={[styles.track, { backgroundColor: palette.well }]} />
+    <Frame role="radiogroup" aria-label={label} style={styles.group}>
+      <Frame style={[styles.track, { backgroundColor: palette.well }]} />
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -27,7 +28,7 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View
+            <Frame
               style={[
                 styles.segment,
                 chosen && { backgroundColor: palette.panel, borderColor: palette.outline },
@@ -36,11 +37,11 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
               <Copy kind="caption" colour={chosen ? "ink" : "inkQuiet"}>
                 {option.text}
               </Copy>
-            </View>
+            </Frame>
           </Tappable>
         );
       })}
-    </View>
+    </Frame>
   );
 }
 

@@ -1,10 +1,11 @@
 import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { dismissToast, useToasts } from "@/stores/toasts";
 import { corner, lift, size, space } from "@/theme/measures";
 import { usePalette } from "@/theme/usePalette";
 import { Copy } from "./Copy";
+import { Frame } from "./elements";
 import { Icon } from "./Icon";
 import { Grow, Row } from "./Row";
 
@@ -24,7 +25,7 @@ export function Toasts() {
   }, [toast]);
 
   return (
-    <View role="status" style={[styles.layer, { top }]}>
+    <Frame role="status" style={[styles.layer, { top }]}>
       {toast && (
         <Row style={[styles.toast, { backgroundColor: palette.ink }]}>
           <Icon name={toast.icon} size={20} colour="page" />
@@ -35,7 +36,7 @@ export function Toasts() {
           </Grow>
         </Row>
       )}
-    </View>
+    </Frame>
   );
 }
 

@@ -1,6 +1,7 @@
 import { type ReactNode, type Ref, useImperativeHandle, useRef } from "react";
-import { KeyboardAvoidingView, type ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, type ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Frame } from "@/components/ui/elements";
 import { Page, pageStyles } from "@/components/ui/Page";
 import { space } from "@/theme/measures";
 import { usePalette } from "@/theme/usePalette";
@@ -44,14 +45,14 @@ export function FormFrame({ ref, children, footer }: FormFrameProps) {
       >
         {children}
       </Page>
-      <View
+      <Frame
         style={[
           styles.footer,
           { paddingBottom: bottom, backgroundColor: palette.panel, borderColor: palette.line },
         ]}
       >
-        <View style={[pageStyles.column, styles.footerColumn]}>{footer}</View>
-      </View>
+        <Frame style={[pageStyles.column, styles.footerColumn]}>{footer}</Frame>
+      </Frame>
     </KeyboardAvoidingView>
   );
 }

@@ -2,7 +2,8 @@ import { noteLength, noteProblem } from "@statue-hunt/core/records/findRules";
 import { MAX_NOTE_CHARACTERS } from "@statue-hunt/core/records/schema";
 import { useRef } from "react";
 import { StyleSheet, TextInput } from "react-native";
-import { space, typeScale } from "@/theme/measures";
+import { space } from "@/theme/measures";
+import { typeScale } from "@/theme/typeScale";
 import { usePalette } from "@/theme/usePalette";
 import { Field, useInputBox } from "./Field";
 
@@ -13,7 +14,8 @@ interface NoteFieldProps {
   onTypingAt(top: number | null): void;
 }
 
-const grouped = (count: number) => count.toLocaleString("en-GB");
+/** Not `toLocaleString`, whose first call loads locale data while the form is opening. */
+const grouped = (count: number) => `${count}`.replace(/\B(?=(\d{3})+$)/g, ",");
 
 /** It has no `maxLength`, which would cut a long paste without a word. */
 export function NoteField({ note, onChange, onTypingAt }: NoteFieldProps) {

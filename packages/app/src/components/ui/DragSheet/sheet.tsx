@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { corner, lift, space } from "@/theme/measures";
 import { usePalette } from "@/theme/usePalette";
+import { Frame } from "../elements";
 
 export interface DragSheetProps {
   label: string;
@@ -28,7 +29,7 @@ export function settleDrag(
 }
 
 export function Grip() {
-  return <View style={[styles.grip, { backgroundColor: usePalette().outline }]} />;
+  return <Frame style={[styles.grip, { backgroundColor: usePalette().outline }]} />;
 }
 
 export const useSheetStyle = () => [styles.sheet, { backgroundColor: usePalette().panel }];

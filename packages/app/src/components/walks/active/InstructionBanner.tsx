@@ -1,9 +1,10 @@
 import { type Advice, advise } from "@statue-hunt/core/guidance/advice";
 import { type Destination, wordAdvice } from "@statue-hunt/core/guidance/wording";
 import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import { Copy } from "@/components/ui/Copy";
+import { Frame } from "@/components/ui/elements";
 import { Icon } from "@/components/ui/Icon";
 import { Grow, Row } from "@/components/ui/Row";
 import { useGuidance } from "@/stores/guidance";
@@ -55,22 +56,22 @@ export function InstructionBanner({ stopId, ...destination }: Destination & { st
   const { kind, manoeuvre, degrees, figure, detail } = shown;
   const { wash, ink } = LOOKS[kind];
   return (
-    <View style={styles.frame}>
+    <Frame style={styles.frame}>
       <Row gap="md" style={[styles.banner, { backgroundColor: palette[wash] }]}>
-        <View style={styles.sign}>
-          <View style={{ transform: [{ rotate: `${degrees}deg` }] }}>
+        <Frame style={styles.sign}>
+          <Frame style={{ transform: [{ rotate: `${degrees}deg` }] }}>
             {manoeuvre ? (
               <ManoeuvreSign manoeuvre={manoeuvre} size={SIGN_SIZE} colour={ink} />
             ) : (
               <Icon name="search" size={SIGN_SIZE} colour={ink} />
             )}
-          </View>
+          </Frame>
           {!!figure && (
             <Copy kind="heading" colour={ink}>
               {figure}
             </Copy>
           )}
-        </View>
+        </Frame>
         <Grow>
           <Copy role="status" kind="title" colour={ink}>
             {text}
@@ -79,7 +80,7 @@ export function InstructionBanner({ stopId, ...destination }: Destination & { st
         </Grow>
       </Row>
       <StepByHand />
-    </View>
+    </Frame>
   );
 }
 

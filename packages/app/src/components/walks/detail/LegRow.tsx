@@ -1,8 +1,9 @@
 import type { WalkLeg } from "@statue-hunt/core/catalogue/walk";
 import { formatMinutes, formatWalkingDistance } from "@statue-hunt/core/walks/wording";
 import { memo, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Copy } from "@/components/ui/Copy";
+import { Frame } from "@/components/ui/elements";
 import { Icon } from "@/components/ui/Icon";
 import { Grow, Row } from "@/components/ui/Row";
 import { Tappable } from "@/components/ui/Tappable";
@@ -16,7 +17,7 @@ export const LegRow = memo(function LegRow({ leg, toNumber }: { leg: WalkLeg; to
   const [open, setOpen] = useState(false);
   const figures = `${formatWalkingDistance(leg.lengthMetres)} · ${formatMinutes(leg.minutes)}`;
   return (
-    <View style={[styles.leg, { borderColor: palette.line }]}>
+    <Frame style={[styles.leg, { borderColor: palette.line }]}>
       <Tappable
         label={`${figures}, Directions to stop ${toNumber}`}
         aria-expanded={open}
@@ -45,7 +46,7 @@ export const LegRow = memo(function LegRow({ leg, toNumber }: { leg: WalkLeg; to
             </Copy>
           </Row>
         ))}
-    </View>
+    </Frame>
   );
 });
 

@@ -12,6 +12,7 @@ import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Card } from "@/components/ui/Card";
 import { Copy } from "@/components/ui/Copy";
+import { Frame } from "@/components/ui/elements";
 import { Icon } from "@/components/ui/Icon";
 import { Grow, Row } from "@/components/ui/Row";
 import { Tappable } from "@/components/ui/Tappable";
@@ -59,11 +60,11 @@ export const StopRow = memo(function StopRow(props: StopRowProps) {
             onPress={() => onToggle(statue.id)}
             style={styles.head}
           >
-            <View style={[styles.disc, { backgroundColor: pinColour }]}>
-              <Copy kind="strong" style={styles.number}>
+            <Frame style={[styles.disc, { backgroundColor: pinColour }]}>
+              <Copy kind="strong" colour="onFill">
                 {number}
               </Copy>
-            </View>
+            </Frame>
             <StatuePicture statue={statue} size={size.touch} />
             <Grow>
               <Copy kind="strong" colour={state === "gone" ? "inkQuiet" : "ink"}>
@@ -85,7 +86,7 @@ export const StopRow = memo(function StopRow(props: StopRowProps) {
           )}
         </Row>
         {selected && (
-          <View style={styles.body}>
+          <Frame style={styles.body}>
             <Copy>{stop.story}</Copy>
             {state !== "gone" && <SpotHint stop={stop} statue={statue} />}
             <ButtonRow>
@@ -98,7 +99,7 @@ export const StopRow = memo(function StopRow(props: StopRowProps) {
                 />
               )}
             </ButtonRow>
-          </View>
+          </Frame>
         )}
       </Card>
     </View>
@@ -114,6 +115,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     borderRadius: corner.round,
   },
-  number: { color: "white" },
   body: { gap: space.sm, padding: space.xs },
 });

@@ -2,6 +2,7 @@ import type { Walk } from "@statue-hunt/core/catalogue/walk";
 import { useDeferredValue } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AfterPaint } from "@/components/ui/AfterPaint";
+import { Frame } from "@/components/ui/elements";
 import { Page } from "@/components/ui/Page";
 import { space } from "@/theme/measures";
 import { usePalette } from "@/theme/usePalette";
@@ -29,13 +30,13 @@ export function WalkDetail({ walk }: { walk: Walk }) {
   const listActive = listStanding.nextStopId !== null;
   return (
     <>
-      <View
+      <Frame
         style={[styles.map, { height, backgroundColor: palette.well, borderColor: palette.line }]}
       >
         <AfterPaint>
           <WalkMap walk={walk} selection={mapSelection} actions={actions} />
         </AfterPaint>
-      </View>
+      </Frame>
       <Page ref={pageRef} contentContainerStyle={styles.page}>
         <View ref={contentRef} collapsable={false} style={styles.content}>
           {active ? (

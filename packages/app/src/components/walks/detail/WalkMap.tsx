@@ -3,10 +3,11 @@ import { splitTrack, trackOf } from "@statue-hunt/core/guidance/track";
 import { routeBox } from "@statue-hunt/core/walks/sketch";
 import type { MapHandle, Pin } from "@statue-hunt/map/types";
 import { memo, useDeferredValue, useMemo, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { statueById } from "@/catalogue/statues";
 import { StatueMap } from "@/components/map/StatueMap";
 import { toPin } from "@/components/map/toPin";
+import { Frame } from "@/components/ui/elements";
 import { IconButton } from "@/components/ui/IconButton";
 import { useGuidance } from "@/stores/guidance";
 import { useRecords } from "@/stores/records";
@@ -68,7 +69,7 @@ export const WalkMap = memo(function WalkMap({ walk, selection, actions }: WalkM
         onPressPins={pickOnMap}
         onUserMove={() => frame("free")}
       />
-      <View style={styles.controls}>
+      <Frame style={styles.controls}>
         {framing !== "route" && (
           <IconButton
             floating
@@ -86,7 +87,7 @@ export const WalkMap = memo(function WalkMap({ walk, selection, actions }: WalkM
             onPress={() => frame("walker")}
           />
         )}
-      </View>
+      </Frame>
     </>
   );
 });

@@ -1,9 +1,10 @@
 import type { Walk } from "@statue-hunt/core/catalogue/walk";
 import { sketchRoute } from "@statue-hunt/core/walks/sketch";
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { AfterPaint } from "@/components/ui/AfterPaint";
+import { Frame } from "@/components/ui/elements";
 import { corner } from "@/theme/measures";
 import { usePalette } from "@/theme/usePalette";
 
@@ -30,11 +31,11 @@ function Drawing({ walk }: { walk: Walk }) {
 export const RouteShape = memo(function RouteShape({ walk }: { walk: Walk }) {
   const palette = usePalette();
   return (
-    <View aria-hidden style={[styles.tile, { backgroundColor: palette.accentWash }]}>
+    <Frame aria-hidden style={[styles.tile, { backgroundColor: palette.accentWash }]}>
       <AfterPaint>
         <Drawing walk={walk} />
       </AfterPaint>
-    </View>
+    </Frame>
   );
 });
 

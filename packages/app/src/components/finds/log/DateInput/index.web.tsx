@@ -1,6 +1,6 @@
 import type { CSSProperties } from "react";
 import { Copy } from "@/components/ui/Copy";
-import { typeScale } from "@/theme/measures";
+import { typeScale } from "@/theme/typeScale";
 import { useInputBox } from "../Field";
 import type { DateInputProps } from "./types";
 

@@ -1,11 +1,13 @@
 import { DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useMemo } from "react";
-import { useIsDark, usePalette } from "@/theme/usePalette";
+import { useColorScheme } from "react-native";
+import { palettes } from "@/theme/palettes";
+import { PaletteContext } from "@/theme/usePalette";
 
-export function NavigationTheme({ children }: { children: ReactNode }) {
-  const dark = useIsDark();
-  const palette = usePalette();
+export function SystemTheme({ children }: { children: ReactNode }) {
+  const dark = useColorScheme() === "dark";
+  const palette = dark ? palettes.dark : palettes.light;
   const theme = useMemo(
     () => ({
       dark,
@@ -24,7 +26,7 @@ export function NavigationTheme({ children }: { children: ReactNode }) {
   return (
     <ThemeProvider value={theme}>
       <StatusBar style="auto" />
-      {children}
+      <PaletteContext value={palette}>{children}</PaletteContext>
     </ThemeProvider>
   );
 }

@@ -1,0 +1,42 @@
+import { type CSSProperties, type ReactNode, useState } from "react";
+import { usePalette } from "@/theme/usePalette";
+
+interface PileProps {
+  state: { index: number; routes: readonly { key: string }[] };
+  descriptors: Record<string, { render(): ReactNode }>;
+}
+
+/** A screen mounts when it first comes to the top, and keeps its layout while it is covered. */
+function Layer({ onTop, children }: { onTop: boolean; children: ReactNode }) {
+  const background = usePalette().page;
+  const [opened, setOpened] = useState(onTop);
+  if (onTop && !opened) setOpened(true);
+  if (!opened) return null;
+  return (
+    <div aria-hidden={!onTop} style={{ ...layer, ...(onTop ? { background } : covered) }}>
+      {children}
+    </div>
+  );
+}
+
+export function Pile({ state, descriptors }: PileProps) {
+  return (
+    <div style={pile}>
+      {state.routes.map(({ key }, index) => (
+        <Layer key={key} onTop={index === state.index}>
+          {descriptors[key]?.render()}
+        </Layer>
+      ))}
+    </div>
+  );
+}
+
+const pile: CSSProperties = { position: "relative", flex: 1, isolation: "isolate" };
+const layer: CSSProperties = {
+  position: "absolute",
+  inset: 0,
+  display: "flex",
+  flexDirection: "column",
+  contain: "strict",
+};
+const covered: CSSProperties = { contentVisibility: "hidden", zIndex: -1 };

@@ -1,0 +1,20 @@
+import { StyleSheet } from "react-native";
+import { browserTextScale } from "./textScale";
+
+const sized = (fontSize: number, lineHeight: number) => ({
+  fontSize: fontSize * browserTextScale,
+  lineHeight: lineHeight * browserTextScale,
+});
+
+export const typeScale = StyleSheet.create({
+  readout: { ...sized(44, 52), fontWeight: "700", letterSpacing: -1 },
+  title: { ...sized(22, 28), fontWeight: "700", letterSpacing: -0.3 },
+  heading: { ...sized(17, 22), fontWeight: "700" },
+  lead: sized(16, 24),
+  body: sized(14, 20),
+  strong: { ...sized(14, 20), fontWeight: "600" },
+  caption: { ...sized(12, 16), fontWeight: "500" },
+  overline: { ...sized(12, 16), fontWeight: "700", letterSpacing: 0.6, textTransform: "uppercase" },
+  /** Safari zooms in on a field with smaller text. */
+  field: { fontSize: 16 * browserTextScale },
+});
