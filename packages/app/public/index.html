@@ -36,5 +36,9 @@
   <body>
     <noscript>This app needs JavaScript.</noscript>
     <div id="root"><p id="starting">Statue Hunt</p></div>
+    <script>
+      // The router sorts its routes with this, whose first call is slow. The bundle is still loading.
+      "a".localeCompare("b");
+    </script>
   </body>
 </html>

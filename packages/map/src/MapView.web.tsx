@@ -7,7 +7,6 @@ import { BrowserShapes } from "./browser/BrowserShapes";
 import { STYLE_SHEET } from "./browser/styleSheet";
 import { useStreets } from "./browser/useStreets";
 import { mapColours } from "./look/colours";
-
 import { MapFooter } from "./parts/MapFooter";
 import { gridShape, riverShape } from "./scene/shapes";
 import { useScene } from "./scene/useScene";

@@ -8,7 +8,9 @@ let loaded: LaterScreens | undefined;
 
 async function load() {
   installApp();
-  return (loaded ??= await import("./later"));
+  const { later, warmUp } = await import("./laterChunk.web");
+  if (!loaded) void warmUp();
+  return (loaded = later);
 }
 
 // Suspense would hold even a loaded screen back for 300 ms.

@@ -6,10 +6,24 @@ import type { Shape } from "../scene/shapes";
 import { sheetFor, sheetServes } from "../scene/sheet";
 import { viewportOf } from "./olCamera";
 
-/** Paints shapes on a canvas, at a fraction of the download that a vector layer costs. */
+const SVG = "http://www.w3.org/2000/svg";
+
+function pathOf(shape: Shape, sheet: Viewport): SVGPathElement {
+  const path = document.createElementNS(SVG, "path");
+  path.setAttribute("d", shapePath(shape, sheet));
+  path.setAttribute("stroke", shape.colour);
+  path.setAttribute("stroke-width", `${shape.width}`);
+  if (shape.dash) path.setAttribute("stroke-dasharray", shape.dash.join(" "));
+  if (shape.fillOpacity) {
+    path.setAttribute("fill", shape.colour);
+    path.setAttribute("fill-opacity", `${shape.fillOpacity}`);
+  }
+  return path;
+}
+
+/** Draws shapes as SVG: a fraction of a vector layer's download, and painted off the main thread. */
 export class ShapeLayer extends Layer {
-  private readonly canvas = document.createElement("canvas");
-  /** Given a bare canvas, OpenLayers paints the next layer on it, at the wrong scale. */
+  private readonly svg = document.createElementNS(SVG, "svg");
   private readonly element = document.createElement("div");
   private shapesFor: (viewport: Viewport) => Shape[] = () => [];
 
@@ -17,8 +31,9 @@ export class ShapeLayer extends Layer {
 
   constructor(zIndex: number) {
     super({ zIndex });
-    this.canvas.style.cssText = "position:absolute;will-change:transform";
-    this.element.append(this.canvas);
+    this.element.className = "map-shapes";
+    this.element.ariaHidden = "true";
+    this.element.append(this.svg);
   }
 
   show(shapesFor: (viewport: Viewport) => Shape[]) {
@@ -33,35 +48,18 @@ export class ShapeLayer extends Layer {
     if (!this.sheet || !sheetServes(this.sheet, viewport)) {
       // A zoom paints every frame afresh, so it has no use for a margin.
       this.sheet = isZooming ? viewport : sheetFor(viewport);
-      this.paint(this.sheet, frame.pixelRatio);
+      this.paint(this.sheet);
     }
     const { x, y } = projector(viewport)(this.sheet.camera);
-    this.canvas.style.transform = `translate(${x - this.sheet.width / 2}px,${y - this.sheet.height / 2}px)`;
+    this.element.style.transform = `translate(${x - this.sheet.width / 2}px,${y - this.sheet.height / 2}px)`;
     return this.element;
   }
 
-  private paint(sheet: Viewport, pixelRatio: number) {
+  private paint(sheet: Viewport) {
     const shapes = this.shapesFor(sheet).filter((shape) => shape.lines.length > 0);
-    this.canvas.hidden = shapes.length === 0;
-    const pen = shapes.length > 0 && this.canvas.getContext("2d");
-    if (!pen) return;
-    // Setting the size also clears the canvas.
-    this.canvas.width = sheet.width * pixelRatio;
-    this.canvas.height = sheet.height * pixelRatio;
-    this.canvas.style.width = `${sheet.width}px`;
-    pen.scale(pixelRatio, pixelRatio);
-    pen.lineCap = pen.lineJoin = "round";
-    for (const shape of shapes) {
-      const path = new Path2D(shapePath(shape, sheet));
-      pen.fillStyle = pen.strokeStyle = shape.colour;
-      if (shape.fillOpacity) {
-        pen.globalAlpha = shape.fillOpacity;
-        pen.fill(path);
-        pen.globalAlpha = 1;
-      }
-      pen.lineWidth = shape.width;
-      pen.setLineDash(shape.dash ?? []);
-      pen.stroke(path);
-    }
+    this.element.hidden = shapes.length === 0;
+    this.svg.setAttribute("width", `${sheet.width}`);
+    this.svg.setAttribute("height", `${sheet.height}`);
+    this.svg.replaceChildren(...shapes.map((shape) => pathOf(shape, sheet)));
   }
 }

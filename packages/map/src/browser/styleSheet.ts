@@ -8,6 +8,8 @@ export const STYLE_SHEET = `
   -webkit-tap-highlight-color: transparent; outline-offset: -3px; pointer-events: none;
   font-family: ${SYSTEM_FONTS} }
 .map-surface[tabindex] { pointer-events: auto; touch-action: none; cursor: grab }
+.map-shapes { position: absolute; will-change: transform; pointer-events: none; fill: none;
+  stroke-linecap: round; stroke-linejoin: round }
 .map-pinned { position: absolute; pointer-events: none; contain: size layout style }
 .map-pinned svg { display: block; pointer-events: none }
 button.map-pinned { appearance: none; padding: 0; border: 0; border-radius: 50%; background: none;

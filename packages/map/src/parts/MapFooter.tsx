@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Image, Linking, Pressable, StyleSheet, Text, View } from "react-native";
 import type { MapColours } from "../look/colours";
 import { scaleBar } from "../scene/scaleBar";
@@ -15,7 +16,12 @@ const linkTo = (url: string | undefined) =>
   url && ({ role: "link", onPress: () => void Linking.openURL(url) } as const);
 
 /** The scale bar and credits, in the bottom left corner. */
-export function MapFooter({ camera, credits, colours, bottom }: MapFooterProps) {
+export const MapFooter = memo(function MapFooter({
+  camera,
+  credits,
+  colours,
+  bottom,
+}: MapFooterProps) {
   const { width, text } = scaleBar(camera);
   const print = [styles.print, { color: colours.inkQuiet, backgroundColor: colours.plate }];
   return (
@@ -50,7 +56,7 @@ export function MapFooter({ camera, credits, colours, bottom }: MapFooterProps) 
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   footer: {

@@ -4,6 +4,7 @@ import { FilterBar } from "@/components/filters/FilterBar";
 import { changeFilters, shownWith, useFiltered, useFilters } from "@/components/filters/useFilters";
 import { PositionWatch } from "@/components/position/PositionWatch";
 import { Screen } from "@/components/shell/Screen";
+import { afterPaint } from "@/components/ui/AfterPaint";
 import { Covered } from "@/components/ui/Covered";
 import { Frame } from "@/components/ui/elements";
 import { screens } from "@/screens";
@@ -26,7 +27,7 @@ function Finder() {
   const chooseDistricts = useCallback(
     (filterDistricts: string[]) => {
       changeFilters({ filterDistricts });
-      if (filterDistricts.length > 0) moves.reveal(shownWith());
+      if (filterDistricts.length > 0) afterPaint(() => moves.reveal(shownWith()));
     },
     [moves],
   );

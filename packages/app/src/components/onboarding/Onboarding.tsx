@@ -15,6 +15,7 @@ import { Frame } from "@/components/ui/elements";
 import { IconButton } from "@/components/ui/IconButton";
 import { Page, pageStyles } from "@/components/ui/Page";
 import { Grow, Row } from "@/components/ui/Row";
+import { Toasts } from "@/components/ui/Toasts";
 import { askForPosition } from "@/stores/position";
 import { updateSettings } from "@/stores/records";
 import { size, space } from "@/theme/measures";
@@ -95,6 +96,7 @@ export function Onboarding() {
           />
         </Frame>
       </View>
+      <Toasts />
     </Modal>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { Covered } from "@/components/ui/Covered";
+import { Toasts } from "@/components/ui/Toasts";
 import { useRecords } from "@/stores/records";
 import { Onboarding } from "./Onboarding";
 
@@ -9,7 +10,8 @@ export function OnboardingGate({ children }: { children: ReactNode }) {
   return (
     <>
       <Covered covered={!done}>{children}</Covered>
-      {!done && <Onboarding />}
+      {/* Onboarding would hide these toasts, so it shows them itself. */}
+      {done ? <Toasts /> : <Onboarding />}
     </>
   );
 }

@@ -2,7 +2,6 @@ import { useEffect } from "react";
 import { RecordsGate } from "@/components/data/RecordsGate";
 import { DraftResumer } from "@/components/finds/DraftResumer";
 import { OnboardingGate } from "@/components/onboarding/OnboardingGate";
-import { Toasts } from "@/components/ui/Toasts";
 import { GestureRoot } from "@/providers/GestureRoot";
 import { SystemTheme } from "@/providers/SystemTheme";
 import { dialogs } from "@/services/dialogs";
@@ -28,7 +27,6 @@ export function RootLayout() {
         <RecordsGate>
           <Screens />
         </RecordsGate>
-        <Toasts />
         <dialogs.Host />
       </SystemTheme>
     </GestureRoot>
