@@ -1,4 +1,4 @@
-import AxeBuilder from "@axe-core/playwright";
+import { expectAccessible } from "../support/accessibility";
 import { button, open, openTab, tap, text } from "../support/app";
 import { storedRecords } from "../support/records";
 import { cutNetwork, installed, restoreNetwork, test } from "../support/site";
@@ -81,7 +81,7 @@ test("the map offers its region, and Retry fetches only what a failure left out"
   await expect(text(page, /^Paused at \d+%/)).toBeVisible();
   await tap(page, "Resume Budapest map");
   await expect(button(page, "Retry Budapest map")).toBeVisible();
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await expectAccessible(page);
 
   Object.assign(site, { hangsUpOn: () => false, answered: [] });
   await tap(page, "Retry Budapest map");

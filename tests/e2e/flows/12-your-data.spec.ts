@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
-import { AxeBuilder } from "@axe-core/playwright";
 import { readFormatOne } from "../../../packages/core/test/support/formatOne";
+import { expectAccessible } from "../support/accessibility";
 import { button, open, openTab, tap, text } from "../support/app";
 import { choosePhotos, logFind, noteField, picture, saveFind } from "../support/finds";
 import { seedStorage, storedPhotos, storedRecords } from "../support/records";
@@ -79,7 +79,7 @@ test("export, delete all and restore give back identical records and photo bytes
   expect(await everything()).toEqual(before);
   await pickExport(page, zip);
   await expect(text(page, /nothing that this device lacks/)).toBeVisible();
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await expectAccessible(page);
 });
 
 test("two tabs editing one find lose nothing, and each shows the other's save", async ({
@@ -139,7 +139,7 @@ test("a damaged find is reported, and the rest of format 1 opens", async ({ page
   await seedStorage(page, [...formatOne.entries, ["hunt/find/chief-worm", '{"statueId":"chi']]);
   await page.goto("/finds");
   await expect(text(page, /1 record can't be read \(Chief Worm\)/)).toBeVisible();
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await expectAccessible(page);
   await tap(page, "Continue");
   await expect(text(page, "Sad Tank")).toBeVisible();
   await expect(text(page, "A dropped statue")).toBeVisible();

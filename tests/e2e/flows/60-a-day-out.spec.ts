@@ -1,0 +1,163 @@
+import { readFileSync } from "node:fs";
+import { offsetPoint } from "../../../packages/core/src/geo/sphere";
+import { expectAccessible, layoutFaults } from "../support/accessibility";
+import { button, openTab, tap, text } from "../support/app";
+import { choosePhotos, logFind, noteField, picture, saveFind } from "../support/finds";
+import { face, moveTo } from "../support/position";
+import { storedRecords } from "../support/records";
+import { cutNetwork, installed, test } from "../support/site";
+import { expect } from "../support/test";
+
+const data = (name) => JSON.parse(readFileSync(`packages/catalogue/data/${name}.json`, "utf8"));
+const statueOf = (id) => data("statues").find((statue) => statue.id === id);
+const [FIRST_WALK, SECOND_WALK] = data("walks").toSorted(
+  (a, b) => a.stopIds.length - b.stopIds.length,
+);
+
+const DISPLAYS = [
+  { name: "320 wide", viewport: { width: 320, height: 568 }, colorScheme: "light" },
+  { name: "desktop, dark", viewport: { width: 1280, height: 800 }, colorScheme: "dark" },
+  { name: "200% text", viewport: { width: 390, height: 844 }, colorScheme: "light", fontSize: 32 },
+];
+
+async function arrive(page, look) {
+  await page.goto("/");
+  for (const onwards of ["Next", "Next", "Continue"]) {
+    await look("onboarding", button(page, onwards));
+    await tap(page, onwards);
+  }
+  await look("map", text(page, "Budapest offline map"));
+  await openTab(page, "My Finds");
+  await look("no finds", button(page, "Open the map"));
+  await openTab(page, "More");
+  await look("more", button(page, "Disclaimer"));
+  for (const title of ["About the Sculptor", "Disclaimer", "Privacy statement", "Credits"]) {
+    await tap(page, new RegExp(`^${title}`));
+    await look(title, button(page, "Back"));
+    await tap(page, "Back");
+  }
+  await tap(page, /^Download offline map/);
+  await tap(page, "Download Budapest map");
+  await look("offline maps", text(page, /^Downloaded · \d/));
+  await tap(page, "Back");
+}
+
+async function browse(page, look) {
+  await openTab(page, "Map");
+  await tap(page, "Legend");
+  await look("legend", text(page, "Search circle"));
+  await tap(page, "Close");
+  await tap(page, "Districts");
+  await page.getByRole("checkbox", { name: /^District V ·/ }).click();
+  await look("districts", text(page, "Abroad"));
+  await tap(page, /^Show \d+ statues/);
+  await tap(page, "Show as list");
+  await look("list", text(page, "Nearest first"));
+  await tap(page, "Show as map");
+  await page.getByRole("searchbox").fill("qqq");
+  await look("no match", button(page, "Start again"));
+  await page.getByRole("searchbox").fill("axe");
+  await look("suggestions", page.getByLabel("Search results"));
+  await page.keyboard.press("Enter");
+  await look("preview", button(page, "Details"));
+  await tap(page, "Clear search");
+  await tap(page, /^2 statues on one spot/);
+  await look("chooser", text(page, "2 statues here"));
+  await tap(page.getByRole("region"), /^.*Axe/);
+  await tap(page, "Details");
+  await look("statue", button(page, "View on map"));
+  await tap(page, "Back");
+}
+
+async function findWithRadar(page, look, statue) {
+  await moveTo(page, offsetPoint(statue, 0, 40));
+  await look("walking", text(page, /^Stop 1 of/));
+  await tap(page, "Radar");
+  await face(page, 150);
+  await look("radar", text(page, "40 m"));
+  await page.getByRole("switch", { name: "Camera view" }).click();
+  await moveTo(page, offsetPoint(statue, 0, 5));
+  await look("camera view", button(page, /^You're here/));
+  await tap(page, /^You're here/);
+  await noteField(page).fill("Smaller than we thought.");
+  await choosePhotos(page, [picture(90), picture(170)]);
+  await look("log", button(page, "View photo 2"));
+  await tap(page, "View photo 1");
+  await look("photo", text(page, "Photo 1 of 2"));
+  await tap(page, "Close");
+  await saveFind(page);
+}
+
+async function walkTwice(page, look) {
+  await openTab(page, "Walks");
+  await look("walks", button(page, new RegExp(`^${FIRST_WALK.title}`)));
+  for (const walk of [FIRST_WALK, SECOND_WALK]) {
+    const isFirst = walk === FIRST_WALK;
+    await tap(page, new RegExp(`^${walk.title}`));
+    if (isFirst) await look("walk", button(page, "Export GPX"));
+    await tap(page, "Start walk");
+    for (const [index, statue] of walk.stopIds.map(statueOf).entries()) {
+      if (statue.status !== "ACTIVE") continue;
+      await expect(button(page, `${index + 1}. ${statue.title}, Next stop`)).toBeVisible();
+      if (isFirst && index === 0) await findWithRadar(page, look, statue);
+      else await logFind(page, { photos: [picture()] });
+    }
+    if (isFirst) await look("completed", text(page, "Completed"));
+    await tap(page, "Choose another walk");
+  }
+}
+
+async function lookBack(page, look) {
+  await openTab(page, "My Finds");
+  await look("finds", text(page, "statues found"));
+  await openTab(page, "Badges");
+  await look("badges", page.getByLabel(/^First walk\. Earned/));
+  await openTab(page, "More");
+  const download = page.waitForEvent("download");
+  await tap(page, "Export my data");
+  expect((await download).suggestedFilename()).toMatch(/\.zip$/);
+  await tap(page, "Delete all my data");
+  await look("question", button(page, "Cancel"));
+  await tap(page, "Cancel");
+}
+
+for (const { name, fontSize = 16, ...display } of DISPLAYS)
+  test.describe(name, () => {
+    test.use({ ...display, reducedMotion: "reduce", actionTimeout: 15_000 });
+
+    test("a day offline passes every screen, and each is accessible", async ({
+      page,
+      context,
+      site,
+    }) => {
+      test.slow();
+      let screens = 0;
+      async function look(screen, landmark) {
+        await expect(landmark).toBeVisible();
+        await test.step(screen, async () => {
+          await expectAccessible(page);
+          expect.soft(await layoutFaults(page), screen).toEqual([]);
+        });
+        if (process.env.SCREENSHOTS)
+          await page.screenshot({
+            path: `${process.env.SCREENSHOTS}/${name}/${++screens} ${screen}.png`,
+          });
+      }
+      const devtools = await context.newCDPSession(page);
+      await devtools.send("Page.setFontSizes", { fontSizes: { standard: fontSize } });
+      await context.grantPermissions(["camera"]);
+      await moveTo(page, offsetPoint(statueOf("chief-worm"), 0, 100));
+
+      await arrive(page, look);
+      await expect(text(page, "Disclaimer")).toHaveCSS("font-size", `${(14 * fontSize) / 16}px`);
+      await installed(page);
+      await cutNetwork(context, site);
+      await expect(text(page, "Offline")).toBeVisible();
+      await browse(page, look);
+      await walkTwice(page, look);
+      await lookBack(page, look);
+
+      const { walks } = await storedRecords(page);
+      expect(Object.values(walks).map(({ state }) => state)).toEqual(["COMPLETED", "COMPLETED"]);
+    });
+  });
