@@ -1,7 +1,7 @@
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { size, space } from "@/theme/measures";
-import { browserTextScale } from "@/theme/textScale";
+import { useTextScale } from "@/theme/useTextScale";
 
 const NARROWEST_TILE = 136;
 
@@ -9,10 +9,10 @@ export const TILE_GAP = space.md;
 
 /** How many tiles share a page's width, and how wide each is. Large text gets fewer. */
 export function useTileGrid(): { columns: number; tileWidth: number } {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const span = Math.min(width - left - right, size.column) - 2 * space.lg + TILE_GAP;
-  const narrowest = NARROWEST_TILE * fontScale * browserTextScale;
+  const narrowest = NARROWEST_TILE * useTextScale();
   const columns = Math.max(1, Math.floor(span / (narrowest + TILE_GAP)));
   return { columns, tileWidth: Math.floor(span / columns) - TILE_GAP };
 }

@@ -18,3 +18,6 @@ export const typeScale = StyleSheet.create({
   /** Safari zooms in on a field with smaller text. */
   field: { fontSize: 16 * browserTextScale },
 });
+
+/** Text in a bar or over the map has one line, so it is enlarged by no more than this. */
+export const LARGEST_IN_BAR = 1.25;

@@ -1,4 +1,5 @@
-import { open, screen, tap } from "../support/app";
+import { act, fireEvent } from "expo-router/testing-library";
+import { open, screen, tap, wait } from "../support/app";
 import { setOnline } from "../support/fakes/network";
 
 test("the header follows the connection", async () => {
@@ -13,4 +14,19 @@ test("an unknown link explains itself and leads to the map", async () => {
   expect(screen.getByText("This page is not in the guide")).toBeVisible();
   await tap("Open the map");
   expect(app.getPathname()).toBe("/");
+});
+
+test("a double tap opens a screen once, and another statue opens on top", async () => {
+  const app = await open("/statue/chief-worm");
+  await wait(100);
+  const radar = screen.getByLabelText("Radar");
+  act(() => [1, 2].forEach(() => fireEvent.press(radar)));
+  await tap("Back");
+  expect(app.getPathname()).toBe("/statue/chief-worm");
+
+  fireEvent.press(screen.getAllByLabelText(/ m · /)[0]);
+  await wait();
+  expect(app.getPathname()).not.toBe("/statue/chief-worm");
+  await tap("Back");
+  expect(app.getPathname()).toBe("/statue/chief-worm");
 });

@@ -1,6 +1,7 @@
-import { router, usePathname } from "expo-router";
+import { usePathname } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 import { statueById } from "@/catalogue/statues";
+import { openLog } from "@/components/shell/openScreen";
 import { clearPhotoCaches } from "@/services/photoFiles";
 import { latestDraft } from "@/stores/drafts";
 
@@ -8,7 +9,7 @@ import { latestDraft } from "@/stores/drafts";
 export function DraftResumer() {
   const pathname = usePathname();
   const resume = useEffectEvent((statueId: string) => {
-    if (pathname === "/" && statueById.has(statueId)) router.push(`/statue/${statueId}/log`);
+    if (pathname === "/" && statueById.has(statueId)) openLog(statueId);
   });
   useEffect(() => {
     // A photo that was being added then has left its original, location tags and all, in a cache.

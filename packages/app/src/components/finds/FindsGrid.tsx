@@ -3,7 +3,7 @@ import type { Find, FindsByStatue } from "@statue-hunt/core/records/schema";
 import { memo, useCallback, useMemo, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { statueById } from "@/catalogue/statues";
-import { openStatue } from "@/components/statue/openStatue";
+import { openStatue } from "@/components/shell/openScreen";
 import { Copy } from "@/components/ui/Copy";
 import { pageStyles } from "@/components/ui/Page";
 import { Row } from "@/components/ui/Row";

@@ -1,7 +1,7 @@
 import { CATEGORIES, CATEGORY_NAMES } from "@statue-hunt/core/catalogue/kinds";
 import { mapColours } from "@statue-hunt/map/look/colours";
 import { MarkerArt } from "@statue-hunt/map/look/MarkerArt";
-import { pinMarker } from "@statue-hunt/map/scene/markers";
+import { groupMarker, pinMarker } from "@statue-hunt/map/scene/markers";
 import type { Pin } from "@statue-hunt/map/types";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
@@ -24,6 +24,12 @@ const PLAIN_PIN: Pin = {
   gone: false,
   searchRadiusMetres: null,
 };
+
+const CLUSTER = groupMarker(
+  CATEGORIES.map((category, lat) => ({ ...PLAIN_PIN, category, lat })),
+  PLAIN_PIN,
+  0,
+);
 
 const sample = (look: Partial<Pin>) => <MarkerArt marker={pinMarker({ ...PLAIN_PIN, ...look })} />;
 
@@ -53,7 +59,7 @@ export function Legend({ onClose }: { onClose(): void }) {
       <Key sign={sample({ found: true })} name="Found" meaning="You have logged it." />
       <Key sign={sample({ gone: true })} name={GONE_LABEL} meaning="No longer in place." />
       <Key
-        sign={<Icon name="copy-outline" size={26} />}
+        sign={<MarkerArt marker={CLUSTER} />}
         name="A number"
         meaning="That many statues close together. Tap to see them."
       />

@@ -1,7 +1,7 @@
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import { useFocusEffect } from "expo-router";
 import { BackHandler, Platform, ScrollView, StyleSheet } from "react-native";
-import { openStatue } from "@/components/statue/openStatue";
+import { openStatue } from "@/components/shell/openScreen";
 import { StatueRow } from "@/components/statue/StatueRow";
 import { Heading } from "@/components/ui/Copy";
 import { DragSheet } from "@/components/ui/DragSheet";

@@ -1,10 +1,9 @@
 import { isApproximate, isInPlace } from "@statue-hunt/core/catalogue/statue";
 import type { Statue } from "@statue-hunt/core/catalogue/types";
-import { router } from "expo-router";
 import { DistanceTo } from "@/components/position/DistanceTo";
+import { openRadar, openStatue } from "@/components/shell/openScreen";
 import { CategoryPill } from "@/components/statue/CategoryPill";
 import { GonePill } from "@/components/statue/GonePill";
-import { openStatue } from "@/components/statue/openStatue";
 import { StatuePicture } from "@/components/statue/StatuePicture";
 import { approximateHint } from "@/components/statue/statueWording";
 import { Button } from "@/components/ui/Button";
@@ -42,11 +41,7 @@ export function PreviewBody({ statue }: { statue: Statue }) {
       )}
       {statue.visitorNote && <Figure icon="alert-circle-outline" text={statue.visitorNote} />}
       <ButtonRow>
-        <Button
-          title="Radar"
-          icon="compass-outline"
-          onPress={() => router.push(`/statue/${statue.id}/radar`)}
-        />
+        <Button title="Radar" icon="compass-outline" onPress={() => openRadar(statue.id)} />
         <Button title="Details" look="main" onPress={() => openStatue(statue.id)} />
       </ButtonRow>
     </>

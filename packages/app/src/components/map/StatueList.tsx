@@ -2,7 +2,7 @@ import type { Statue } from "@statue-hunt/core/catalogue/types";
 import { nearestFirst } from "@statue-hunt/core/filters/nearest";
 import { useMemo } from "react";
 import { FlatList, StyleSheet } from "react-native";
-import { openStatue } from "@/components/statue/openStatue";
+import { openStatue } from "@/components/shell/openScreen";
 import { StatueRow } from "@/components/statue/StatueRow";
 import { Copy } from "@/components/ui/Copy";
 import { pageStyles } from "@/components/ui/Page";

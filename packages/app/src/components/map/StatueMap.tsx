@@ -5,11 +5,11 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { river } from "@/catalogue/regions";
 import { Frame } from "@/components/ui/elements";
-import { Pill } from "@/components/ui/Pill";
 import { useTileSource, useTilesReachable } from "@/stores/packs";
 import { fixSource } from "@/stores/position";
 import { size, space } from "@/theme/measures";
 import { useIsDark } from "@/theme/usePalette";
+import { GridBanner } from "./GridBanner";
 
 type StatueMapProps = Omit<
   MapViewProps,
@@ -36,11 +36,8 @@ export function StatueMap({ onCameraRest, ...props }: StatueMapProps) {
         }}
       />
       {onGrid && (
-        <Frame
-          aria-live="polite"
-          style={[styles.banner, { top: (props.insets?.top ?? 0) + space.sm }]}
-        >
-          <Pill tone="caution" icon="grid-outline" text="Map tiles unavailable offline" />
+        <Frame aria-live="polite" style={[styles.banner, { top: props.insets?.top ?? 0 }]}>
+          <GridBanner />
         </Frame>
       )}
     </Frame>
@@ -53,6 +50,7 @@ const styles = StyleSheet.create({
     position: "absolute",
     left: space.sm,
     right: size.floating + space.lg,
-    pointerEvents: "none",
+    alignItems: "flex-start",
+    pointerEvents: "box-none",
   },
 });

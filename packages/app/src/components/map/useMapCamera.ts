@@ -1,3 +1,4 @@
+import { isApproximate } from "@statue-hunt/core/catalogue/statue";
 import { boxAround, boxHolds, circleBox } from "@statue-hunt/core/geo/box";
 import type { Box, Point } from "@statue-hunt/core/geo/types";
 import type { Camera, MapHandle } from "@statue-hunt/map/types";
@@ -10,12 +11,13 @@ import { updateSettings, useRecords } from "@/stores/records";
 
 const CENTRAL_BUDAPEST: Camera = { lat: 47.5005, lon: 19.054, zoom: 12.3 };
 const STREET_ZOOM = 15.5;
-const AROUND_STATUE_METRES = 150;
 
 /** The area on screen, kept apart so that a pan redraws only what depends on it. */
 export const useVisibleArea = create<{ box: Box | null }>(() => ({ box: null }));
 
 export const mapCentre = (): Camera => useRecords.getState().settings.mapCamera ?? CENTRAL_BUDAPEST;
+
+const closeZoom = () => Math.max(mapCentre().zoom, STREET_ZOOM);
 
 /** Moves the Map tab's camera, and remembers where it was left. */
 export function useMapCamera() {
@@ -26,7 +28,8 @@ export function useMapCamera() {
   useEffect(() => {
     const statue = flyingToId && statueById.get(flyingToId);
     if (!statue) return;
-    map.current?.fit(circleBox(statue, Math.max(AROUND_STATUE_METRES, statue.accuracyMetres)));
+    if (isApproximate(statue)) map.current?.fit(circleBox(statue, statue.accuracyMetres));
+    else map.current?.flyTo(statue, closeZoom());
     useMapTab.setState({ flyingToId: null });
   }, [flyingToId]);
 
@@ -38,8 +41,7 @@ export function useMapCamera() {
         screens.loadTheRest();
       },
       zoomBy: (steps: number) => map.current?.zoomBy(steps),
-      closeInOn: (point: Point) =>
-        map.current?.flyTo(point, Math.max(mapCentre().zoom, STREET_ZOOM)),
+      closeInOn: (point: Point) => map.current?.flyTo(point, closeZoom()),
       /** Moves only when some of the points are off screen. */
       reveal(points: readonly Point[]) {
         const { box } = useVisibleArea.getState();

@@ -25,7 +25,7 @@ export function MoreScreen() {
               key={title}
               title={title}
               leading={<Icon name={icon} size={22} />}
-              onPress={() => router.push(href)}
+              onPress={() => router.navigate(href)}
             />
           ))}
         </Card>

@@ -11,6 +11,7 @@ import { tileService } from "@/services/tileSource";
 import { useConnection } from "@/stores/connection";
 import { pauseDownload, startDownload, useCanDownload, useDownload } from "@/stores/packs";
 import { space } from "@/theme/measures";
+import { useTextScale } from "@/theme/useTextScale";
 import type { Colour } from "@/theme/palettes";
 import { describeDownload } from "./describeDownload";
 
@@ -23,6 +24,9 @@ const LOOKS: Record<Phase, { action?: string; colour: Colour; meter?: true }> = 
   done: { colour: "accentInk" },
   removing: { colour: "inkQuiet" },
 };
+
+/** The buttons move to their own line before the name is squeezed below this. */
+const NARROWEST_NAME = 100;
 
 interface DownloadRowProps {
   region: Region;
@@ -44,7 +48,7 @@ export function DownloadRow({ region, title, summary, trailing }: DownloadRowPro
   return (
     <Frame style={styles.frame}>
       <Row wrap gap="xs">
-        <Grow style={styles.text}>
+        <Grow style={{ minWidth: NARROWEST_NAME * useTextScale() }}>
           <Copy kind="strong">{title}</Copy>
           {!!summary && (
             <Copy kind="caption" colour="inkSoft">
@@ -76,6 +80,4 @@ export function DownloadRow({ region, title, summary, trailing }: DownloadRowPro
 
 const styles = StyleSheet.create({
   frame: { gap: space.sm },
-  // With large text, the buttons move to their own line before the name is squeezed.
-  text: { minWidth: 100 },
 });

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { openOfflineMaps } from "@/components/shell/openScreen";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { LinkRow } from "@/components/ui/LinkRow";
@@ -11,7 +11,7 @@ export function OfflineMapsCard() {
         title="Download offline map"
         detail="Keep the streets for when you have no signal"
         leading={<Icon name="cloud-download-outline" size={22} colour="accentInk" />}
-        onPress={() => router.push("/offline-maps")}
+        onPress={openOfflineMaps}
       />
       <StorageMeter />
     </Card>

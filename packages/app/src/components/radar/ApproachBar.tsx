@@ -1,10 +1,10 @@
 import { isApproximate } from "@statue-hunt/core/catalogue/statue";
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import { pulseIntervalMs } from "@statue-hunt/core/radar/nearness";
-import { router } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 import { AccessibilityInfo, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { openLog } from "@/components/shell/openScreen";
 import { Button } from "@/components/ui/Button";
 import { Frame } from "@/components/ui/elements";
 import { pageStyles } from "@/components/ui/Page";
@@ -50,7 +50,7 @@ export function ApproachBar({ statue }: { statue: Statue }) {
           title={here ? `You're here! ${action}` : action}
           look={here ? "main" : "side"}
           icon="checkmark-circle-outline"
-          onPress={() => router.push(`/statue/${statue.id}/log`)}
+          onPress={() => openLog(statue.id)}
         />
       </Frame>
     </Frame>

@@ -1,3 +1,4 @@
+import { reloadAppAsync } from "expo";
 import type { ErrorBoundaryProps } from "expo-router";
 import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/Button";
@@ -9,17 +10,17 @@ import { SystemTheme } from "@/providers/SystemTheme";
 import { usePalette } from "@/theme/usePalette";
 import { TopBar } from "./TopBar";
 
-function Apology({ error, retry }: ErrorBoundaryProps) {
+function Apology({ error }: ErrorBoundaryProps) {
   return (
-    <Frame style={[styles.screen, { backgroundColor: usePalette().page }]}>
+    <Frame role="main" style={[styles.screen, { backgroundColor: usePalette().page }]}>
       <TopBar title="Something went wrong" />
       <Page>
         <EmptyState
           icon="construct-outline"
           title="This screen could not be shown"
-          text="Your saved finds and photos are safe. Try again, or close the app and open it anew."
+          text="Your saved finds and photos are safe. Trying again starts the app afresh."
         >
-          <Button title="Try again" look="main" onPress={retry} />
+          <Button title="Try again" look="main" onPress={() => reloadAppAsync()} />
           <Copy kind="caption" colour="inkQuiet" selectable>
             {error.message}
           </Copy>

@@ -5,6 +5,7 @@ import { Frame } from "@/components/ui/elements";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Tappable } from "@/components/ui/Tappable";
 import { size, space } from "@/theme/measures";
+import { LARGEST_IN_BAR } from "@/theme/typeScale";
 import { usePalette } from "@/theme/usePalette";
 
 export const TABS: { name: string; title: string; icon: IconName }[] = [
@@ -14,9 +15,6 @@ export const TABS: { name: string; title: string; icon: IconName }[] = [
   { name: "badges", title: "Badges", icon: "ribbon-outline" },
   { name: "more", title: "More", icon: "ellipsis-horizontal-circle-outline" },
 ];
-
-/** Five labels share one line, so they grow less than other text. */
-const LARGEST_LABEL = 1.25;
 
 interface TabBarProps {
   state: { index: number; routes: readonly { name: string }[] };
@@ -54,7 +52,7 @@ export function TabBar({ state, navigation }: TabBarProps) {
               <Copy
                 kind="caption"
                 colour={colour}
-                maxFontSizeMultiplier={LARGEST_LABEL}
+                maxFontSizeMultiplier={LARGEST_IN_BAR}
                 style={styles.label}
               >
                 {title}

@@ -6,6 +6,7 @@ import { Frame } from "@/components/ui/elements";
 import { IconButton } from "@/components/ui/IconButton";
 import { Grow, Row } from "@/components/ui/Row";
 import { size, space } from "@/theme/measures";
+import { LARGEST_IN_BAR } from "@/theme/typeScale";
 import { usePalette } from "@/theme/usePalette";
 
 interface TopBarProps {
@@ -27,7 +28,13 @@ export function TopBar({ title, onBack, trailing }: TopBarProps) {
       <Row gap="xs" style={[styles.line, onBack && styles.withBack]}>
         {onBack && <IconButton icon="arrow-back" label="Back" colour="ink" onPress={onBack} />}
         <Grow>
-          <Copy role="heading" aria-level={1} kind="heading" numberOfLines={1}>
+          <Copy
+            role="heading"
+            aria-level={1}
+            kind="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={LARGEST_IN_BAR}
+          >
             {title}
           </Copy>
         </Grow>

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { openLog, openRadar } from "@/components/shell/openScreen";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 
@@ -12,16 +12,12 @@ interface HuntButtonsProps {
 export function HuntButtons({ statueId, found, quiet }: HuntButtonsProps) {
   return (
     <ButtonRow>
-      <Button
-        title="Radar"
-        icon="compass-outline"
-        onPress={() => router.push(`/statue/${statueId}/radar`)}
-      />
+      <Button title="Radar" icon="compass-outline" onPress={() => openRadar(statueId)} />
       <Button
         title={found ? "Edit my find" : "Mark as found"}
         icon={found ? "create-outline" : "checkmark"}
         look={quiet ? "side" : "main"}
-        onPress={() => router.push(`/statue/${statueId}/log`)}
+        onPress={() => openLog(statueId)}
       />
     </ButtonRow>
   );

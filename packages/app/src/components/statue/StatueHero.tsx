@@ -32,7 +32,7 @@ export function StatueHero({ statue, find }: { statue: Statue; find: Find | unde
     <>
       <Frame style={[styles.picture, { backgroundColor: usePalette().bronzeWash }]}>
         <StatuePicture statue={statue} size={168} />
-        <Copy kind="caption" colour="bronzeInk">
+        <Copy kind="caption" colour="bronzeInk" style={styles.credit}>
           {statue.photoCredit ?? "An emblem of its subject, not a photograph"}
         </Copy>
       </Frame>
@@ -71,4 +71,5 @@ const styles = StyleSheet.create({
     paddingTop: space.lg,
     borderRadius: corner.lg,
   },
+  credit: { textAlign: "center" },
 });

@@ -1,13 +1,12 @@
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import { nearbyStatues } from "@statue-hunt/core/filters/nearest";
-import { router } from "expo-router";
 import { memo } from "react";
 import { walkOutlines } from "@/catalogue/outlines";
 import { statues } from "@/catalogue/statues";
+import { openStatue, openWalk } from "@/components/shell/openScreen";
 import { Icon } from "@/components/ui/Icon";
 import { LinkRow } from "@/components/ui/LinkRow";
 import { Section } from "@/components/ui/Section";
-import { openStatue } from "./openStatue";
 import { StatueRow } from "./StatueRow";
 
 /** Where to go next: the walks that stop here, and the statues close by. */
@@ -24,7 +23,7 @@ export const StatueLinks = memo(function StatueLinks({ statue }: { statue: Statu
               title={walk.title}
               detail={`Stop ${walk.stopIds.indexOf(statue.id) + 1} of ${walk.stopIds.length}`}
               leading={<Icon name="walk-outline" size={24} />}
-              onPress={() => router.push(`/walk/${walk.id}`)}
+              onPress={() => openWalk(walk.id)}
             />
           ))}
         </Section>

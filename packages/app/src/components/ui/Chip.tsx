@@ -44,7 +44,7 @@ export function Chip({ text, count, chosen, badge, trailingIcon, ...rest }: Chip
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: "center" },
+  target: { justifyContent: "center", paddingVertical: space.xs },
   chip: {
     flexDirection: "row",
     alignItems: "center",

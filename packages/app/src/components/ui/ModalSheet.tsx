@@ -46,7 +46,9 @@ export function ModalSheet({ title, children, footer, onClose }: ModalSheetProps
             </Grow>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </Row>
-          <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
           {footer && <Frame style={[styles.content, styles.footer]}>{footer}</Frame>}
         </Frame>
       </Frame>

@@ -10,19 +10,22 @@ interface PillProps {
   text: string;
   tone?: Tone;
   icon?: IconName;
+  trailingIcon?: IconName;
+  maxFontSizeMultiplier?: number;
   /** A solid colour under white text, such as a category's. */
   fill?: string;
 }
 
-export function Pill({ text, tone = "plain", icon, fill }: PillProps) {
+export function Pill({ text, tone = "plain", icon, trailingIcon, fill, ...scaling }: PillProps) {
   const palette = usePalette();
   const colour = fill ? "onFill" : tones[tone].ink;
   return (
     <Frame style={[styles.pill, { backgroundColor: fill ?? palette[tones[tone].wash] }]}>
       {icon && <Icon name={icon} size={12} colour={colour} />}
-      <Copy kind="caption" colour={colour} style={styles.text}>
+      <Copy {...scaling} kind="caption" colour={colour} style={styles.text}>
         {text}
       </Copy>
+      {trailingIcon && <Icon name={trailingIcon} size={12} colour={colour} />}
     </Frame>
   );
 }
@@ -36,7 +39,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingHorizontal: space.sm,
     paddingVertical: space.hair,
-    borderRadius: corner.round,
+    borderRadius: corner.md,
   },
   text: { flexShrink: 1 },
 });

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { corner, size, space } from "@/theme/measures";
 import { typeScale } from "@/theme/typeScale";
@@ -13,8 +14,10 @@ interface SearchFieldProps extends TextInputProps {
 
 export function SearchField({ label, ...input }: SearchFieldProps) {
   const palette = usePalette();
+  const [focused, setFocused] = useState(false);
+  const borderColor = focused ? palette.accent : palette.well;
   return (
-    <Row style={[styles.field, { backgroundColor: palette.well }]}>
+    <Row style={[styles.field, { backgroundColor: palette.well, borderColor }]}>
       <Icon name="search" />
       <TextInput
         role="searchbox"
@@ -24,6 +27,11 @@ export function SearchField({ label, ...input }: SearchFieldProps) {
         autoCapitalize="none"
         placeholderTextColor={palette.inkQuiet}
         {...input}
+        onFocus={(event) => {
+          setFocused(true);
+          input.onFocus?.(event);
+        }}
+        onBlur={() => setFocused(false)}
         style={[styles.input, { color: palette.ink }]}
       />
       {!!input.value && (
@@ -38,6 +46,14 @@ export function SearchField({ label, ...input }: SearchFieldProps) {
 }
 
 const styles = StyleSheet.create({
-  field: { paddingLeft: space.md, borderRadius: corner.md },
-  input: { flex: 1, minWidth: 0, minHeight: size.touch, ...typeScale.field },
+  field: { paddingLeft: space.md, borderWidth: 1, borderRadius: corner.md },
+  // The whole field shows the focus, in place of the browser's ring.
+  input: {
+    outlineStyle: "solid",
+    outlineWidth: 0,
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.touch,
+    ...typeScale.field,
+  },
 });

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm + space.hair,
     borderRadius: corner.md,
     borderWidth: 1,
     borderColor: "transparent",

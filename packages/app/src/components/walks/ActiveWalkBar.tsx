@@ -1,9 +1,9 @@
 import { activeProgress } from "@statue-hunt/core/walks/state";
 import { isAvailable, standingOf } from "@statue-hunt/core/walks/stops";
-import { router } from "expo-router";
 import { StyleSheet } from "react-native";
 import { walkOutlines } from "@/catalogue/outlines";
 import { statueById } from "@/catalogue/statues";
+import { openWalk } from "@/components/shell/openScreen";
 import { Copy } from "@/components/ui/Copy";
 import { Icon } from "@/components/ui/Icon";
 import { Grow } from "@/components/ui/Row";
@@ -26,7 +26,7 @@ export function ActiveWalkBar() {
   return (
     <Tappable
       label={`Return to walk: ${walk.title}, ${detail}`}
-      onPress={() => router.push(`/walk/${walk.id}`)}
+      onPress={() => openWalk(walk.id)}
       style={[styles.bar, { backgroundColor: palette.accent }]}
     >
       <Icon name="walk" size={22} colour="onAccent" />

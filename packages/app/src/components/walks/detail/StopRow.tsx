@@ -2,11 +2,10 @@ import type { Statue } from "@statue-hunt/core/catalogue/types";
 import type { Walk, WalkStop } from "@statue-hunt/core/catalogue/walk";
 import type { StopState } from "@statue-hunt/core/walks/stops";
 import { CATEGORY_LOOK, GONE_LOOK } from "@statue-hunt/map/categoryLook";
-import { router } from "expo-router";
 import { memo, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { GONE_LABEL } from "@/components/map/toPin";
-import { openStatue } from "@/components/statue/openStatue";
+import { openRadar, openStatue } from "@/components/shell/openScreen";
 import { StatuePicture } from "@/components/statue/StatuePicture";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
@@ -81,7 +80,7 @@ export const StopRow = memo(function StopRow(props: StopRowProps) {
             <Button
               title="Radar"
               label={`Radar for ${statue.title}`}
-              onPress={() => router.push(`/statue/${statue.id}/radar`)}
+              onPress={() => openRadar(statue.id)}
             />
           )}
         </Row>

@@ -1,10 +1,10 @@
 import type { Walk } from "@statue-hunt/core/catalogue/walk";
 import type { FindsByStatue, WalkProgress } from "@statue-hunt/core/records/schema";
 import { standingOf } from "@statue-hunt/core/walks/stops";
-import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { statueById } from "@/catalogue/statues";
+import { openWalk } from "@/components/shell/openScreen";
 import { Card } from "@/components/ui/Card";
 import { Copy } from "@/components/ui/Copy";
 import { Pill } from "@/components/ui/Pill";
@@ -36,7 +36,7 @@ function CardButton({ walk, before, after, children }: CardButtonProps) {
   return (
     <Tappable
       label={[...before, distance, after].filter(Boolean).join(", ")}
-      onPress={() => router.push(`/walk/${walk.id}`)}
+      onPress={() => openWalk(walk.id)}
     >
       {children}
     </Tappable>
