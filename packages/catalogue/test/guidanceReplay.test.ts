@@ -23,6 +23,15 @@ function detourFrom(walk, atMetres) {
     .find((spot) => marksNear(trackOf(walk), spot, DETOUR_METRES - 1).length === 0);
 }
 
+test.each([
+  ["castle-district", 1147, "drift into a hairpin takes no step back"],
+  ["castle-district", 1180, "drift during a wait is not the wrong way"],
+  ["liberty-bridge", 1128, "drift at the statue does not hide the arrival"],
+])("%s, seed %d: %s", (id, seed) => {
+  const walk = walks.find((each) => each.id === id);
+  expect(faultsIn(replay(walk, new Walker(walk, RECEPTIONS.drifting, seed)))).toEqual([]);
+});
+
 describe.each(walks.map((walk) => [walk.id, walk]))("%s", (_id, walk) => {
   const indexes = walk.stops.map((_, index) => index);
   const faultsWith = (reception, ...plan) =>

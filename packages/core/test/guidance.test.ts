@@ -105,6 +105,12 @@ describe("by location", () => {
     expect(outward.said).toEqual(["Head south", "Out of the lane", "Keep on to C", "Look for C"]);
   });
 
+  test("fixes that drift just out of the corridor are not off route until one is plainly out", () => {
+    const drifted = standAt(walk(guideTo("B"), 0, 100).guidance, ...Array(5).fill(at(100, -54)));
+    expect(advise(drifted).kind).toBe("step");
+    expect(advise(standAt(drifted, at(100, -60))).kind).toBe("off-route");
+  });
+
   test("distances are along the route, not as the crow flies", () => {
     const { guidance } = walk(guideTo("B"), 0, 101);
     expect(words(guidance)).toMatchObject({ figure: "100 m", text: "Up the lane" });

@@ -26,7 +26,10 @@ export interface Belief {
 const FIRST_SCATTER_METRES = 10;
 const SCATTER_FIXES = 60;
 const LEAST_SPREAD_METRES = 3;
-const PACE_METRES_PER_SECOND = 1.4;
+/** An error lingers for many seconds, so a run of fixes that agree proves less than it seems to. */
+const DRIFT_ALLOWANCE = 2;
+/** Brisk, because fixes that are trusted so little would leave a slower guess behind the walker. */
+const PACE_METRES_PER_SECOND = 2;
 /** How much less readily a walker moves away from the stop than towards it. */
 const BACKWARD_EFFORT = 2.5;
 /** Taking back an instruction confuses more than giving one late. */
@@ -68,11 +71,16 @@ function spreadMetres(scatter: number, { accuracyMetres }: Fix): number {
   return Math.max(LEAST_SPREAD_METRES, borneOut);
 }
 
-/** How far the walker may well have moved: by the clock, or by a fix too far off to be noise. */
-function strideMetres(before: Belief, fix: Fix, spread: number): number {
+/** The distance to a fix that is too far off to be noise, and 0 for any other. */
+function jumpMetres(before: Belief, fix: Fix, spread: number): number {
+  const metres = distanceMetres(before.likeliest, fix);
+  return metres > 4 * spread ? metres : 0;
+}
+
+/** How far the walker may well have moved: by the clock, or by a jump. */
+function strideMetres(before: Belief, fix: Fix, jump: number): number {
   const timed = Math.max(1, (fix.takenAt - before.takenAt) / 1000) * PACE_METRES_PER_SECOND;
-  const shown = distanceMetres(before.likeliest, fix);
-  return 1 + Math.max(timed, shown > 4 * spread ? shown / 2 : 0);
+  return 1 + Math.max(timed, jump / 2);
 }
 
 function chanceOfReaching(course: Course, mark: Mark, before: Belief, stride: number): number {
@@ -93,11 +101,13 @@ export function reviseBelief(
 ): Belief | null {
   const scatter = before?.scatterMetres ?? FIRST_SCATTER_METRES;
   const spread = spreadMetres(scatter, fix);
-  const stride = before ? strideMetres(before, fix, spread) : 0;
+  const jump = before ? jumpMetres(before, fix, spread) : 0;
+  const stride = before ? strideMetres(before, fix, jump) : 0;
+  const doubt = before && jump === 0 ? DRIFT_ALLOWANCE * spread : spread;
   const weighed = near.map(({ mark, awayMetres }) => {
     const onLeg = mark.atMetres >= course.legStartMetres && mark.atMetres <= course.goalMetres;
     const prior = before ? chanceOfReaching(course, mark, before, stride) : 1;
-    const fit = Math.exp(-0.5 * (awayMetres / spread) ** 2);
+    const fit = Math.exp(-0.5 * (awayMetres / doubt) ** 2);
     return { mark, weight: prior * fit * (onLeg ? 1 : OTHER_LEG_WEIGHT) };
   });
   const [best] = weighed.sort((a, b) => b.weight - a.weight);

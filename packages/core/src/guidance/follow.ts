@@ -6,10 +6,14 @@ import { marksNear } from "./track";
 
 /** Five times the noise that guidance is built for, and well short of the next street. */
 const OFF_ROUTE_METRES = 50;
+/** Drift can hold a few fixes just outside the corridor, and hardly ever this much further. */
+const PLAINLY_OFF_METRES = 8;
 const BACK_ON_ROUTE_METRES = 30;
 /** Smaller setbacks are taken for noise, so an instruction that is done never comes back. */
 const SETBACK_METRES = 40;
 const RECOVERY_METRES = 15;
+
+type Straying = "inside" | "outside" | "plainly outside";
 
 /** What is known of a walker after some fixes. */
 export interface Following {
@@ -18,8 +22,8 @@ export interface Following {
   /** The place along the route to show: steadier than the belief. */
   atMetres: number | null;
   onRoute: boolean;
-  /** Whether each of the last two fixes was far from the route. */
-  strays: [boolean, boolean];
+  /** How each of the last two fixes lay to the corridor along the route. */
+  strays: [Straying, Straying];
   arrived: boolean;
   wrongWay: boolean;
 }
@@ -28,7 +32,7 @@ export const NOT_FOLLOWING: Following = {
   belief: null,
   atMetres: null,
   onRoute: false,
-  strays: [false, false],
+  strays: ["inside", "inside"],
   arrived: false,
   wrongWay: false,
 };
@@ -56,15 +60,20 @@ function headway(course: Course, before: Following, atMetres: number): Headway {
   return { atMetres, wrongWay: !wrongWay && !leapt };
 }
 
+/** One wild fix is a reflection off a wall. Two of the last three is a walker. */
+const hasLeft = (fixes: Straying[]): boolean =>
+  fixes.filter((fix) => fix !== "inside").length >= 2 && fixes.includes("plainly outside");
+
 /** One guidance update. The fix must be usable: fresh, and good to 50 m. */
 export function follow(course: Course, before: Following, fix: Fix): Following {
   const leftRoute = before.belief !== null && !before.onRoute;
   const corridor = leftRoute ? BACK_ON_ROUTE_METRES : OFF_ROUTE_METRES;
-  const near = marksNear(course.track, fix, Math.max(corridor, 1.5 * (fix.accuracyMetres ?? 0)));
+  const reach = Math.max(corridor, 1.5 * (fix.accuracyMetres ?? 0));
+  const around = marksNear(course.track, fix, reach + PLAINLY_OFF_METRES);
+  const near = around.filter(({ awayMetres }) => awayMetres <= reach);
   const belief = reviseBelief(course, before, fix, near);
-  const strayed = belief === null;
-  // One wild fix is a reflection off a wall. Two of the last three is a walker.
-  const onRoute = !strayed || (before.onRoute && !before.strays.includes(true));
+  const straying = belief ? "inside" : around.length > 0 ? "outside" : "plainly outside";
+  const onRoute = belief !== null || (before.onRoute && !hasLeft([...before.strays, straying]));
   const { atMetres, wrongWay } = belief
     ? headway(course, before, belief.likeliest.atMetres)
     : before;
@@ -77,7 +86,7 @@ export function follow(course: Course, before: Following, fix: Fix): Following {
     belief: belief ?? before.belief,
     atMetres,
     onRoute,
-    strays: [before.strays[1], strayed && onRoute],
+    strays: [before.strays[1], onRoute ? straying : "inside"],
     arrived,
     wrongWay,
   };
