@@ -34,6 +34,7 @@ function openApp(): void {
 }
 
 export async function loadRecords(): Promise<void> {
+  logbook.markStale();
   try {
     const harm = await logbook.transact(() => inspect(logbook, clearLeftovers));
     if (harm.damagedKeys.length + harm.photosWithoutRecords > 0) enter({ stage: "harmed", harm });

@@ -1,4 +1,4 @@
-import { open, screen } from "../support/app";
+import { open, screen, tap } from "../support/app";
 
 test("About the Sculptor draws its markdown as sections", async () => {
   await open("/about/sculptor");
@@ -15,4 +15,11 @@ test.each([
 ])("the %s page says what it must", async (page, statements) => {
   await open(`/about/${page}`);
   for (const statement of statements) expect(screen.getByText(statement)).toBeVisible();
+});
+
+test("the credits page holds the libraries' licence texts", async () => {
+  await open("/about/credits");
+  await tap("Show the licence texts");
+  expect(screen.getByText(/OpenLayers Contributors/)).toBeVisible();
+  expect(screen.getAllByText(/Permission is hereby granted/)[0]).toBeVisible();
 });

@@ -348,3 +348,17 @@ test("Save rises above the keyboard, and the note scrolls into the room that is 
   props.onLayout();
   expect(instance.scrollTo).toHaveBeenLastCalledWith({ y: 200 });
 });
+
+test("a find that a restore took past the limits is edited without giving anything up", async () => {
+  seedFind(13, { note: "x".repeat(2100) });
+  await openForm("Edit my find");
+  expect(screen.getByText("2,100/2,100")).toBeVisible();
+  expect(screen.queryByText(/too long/)).toBeNull();
+  expect(screen.getByText("Limit of 13 photos")).toBeVisible();
+
+  await type("Note", "y".repeat(2100));
+  await tap("Remove photo 1");
+  await choosePhotos([picture("swapped in")]);
+  await tap("Save");
+  expect([saved().note, saved().photos.length]).toEqual(["y".repeat(2100), 13]);
+});

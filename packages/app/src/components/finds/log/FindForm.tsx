@@ -60,7 +60,7 @@ export function FindForm({ session }: { session: FindSession }) {
         </Grow>
       </Row>
       {session.resumed && changed && <Notice text="Your unsaved changes are back." />}
-      <Field label="Date found" problem={dayProblem(entries.foundAt, today)}>
+      <Field label="Date found" problem={dayProblem(entries.foundAt, today, opened)}>
         <DateInput
           label="Date found"
           day={entries.foundAt}
@@ -70,6 +70,7 @@ export function FindForm({ session }: { session: FindSession }) {
       </Field>
       <NoteField
         note={entries.note}
+        opened={opened}
         onChange={(note) => edit({ note })}
         onTypingAt={(top) => frame.current?.keepInView(top)}
       />

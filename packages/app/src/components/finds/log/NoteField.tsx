@@ -1,5 +1,5 @@
-import { noteLength, noteProblem } from "@statue-hunt/core/records/findRules";
-import { MAX_NOTE_CHARACTERS } from "@statue-hunt/core/records/schema";
+import { noteLength, noteLimit, noteProblem } from "@statue-hunt/core/records/findRules";
+import type { Find } from "@statue-hunt/core/records/schema";
 import { useRef } from "react";
 import { StyleSheet, TextInput } from "react-native";
 import { space } from "@/theme/measures";
@@ -9,6 +9,8 @@ import { Field, useInputBox } from "./Field";
 
 interface NoteFieldProps {
   note: string;
+  /** The find as it was when the form opened. */
+  opened: Find | null;
   onChange(note: string): void;
   /** The field's top when typing starts, and null when it ends. */
   onTypingAt(top: number | null): void;
@@ -18,15 +20,15 @@ interface NoteFieldProps {
 const grouped = (count: number) => `${count}`.replace(/\B(?=(\d{3})+$)/g, ",");
 
 /** It has no `maxLength`, which would cut a long paste without a word. */
-export function NoteField({ note, onChange, onTypingAt }: NoteFieldProps) {
+export function NoteField({ note, opened, onChange, onTypingAt }: NoteFieldProps) {
   const palette = usePalette();
   const box = useInputBox();
   const top = useRef(0);
-  const problem = noteProblem(note);
+  const problem = noteProblem(note, opened);
   return (
     <Field
       label="Note"
-      tally={`${grouped(noteLength(note))}/${grouped(MAX_NOTE_CHARACTERS)}`}
+      tally={`${grouped(noteLength(note))}/${grouped(noteLimit(opened))}`}
       problem={problem}
       onLayout={({ nativeEvent }) => (top.current = nativeEvent.layout.y)}
     >

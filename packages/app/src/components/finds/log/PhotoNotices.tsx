@@ -1,10 +1,15 @@
-import { MAX_PHOTOS_PER_FIND } from "@statue-hunt/core/records/schema";
 import { countOf } from "@statue-hunt/core/wording";
 import { PermissionNotice } from "@/components/position/PermissionNotice";
 import { Notice } from "@/components/ui/Notice";
 import type { ImportOutcome } from "./usePhotoImport";
 
-export function PhotoNotices({ outcome, full }: { outcome: ImportOutcome | null; full: boolean }) {
+interface PhotoNoticesProps {
+  outcome: ImportOutcome | null;
+  full: boolean;
+  limit: number;
+}
+
+export function PhotoNotices({ outcome, full, limit }: PhotoNoticesProps) {
   const { failed, leftOut, obstacle } = outcome ?? {};
   return (
     <>
@@ -19,7 +24,7 @@ export function PhotoNotices({ outcome, full }: { outcome: ImportOutcome | null;
       {full && (
         <Notice
           tone={leftOut ? "caution" : "plain"}
-          title={`Limit of ${MAX_PHOTOS_PER_FIND} photos`}
+          title={`Limit of ${limit} photos`}
           text={`${leftOut ? `${leftOut} more did not fit. ` : ""}Remove one to add another.`}
         />
       )}

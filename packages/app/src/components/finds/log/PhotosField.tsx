@@ -1,4 +1,4 @@
-import { MAX_PHOTOS_PER_FIND, type Photo } from "@statue-hunt/core/records/schema";
+import type { Photo } from "@statue-hunt/core/records/schema";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { Keyboard } from "react-native";
 import { Button } from "@/components/ui/Button";
@@ -20,9 +20,9 @@ interface PhotosFieldProps {
 }
 
 export function PhotosField({ photos, photoImport, onChange, onOutcomeAt }: PhotosFieldProps) {
-  const { busy, outcome, report } = photoImport;
+  const { limit, busy, outcome, report } = photoImport;
   const [shooting, setShooting] = useState(false);
-  const full = photos.length >= MAX_PHOTOS_PER_FIND;
+  const full = photos.length >= limit;
 
   const top = useRef(0);
   const showOutcome = useEffectEvent(() => onOutcomeAt(top.current));
@@ -40,7 +40,7 @@ export function PhotosField({ photos, photoImport, onChange, onOutcomeAt }: Phot
   return (
     <Field
       label="Photos"
-      tally={`${photos.length}/${MAX_PHOTOS_PER_FIND}`}
+      tally={`${photos.length}/${limit}`}
       onLayout={({ nativeEvent }) => (top.current = nativeEvent.layout.y)}
     >
       <ButtonRow>
@@ -58,7 +58,7 @@ export function PhotosField({ photos, photoImport, onChange, onOutcomeAt }: Phot
         />
       </ButtonRow>
       {busy && <Notice icon="hourglass-outline" text="Adding photos…" />}
-      <PhotoNotices outcome={outcome} full={full} />
+      <PhotoNotices outcome={outcome} full={full} limit={limit} />
       <PhotoGrid
         photos={photos}
         onRemove={(removed) => onChange(photos.filter((photo) => photo !== removed))}

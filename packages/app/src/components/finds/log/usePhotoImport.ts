@@ -1,4 +1,5 @@
-import { MAX_PHOTOS_PER_FIND, type Photo } from "@statue-hunt/core/records/schema";
+import { photoLimit } from "@statue-hunt/core/records/findRules";
+import type { Photo } from "@statue-hunt/core/records/schema";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { gallery } from "@/services/gallery";
 import { encodePhoto } from "@/services/photoEncoder";
@@ -18,11 +19,12 @@ export interface ImportOutcome {
 export type PhotoImport = ReturnType<typeof usePhotoImport>;
 
 /** Brings pictures into the form one at a time, so that a bad one costs only itself. */
-export function usePhotoImport({ statue, entries, edit, resumed }: FindSession) {
+export function usePhotoImport({ statue, opened, entries, edit, resumed }: FindSession) {
   const [busy, setBusy] = useState(false);
   const [outcome, report] = useState<ImportOutcome | null>(null);
   const left = useRef(false);
-  const room = () => MAX_PHOTOS_PER_FIND - entries.getState().photos.length;
+  const limit = photoLimit(opened);
+  const room = () => limit - entries.getState().photos.length;
 
   async function addOne(source: Photo["source"], uri: string) {
     const photo = await stagePhoto({ statueId: statue.id, source, ...(await encodePhoto(uri)) });
@@ -67,6 +69,7 @@ export function usePhotoImport({ statue, entries, edit, resumed }: FindSession) 
   }, []);
 
   return {
+    limit,
     busy,
     outcome,
     report,
