@@ -25,7 +25,7 @@ export default tseslint.config(
         { argsIgnorePattern: "^_", ignoreRestSiblings: true },
       ],
       // Metro finds bundled pictures and fonts through require().
-      "@typescript-eslint/no-require-imports": ["error", { allow: ["\\.(png|webp|jpg|ttf)$"] }],
+      "@typescript-eslint/no-require-imports": ["error", { allow: ["\\.(png|webp|jpg|svg|ttf)$"] }],
       "no-restricted-syntax": [
         "error",
         {

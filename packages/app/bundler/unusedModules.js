@@ -4,9 +4,9 @@ const UNUSED = [
   /\/expo-symbols\//,
 ];
 
+/** Left in while developing, where Expo's own overlays use some of them. */
 const UNUSED_IN_BROWSER = [
-  // Animated's list components, which would put the list machinery in the first load.
-  /\/react-native-web\/.*\/Animated(FlatList|SectionList)\.js$/,
+  /\/react-native-web\/dist\/vendor\/react-native\/Animated\//,
   // The map passes OpenLayers its own controls and gestures.
   /\/ol\/(control|interaction)\/defaults\.js$/,
   // The router's own headers, tab bar and transitions: see components/shell/navigators.
@@ -14,7 +14,7 @@ const UNUSED_IN_BROWSER = [
   /\/react-native-screens\/lib\/module\/components\//,
 ];
 
-module.exports = (file, platform) =>
-  [...UNUSED, ...(platform === "web" ? UNUSED_IN_BROWSER : [])].some((pattern) =>
+module.exports = (file, { platform, dev }) =>
+  [...UNUSED, ...(platform === "web" && !dev ? UNUSED_IN_BROWSER : [])].some((pattern) =>
     pattern.test(file.replaceAll("\\", "/")),
   );

@@ -117,6 +117,12 @@ describe("by location", () => {
     expect(metresAlongToStop(guidance)).toBeCloseTo(300, -1);
   });
 
+  test("where the route has run out, only the straight distance is given", () => {
+    const guidance = standAt(guideTo("A"), at(0, 40));
+    expect(words(guidance)).toMatchObject({ figure: "40 m", text: "Head south to A" });
+    expect(metresAlongToStop(guidance)).toBeNull();
+  });
+
   test("a turn that follows within a few paces is given with the one before", () => {
     const { course } = guideTo("B");
     const stepsOnward = [

@@ -1,5 +1,6 @@
 import { type ComponentType, useEffect, useState } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
+import { afterPaint } from "@/components/ui/AfterPaint";
 import { usePalette } from "@/theme/usePalette";
 import { installApp } from "./installApp";
 import type { LaterScreens, ScreenLoader } from "./types";
@@ -36,5 +37,5 @@ function LaterScreen({ name, props }: { name: keyof LaterScreens; props?: object
 export const screens: ScreenLoader = {
   screen: (name) => (props?: object) => <LaterScreen name={name} props={props} />,
   // A screen that needs them tries again, and shows the failure.
-  loadTheRest: () => void load().catch(() => {}),
+  loadTheRest: () => void (loaded ?? afterPaint(() => load().catch(() => {}))),
 };

@@ -4,6 +4,8 @@ import { logbook } from "@/storage/logbook";
 
 // A draft is a safety net under the editor, so trouble with one never gets in the user's way.
 
+export const hasDraft = (statueId: string): boolean => !!logbook.drafts.get(statueId);
+
 export const loadDraft = (statueId: string): Promise<Draft | null> =>
   logbook
     .transact(

@@ -9,7 +9,7 @@ export interface DistrictProgress {
   inPlace: number;
 }
 
-export interface DistrictGroup {
+interface DistrictGroup {
   regionType: RegionType;
   rows: DistrictProgress[];
 }

@@ -7,7 +7,7 @@ import type { FindsByStatue } from "../records/schema";
 const NEARBY_METRES = 800;
 const NEARBY_COUNT = 4;
 
-export interface StatueAtDistance {
+interface StatueAtDistance {
   statue: Statue;
   metres: number;
 }

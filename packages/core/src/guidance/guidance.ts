@@ -1,5 +1,6 @@
 import { isPrecise } from "../geo/fix";
 import type { Fix } from "../geo/types";
+import { ARRIVAL_METRES } from "./arrival";
 import { certainAt } from "./belief";
 import { type Course, metresToGoal } from "./course";
 import { type Directions, directionsFrom } from "./directions";
@@ -56,10 +57,10 @@ export function stepByHand(guidance: Guidance, by: 1 | -1): Guidance {
 export const hasArrived = ({ fix, following, directions }: Guidance): boolean =>
   fix ? following.arrived : directions.index === directions.steps.length;
 
-/** The distance along the route to the stop. Null at the stop, and for someone not on the route. */
+/** The distance along the route to the stop. Null once the route has run out, and off it. */
 export function metresAlongToStop(guidance: Guidance): number | null {
   const { course, following, fix, atMetres } = guidance;
-  return hasArrived(guidance) || (fix && !following.onRoute)
-    ? null
-    : metresToGoal(course, atMetres);
+  const metres = metresToGoal(course, atMetres);
+  const isOffRoute = fix && (!following.onRoute || metres <= ARRIVAL_METRES);
+  return hasArrived(guidance) || isOffRoute ? null : metres;
 }

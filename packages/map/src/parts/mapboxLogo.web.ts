@@ -1,5 +1,4 @@
 import type { ImageSourcePropType } from "react-native";
 
 /** Mapbox's own file, from the last release of Mapbox GL JS under the BSD licence. */
-// eslint-disable-next-line @typescript-eslint/no-require-imports -- an asset, which has no types
 export const mapboxLogo: ImageSourcePropType = require("mapbox-gl/src/css/svg/mapboxgl-ctrl-logo.svg");

@@ -2,7 +2,7 @@ import { fromWorld, toWorld, worldSize } from "../camera/projection";
 import type { PinMarker } from "./markers";
 
 /** Far enough apart, in points, for each stop's number to be read and tapped. */
-export const STOP_GAP = 28;
+const STOP_GAP = 28;
 const SELECTED_STOP_GAP = 36;
 const PASSES = 40;
 

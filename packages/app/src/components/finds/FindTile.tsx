@@ -1,10 +1,9 @@
-import { isInPlace } from "@statue-hunt/core/catalogue/statue";
+import { GONE_LABEL, isInPlace } from "@statue-hunt/core/catalogue/statue";
 import type { Find } from "@statue-hunt/core/records/schema";
 import { countOf } from "@statue-hunt/core/wording";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { statueById } from "@/catalogue/statues";
-import { GONE_LABEL } from "@/components/map/toPin";
 import { GonePill } from "@/components/statue/GonePill";
 import { StatuePicture } from "@/components/statue/StatuePicture";
 import { Copy } from "@/components/ui/Copy";

@@ -1,4 +1,5 @@
 import { CATEGORIES, CATEGORY_NAMES } from "@statue-hunt/core/catalogue/kinds";
+import { GONE_LABEL } from "@statue-hunt/core/catalogue/statue";
 import { mapColours } from "@statue-hunt/map/look/colours";
 import { MarkerArt } from "@statue-hunt/map/look/MarkerArt";
 import { groupMarker, pinMarker } from "@statue-hunt/map/scene/markers";
@@ -12,7 +13,6 @@ import { ModalSheet } from "@/components/ui/ModalSheet";
 import { Grow, Row } from "@/components/ui/Row";
 import { size } from "@/theme/measures";
 import { useIsDark } from "@/theme/usePalette";
-import { GONE_LABEL } from "./toPin";
 
 const PLAIN_PIN: Pin = {
   id: "",

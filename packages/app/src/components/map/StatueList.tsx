@@ -36,6 +36,7 @@ export function StatueList({ shown }: { shown: readonly Statue[] }) {
         ) : null
       }
       ListEmptyComponent={NoMatches}
+      initialNumToRender={8}
       windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -1,12 +1,10 @@
 import { CATEGORY_NAMES } from "@statue-hunt/core/catalogue/kinds";
-import { isApproximate, isInPlace } from "@statue-hunt/core/catalogue/statue";
+import { GONE_LABEL, isApproximate, isInPlace } from "@statue-hunt/core/catalogue/statue";
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import type { Pin } from "@statue-hunt/map/types";
 
-export const GONE_LABEL = "Removed/Stolen";
-
 /** Title, category and state, for a screen reader. */
-export const describeStatue = (statue: Statue, found: boolean): string =>
+const describeStatue = (statue: Statue, found: boolean): string =>
   `${statue.title}, ${CATEGORY_NAMES[statue.category]}, ${found ? "found" : "not found"}` +
   (isInPlace(statue) ? "" : `, ${GONE_LABEL}`);
 

@@ -1,5 +1,5 @@
+import { Path, Svg } from "@statue-hunt/map/svg";
 import { memo } from "react";
-import Svg, { Path } from "react-native-svg";
 import { Frame } from "@/components/ui/elements";
 import { usePalette } from "@/theme/usePalette";
 import { Turning } from "./Turning";

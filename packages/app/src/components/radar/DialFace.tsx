@@ -1,10 +1,21 @@
 import { RING_METRES } from "@statue-hunt/core/radar/nearness";
+import { Circle, Path, Svg } from "@statue-hunt/map/svg";
 import { memo } from "react";
-import Svg, { Circle, Line } from "react-native-svg";
 import { usePalette } from "@/theme/usePalette";
 
 const RIM = 86;
-const TICK_DEGREES = Array.from({ length: 36 }, (_, index) => index * 10);
+
+function ticks(count: number, length: number): string {
+  return Array.from({ length: count }, (_, index) => {
+    const angle = (2 * Math.PI * index) / count;
+    const at = (radius: number) =>
+      `${(radius * Math.sin(angle)).toFixed(2)} ${(radius * Math.cos(angle)).toFixed(2)}`;
+    return `M${at(RIM)}L${at(RIM - length)}`;
+  }).join("");
+}
+
+const FINE_TICKS = ticks(36, 4);
+const CARDINAL_TICKS = ticks(4, 10);
 
 /** Range rings inside a compass rim. The rings light up from the outside in. */
 export const DialFace = memo(function DialFace({ litRings }: { litRings: number }) {
@@ -22,16 +33,8 @@ export const DialFace = memo(function DialFace({ litRings }: { litRings: number 
           strokeWidth={0.75}
         />
       ))}
-      {TICK_DEGREES.map((degrees) => (
-        <Line
-          key={degrees}
-          y1={-RIM}
-          y2={-RIM + (degrees % 90 === 0 ? 10 : 4)}
-          stroke={palette.ink}
-          strokeWidth={degrees % 90 === 0 ? 1.5 : 0.75}
-          transform={`rotate(${degrees})`}
-        />
-      ))}
+      <Path d={FINE_TICKS} stroke={palette.ink} strokeWidth={0.75} />
+      <Path d={CARDINAL_TICKS} stroke={palette.ink} strokeWidth={1.5} />
     </Svg>
   );
 });

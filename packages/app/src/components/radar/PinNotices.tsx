@@ -1,4 +1,4 @@
-import { isApproximate, isInPlace } from "@statue-hunt/core/catalogue/statue";
+import { GONE_LABEL, isApproximate, isInPlace } from "@statue-hunt/core/catalogue/statue";
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import { formatDistance } from "@statue-hunt/core/geo/wording";
 import { Notice } from "@/components/ui/Notice";
@@ -11,7 +11,7 @@ export function PinNotices({ statue }: { statue: Statue }) {
         <Notice
           tone="caution"
           icon="ban-outline"
-          title="Removed/Stolen"
+          title={GONE_LABEL}
           text="This statue is no longer in place. The radar leads to where it stood."
         />
       )}

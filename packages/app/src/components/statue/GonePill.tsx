@@ -1,5 +1,5 @@
+import { GONE_LABEL } from "@statue-hunt/core/catalogue/statue";
 import { GONE_LOOK } from "@statue-hunt/map/categoryLook";
-import { GONE_LABEL } from "@/components/map/toPin";
 import { Pill } from "@/components/ui/Pill";
 
 export function GonePill() {

@@ -1,10 +1,9 @@
 import { CATEGORY_NAMES } from "@statue-hunt/core/catalogue/kinds";
-import { isInPlace } from "@statue-hunt/core/catalogue/statue";
+import { GONE_LABEL, isInPlace } from "@statue-hunt/core/catalogue/statue";
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import { formatDistance } from "@statue-hunt/core/geo/wording";
 import { memo } from "react";
 import { districtById } from "@/catalogue/statues";
-import { GONE_LABEL } from "@/components/map/toPin";
 import { Icon } from "@/components/ui/Icon";
 import { LinkRow } from "@/components/ui/LinkRow";
 import { useRecords } from "@/stores/records";

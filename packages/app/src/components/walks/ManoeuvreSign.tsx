@@ -1,5 +1,5 @@
 import type { Manoeuvre } from "@statue-hunt/core/catalogue/walk";
-import Svg, { Path } from "react-native-svg";
+import { Path, Svg } from "@statue-hunt/map/svg";
 import type { Colour } from "@/theme/palettes";
 import { usePalette } from "@/theme/usePalette";
 

@@ -1,9 +1,9 @@
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import { calendarDay } from "@statue-hunt/core/records/findRules";
 import type { FindEdit } from "@statue-hunt/core/records/merge";
-import type { Find, Photo } from "@statue-hunt/core/records/schema";
+import type { Draft, Find, Photo } from "@statue-hunt/core/records/schema";
 import { createStore, type StoreApi } from "zustand";
-import { discardDraft, keepDraft, loadDraft } from "@/stores/drafts";
+import { discardDraft, keepDraft } from "@/stores/drafts";
 import { saveFind } from "@/stores/findActions";
 import { freshFix } from "@/stores/position";
 import { useRecords } from "@/stores/records";
@@ -25,11 +25,10 @@ export interface FindSession {
 
 const idsOf = (photos: Photo[]) => photos.map(({ id }) => id).join();
 
-export async function openFindSession(statue: Statue): Promise<FindSession> {
+export function openFindSession(statue: Statue, draft: Draft | null): FindSession {
   const statueId = statue.id;
   // The form runs no GPS, and a note can take longer to write than a fix stays fresh.
   const fixAtOpening = freshFix();
-  const draft = await loadDraft(statueId);
   const opened = useRecords.getState().finds[statueId] ?? null;
   const untouched: FindEdit = opened ?? { foundAt: calendarDay(new Date()), note: "", photos: [] };
   const { foundAt, note, photos } = draft ?? untouched;

@@ -1,10 +1,10 @@
+import { GONE_LABEL } from "@statue-hunt/core/catalogue/statue";
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import type { Walk, WalkStop } from "@statue-hunt/core/catalogue/walk";
 import type { StopState } from "@statue-hunt/core/walks/stops";
 import { CATEGORY_LOOK, GONE_LOOK } from "@statue-hunt/map/categoryLook";
 import { memo, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
-import { GONE_LABEL } from "@/components/map/toPin";
 import { openRadar, openStatue } from "@/components/shell/openScreen";
 import { StatuePicture } from "@/components/statue/StatuePicture";
 import { Button } from "@/components/ui/Button";

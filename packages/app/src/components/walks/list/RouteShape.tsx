@@ -1,8 +1,8 @@
 import type { Walk } from "@statue-hunt/core/catalogue/walk";
 import { sketchRoute } from "@statue-hunt/core/walks/sketch";
+import { Path, Svg } from "@statue-hunt/map/svg";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
-import Svg, { Path } from "react-native-svg";
 import { AfterPaint } from "@/components/ui/AfterPaint";
 import { Frame } from "@/components/ui/elements";
 import { corner } from "@/theme/measures";
