@@ -161,3 +161,38 @@ test("the main job: filter, log a find, finish a walk, and lose nothing at a rel
   await tap(page, "Details");
   await expect(text(page, "Wearing a scarf")).toBeVisible();
 });
+
+test("a new position redraws the dot and its circle, and nothing else", async ({ page }) => {
+  await moveTo(page, { lat: 47.5, lon: 19.05 });
+  await open(page);
+  const dot = page.getByLabel("Your position");
+  await expect(text(page, "Map tiles unavailable offline")).toBeVisible();
+  await expect(dot).toBeVisible();
+  const { y } = await dot.boundingBox();
+  const redrawn = await page.evaluateHandle(() => {
+    const others = [];
+    const isPosition = (node) => node.closest?.(".map-shapes, .map-pinned:not(button)");
+    new MutationObserver((changes) =>
+      others.push(
+        ...changes
+          .filter(({ target }) => !isPosition(target))
+          .map(({ target }) => target.outerHTML ?? target.data),
+      ),
+    ).observe(document.body, {
+      subtree: true,
+      childList: true,
+      attributes: true,
+      characterData: true,
+    });
+    return others;
+  });
+  await moveTo(page, { lat: 47.505, lon: 19.05 });
+  await expect.poll(async () => (await dot.boundingBox()).y).toBeLessThan(y - 20);
+  expect(await redrawn.jsonValue()).toEqual([]);
+});
+
+test("the grid's banner leads to why there are no streets", async ({ page }) => {
+  await open(page);
+  await tap(page, /^Map tiles unavailable offline/);
+  await expect(text(page, "Downloads are unavailable")).toBeVisible();
+});

@@ -1,5 +1,5 @@
 import { expectAccessible } from "../support/accessibility";
-import { open, openTab, tap, text } from "../support/app";
+import { button, open, openTab, tap, text } from "../support/app";
 import { expect, test } from "../support/test";
 
 test("an unknown link explains itself and leads to the map", async ({ page }) => {
@@ -24,4 +24,18 @@ test.describe("when a screen cannot be fetched", () => {
     await openTab(page, "Walks");
     await expect(page.getByRole("heading", { name: "Walks" })).toBeVisible();
   });
+});
+
+test("Back returns to where the page was scrolled, and the keyboard to what it opened", async ({
+  page,
+}) => {
+  await open(page, "/walks");
+  const lastWalk = button(page, /0\/\d+ found$/).nth(6);
+  await lastWalk.press("Enter");
+  await expect(button(page, "Start walk")).toBeVisible();
+  await page.keyboard.press("Tab");
+  await expect(button(page, "Back")).toBeFocused();
+  await page.keyboard.press("Enter");
+  await expect(lastWalk).toBeFocused();
+  await expect(lastWalk).toBeInViewport();
 });

@@ -2,7 +2,7 @@ import { button, open, openTab, text } from "../support/app";
 import { cutNetwork, installed, publishNewBuild, test } from "../support/site";
 import { expect } from "../support/test";
 
-const entryScript = (page) => page.locator("script[src*=entry]").getAttribute("src");
+const entryScript = (page) => page.locator("script[src*=index]").getAttribute("src");
 
 test("after one visit, every route loads with no network", async ({ page, context, site }) => {
   await open(page, "/");

@@ -1,4 +1,4 @@
-import { type CSSProperties, type ReactNode, useState } from "react";
+import { type CSSProperties, type ReactNode, useEffect, useRef, useState } from "react";
 import { usePalette } from "@/theme/usePalette";
 
 interface PileProps {
@@ -6,14 +6,32 @@ interface PileProps {
   descriptors: Record<string, { render(): ReactNode }>;
 }
 
+const isFocusLost = () => document.activeElement?.matches("body, [aria-hidden=true] *");
+
 /** A screen mounts when it first comes to the top, and keeps its layout while it is covered. */
 function Layer({ onTop, children }: { onTop: boolean; children: ReactNode }) {
   const background = usePalette().page;
   const [opened, setOpened] = useState(onTop);
   if (onTop && !opened) setOpened(true);
+
+  const element = useRef<HTMLDivElement>(null);
+  const lastButton = useRef<HTMLElement>(null);
+  // The keyboard follows to a new screen, and on return is where it left off.
+  useEffect(() => {
+    if (!onTop || !isFocusLost()) return;
+    const target = lastButton.current?.isConnected ? lastButton.current : element.current;
+    target?.focus({ preventScroll: true });
+  }, [onTop]);
+
   if (!opened) return null;
   return (
-    <div aria-hidden={!onTop} style={{ ...layer, ...(onTop ? { background } : covered) }}>
+    <div
+      ref={element}
+      tabIndex={-1}
+      onFocus={({ target }) => (lastButton.current = target.closest("button"))}
+      aria-hidden={!onTop}
+      style={{ ...layer, ...(onTop ? { background } : covered) }}
+    >
       {children}
     </div>
   );
@@ -38,5 +56,6 @@ const layer: CSSProperties = {
   display: "flex",
   flexDirection: "column",
   contain: "strict",
+  outline: 0,
 };
 const covered: CSSProperties = { contentVisibility: "hidden", zIndex: -1 };
