@@ -86,7 +86,7 @@ test("the search says when the filters hide its match", async () => {
   await open();
   await tap("Found");
   await type("Search statues", "kermit");
-  expect(screen.getByText("Your filters hide 1 statue matching “kermit”")).toBeVisible();
+  expect(await screen.findByText("Your filters hide 1 statue matching “kermit”")).toBeVisible();
   await tap("Remove the filters");
   expect(counter(1)).toBeVisible();
 });

@@ -36,7 +36,7 @@ export function StatueMap({ onCameraRest, ...props }: StatueMapProps) {
         }}
       />
       {onGrid && (
-        <Frame aria-live="polite" style={[styles.banner, { top: props.insets?.top ?? 0 }]}>
+        <Frame aria-live="polite" style={styles.banner}>
           <GridBanner />
         </Frame>
       )}
@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
   frame: { flex: 1, overflow: "hidden" },
   banner: {
     position: "absolute",
+    top: 0,
     left: space.sm,
     right: size.floating + space.lg,
     alignItems: "flex-start",

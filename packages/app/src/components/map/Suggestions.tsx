@@ -1,6 +1,7 @@
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import { Keyboard, ScrollView, StyleSheet } from "react-native";
 import { StatueRow } from "@/components/statue/StatueRow";
+import { AfterPaint } from "@/components/ui/AfterPaint";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { showOnMap, useMapTab } from "@/stores/mapTab";
@@ -20,6 +21,15 @@ export function Suggestions({ shown }: { shown: readonly Statue[] }) {
   const suggesting = useMapTab((tab) => tab.suggesting && tab.query.trim() !== "");
   const picking = useMapTab((tab) => tab.pickedIds.length > 0);
   if (picking || (!suggesting && shown.length > 0)) return null;
+  // A key is answered by the field and the pins first.
+  return (
+    <AfterPaint>
+      <Matches shown={shown} />
+    </AfterPaint>
+  );
+}
+
+function Matches({ shown }: { shown: readonly Statue[] }) {
   return (
     <Card role="group" aria-label="Search results" style={styles.card}>
       <ScrollView keyboardShouldPersistTaps="handled">

@@ -18,6 +18,8 @@ import { useWalkCamera } from "./useWalkCamera";
 /** The line is drawn again only when the walker has moved this far along it. */
 const REDRAW_METRES = 10;
 
+const CLEAR_OF_BANNER = { top: space.md, bottom: 0 };
+
 interface WalkMapProps {
   walk: Walk;
   selection: Selection;
@@ -63,6 +65,7 @@ export const WalkMap = memo(function WalkMap({ walk, selection, actions }: WalkM
         ref={map}
         label={`Route of ${walk.title}`}
         start={start}
+        insets={CLEAR_OF_BANNER}
         pins={useStopPins(walk)}
         selectedId={selectedId ?? nextStopId}
         route={useRouteLines(walk, nextStopId !== null)}
