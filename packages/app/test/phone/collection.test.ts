@@ -46,7 +46,6 @@ test("check 1: a fresh install has no finds, and every badge is locked", async (
   await tap("My Finds");
   expect(screen.getByText("No finds yet. Open the map and start hunting.")).toBeVisible();
   await tap("Badges");
-  await wait(100);
   expect(screen.getAllByLabelText(/, locked\. 0\//)).toHaveLength(badges.length);
   expect(screen.queryByText(/^Earned/)).toBeNull();
 });

@@ -9,7 +9,7 @@ import {
   StyleSheet,
 } from "react-native";
 import { statueById } from "@/catalogue/statues";
-import { launch, open, screen, tap, type, wait } from "../support/app";
+import { launch, open, screen, settle, tap, type, wait } from "../support/app";
 import { answerDialog } from "../support/fakes/alerts";
 import { setAppState } from "../support/fakes/appState";
 import { failStorage } from "../support/fakes/asyncStorage";
@@ -198,7 +198,7 @@ describe("a restart", () => {
     expect(app.getPathname()).toBe("/statue/diver/log");
     expect(thumbnails()).toHaveLength(0);
     await act(async () => router.push(FORM));
-    await wait();
+    await settle();
     expect(thumbnails()).toHaveLength(1);
   });
 });

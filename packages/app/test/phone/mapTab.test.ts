@@ -60,7 +60,6 @@ test("check 2: a category and a district filter the pins, and outlast a restart"
 test("a district off screen comes into view, and the camera outlasts a restart", async () => {
   await open();
   await chooseDistrict(/^Veszprém, /);
-  await wait(100);
   expect(markers().total).toBe(3);
   await tap("Clear filters");
   await launch();

@@ -151,7 +151,7 @@ describe("arriving", () => {
 
   test("fixes that come faster than the pulses neither starve nor hurry them", async () => {
     await openRadar(199);
-    let felt = 0;
+    let felt = takeHaptics().length;
     for (let metres = 198; metres > 188; metres--) {
       await moveTo(north(metres));
       felt += await hapticsDuring(1000);

@@ -18,7 +18,6 @@ test("an unknown link explains itself and leads to the map", async () => {
 
 test("a double tap opens a screen once, and another statue opens on top", async () => {
   const app = await open("/statue/chief-worm");
-  await wait(100);
   const radar = screen.getByLabelText("Radar");
   act(() => [1, 2].forEach(() => fireEvent.press(radar)));
   await tap("Back");

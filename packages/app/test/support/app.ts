@@ -7,12 +7,18 @@ export { screen };
 /** Lets timers and the promises that follow them run. */
 export const wait = (milliseconds = 0) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 
+/** Lets what an action began finish, and then what waits for its frame to be drawn. */
+export async function settle() {
+  await wait();
+  await wait(20);
+}
+
 /** Starts, or restarts, the real app on whatever the fake phone has stored. */
 export async function launch(path = "/") {
   await cleanupAsync();
   forgetStores();
   const app = renderRouter("./app", { initialUrl: path });
-  await wait();
+  await settle();
   return app;
 }
 
@@ -24,10 +30,10 @@ export async function open(path = "/") {
 
 export async function tap(label) {
   fireEvent.press(await screen.findByLabelText(label));
-  await wait();
+  await settle();
 }
 
 export async function type(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
-  await wait();
+  await settle();
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { goBack } from "@/components/shell/goBack";
 import { StatuePicture } from "@/components/statue/StatuePicture";
+import { AfterPaint } from "@/components/ui/AfterPaint";
 import { Button } from "@/components/ui/Button";
 import { Copy, Heading } from "@/components/ui/Copy";
 import { Notice } from "@/components/ui/Notice";
@@ -74,22 +75,24 @@ export function FindForm({ session }: { session: FindSession }) {
         onChange={(note) => edit({ note })}
         onTypingAt={(top) => frame.current?.keepInView(top)}
       />
-      <PhotosField
-        photos={entries.photos}
-        photoImport={photoImport}
-        onChange={(photos) => edit({ photos })}
-        onOutcomeAt={(top) => frame.current?.scrollTo(top)}
-      />
-      {opened && (
-        <Button
-          title="Delete find"
-          look="danger"
-          icon="trash-outline"
-          disabled={busy}
-          onPress={remove}
-          style={styles.apart}
+      <AfterPaint>
+        <PhotosField
+          photos={entries.photos}
+          photoImport={photoImport}
+          onChange={(photos) => edit({ photos })}
+          onOutcomeAt={(top) => frame.current?.scrollTo(top)}
         />
-      )}
+        {opened && (
+          <Button
+            title="Delete find"
+            look="danger"
+            icon="trash-outline"
+            disabled={busy}
+            onPress={remove}
+            style={styles.apart}
+          />
+        )}
+      </AfterPaint>
     </FormFrame>
   );
 }
