@@ -1,6 +1,7 @@
 module.exports = (api) => ({
   presets: ["babel-preset-expo"],
-  plugins: api.caller((caller) => caller?.platform === "web")
+  // While developing, dead branches stay in, and name modules that react-native-web lacks.
+  plugins: api.caller((caller) => caller?.platform === "web" && !caller.isDev)
     ? ["./bundler/directWebImports.js"]
     : [],
 });
