@@ -4,14 +4,8 @@ import { APP_FOLDER } from "./web/site";
 
 export const NOTICES_FILE = `${APP_FOLDER}/src/components/about/notices.json`;
 
-/** They ship undeclared: for the service worker, as the pins' symbols, and inside markdown-it. */
-const ALSO_SHIPPED = [
-  "workbox-precaching",
-  "workbox-routing",
-  "workbox-strategies",
-  "ionicons",
-  "punycode",
-];
+/** They ship undeclared: for the service worker, and as the pins' symbols. */
+const ALSO_SHIPPED = ["workbox-precaching", "workbox-routing", "workbox-strategies", "ionicons"];
 
 /** What the libraries bring along for building, not for running. One missed here costs a spare notice. */
 const BUILD_TOOLS = [

@@ -8,3 +8,6 @@ export function formatBytes(bytes: number): string {
   const [amount, unit] = bytes < 999_500_000 ? [bytes / 1e6, "MB"] : [bytes / 1e9, "GB"];
   return `${amount < 9.95 ? amount.toFixed(1) : Math.round(amount)} ${unit}`;
 }
+
+/** "2,000". Not `toLocaleString`, whose first call stops to load locale data. */
+export const grouped = (count: number): string => `${count}`.replace(/\B(?=(\d{3})+$)/g, ",");

@@ -1,11 +1,10 @@
-import { readFileSync } from "node:fs";
 import { button, open, openTab, tap, text } from "../support/app";
+import { statues } from "../support/catalogue";
 import { logFind } from "../support/finds";
 import { moveTo } from "../support/position";
 import { seedRecords } from "../support/records";
 import { expect, test } from "../support/test";
 
-const statues = JSON.parse(readFileSync("packages/catalogue/data/statues.json", "utf8"));
 const counter = (page, shown) => text(page, `${shown} of ${statues.length} shown`);
 const map = (page) => page.getByRole("group", { name: "Map of the statues" });
 const sheet = (page, name) => page.getByRole("region", { name });

@@ -1,12 +1,11 @@
-import { readFileSync } from "node:fs";
 import { offsetPoint } from "../../../packages/core/src/geo/sphere";
 import { expectAccessible } from "../support/accessibility";
 import { button, open, tap, text } from "../support/app";
+import { statueOf } from "../support/catalogue";
 import { denyLocation, face, moveTo } from "../support/position";
 import { expect, test } from "../support/test";
 
-const statues = JSON.parse(readFileSync("packages/catalogue/data/statues.json", "utf8"));
-const worm = statues.find(({ id }) => id === "chief-worm");
+const worm = statueOf("chief-worm");
 const RADAR = "/statue/chief-worm/radar";
 const PROMPT = "You're here! Mark as found";
 
@@ -60,10 +59,7 @@ test("check 8: at 10 m the prompt shows, and leads to a saved find", async ({ pa
 });
 
 test("a find saved from the radar returns to the walk", async ({ page }) => {
-  await moveTo(
-    page,
-    statues.find(({ id }) => id === "veszprem-odon-busker"),
-  );
+  await moveTo(page, statueOf("veszprem-odon-busker"));
   await open(page, "/walks");
   await tap(page, /Veszprém/);
   await tap(page, "Start walk");

@@ -3,16 +3,15 @@ import { offsetPoint } from "../../../packages/core/src/geo/sphere";
 import { markAt, trackOf } from "../../../packages/core/src/guidance/track";
 import { expectAccessible } from "../support/accessibility";
 import { button, open, openTab, tap, text } from "../support/app";
+import { statueOf, walks } from "../support/catalogue";
 import { logFind } from "../support/finds";
 import { denyLocation, moveTo } from "../support/position";
 import { storedRecords } from "../support/records";
 import { cutNetwork, installed, test as installedTest } from "../support/site";
 import { expect, test } from "../support/test";
 
-const data = (name) => JSON.parse(readFileSync(`packages/catalogue/data/${name}.json`, "utf8"));
-const walkOf = (id) => data("walks").find((walk) => walk.id === id);
-const statuesOf = ({ stopIds }) =>
-  stopIds.map((id) => data("statues").find((statue) => statue.id === id));
+const walkOf = (id) => walks.find((walk) => walk.id === id);
+const statuesOf = ({ stopIds }) => stopIds.map(statueOf);
 const card = (page, { title }) => button(page, new RegExp(`^${title}`));
 
 test("check 9: logging all three stops completes the walk and earns First walk", async ({

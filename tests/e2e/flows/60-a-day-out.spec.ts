@@ -1,18 +1,14 @@
-import { readFileSync } from "node:fs";
 import { offsetPoint } from "../../../packages/core/src/geo/sphere";
 import { expectAccessible, layoutFaults } from "../support/accessibility";
 import { button, openTab, tap, text } from "../support/app";
+import { statueOf, walks } from "../support/catalogue";
 import { choosePhotos, logFind, noteField, picture, saveFind } from "../support/finds";
 import { face, moveTo } from "../support/position";
 import { storedRecords } from "../support/records";
 import { cutNetwork, installed, test } from "../support/site";
 import { expect } from "../support/test";
 
-const data = (name) => JSON.parse(readFileSync(`packages/catalogue/data/${name}.json`, "utf8"));
-const statueOf = (id) => data("statues").find((statue) => statue.id === id);
-const [FIRST_WALK, SECOND_WALK] = data("walks").toSorted(
-  (a, b) => a.stopIds.length - b.stopIds.length,
-);
+const [FIRST_WALK, SECOND_WALK] = walks.toSorted((a, b) => a.stopIds.length - b.stopIds.length);
 
 const DISPLAYS = [
   { name: "320 wide", viewport: { width: 320, height: 568 }, colorScheme: "light" },
@@ -157,7 +153,7 @@ for (const { name, fontSize = 16, ...display } of DISPLAYS)
       await walkTwice(page, look);
       await lookBack(page, look);
 
-      const { walks } = await storedRecords(page);
-      expect(Object.values(walks).map(({ state }) => state)).toEqual(["COMPLETED", "COMPLETED"]);
+      const { walks: progress } = await storedRecords(page);
+      expect(Object.values(progress).map(({ state }) => state)).toEqual(["COMPLETED", "COMPLETED"]);
     });
   });

@@ -1,10 +1,10 @@
 import { isOverUsualLimits } from "../records/findRules";
 import { MAX_NOTE_CHARACTERS, MAX_PHOTOS_PER_FIND } from "../records/schema";
-import { countOf } from "../wording";
+import { countOf, grouped } from "../wording";
 import type { Manifest } from "./manifest";
 import { changesNothing, type RestorePlan } from "./planRestore";
 
-const USUAL_LIMITS = `${MAX_PHOTOS_PER_FIND} photos or ${MAX_NOTE_CHARACTERS.toLocaleString("en-GB")} characters`;
+const USUAL_LIMITS = `${MAX_PHOTOS_PER_FIND} photos or ${grouped(MAX_NOTE_CHARACTERS)} characters`;
 
 /** "3 finds, 1 photo", without what there is none of. */
 const listOf = (counts: Record<string, number>): string =>

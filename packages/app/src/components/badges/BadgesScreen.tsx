@@ -1,5 +1,5 @@
 import { badgeProgress } from "@statue-hunt/core/badges/progress";
-import { useDeferredValue, useMemo } from "react";
+import { useMemo } from "react";
 import { StyleSheet } from "react-native";
 import { badges } from "@/catalogue/badges";
 import { walkOutlines } from "@/catalogue/outlines";
@@ -9,17 +9,16 @@ import { Screen } from "@/components/shell/Screen";
 import { AfterPaint } from "@/components/ui/AfterPaint";
 import { Frame } from "@/components/ui/elements";
 import { Page } from "@/components/ui/Page";
-import { useFindsBehind } from "@/hooks/useFindsBehind";
+import { useRecordsBehind } from "@/hooks/useRecordsBehind";
 import { TILE_GAP, useTileGrid } from "@/hooks/useTileGrid";
-import { useRecords } from "@/stores/records";
 import { BadgeTile } from "./BadgeTile";
 
 const ROWS_DRAWN_FIRST = 3;
 
 export function BadgesScreen() {
-  const finds = useFindsBehind();
-  const walks = useDeferredValue(useRecords((records) => records.walks));
-  const earned = useDeferredValue(useRecords((records) => records.badges));
+  const finds = useRecordsBehind("finds");
+  const walks = useRecordsBehind("walks");
+  const earned = useRecordsBehind("badges");
   const { columns } = useTileGrid();
   const earnedCount = badges.filter(({ id }) => earned[id]).length;
   const tiles = useMemo(

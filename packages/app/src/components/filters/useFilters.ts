@@ -3,7 +3,7 @@ import { createSearch } from "@statue-hunt/core/search/searchIndex";
 import { useMemo } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { districtById, statues } from "@/catalogue/statues";
-import { useFindsBehind } from "@/hooks/useFindsBehind";
+import { useRecordsBehind } from "@/hooks/useRecordsBehind";
 import { clearPick, useMapTab } from "@/stores/mapTab";
 import { updateSettings, useRecords } from "@/stores/records";
 
@@ -30,7 +30,7 @@ export function useFilters(): Filters {
 
 export function useFiltered(filters: Filters): Filtered {
   const query = useMapTab((tab) => tab.query);
-  const finds = useFindsBehind();
+  const finds = useRecordsBehind("finds");
   const matches = useMemo(() => search(query), [query]);
   return useMemo(() => applyFilters(matches, filters, finds), [matches, filters, finds]);
 }

@@ -3,11 +3,11 @@ import { Screen } from "@/components/shell/Screen";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Page } from "@/components/ui/Page";
-import { useFindsBehind } from "@/hooks/useFindsBehind";
+import { useRecordsBehind } from "@/hooks/useRecordsBehind";
 import { FindsGrid } from "./FindsGrid";
 
 export function MyFindsScreen() {
-  const finds = useFindsBehind();
+  const finds = useRecordsBehind("finds");
   return (
     <Screen title="My Finds">
       {Object.keys(finds).length > 0 ? (

@@ -4,7 +4,7 @@ import { memo, type Ref, useMemo, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { statueById } from "@/catalogue/statues";
 import { Frame } from "@/components/ui/elements";
-import { useFindsBehind } from "@/hooks/useFindsBehind";
+import { useRecordsBehind } from "@/hooks/useRecordsBehind";
 import { clearPick, pickStatues, useMapTab } from "@/stores/mapTab";
 import { size } from "@/theme/measures";
 import { MapControls } from "./MapControls";
@@ -33,7 +33,7 @@ function pressBackground() {
 
 /** The map with everything that floats over it. */
 export const MapPane = memo(function MapPane({ ref, start, moves, shown }: MapPaneProps) {
-  const finds = useFindsBehind();
+  const finds = useRecordsBehind("finds");
   const pickedIds = useMapTab((tab) => tab.pickedIds);
   const [dockHeight, setDockHeight] = useState(0);
   const insets = useMemo(

@@ -1,21 +1,18 @@
 import { listWalks } from "@statue-hunt/core/walks/listing";
-import { useDeferredValue } from "react";
 import { statueById } from "@/catalogue/statues";
 import { walks as allWalks } from "@/catalogue/walks";
 import { PositionWatch } from "@/components/position/PositionWatch";
 import { Screen } from "@/components/shell/Screen";
 import { AfterPaint } from "@/components/ui/AfterPaint";
 import { Page } from "@/components/ui/Page";
-import { useFindsBehind } from "@/hooks/useFindsBehind";
-import { useRecords } from "@/stores/records";
+import { useRecordsBehind } from "@/hooks/useRecordsBehind";
 import { WalkCard } from "./list/WalkCard";
 
 const CARDS_DRAWN_FIRST = 3;
 
 export function WalksScreen() {
-  // This list is usually behind the walk that changes them, so it need not keep that one waiting.
-  const walks = useDeferredValue(useRecords((records) => records.walks));
-  const finds = useFindsBehind();
+  const walks = useRecordsBehind("walks");
+  const finds = useRecordsBehind("finds");
   const cards = listWalks(allWalks, walks, statueById).map((walk) => (
     <WalkCard key={walk.id} walk={walk} progress={walks[walk.id]} finds={finds} />
   ));

@@ -1,5 +1,6 @@
 import { noteLength, noteLimit, noteProblem } from "@statue-hunt/core/records/findRules";
 import type { Find } from "@statue-hunt/core/records/schema";
+import { grouped } from "@statue-hunt/core/wording";
 import { useRef } from "react";
 import { StyleSheet, TextInput } from "react-native";
 import { space } from "@/theme/measures";
@@ -15,9 +16,6 @@ interface NoteFieldProps {
   /** The field's top when typing starts, and null when it ends. */
   onTypingAt(top: number | null): void;
 }
-
-/** Not `toLocaleString`, whose first call loads locale data while the form is opening. */
-const grouped = (count: number) => `${count}`.replace(/\B(?=(\d{3})+$)/g, ",");
 
 /** It has no `maxLength`, which would cut a long paste without a word. */
 export function NoteField({ note, opened, onChange, onTypingAt }: NoteFieldProps) {
