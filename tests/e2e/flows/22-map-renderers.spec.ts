@@ -1,8 +1,9 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { PNG } from "pngjs";
 import { HOME, pinAt, STACKED } from "../../../packages/core/test/support/pins";
+import { middleOf, slideFingers } from "../../../scripts/fingers";
 import { button } from "../support/app";
-import { heard, middleOf, slideFingers, test } from "../support/mapHarness";
+import { heard, test } from "../support/mapHarness";
 import { expect } from "../support/test";
 
 const START = { ...HOME, zoom: 14 };

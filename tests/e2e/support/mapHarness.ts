@@ -18,26 +18,3 @@ export const test = base.extend({
 
 /** What the map has told its screen so far. */
 export const heard = (page) => page.evaluate(() => window.heard);
-
-export async function middleOf(locator) {
-  const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
-}
-
-/** Moves real touch points, each from one place to another. Returns the way to lift them. */
-export async function slideFingers(page, ...fingers) {
-  const browser = await page.context().newCDPSession(page);
-  const touch = async (type, part) => {
-    const touchPoints = fingers.map(([from, to], id) => ({
-      id,
-      x: from.x + (to.x - from.x) * part,
-      y: from.y + (to.y - from.y) * part,
-    }));
-    await browser.send("Input.dispatchTouchEvent", { type, touchPoints });
-  };
-  await touch("touchStart", 0);
-  // Gathering speed and slowing to a halt, as a finger that means to stop there does.
-  const ease = (t) => t ** 3 * (10 - 15 * t + 6 * t ** 2);
-  for (let step = 1; step <= 30; step++) await touch("touchMove", ease(step / 30));
-  return () => browser.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
-}
