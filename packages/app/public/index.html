@@ -27,7 +27,7 @@
       }
       #starting {
         margin: auto;
-        color: #15803d;
+        color: light-dark(#15803d, #4ade80);
         font-size: 1.375rem;
         font-weight: 700;
       }

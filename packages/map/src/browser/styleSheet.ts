@@ -1,12 +1,7 @@
-/** The stack that react-native-web gives the rest of the app. */
-export const SYSTEM_FONTS =
-  '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
-
 /** States that inline styles cannot express. */
 export const STYLE_SHEET = `
 .map-surface { position: absolute; inset: 0; user-select: none; -webkit-user-select: none;
-  -webkit-tap-highlight-color: transparent; outline-offset: -3px; pointer-events: none;
-  font-family: ${SYSTEM_FONTS} }
+  -webkit-tap-highlight-color: transparent; outline-offset: -3px; pointer-events: none }
 .map-surface[tabindex] { pointer-events: auto; touch-action: none; cursor: grab }
 .map-shapes { position: absolute; will-change: transform; pointer-events: none; fill: none;
   stroke-linecap: round; stroke-linejoin: round }

@@ -2,7 +2,6 @@ import Fill from "ol/style/Fill";
 import Stroke from "ol/style/Stroke";
 import Style from "ol/style/Style";
 import Text, { type Options } from "ol/style/Text";
-import { SYSTEM_FONTS } from "../styleSheet";
 import { roadNaming } from "./roadStyle";
 import type { StreetColours } from "./streetColours";
 
@@ -32,7 +31,7 @@ export function labelStyle(layer: string, kind: string, zoom: number, colours: S
     new Style({
       zIndex,
       text: new Text({
-        font: `${font} ${SYSTEM_FONTS}`,
+        font: `${font} ${getComputedStyle(document.body).fontFamily}`,
         fill: new Fill({ color }),
         stroke: new Stroke({ color: colours.halo, width: 3 }),
         padding: [4, 6, 4, 6],
