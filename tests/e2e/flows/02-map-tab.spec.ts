@@ -122,6 +122,15 @@ test("the list puts the nearest first, and a detail page leads back to the map",
   await expect(button(map(page), /^Garfield.*, found$/)).toBeInViewport();
 });
 
+test("the keyboard passes over the map while the list covers it", async ({ page }) => {
+  await open(page);
+  await tap(page, "Show as list");
+  await page.getByRole("radio", { name: "Not found" }).focus();
+  await page.keyboard.press("Tab");
+  const list = page.getByRole("group", { name: "Statues", exact: true });
+  await expect(list.getByRole("button").first()).toBeFocused();
+});
+
 test("walking directions open in a new tab", async ({ page }) => {
   await page.addInitScript(
     () => (window.open = (url, target) => (window.opened = { url, target })),

@@ -69,6 +69,16 @@ for (const [platform, name] of [
       await expect.poll(async () => (await heard(page)).backgroundPresses).toBe(1);
     });
 
+    test("has new pins ready beyond the edge, for the start of a pan", async ({
+      page,
+      showMap,
+    }) => {
+      await showMap({ start: START, pins: PINS });
+      await showMap({ pins: [...PINS, pinAt("Rabbit", 0, 1500)] });
+      await expect(button(page, "Rabbit")).toBeAttached();
+      await expect(button(page, "Rabbit")).not.toBeInViewport();
+    });
+
     test("shows each category and state by its symbol, without colour", async ({
       page,
       showMap,

@@ -1,6 +1,6 @@
+import { afterPaint } from "@statue-hunt/map/afterPaint";
 import { type ComponentType, useEffect, useState } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
-import { afterPaint } from "@/components/ui/AfterPaint";
 import { usePalette } from "@/theme/usePalette";
 import { installApp } from "./installApp";
 import type { LaterScreens, ScreenLoader } from "./types";

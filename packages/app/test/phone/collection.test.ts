@@ -1,6 +1,6 @@
 import { badges } from "@/catalogue/badges";
 import { statues } from "@/catalogue/statues";
-import { launch, open, screen, tap, wait } from "../support/app";
+import { launch, open, screen, settle, tap } from "../support/app";
 import { answerDialog } from "../support/fakes/alerts";
 import { storedPhotos } from "../support/fakes/fileSystem";
 import { locationUse } from "../support/fakes/location";
@@ -93,7 +93,7 @@ test("an archived find can still be read and deleted", async () => {
 
   await tap("Delete find");
   await answerDialog("Delete");
-  await wait();
+  await settle();
   expect(screen.queryByText("Archived")).toBeNull();
   expect(Object.keys(storedRecords().finds)).toEqual(["diver"]);
   expect(storedPhotos()).toEqual([]);

@@ -29,13 +29,13 @@ export function applyFilters(
   filters: Filters,
   finds: FindsByStatue,
 ): Filtered {
+  const { filterFound } = filters;
   const categories = new Set(filters.filterCategories);
   const districts = new Set(filters.filterDistricts);
   const result: Filtered = { shown: [], counts: { byCategory: new Map(), byDistrict: new Map() } };
 
   for (const statue of statues) {
-    const state: FoundFilter = finds[statue.id] ? "FOUND" : "NOT_FOUND";
-    if (filters.filterFound !== "ALL" && filters.filterFound !== state) continue;
+    if (filterFound !== "ALL" && !!finds[statue.id] !== (filterFound === "FOUND")) continue;
     const inCategory = categories.size === 0 || categories.has(statue.category);
     const inDistrict = districts.size === 0 || districts.has(statue.districtId);
     if (inDistrict) tally(result.counts.byCategory, statue.category);

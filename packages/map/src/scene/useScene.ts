@@ -9,12 +9,14 @@ import {
   useSyncExternalStore,
 } from "react";
 import { AccessibilityInfo, Dimensions } from "react-native";
+import { useAfterPaint } from "../afterPaint";
 import { revealing } from "../camera/framing";
 import { MARKER_OVERSCAN, Pilot } from "../camera/Pilot";
 import { type Viewport, visibleBox, widened } from "../camera/projection";
+import { ART_SIZE } from "../look/markerBox";
 import type { Background, MapViewProps, Pin } from "../types";
 import type { Marker } from "./markers";
-import { PinIndex } from "./PinIndex";
+import { RecentIndexes } from "./RecentIndexes";
 import { opening, pinsUnder } from "./taps";
 
 /** All that a renderer draws, and what it calls when the user acts. */
@@ -39,11 +41,14 @@ export function useScene(props: Omit<MapViewProps, "ref">, ref: MapViewProps["re
     return new Pilot(start, { width, height }, { top, bottom, right });
   });
   const viewport = useSyncExternalStore(pilot.onRedraw, pilot.sceneViewport);
-  const index = useMemo(() => new PinIndex(pins), [pins]);
+  const [indexes] = useState(() => new RecentIndexes());
+  const index = useMemo(() => indexes.of(pins), [indexes, pins]);
+  // New pins are drawn on the screen first, and beyond its edges a frame later.
+  const margin = useAfterPaint(index) === index ? MARKER_OVERSCAN : ART_SIZE / 2;
   const selected = useMemo(() => pins.find((pin) => pin.id === selectedId), [pins, selectedId]);
   const markers = useMemo(
-    () => index.markersIn(widened(viewport, MARKER_OVERSCAN), selected),
-    [index, viewport, selected],
+    () => index.markersIn(widened(viewport, margin), selected),
+    [index, viewport, margin, selected],
   );
 
   // The handlers below never change, so that a marker is drawn again only when it differs.

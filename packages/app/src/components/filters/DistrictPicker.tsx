@@ -2,7 +2,7 @@ import type { RegionType } from "@statue-hunt/core/catalogue/kinds";
 import { type Filtered, toggled } from "@statue-hunt/core/filters/applyFilters";
 import { groupDistricts } from "@statue-hunt/core/filters/districtGroups";
 import { countOf } from "@statue-hunt/core/wording";
-import { useCallback, useMemo } from "react";
+import { createContext, memo, use, useCallback, useMemo } from "react";
 import { districts, statues } from "@/catalogue/statues";
 import { AfterPaint } from "@/components/ui/AfterPaint";
 import { Button } from "@/components/ui/Button";
@@ -19,14 +19,21 @@ const GROUP_NAMES: Record<RegionType, string> = {
   ABROAD: "Abroad",
 };
 
-interface DistrictPickerProps {
+interface Choice {
   filtered: Filtered;
   chosen: string[];
   onChange(ids: string[]): void;
+}
+
+interface Closable {
   onClose(): void;
 }
 
-export function DistrictPicker({ filtered, chosen, onChange, onClose }: DistrictPickerProps) {
+/** A choice reaches the rows and the footer without rendering the modal around them again. */
+const ChoiceContext = createContext<Choice>(null!);
+
+function Groups() {
+  const { filtered, chosen, onChange } = use(ChoiceContext);
   const finds = useRecords((records) => records.finds);
   const groups = useMemo(() => groupDistricts(districts, statues, finds), [finds]);
   const toggle = useCallback(
@@ -34,14 +41,14 @@ export function DistrictPicker({ filtered, chosen, onChange, onClose }: District
     [onChange],
   );
   const [capital, ...beyond] = groups.map(({ regionType, rows }) => {
-    const ids = rows.map((row) => row.district.id);
-    const chosenHere = ids.filter((id) => chosen.includes(id)).length;
+    const chosenHere = rows.filter((row) => chosen.includes(row.district.id)).length;
     return (
       <Frame key={regionType}>
         <GroupRow
           name={GROUP_NAMES[regionType]}
-          checked={chosenHere === ids.length || (chosenHere > 0 && "mixed")}
-          onPress={() => toggle(...ids)}
+          rows={rows}
+          checked={chosenHere === rows.length || (chosenHere > 0 && "mixed")}
+          onToggle={toggle}
         />
         {rows.map((row) => (
           <DistrictRow
@@ -55,7 +62,17 @@ export function DistrictPicker({ filtered, chosen, onChange, onClose }: District
       </Frame>
     );
   });
-  const footer = (
+  return (
+    <>
+      {capital}
+      <AfterPaint>{beyond}</AfterPaint>
+    </>
+  );
+}
+
+function Footer({ onClose }: Closable) {
+  const { filtered, chosen, onChange } = use(ChoiceContext);
+  return (
     <ButtonRow>
       <Button title="Any district" disabled={chosen.length === 0} onPress={() => onChange([])} />
       <Button
@@ -65,10 +82,20 @@ export function DistrictPicker({ filtered, chosen, onChange, onClose }: District
       />
     </ButtonRow>
   );
+}
+
+const Sheet = memo(function Sheet({ onClose }: Closable) {
   return (
-    <ModalSheet title="Districts" footer={footer} onClose={onClose}>
-      {capital}
-      <AfterPaint>{beyond}</AfterPaint>
+    <ModalSheet title="Districts" footer={<Footer onClose={onClose} />} onClose={onClose}>
+      <Groups />
     </ModalSheet>
+  );
+});
+
+export function DistrictPicker({ onClose, ...choice }: Choice & Closable) {
+  return (
+    <ChoiceContext value={choice}>
+      <Sheet onClose={onClose} />
+    </ChoiceContext>
   );
 }

@@ -35,9 +35,20 @@ function CheckRow({
   );
 }
 
-export function GroupRow({ name, ...choice }: Choice & { name: string }) {
+interface GroupRowProps {
+  name: string;
+  rows: DistrictProgress[];
+  checked: Choice["checked"];
+  onToggle(...districtIds: string[]): void;
+}
+
+export const GroupRow = memo(function GroupRow({ name, rows, checked, onToggle }: GroupRowProps) {
   return (
-    <CheckRow {...choice} label={`${name}, all`}>
+    <CheckRow
+      checked={checked}
+      onPress={() => onToggle(...rows.map((row) => row.district.id))}
+      label={`${name}, all`}
+    >
       <Grow>
         <Copy kind="overline" colour="inkQuiet">
           {name}
@@ -48,7 +59,7 @@ export function GroupRow({ name, ...choice }: Choice & { name: string }) {
       </Copy>
     </CheckRow>
   );
-}
+});
 
 interface DistrictRowProps {
   progress: DistrictProgress;

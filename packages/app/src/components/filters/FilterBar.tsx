@@ -1,28 +1,21 @@
-import { CATEGORIES } from "@statue-hunt/core/catalogue/kinds";
 import {
   type Filtered,
   isFiltering,
   NO_FILTERS,
   type Filters,
 } from "@statue-hunt/core/filters/applyFilters";
-import { countOf } from "@statue-hunt/core/wording";
-import { useState } from "react";
-import { ScrollView, StyleSheet } from "react-native";
-import { districtById, statues } from "@/catalogue/statues";
-import { Chip } from "@/components/ui/Chip";
+import { useAfterPaint } from "@statue-hunt/map/afterPaint";
+import { useCallback, useState } from "react";
+import { StyleSheet } from "react-native";
+import { statues } from "@/catalogue/statues";
 import { Copy } from "@/components/ui/Copy";
 import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
 import { space } from "@/theme/measures";
-import { CategoryChip } from "./CategoryChip";
 import { DistrictPicker } from "./DistrictPicker";
+import { FilterChips } from "./FilterChips";
 import { FoundToggle } from "./FoundToggle";
 import { changeFilters } from "./useFilters";
-
-function districtSummary([first, ...more]: string[]): string | undefined {
-  if (more.length > 0) return countOf(more.length + 1, "district");
-  return first && districtById.get(first)?.shortName;
-}
 
 interface FilterBarProps {
   filters: Filters;
@@ -32,31 +25,19 @@ interface FilterBarProps {
 
 export function FilterBar({ filters, filtered, onChooseDistricts }: FilterBarProps) {
   const [picking, setPicking] = useState(false);
-  const districts = districtSummary(filters.filterDistricts);
+  const openPicker = useCallback(() => setPicking(true), []);
+  const closePicker = useCallback(() => setPicking(false), []);
+  // The pins and the control that was pressed answer first.
+  const districtIds = useAfterPaint(filters.filterDistricts);
+  const counts = useAfterPaint(filtered.counts.byCategory);
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
-        <Chip
-          text={districts ?? "Districts"}
-          label={districts ? `Districts: ${districts}` : "Districts"}
-          chosen={!!districts}
-          trailingIcon="chevron-down"
-          onPress={() => setPicking(true)}
-        />
-        {CATEGORIES.map((category) => (
-          <CategoryChip
-            key={category}
-            category={category}
-            count={filtered.counts.byCategory.get(category) ?? 0}
-            chosen={filters.filterCategories.includes(category)}
-          />
-        ))}
-      </ScrollView>
+      <FilterChips
+        districtIds={districtIds}
+        categories={filters.filterCategories}
+        counts={counts}
+        onPickDistricts={openPicker}
+      />
       <Row wrap gap="xs" style={styles.summary}>
         <FoundToggle value={filters.filterFound} />
         <Row gap="hair">
@@ -78,7 +59,7 @@ export function FilterBar({ filters, filtered, onChooseDistricts }: FilterBarPro
           filtered={filtered}
           chosen={filters.filterDistricts}
           onChange={onChooseDistricts}
-          onClose={() => setPicking(false)}
+          onClose={closePicker}
         />
       )}
     </>
@@ -86,7 +67,6 @@ export function FilterBar({ filters, filtered, onChooseDistricts }: FilterBarPro
 }
 
 const styles = StyleSheet.create({
-  chips: { gap: space.sm, paddingHorizontal: space.md },
   summary: { justifyContent: "space-between", paddingHorizontal: space.md },
   clear: { marginRight: -space.md, marginLeft: -space.xs },
 });

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { openOfflineMaps } from "@/components/shell/openScreen";
 import { Pill } from "@/components/ui/Pill";
@@ -8,7 +9,7 @@ import { LARGEST_IN_BAR } from "@/theme/typeScale";
 const TEXT = "Map tiles unavailable offline";
 
 /** It leads to the downloads, which offer the streets or say why there are none. */
-export function GridBanner() {
+export const GridBanner = memo(function GridBanner() {
   return (
     <Tappable label={`${TEXT}, see offline maps`} onPress={openOfflineMaps} style={styles.target}>
       <Pill
@@ -20,6 +21,6 @@ export function GridBanner() {
       />
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({ target: { maxWidth: "100%", paddingTop: space.sm } });

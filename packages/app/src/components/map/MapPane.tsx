@@ -1,15 +1,14 @@
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import type { Camera, MapHandle } from "@statue-hunt/map/types";
 import { memo, type Ref, useMemo, useState } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 import { statueById } from "@/catalogue/statues";
 import { Frame } from "@/components/ui/elements";
 import { useRecordsBehind } from "@/hooks/useRecordsBehind";
 import { clearPick, pickStatues, useMapTab } from "@/stores/mapTab";
 import { size } from "@/theme/measures";
 import { MapControls } from "./MapControls";
-import { MapDock } from "./MapDock";
-import { PickSheet } from "./PickSheet";
+import { MapFoot } from "./MapFoot";
 import { StatueMap } from "./StatueMap";
 import { toPin } from "./toPin";
 import type { CameraMoves } from "./useMapCamera";
@@ -35,13 +34,12 @@ function pressBackground() {
 export const MapPane = memo(function MapPane({ ref, start, moves, shown }: MapPaneProps) {
   const finds = useRecordsBehind("finds");
   const pickedIds = useMapTab((tab) => tab.pickedIds);
-  const [dockHeight, setDockHeight] = useState(0);
+  const [footHeight, setFootHeight] = useState(0);
   const insets = useMemo(
-    () => ({ top: 0, right: size.floating, bottom: dockHeight }),
-    [dockHeight],
+    () => ({ top: 0, right: size.floating, bottom: footHeight }),
+    [footHeight],
   );
 
-  const picked = pickedIds.flatMap((id) => statueById.get(id) ?? []);
   const selected = pickedIds.length === 1 ? statueById.get(pickedIds[0] ?? "") : undefined;
   // "View on map" can select a statue that the filters hide.
   const extra = selected && !shown.includes(selected) ? selected : undefined;
@@ -64,25 +62,9 @@ export const MapPane = memo(function MapPane({ ref, start, moves, shown }: MapPa
         onCameraRest={moves.onRest}
       />
       <MapControls moves={moves} />
-      <Frame style={styles.bottom}>
-        <View
-          style={styles.dock}
-          onLayout={(event) => setDockHeight(event.nativeEvent.layout.height)}
-        >
-          {picked.length > 0 ? <PickSheet picked={picked} /> : <MapDock moves={moves} />}
-        </View>
-      </Frame>
+      <MapFoot moves={moves} onHeight={setFootHeight} />
     </Frame>
   );
 });
 
-const styles = StyleSheet.create({
-  pane: { flex: 1, overflow: "hidden" },
-  bottom: {
-    ...StyleSheet.absoluteFill,
-    justifyContent: "flex-end",
-    alignItems: "center",
-    pointerEvents: "box-none",
-  },
-  dock: { width: "100%", maxWidth: size.column, maxHeight: "75%", pointerEvents: "box-none" },
-});
+const styles = StyleSheet.create({ pane: { flex: 1, overflow: "hidden" } });

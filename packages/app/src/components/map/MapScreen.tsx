@@ -1,10 +1,10 @@
+import { afterPaint } from "@statue-hunt/map/afterPaint";
 import { useCallback } from "react";
 import { StyleSheet } from "react-native";
 import { FilterBar } from "@/components/filters/FilterBar";
 import { changeFilters, shownWith, useFiltered, useFilters } from "@/components/filters/useFilters";
 import { PositionWatch } from "@/components/position/PositionWatch";
 import { Screen } from "@/components/shell/Screen";
-import { afterPaint } from "@/components/ui/AfterPaint";
 import { Covered } from "@/components/ui/Covered";
 import { Frame } from "@/components/ui/elements";
 import { screens } from "@/screens";

@@ -1,5 +1,5 @@
+import { useAfterPaint } from "@statue-hunt/map/afterPaint";
 import { useLocalSearchParams } from "expo-router";
-import { useDeferredValue } from "react";
 import { statueById } from "@/catalogue/statues";
 import { PositionWatch } from "@/components/position/PositionWatch";
 import { NotFoundScreen } from "@/components/shell/NotFoundScreen";
@@ -19,7 +19,7 @@ export function StatueScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const statue = statueById.get(id);
   const find = useRecords((records) => statue && records.finds[statue.id]);
-  const foundBelow = useDeferredValue(!!find);
+  const foundBelow = useAfterPaint(!!find);
   if (!statue) return <NotFoundScreen what="statue" />;
   return (
     <Screen title="Statue" parent="/">

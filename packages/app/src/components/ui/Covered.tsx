@@ -11,6 +11,6 @@ export function Covered({ covered, children }: { covered: boolean; children: Rea
   );
 }
 
-const outOfReach: object = Platform.OS === "web" ? { visibility: "hidden" } : {};
+const outOfReach: object = Platform.OS === "web" ? { contentVisibility: "hidden" } : {};
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,3 +1,4 @@
+import { afterPaint } from "@statue-hunt/map/afterPaint";
 import { type CSSProperties, type ReactNode, useEffect, useRef, useState } from "react";
 import { usePalette } from "@/theme/usePalette";
 
@@ -18,9 +19,12 @@ function Layer({ onTop, children }: { onTop: boolean; children: ReactNode }) {
   const lastButton = useRef<HTMLElement>(null);
   // The keyboard follows to a new screen, and on return is where it left off.
   useEffect(() => {
-    if (!onTop || !isFocusLost()) return;
-    const target = lastButton.current?.isConnected ? lastButton.current : element.current;
-    target?.focus({ preventScroll: true });
+    if (!onTop) return;
+    // Focusing any sooner would lay the screen out before it has finished rendering.
+    return afterPaint(() => {
+      const target = lastButton.current?.isConnected ? lastButton.current : element.current;
+      if (isFocusLost()) target?.focus({ preventScroll: true });
+    });
   }, [onTop]);
 
   if (!opened) return null;

@@ -49,6 +49,13 @@ export function Picture({ source, fit = "cover", style }: PictureProps) {
   const { uri } = source as { uri: string };
   const props = domProps("frame", { style });
   return (
-    <img {...props} style={{ ...props.style, objectFit: fit }} alt="" src={uri} decoding="async" />
+    <img
+      {...props}
+      style={{ ...props.style, objectFit: fit }}
+      alt=""
+      src={uri}
+      loading="lazy"
+      decoding="async"
+    />
   );
 }

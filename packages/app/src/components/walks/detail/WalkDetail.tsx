@@ -1,5 +1,5 @@
 import type { Walk } from "@statue-hunt/core/catalogue/walk";
-import { useDeferredValue } from "react";
+import { useAfterPaint } from "@statue-hunt/map/afterPaint";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AfterPaint } from "@/components/ui/AfterPaint";
 import { Frame } from "@/components/ui/elements";
@@ -25,8 +25,8 @@ export function WalkDetail({ walk }: { walk: Walk }) {
   const { pageRef, contentRef, selection, actions } = useStopSelection(standing.nextStopId);
   const active = standing.nextStopId !== null;
   // A tap is answered in the page first; the map, and the list far below, follow a moment later.
-  const mapSelection = useDeferredValue(selection);
-  const listStanding = useDeferredValue(standing);
+  const mapSelection = useAfterPaint(selection);
+  const listStanding = useAfterPaint(standing);
   const listActive = listStanding.nextStopId !== null;
   return (
     <>

@@ -1,8 +1,9 @@
 import type { Walk } from "@statue-hunt/core/catalogue/walk";
 import { splitTrack, trackOf } from "@statue-hunt/core/guidance/track";
 import { routeBox } from "@statue-hunt/core/walks/sketch";
+import { useAfterPaint } from "@statue-hunt/map/afterPaint";
 import type { MapHandle, Pin } from "@statue-hunt/map/types";
-import { memo, useDeferredValue, useMemo, useRef } from "react";
+import { memo, useMemo, useRef } from "react";
 import { StyleSheet } from "react-native";
 import { statueById } from "@/catalogue/statues";
 import { StatueMap } from "@/components/map/StatueMap";
@@ -46,7 +47,7 @@ function useRouteLines(walk: Walk, active: boolean) {
     const metres = Math.min(guidance.atMetres, guidance.course.goalMetres);
     return Math.round(metres / REDRAW_METRES) * REDRAW_METRES;
   });
-  const doneMetres = useDeferredValue(latestMetres);
+  const doneMetres = useAfterPaint(latestMetres);
   return useMemo(() => {
     const [done, remaining] = splitTrack(trackOf(walk), doneMetres);
     return { done, remaining };

@@ -1,0 +1,55 @@
+import { CATEGORIES, type Category } from "@statue-hunt/core/catalogue/kinds";
+import { countOf } from "@statue-hunt/core/wording";
+import { memo } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { districtById } from "@/catalogue/statues";
+import { Chip } from "@/components/ui/Chip";
+import { space } from "@/theme/measures";
+import { CategoryChip } from "./CategoryChip";
+
+interface FilterChipsProps {
+  districtIds: string[];
+  categories: Category[];
+  counts: Map<Category, number>;
+  onPickDistricts(): void;
+}
+
+function districtSummary([first, ...more]: string[]): string | undefined {
+  if (more.length > 0) return countOf(more.length + 1, "district");
+  return first && districtById.get(first)?.shortName;
+}
+
+export const FilterChips = memo(function FilterChips({
+  districtIds,
+  categories,
+  counts,
+  onPickDistricts,
+}: FilterChipsProps) {
+  const districts = districtSummary(districtIds);
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.chips}
+    >
+      <Chip
+        text={districts ?? "Districts"}
+        label={districts ? `Districts: ${districts}` : "Districts"}
+        chosen={!!districts}
+        trailingIcon="chevron-down"
+        onPress={onPickDistricts}
+      />
+      {CATEGORIES.map((category) => (
+        <CategoryChip
+          key={category}
+          category={category}
+          count={counts.get(category) ?? 0}
+          chosen={categories.includes(category)}
+        />
+      ))}
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({ chips: { gap: space.sm, paddingHorizontal: space.md } });
