@@ -2,9 +2,15 @@ import { FlatList, KeyboardAvoidingView, Modal } from "react-native";
 
 const components = require.context("../components", true, /^(?!.*\.native\.).*\.tsx$/);
 
-/** The browser reads its calendar data when it makes the first date field. */
-const loadDateFormats = () =>
-  Object.assign(document.createElement("input"), { type: "date", valueAsDate: new Date() });
+/** The browser loads its date formats and calendar icon when it lays out its first date field. */
+function layOutDateField() {
+  const field = Object.assign(document.createElement("input"), {
+    type: "date",
+    valueAsDate: new Date(),
+  });
+  document.body.appendChild(field).getBoundingClientRect();
+  field.remove();
+}
 
 /**
  * A module runs, and adds its styles to the page, when it is first used. This does that ahead of
@@ -15,7 +21,7 @@ export async function warmUp(): Promise<void> {
     () => Modal,
     () => FlatList,
     () => KeyboardAvoidingView,
-    loadDateFormats,
+    layOutDateField,
     ...components.keys().map((file) => () => components(file)),
   ];
   for (const load of loads) {
