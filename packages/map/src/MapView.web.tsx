@@ -1,6 +1,5 @@
 import { useCallback, useEffect, useState } from "react";
 import { createPortal } from "react-dom";
-import { StyleSheet, View } from "react-native";
 import { BrowserMap } from "./browser/BrowserMap";
 import { BrowserMarker } from "./browser/BrowserMarker";
 import { BrowserShapes } from "./browser/BrowserShapes";
@@ -30,7 +29,7 @@ export function MapView({ ref, ...props }: MapViewProps) {
   const credits = useStreets(map, { ...props, scene });
 
   return (
-    <View style={[styles.frame, { backgroundColor: colours.ground }]}>
+    <div className="map-frame" style={{ backgroundColor: colours.ground }}>
       <style href="map" precedence="default">
         {STYLE_SHEET}
       </style>
@@ -56,8 +55,6 @@ export function MapView({ ref, ...props }: MapViewProps) {
         colours={colours}
         bottom={insets?.bottom ?? 0}
       />
-    </View>
+    </div>
   );
 }
-
-const styles = StyleSheet.create({ frame: { flex: 1, overflow: "hidden" } });

@@ -125,9 +125,10 @@ test("the list puts the nearest first, and a detail page leads back to the map",
 test("the keyboard passes over the map while the list covers it", async ({ page }) => {
   await open(page);
   await tap(page, "Show as list");
+  const list = page.getByRole("group", { name: "Statues", exact: true });
+  await expect(list).toBeVisible();
   await page.getByRole("radio", { name: "Not found" }).focus();
   await page.keyboard.press("Tab");
-  const list = page.getByRole("group", { name: "Statues", exact: true });
   await expect(list.getByRole("button").first()).toBeFocused();
 });
 

@@ -1,10 +1,10 @@
-import { memo } from "react";
+import { memo, useCallback } from "react";
 import { revealing } from "../camera/framing";
-import { MarkerArt } from "../look/MarkerArt";
 import { markerBox } from "../look/markerBox";
 import { isSelected, type Marker } from "../scene/markers";
 import type { Scene } from "../scene/useScene";
 import type { BrowserMap } from "./BrowserMap";
+import { pictureOf } from "./markerPictures";
 import { usePinned } from "./usePinned";
 
 interface BrowserMarkerProps extends Pick<Scene, "pilot" | "press"> {
@@ -20,17 +20,25 @@ export const BrowserMarker = memo(function BrowserMarker({
   marker,
   interactive,
 }: BrowserMarkerProps) {
-  const pinned = usePinned(
+  const { ref: pin, ...pinned } = usePinned(
     map.pinned,
     marker,
     markerBox(marker),
     isSelected(marker) ? 1 : undefined,
   );
-  const art = <MarkerArt marker={marker} />;
-  if (!interactive) return <div {...pinned}>{art}</div>;
+  const ref = useCallback(
+    (element: HTMLElement | null) => {
+      if (!element) return;
+      element.replaceChildren(pictureOf(marker));
+      return pin(element);
+    },
+    [pin, marker],
+  );
+  if (!interactive) return <div {...pinned} ref={ref} />;
   return (
     <button
       {...pinned}
+      ref={ref}
       aria-label={marker.label}
       aria-current={isSelected(marker) || undefined}
       onFocus={({ target }) => target.matches(":focus-visible") && pilot.frame(revealing(marker))}
@@ -40,8 +48,6 @@ export const BrowserMarker = memo(function BrowserMarker({
         if (marker.type === "cluster") map.ol.getTargetElement()?.focus({ preventScroll: true });
         press(marker);
       }}
-    >
-      {art}
-    </button>
+    />
   );
 });

@@ -5,8 +5,7 @@ import { shapePath } from "../scene/shapePath";
 import type { Shape } from "../scene/shapes";
 import { sheetFor, sheetServes } from "../scene/sheet";
 import { viewportOf } from "./olCamera";
-
-const SVG = "http://www.w3.org/2000/svg";
+import { SVG } from "./svgNodes";
 
 function pathOf(shape: Shape, sheet: Viewport): SVGPathElement {
   const path = document.createElementNS(SVG, "path");

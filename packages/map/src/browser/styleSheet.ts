@@ -1,5 +1,5 @@
-/** States that inline styles cannot express. */
 export const STYLE_SHEET = `
+.map-frame { position: relative; z-index: 0; flex: 1; overflow: hidden }
 .map-surface { position: absolute; inset: 0; user-select: none; -webkit-user-select: none;
   -webkit-tap-highlight-color: transparent; outline-offset: -3px; pointer-events: none }
 .map-surface[tabindex] { pointer-events: auto; touch-action: none; cursor: grab }

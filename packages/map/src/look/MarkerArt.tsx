@@ -1,14 +1,7 @@
 import { CATEGORY_LOOK, FOUND_LOOK, GONE_LOOK } from "../categoryLook";
-import {
-  type GroupMarker,
-  isStop,
-  kindOf,
-  type Marker,
-  PIN_KINDS,
-  type PinKind,
-  type PinMarker,
-} from "../scene/markers";
-import { ART_SIZE, hasTip, markerBox, TIP_Y } from "./markerBox";
+import type { Marker, PinKind } from "../scene/markers";
+import { ART_SIZE, TIP_Y } from "./markerBox";
+import { type GroupLook, type MarkerLook, markerLook, type PinLook } from "./markerLook";
 import { Circle, Path, Svg, Text } from "./svg";
 import { SYMBOL_PATHS } from "./symbols";
 
@@ -59,34 +52,31 @@ const check = (
   </>
 );
 
-function pinArt(marker: PinMarker) {
-  const { pin, selected } = marker;
-  const outline = isStop(pin) ? STOP_DISC : DROP;
+function pinArt({ hasTip, found, kind, selected, stopNumber }: PinLook) {
+  const outline = hasTip ? DROP : STOP_DISC;
   return (
     <>
       <Path d={outline} stroke={selected ? INK : SHADOW} strokeWidth={selected ? 5.5 : 4.5} />
-      <Path d={outline} fill={colourOf(kindOf(pin))} stroke={WHITE} strokeWidth={2} />
-      {isStop(pin) ? figure(`${pin.stopNumber}`, MIDDLE, WHITE) : symbol(kindOf(pin))}
-      {pin.found && check}
+      <Path d={outline} fill={colourOf(kind)} stroke={WHITE} strokeWidth={2} />
+      {hasTip ? symbol(kind) : figure(`${stopNumber}`, MIDDLE, WHITE)}
+      {found && check}
     </>
   );
 }
 
 /** The count, in a ring that shows each category's share. */
-function groupArt(marker: GroupMarker) {
-  const { pins } = marker;
-  const [outline, y, radius] = hasTip(marker) ? [DROP, HEAD_Y, 12] : [CLUSTER_DISC, MIDDLE, 15];
+function groupArt({ hasTip, found, count, parts }: GroupLook) {
+  const [outline, y, radius] = hasTip ? [DROP, HEAD_Y, 12] : [CLUSTER_DISC, MIDDLE, 15];
   const at = (along: number) =>
     `${(MIDDLE + radius * Math.sin(along / radius)).toFixed(1)} ${(y - radius * Math.cos(along / radius)).toFixed(1)}`;
   const ring = [];
   let start = 0;
-  for (const kind of PIN_KINDS) {
-    const share = pins.filter((pin) => kindOf(pin) === kind).length / pins.length;
-    if (share === 0) continue;
+  for (const [kind, part] of parts) {
+    const share = part / count;
     const length = 2 * Math.PI * radius * share;
     const drawn = share === 1 ? length : Math.max(0.5, length - RING_GAP);
     // Two arcs, since one cannot make a whole circle.
-    const arcTo = (part: number) => `A${radius} ${radius} 0 0 1 ${at(start + drawn * part)}`;
+    const arcTo = (way: number) => `A${radius} ${radius} 0 0 1 ${at(start + drawn * way)}`;
     ring.push(
       <Path
         key={kind}
@@ -99,18 +89,18 @@ function groupArt(marker: GroupMarker) {
   }
   return (
     <>
-      {hasTip(marker) && <Path d={outline} stroke={SHADOW} strokeWidth={4.5} />}
-      <Path d={outline} fill={WHITE} stroke={hasTip(marker) ? WHITE : SHADOW} strokeWidth={2} />
+      {hasTip && <Path d={outline} stroke={SHADOW} strokeWidth={4.5} />}
+      <Path d={outline} fill={WHITE} stroke={hasTip ? WHITE : SHADOW} strokeWidth={2} />
       {ring}
-      {figure(pins.length < 1000 ? `${pins.length}` : `${Math.floor(pins.length / 1000)}k`, y, INK)}
-      {pins.every((pin) => pin.found) && check}
+      {figure(count < 1000 ? `${count}` : `${Math.floor(count / 1000)}k`, y, INK)}
+      {found && check}
     </>
   );
 }
 
 /** The one picture of a pin, stop or cluster, on every renderer. */
-export function MarkerArt({ marker }: { marker: Marker }) {
-  const { size } = markerBox(marker);
+export function markerDrawing(look: MarkerLook) {
+  const { size } = look;
   return (
     <Svg
       width={size}
@@ -120,7 +110,9 @@ export function MarkerArt({ marker }: { marker: Marker }) {
       strokeLinejoin="round"
       aria-hidden
     >
-      {marker.type === "pin" ? pinArt(marker) : groupArt(marker)}
+      {"kind" in look ? pinArt(look) : groupArt(look)}
     </Svg>
   );
 }
+
+export const MarkerArt = ({ marker }: { marker: Marker }) => markerDrawing(markerLook(marker));

@@ -2,6 +2,7 @@ import { describe, expect, test } from "bun:test";
 import { readFileSync } from "node:fs";
 import * as fc from "fast-check";
 import { MAX_ZOOM, MIN_ZOOM, pointsApart } from "../../src/camera/projection";
+import { markerLook } from "../../src/look/markerLook";
 import { SYMBOL_PATHS } from "../../src/look/symbols";
 import { PinIndex } from "../../src/scene/PinIndex";
 import { RecentIndexes } from "../../src/scene/RecentIndexes";
@@ -76,6 +77,25 @@ describe("markers", () => {
     const markers = new PinIndex(stops).markersIn(everywhere(15));
     expect(markers).toMatchObject(stops.map(({ lat, lon }) => ({ lat, lon })));
   });
+});
+
+test("markers share a look only when nothing that they show differs", () => {
+  const lookOf = (pins, selected) =>
+    JSON.stringify(new PinIndex(pins).markersIn(everywhere(12), selected).map(markerLook));
+  const pin = (changes, east = 0) => pinAt(`${east}`, east, 0, { category: "CULTURE", ...changes });
+  const plain = pin();
+  const looks = [
+    lookOf([plain], plain),
+    ...[{}, { found: true }, { gone: true }, { category: "HISTORY" }].flatMap((changes) => [
+      lookOf([pin(changes)]),
+      lookOf([pin(changes), pin(changes, 5)]),
+      lookOf([pin(changes), pin(changes, 50)]),
+      lookOf([pin(changes), pin(changes, 50), pin(changes, 60)]),
+    ]),
+    ...[1, 2].map((stopNumber) => lookOf([pin({ stopNumber })])),
+  ];
+  expect(new Set(looks).size).toBe(looks.length);
+  expect(lookOf([pin({}, 100)])).toBe(lookOf([plain]));
 });
 
 describe("recent indexes", () => {

@@ -4,19 +4,16 @@ import { countOf } from "@statue-hunt/core/wording";
 import { CATEGORY_LOOK } from "@statue-hunt/map/categoryLook";
 import { memo } from "react";
 import { Chip } from "@/components/ui/Chip";
+import { useRecords } from "@/stores/records";
 import { changeFilters, currentFilters } from "./useFilters";
 
 interface CategoryChipProps {
   category: Category;
   count: number;
-  chosen: boolean;
 }
 
-export const CategoryChip = memo(function CategoryChip({
-  category,
-  count,
-  chosen,
-}: CategoryChipProps) {
+export const CategoryChip = memo(function CategoryChip({ category, count }: CategoryChipProps) {
+  const chosen = useRecords(({ settings }) => settings.filterCategories.includes(category));
   const name = CATEGORY_NAMES[category];
   return (
     <Chip

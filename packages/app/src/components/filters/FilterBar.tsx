@@ -32,12 +32,7 @@ export function FilterBar({ filters, filtered, onChooseDistricts }: FilterBarPro
   const counts = useAfterPaint(filtered.counts.byCategory);
   return (
     <>
-      <FilterChips
-        districtIds={districtIds}
-        categories={filters.filterCategories}
-        counts={counts}
-        onPickDistricts={openPicker}
-      />
+      <FilterChips districtIds={districtIds} counts={counts} onPickDistricts={openPicker} />
       <Row wrap gap="xs" style={styles.summary}>
         <FoundToggle value={filters.filterFound} />
         <Row gap="hair">

@@ -9,7 +9,6 @@ import { CategoryChip } from "./CategoryChip";
 
 interface FilterChipsProps {
   districtIds: string[];
-  categories: Category[];
   counts: Map<Category, number>;
   onPickDistricts(): void;
 }
@@ -21,7 +20,6 @@ function districtSummary([first, ...more]: string[]): string | undefined {
 
 export const FilterChips = memo(function FilterChips({
   districtIds,
-  categories,
   counts,
   onPickDistricts,
 }: FilterChipsProps) {
@@ -41,12 +39,7 @@ export const FilterChips = memo(function FilterChips({
         onPress={onPickDistricts}
       />
       {CATEGORIES.map((category) => (
-        <CategoryChip
-          key={category}
-          category={category}
-          count={counts.get(category) ?? 0}
-          chosen={categories.includes(category)}
-        />
+        <CategoryChip key={category} category={category} count={counts.get(category) ?? 0} />
       ))}
     </ScrollView>
   );
