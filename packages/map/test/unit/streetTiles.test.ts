@@ -14,7 +14,7 @@ const roadway = lineOf({ layer: "transportation", class: "minor" });
 
 test("names follow the tiles and the zoom, and are left alone while the map moves", () => {
   const ground = new VectorTileLayer();
-  const source = labelLayer(ground, streetStyle(streetColours(false)).labels).getSource();
+  const source = labelLayer(ground, streetStyle(streetColours(false), "serif").labels).getSource();
   function namesAfterFrame(features, zoom, isMoving = false) {
     ground.getFeaturesInExtent = () => features;
     const viewState = { resolution: resolutionAt(zoom) };

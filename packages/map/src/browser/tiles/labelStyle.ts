@@ -26,12 +26,18 @@ const LANDMARKS = new Set([
 ]);
 
 /** Where two labels collide, the one with the higher z-index stays. */
-export function labelStyle(layer: string, kind: string, zoom: number, colours: StreetColours) {
+export function labelStyle(
+  layer: string,
+  kind: string,
+  zoom: number,
+  colours: StreetColours,
+  fontFamily: string,
+) {
   const label = (font: string, color: string, zIndex: number, options?: Options) =>
     new Style({
       zIndex,
       text: new Text({
-        font: `${font} ${getComputedStyle(document.body).fontFamily}`,
+        font: `${font} ${fontFamily}`,
         fill: new Fill({ color }),
         stroke: new Stroke({ color: colours.halo, width: 3 }),
         padding: [4, 6, 4, 6],

@@ -6,17 +6,17 @@ import { labelStyle } from "./labelStyle";
 import { nameOf } from "./readVectorTile";
 import type { StreetColours } from "./streetColours";
 
-type Styling<Look> = (layer: string, kind: string, zoom: number, colours: StreetColours) => Look;
+type Styling<Look> = (layer: string, kind: string, zoom: number) => Look;
 
 /** Features of one kind share one look at each whole zoom. */
-function sharedLook<Look>(styling: Styling<Look>, colours: StreetColours) {
+function sharedLook<Look>(styling: Styling<Look>) {
   const looks = new Map<string, Look>();
   return (feature: FeatureLike, resolution: number): Look | undefined => {
     const layer = feature.get("layer");
     const kind = `${feature.get("class") ?? feature.get("admin_level")}`;
     const zoom = Math.round(zoomAt(resolution));
     const key = `${layer} ${kind} ${zoom}`;
-    if (!looks.has(key)) looks.set(key, styling(layer, kind, zoom, colours));
+    if (!looks.has(key)) looks.set(key, styling(layer, kind, zoom));
     return looks.get(key);
   };
 }
@@ -25,10 +25,10 @@ function sharedLook<Look>(styling: Styling<Look>, colours: StreetColours) {
 const wrap = (name: string) => name.replace(/(.{12,}?) (?=.{5})/g, "$1\n");
 
 /** A street map for the OpenMapTiles schema, as a style for its shapes and one for its names. */
-export function streetStyle(colours: StreetColours) {
-  const labelLook = sharedLook(labelStyle, colours);
+export function streetStyle(colours: StreetColours, fontFamily: string) {
+  const labelLook = sharedLook((...feature) => labelStyle(...feature, colours, fontFamily));
   return {
-    ground: sharedLook(groundStyle, colours),
+    ground: sharedLook((...feature) => groundStyle(...feature, colours)),
     labels(feature: FeatureLike, resolution: number): Style | undefined {
       const name = nameOf(feature);
       const style = name && labelLook(feature, resolution);

@@ -26,7 +26,7 @@ export function vectorLayers(ledger: TileLedger, maxZoom: number, dark: boolean)
       tile.setFeatures((await ledger.load({ z, x, y }, read)) ?? []);
     },
   });
-  const style = streetStyle(streetColours(dark));
+  const style = streetStyle(streetColours(dark), getComputedStyle(document.body).fontFamily);
   const ground = new VectorTileLayer({ source, style: style.ground });
   return { source, layers: [ground, labelLayer(ground, style.labels)] };
 }
