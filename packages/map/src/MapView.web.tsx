@@ -1,7 +1,6 @@
-import { useCallback, useEffect, useState } from "react";
+import { useCallback, useEffect, useLayoutEffect, useState } from "react";
 import { createPortal } from "react-dom";
 import { BrowserMap } from "./browser/BrowserMap";
-import { BrowserMarker } from "./browser/BrowserMarker";
 import { BrowserShapes } from "./browser/BrowserShapes";
 import { STYLE_SHEET } from "./browser/styleSheet";
 import { useStreets } from "./browser/useStreets";
@@ -14,14 +13,12 @@ import type { MapViewProps } from "./types";
 export function MapView({ ref, ...props }: MapViewProps) {
   const { label, dark, route, river, user, insets, interactive = true } = props;
   const scene = useScene(props, ref);
-  const { pilot, viewport, markers, selected, press, pressBackground } = scene;
+  const { viewport, markers, selected } = scene;
   const colours = mapColours(dark);
-  const [map] = useState(() => new BrowserMap(pilot, pressBackground));
-  const mount = useCallback(
-    (element: HTMLDivElement) => map.mount(element, interactive),
-    [map, interactive],
-  );
+  const [map] = useState(() => new BrowserMap(scene, interactive));
+  const mount = useCallback((element: HTMLDivElement) => map.mount(element), [map]);
 
+  useLayoutEffect(() => map.markers.show(markers), [map, markers]);
   useEffect(
     () => map.ground.show((at) => [riverShape(river, at.camera, colours), gridShape(at, colours)]),
     [map, river, colours],
@@ -41,12 +38,7 @@ export function MapView({ ref, ...props }: MapViewProps) {
         {...(interactive ? { role: "group", tabIndex: 0 } : { role: "img" })}
       />
       {createPortal(
-        <>
-          {markers.map((marker) => (
-            <BrowserMarker key={marker.key} {...{ map, pilot, press, marker, interactive }} />
-          ))}
-          <BrowserShapes {...{ map, route, user, selected, colours }} />
-        </>,
+        <BrowserShapes {...{ map, route, user, selected, colours }} />,
         map.pinned.element,
       )}
       <MapFooter

@@ -68,7 +68,7 @@ export interface MapViewProps {
   tiles: TileSource;
   /** False forces the grid: offline, with the centre outside every finished pack. */
   tilesReachable: boolean;
-  /** False gives a still picture that takes no gestures. */
+  /** False gives a still picture that takes no gestures. Read once, when the map appears. */
   interactive?: boolean;
   /** Points covered by the screen's own controls; the scale and credits keep clear of them. */
   insets?: Insets;

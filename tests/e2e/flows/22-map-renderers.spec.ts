@@ -118,6 +118,26 @@ test.describe("the browser's map", () => {
     await expect.poll(() => zoomOf(page)).toBe(16);
   });
 
+  test("keeps markers north to south, and the focus on its pin, as the pins change", async ({
+    page,
+    showMap,
+  }) => {
+    const labels = () =>
+      page.locator(".map-surface button").evaluateAll((all) => all.map((each) => each.ariaLabel));
+    const pinsWith = (norths) => Object.entries(norths).map(([id, north]) => pinAt(id, 0, north));
+    await showMap({ start: START, pins: pinsWith({ Duck: 600, Worm: 0, Tank: -600 }) });
+    await button(page, "Worm").focus();
+    for (const norths of [
+      { Worm: 0, Tank: -600, Duck: -900 },
+      { Duck: 900, Frog: 600, Tank: 300, Worm: 0 },
+      { Tank: 300, Worm: 0, Frog: -300 },
+    ]) {
+      await showMap({ pins: pinsWith(norths), selectedId: "Frog" in norths ? "Worm" : undefined });
+      await expect.poll(labels).toEqual(Object.keys(norths));
+      await expect(button(page, "Worm")).toBeFocused();
+    }
+  });
+
   test("shows the grid exactly where tiles are missing, until they come", async ({
     page,
     showMap,

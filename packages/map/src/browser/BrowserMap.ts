@@ -9,9 +9,12 @@ import Kinetic from "ol/Kinetic";
 import OlMap from "ol/Map";
 import { EXTENT } from "ol/proj/epsg3857";
 import View from "ol/View";
+import { revealing } from "../camera/framing";
 import type { Pilot } from "../camera/Pilot";
 import { MAX_ZOOM, MIN_ZOOM } from "../camera/projection";
+import type { Scene } from "../scene/useScene";
 import type { Camera } from "../types";
+import { MarkerElements, type MarkerEvents } from "./MarkerElements";
 import { cameraOf, centreOf, resolutionAt } from "./olCamera";
 import { PinnedLayer } from "./PinnedLayer";
 import { ShapeLayer } from "./ShapeLayer";
@@ -37,13 +40,17 @@ export class BrowserMap {
   readonly ground = new ShapeLayer(0);
   readonly shapes = new ShapeLayer(2);
   readonly pinned = new PinnedLayer(3);
+  readonly markers: MarkerElements;
   readonly ol: OlMap;
   /** A drag that starts on a pin carries the pin along, so the browser ends it with a click. */
-  wasDragged = false;
+  private wasDragged = false;
   private readonly pilot: Pilot;
+  private readonly interactive: boolean;
 
-  constructor(pilot: Pilot, onPressBackground: () => void) {
+  constructor({ pilot, press, pressBackground }: Scene, interactive: boolean) {
     this.pilot = pilot;
+    this.interactive = interactive;
+    this.markers = new MarkerElements(this.pinned, interactive ? this.markerEvents(press) : null);
     const view = new View({
       resolutions: Array.from({ length: MAX_ZOOM + 1 }, (_, zoom) => resolutionAt(zoom)),
       minZoom: MIN_ZOOM,
@@ -70,13 +77,13 @@ export class BrowserMap {
     });
     ol.on("dblclick", pilot.grabbed);
     ol.on("click", ({ originalEvent: { target } }) => {
-      if (!(target instanceof Node && this.pinned.element.contains(target))) onPressBackground();
+      if (!(target instanceof Node && this.pinned.element.contains(target))) pressBackground();
     });
   }
 
   /** Shows the map in an element, until the returned function is called. */
-  mount(element: HTMLElement, interactive: boolean) {
-    const { ol, pilot } = this;
+  mount(element: HTMLElement) {
+    const { ol, pilot, interactive } = this;
     const listening = new AbortController();
     const options = { signal: listening.signal, passive: true };
     element.addEventListener("pointerdown", () => (this.wasDragged = false), options);
@@ -97,6 +104,18 @@ export class BrowserMap {
       listening.abort();
       ol.getInteractions().clear();
       ol.setTarget(undefined);
+    };
+  }
+
+  private markerEvents(press: Scene["press"]): MarkerEvents {
+    return {
+      onKeyboardFocus: (marker) => this.pilot.frame(revealing(marker)),
+      onClick: (marker, { detail: clicks }) => {
+        if (clicks > 0 && this.wasDragged) return;
+        // The cluster is about to go, and would take the keyboard's place in the page with it.
+        if (marker.type === "cluster") this.ol.getTargetElement()?.focus({ preventScroll: true });
+        press(marker);
+      },
     };
   }
 

@@ -6,7 +6,6 @@ import { accuracyShape, routeShapes, searchShape } from "../scene/shapes";
 import { useFix } from "../scene/useFix";
 import type { MapViewProps, Pin } from "../types";
 import type { BrowserMap } from "./BrowserMap";
-import { usePinned } from "./usePinned";
 
 interface BrowserShapesProps extends Pick<MapViewProps, "route" | "user"> {
   map: BrowserMap;
@@ -29,9 +28,12 @@ export function BrowserShapes({ map, route, user, selected, colours }: BrowserSh
 }
 
 function PinnedDot({ map, at, colour }: { map: BrowserMap; at: Point; colour: string }) {
-  const pinned = usePinned(map.pinned, at, { size: USER_DOT_SIZE, anchorY: 0.5 }, 2);
+  function pin(element: HTMLDivElement) {
+    map.pinned.pin(element, at, { size: USER_DOT_SIZE, anchorY: 0.5 });
+    return () => map.pinned.unpin(element);
+  }
   return (
-    <div {...pinned}>
+    <div ref={pin} className="map-pinned user">
       <UserDot colour={colour} />
     </div>
   );

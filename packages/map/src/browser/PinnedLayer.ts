@@ -11,10 +11,16 @@ const translate = (element: HTMLElement, x: number, y: number) => {
   element.style.transform = `translate(${Math.round(x)}px,${Math.round(y)}px)`;
 };
 
+/** The side of an element in points, and how far down it its place lies. */
+interface Square {
+  size: number;
+  anchorY: number;
+}
+
 /** Holds elements to places on the map. A pan slides them as one; only a zoom moves each. */
 export class PinnedLayer extends Layer {
   readonly element = document.createElement("div");
-  private readonly places = new Map<HTMLElement, Point>();
+  private readonly places = new Map<HTMLElement, [Point, Square]>();
   private origin: Viewport | null = null;
 
   constructor(zIndex: number) {
@@ -22,10 +28,14 @@ export class PinnedLayer extends Layer {
     this.element.style.cssText = "position:absolute;will-change:transform";
   }
 
-  pin(element: HTMLElement, place: Point) {
-    this.places.set(element, place);
-    this.position(element, place);
-    return () => void this.places.delete(element);
+  pin(element: HTMLElement, place: Point, square: Square) {
+    this.places.set(element, [place, square]);
+    element.style.width = element.style.height = `${square.size}px`;
+    this.position(element, place, square);
+  }
+
+  unpin(element: HTMLElement) {
+    this.places.delete(element);
   }
 
   override render(frame: FrameState) {
@@ -35,16 +45,16 @@ export class PinnedLayer extends Layer {
     let slide = this.origin?.camera.zoom === camera.zoom && project(this.origin.camera);
     if (!slide || Math.hypot(slide.x, slide.y) > FURTHEST_SLIDE) {
       this.origin = { camera, width: 0, height: 0 };
-      for (const [element, place] of this.places) this.position(element, place);
+      for (const [element, placing] of this.places) this.position(element, ...placing);
       slide = project(camera);
     }
     translate(this.element, slide.x, slide.y);
     return this.element;
   }
 
-  private position(element: HTMLElement, place: Point) {
+  private position(element: HTMLElement, place: Point, { size, anchorY }: Square) {
     if (!this.origin) return;
     const { x, y } = projector(this.origin)(place);
-    translate(element, x, y);
+    translate(element, x - size / 2, y - size * anchorY);
   }
 }

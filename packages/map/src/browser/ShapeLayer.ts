@@ -5,24 +5,20 @@ import { shapePath } from "../scene/shapePath";
 import type { Shape } from "../scene/shapes";
 import { sheetFor, sheetServes } from "../scene/sheet";
 import { viewportOf } from "./olCamera";
-import { SVG } from "./svgNodes";
+import { svgElement } from "./svgElement";
 
-function pathOf(shape: Shape, sheet: Viewport): SVGPathElement {
-  const path = document.createElementNS(SVG, "path");
-  path.setAttribute("d", shapePath(shape, sheet));
-  path.setAttribute("stroke", shape.colour);
-  path.setAttribute("stroke-width", `${shape.width}`);
-  if (shape.dash) path.setAttribute("stroke-dasharray", shape.dash.join(" "));
-  if (shape.fillOpacity) {
-    path.setAttribute("fill", shape.colour);
-    path.setAttribute("fill-opacity", `${shape.fillOpacity}`);
-  }
-  return path;
-}
+const pathOf = (shape: Shape, sheet: Viewport) =>
+  svgElement("path", {
+    d: shapePath(shape, sheet),
+    stroke: shape.colour,
+    strokeWidth: shape.width,
+    strokeDasharray: shape.dash?.join(" "),
+    ...(shape.fillOpacity && { fill: shape.colour, fillOpacity: shape.fillOpacity }),
+  });
 
 /** Draws shapes as SVG: a fraction of a vector layer's download, and painted off the main thread. */
 export class ShapeLayer extends Layer {
-  private readonly svg = document.createElementNS(SVG, "svg");
+  private readonly svg = svgElement("svg");
   private readonly element = document.createElement("div");
   private shapesFor: (viewport: Viewport) => Shape[] = () => [];
 

@@ -5,11 +5,14 @@ export const STYLE_SHEET = `
 .map-surface[tabindex] { pointer-events: auto; touch-action: none; cursor: grab }
 .map-shapes { position: absolute; will-change: transform; pointer-events: none; fill: none;
   stroke-linecap: round; stroke-linejoin: round }
-.map-pinned { position: absolute; pointer-events: none; contain: size layout style }
+.map-markers { fill: none; stroke-linejoin: round; font-weight: 700; text-anchor: middle }
+.map-pinned { position: absolute; left: 0; top: 0; pointer-events: none; contain: size layout style }
+.map-pinned.selected { z-index: 1 }
+.map-pinned.user { z-index: 2 }
 .map-pinned svg { display: block; pointer-events: none }
 button.map-pinned { appearance: none; padding: 0; border: 0; border-radius: 50%; background: none;
   font: inherit; color: inherit; cursor: pointer; pointer-events: auto }
 .map-pinned:active { opacity: 0.65 }
-.map-pinned:focus-visible { z-index: 3 !important }
+.map-pinned:focus-visible { z-index: 3 }
 .map-surface:focus-visible, .map-pinned:focus-visible { outline: 3px solid currentColor }
 `;

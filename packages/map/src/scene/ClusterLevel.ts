@@ -15,7 +15,7 @@ export type PinFeature = PointFeature<{ pin: Pin }>;
 /** The clusters at one zoom. A filter then pays for the zoom in view, not for all of them. */
 export class ClusterLevel {
   private readonly clusters: Supercluster<{ pin: Pin }, object>;
-  private readonly made = new Map<Pin | number, Marker>();
+  private readonly groups = new Map<number, Marker>();
   private readonly zoom: number;
 
   constructor(features: PinFeature[], zoom: number) {
@@ -29,19 +29,21 @@ export class ClusterLevel {
     this.clusters.load(features);
   }
 
-  /** The same marker is always the same object, which lets React skip it during a pan. */
+  /** The same marker is always the same object, which lets a renderer skip it during a pan. */
   markersIn(box: Box): Marker[] {
-    return this.clusters.getClusters(box, this.zoom).map(({ properties, geometry }) => {
-      const id = "pin" in properties ? properties.pin : properties.cluster_id;
-      const marker = this.made.get(id) ?? this.make(id, geometry.coordinates);
-      this.made.set(id, marker);
-      return marker;
-    });
+    return this.clusters
+      .getClusters(box, this.zoom)
+      .map(({ properties, geometry }) =>
+        "pin" in properties
+          ? pinMarker(properties.pin)
+          : this.group(properties.cluster_id, geometry.coordinates),
+      );
   }
 
-  private make(id: Pin | number, [lon = 0, lat = 0]: number[]): Marker {
-    if (typeof id !== "number") return pinMarker(id);
-    const pins = this.clusters.getLeaves(id, Infinity).map((leaf) => leaf.properties.pin);
-    return groupMarker(pins, { lat, lon }, this.zoom);
+  private group(id: number, [lon = 0, lat = 0]: number[]): Marker {
+    const pins = () => this.clusters.getLeaves(id, Infinity).map((leaf) => leaf.properties.pin);
+    const marker = this.groups.get(id) ?? groupMarker(pins(), { lat, lon }, this.zoom);
+    this.groups.set(id, marker);
+    return marker;
   }
 }

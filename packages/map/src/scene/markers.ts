@@ -32,7 +32,7 @@ export interface GroupMarker extends Placed {
 
 export type Marker = PinMarker | GroupMarker;
 
-export const pinMarker = (pin: Pin, selected = false): PinMarker => ({
+const newPinMarker = (pin: Pin, selected: boolean): PinMarker => ({
   type: "pin",
   key: `pin ${pin.id}`,
   label: pin.label,
@@ -41,6 +41,17 @@ export const pinMarker = (pin: Pin, selected = false): PinMarker => ({
   pin,
   selected,
 });
+
+const plainMarkers = new WeakMap<Pin, PinMarker>();
+const selectedMarkers = new WeakMap<Pin, PinMarker>();
+
+/** The same marker each time, so that a pin which outlasts a filter or a zoom is left alone. */
+export function pinMarker(pin: Pin, selected = false): PinMarker {
+  const known = selected ? selectedMarkers : plainMarkers;
+  const marker = known.get(pin) ?? newPinMarker(pin, selected);
+  known.set(pin, marker);
+  return marker;
+}
 
 export function groupMarker(pins: Pin[], { lat, lon }: Point, zoom: number): GroupMarker {
   const [west, south, east, north] = boxAround(pins);

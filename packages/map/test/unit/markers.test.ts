@@ -2,7 +2,7 @@ import { describe, expect, test } from "bun:test";
 import { readFileSync } from "node:fs";
 import * as fc from "fast-check";
 import { MAX_ZOOM, MIN_ZOOM, pointsApart } from "../../src/camera/projection";
-import { markerLook } from "../../src/look/markerLook";
+import { markerDrawing } from "../../src/look/markerDrawing";
 import { SYMBOL_PATHS } from "../../src/look/symbols";
 import { PinIndex } from "../../src/scene/PinIndex";
 import { RecentIndexes } from "../../src/scene/RecentIndexes";
@@ -79,9 +79,9 @@ describe("markers", () => {
   });
 });
 
-test("markers share a look only when nothing that they show differs", () => {
+test("markers look alike only when nothing that they show differs", () => {
   const lookOf = (pins, selected) =>
-    JSON.stringify(new PinIndex(pins).markersIn(everywhere(12), selected).map(markerLook));
+    JSON.stringify(new PinIndex(pins).markersIn(everywhere(12), selected).map(markerDrawing));
   const pin = (changes, east = 0) => pinAt(`${east}`, east, 0, { category: "CULTURE", ...changes });
   const plain = pin();
   const looks = [
