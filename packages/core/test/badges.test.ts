@@ -1,6 +1,6 @@
 import { expect, test } from "bun:test";
 import * as fc from "fast-check";
-import { badgeProgress, badgesDue } from "../src/badges/progress";
+import { badgeProgressIn, badgesDue } from "../src/badges/progress";
 import { CATEGORIES, STATUE_STATUSES } from "../src/catalogue/kinds";
 import { totalsOf } from "../src/records/totals";
 import { deleteFind } from "../src/storage/finds";
@@ -94,7 +94,7 @@ test("progress reads as a line, and stops at the threshold", () => {
       photos: 1,
     })),
   );
-  const lineOf = (kind, threshold) => badgeProgress({ kind, threshold }, hunt).line;
+  const lineOf = (kind, threshold) => badgeProgressIn(hunt)({ kind, threshold }).line;
   expect([lineOf("FINDS", 10), lineOf("PHOTOS", 1), lineOf("WALKS", 3)]).toEqual([
     "7/10 statues",
     "1/1 photo",

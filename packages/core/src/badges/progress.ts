@@ -5,10 +5,13 @@ import { totalsOf } from "../records/totals";
 import { countWalks } from "../walks/state";
 import { countOf } from "../wording";
 
+type Counted = Pick<Statue, "id" | "status" | "category">;
+
 interface Hunt {
   finds: FindsByStatue;
   walks: ProgressByWalk;
-  statues: readonly Pick<Statue, "id" | "status" | "category">[];
+  statues: readonly Counted[];
+  statueById: ReadonlyMap<string, Counted>;
   outlines: readonly WalkOutline[];
 }
 
@@ -25,29 +28,34 @@ function progress(count: number, need: number, noun: string): BadgeProgress {
   return { have, need, line: `${have}/${countOf(need, noun)}` };
 }
 
-export function badgeProgress(badge: Badge, hunt: Hunt): BadgeProgress {
-  const { finds, walks, statues, outlines } = hunt;
-  switch (badge.kind) {
-    case "FINDS":
-      return progress(totalsOf(finds, statues).found, badge.threshold, "statue");
-    case "PHOTOS":
-      return progress(totalsOf(finds, statues).photos, badge.threshold, "photo");
-    case "WALKS": {
-      const statueById = new Map(statues.map((statue) => [statue.id, statue]));
-      return progress(countWalks(walks, outlines, statueById).completed, badge.threshold, "walk");
+/** Counts the hunt once, and returns the way to read any badge's progress from it. */
+export function badgeProgressIn(hunt: Hunt): (badge: Badge) => BadgeProgress {
+  const { finds, walks, statues, statueById, outlines } = hunt;
+  const totals = totalsOf(finds, statues);
+  const { completed } = countWalks(walks, outlines, statueById);
+  return (badge) => {
+    switch (badge.kind) {
+      case "FINDS":
+        return progress(totals.found, badge.threshold, "statue");
+      case "PHOTOS":
+        return progress(totals.photos, badge.threshold, "photo");
+      case "WALKS":
+        return progress(completed, badge.threshold, "walk");
+      case "CATEGORY_COMPLETE": {
+        const ofCategory = statues.filter(({ category }) => category === badge.category);
+        const { found, total } = totalsOf(finds, ofCategory);
+        return progress(found, total, "statue");
+      }
     }
-    case "CATEGORY_COMPLETE": {
-      const ofCategory = statues.filter(({ category }) => category === badge.category);
-      const { found, total } = totalsOf(finds, ofCategory);
-      return progress(found, total, "statue");
-    }
-  }
+  };
 }
 
 /** The badges that are deserved but not yet held. Nothing ever takes a badge away. */
-export const badgesDue = (badges: readonly Badge[], earned: EarnedByBadge, hunt: Hunt): Badge[] =>
-  badges.filter((badge) => {
+export function badgesDue(badges: readonly Badge[], earned: EarnedByBadge, hunt: Hunt): Badge[] {
+  const progressOf = badgeProgressIn(hunt);
+  return badges.filter((badge) => {
     if (earned[badge.id]) return false;
-    const { have, need } = badgeProgress(badge, hunt);
+    const { have, need } = progressOf(badge);
     return need > 0 && have === need;
   });
+}

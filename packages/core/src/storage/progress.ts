@@ -16,13 +16,13 @@ export async function putWalks(book: Logbook, walks: ProgressByWalk): Promise<vo
  * It never fails, because it runs again after the next change and at the next launch.
  */
 export async function settleProgress(book: Logbook): Promise<Badge[]> {
-  const { statues, statueById, outlines, badges } = book.catalogue;
+  const { statueById, outlines, badges } = book.catalogue;
   const finds = book.finds.byId;
   const now = book.nowIso();
   const awarded: Badge[] = [];
   try {
     await putWalks(book, settleWalks(book.walks.byId, finds, outlines, statueById, now));
-    const hunt = { finds, walks: book.walks.byId, statues, outlines };
+    const hunt = { ...book.catalogue, finds, walks: book.walks.byId };
     for (const badge of badgesDue(badges, book.badges.byId, hunt)) {
       await book.badges.put({ badgeId: badge.id, earnedAt: now });
       awarded.push(badge);

@@ -1,9 +1,9 @@
-import { badgeProgress } from "@statue-hunt/core/badges/progress";
+import { badgeProgressIn } from "@statue-hunt/core/badges/progress";
 import { useMemo } from "react";
 import { StyleSheet } from "react-native";
 import { badges } from "@/catalogue/badges";
 import { walkOutlines } from "@/catalogue/outlines";
-import { statues } from "@/catalogue/statues";
+import { statueById, statues } from "@/catalogue/statues";
 import { Tally } from "@/components/finds/Tally";
 import { Screen } from "@/components/shell/Screen";
 import { AfterPaint } from "@/components/ui/AfterPaint";
@@ -21,19 +21,24 @@ export function BadgesScreen() {
   const earned = useRecordsBehind("badges");
   const { columns } = useTileGrid();
   const earnedCount = badges.filter(({ id }) => earned[id]).length;
-  const tiles = useMemo(
-    () =>
-      badges.map((badge) => (
-        <Frame key={badge.id} style={[styles.cell, { width: `${100 / columns}%` }]}>
-          <BadgeTile
-            badge={badge}
-            earnedAt={earned[badge.id]?.earnedAt}
-            progress={badgeProgress(badge, { finds, walks, statues, outlines: walkOutlines })}
-          />
-        </Frame>
-      )),
-    [columns, earned, finds, walks],
-  );
+  const tiles = useMemo(() => {
+    const progressOf = badgeProgressIn({
+      finds,
+      walks,
+      statues,
+      statueById,
+      outlines: walkOutlines,
+    });
+    return badges.map((badge) => (
+      <Frame key={badge.id} style={[styles.cell, { width: `${100 / columns}%` }]}>
+        <BadgeTile
+          badge={badge}
+          earnedAt={earned[badge.id]?.earnedAt}
+          progress={progressOf(badge)}
+        />
+      </Frame>
+    ));
+  }, [columns, earned, finds, walks]);
   return (
     <Screen title="Badges">
       {/* With no control inside, the page itself must take the keyboard's focus to scroll. */}
