@@ -32,9 +32,26 @@ function termsOf(query: string): string[] {
   return telling.length > 0 ? telling : words;
 }
 
-function holds(text: string, term: string): boolean {
-  if (text.includes(term.length < LOOSE_FROM_LETTERS ? ` ${term}` : term)) return true;
-  return LOCAL_WORDS.get(term)?.some((local) => text.includes(` ${local} `)) ?? false;
+type Test = (entry: Entry) => boolean;
+
+function holding(term: string): Test {
+  const needles = [
+    term.length < LOOSE_FROM_LETTERS ? ` ${term}` : term,
+    ...(LOCAL_WORDS.get(term) ?? []).map((local) => ` ${local} `),
+  ];
+  return ({ everything }) => needles.some((needle) => everything.includes(needle));
+}
+
+function matching(all: Entry[], term: string): Test {
+  const holds = holding(term);
+  if (term.length < LOOSE_FROM_LETTERS || all.some(holds)) return holds;
+  // A word that stands nowhere is taken for a slip of one letter.
+  const near = new uFuzzy({ intraMode: 1 }).filter(
+    all.map((entry) => entry.everything),
+    term,
+  );
+  const entries = new Set(near?.map((index) => all[index]));
+  return (entry) => entries.has(entry);
 }
 
 function relevance({ title, names }: Entry, terms: string[]): number {
@@ -51,23 +68,12 @@ export function createSearch(
   const indexed = () =>
     (entries ??= statues.map((statue) => entryFor(statue, districtById.get(statue.districtId))));
 
-  function matching(all: Entry[], term: string): Set<Entry | undefined> {
-    const exact = all.filter((entry) => holds(entry.everything, term));
-    if (exact.length > 0 || term.length < LOOSE_FROM_LETTERS) return new Set(exact);
-    // A word that stands nowhere is taken for a slip of one letter.
-    const near = new uFuzzy({ intraMode: 1 }).filter(
-      all.map((entry) => entry.everything),
-      term,
-    );
-    return new Set(near?.map((index) => all[index]));
-  }
-
   function find(terms: string[]): Statue[] {
     if (terms.length === 0) return [];
     const all = indexed();
-    const matches = terms.map((term) => matching(all, term));
+    const tests = terms.map((term) => matching(all, term));
     return all
-      .filter((entry) => matches.every((match) => match.has(entry)))
+      .filter((entry) => tests.every((passes) => passes(entry)))
       .map((entry) => ({ statue: entry.statue, score: relevance(entry, terms) }))
       .sort((a, b) => b.score - a.score)
       .map(({ statue }) => statue);
