@@ -55,7 +55,8 @@ export function useStopSelection(nextStopId: string | null) {
 
   const shownStopId = useRef(nextStopId);
   useEffect(() => {
-    if (shownStopId.current !== nextStopId) actions.revealTop();
+    // Scrolling any sooner would lay the page out before it has finished rendering.
+    if (shownStopId.current !== nextStopId) requestAnimationFrame(actions.revealTop);
     shownStopId.current = nextStopId;
   }, [actions, nextStopId]);
 
