@@ -1,4 +1,4 @@
-import { act, render } from "@testing-library/react-native";
+import { act, fireEvent, render } from "@testing-library/react-native";
 import { StyleSheet } from "react-native";
 import { Svg } from "react-native-svg";
 import { screen, tap, wait } from "../support/app";
@@ -31,6 +31,7 @@ async function show(overrides = {}) {
     tiles: { kind: "mapbox", token: `pk.${++tokens}` },
     tilesReachable: true,
     onPressPins: jest.fn(),
+    onPressBackground: jest.fn(),
     onUserMove: jest.fn(),
     onCameraRest: jest.fn(),
     onBackgroundChange: jest.fn(),
@@ -198,6 +199,25 @@ test("on the grid, the position's accuracy is drawn to scale without a sheet of 
   expect(screen.UNSAFE_getAllByType(Svg)).toHaveLength(1);
 });
 
+test("on Mapbox, a tap on the user's dot goes to the pin that it covers, or to the ground", async () => {
+  const fix = { ...HOME, accuracyMetres: 20 };
+  const user = { get: () => fix, subscribe: () => () => {} };
+  const map = await show({ user, pins: [pinAt("Worm", 0, -20), pinAt("Duck", 200, 0)] });
+  await tap("Your position");
+  expect(map.onPressPins.mock.calls).toEqual([[["Worm"]]]);
+
+  await map.change({ pins: [pinAt("Worm", 0, 40)] });
+  await tap("Your position");
+  expect(map.onPressPins).toHaveBeenCalledTimes(1);
+  expect(map.onPressBackground).toHaveBeenCalledTimes(1);
+});
+
+test("the grid's ground hears a tap through React, which gives each touch to one view", async () => {
+  const map = await show({ tiles: { kind: "none" } });
+  fireEvent.press(screen.getByTestId("grid-ground"));
+  expect(map.onPressBackground).toHaveBeenCalledTimes(1);
+});
+
 describe.each([
   ["Mapbox", {}],
   ["the grid", { tiles: { kind: "none" } }],
@@ -209,6 +229,29 @@ describe.each([
     expect(screen.getByRole("button", { name: "Worm" })).toBeVisible();
     await tap("3 statues on one spot, choose one");
     expect(map.onPressPins.mock.calls).toEqual([[["Axe", "Hat", "Frog"]]]);
+  });
+
+  test("a finger that rolls has tapped, wherever React takes the pin to be; a pan has not", async () => {
+    const map = await show(tiles);
+    const { props: pin } = screen.getByLabelText("Second stop");
+    const touchAt = (pageX) => ({
+      persist() {},
+      currentTarget: { measure: (answer) => answer(0, 0, 44, 44, 0, 0) },
+      nativeEvent: { pageX, pageY: 400 },
+    });
+    const slide = (points) =>
+      act(async () => {
+        pin.onResponderGrant(touchAt(200));
+        pin.onResponderMove(touchAt(200 + points));
+        pin.onResponderRelease(touchAt(200 + points));
+      });
+    await slide(3);
+    expect(map.onPressPins).toHaveBeenCalledTimes(1);
+    await slide(30);
+    expect(map.onPressPins).toHaveBeenCalledTimes(1);
+    // A screen reader's press.
+    await act(async () => pin.onClick({ nativeEvent: {} }));
+    expect(map.onPressPins).toHaveBeenCalledTimes(2);
   });
 
   test("a still map offers no buttons, and shows the user's position", async () => {

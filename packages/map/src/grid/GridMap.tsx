@@ -6,6 +6,7 @@ import { mapColours, type MapColours } from "../look/colours";
 import { markerBox } from "../look/markerBox";
 import { GRID_CREDITS } from "../parts/credits";
 import { MapFooter } from "../parts/MapFooter";
+import { MapPressable } from "../parts/MapPressable";
 import { MarkerButton, type MarkerButtonProps } from "../parts/MarkerButton";
 import { USER_DOT_SIZE, UserDot } from "../parts/UserDot";
 import { isSelected } from "../scene/markers";
@@ -30,8 +31,8 @@ export function GridMap({
   insets,
   interactive = true,
 }: RendererProps) {
-  const { viewport, markers, selected, press } = scene;
-  const { pose, moves, taps } = useGridCamera(scene, interactive);
+  const { viewport, markers, selected, press, pressBackground } = scene;
+  const { pose, moves, doubleTap } = useGridCamera(scene, interactive);
   const colours = mapColours(dark);
   const [sheet, setSheet] = useState(() => sheetFor(viewport));
   if (!sheetServes(sheet, viewport)) setSheet(sheetFor(viewport));
@@ -48,8 +49,19 @@ export function GridMap({
     <>
       <GestureDetector gesture={moves}>
         <View collapsable={false} style={[styles.surface, { backgroundColor: colours.ground }]}>
-          <GestureDetector gesture={taps}>
-            <View collapsable={false} style={StyleSheet.absoluteFill} />
+          <GestureDetector gesture={doubleTap}>
+            <View collapsable={false} style={StyleSheet.absoluteFill}>
+              {/* Not a tap gesture: on Android that would also hear a tap on a marker above it. */}
+              {interactive && (
+                <MapPressable
+                  testID="grid-ground"
+                  accessible={false}
+                  tabIndex={-1}
+                  onPress={pressBackground}
+                  style={StyleSheet.absoluteFill}
+                />
+              )}
+            </View>
           </GestureDetector>
           <ShapeSheet pose={pose} sheet={sheet} shapes={shapes} />
           <UserOnGrid pose={pose} user={user} colours={colours} />

@@ -27,7 +27,7 @@ function glide(pose: SharedValue<Pose>, to: Pose, duration: number, onRest: (pos
 }
 
 /** The grid's camera lives on the UI thread, so that a pan or pinch never waits for React. */
-export function useGridCamera({ pilot, viewport, pressBackground }: Scene, interactive: boolean) {
+export function useGridCamera({ pilot, viewport }: Scene, interactive: boolean) {
   const { width, height } = viewport;
   const pose = useSharedValue(poseOf(pilot.camera()));
   const { grabbed, moved, rested } = useMemo(
@@ -87,11 +87,8 @@ export function useGridCamera({ pilot, viewport, pressBackground }: Scene, inter
         const focus = { x: x - width / 2, y: y - height / 2 };
         glide(pose, zoomedAbout(pose.get(), 1, focus), DOUBLE_TAP_MS, rested);
       });
-    const tap = Gesture.Tap()
-      .enabled(interactive)
-      .onStart(() => scheduleOnRN(pressBackground));
-    return { moves: Gesture.Simultaneous(pan, pinch), taps: Gesture.Exclusive(doubleTap, tap) };
-  }, [interactive, pose, isStill, width, height, grabbed, rested, pressBackground]);
+    return { moves: Gesture.Simultaneous(pan, pinch), doubleTap };
+  }, [interactive, pose, isStill, width, height, grabbed, rested]);
 
   return { pose, ...gestures };
 }

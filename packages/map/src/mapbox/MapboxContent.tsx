@@ -3,13 +3,14 @@ import { toLonLat } from "@statue-hunt/core/geo/sphere";
 import { useMemo } from "react";
 import { mapColours } from "../look/colours";
 import { markerBox } from "../look/markerBox";
+import { MapPressable } from "../parts/MapPressable";
 import { MarkerButton } from "../parts/MarkerButton";
-import { UserDot } from "../parts/UserDot";
+import { USER_DOT_SIZE, UserDot } from "../parts/UserDot";
 import { isSelected } from "../scene/markers";
 import { accuracyShape, routeShapes, searchShape } from "../scene/shapes";
+import { markerBeneath } from "../scene/taps";
 import { useFix } from "../scene/useFix";
 import type { RendererProps } from "../scene/useScene";
-import type { FixSource } from "../types";
 import { MapboxShape } from "./MapboxShape";
 
 /** The one Mapbox style is a light one. */
@@ -38,20 +39,39 @@ export function MapboxContent({ scene, route, user, interactive = true }: Render
           <MarkerButton marker={marker} onPress={interactive ? press : undefined} />
         </MarkerView>
       ))}
-      <UserOnMapbox user={user} />
+      <UserOnMapbox user={user} scene={scene} interactive={interactive} />
     </>
   );
 }
 
 /** The app's own position, since Mapbox's puck would start a second location watch. */
-function UserOnMapbox({ user }: { user: FixSource | undefined }) {
+function UserOnMapbox({
+  user,
+  scene,
+  interactive,
+}: Pick<RendererProps, "user" | "scene" | "interactive">) {
   const fix = useFix(user);
+
+  // A MarkerView takes touches whatever its `pointerEvents`.
+  function passTapOn() {
+    const marker = fix && markerBeneath(fix, USER_DOT_SIZE, scene.markers, scene.viewport);
+    if (marker) scene.press(marker);
+    else scene.pressBackground();
+  }
+
   return (
     <>
       <MapboxShape shape={accuracyShape(fix, MAPBOX_COLOURS)} />
       {fix && (
-        <MarkerView coordinate={toLonLat(fix)} allowOverlap isSelected pointerEvents="none">
-          <UserDot colour={MAPBOX_COLOURS.user} />
+        <MarkerView coordinate={toLonLat(fix)} allowOverlap isSelected>
+          <MapPressable
+            accessible={false}
+            tabIndex={-1}
+            disabled={!interactive}
+            onPress={passTapOn}
+          >
+            <UserDot colour={MAPBOX_COLOURS.user} />
+          </MapPressable>
         </MarkerView>
       )}
     </>

@@ -1,7 +1,8 @@
 import { memo } from "react";
-import { Pressable, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { MarkerArt } from "../look/MarkerArt";
 import { isSelected, type Marker } from "../scene/markers";
+import { MapPressable } from "./MapPressable";
 
 export interface MarkerButtonProps {
   marker: Marker;
@@ -13,7 +14,7 @@ export interface MarkerButtonProps {
 export const MarkerButton = memo(function MarkerButton({ marker, onPress }: MarkerButtonProps) {
   if (!onPress) return <MarkerArt marker={marker} />;
   return (
-    <Pressable
+    <MapPressable
       role="button"
       aria-label={marker.label}
       aria-selected={isSelected(marker) || undefined}
@@ -21,7 +22,7 @@ export const MarkerButton = memo(function MarkerButton({ marker, onPress }: Mark
       style={({ pressed }) => pressed && styles.pressed}
     >
       <MarkerArt marker={marker} />
-    </Pressable>
+    </MapPressable>
   );
 });
 

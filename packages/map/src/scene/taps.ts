@@ -1,7 +1,9 @@
 import { boxAround } from "@statue-hunt/core/geo/box";
 import { distanceMetres } from "@statue-hunt/core/geo/sphere";
+import type { Point } from "@statue-hunt/core/geo/types";
 import { fitting, type Framing } from "../camera/framing";
-import { pointsApart } from "../camera/projection";
+import { pointsApart, projector, type Viewport } from "../camera/projection";
+import { markerBox } from "../look/markerBox";
 import type { Pin } from "../types";
 import { CLUSTER_RADIUS, CROWDED_RADIUS } from "./ClusterLevel";
 import { type GroupMarker, isStop, type Marker, SAME_SPOT_METRES } from "./markers";
@@ -26,4 +28,21 @@ export function pinsUnder(marker: Marker, pins: readonly Pin[], zoom: number): P
     (pin) => away(pin) <= SAME_SPOT_METRES && pointsApart(marker, pin, zoom) < CLUSTER_RADIUS,
   );
   return [...new Set([...own, ...covered])].sort((a, b) => away(a) - away(b));
+}
+
+/** The nearest marker that a dot of this size, at this place, lies on. */
+export function markerBeneath(
+  place: Point,
+  dotSize: number,
+  markers: readonly Marker[],
+  viewport: Viewport,
+): Marker | undefined {
+  const project = projector(viewport);
+  const dot = project(place);
+  function gapTo(marker: Marker) {
+    const { size, anchorY } = markerBox(marker);
+    const { x, y } = project(marker);
+    return Math.hypot(x - dot.x, y + size * (0.5 - anchorY) - dot.y) - (size + dotSize) / 2;
+  }
+  return markers.filter((marker) => gapTo(marker) < 0).sort((a, b) => gapTo(a) - gapTo(b))[0];
 }
