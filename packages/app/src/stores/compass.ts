@@ -24,8 +24,8 @@ export async function askForCompass(): Promise<void> {
 }
 
 /** Keeps whole degrees, so that a phone held still redraws nothing. */
-export function setHeading(reading: Heading): void {
-  const heading = { ...reading, degrees: Math.round(reading.degrees) };
+export function setHeading(reading: Heading | null): void {
+  const heading = reading && { ...reading, degrees: Math.round(reading.degrees) };
   if (!shallow(heading, useCompass.getState().heading))
     useCompass.setState({ heading, starting: false });
 }

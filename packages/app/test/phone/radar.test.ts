@@ -11,6 +11,7 @@ import {
   allowLocation,
   delaySystem,
   denyLocation,
+  disturbCompass,
   face,
   locationUse,
   loseSignal,
@@ -58,6 +59,18 @@ describe("pointing the way", () => {
     expect(arrowLabel()).toBe("Arrow at 180°, behind you");
     expect(locationUse().options).toMatchObject({ accuracy: 6, distanceInterval: 0 });
   });
+
+  if (!onAndroid)
+    test("a compass error drops the old heading, and the compass starts again", async () => {
+      await openRadar(100);
+      await face(180);
+      await disturbCompass();
+      expect(shows("100 m south")).toBe(true);
+      await wait(2000);
+      await face(0);
+      expect(arrowLabel()).toBe("Arrow at 180°, behind you");
+      expect(locationUse().headingWatches).toBe(1);
+    });
 
   test("the arrow crosses north in small steps", async () => {
     await openRadar(-100);

@@ -22,7 +22,7 @@ export function CompassNotice({ upright }: { upright: boolean }) {
     case "lowAccuracy":
       return <CalibrationHint />;
     case "missing":
-      return <Notice icon="compass-outline" title="No compass on this device" text={NORTH_UP} />;
+      return <Notice icon="compass-outline" title="No compass reading" text={NORTH_UP} />;
     case "unasked":
       return (
         <Notice icon="compass-outline" title="The compass needs your permission" text={NORTH_UP}>

@@ -2,7 +2,7 @@ import { normaliseAngle } from "@statue-hunt/core/geo/sphere";
 import { turnTowards } from "@statue-hunt/core/radar/aim";
 import { headingFromSensors, type Vector } from "@statue-hunt/core/radar/attitude";
 import { type LocationHeadingObject, watchHeadingAsync } from "expo-location";
-import { useCallback, useEffect, useEffectEvent, useRef } from "react";
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from "react";
 import { Platform } from "react-native";
 import { SensorType, useAnimatedReaction, useAnimatedSensor } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -12,6 +12,7 @@ import type { Compass, CompassWatchProps } from "./types";
 const SAMPLING = { interval: 50 };
 /** How far each sample moves the heading. A bare magnetometer trembles by several degrees. */
 const SAMPLE_WEIGHT = 0.3;
+const RESTART_AFTER_MS = 2000;
 
 interface SystemHeading {
   degrees: number;
@@ -19,7 +20,7 @@ interface SystemHeading {
   lowAccuracy: boolean;
 }
 
-function useSystemHeading(onHeading: (heading: SystemHeading) => void) {
+function useSystemHeading(onHeading: (heading: SystemHeading) => void, onLost?: () => void) {
   const report = useEffectEvent(({ trueHeading, magHeading, accuracy }: LocationHeadingObject) => {
     // Only -1 means unknown: Android gives other negatives where the declination is westerly.
     const degrees = trueHeading === -1 ? magHeading : trueHeading;
@@ -29,13 +30,24 @@ function useSystemHeading(onHeading: (heading: SystemHeading) => void) {
       lowAccuracy: accuracy <= 1,
     });
   });
-  useEffect(() => stopWhenStarted(watchHeadingAsync(report), (watch) => watch.remove()), []);
+  const [failed, setFailed] = useState(false);
+  // iOS ends the watch at any error, even that of a passing magnet.
+  const fail = useEffectEvent(() => {
+    setFailed(true);
+    onLost?.();
+  });
+  useEffect(() => {
+    if (!failed) return stopWhenStarted(watchHeadingAsync(report, fail), (watch) => watch.remove());
+    const timer = setTimeout(() => setFailed(false), RESTART_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [failed]);
 }
 
 /** Core Location allows for an upright phone by itself. */
 function IosWatch({ onHeading }: CompassWatchProps) {
-  useSystemHeading(({ degrees, lowAccuracy }) =>
-    onHeading({ degrees, lowAccuracy, holdsUpright: true }),
+  useSystemHeading(
+    ({ degrees, lowAccuracy }) => onHeading({ degrees, lowAccuracy, holdsUpright: true }),
+    () => onHeading(null),
   );
   return null;
 }

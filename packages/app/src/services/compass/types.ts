@@ -11,7 +11,8 @@ export interface Heading {
 }
 
 export interface CompassWatchProps {
-  onHeading(heading: Heading): void;
+  /** Null when the last one no longer holds. */
+  onHeading(heading: Heading | null): void;
 }
 
 export interface Compass {

@@ -24,12 +24,12 @@ jest.mock("expo-location", () => ({
     if (mockPhone.location && mockPhone.switchedOn) listener(mockPhone.location);
     return subscription;
   },
-  watchHeadingAsync: (listener) => mockWatchHeading(listener),
+  watchHeadingAsync: (...listeners) => mockWatchHeading(...listeners),
 }));
 
 /** Without permission, iOS rejects and Android stays silent. */
-async function mockWatchHeading(listener) {
-  if (mockPermission().granted) return mockSubscribe(mockPhone.headingWatches, listener);
+async function mockWatchHeading(listener, onError) {
+  if (mockPermission().granted) return mockSubscribe(mockPhone.headingWatches, listener, onError);
   if (Platform.OS === "ios") throw new Error("Location permission is required");
   return { remove() {} };
 }
@@ -49,8 +49,8 @@ function mockPermission() {
   };
 }
 
-async function mockSubscribe(watches, listener) {
-  const watch = { listener };
+async function mockSubscribe(watches, listener, onError) {
+  const watch = { listener, onError };
   watches.add(watch);
   await mockPhone.starting;
   return { remove: () => watches.delete(watch) };
@@ -103,6 +103,15 @@ export function loseSignal() {
 /** Points the phone's top edge at a true bearing. Accuracy runs from 0 (none) to 3. */
 export const face = (bearing, { accuracy = 3, declination = 0, trueHeading = bearing } = {}) =>
   emit(mockPhone.headingWatches, { trueHeading, magHeading: bearing - declination, accuracy });
+
+/** As iOS does near a magnet: each heading watch gets one error, and nothing after it. */
+export const disturbCompass = () =>
+  act(async () => {
+    for (const watch of mockPhone.headingWatches) {
+      watch.listener = () => {};
+      watch.onError?.("Heading updates not available");
+    }
+  });
 
 /** Prompts stay open, and new watches run but do not resolve, until the returned function is called. */
 export function delaySystem() {
