@@ -68,13 +68,14 @@ function Marker({ statue, angle, width }: { statue: Statue; angle: number; width
 const styles = StyleSheet.create({
   frame: {
     flexGrow: 1,
-    minHeight: 3 * TOKEN,
     justifyContent: "flex-end",
     borderRadius: corner.lg,
     overflow: "hidden",
   },
   plate: {
     margin: space.sm,
+    // However large the text, the marker has room above it.
+    marginTop: TOKEN + 2 * space.xl,
     paddingVertical: space.sm,
     paddingHorizontal: space.md,
     borderRadius: corner.md,
