@@ -13,4 +13,5 @@ export function Covered({ covered, children }: { covered: boolean; children: Rea
 
 const outOfReach: object = Platform.OS === "web" ? { contentVisibility: "hidden" } : {};
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+// Without `isolation`, a phone keeps this view only while covered, and moves its children each time.
+const styles = StyleSheet.create({ fill: { flex: 1, isolation: "isolate" } });

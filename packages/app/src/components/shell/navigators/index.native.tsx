@@ -4,7 +4,8 @@ import type { ReactNode } from "react";
 import { TabBar } from "../TabBar";
 
 export function ScreenStack() {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  // From iOS 26, a swipe anywhere would go back, even one that pans a walk's map.
+  return <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />;
 }
 
 export function TabPages({ children }: { children: ReactNode }) {
