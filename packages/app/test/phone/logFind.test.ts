@@ -22,6 +22,7 @@ import { moveTo } from "../support/fakes/location";
 import { setOnline } from "../support/fakes/network";
 import { choosePhotos, logFind, picture, takePhoto } from "../support/finds";
 import { photoOf, seedRecords, storedRecords } from "../support/records";
+import { lastAnnounced } from "../support/screenReader";
 
 const WORM = statueById.get("chief-worm");
 const DETAIL = "/statue/chief-worm";
@@ -280,6 +281,7 @@ describe("Save", () => {
     failStorage((operation) => operation === "write");
     await tap("Save");
     expect(screen.getByText(/^Couldn't save your find/)).toBeVisible();
+    expect(lastAnnounced()).toMatch(/^Couldn't save your find/);
     expect(storedRecords().badges).toEqual({});
 
     failStorage();
@@ -306,6 +308,7 @@ describe("Save", () => {
     expect(note().props.maxLength).toBeUndefined();
     expect(screen.getByText("2,003/2,000")).toBeVisible();
     expect(screen.getByText("The note is 3 characters too long.")).toBeVisible();
+    expect(lastAnnounced()).toBe("The note is 3 characters too long.");
     await tap("Save");
     expect(saved()).toBeUndefined();
 

@@ -9,6 +9,7 @@ import { mapbox, panMapboxTo } from "../support/fakes/mapbox";
 import { killDownloads, offline, sendProgress } from "../support/fakes/mapboxOffline";
 import { setOnline, setOnlineUnheard } from "../support/fakes/network";
 import { seedRecords, storedRecords } from "../support/records";
+import { lastAnnounced } from "../support/screenReader";
 
 const BANNER = "Map tiles unavailable offline";
 const downloadedRegions = () => storedRecords().settings.downloadedRegions;
@@ -134,6 +135,7 @@ test("a full phone fails the download, which can be retried and then removed", a
   expect(screen.getByText("Failed at 10%. Not enough free space on this device.")).toBeVisible();
   setFreeBytes();
   offline.line.allow();
+  expect(lastAnnounced()).toMatch(/^Vác\. \w/);
   await press("Retry Vác map");
   expect(screen.getByText("2.0 MB used")).toBeVisible();
 

@@ -18,6 +18,7 @@ import { mapbox } from "../support/fakes/mapbox";
 import { failSharing, shared } from "../support/fakes/sharing";
 import { choosePhotos, logFind, picture } from "../support/finds";
 import { seedRecords, storedRecords } from "../support/records";
+import { lastAnnounced } from "../support/screenReader";
 
 const formatOne = readFormatOne(`${__dirname}/../../../core`);
 const WORM_KEY = "hunt/find/chief-worm";
@@ -158,6 +159,7 @@ test("a cut-off file, a full disk and a failed share each say so and change noth
   failDisk((operation) => operation === "write" && storedPhotos().length === 2);
   await restoreFrom(formatOne.zip);
   expect(screen.getByText(/Couldn't restore your data. This device is out of space/)).toBeVisible();
+  expect(lastAnnounced()).toMatch(/Couldn't restore your data/);
 
   failDisk((operation) => operation === "write");
   await tap("Export my data");

@@ -7,7 +7,6 @@ import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Card } from "@/components/ui/Card";
 import { Copy, Heading } from "@/components/ui/Copy";
-import { Frame } from "@/components/ui/elements";
 import { Meter } from "@/components/ui/Meter";
 import { Notice } from "@/components/ui/Notice";
 import { Grow, Row } from "@/components/ui/Row";
@@ -15,12 +14,7 @@ import { useRecords } from "@/stores/records";
 
 function JobStatus() {
   const { progress, outcome } = useJob();
-  if (outcome)
-    return (
-      <Frame role="status">
-        <Notice {...outcome} />
-      </Frame>
-    );
+  if (outcome) return <Notice role="status" {...outcome} />;
   if (!progress) return null;
   const { verb, done, total } = progress;
   return (

@@ -7,6 +7,7 @@ import { Copy } from "@/components/ui/Copy";
 import { Frame } from "@/components/ui/elements";
 import { Meter } from "@/components/ui/Meter";
 import { Grow, Row } from "@/components/ui/Row";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { tileService } from "@/services/tileSource";
 import { useConnection } from "@/stores/connection";
 import { pauseDownload, startDownload, useCanDownload, useDownload } from "@/stores/packs";
@@ -44,6 +45,11 @@ export function DownloadRow({ region, title, summary, trailing }: DownloadRowPro
   const { action, colour, meter } = LOOKS[download.phase];
   const running = download.phase === "running";
   const unavailable = !canDownload && download.phase === "absent";
+  const failed = download.phase === "failed";
+  const state = unavailable
+    ? `Unavailable: ${tileService.unavailable.reason}`
+    : describeDownload(download, region, online);
+  useAnnouncement(failed && `${title}. ${state}`);
 
   return (
     <Frame style={styles.frame}>
@@ -55,10 +61,8 @@ export function DownloadRow({ region, title, summary, trailing }: DownloadRowPro
               {summary}
             </Copy>
           )}
-          <Copy kind="caption" colour={colour} role={colour === "alarmInk" ? "alert" : undefined}>
-            {unavailable
-              ? `Unavailable: ${tileService.unavailable.reason}`
-              : describeDownload(download, region, online)}
+          <Copy kind="caption" colour={colour} role={failed ? "alert" : undefined}>
+            {state}
           </Copy>
         </Grow>
         {action && canDownload && (

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { corner, space } from "@/theme/measures";
 import { type Tone, tones } from "@/theme/palettes";
 import { usePalette } from "@/theme/usePalette";
@@ -13,6 +14,8 @@ interface NoticeProps {
   text?: string;
   tone?: Tone;
   icon?: IconName;
+  /** With one, a screen reader says it as it appears. */
+  role?: "alert" | "status";
   /** Buttons that deal with it. */
   children?: ReactNode;
 }
@@ -22,15 +25,14 @@ export function Notice({
   text,
   tone = "plain",
   icon = "information-circle-outline",
+  role = tone === "alarm" ? "alert" : undefined,
   children,
 }: NoticeProps) {
   const palette = usePalette();
   const { wash, ink } = tones[tone];
+  useAnnouncement(role && [title, text].filter(Boolean).join(". "));
   return (
-    <Frame
-      role={tone === "alarm" ? "alert" : undefined}
-      style={[styles.notice, { backgroundColor: palette[wash] }]}
-    >
+    <Frame role={role} style={[styles.notice, { backgroundColor: palette[wash] }]}>
       <Row>
         <Icon name={icon} colour={ink} />
         <Grow>

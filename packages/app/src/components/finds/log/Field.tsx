@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { Copy } from "@/components/ui/Copy";
 import { Grow, Row } from "@/components/ui/Row";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { corner, size, space } from "@/theme/measures";
 import { usePalette } from "@/theme/usePalette";
 
@@ -14,6 +15,7 @@ interface FieldProps extends Pick<ViewProps, "onLayout"> {
 }
 
 export function Field({ label, tally, problem, children, onLayout }: FieldProps) {
+  useAnnouncement(problem);
   return (
     <View onLayout={onLayout} style={styles.field}>
       <Row>

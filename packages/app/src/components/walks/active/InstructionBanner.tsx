@@ -1,12 +1,12 @@
 import { type Advice, advise } from "@statue-hunt/core/guidance/advice";
 import { type Destination, wordAdvice } from "@statue-hunt/core/guidance/wording";
-import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import { Copy } from "@/components/ui/Copy";
 import { Frame } from "@/components/ui/elements";
 import { Icon } from "@/components/ui/Icon";
 import { Grow, Row } from "@/components/ui/Row";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useGuidance } from "@/stores/guidance";
 import { corner, space } from "@/theme/measures";
 import { tones } from "@/theme/palettes";
@@ -48,9 +48,7 @@ export function InstructionBanner({ stopId, ...destination }: Destination & { st
     }),
   );
   const text = shown?.text;
-  useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+  useAnnouncement(text);
   if (!shown) return null;
 
   const { kind, manoeuvre, degrees, figure, detail } = shown;
