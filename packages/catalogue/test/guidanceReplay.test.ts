@@ -3,7 +3,7 @@ import { advise } from "@statue-hunt/core/guidance/advice";
 import { stepByHand, takeFix } from "@statue-hunt/core/guidance/guidance";
 import { markAt, marksNear, trackOf } from "@statue-hunt/core/guidance/track";
 import { describe, expect, test } from "bun:test";
-import { faultsIn, guideTo, RECEPTIONS, replay, walks } from "./support/replay";
+import { faultsIn, guideTo, RECEPTIONS, replay, replayAllFound, walks } from "./support/replay";
 import { Walker } from "./support/walker";
 
 const SEEDS = Array.from(
@@ -12,6 +12,8 @@ const SEEDS = Array.from(
 );
 const PATIENCE_MS = 3_600_000;
 const DETOUR_METRES = 80;
+/** A route can stay around an approximate pin's search circle for this long. */
+const LINGERING_METRES = 250;
 
 /** A spot 80 m to one side that is no nearer to any other part of the route. */
 function detourFrom(walk, atMetres) {
@@ -55,6 +57,32 @@ describe.each(walks.map((walk) => [walk.id, walk]))("%s", (_id, walk) => {
       expect(
         faultsWith(RECEPTIONS.scattered, plan, (first.atMetres + second.atMetres) / 2),
       ).toEqual([]);
+    },
+    PATIENCE_MS,
+  );
+
+  test.each([
+    ["in the hand", () => true],
+    ["pocketed for half the way", (share) => share < 0.25 || share > 0.75],
+  ])(
+    "walked again with the phone %s, it moves on to the last stop and tells nobody off",
+    (_name, isLooking) => {
+      const length = walk.stops.at(-1).atMetres;
+      const faults = SEEDS.flatMap((seed) => {
+        const moments = [...new Walker(walk, RECEPTIONS.scattered, seed).along(0, length)];
+        const seen = moments.filter(({ atMetres }) => isLooking(atMetres / length));
+        const frames = [...replayAllFound(walk, seen)];
+        const fault = frames.find(
+          ({ advice, atMetres, guidance }) =>
+            ["off-route", "wrong-way"].includes(advice.kind) ||
+            atMetres > guidance.course.goalMetres + LINGERING_METRES ||
+            atMetres < guidance.course.legStartMetres - LINGERING_METRES,
+        );
+        return fault
+          ? `seed ${seed}: ${fault.advice.kind} at ${Math.round(fault.atMetres)} m, heading for stop ${fault.stopIndex + 1}`
+          : [];
+      });
+      expect(faults).toEqual([]);
     },
     PATIENCE_MS,
   );

@@ -3,6 +3,7 @@ import type { Walk } from "@statue-hunt/core/catalogue/walk";
 import { type Advice, advise } from "@statue-hunt/core/guidance/advice";
 import { plotCourse } from "@statue-hunt/core/guidance/course";
 import { beginGuidance, type Guidance, takeFix } from "@statue-hunt/core/guidance/guidance";
+import { onwardStopId } from "@statue-hunt/core/guidance/itinerary";
 import { trackOf } from "@statue-hunt/core/guidance/track";
 import statueData from "../../data/statues.json";
 import walkData from "../../data/walks.json";
@@ -56,6 +57,24 @@ export function* replay(
       if (moment.fix) yield { ...moment, stopIndex, guidance, advice: advise(guidance) };
     }
     fromMetres = atMetres;
+  }
+}
+
+/** A second visit, on which guidance has to move on by itself. */
+export function* replayAllFound(walk: Walk, moments: Iterable<Moment>): Generator<Frame> {
+  const { stopIds: waitingIds } = walk;
+  const counts = { found: waitingIds.length, required: waitingIds.length, allFound: true };
+  let stopIndex = 0;
+  let guidance = guideTo(walk, stopIndex);
+  for (const moment of moments) {
+    guidance = takeFix(guidance, moment.fix);
+    const nextStopId = guidance.course.statue.id;
+    const onwardId = onwardStopId(walk, { ...counts, waitingIds, nextStopId }, guidance);
+    if (onwardId) {
+      stopIndex = waitingIds.indexOf(onwardId);
+      guidance = takeFix(guideTo(walk, stopIndex, guidance), moment.fix);
+    }
+    if (moment.fix) yield { ...moment, stopIndex, guidance, advice: advise(guidance) };
   }
 }
 

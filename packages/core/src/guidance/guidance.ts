@@ -7,6 +7,9 @@ import { type Directions, directionsFrom } from "./directions";
 import { follow, type Following, NOT_FOLLOWING, loseHeadway } from "./follow";
 import { markAt } from "./track";
 
+/** A stop this little way behind still counts as the one that the walker is at. */
+export const JUST_PASSED_METRES = 50;
+
 /** Leads to one stop: by location while there is one, and by hand from the same step when not. */
 export interface Guidance {
   course: Course;
@@ -16,10 +19,25 @@ export interface Guidance {
   /** The walker's place along the route, from the last fix or the last step by hand. */
   atMetres: number;
   directions: Directions;
+  /** The furthest that the walker is known to have got with this stop. */
+  visit: "unknown" | "coming" | "reached";
+}
+
+const isPast = ({ goalMetres }: Course, atMetres: number) =>
+  atMetres > goalMetres + JUST_PASSED_METRES;
+
+/** The walker has been at the stop and gone, or has passed it unseen. */
+export function hasLeftStop({ course, following, fix, atMetres, visit }: Guidance): boolean {
+  if (!fix || following.arrived || visit === "unknown") return false;
+  const walksOn = following.wrongWay && atMetres > course.goalMetres;
+  return visit === "reached" || walksOn || isPast(course, atMetres);
 }
 
 /** However a search wandered, the next leg starts from the stop. */
-function carriedOver({ course, following }: Guidance): Following {
+function carriedOver(earlier: Guidance): Following {
+  const { course, following } = earlier;
+  // Where a route doubles back at the stop, the way on will have been taken for the way there.
+  if (hasLeftStop(earlier) && earlier.atMetres < course.goalMetres) return NOT_FOLLOWING;
   const { belief, arrived } = following;
   const stop = arrived ? markAt(course.track, course.goalMetres) : undefined;
   return loseHeadway({ ...following, belief: belief && stop ? certainAt(belief, stop) : belief });
@@ -32,7 +50,16 @@ export const beginGuidance = (course: Course, atMetres: number, earlier?: Guidan
   fix: null,
   atMetres,
   directions: directionsFrom(course, atMetres),
+  visit: earlier && earlier.course.goalMetres <= course.goalMetres ? "coming" : "unknown",
 });
+
+function visitAfter(
+  { course, visit }: Guidance,
+  { arrived, atMetres }: Following,
+): Guidance["visit"] {
+  if (arrived) return "reached";
+  return visit === "unknown" && atMetres !== null && !isPast(course, atMetres) ? "coming" : visit;
+}
 
 export function takeFix(guidance: Guidance, fix: Fix | null): Guidance {
   if (fix === guidance.fix) return guidance;
@@ -42,7 +69,8 @@ export function takeFix(guidance: Guidance, fix: Fix | null): Guidance {
   const atMetres = following.arrived
     ? course.goalMetres
     : (following.atMetres ?? guidance.atMetres);
-  return { course, following, fix, atMetres, directions: directionsFrom(course, atMetres) };
+  const directions = directionsFrom(course, atMetres);
+  return { course, following, fix, atMetres, directions, visit: visitAfter(guidance, following) };
 }
 
 export function stepByHand(guidance: Guidance, by: 1 | -1): Guidance {

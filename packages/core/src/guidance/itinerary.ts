@@ -4,11 +4,11 @@ import type { Point } from "../geo/types";
 import type { FindsByStatue, WalkProgress } from "../records/schema";
 import { minutesFor } from "../walks/pace";
 import type { Standing } from "../walks/stops";
-import type { Guidance } from "./guidance";
+import { ARRIVAL_METRES } from "./arrival";
+import { type Guidance, hasLeftStop, JUST_PASSED_METRES } from "./guidance";
 
 /** Another stop is worth joining at when it is this near, and twice as near as the next one. */
 const JOIN_WITHIN_METRES = 1000;
-const JUST_PASSED_METRES = 50;
 
 const waitingStops = (walk: Walk, { waitingIds }: Standing): WalkStop[] =>
   walk.stops.filter(({ statueId }) => waitingIds.includes(statueId));
@@ -53,6 +53,15 @@ export function likelyPlace(
     .some(({ statueId }) => waitingIds.includes(statueId));
   const foundOnTheWay = startedAt !== null && foundAt(latest) >= startedAt;
   return (foundOnTheWay && !passedOver ? latest : walk.stops[next - 1])?.atMetres ?? 0;
+}
+
+/** With nothing left to find, no find moves a walk on. This is the stop that it goes to by itself. */
+export function onwardStopId(walk: Walk, standing: Standing, guidance: Guidance): string | null {
+  if (!standing.allFound || !hasLeftStop(guidance)) return null;
+  const waiting = waitingStops(walk, standing);
+  const later = waiting.slice(standing.waitingIds.indexOf(guidance.course.statue.id) + 1);
+  const ahead = later.find((stop) => stop.atMetres >= guidance.atMetres - ARRIVAL_METRES);
+  return (ahead ?? later.at(-1))?.statueId ?? null;
 }
 
 /** A stop that suits the walker's place better than the next one, to offer and never to impose. */

@@ -1,6 +1,7 @@
 import type { Walk } from "@statue-hunt/core/catalogue/walk";
 import { eventBetween } from "@statue-hunt/core/guidance/events";
-import { type Standing, stopAfterNext } from "@statue-hunt/core/walks/stops";
+import { onwardStopId } from "@statue-hunt/core/guidance/itinerary";
+import type { Standing } from "@statue-hunt/core/walks/stops";
 import { useEffect } from "react";
 import { useInFront } from "@/hooks/useInFront";
 import { haptics } from "@/services/haptics";
@@ -13,19 +14,19 @@ import { headFor } from "../walkActions";
  */
 export function useFollowing(walk: Walk, standing: Standing, onAlert: () => void): void {
   const inFront = useInFront();
-  const moveOnToId = standing.allFound ? stopAfterNext(standing) : null;
 
   useEffect(() => {
     if (!inFront) return;
     return useGuidance.subscribe((now, before) => {
+      const onwardId = now.guidance && onwardStopId(walk, standing, now.guidance);
+      if (onwardId) return void headFor(walk, onwardId);
       const event = before.guidance && now.guidance && eventBetween(before.guidance, now.guidance);
       if (!event) return;
-      if (event === "walked-on" && moveOnToId) return void headFor(walk, moveOnToId);
       if (event === "arrived") haptics.celebrate();
       else haptics.pulse();
       onAlert();
     });
-  }, [inFront, walk, moveOnToId, onAlert]);
+  }, [inFront, walk, standing, onAlert]);
 
   useEffect(() => (inFront ? guideByPosition() : undefined), [inFront]);
 }
