@@ -22,6 +22,10 @@ test.each([
   ["garfeild", "garfield"],
   ["pinochio", "pinocchio"],
   ["kermitt", "kermit"],
+  ["cermit", "kermit"],
+  ["harfield", "garfield"],
+  ["wirm", "chief-worm"],
+  ["tenk", "sad-tank"],
   ["the kermit statue", "kermit"],
   ["kolodko tank", "sad-tank"],
   ["Szell Kalman square", "mekk-elek"],
@@ -36,6 +40,26 @@ test.each([
 test("a town finds its statues, with or without accents", () => {
   const inTown = statues.filter((statue) => statue.districtId === "veszprem").map(({ id }) => id);
   expect(ids("Veszprem").sort()).toEqual(inTown.sort());
+});
+
+test.each([
+  ["district V", "budapest-5"],
+  ["District I", "budapest-1"],
+  ["district 7", "budapest-7"],
+  ["Budapest 5th district", "budapest-5"],
+  ["XI. kerület", "budapest-11"],
+])("%j finds the statues of %s and no others", (query, districtId) => {
+  const inside = statues.filter((statue) => statue.districtId === districtId).map(({ id }) => id);
+  expect(ids(query).sort()).toEqual(inside.sort());
+});
+
+test("a district without statues is not taken for a slip", () => {
+  expect(ids("district XII")).toEqual([]);
+});
+
+test("words that fit every statue keep them all", () => {
+  for (const query of ["kolodko", "Kolodko mini statues", "the statues"])
+    expect(search(query)).toHaveLength(statues.length);
 });
 
 test("a blank query keeps everything, and nonsense nothing", () => {

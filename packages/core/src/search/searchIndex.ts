@@ -1,12 +1,27 @@
 import uFuzzy from "@leeoniya/ufuzzy";
 import type { District, Statue } from "../catalogue/types";
 import { foldWords } from "./fold";
-import { beginsKnownWord, FILLER_WORDS, LOCAL_WORDS } from "./vocabulary";
+import { beginsKnownWord, FILLER_WORDS, joinDistrict, LOCAL_WORDS } from "./vocabulary";
 
 export const MAX_QUERY_CHARACTERS = 100;
 
 /** Shorter words match only at a word's start, and with no slip. */
 const LOOSE_FROM_LETTERS = 4;
+
+/** In shorter words another first letter makes another word. */
+const FIRST_LETTER_SLIPS_FROM = 6;
+
+const ONE_SLIP: uFuzzy.Options = {
+  intraMode: 1,
+  interLft: 2,
+  intraRules: ({ length }) => ({
+    intraSlice: [length < FIRST_LETTER_SLIPS_FROM ? 1 : 0, Infinity],
+    intraIns: 1,
+    intraSub: 1,
+    intraTrn: 1,
+    intraDel: 1,
+  }),
+};
 
 interface Entry {
   statue: Statue;
@@ -26,10 +41,10 @@ function entryFor(statue: Statue, district: District | undefined): Entry {
   return { statue, title, names, everything: names + rest };
 }
 
-function termsOf(query: string): string[] {
-  const words = foldWords(query.slice(0, MAX_QUERY_CHARACTERS));
-  const telling = words.filter((word) => !FILLER_WORDS.has(word));
-  return telling.length > 0 ? telling : words;
+function termsOf(words: string[]): string[] {
+  // As the first keys of a query, "an" and "the" are more likely the start of a name.
+  if (words.join(" ").length < LOOSE_FROM_LETTERS) return words;
+  return joinDistrict(words).filter((word) => !FILLER_WORDS.has(word));
 }
 
 type Test = (entry: Entry) => boolean;
@@ -44,9 +59,10 @@ function holding(term: string): Test {
 
 function matching(all: Entry[], term: string): Test {
   const holds = holding(term);
-  if (term.length < LOOSE_FROM_LETTERS || all.some(holds)) return holds;
+  const isNumbered = /[\d ]/.test(term);
+  if (term.length < LOOSE_FROM_LETTERS || isNumbered || all.some(holds)) return holds;
   // A word that stands nowhere is taken for a slip of one letter.
-  const near = new uFuzzy({ intraMode: 1 }).filter(
+  const near = new uFuzzy(ONE_SLIP).filter(
     all.map((entry) => entry.everything),
     term,
   );
@@ -69,7 +85,6 @@ export function createSearch(
     (entries ??= statues.map((statue) => entryFor(statue, districtById.get(statue.districtId))));
 
   function find(terms: string[]): Statue[] {
-    if (terms.length === 0) return [];
     const all = indexed();
     const tests = terms.map((term) => matching(all, term));
     return all
@@ -81,7 +96,9 @@ export function createSearch(
 
   function search(query: string): readonly Statue[] {
     if (query.trim() === "") return statues;
-    const terms = termsOf(query);
+    const words = foldWords(query.slice(0, MAX_QUERY_CHARACTERS));
+    if (words.length === 0) return [];
+    const terms = termsOf(words);
     const found = find(terms);
     // "kermit st" is on its way to "kermit statue", and should not flash an empty map.
     return found.length === 0 && beginsKnownWord(terms.at(-1)) ? find(terms.slice(0, -1)) : found;
