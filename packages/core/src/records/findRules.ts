@@ -25,9 +25,13 @@ export function noteProblem(note: string, opened: Find | null = null): string | 
 export const calendarDay = (date: Date): string =>
   new Date(date.getTime() - date.getTimezoneOffset() * 60_000).toISOString().slice(0, 10);
 
+/** Years before any statue in the catalogue. A browser reads a typed "24" as the year 0024. */
+const EARLIEST_DAY = "2000-01-01";
+
 /** A day that is saved already passes: a flight westward can put it in the future. */
 export function dayProblem(day: string, today: string, opened: Find | null = null): string | null {
   if (day === opened?.foundAt) return null;
   if (!findSchema.shape.foundAt.safeParse(day).success) return "Choose the day you found it.";
+  if (day < EARLIEST_DAY) return "The date is too long ago. Check the year.";
   return day > today ? "The date can't be in the future." : null;
 }

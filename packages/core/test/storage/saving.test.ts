@@ -33,6 +33,9 @@ describe("the rules of a find", () => {
     expect(dayProblem("2025-05-04", "2025-05-04")).toBeNull();
     expect(dayProblem("2025-05-05", "2025-05-04")).toContain("future");
     expect(dayProblem("2025-05-05", "2025-05-04", { foundAt: "2025-05-05" })).toBeNull();
+    for (const day of ["0024-05-04", "0202-05-04", "1925-05-04"])
+      expect(dayProblem(day, "2025-05-04")).toContain("Check the year");
+    expect(dayProblem("0024-05-04", "2025-05-04", { foundAt: "0024-05-04" })).toBeNull();
     for (const day of ["", "2025-02-30", "4/5/2025"])
       expect(dayProblem(day, "2025-05-04")).toContain("Choose");
   });
