@@ -3,7 +3,9 @@ import { router } from "expo-router";
 import { dialogs } from "@/services/dialogs";
 import { clearLeftovers } from "@/storage/clearLeftovers";
 import { logbook } from "@/storage/logbook";
+import { useGuidance } from "@/stores/guidance";
 import { restartScreens } from "@/stores/launch";
+import { useMapTab } from "@/stores/mapTab";
 import { commit, useRecords } from "@/stores/records";
 import { runJob } from "./job";
 
@@ -31,6 +33,8 @@ export const deleteData = (): Promise<void> =>
       await eraseEverything(logbook, clearLeftovers);
       useRecords.setState({ unsavedSettings: null });
     });
+    useMapTab.setState(useMapTab.getInitialState());
+    useGuidance.setState(useGuidance.getInitialState());
     router.navigate("/");
     restartScreens();
     return null;
