@@ -1,5 +1,6 @@
 import { isOverUsualLimits } from "../records/findRules";
 import { MAX_NOTE_CHARACTERS, MAX_PHOTOS_PER_FIND } from "../records/schema";
+import { wasBegun } from "../walks/state";
 import { countOf, grouped } from "../wording";
 import type { Manifest } from "./manifest";
 import { changesNothing, type RestorePlan } from "./planRestore";
@@ -17,14 +18,14 @@ export function describePlan(manifest: Manifest, plan: RestorePlan, exportDay: s
   const holds = listOf({
     find: manifest.finds.length,
     photo: manifest.finds.reduce((sum, { photos }) => sum + photos.length, 0),
-    walk: manifest.walks.length,
+    walk: manifest.walks.filter(wasBegun).length,
     badge: manifest.badges.length,
   });
   const adds = listOf({
     find: plan.newFinds,
     photo: plan.photosToCopy.length,
     note: plan.addedNotes,
-    walk: plan.walks.length,
+    walk: plan.walks.filter(wasBegun).length,
     badge: plan.badges.length,
   });
   const leftOut = listOf({

@@ -2,7 +2,7 @@ import { joinNotes, photosNotIn } from "../records/merge";
 import type { EarnedBadge, Find, Photo, Settings, WalkProgress } from "../records/schema";
 import { photosOnDevice } from "../storage/drafts";
 import type { Logbook } from "../storage/Logbook";
-import { activeProgress, stopWalk, wasCompleted } from "../walks/state";
+import { activeProgress, stopWalk, wasBegun, wasCompleted } from "../walks/state";
 import type { Manifest } from "./manifest";
 import type { OpenedExport } from "./openExport";
 
@@ -39,7 +39,8 @@ function planWalks(book: Logbook, incoming: readonly WalkProgress[]): WalkProgre
 
 function planPreferences(book: Logbook, { settings }: Manifest): Partial<Settings> {
   const { onboardingDone, downloadedRegions, catalogVersion, ...preferences } = settings;
-  return book.finds.rows.length === 0 ? preferences : {};
+  const mapCamera = preferences.mapCamera ?? book.records.settings.mapCamera;
+  return book.finds.rows.length === 0 ? { ...preferences, mapCamera } : {};
 }
 
 export async function planRestore(book: Logbook, file: OpenedExport): Promise<RestorePlan> {
@@ -80,4 +81,4 @@ export async function planRestore(book: Logbook, file: OpenedExport): Promise<Re
 }
 
 export const changesNothing = ({ finds, walks, badges, photosToCopy }: RestorePlan): boolean =>
-  finds.length + walks.length + badges.length + photosToCopy.length === 0;
+  finds.length + walks.filter(wasBegun).length + badges.length + photosToCopy.length === 0;

@@ -31,7 +31,8 @@ async function manifestOf(book: Logbook): Promise<Manifest> {
     finds,
     walks: book.walks.rows,
     badges: book.badges.rows,
-    settings: book.records.settings,
+    // Where the map was left is often where the user is.
+    settings: { ...book.records.settings, mapCamera: null },
     damaged: damaged.map(({ key, text }) => ({ key, text: text ?? "" })),
     unclaimedPhotos: onDevice.filter((path) => !claimed.has(path) && !isLeaving(path)),
   };

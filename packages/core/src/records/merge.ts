@@ -2,9 +2,14 @@ import type { Find, Photo } from "./schema";
 
 const BETWEEN_NOTES = "\n\n";
 
+const paragraphsOf = (note: string): string[] =>
+  note.split(BETWEEN_NOTES).flatMap((paragraph) => paragraph.trim() || []);
+
 /** By paragraph, because two phones that swap exports join the same notes in opposite orders. */
-const holds = (note: string, other: string): boolean =>
-  other.split(BETWEEN_NOTES).every((paragraph) => note.includes(paragraph));
+function holds(note: string, other: string): boolean {
+  const held = new Set(paragraphsOf(note));
+  return paragraphsOf(other).every((paragraph) => held.has(paragraph));
+}
 
 /** Keeps the words of both notes. Joining the same note again adds nothing. */
 export function joinNotes(first: string, second: string): string {

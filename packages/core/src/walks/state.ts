@@ -6,6 +6,9 @@ import { isAvailable, requiredStopIds, standingOf, type StatusById } from "./sto
 export const wasCompleted = (progress: WalkProgress | undefined): boolean =>
   progress?.completedAt != null;
 
+/** False for a walk that was left unfinished: its record says no more than having none. */
+export const wasBegun = ({ state }: WalkProgress): boolean => state !== "NOT_STARTED";
+
 export const activeProgress = (walks: ProgressByWalk): WalkProgress | undefined =>
   Object.values(walks).find(({ state }) => state === "ACTIVE");
 
