@@ -9,4 +9,4 @@ export const CATEGORY_LOOK = {
 } as const satisfies Record<Category, { colour: string; symbol: string }>;
 
 export const GONE_LOOK = { colour: "#64748b", symbol: "ban" } as const;
-export const FOUND_LOOK = { colour: "#15803d", symbol: "checkmark" } as const;
+export const FOUND_COLOUR = "#15803d";

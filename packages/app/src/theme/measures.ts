@@ -2,7 +2,7 @@ import type { ViewStyle } from "react-native";
 
 export const space = { hair: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
-export const corner = { sm: 4, md: 10, lg: 16, round: 999 } as const;
+export const corner = { md: 10, lg: 16, round: 999 } as const;
 
 export const size = { touch: 44, floating: 48, column: 640 } as const;
 

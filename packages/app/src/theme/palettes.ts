@@ -57,6 +57,5 @@ export const tones = {
   good: { wash: "accentWash", ink: "accentInk" },
   caution: { wash: "cautionWash", ink: "cautionInk" },
   alarm: { wash: "alarmWash", ink: "alarmInk" },
-  bronze: { wash: "bronzeWash", ink: "bronzeInk" },
 } as const satisfies Record<string, { wash: Colour; ink: Colour }>;
 export type Tone = keyof typeof tones;

@@ -1,9 +1,9 @@
 import type { District, Region, Statue } from "@statue-hunt/core/catalogue/types";
 import type { Walk } from "@statue-hunt/core/catalogue/walk";
 import { boxAround, growBox } from "@statue-hunt/core/geo/box";
-import { toPoint } from "@statue-hunt/core/geo/sphere";
 import { tilesCovering } from "@statue-hunt/core/geo/tiles";
 import type { Box } from "@statue-hunt/core/geo/types";
+import { routeBox } from "@statue-hunt/core/walks/sketch";
 import { mergeBoxes } from "./mergeBoxes";
 
 /** About a quarter of an hour on foot: enough to arrive from a station or a car park. */
@@ -24,7 +24,7 @@ export function planRegions(districts: District[], statues: Statue[], walks: Wal
     const starting = walks.filter((walk) => own.some((statue) => statue.id === walk.stopIds[0]));
     const boxes = [
       ...own.map((statue) => withMargin(boxAround([statue]), statue.accuracyMetres)),
-      ...starting.map((walk) => withMargin(boxAround(walk.routeGeoJson.coordinates.map(toPoint)))),
+      ...starting.map((walk) => withMargin(routeBox(walk))),
     ];
     areas.set(id, { name, boxes: [...(areas.get(id)?.boxes ?? []), ...boxes] });
   }

@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from "./sphere";
+import { toWorld } from "./mercator";
 import type { Box } from "./types";
 
 export interface Tile {
@@ -13,12 +13,13 @@ export function tilesCovering(boxes: Box[], [min, max]: [min: number, max: numbe
   for (let z = min; z <= max; z++) {
     const count = 2 ** z;
     const index = (share: number) => Math.max(0, Math.min(count - 1, Math.floor(share * count)));
-    const column = (lon: number) => index(lon / 360 + 0.5);
-    const row = (lat: number) =>
-      index(0.5 - Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / (2 * Math.PI));
-    for (const [west, south, east, north] of boxes)
-      for (let x = column(west); x <= column(east); x++)
-        for (let y = row(north); y <= row(south); y++) tiles.set(`${z}/${x}/${y}`, { z, x, y });
+    for (const [west, south, east, north] of boxes) {
+      const first = toWorld({ lat: north, lon: west });
+      const last = toWorld({ lat: south, lon: east });
+      for (let x = index(first.x); x <= index(last.x); x++)
+        for (let y = index(first.y); y <= index(last.y); y++)
+          tiles.set(`${z}/${x}/${y}`, { z, x, y });
+    }
   }
   return [...tiles.values()];
 }

@@ -1,5 +1,11 @@
 import type { Walk } from "../catalogue/walk";
-import { distanceMetres, METRES_PER_DEGREE, RADIANS_PER_DEGREE, toPoint } from "../geo/sphere";
+import {
+  distanceMetres,
+  METRES_PER_DEGREE,
+  RADIANS_PER_DEGREE,
+  toLonLat,
+  toPoint,
+} from "../geo/sphere";
 import type { LonLat, Point } from "../geo/types";
 
 const MARK_SPACING_METRES = 4;
@@ -81,6 +87,5 @@ export function splitTrack({ corners }: Track, atMetres: number): [LonLat[], Lon
   const after = corners.filter((corner) => corner.atMetres >= atMetres);
   const [from, to] = [before.at(-1), after[0]];
   const cut = from && to ? [between(from, to, atMetres)] : [];
-  const line = (marks: Mark[]) => marks.map(({ lon, lat }): LonLat => [lon, lat]);
-  return [line([...before, ...cut]), line([...cut, ...after])];
+  return [[...before, ...cut].map(toLonLat), [...cut, ...after].map(toLonLat)];
 }

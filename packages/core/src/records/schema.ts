@@ -14,7 +14,7 @@ export const PHOTO_FOLDER = "photos";
 /** Relative to the documents directory, which iOS moves on each update. */
 export const photoPath = z.string().regex(/^photos\/[a-z0-9-]{1,100}\.jpg$/);
 
-export const photoSchema = z.object({
+const photoSchema = z.object({
   id: z.string().uuid(),
   statueId: catalogueId,
   fileUri: photoPath,

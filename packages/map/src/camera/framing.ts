@@ -1,13 +1,12 @@
+import { fromWorld, toWorld } from "@statue-hunt/core/geo/mercator";
 import type { Box, Point } from "@statue-hunt/core/geo/types";
 import type { Camera, Insets } from "../types";
 import {
   clamp,
-  fromWorld,
   MAX_ZOOM,
   MIN_ZOOM,
   projector,
   shifted,
-  toWorld,
   type Viewport,
   worldSize,
 } from "./projection";

@@ -1,3 +1,4 @@
+import { fromWorld, toWorld } from "@statue-hunt/core/geo/mercator";
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from "@statue-hunt/core/geo/sphere";
 import type { Box, Point } from "@statue-hunt/core/geo/types";
 import type { Camera } from "../types";
@@ -35,17 +36,6 @@ export const wholeZoom = (zoom: number): number => Math.floor(zoom + 1e-6);
 
 /** Clusters are worked out at whole and half zooms. */
 export const clusterZoom = (zoom: number): number => wholeZoom(2 * zoom) / 2;
-
-/** Web Mercator, from (0, 0) in the north-west to (1, 1) in the south-east. */
-export const toWorld = ({ lat, lon }: Point): XY => ({
-  x: lon / 360 + 0.5,
-  y: clamp(0.5 - Math.atanh(Math.sin(lat * RADIANS_PER_DEGREE)) / (2 * Math.PI), 0, 1),
-});
-
-export const fromWorld = ({ x, y }: XY): Point => ({
-  lon: (x - 0.5) * 360,
-  lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEGREE,
-});
 
 /** Gives the function from a place to its position on the screen. */
 export function projector({ camera, width, height }: Viewport): (point: Point) => XY {

@@ -1,7 +1,8 @@
+import { toWorld } from "@statue-hunt/core/geo/mercator";
 import type { Fix } from "@statue-hunt/core/geo/types";
 import { StyleSheet } from "react-native";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
-import { metresPerPoint, toWorld } from "../camera/projection";
+import { metresPerPoint } from "../camera/projection";
 import type { MapColours } from "../look/colours";
 import { accuracyShape } from "../scene/shapes";
 import { carryTo, type Pose } from "./pose";

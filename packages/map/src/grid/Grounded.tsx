@@ -1,8 +1,8 @@
+import { toWorld } from "@statue-hunt/core/geo/mercator";
 import type { Point } from "@statue-hunt/core/geo/types";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
-import { toWorld } from "../camera/projection";
 import { carryTo, type Pose } from "./pose";
 
 interface GroundedProps {

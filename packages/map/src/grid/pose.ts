@@ -1,12 +1,5 @@
-import {
-  clamp,
-  fromWorld,
-  MAX_ZOOM,
-  MIN_ZOOM,
-  toWorld,
-  worldSize,
-  type XY,
-} from "../camera/projection";
+import { fromWorld, toWorld } from "@statue-hunt/core/geo/mercator";
+import { clamp, MAX_ZOOM, MIN_ZOOM, worldSize, type XY } from "../camera/projection";
 import type { Camera } from "../types";
 
 /** The camera in world units, which the UI thread can move with plain arithmetic. */

@@ -1,4 +1,4 @@
-import { CATEGORY_LOOK, FOUND_LOOK, GONE_LOOK } from "../categoryLook";
+import { CATEGORY_LOOK, FOUND_COLOUR, GONE_LOOK } from "../categoryLook";
 import {
   type GroupMarker,
   kindOf,
@@ -47,7 +47,7 @@ const disc = (x: number, y: number, radius: number) =>
   `M${x - radius} ${y}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0z`;
 
 const CHECK: Stroke[] = [
-  { d: disc(35, 9, 7.25), fill: FOUND_LOOK.colour, stroke: WHITE, strokeWidth: 1.5 },
+  { d: disc(35, 9, 7.25), fill: FOUND_COLOUR, stroke: WHITE, strokeWidth: 1.5 },
   { d: "M31.7 9.2l2.4 2.4l4.2-4.8", stroke: WHITE, strokeWidth: 2, strokeLinecap: "round" },
 ];
 

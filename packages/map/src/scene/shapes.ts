@@ -1,14 +1,7 @@
+import { fromWorld, toWorld } from "@statue-hunt/core/geo/mercator";
 import { offsetPoint, toLonLat } from "@statue-hunt/core/geo/sphere";
 import type { Fix, LonLat, Point } from "@statue-hunt/core/geo/types";
-import {
-  clamp,
-  fromWorld,
-  metresPerPoint,
-  toWorld,
-  type Viewport,
-  visibleBox,
-  wholeZoom,
-} from "../camera/projection";
+import { clamp, metresPerPoint, type Viewport, visibleBox, wholeZoom } from "../camera/projection";
 import type { MapColours } from "../look/colours";
 import type { Camera, Pin, RouteLines } from "../types";
 

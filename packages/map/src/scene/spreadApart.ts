@@ -1,4 +1,5 @@
-import { fromWorld, toWorld, worldSize } from "../camera/projection";
+import { fromWorld, toWorld } from "@statue-hunt/core/geo/mercator";
+import { worldSize } from "../camera/projection";
 import type { PinMarker } from "./markers";
 
 /** Far enough apart, in points, for each stop's number to be read and tapped. */

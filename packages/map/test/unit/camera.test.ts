@@ -1,3 +1,4 @@
+import { fromWorld, toWorld } from "@statue-hunt/core/geo/mercator";
 import { describe, expect, mock, test } from "bun:test";
 import { boxAround } from "@statue-hunt/core/geo/box";
 import { offsetPoint } from "@statue-hunt/core/geo/sphere";
@@ -6,7 +7,7 @@ import { fromLonLat } from "ol/proj";
 import { HALF_SIZE } from "ol/proj/epsg3857";
 import { fitting, revealing } from "../../src/camera/framing";
 import { Pilot } from "../../src/camera/Pilot";
-import { fromWorld, MAX_ZOOM, projector, shifted, toWorld } from "../../src/camera/projection";
+import { MAX_ZOOM, projector, shifted } from "../../src/camera/projection";
 import { cameraOf, poseOf, zoomedAbout } from "../../src/grid/pose";
 import { HOME, phoneAt } from "../../../core/test/support/pins";
 

@@ -1,6 +1,6 @@
 import type { Fix } from "@statue-hunt/core/geo/types";
 import { useEffect, useState } from "react";
-import { askForPosition, freshFix, usePosition } from "@/stores/position";
+import { askForPosition, freshFix, givesFixes, usePosition } from "@/stores/position";
 
 type Action = (fix: Fix) => void;
 
@@ -23,7 +23,7 @@ export function useWithFix() {
     const access = freshFix() ? "granted" : await askForPosition();
     const fix = freshFix();
     if (fix) action(fix);
-    else if (withoutLocation && access !== "granted" && access !== "coarse") withoutLocation();
+    else if (withoutLocation && !givesFixes(access)) withoutLocation();
     else setPending({ action });
   }
 

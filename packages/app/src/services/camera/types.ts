@@ -1,7 +1,7 @@
 import type { ComponentType, Ref } from "react";
 
 /** "missing" means that no camera can be opened, whatever the permission. */
-export type CameraAccess = "granted" | "denied" | "missing";
+type CameraAccess = "granted" | "denied" | "missing";
 
 export interface CameraHandle {
   /** Takes a temporary JPEG. Call it only after `onReady`. */

@@ -3,7 +3,7 @@ import type { Fix } from "@statue-hunt/core/geo/types";
 /** "off" is the phone's own location switch; "coarse" is permission for an approximate position. */
 export type PositionAccess = "unasked" | "denied" | "off" | "coarse" | "granted";
 
-export interface PositionListener {
+interface PositionListener {
   onAccess(access: PositionAccess): void;
   /** Only recent positions: an old one replayed from a cache is left out. */
   onFix(fix: Fix): void;

@@ -1,6 +1,6 @@
 import type { ByteSource } from "@statue-hunt/core/backup/zipDirectory";
 
-export interface PickedFile extends ByteSource {
+interface PickedFile extends ByteSource {
   /** Also removes the app's own copy, if it made one. */
   close(): void;
 }
