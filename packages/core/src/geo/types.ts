@@ -3,6 +3,11 @@ export interface Point {
   lon: number;
 }
 
+export interface XY {
+  x: number;
+  y: number;
+}
+
 /** GeoJSON order. */
 export type LonLat = [lon: number, lat: number];
 

@@ -1,12 +1,7 @@
 import { fromWorld, toWorld } from "@statue-hunt/core/geo/mercator";
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from "@statue-hunt/core/geo/sphere";
-import type { Box, Point } from "@statue-hunt/core/geo/types";
+import type { Box, Point, XY } from "@statue-hunt/core/geo/types";
 import type { Camera } from "../types";
-
-export interface XY {
-  x: number;
-  y: number;
-}
 
 export interface Size {
   width: number;

@@ -1,5 +1,6 @@
 import { fromWorld, toWorld } from "@statue-hunt/core/geo/mercator";
-import { clamp, MAX_ZOOM, MIN_ZOOM, worldSize, type XY } from "../camera/projection";
+import type { XY } from "@statue-hunt/core/geo/types";
+import { clamp, MAX_ZOOM, MIN_ZOOM, worldSize } from "../camera/projection";
 import type { Camera } from "../types";
 
 /** The camera in world units, which the UI thread can move with plain arithmetic. */

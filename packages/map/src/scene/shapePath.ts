@@ -1,5 +1,6 @@
 import { toPoint } from "@statue-hunt/core/geo/sphere";
-import { projector, type Viewport, type XY } from "../camera/projection";
+import type { XY } from "@statue-hunt/core/geo/types";
+import { projector, type Viewport } from "../camera/projection";
 import type { Shape } from "./shapes";
 
 /** A shape as SVG path data in screen points, less the stretches that are out of sight. */
