@@ -138,7 +138,6 @@ test("export, delete all and restore give back identical records and photo bytes
   expect([...excludedUris]).toEqual(Platform.OS === "ios" ? [documentUri("photos")] : []);
   await open("/more");
   const before = { records: storedRecords(), photos: photoBytes() };
-  before.records.settings.mapCamera = expect.anything();
   const { bytes, name, mimeType } = await exportData();
   expect([name, mimeType]).toEqual([
     expect.stringMatching(/^statue-hunt-.*\.zip$/),
@@ -147,6 +146,8 @@ test("export, delete all and restore give back identical records and photo bytes
   await deleteAll();
 
   await open("/more");
+  // An export holds no position, so the map stays where it is on this device.
+  before.records.settings.mapCamera = storedRecords().settings.mapCamera;
   expect(await restoreFrom(bytes)).toContain(
     "New to this device: 4 finds, 5 photos, 2 walks, 3 badges.",
   );

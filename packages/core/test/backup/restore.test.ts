@@ -75,7 +75,7 @@ test("a merge keeps every note, photo, badge and completion, and a second one ch
       const { finds, walks, badges } = book.records;
       for (const side of [before, other.records]) {
         for (const { statueId, note, photos } of Object.values(side.finds)) {
-          expect(finds[statueId].note).toContain(note.trim());
+          expect(finds[statueId].note).toContain(note);
           expect(finds[statueId].photos).toEqual(expect.arrayContaining(photos));
           for (const { fileUri } of photos)
             expect(book.device.files.get(fileUri)).toEqual(bytesFor(fileUri));
