@@ -2,7 +2,7 @@ import { existsSync, readdirSync, readFileSync, realpathSync } from "node:fs";
 import { dirname, join } from "node:path";
 import { APP_FOLDER } from "./web/site";
 
-export const NOTICES_FILE = `${APP_FOLDER}/src/components/about/notices.json`;
+export const NOTICES_FILE = `${APP_FOLDER}/src/features/about/notices.json`;
 
 /** They ship undeclared: for the service worker, and as the pins' symbols. */
 const ALSO_SHIPPED = ["workbox-precaching", "workbox-routing", "workbox-strategies", "ionicons"];

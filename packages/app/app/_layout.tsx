@@ -1,2 +1,2 @@
-export { RootLayout as default } from "@/components/shell/RootLayout";
-export { CrashScreen as ErrorBoundary } from "@/components/shell/CrashScreen";
+export { RootLayout as default } from "@/features/shell/RootLayout";
+export { CrashScreen as ErrorBoundary } from "@/features/shell/CrashScreen";

@@ -1,5 +1,5 @@
-import { catchUp, type Harm, inspect, setDamageAside } from "@statue-hunt/core/storage/launch";
-import { Refusal } from "@statue-hunt/core/storage/Refusal";
+import { catchUp, type DamageReport, inspect, setDamageAside } from "@statue-hunt/core/storage/launch";
+import { UserError } from "@statue-hunt/core/storage/UserError";
 import { create } from "zustand";
 import { photoFiles } from "@/services/photoFiles";
 import { share } from "@/services/share";
@@ -11,7 +11,7 @@ import { commit, publishRecords } from "./records";
 export type Launch =
   | { stage: "loading" | "ready" | "unreadable" }
   | { stage: "refused"; message: string }
-  | { stage: "harmed"; harm: Harm };
+  | { stage: "damaged"; report: DamageReport };
 
 export const useLaunch = create<{ launch: Launch; restarts: number }>(() => ({
   launch: { stage: "loading" },
@@ -36,11 +36,11 @@ function openApp(): void {
 export async function loadRecords(): Promise<void> {
   logbook.markStale();
   try {
-    const harm = await logbook.transact(() => inspect(logbook, clearLeftovers));
-    if (harm.damagedKeys.length + harm.photosWithoutRecords > 0) enter({ stage: "harmed", harm });
+    const report = await logbook.transact(() => inspect(logbook, clearLeftovers));
+    if (report.damagedKeys.length + report.photosWithoutRecords > 0) enter({ stage: "damaged", report });
     else openApp();
   } catch (error) {
-    if (error instanceof Refusal) enter({ stage: "refused", message: error.message });
+    if (error instanceof UserError) enter({ stage: "refused", message: error.message });
     else enter({ stage: "unreadable" });
   }
 }

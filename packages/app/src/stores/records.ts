@@ -7,7 +7,7 @@ import {
 } from "@statue-hunt/core/records/schema";
 import { SETTINGS_ID } from "@statue-hunt/core/storage/Logbook";
 import { putWalks, settleProgress } from "@statue-hunt/core/storage/progress";
-import { explain } from "@statue-hunt/core/storage/Refusal";
+import { explain } from "@statue-hunt/core/storage/UserError";
 import { create } from "zustand";
 import { logbook } from "@/storage/logbook";
 import { showToast } from "./toasts";

@@ -1,4 +1,4 @@
-import { Refusal } from "../storage/Refusal";
+import { UserError } from "../storage/UserError";
 import { formatBytes } from "../wording";
 
 /** Well above a full catalogue with ten photos each. */
@@ -15,7 +15,7 @@ export const LIMITS = {
 
 /** Export and restore share it, so that the app never writes a file that it would refuse. */
 export function checkSize(size: { finds: number; photos: number; bytes: number }): void {
-  const refuse = (limit: string) => new Refusal(`An export can hold at most ${limit}.`);
+  const refuse = (limit: string) => new UserError(`An export can hold at most ${limit}.`);
   if (size.finds > LIMITS.finds) throw refuse(`${LIMITS.finds} finds`);
   if (size.photos > LIMITS.photos) throw refuse(`${LIMITS.photos} photos`);
   if (size.bytes > LIMITS.archiveBytes) throw refuse(formatBytes(LIMITS.archiveBytes));

@@ -8,7 +8,7 @@ import {
   walkProgressSchema,
 } from "../records/schema";
 import { setAsideSchema } from "../storage/format";
-import { Refusal } from "../storage/Refusal";
+import { UserError } from "../storage/UserError";
 
 export const MANIFEST_NAME = "records.json";
 export const EXPORT_KIND = "statue-hunt-export";
@@ -39,21 +39,21 @@ function parseJson(bytes: Uint8Array): unknown {
   try {
     return JSON.parse(strFromU8(bytes));
   } catch {
-    throw new Refusal(`${MANIFEST_NAME} in this file is not valid JSON in UTF-8.`);
+    throw new UserError(`${MANIFEST_NAME} in this file is not valid JSON in UTF-8.`);
   }
 }
 
 export function decodeManifest(bytes: Uint8Array): Manifest {
   const json = parseJson(bytes);
   const header = headerSchema.safeParse(json);
-  if (!header.success) throw new Refusal(NOT_AN_EXPORT);
+  if (!header.success) throw new UserError(NOT_AN_EXPORT);
   if (Number(header.data.format) > EXPORT_FORMAT) {
-    throw new Refusal("This export is from a newer version of the app. Update the app first.");
+    throw new UserError("This export is from a newer version of the app. Update the app first.");
   }
   const manifest = manifestSchema.safeParse(json);
   if (manifest.success) return manifest.data;
   const [issue] = manifest.error.issues;
-  throw new Refusal(
+  throw new UserError(
     `${MANIFEST_NAME} has a mistake at ${issue?.path.join(".")}: ${issue?.message}.`,
   );
 }

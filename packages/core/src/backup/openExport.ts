@@ -1,5 +1,5 @@
 import type { Bytes } from "../storage/ports";
-import { Refusal } from "../storage/Refusal";
+import { UserError } from "../storage/UserError";
 import { formatBytes } from "../wording";
 import { checkSize, LIMITS } from "./limits";
 import { decodeManifest, type Manifest, MANIFEST_NAME, NOT_AN_EXPORT } from "./manifest";
@@ -19,20 +19,20 @@ function findManifest(entries: readonly ZipEntry[]): ZipEntry {
   const [manifest, another] = entries.filter(({ path }) =>
     `/${path}`.endsWith(`/${MANIFEST_NAME}`),
   );
-  if (another) throw new Refusal("This ZIP holds more than one export. Zip each on its own.");
+  if (another) throw new UserError("This ZIP holds more than one export. Zip each on its own.");
   if (manifest) return manifest;
   const isWrapped = entries.some(({ path }) => path.endsWith(".zip"));
-  throw new Refusal(isWrapped ? "This ZIP holds another ZIP. Unzip it first." : NOT_AN_EXPORT);
+  throw new UserError(isWrapped ? "This ZIP holds another ZIP. Unzip it first." : NOT_AN_EXPORT);
 }
 
 /** Checks all that can be checked without reading the photos, and writes nothing. */
 export async function openExport(source: ByteSource): Promise<OpenedExport> {
   if (source.size > LIMITS.archiveBytes) {
-    throw new Refusal(`This file is over the limit of ${formatBytes(LIMITS.archiveBytes)}.`);
+    throw new UserError(`This file is over the limit of ${formatBytes(LIMITS.archiveBytes)}.`);
   }
   const entries = await readZipDirectory(source);
   if (entries.some(({ path }) => LEAVES_ARCHIVE.test(path))) {
-    throw new Refusal("This ZIP names files outside its own folder, which an export never does.");
+    throw new UserError("This ZIP names files outside its own folder, which an export never does.");
   }
 
   const manifestEntry = findManifest(entries);
@@ -55,7 +55,7 @@ export async function openExport(source: ByteSource): Promise<OpenedExport> {
     hasPhoto: (path) => byPath.has(root + path),
     async readPhoto(path) {
       const entry = byPath.get(root + path);
-      if (!entry) throw new Refusal(`${path} is missing from this file.`);
+      if (!entry) throw new UserError(`${path} is missing from this file.`);
       return unpack(source, entry);
     },
   };

@@ -1,6 +1,6 @@
 import { Inflate, ZipPassThrough } from "fflate";
 import type { Bytes } from "../storage/ports";
-import { Refusal } from "../storage/Refusal";
+import { UserError } from "../storage/UserError";
 import { formatBytes } from "../wording";
 import { type ByteSource, readPacked, type ZipEntry } from "./zipDirectory";
 
@@ -12,13 +12,13 @@ const FEED_BYTES = 16_384;
 /** Refuses, without reading it, an entry that `unpack` could not or should not read. */
 export function checkEntry(entry: ZipEntry, maxBytes: number): void {
   if (entry.isEncrypted) {
-    throw new Refusal("This ZIP has a password. Unzip it, then zip it again without one.");
+    throw new UserError("This ZIP has a password. Unzip it, then zip it again without one.");
   }
   if (entry.method !== STORED && entry.method !== DEFLATED) {
-    throw new Refusal("This ZIP uses an unusual compression. Zip it again with standard settings.");
+    throw new UserError("This ZIP uses an unusual compression. Zip it again with standard settings.");
   }
   if (entry.bytes > maxBytes || entry.packedBytes > 2 * maxBytes) {
-    throw new Refusal(`${entry.path} is over the limit of ${formatBytes(maxBytes)}.`);
+    throw new UserError(`${entry.path} is over the limit of ${formatBytes(maxBytes)}.`);
   }
 }
 
@@ -52,5 +52,5 @@ export async function unpack(source: ByteSource, entry: ZipEntry): Promise<Bytes
   const packed = await readPacked(source, entry);
   const bytes = entry.method === STORED ? packed : inflate(packed, entry.bytes);
   if (bytes && crcOf(bytes) === entry.crc) return bytes;
-  throw new Refusal(`${entry.path} in this file is damaged. Copy or download the export again.`);
+  throw new UserError(`${entry.path} in this file is damaged. Copy or download the export again.`);
 }

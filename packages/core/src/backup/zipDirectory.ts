@@ -1,6 +1,6 @@
 import { strFromU8 } from "fflate";
 import type { Bytes } from "../storage/ports";
-import { Refusal } from "../storage/Refusal";
+import { UserError } from "../storage/UserError";
 import { LIMITS } from "./limits";
 import { NOT_AN_EXPORT } from "./manifest";
 
@@ -51,7 +51,7 @@ async function locateDirectory(source: ByteSource) {
   while (end >= 0 && tail.u32(end) !== SIGNATURE.end) end--;
   if (end < 0) {
     const isZip = source.size >= 4 && fieldsOf(await source.read(0, 4)).u32(0) === SIGNATURE.file;
-    throw new Refusal(isZip ? CUT_OFF : NOT_AN_EXPORT);
+    throw new UserError(isZip ? CUT_OFF : NOT_AN_EXPORT);
   }
 
   const locator = end - ZIP64_LOCATOR_BYTES;
@@ -76,16 +76,16 @@ function widener(extra: Bytes) {
 
 async function readEntries(source: ByteSource): Promise<ZipEntry[]> {
   const place = await locateDirectory(source);
-  if (place.at + place.bytes > source.size) throw new Refusal(CUT_OFF);
+  if (place.at + place.bytes > source.size) throw new UserError(CUT_OFF);
   if (place.count > LIMITS.entries || place.bytes > LIMITS.entries * MAX_ENTRY_BYTES) {
-    throw new Refusal(`This ZIP holds more than ${LIMITS.entries} files, too many for an export.`);
+    throw new UserError(`This ZIP holds more than ${LIMITS.entries} files, too many for an export.`);
   }
 
   const directory = await source.read(place.at, place.bytes);
   const { u16, u32 } = fieldsOf(directory);
   const entries: ZipEntry[] = [];
   for (let at = 0; entries.length < place.count;) {
-    if (u32(at) !== SIGNATURE.entry) throw new Refusal(CUT_OFF);
+    if (u32(at) !== SIGNATURE.entry) throw new UserError(CUT_OFF);
     const extraAt = at + 46 + u16(at + 28);
     const commentAt = extraAt + u16(at + 30);
     const widen = widener(directory.subarray(extraAt, commentAt));
@@ -105,13 +105,13 @@ async function readEntries(source: ByteSource): Promise<ZipEntry[]> {
 
 export const readZipDirectory = (source: ByteSource): Promise<ZipEntry[]> =>
   readEntries(source).catch((error: unknown) => {
-    throw error instanceof RangeError ? new Refusal(CUT_OFF) : error;
+    throw error instanceof RangeError ? new UserError(CUT_OFF) : error;
   });
 
 /** An entry's bytes as they lie in the file. */
 export async function readPacked(source: ByteSource, entry: ZipEntry): Promise<Bytes> {
   const { headerAt, packedBytes } = entry;
-  if (headerAt + 30 + packedBytes > source.size) throw new Refusal(CUT_OFF);
+  if (headerAt + 30 + packedBytes > source.size) throw new UserError(CUT_OFF);
   const { u16 } = fieldsOf(await source.read(headerAt, 30));
   return source.read(headerAt + 30 + u16(26) + u16(28), packedBytes);
 }

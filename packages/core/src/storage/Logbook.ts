@@ -17,7 +17,7 @@ import {
   VERSION_KEY,
 } from "./format";
 import type { Catalogue, Device } from "./ports";
-import { Refusal } from "./Refusal";
+import { UserError } from "./UserError";
 import { type Damage, Table, type TableHost } from "./Table";
 
 export const SETTINGS_ID = "user";
@@ -97,7 +97,7 @@ export class Logbook implements TableHost {
     const texts = await this.device.repository.read(keys);
     const version = texts.get(VERSION_KEY);
     if (version === null) throw new Error("The schema version could not be read");
-    if (Number(version) > SCHEMA_VERSION) throw new Refusal(NEWER_DATA);
+    if (Number(version) > SCHEMA_VERSION) throw new UserError(NEWER_DATA);
     this.isStamped = Number(version) === SCHEMA_VERSION;
     this.isErasing = texts.has(ERASING_KEY);
     this.isBlank = texts.size === 0;
@@ -110,7 +110,7 @@ export class Logbook implements TableHost {
 
   async write(key: string, text: string): Promise<void> {
     if (this.isErasing) {
-      throw new Refusal("Deleting your data was interrupted. Restart the app to finish it.");
+      throw new UserError("Deleting your data was interrupted. Restart the app to finish it.");
     }
     const { repository } = this.device;
     if (!this.isStamped) await repository.write(VERSION_KEY, String(SCHEMA_VERSION));
@@ -130,7 +130,7 @@ export class Logbook implements TableHost {
 
   async setAside({ key, text }: Damage): Promise<void> {
     if (text === null) {
-      throw new Refusal("The earlier record can't be read just now, so it was left as it is.");
+      throw new UserError("The earlier record can't be read just now, so it was left as it is.");
     }
     if (!key.startsWith(this.looseFiles.keyOf(""))) {
       // Nobody can tell which photos a damaged record held, so none may be swept away after it.

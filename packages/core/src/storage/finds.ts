@@ -7,7 +7,7 @@ import type { Find, Photo } from "../records/schema";
 import { dropDraft, photosOnDevice } from "./drafts";
 import type { Logbook } from "./Logbook";
 import { deleteUnheld, markDropped } from "./looseFiles";
-import { Refusal } from "./Refusal";
+import { UserError } from "./UserError";
 
 export interface FindInput extends FindEdit {
   statueId: string;
@@ -30,13 +30,13 @@ export async function saveFind(book: Logbook, input: FindInput): Promise<void> {
   const { statueId, opened } = input;
   const today = calendarDay(book.device.now());
   const problem = problemWith(input, today);
-  if (problem) throw new Refusal(problem);
+  if (problem) throw new UserError(problem);
 
   const stored = book.finds.get(statueId);
   const edit = mergeEdit(input, opened, stored);
   const added = photosNotIn(edit.photos, stored?.photos);
   if ((await photosOnDevice(book, added)).length < added.length) {
-    throw new Refusal("A photo is no longer on this device. Remove it, then save again.");
+    throw new UserError("A photo is no longer on this device. Remove it, then save again.");
   }
 
   const statue = book.catalogue.statueById.get(statueId);

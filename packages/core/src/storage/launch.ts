@@ -2,7 +2,7 @@ import { eraseEverything } from "./erase";
 import type { Logbook } from "./Logbook";
 import { sweepLooseFiles } from "./looseFiles";
 
-export interface Harm {
+export interface DamageReport {
   /** The keys of records that could not be understood. */
   damagedKeys: string[];
   /** Photos on a device whose records have all vanished, as iOS does with a corrupt store. */
@@ -10,7 +10,7 @@ export interface Harm {
 }
 
 /** Finishes an interrupted "Delete all my data", and reports what the user has to be told. */
-export async function inspect(book: Logbook, clearLeftovers: () => Promise<void>): Promise<Harm> {
+export async function inspect(book: Logbook, clearLeftovers: () => Promise<void>): Promise<DamageReport> {
   if (book.isErasing) await eraseEverything(book, clearLeftovers);
   // Where photos can't be stored at all, the rest of the app still works.
   const photos = book.isBlank ? await book.device.photos.list().catch(() => []) : [];

@@ -4,7 +4,7 @@ import * as fc from "fast-check";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { LIMITS } from "../../src/backup/limits";
 import { openExport } from "../../src/backup/openExport";
-import { Refusal } from "../../src/storage/Refusal";
+import { UserError } from "../../src/storage/UserError";
 import { readFormatOne } from "../support/formatOne";
 import { exportOf, restoreInto, sourceOf } from "../support/hunter";
 import { catalogueOf, deviceWith, launch, MemoryDevice } from "../support/memoryDevice";
@@ -33,8 +33,8 @@ function expectFormatOne({ records, device }) {
 }
 
 test("data stored in format 1 opens unchanged", async () => {
-  const { book, harm } = await launch(deviceWith(storedPairs), noBadges);
-  expect(harm.damagedKeys).toEqual([]);
+  const { book, report } = await launch(deviceWith(storedPairs), noBadges);
+  expect(report.damagedKeys).toEqual([]);
   expect(book.records).toEqual(expected);
 });
 
@@ -141,7 +141,7 @@ test("whichever byte is wrong or last, nothing but true records and photos gets 
         (error) => error,
       );
       if (outcome instanceof Error) {
-        expect(outcome).toBeInstanceOf(Refusal);
+        expect(outcome).toBeInstanceOf(UserError);
         expect([book.finds.rows.length, book.device.files.size]).toEqual([0, 0]);
       }
       for (const { photos: _, ...find } of book.finds.rows)

@@ -5,7 +5,7 @@ import { describePlan } from "../../src/backup/describePlan";
 import { openExport } from "../../src/backup/openExport";
 import { changesNothing, planRestore } from "../../src/backup/planRestore";
 import { resumeDraft } from "../../src/storage/drafts";
-import { Refusal } from "../../src/storage/Refusal";
+import { UserError } from "../../src/storage/UserError";
 import { exportOf, restoreInto, save, sourceOf, stage } from "../support/hunter";
 import { bytesFor, deviceWith, launch, MemoryDevice } from "../support/memoryDevice";
 import { findOf, photoOf, storedEntries } from "../support/records";
@@ -224,7 +224,7 @@ test("cancelling halfway leaves no trace", async () => {
   const { book } = await launch(new MemoryDevice());
   const before = book.device.copy();
   const cancel = (done) => {
-    if (done === 4) throw new Refusal("Cancelled");
+    if (done === 4) throw new UserError("Cancelled");
   };
   await expect(restoreInto(book, wormExport, cancel)).rejects.toThrow("Cancelled");
   expect([book.device.texts, book.device.files]).toEqual([before.texts, before.files]);

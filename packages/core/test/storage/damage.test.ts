@@ -38,8 +38,8 @@ test("a damaged find is reported, kept with its photo and exported, whatever hap
       device.texts.set(WORM_KEY, text);
       // As after a crash in the middle of a save.
       device.texts.set(`hunt/loose/${photo.fileUri}`, JSON.stringify({ ...photo, staged: true }));
-      const { book, harm } = await launch(device);
-      expect(harm.damagedKeys).toEqual([WORM_KEY]);
+      const { book, report } = await launch(device);
+      expect(report.damagedKeys).toEqual([WORM_KEY]);
       expect(Object.keys(book.records.finds)).toEqual(["tank"]);
       expect(device.texts.get(WORM_KEY)).toBe(text);
 
@@ -59,18 +59,18 @@ test("damage is reported until it is acknowledged, and is not replaced on a full
   device.repository.write = (key, text) =>
     key.includes("/aside/") ? Promise.reject(new Error("Full")) : write(key, text);
   await expect(save(book, "worm")).rejects.toThrow("Full");
-  expect((await launch(device)).harm.damagedKeys).toEqual([WORM_KEY]);
+  expect((await launch(device)).report.damagedKeys).toEqual([WORM_KEY]);
 
   device.repository.write = write;
   await book.transact(() => setDamageAside(book));
-  expect((await launch(device)).harm.damagedKeys).toEqual([]);
+  expect((await launch(device)).report.damagedKeys).toEqual([]);
 });
 
 test("a value that the device can't read is never written over", async () => {
   const device = phone();
   device.texts.set(WORM_KEY, null);
-  const { book, harm } = await launch(device);
-  expect(harm.damagedKeys).toEqual([WORM_KEY]);
+  const { book, report } = await launch(device);
+  expect(report.damagedKeys).toEqual([WORM_KEY]);
   await book.transact(() => setDamageAside(book));
   await expect(save(book, "worm")).rejects.toThrow("can't be read just now");
   expect(device.texts.get(WORM_KEY)).toBeNull();
@@ -79,14 +79,14 @@ test("a value that the device can't read is never written over", async () => {
 test("damaged settings are not a fresh install", async () => {
   const device = phone();
   device.texts.set(SETTINGS_KEY, '{"onboardingDo');
-  const { book, harm } = await launch(device);
-  expect(harm.damagedKeys).toEqual([SETTINGS_KEY]);
+  const { book, report } = await launch(device);
+  expect(report.damagedKeys).toEqual([SETTINGS_KEY]);
   expect(book.records.settings.onboardingDone).toBe(true);
 });
 
 test("a store that comes back empty is not a fresh install, and costs no photo", async () => {
   const device = deviceWith([], [photo.fileUri]);
-  expect((await launch(device)).harm.photosWithoutRecords).toBe(1);
+  expect((await launch(device)).report.photosWithoutRecords).toBe(1);
   const { book } = await launch(device);
   expect((await exported(book)).unclaimedPhotos).toEqual([photo.fileUri]);
 });

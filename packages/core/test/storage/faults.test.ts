@@ -123,7 +123,7 @@ async function attempt(start, act, version, at) {
 }
 
 function checkAfterRestart(act, before, after, run) {
-  const { book, device, harm, left, succeeded } = run;
+  const { book, device, report, left, succeeded } = run;
   const { finds, walks, badges } = book.records;
   const wasKilled = act.fault.startsWith("killed");
 
@@ -139,7 +139,7 @@ function checkAfterRestart(act, before, after, run) {
 
   const kept = new Set(pathsOf([...book.finds.rows, ...book.drafts.rows]));
   for (const path of kept) assert(same(device.files.get(path), bytesFor(path)), `${path} is lost`);
-  assert.deepEqual(harm.damagedKeys, []);
+  assert.deepEqual(report.damagedKeys, []);
   assert(Object.values(walks).filter(({ state }) => state === "ACTIVE").length <= 1);
   assert.deepEqual(
     badgesDue(book.catalogue.badges, badges, { ...book.catalogue, finds, walks }),

@@ -5,7 +5,7 @@ import { dropDraft } from "../../src/storage/drafts";
 import { eraseEverything } from "../../src/storage/erase";
 import { deleteFind } from "../../src/storage/finds";
 import { putWalks } from "../../src/storage/progress";
-import { explain } from "../../src/storage/Refusal";
+import { explain } from "../../src/storage/UserError";
 import { startWalk } from "../../src/walks/state";
 import { save, stage } from "../support/hunter";
 import { commit, launch, MemoryDevice, STATUES } from "../support/memoryDevice";

@@ -119,7 +119,7 @@ export const commit = (book, change) =>
 
 export async function launch(device, catalogue = catalogueOf()) {
   const book = new Logbook(device, catalogue);
-  const harm = await book.transact(() => inspect(book, async () => {}));
+  const report = await book.transact(() => inspect(book, async () => {}));
   const awarded = await commit(book, () => catchUp(book));
-  return { book, harm, awarded };
+  return { book, report, awarded };
 }

@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { StyleSheet } from "react-native";
-import { openOfflineMaps } from "@/components/shell/openScreen";
+import { openOfflineMaps } from "@/components/layout/openScreen";
 import { Pill } from "@/components/ui/Pill";
 import { Tappable } from "@/components/ui/Tappable";
 import { space } from "@/theme/measures";

@@ -1,4 +1,4 @@
-import { openLog, openRadar } from "@/components/shell/openScreen";
+import { openLog, openRadar } from "@/components/layout/openScreen";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 

@@ -1,4 +1,4 @@
-import { Refusal } from "@statue-hunt/core/storage/Refusal";
+import { UserError } from "@statue-hunt/core/storage/UserError";
 import type { WatchedTabs } from "./types";
 
 const WRITING = "hunt/writing";
@@ -7,7 +7,7 @@ const OPEN_TAB = "hunt/open-tab";
 export const tabs: WatchedTabs = {
   async exclusively(task) {
     if (!isSecureContext) {
-      throw new Refusal("A browser keeps finds safe only at an https address, or on localhost.");
+      throw new UserError("A browser keeps finds safe only at an https address, or on localhost.");
     }
     return navigator.locks.request(WRITING, task);
   },

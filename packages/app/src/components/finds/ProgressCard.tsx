@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { Card } from "@/components/ui/Card";
+import { Copy } from "@/components/ui/Copy";
+import { Meter } from "@/components/ui/Meter";
+import { Row } from "@/components/ui/Row";
+
+interface ProgressCardProps {
+  have: number;
+  of: number;
+  /** "statues found". */
+  what: string;
+  /** Smaller figures, under the meter. */
+  children?: ReactNode;
+}
+
+/** The score at the top of My Finds and Badges. */
+export function ProgressCard({ have, of, what, children }: ProgressCardProps) {
+  return (
+    <Card>
+      <Row wrap style={styles.score}>
+        <Copy kind="title">{`${have}/${of}`}</Copy>
+        <Copy colour="inkSoft">{what}</Copy>
+      </Row>
+      <Meter share={have / of} label={`Share of ${what}`} />
+      {children && (
+        <Row wrap gap="md">
+          {children}
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ score: { alignItems: "baseline" } });

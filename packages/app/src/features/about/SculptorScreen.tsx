@@ -1,0 +1,36 @@
+import { StyleSheet, View } from "react-native";
+import { artistSections } from "@/catalogue/artist";
+import { statues } from "@/catalogue/statues";
+import { StatuePicture } from "@/components/statue/StatuePicture";
+import { Copy, Heading } from "@/components/ui/Copy";
+import { Notice } from "@/components/ui/Notice";
+import { Row } from "@/components/ui/Row";
+import { space } from "@/theme/measures";
+import { Passage } from "./Passage";
+import { ReadingScreen } from "./ReadingScreen";
+import { DISCLAIMER } from "@/catalogue/statements";
+
+const FRIEZE = statues.slice(0, 4);
+const FRIEZE_PICTURE_SIZE = 64;
+
+export function SculptorScreen() {
+  return (
+    <ReadingScreen title="About the Sculptor">
+      <Row>
+        {FRIEZE.map((statue) => (
+          <StatuePicture key={statue.id} statue={statue} size={FRIEZE_PICTURE_SIZE} />
+        ))}
+      </Row>
+      <View style={styles.name}>
+        <Heading kind="title">Mihály Kolodko</Heading>
+        <Copy colour="inkQuiet">Guerrilla sculptor of very small monuments</Copy>
+      </View>
+      {artistSections.map(({ id, heading, body }) => (
+        <Passage key={id} heading={heading} body={body} />
+      ))}
+      <Notice text={DISCLAIMER} />
+    </ReadingScreen>
+  );
+}
+
+const styles = StyleSheet.create({ name: { gap: space.hair } });

@@ -1,0 +1,24 @@
+import { router } from "expo-router";
+import { Screen } from "@/components/layout/Screen";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Page } from "@/components/ui/Page";
+import { useRecordsBehind } from "@/hooks/useRecordsBehind";
+import { FindsGrid } from "./FindsGrid";
+
+export function MyFindsScreen() {
+  const finds = useRecordsBehind("finds");
+  return (
+    <Screen title="My Finds">
+      {Object.keys(finds).length > 0 ? (
+        <FindsGrid finds={finds} />
+      ) : (
+        <Page>
+          <EmptyState icon="footsteps-outline" text="No finds yet. Open the map and start hunting.">
+            <Button title="Open the map" look="main" onPress={() => router.navigate("/")} />
+          </EmptyState>
+        </Page>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,100 @@
+import { calendarDay, dayProblem } from "@statue-hunt/core/records/findRules";
+import { useEffect, useRef } from "react";
+import { StyleSheet } from "react-native";
+import { useStore } from "zustand";
+import { goBack } from "@/components/layout/goBack";
+import { StatuePicture } from "@/components/statue/StatuePicture";
+import { AfterPaint } from "@/components/ui/AfterPaint";
+import { Button } from "@/components/ui/Button";
+import { Copy, Heading } from "@/components/ui/Copy";
+import { Notice } from "@/components/ui/Notice";
+import { Grow, Row } from "@/components/ui/Row";
+import { deleteFind } from "@/stores/findActions";
+import { space } from "@/theme/measures";
+import { confirmDelete } from "../confirmDelete";
+import { useWrite } from "../useWrite";
+import { DateInput } from "./DateInput";
+import { Field } from "./Field";
+import type { FindSession } from "./findSession";
+import { FormFrame, type FormFrameHandle } from "./FormFrame";
+import { NoteField } from "./NoteField";
+import { PhotosField } from "./PhotosField";
+import { useLeaveGuard } from "./useLeaveGuard";
+import { usePhotoImport } from "./usePhotoImport";
+
+export function FindForm({ session }: { session: FindSession }) {
+  const { statue, opened, edit } = session;
+  const entries = useStore(session.entries);
+  const photoImport = usePhotoImport(session);
+  const { phase, failure, write, forgetFailure } = useWrite();
+  const frame = useRef<FormFrameHandle>(null);
+
+  const changed = session.isChanged(entries);
+  useLeaveGuard(phase !== "written" && (changed || photoImport.busy), session.discard);
+  useEffect(() => session.entries.subscribe(forgetFailure), [session, forgetFailure]);
+  useEffect(() => {
+    if (phase === "written") goBack(`/statue/${statue.id}`);
+  }, [phase, statue]);
+
+  const today = calendarDay(new Date());
+  const busy = phase !== "ready" || photoImport.busy;
+
+  async function remove() {
+    if (opened && (await confirmDelete(opened))) write(() => deleteFind(statue.id));
+  }
+
+  const footer = (
+    <>
+      {!!failure && <Notice tone="alarm" icon="alert-circle-outline" text={failure} />}
+      <Button title="Save" look="main" disabled={busy} onPress={() => write(session.save)} />
+    </>
+  );
+  return (
+    <FormFrame ref={frame} footer={footer}>
+      <Row gap="md">
+        <StatuePicture statue={statue} size={56} />
+        <Grow>
+          <Heading>{statue.title}</Heading>
+          <Copy kind="caption" colour="inkQuiet">
+            {statue.addressHint}
+          </Copy>
+        </Grow>
+      </Row>
+      {session.resumed && changed && <Notice text="Your unsaved changes are back." />}
+      <Field label="Date found" problem={dayProblem(entries.foundAt, today, opened)}>
+        <DateInput
+          label="Date found"
+          day={entries.foundAt}
+          latest={today}
+          onChange={(foundAt) => edit({ foundAt })}
+        />
+      </Field>
+      <NoteField
+        note={entries.note}
+        opened={opened}
+        onChange={(note) => edit({ note })}
+        onTypingAt={(top) => frame.current?.keepInView(top)}
+      />
+      <AfterPaint>
+        <PhotosField
+          photos={entries.photos}
+          photoImport={photoImport}
+          onChange={(photos) => edit({ photos })}
+          onOutcomeAt={(top) => frame.current?.scrollTo(top)}
+        />
+        {opened && (
+          <Button
+            title="Delete find"
+            look="danger"
+            icon="trash-outline"
+            disabled={busy}
+            onPress={remove}
+            style={styles.apart}
+          />
+        )}
+      </AfterPaint>
+    </FormFrame>
+  );
+}
+
+const styles = StyleSheet.create({ apart: { marginTop: space.xl } });

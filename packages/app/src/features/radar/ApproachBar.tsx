@@ -1,0 +1,63 @@
+import { isApproximate } from "@statue-hunt/core/catalogue/statue";
+import type { Statue } from "@statue-hunt/core/catalogue/types";
+import { pulseIntervalMs } from "@statue-hunt/core/radar/nearness";
+import { useEffect, useEffectEvent } from "react";
+import { AccessibilityInfo, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { openLog } from "@/components/layout/openScreen";
+import { Button } from "@/components/ui/Button";
+import { Frame } from "@/components/ui/elements";
+import { pageStyles } from "@/components/ui/Page";
+import { useInFront } from "@/hooks/useInFront";
+import { haptics } from "@/services/haptics";
+import { useRecords } from "@/stores/records";
+import { space } from "@/theme/measures";
+import { usePalette } from "@/theme/usePalette";
+import { SpotHint } from "./SpotHint";
+import { useApproach } from "./useApproach";
+import { usePulses } from "./usePulses";
+
+/** The last stretch: pulses, then the spot hint and the prompt, pinned under the page. */
+export function ApproachBar({ statue }: { statue: Statue }) {
+  const { metres, arrived } = useApproach(statue);
+  const found = useRecords(({ finds }) => statue.id in finds);
+  const muted = useRecords(({ settings }) => settings.radarMuted);
+  const inFront = useInFront();
+  const palette = usePalette();
+  const paddingBottom = useSafeAreaInsets().bottom + space.md;
+
+  usePulses(inFront && !muted && !arrived && metres !== null ? pulseIntervalMs(metres) : null);
+
+  const greet = useEffectEvent(() => {
+    if (!inFront) return;
+    AccessibilityInfo.announceForAccessibility("You're here!");
+    if (!muted) haptics.celebrate();
+  });
+  useEffect(() => {
+    if (arrived) greet();
+  }, [arrived]);
+
+  const here = arrived && metres !== null;
+  const searching = isApproximate(statue) && metres !== null && metres <= statue.accuracyMetres;
+  const action = found ? "Edit my find" : "Mark as found";
+  return (
+    <Frame style={[styles.bar, { backgroundColor: palette.panel, borderColor: palette.line }]}>
+      <Frame role="status" style={[pageStyles.column, styles.content, { paddingBottom }]}>
+        {(here || searching) && (
+          <SpotHint statue={statue} title={here ? undefined : "You're in the search area"} />
+        )}
+        <Button
+          title={here ? `You're here! ${action}` : action}
+          look={here ? "main" : "side"}
+          icon="checkmark-circle-outline"
+          onPress={() => openLog(statue.id)}
+        />
+      </Frame>
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: StyleSheet.hairlineWidth },
+  content: { paddingTop: space.md, gap: space.sm },
+});

@@ -1,0 +1,89 @@
+import type { Statue } from "@statue-hunt/core/catalogue/types";
+import { useLocalSearchParams } from "expo-router";
+import { useEffect } from "react";
+import { StyleSheet } from "react-native";
+import { statueById } from "@/catalogue/statues";
+import { PositionNotice } from "@/components/position/PositionNotice";
+import { PositionWatch } from "@/components/position/PositionWatch";
+import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { Screen } from "@/components/layout/Screen";
+import { Copy, Heading } from "@/components/ui/Copy";
+import { Frame } from "@/components/ui/elements";
+import { Page } from "@/components/ui/Page";
+import { useInFront } from "@/hooks/useInFront";
+import { useStayAwake } from "@/hooks/useStayAwake";
+import { askForPosition, givesFixes, usePosition } from "@/stores/position";
+import { space } from "@/theme/measures";
+import { ApproachBar } from "./ApproachBar";
+import { CameraScope } from "./CameraScope";
+import { CompassNotice } from "./CompassNotice";
+import { CompassWatch } from "./CompassWatch";
+import { DialScope } from "./DialScope";
+import { PinNotices } from "./PinNotices";
+import { RadarControls } from "./RadarControls";
+import { SpotHint } from "./SpotHint";
+import { useCameraMode } from "./useCameraMode";
+import { useLeaveWhenFound } from "./useLeaveWhenFound";
+
+export function RadarScreen() {
+  const statue = statueById.get(useLocalSearchParams<{ id: string }>().id);
+  if (!statue) return <NotFoundScreen what="statue" />;
+  return (
+    <Screen title="Radar" parent={`/statue/${statue.id}`}>
+      <PositionWatch />
+      <Hunt key={statue.id} statue={statue} />
+      <ApproachBar statue={statue} />
+    </Screen>
+  );
+}
+
+function Hunt({ statue }: { statue: Statue }) {
+  useLeaveWhenFound(statue.id);
+  const access = usePosition((state) => state.access);
+  useEffect(() => {
+    if (access === "unasked") void askForPosition();
+  }, [access]);
+
+  return (
+    <Page contentContainerStyle={styles.page}>
+      <Frame>
+        <Heading kind="title">{statue.title}</Heading>
+        <Copy colour="inkSoft">{statue.addressHint}</Copy>
+      </Frame>
+      <PinNotices statue={statue} />
+      {access &&
+        (givesFixes(access) ? (
+          <Instruments statue={statue} />
+        ) : (
+          <>
+            <PositionNotice />
+            <SpotHint statue={statue} />
+          </>
+        ))}
+    </Page>
+  );
+}
+
+function Instruments({ statue }: { statue: Statue }) {
+  useStayAwake();
+  const inFront = useInFront();
+  const { mode, toggle, fail } = useCameraMode();
+  return (
+    <>
+      {inFront && <CompassWatch />}
+      {mode === "on" ? (
+        <CameraScope statue={statue} onError={fail} />
+      ) : (
+        <DialScope statue={statue} />
+      )}
+      <PositionNotice />
+      <CompassNotice upright={mode === "on"} />
+      <RadarControls cameraMode={mode} onToggleCamera={toggle} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The dial takes the spare height, and the bar underneath already clears the home bar.
+  page: { flexGrow: 1, paddingBottom: space.md },
+});

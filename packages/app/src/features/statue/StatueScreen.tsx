@@ -1,0 +1,41 @@
+import { useAfterPaint } from "@statue-hunt/map/afterPaint";
+import { useLocalSearchParams } from "expo-router";
+import { statueById } from "@/catalogue/statues";
+import { PositionWatch } from "@/components/position/PositionWatch";
+import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { Screen } from "@/components/layout/Screen";
+import { AfterPaint } from "@/components/ui/AfterPaint";
+import { Copy } from "@/components/ui/Copy";
+import { Page } from "@/components/ui/Page";
+import { Section } from "@/components/ui/Section";
+import { FindSummary } from "@/features/finds/FindSummary";
+import { useRecords } from "@/stores/records";
+import { StatueActions } from "./StatueActions";
+import { StatueHero } from "./StatueHero";
+import { StatueLinks } from "./StatueLinks";
+import { StatuePlace } from "./StatuePlace";
+
+export function StatueScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const statue = statueById.get(id);
+  const find = useRecords((records) => statue && records.finds[statue.id]);
+  const foundBelow = useAfterPaint(!!find);
+  if (!statue) return <NotFoundScreen what="statue" />;
+  return (
+    <Screen title="Statue" parent="/">
+      <PositionWatch />
+      <Page>
+        <StatueHero statue={statue} find={find} />
+        <StatueActions statue={statue} found={!!find} />
+        {find && <FindSummary find={find} />}
+        <Section title="The story">
+          <Copy>{statue.description}</Copy>
+        </Section>
+        <AfterPaint>
+          <StatuePlace statue={statue} found={foundBelow} />
+          <StatueLinks statue={statue} />
+        </AfterPaint>
+      </Page>
+    </Screen>
+  );
+}
