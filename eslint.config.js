@@ -12,6 +12,44 @@ const workspace = (...names) =>
   names.flatMap((name) => [`@statue-hunt/${name}`, `@statue-hunt/${name}/**`, `**/${name}/src/**`]);
 const ui = ["react", "react-*", "expo", "expo-*"];
 
+/** One feature may show parts of those after it. */
+const FEATURES =
+  "shell more map plan walks statue radar data finds badges offline onboarding about";
+/** The app's folders, under its routes. Each imports only those after it. */
+const APP_FOLDERS = [
+  ...FEATURES.split(" ").map((name) => `features/${name}`),
+  ..."components providers hooks stores storage services catalogue theme".split(" "),
+];
+const oneWayInApp = APP_FOLDERS.map((folder, index) =>
+  forbidImports(
+    [`packages/app/src/${folder}/**`],
+    [
+      "**/app/**",
+      ...APP_FOLDERS.slice(0, index).flatMap((above) => [
+        `@/${above}`,
+        `**/../${above}`,
+        ...(folder.startsWith("features/") ? [`**/../${above.split("/")[1]}`] : []),
+      ]),
+    ],
+    "Imports run one way: routes, features, shared components, stores, storage, services, theme.",
+  ),
+);
+
+const AWAITED_PROPERTY = {
+  selector:
+    "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
+  message: "fc.assert returns a promise: await it, or a failure goes unnoticed.",
+};
+
+const ITERATOR_HELPERS = "map|filter|flatMap|take|drop|reduce|toArray|forEach|some|every|find";
+const NOT_IN_HERMES = [
+  "MemberExpression[property.name='toSorted']",
+  "MemberExpression[object.name=/^(Object|Map)$/][property.name='groupBy']",
+  "MemberExpression[object.name='Array'][property.name='fromAsync']",
+  "MemberExpression[object.name='Iterator']",
+  `MemberExpression[property.name=/^(${ITERATOR_HELPERS})$/] > CallExpression.object[callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.name!='Object']`,
+].map((selector) => ({ selector, message: "Hermes, the phones' JavaScript engine, lacks this." }));
+
 export default tseslint.config(
   {
     ignores: ["**/{dist,dist-*,.expo,.turbo,.cache,test-results}/", "packages/app/{android,ios}/"],
@@ -26,21 +64,14 @@ export default tseslint.config(
       ],
       // Metro finds bundled pictures and fonts through require().
       "@typescript-eslint/no-require-imports": ["error", { allow: ["\\.(png|webp|jpg|svg|ttf)$"] }],
-      "no-restricted-syntax": [
-        "error",
-        {
-          selector:
-            "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
-          message: "fc.assert returns a promise: await it, or a failure goes unnoticed.",
-        },
-      ],
+      "no-restricted-syntax": ["error", AWAITED_PROPERTY],
       eqeqeq: ["error", "smart"],
     },
   },
   { files: ["**/*.{js,mjs,cjs}"], languageOptions: { globals: globals.node } },
   { files: ["packages/{app,map}/{app,src}/**/*.{ts,tsx}"], ...reactHooks.configs.flat.recommended },
   {
-    files: ["**/*.cjs", "packages/app/bundler/*.js", "packages/app/*.js", "**/test/**"],
+    files: ["**/*.cjs", "packages/app/*.js", "**/test/**"],
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },
   forbidImports(
@@ -54,4 +85,9 @@ export default tseslint.config(
     "catalogue imports only core.",
   ),
   forbidImports(["packages/map/**"], workspace("app", "catalogue"), "map imports only core."),
+  oneWayInApp,
+  {
+    files: ["packages/{app,core,map}/{app,src,modules}/**"],
+    rules: { "no-restricted-syntax": ["error", ...NOT_IN_HERMES] },
+  },
 );

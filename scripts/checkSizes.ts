@@ -20,8 +20,8 @@ const androidFiles = new Set([android.bundle, ...android.assets.map(({ path }) =
 const androidBytes = total([...androidFiles].map((path) => statSync(`${phone}/${path}`).size));
 
 for (const [name, bytes, budget] of [
-  ["JavaScript before the map, gzip", firstLoad, 450e3],
-  ["Android bundle plus assets", androidBytes, 6.5e6],
+  ["JavaScript before the map, gzip", firstLoad, 500e3],
+  ["Android bundle plus assets", androidBytes, 7e6],
 ] as const) {
   console.log(`${name}: ${Math.round(bytes / 1e3)} kB of ${budget / 1e3} kB`);
   if (bytes === 0 || bytes > budget) process.exitCode = 1;

@@ -1,10 +1,10 @@
 // Draws the app's icons into packages/app/assets. Run it with `npm run icons` after a change.
 import { fileURLToPath } from "node:url";
 import sharp from "sharp";
-import { palettes } from "../packages/app/src/theme/palettes";
+import { lightColors } from "../packages/app/src/theme/colors";
 
 const SIZE = 1024;
-const { accent, onAccent, bronzeInk } = palettes.light;
+const { accent, onAccent, bronzeInk } = lightColors;
 
 // A map pin around a faceless bust, centred on 0,0 and 400 units in radius.
 const PIN = "M0 400C-70 320-290 110-290-110a290 290 0 1 1 580 0C290 110 70 320 0 400Z";
@@ -19,8 +19,8 @@ const mark = (pin: string, figure: string, scale: number): string =>
     <path d="${PIN}" fill="${pin}"/><g fill="${figure}">${BUST}</g>
   </g>`;
 
-const fill = (colour: string, attributes = ""): string =>
-  `<rect width="${SIZE}" height="${SIZE}" fill="${colour}" ${attributes}/>`;
+const fill = (color: string, attributes = ""): string =>
+  `<rect width="${SIZE}" height="${SIZE}" fill="${color}" ${attributes}/>`;
 
 // Android shows only the middle 61% of an adaptive icon for certain.
 const ADAPTIVE_SCALE = 0.7;

@@ -27,3 +27,11 @@ export async function slideFingers(page: Page, ...fingers: [from: Place, to: Pla
   for (let step = 1; step <= 30; step++) await touch("touchMove", ease(step / 30));
   return () => browser.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
 }
+
+/** Runs in the page. It makes a script's quick clicks count as taps a second apart. */
+export function stampClicksApart(): void {
+  let value = 0;
+  const stamp = (click: Event) =>
+    Object.defineProperty(click, "timeStamp", { value: (value += 1000) });
+  addEventListener("click", stamp, { capture: true });
+}

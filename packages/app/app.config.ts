@@ -8,6 +8,9 @@ const CAMERA_USE =
 const PHOTOS_USE = "Photos that you choose are copied to your finds. They stay on this phone.";
 const LOCATION_USE =
   "Your location guides you to statues and along walks while the app is open. It is used only on this phone.";
+// expo-location links Core Motion, and the App Store refuses such a build without this text.
+const MOTION_USE =
+  "The radar uses motion sensors only to tell which way this phone points. Your fitness activity is never read.";
 
 const config: ExpoConfig = {
   // Short enough for a home screen.
@@ -39,6 +42,7 @@ const config: ExpoConfig = {
     ],
   },
   web: { name: "Hidden Statue Treasure Hunt", output: "single" },
+  experiments: { typedRoutes: true, reactCompiler: true },
   plugins: [
     ["expo-router", { sitemap: false }],
     [
@@ -56,7 +60,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: LOCATION_USE,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: MOTION_USE,
       },
     ],
     [
@@ -72,6 +76,8 @@ const config: ExpoConfig = {
       "expo-image-picker",
       { photosPermission: PHOTOS_USE, cameraPermission: CAMERA_USE, microphonePermission: false },
     ],
+    // Built with Xcode 27, an app that has no UIKit scene stops at launch on iOS 27.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     "@rnmapbox/maps",
     "./plugins/withoutBackup.ts",
     "./plugins/withoutBarcodeDownload.ts",

@@ -1,4 +1,12 @@
-// Started outside the bundle's top level. A stack trace that includes it makes V8 parse the whole
-// bundle again, and react-native-web causes one as it starts.
-// eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would be hoisted
-queueMicrotask(() => require("expo-router/entry"));
+import "expo-router/entry";
+
+/** Lets the map have the network and the processor first. */
+const HEAD_START_MS = 1000;
+
+// What fails here for lack of a network is tried again when it is needed.
+function loadTheRest() {
+  if (!__DEV__) navigator.serviceWorker?.register("/sw.js").catch(() => {});
+  import("@/features").catch(() => {});
+}
+
+addEventListener("load", () => setTimeout(loadTheRest, HEAD_START_MS));

@@ -5,11 +5,26 @@ const fakes = readdirSync(`${__dirname}/test/support/fakes`).map(
   (file) => `<rootDir>/test/support/fakes/${file}`,
 );
 
+const SCRIPTS = "\\.[jt]sx?$";
+
+/** The preset's own transform, with React Compiler as in a release, and `import()` for Jest. */
+function babelFor(platform) {
+  const [babel, { caller }] = require(`jest-expo/${platform}/jest-preset`).transform[SCRIPTS];
+  return [
+    babel,
+    {
+      caller: { ...caller, supportsReactCompiler: true },
+      plugins: ["@babel/plugin-transform-dynamic-import"],
+    },
+  ];
+}
+
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
   testMatch: ["<rootDir>/test/phone/**/*.test.{ts,tsx}"],
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+  transform: { [SCRIPTS]: babelFor(platform) },
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: fakes,
   transformIgnorePatterns: [

@@ -7,7 +7,7 @@ import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
 import sharp from "sharp";
 import { getManifest } from "workbox-build";
-import { TILES_SERVED_PATH } from "../../packages/core/src/geo/ownTileServer";
+import { TILES_SERVED_PATH } from "../../packages/map/src/ownTileServer";
 import { APP_FOLDER, HASHED_FILE } from "./site";
 
 const ICON_SIZES = [48, 192, 512];

@@ -2,7 +2,7 @@ import { once } from "node:events";
 import { createServer, type Server } from "node:http";
 import type { AddressInfo } from "node:net";
 import sirv from "sirv";
-import { TILES_PATH, TILES_SERVED_PATH } from "../../packages/core/src/geo/ownTileServer";
+import { TILES_PATH, TILES_SERVED_PATH } from "../../packages/map/src/ownTileServer";
 import { HASHED_FILE } from "./site";
 import { sendTile, type TileFolder } from "./tileFolder";
 

@@ -4,7 +4,7 @@
 import { PrecacheController, PrecacheRoute } from "workbox-precaching";
 import { NavigationRoute, registerRoute } from "workbox-routing";
 import { NetworkOnly } from "workbox-strategies";
-import { TILES_SERVED_PATH } from "../../packages/core/src/geo/ownTileServer";
+import { TILES_SERVED_PATH } from "../../packages/map/src/ownTileServer";
 
 declare const self: ServiceWorkerGlobalScope;
 declare const BUILD: { id: string; files: { url: string; revision: string | null }[] };

@@ -4,7 +4,7 @@ import type { IncomingMessage, ServerResponse } from "node:http";
 import { extname, join, resolve } from "node:path";
 import { promisify } from "node:util";
 import { gzip } from "node:zlib";
-import { LAST_VECTOR_ZOOM } from "../../packages/core/src/geo/ownTileServer";
+import { LAST_VECTOR_ZOOM } from "../../packages/map/src/ownTileServer";
 
 const LAYOUT = `It must hold OpenMapTiles vector tiles as {z}/{x}/{y}.pbf, from zoom 0 to ${LAST_VECTOR_ZOOM}.`;
 

@@ -1,3 +1,1 @@
-import { screens } from "@/screens";
-
-export default screens.screen("NotFoundScreen");
+export { NotFoundScreen as default } from "@/components/layout/NotFoundScreen";

@@ -1,7 +1,8 @@
 import type { ContentFolder } from "./content/ContentFolder";
 import { loadBadges } from "./guide/loadBadges";
-import { loadRiver } from "./guide/loadRiver";
+import { loadPlaces } from "./guide/loadPlaces";
 import { loadSculptor } from "./guide/loadSculptor";
+import { loadGuideMap } from "./guideMap/loadGuideMap";
 import type { DataFiles } from "./output/dataFolder";
 import { fingerprint } from "./output/fingerprint";
 import { drawPictures, recipeOf } from "./pictures/drawPictures";
@@ -24,7 +25,9 @@ export async function buildCatalogue(
   if (isFaulty()) return undefined;
   const { statues, pictures } = loadStatues(content, knownDistricts);
   const artist = loadSculptor(content);
-  const river = loadRiver(content);
+  const places = loadPlaces(content);
+  if (isFaulty()) return undefined;
+  const guideMap = loadGuideMap(content, { districts: knownDistricts, statues, places });
   if (isFaulty()) return undefined;
   const walks = loadWalks(content, new Map(statues.map((statue) => [statue.id, statue])));
   if (isFaulty()) return undefined;
@@ -37,16 +40,31 @@ export async function buildCatalogue(
     .filter(({ id }) => statues.some((statue) => statue.districtId === id));
   const regions = planRegions(districts, statues, walks);
   const outlines = walks.map(({ id, title, stopIds }) => ({ id, title, stopIds }));
-  const lists = { statues, districts, walks, outlines, badges, artist, regions, river };
+  const lists = {
+    statues,
+    districts,
+    walks,
+    outlines,
+    badges,
+    artist,
+    regions,
+    places,
+    ...guideMap.files,
+  };
 
   const digest = fingerprint(JSON.stringify(lists), ...pictures.map(recipeOf));
   const catalogVersion = Number.parseInt(digest.slice(0, 7), 16) + 1;
   return new Map([
-    ...Object.entries(lists).map(([name, list]) => [`${name}.json`, recordPerLine(list)] as const),
+    ...Object.entries(lists).map(([name, list]) => [`${name}.json`, toJson(list)] as const),
     ["version.json", Buffer.from(`${JSON.stringify({ catalogVersion })}\n`)],
     ...pictureFiles,
   ]);
 }
 
-const recordPerLine = (list: unknown[]): Buffer =>
-  Buffer.from(`[\n${list.map((record) => JSON.stringify(record)).join(",\n")}\n]\n`);
+/** A list has a record on each line, so that a change to one shows as one line. */
+const toJson = (data: object): Buffer =>
+  Buffer.from(
+    Array.isArray(data)
+      ? `[\n${data.map((record) => JSON.stringify(record)).join(",\n")}\n]\n`
+      : `${JSON.stringify(data)}\n`,
+  );

@@ -8,7 +8,7 @@ import type { MapViewProps } from "./types";
 export function MapView({ ref, ...props }: MapViewProps) {
   const { label, tiles, tilesReachable, interactive = true } = props;
   const scene = useScene(props, ref);
-  const { pilot, reportBackground } = scene;
+  const { controller, reportBackground } = scene;
   const token = tiles.kind === "mapbox" && tilesReachable ? tiles.token.trim() : "";
   useEffect(() => {
     if (!token) reportBackground("grid");
@@ -19,7 +19,7 @@ export function MapView({ ref, ...props }: MapViewProps) {
       aria-label={label}
       {...(!interactive && { accessible: true, role: "img" })}
       style={styles.frame}
-      onLayout={({ nativeEvent }) => pilot.resize(nativeEvent.layout)}
+      onLayout={({ nativeEvent }) => controller.resize(nativeEvent.layout)}
     >
       {token ? (
         <MapboxOrGrid key={token} token={token} {...props} scene={scene} />

@@ -174,6 +174,8 @@ test.describe("the browser's map", () => {
     await expect.poll(background).toBe("grid");
     expect(await isStreetAt(188)).toBe(false);
     await expect(page.getByRole("link", { name: "© Mapbox" })).toBeVisible();
+    const logo = page.getByRole("link", { name: "Mapbox logo" }).locator("img");
+    await expect.poll(() => logo.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
 
     await page.evaluate(() => (window.lastColumn = Infinity));
     await expect.poll(() => isStreetAt(188)).toBe(true);

@@ -1,4 +1,5 @@
 import { test as base, expect } from "@playwright/test";
+import { stampClicksApart } from "../../../scripts/fingers";
 
 export { expect };
 
@@ -6,6 +7,18 @@ export { expect };
 export const test = base.extend({
   /** Console errors that a journey causes on purpose. */
   expectedError: [/net::ERR_INTERNET_DISCONNECTED/, { option: true }],
+  /**
+   * A journey taps faster than anyone can read, which the app would take for double taps. So its
+   * clicks are stamped a second apart, unless it asks for their real times.
+   */
+  realTapTimes: [false, { option: true }],
+  deliberateTaps: [
+    async ({ context, realTapTimes }, run) => {
+      if (!realTapTimes) await context.addInitScript(stampClicksApart);
+      await run();
+    },
+    { auto: true },
+  ],
   watchdog: [
     async ({ context, baseURL, expectedError }, run) => {
       const faults = [];

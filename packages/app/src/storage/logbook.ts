@@ -5,10 +5,16 @@ import { statueById, statues } from "@/catalogue/statues";
 import { catalogVersion } from "@/catalogue/version";
 import { newId } from "@/services/ids";
 import { photoFiles } from "@/services/photoFiles";
-import { tabs } from "@/services/tabs";
+import { storageLock } from "@/services/storageLock";
 import { asyncStorageRepository } from "./asyncStorageRepository";
 
 export const logbook = new Logbook(
-  { repository: asyncStorageRepository, photos: photoFiles, tabs, now: () => new Date(), newId },
+  {
+    repository: asyncStorageRepository,
+    photos: photoFiles,
+    lock: storageLock,
+    now: () => new Date(),
+    newId,
+  },
   { version: catalogVersion, statues, statueById, outlines: walkOutlines, badges },
 );

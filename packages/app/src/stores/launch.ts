@@ -1,10 +1,15 @@
-import { catchUp, type DamageReport, inspect, setDamageAside } from "@statue-hunt/core/storage/launch";
+import {
+  catchUp,
+  type DamageReport,
+  inspect,
+  setDamageAside,
+} from "@statue-hunt/core/storage/launch";
 import { UserError } from "@statue-hunt/core/storage/UserError";
 import { create } from "zustand";
 import { photoFiles } from "@/services/photoFiles";
 import { share } from "@/services/share";
-import { tabs } from "@/services/tabs";
-import { clearLeftovers } from "@/storage/clearLeftovers";
+import { storageLock } from "@/services/storageLock";
+import { clearLeftovers } from "./clearLeftovers";
 import { logbook } from "@/storage/logbook";
 import { commit, publishRecords } from "./records";
 
@@ -24,7 +29,7 @@ const enter = (launch: Launch) => useLaunch.setState({ launch });
 export const restartScreens = (): void =>
   useLaunch.setState(({ restarts }) => ({ restarts: restarts + 1 }));
 
-/** Housekeeping waits for nobody, and what fails is tried again at the next launch. */
+/** The app opens without waiting for clean-up. What fails is tried again at the next launch. */
 function openApp(): void {
   publishRecords();
   enter({ stage: "ready" });
@@ -37,7 +42,8 @@ export async function loadRecords(): Promise<void> {
   logbook.markStale();
   try {
     const report = await logbook.transact(() => inspect(logbook, clearLeftovers));
-    if (report.damagedKeys.length + report.photosWithoutRecords > 0) enter({ stage: "damaged", report });
+    if (report.damagedKeys.length + report.photosWithoutRecords > 0)
+      enter({ stage: "damaged", report });
     else openApp();
   } catch (error) {
     if (error instanceof UserError) enter({ stage: "refused", message: error.message });
@@ -54,7 +60,7 @@ export async function continuePastDamage(): Promise<void> {
 /** Shows what other browser tabs save. Returns the way to stop. */
 export function followOtherTabs(): () => void {
   let isWaiting = false;
-  return tabs.join(() => {
+  return storageLock.join(() => {
     // A restore elsewhere reports each of its writes, and one read after it covers them all.
     if (isWaiting) return;
     isWaiting = true;

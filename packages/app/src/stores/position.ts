@@ -3,7 +3,7 @@ import type { Fix } from "@statue-hunt/core/geo/types";
 import type { FixSource } from "@statue-hunt/map/types";
 import { useEffect } from "react";
 import { create } from "zustand";
-import { useInFront } from "@/hooks/useInFront";
+import { useInFront } from "@/services/useInFront";
 import { position } from "@/services/position";
 import type { PositionAccess } from "@/services/position/types";
 

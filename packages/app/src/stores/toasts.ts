@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import type { IconName } from "@/components/ui/Icon";
+import type { IconName } from "@/theme/icons";
 
 interface Toast {
   text: string;

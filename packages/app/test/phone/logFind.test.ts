@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { act, fireEvent } from "expo-router/testing-library";
+import { act } from "expo-router/testing-library";
 import {
   DeviceEventEmitter,
   Image,
@@ -9,7 +9,7 @@ import {
   StyleSheet,
 } from "react-native";
 import { statueById } from "@/catalogue/statues";
-import { launch, open, screen, settle, tap, type, wait } from "../support/app";
+import { press, launch, open, screen, settle, tap, type, wait } from "../support/app";
 import { answerDialog } from "../support/fakes/alerts";
 import { setAppState } from "../support/fakes/appState";
 import { failStorage } from "../support/fakes/asyncStorage";
@@ -127,7 +127,7 @@ describe("leaving", () => {
       : guardedScreen().props.onNativeDismissCancelled({ nativeEvent: { dismissCount: 1 } });
 
   test.each([
-    ["the header's Back", () => fireEvent.press(screen.getByLabelText("Back"))],
+    ["the header's Back", () => press(screen.getByLabelText("Back"))],
     ["the hardware button or the swipe", systemBack],
     ["a jump to the map", () => router.dismissTo("/")],
   ])("%s asks first, and Discard leaves the find as it was", async (_way, leave) => {
@@ -296,7 +296,7 @@ describe("Save", () => {
     await tap("Mark as found");
     await type("Note", "Once");
     const button = screen.getByLabelText("Save");
-    await act(async () => [button, button].forEach((target) => fireEvent.press(target)));
+    await act(async () => [button, button].forEach((target) => press(target)));
     await wait();
     expect(app.getPathname()).toBe(DETAIL);
     expect(saved().note).toBe("Once");

@@ -1,5 +1,5 @@
-import { act, fireEvent } from "expo-router/testing-library";
-import { open, screen, tap, wait } from "../support/app";
+import { act } from "expo-router/testing-library";
+import { press, open, screen, tap, wait } from "../support/app";
 import { setOnline } from "../support/fakes/network";
 
 test("the header follows the connection", async () => {
@@ -19,11 +19,11 @@ test("an unknown link explains itself and leads to the map", async () => {
 test("a double tap opens a screen once, and another statue opens on top", async () => {
   const app = await open("/statue/chief-worm");
   const radar = screen.getByLabelText("Radar");
-  act(() => [1, 2].forEach(() => fireEvent.press(radar)));
+  act(() => [1, 2].forEach(() => press(radar)));
   await tap("Back");
   expect(app.getPathname()).toBe("/statue/chief-worm");
 
-  fireEvent.press(screen.getAllByLabelText(/ m · /)[0]);
+  press(screen.getAllByLabelText(/ m · /)[0]);
   await wait();
   expect(app.getPathname()).not.toBe("/statue/chief-worm");
   await tap("Back");

@@ -28,8 +28,16 @@ export async function open(path = "/") {
   return launch(path);
 }
 
-export async function tap(label) {
-  fireEvent.press(await screen.findByLabelText(label));
+let touchClock = 0;
+
+/** Presses with a finger that lifts `afterMs` after the last press, on the same spot. */
+export function press(element, afterMs = 1000) {
+  touchClock += afterMs;
+  fireEvent.press(element, { nativeEvent: { pageX: 100, pageY: 100, timestamp: touchClock } });
+}
+
+export async function tap(label, afterMs) {
+  press(await screen.findByLabelText(label), afterMs);
   await settle();
 }
 

@@ -102,10 +102,28 @@ describe("iOS", () => {
     expect(Object.fromEntries([...entries].map(([, use, reason]) => [use, reason]))).toEqual({
       Camera: expect.stringMatching(/radar.*photos.*this phone/),
       LocationWhenInUse: expect.stringMatching(/while the app is open.*this phone/),
+      Motion: expect.stringMatching(/radar.*which way this phone points/),
       PhotoLibrary: expect.stringMatching(/your finds.*this phone/),
       LocalNetwork: expect.stringContaining("Expo Dev Launcher"),
     });
     expect(infoPlist()).not.toContain("UIBackgroundModes");
+  });
+
+  test("starts in a UIKit scene, whose delegate passes links on to the router", () => {
+    const [, delegate] = /UISceneDelegateClassName<\/key>\s*<string>(\w+)</.exec(infoPlist());
+    const expoSource = (name) =>
+      readFileSync(join(APP, "../../node_modules/expo/ios/AppDelegates", name), "utf8");
+    const sceneDelegate = expoSource("ExpoAppSceneDelegate.swift");
+    expect(sceneDelegate).toContain(`@objc(${delegate})`);
+    // A link that starts the app, and one that reaches it while it runs.
+    expect(sceneDelegate).toContain("url: connectionOptions.urlContexts.first?.url");
+    expect(sceneDelegate).toMatch(/openURLContexts[^}]*forwarder\.open\(url/);
+    expect(expoSource("SceneEventForwarder.swift")).toContain("RCTLinkingManager.application");
+    expect(infoPlist()).toMatch(/CFBundleURLSchemes<\/key>\s*<array>\s*<string>statuehunt</);
+
+    const appDelegate = readFileSync(generated("ios/StatueHunt/AppDelegate.swift"), "utf8");
+    expect(appDelegate).toContain("ExpoReactNativeFactoryProvider");
+    expect(appDelegate).not.toContain("UIWindow(frame:");
   });
 
   test("strips the development client's network permission from a release", () => {

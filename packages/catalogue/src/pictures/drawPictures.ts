@@ -19,13 +19,13 @@ export const recipeOf = ({ kind, original }: Picture): string =>
  * different processors, so a picture is drawn again only when its recipe or its file has changed.
  */
 export async function drawPictures(pictures: Picture[], present: DataFiles): Promise<DataFiles> {
-  const ledger = new Set(present.get(LEDGER)?.toString().split("\n"));
+  const tracker = new Set(present.get(LEDGER)?.toString().split("\n"));
   const drawn = await Promise.all(
     pictures.map(async (picture) => {
       const lineFor = (bytes: Buffer) =>
         `${picture.asset} ${recipeOf(picture)} ${fingerprint(bytes)}`;
       const kept = present.get(picture.asset);
-      const bytes = kept && ledger.has(lineFor(kept)) ? kept : await draw(picture);
+      const bytes = kept && tracker.has(lineFor(kept)) ? kept : await draw(picture);
       return bytes ? [{ asset: picture.asset, bytes, line: lineFor(bytes) }] : [];
     }),
   ).then((results) => results.flat());

@@ -15,7 +15,9 @@ export function checkEntry(entry: ZipEntry, maxBytes: number): void {
     throw new UserError("This ZIP has a password. Unzip it, then zip it again without one.");
   }
   if (entry.method !== STORED && entry.method !== DEFLATED) {
-    throw new UserError("This ZIP uses an unusual compression. Zip it again with standard settings.");
+    throw new UserError(
+      "This ZIP uses an unusual compression. Zip it again with standard settings.",
+    );
   }
   if (entry.bytes > maxBytes || entry.packedBytes > 2 * maxBytes) {
     throw new UserError(`${entry.path} is over the limit of ${formatBytes(maxBytes)}.`);

@@ -78,7 +78,9 @@ async function readEntries(source: ByteSource): Promise<ZipEntry[]> {
   const place = await locateDirectory(source);
   if (place.at + place.bytes > source.size) throw new UserError(CUT_OFF);
   if (place.count > LIMITS.entries || place.bytes > LIMITS.entries * MAX_ENTRY_BYTES) {
-    throw new UserError(`This ZIP holds more than ${LIMITS.entries} files, too many for an export.`);
+    throw new UserError(
+      `This ZIP holds more than ${LIMITS.entries} files, too many for an export.`,
+    );
   }
 
   const directory = await source.read(place.at, place.bytes);

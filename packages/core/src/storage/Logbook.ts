@@ -74,8 +74,8 @@ export class Logbook implements TableHost {
    */
   transact<Result>(task: () => Promise<Result> | Result, keys?: string[]): Promise<Result> {
     const result = this.queue.then(() =>
-      this.device.tabs.exclusively(async () => {
-        if (!(this.isInStep && this.device.tabs.isOnlyCopy)) await this.refresh(keys);
+      this.device.lock.exclusively(async () => {
+        if (!(this.isInStep && this.device.lock.isOnlyCopy)) await this.refresh(keys);
         return task();
       }),
     );

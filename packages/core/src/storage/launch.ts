@@ -10,7 +10,10 @@ export interface DamageReport {
 }
 
 /** Finishes an interrupted "Delete all my data", and reports what the user has to be told. */
-export async function inspect(book: Logbook, clearLeftovers: () => Promise<void>): Promise<DamageReport> {
+export async function inspect(
+  book: Logbook,
+  clearLeftovers: () => Promise<void>,
+): Promise<DamageReport> {
   if (book.isErasing) await eraseEverything(book, clearLeftovers);
   // Where photos can't be stored at all, the rest of the app still works.
   const photos = book.isBlank ? await book.device.photos.list().catch(() => []) : [];

@@ -34,7 +34,7 @@ export async function sweepLooseFiles(book: Logbook, statueId?: string): Promise
   );
   if (marked.length === 0) return;
   const saved = pathsIn(book.finds.rows);
-  const isAlone = await book.device.tabs.isAlone();
+  const isAlone = await book.device.lock.isAlone();
   const free = marked.filter(({ staged, fileUri }) => isAlone || !staged || saved.has(fileUri));
   await deleteUnheld(
     book,

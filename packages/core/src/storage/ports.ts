@@ -27,7 +27,7 @@ export interface PhotoFiles {
 }
 
 /** The app's other open copies, which share its storage. Only a browser has any. */
-export interface Tabs {
+export interface StorageLock {
   /** True where there can never be another, so that what was read once stays true. */
   isOnlyCopy?: boolean;
   /** Runs the task while no other copy runs one. */
@@ -38,7 +38,7 @@ export interface Tabs {
 export interface Device {
   repository: Repository;
   photos: PhotoFiles;
-  tabs: Tabs;
+  lock: StorageLock;
   now(): Date;
   newId(): string;
 }

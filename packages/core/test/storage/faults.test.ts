@@ -97,7 +97,7 @@ const anyAct = fc.record({
 /** Does the act on a copy of the device, with its fault at call `at`, then restarts the app. */
 async function attempt(start, act, version, at) {
   const device = start.copy();
-  device.tabs.isOnlyCopy = act.isOnlyCopy;
+  device.lock.isOnlyCopy = act.isOnlyCopy;
   const book = new Logbook(device, catalogueAt(version));
   await book.refresh();
   device.minutes++;

@@ -7,7 +7,7 @@ function deviceWithLog(isOnlyCopy) {
   const finds = [{ statueId: "worm", photos: [photoOf("worm", 1)] }, "tank"];
   const badges = [{ badgeId: "first-find", earnedAt: "2024-05-04T10:00:00.000Z" }];
   const device = deviceWith(storedEntries({ finds, badges, settings: { catalogVersion: 1 } }));
-  device.tabs.isOnlyCopy = isOnlyCopy;
+  device.lock.isOnlyCopy = isOnlyCopy;
   return device;
 }
 

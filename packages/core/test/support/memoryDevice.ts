@@ -96,7 +96,7 @@ export class MemoryDevice {
     ),
   };
 
-  tabs = { exclusively: (task) => task(), isAlone: async () => this.openTabs === 1 };
+  lock = { exclusively: (task) => task(), isAlone: async () => this.openTabs === 1 };
   now = () => new Date(Date.UTC(2025, 4, 4, 12, this.minutes));
   newId = () => `10000000-0000-4000-8000-${String(++this.ids).padStart(12, "0")}`;
 

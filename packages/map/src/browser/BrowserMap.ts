@@ -10,7 +10,7 @@ import OlMap from "ol/Map";
 import { EXTENT } from "ol/proj/epsg3857";
 import View from "ol/View";
 import { revealing } from "../camera/framing";
-import type { Pilot } from "../camera/Pilot";
+import type { CameraController } from "../camera/CameraController";
 import { MAX_ZOOM, MIN_ZOOM } from "../camera/projection";
 import type { Scene } from "../scene/useScene";
 import type { Camera } from "../types";
@@ -44,11 +44,11 @@ export class BrowserMap {
   readonly ol: OlMap;
   /** A drag that starts on a pin carries the pin along, so the browser ends it with a click. */
   private wasDragged = false;
-  private readonly pilot: Pilot;
+  private readonly controller: CameraController;
   private readonly interactive: boolean;
 
-  constructor({ pilot, press, pressBackground }: Scene, interactive: boolean) {
-    this.pilot = pilot;
+  constructor({ controller, press, pressBackground }: Scene, interactive: boolean) {
+    this.controller = controller;
     this.interactive = interactive;
     this.markers = new MarkerElements(this.pinned, interactive ? this.markerEvents(press) : null);
     const view = new View({
@@ -67,15 +67,15 @@ export class BrowserMap {
 
     ol.on("change:size", () => {
       const [width = 0, height = 0] = ol.getSize() ?? [];
-      pilot.resize({ width, height });
+      controller.resize({ width, height });
     });
-    ol.on("postrender", () => pilot.moved(cameraOf(view.getState())));
-    ol.on("moveend", () => view.getAnimating() || pilot.rested(cameraOf(view.getState())));
+    ol.on("postrender", () => controller.moved(cameraOf(view.getState())));
+    ol.on("moveend", () => view.getAnimating() || controller.rested(cameraOf(view.getState())));
     ol.on("pointerdrag", () => {
-      if (!this.wasDragged) pilot.grabbed();
+      if (!this.wasDragged) controller.grabbed();
       this.wasDragged = true;
     });
-    ol.on("dblclick", pilot.grabbed);
+    ol.on("dblclick", controller.grabbed);
     ol.on("click", ({ originalEvent: { target } }) => {
       if (!(target instanceof Node && this.pinned.element.contains(target))) pressBackground();
     });
@@ -83,20 +83,20 @@ export class BrowserMap {
 
   /** Shows the map in an element, until the returned function is called. */
   mount(element: HTMLElement) {
-    const { ol, pilot, interactive } = this;
+    const { ol, controller, interactive } = this;
     const listening = new AbortController();
     const options = { signal: listening.signal, passive: true };
     element.addEventListener("pointerdown", () => (this.wasDragged = false), options);
-    element.addEventListener("wheel", pilot.grabbed, options);
+    element.addEventListener("wheel", controller.grabbed, options);
     element.addEventListener(
       "keydown",
-      ({ key }) => MOVING_KEYS.test(key) && pilot.grabbed(),
+      ({ key }) => MOVING_KEYS.test(key) && controller.grabbed(),
       options,
     );
     ol.getInteractions().extend(interactive ? gestures() : []);
     // Focusing a pin beyond the edge would scroll an element that merely hides its overflow.
     ol.getViewport()?.style.setProperty("overflow", "clip");
-    const detach = pilot.attach((camera, milliseconds) => this.moveTo(camera, milliseconds));
+    const detach = controller.attach((camera, milliseconds) => this.moveTo(camera, milliseconds));
     ol.setTarget(element);
     ol.renderSync();
     return () => {
@@ -109,7 +109,7 @@ export class BrowserMap {
 
   private markerEvents(press: Scene["press"]): MarkerEvents {
     return {
-      onKeyboardFocus: (marker) => this.pilot.frame(revealing(marker)),
+      onKeyboardFocus: (marker) => this.controller.frame(revealing(marker)),
       onClick: (marker, { detail: clicks }) => {
         if (clicks > 0 && this.wasDragged) return;
         // The cluster is about to go, and would take the keyboard's place in the page with it.

@@ -1,6 +1,6 @@
 import type { Point } from "@statue-hunt/core/geo/types";
 import { useEffect } from "react";
-import type { MapColours } from "../look/colours";
+import type { MapColors } from "../look/colors";
 import { USER_DOT_SIZE, UserDot } from "../parts/UserDot";
 import { accuracyShape, routeShapes, searchShape } from "../scene/shapes";
 import { useFix } from "../scene/useFix";
@@ -10,31 +10,31 @@ import type { BrowserMap } from "./BrowserMap";
 interface BrowserShapesProps extends Pick<MapViewProps, "route" | "user"> {
   map: BrowserMap;
   selected: Pin | undefined;
-  colours: MapColours;
+  colors: MapColors;
 }
 
 /** The route, the circles and the user's dot: all that a new position draws again. */
-export function BrowserShapes({ map, route, user, selected, colours }: BrowserShapesProps) {
+export function BrowserShapes({ map, route, user, selected, colors }: BrowserShapesProps) {
   const fix = useFix(user);
   useEffect(() => {
     const shapes = [
-      searchShape(selected, colours),
-      accuracyShape(fix, colours),
-      ...routeShapes(route, colours),
+      searchShape(selected, colors),
+      accuracyShape(fix, colors),
+      ...routeShapes(route, colors),
     ];
     map.shapes.show(() => shapes);
-  }, [map, route, fix, selected, colours]);
-  return fix && <PinnedDot map={map} at={fix} colour={colours.user} />;
+  }, [map, route, fix, selected, colors]);
+  return fix && <PinnedDot map={map} at={fix} color={colors.user} />;
 }
 
-function PinnedDot({ map, at, colour }: { map: BrowserMap; at: Point; colour: string }) {
+function PinnedDot({ map, at, color }: { map: BrowserMap; at: Point; color: string }) {
   function pin(element: HTMLDivElement) {
     map.pinned.pin(element, at, { size: USER_DOT_SIZE, anchorY: 0.5 });
     return () => map.pinned.unpin(element);
   }
   return (
     <div ref={pin} className="map-pinned user">
-      <UserDot colour={colour} />
+      <UserDot color={color} />
     </div>
   );
 }

@@ -10,10 +10,10 @@ import { svgElement } from "./svgElement";
 const pathOf = (shape: Shape, sheet: Viewport) =>
   svgElement("path", {
     d: shapePath(shape, sheet),
-    stroke: shape.colour,
+    stroke: shape.color,
     strokeWidth: shape.width,
     strokeDasharray: shape.dash?.join(" "),
-    ...(shape.fillOpacity && { fill: shape.colour, fillOpacity: shape.fillOpacity }),
+    ...(shape.fillOpacity && { fill: shape.color, fillOpacity: shape.fillOpacity }),
   });
 
 /** Draws shapes as SVG: a fraction of a vector layer's download, and painted off the main thread. */

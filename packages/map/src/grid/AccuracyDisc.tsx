@@ -3,7 +3,7 @@ import type { Fix } from "@statue-hunt/core/geo/types";
 import { StyleSheet } from "react-native";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 import { metresPerPoint } from "../camera/projection";
-import type { MapColours } from "../look/colours";
+import type { MapColors } from "../look/colors";
 import { accuracyShape } from "../scene/shapes";
 import { carryTo, type Pose } from "./pose";
 
@@ -12,12 +12,12 @@ const RADIUS = 100;
 interface AccuracyDiscProps {
   pose: SharedValue<Pose>;
   fix: Fix;
-  colours: MapColours;
+  colors: MapColors;
 }
 
 /** A stretched view. As a sheet, Android would paint a bitmap larger than the screen at every fix. */
-export function AccuracyDisc({ pose, fix, colours }: AccuracyDiscProps) {
-  const { colour, fillOpacity } = accuracyShape(null, colours);
+export function AccuracyDisc({ pose, fix, colors }: AccuracyDiscProps) {
+  const { color, fillOpacity } = accuracyShape(null, colors);
   const { x, y } = toWorld(fix);
   const scaleAtZoomZero = (fix.accuracyMetres ?? 0) / metresPerPoint({ ...fix, zoom: 0 }) / RADIUS;
   const carried = useAnimatedStyle(
@@ -32,7 +32,7 @@ export function AccuracyDisc({ pose, fix, colours }: AccuracyDiscProps) {
   return (
     <Animated.View
       testID="accuracy-disc"
-      style={[styles.disc, { backgroundColor: colour, opacity: fillOpacity }, carried]}
+      style={[styles.disc, { backgroundColor: color, opacity: fillOpacity }, carried]}
     />
   );
 }

@@ -2,7 +2,7 @@ import { memo, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import type { SharedValue } from "react-native-reanimated";
-import { mapColours, type MapColours } from "../look/colours";
+import { mapColors, type MapColors } from "../look/colors";
 import { markerBox } from "../look/markerBox";
 import { GRID_CREDITS } from "../parts/credits";
 import { MapFooter } from "../parts/MapFooter";
@@ -33,22 +33,22 @@ export function GridMap({
 }: RendererProps) {
   const { viewport, markers, selected, press, pressBackground } = scene;
   const { pose, moves, doubleTap } = useGridCamera(scene, interactive);
-  const colours = mapColours(dark);
+  const colors = mapColors(dark);
   const [sheet, setSheet] = useState(() => sheetFor(viewport));
   if (!sheetServes(sheet, viewport)) setSheet(sheetFor(viewport));
   const shapes = useMemo(
     () => [
-      riverShape(river, sheet.camera, colours),
-      gridShape(sheet, colours),
-      searchShape(selected, colours),
-      ...routeShapes(route, colours),
+      riverShape(river, sheet.camera, colors),
+      gridShape(sheet, colors),
+      searchShape(selected, colors),
+      ...routeShapes(route, colors),
     ],
-    [sheet, river, selected, route, colours],
+    [sheet, river, selected, route, colors],
   );
   return (
     <>
       <GestureDetector gesture={moves}>
-        <View collapsable={false} style={[styles.surface, { backgroundColor: colours.ground }]}>
+        <View collapsable={false} style={[styles.surface, { backgroundColor: colors.ground }]}>
           <GestureDetector gesture={doubleTap}>
             <View collapsable={false} style={StyleSheet.absoluteFill}>
               {/* Not a tap gesture: on Android that would also hear a tap on a marker above it. */}
@@ -64,7 +64,7 @@ export function GridMap({
             </View>
           </GestureDetector>
           <ShapeSheet pose={pose} sheet={sheet} shapes={shapes} />
-          <UserOnGrid pose={pose} user={user} colours={colours} />
+          <UserOnGrid pose={pose} user={user} colors={colors} />
           {markers.map((marker) => (
             <GridMarker
               key={marker.key}
@@ -78,7 +78,7 @@ export function GridMap({
       <MapFooter
         camera={viewport.camera}
         credits={GRID_CREDITS}
-        colours={colours}
+        colors={colors}
         bottom={insets?.bottom ?? 0}
       />
     </>
@@ -100,17 +100,17 @@ const GridMarker = memo(function GridMarker({
 interface UserOnGridProps {
   pose: SharedValue<Pose>;
   user: FixSource | undefined;
-  colours: MapColours;
+  colors: MapColors;
 }
 
-const UserOnGrid = memo(function UserOnGrid({ pose, user, colours }: UserOnGridProps) {
+const UserOnGrid = memo(function UserOnGrid({ pose, user, colors }: UserOnGridProps) {
   const fix = useFix(user);
   return (
     fix && (
       <>
-        <AccuracyDisc pose={pose} fix={fix} colours={colours} />
+        <AccuracyDisc pose={pose} fix={fix} colors={colors} />
         <Grounded pose={pose} at={fix} size={USER_DOT_SIZE} anchorY={0.5} zIndex={2}>
-          <UserDot colour={colours.user} />
+          <UserDot color={colors.user} />
         </Grounded>
       </>
     )

@@ -41,12 +41,12 @@ function Sheet({ pose, sheet, shapes }: ShapeSheetProps) {
           <Path
             key={shape.id}
             d={shapePath(shape, sheet)}
-            stroke={shape.colour}
+            stroke={shape.color}
             strokeWidth={shape.width}
             strokeDasharray={shape.dash}
             strokeLinecap="round"
             strokeLinejoin="round"
-            fill={shape.fillOpacity ? shape.colour : "none"}
+            fill={shape.fillOpacity ? shape.color : "none"}
             fillOpacity={shape.fillOpacity}
           />
         ))}

@@ -27,25 +27,25 @@ function glide(pose: SharedValue<Pose>, to: Pose, duration: number, onRest: (pos
 }
 
 /** The grid's camera lives on the UI thread, so that a pan or pinch never waits for React. */
-export function useGridCamera({ pilot, viewport }: Scene, interactive: boolean) {
+export function useGridCamera({ controller, viewport }: Scene, interactive: boolean) {
   const { width, height } = viewport;
-  const pose = useSharedValue(poseOf(pilot.camera()));
+  const pose = useSharedValue(poseOf(controller.camera()));
   const { grabbed, moved, rested } = useMemo(
     () => ({
-      grabbed: pilot.grabbed,
-      moved: (at: Pose) => pilot.moved(cameraOf(at)),
-      rested: (at: Pose) => pilot.rested(cameraOf(at)),
+      grabbed: controller.grabbed,
+      moved: (at: Pose) => controller.moved(cameraOf(at)),
+      rested: (at: Pose) => controller.rested(cameraOf(at)),
     }),
-    [pilot],
+    [controller],
   );
 
   useLayoutEffect(
     () =>
-      pilot.attach((camera, milliseconds) => {
+      controller.attach((camera, milliseconds) => {
         if (milliseconds === 0) pose.set(poseOf(camera));
         else glide(pose, poseOf(camera), milliseconds, rested);
       }),
-    [pilot, pose, rested],
+    [controller, pose, rested],
   );
   useAnimatedReaction(
     () => pose.get(),

@@ -1,4 +1,4 @@
-import { CATEGORY_LOOK, FOUND_COLOUR, GONE_LOOK } from "../categoryLook";
+import { CATEGORY_LOOK, FOUND_COLOR, GONE_LOOK } from "../categoryLook";
 import {
   type GroupMarker,
   kindOf,
@@ -47,11 +47,11 @@ const disc = (x: number, y: number, radius: number) =>
   `M${x - radius} ${y}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0z`;
 
 const CHECK: Stroke[] = [
-  { d: disc(35, 9, 7.25), fill: FOUND_COLOUR, stroke: WHITE, strokeWidth: 1.5 },
+  { d: disc(35, 9, 7.25), fill: FOUND_COLOR, stroke: WHITE, strokeWidth: 1.5 },
   { d: "M31.7 9.2l2.4 2.4l4.2-4.8", stroke: WHITE, strokeWidth: 2, strokeLinecap: "round" },
 ];
 
-const colourOf = (kind: PinKind) => (kind === "GONE" ? GONE_LOOK : CATEGORY_LOOK[kind]).colour;
+const colorOf = (kind: PinKind) => (kind === "GONE" ? GONE_LOOK : CATEGORY_LOOK[kind]).color;
 
 const symbolOf = (kind: PinKind): Stroke =>
   kind === "GONE"
@@ -84,7 +84,7 @@ function ringOf(pins: Pin[], y: number, radius: number): Stroke[] {
     // Two arcs, since one cannot make a whole circle.
     const arcTo = (way: number) => `A${radius} ${radius} 0 0 1 ${at(start + drawn * way)}`;
     const d = `M${at(start)}${arcTo(0.5)}${arcTo(1)}`;
-    ring.push({ d, stroke: colourOf(kind), strokeWidth: 3.5 });
+    ring.push({ d, stroke: colorOf(kind), strokeWidth: 3.5 });
     start += length;
   }
   return ring;
@@ -95,7 +95,7 @@ function pinDrawing({ pin, selected }: PinMarker): Drawing {
   const d = figure ? disc(MIDDLE, MIDDLE, 13) : DROP;
   const strokes = [
     { d, stroke: selected ? INK : SHADOW, strokeWidth: selected ? 5.5 : 4.5 },
-    { d, fill: colourOf(kindOf(pin)), stroke: WHITE, strokeWidth: 2 },
+    { d, fill: colorOf(kindOf(pin)), stroke: WHITE, strokeWidth: 2 },
     ...(figure ? [] : [symbolOf(kindOf(pin))]),
     ...(pin.found ? CHECK : []),
   ];

@@ -1,7 +1,7 @@
 import { MarkerView } from "@rnmapbox/maps";
 import { toLonLat } from "@statue-hunt/core/geo/sphere";
 import { useMemo } from "react";
-import { mapColours } from "../look/colours";
+import { mapColors } from "../look/colors";
 import { markerBox } from "../look/markerBox";
 import { MapPressable } from "../parts/MapPressable";
 import { MarkerButton } from "../parts/MarkerButton";
@@ -14,13 +14,13 @@ import type { RendererProps } from "../scene/useScene";
 import { MapboxShape } from "./MapboxShape";
 
 /** The one Mapbox style is a light one. */
-export const MAPBOX_COLOURS = mapColours(false);
+export const MAPBOX_COLORS = mapColors(false);
 
 /** No symbol layer is used: one whose font is not cached disappears whole when offline. */
 export function MapboxContent({ scene, route, user, interactive = true }: RendererProps) {
   const { markers, selected, press } = scene;
   const shapes = useMemo(
-    () => [searchShape(selected, MAPBOX_COLOURS), ...routeShapes(route, MAPBOX_COLOURS)],
+    () => [searchShape(selected, MAPBOX_COLORS), ...routeShapes(route, MAPBOX_COLORS)],
     [selected, route],
   );
   return (
@@ -61,7 +61,7 @@ function UserOnMapbox({
 
   return (
     <>
-      <MapboxShape shape={accuracyShape(fix, MAPBOX_COLOURS)} />
+      <MapboxShape shape={accuracyShape(fix, MAPBOX_COLORS)} />
       {fix && (
         <MarkerView coordinate={toLonLat(fix)} allowOverlap isSelected>
           <MapPressable
@@ -70,7 +70,7 @@ function UserOnMapbox({
             disabled={!interactive}
             onPress={passTapOn}
           >
-            <UserDot colour={MAPBOX_COLOURS.user} />
+            <UserDot color={MAPBOX_COLORS.user} />
           </MapPressable>
         </MarkerView>
       )}

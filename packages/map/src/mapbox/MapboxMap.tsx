@@ -5,7 +5,7 @@ import { MAX_ZOOM, MIN_ZOOM } from "../camera/projection";
 import { MapFooter } from "../parts/MapFooter";
 import type { RendererProps } from "../scene/useScene";
 import type { Background } from "../types";
-import { MAPBOX_COLOURS, MapboxContent } from "./MapboxContent";
+import { MAPBOX_COLORS, MapboxContent } from "./MapboxContent";
 import { MAPBOX_STYLE_URL } from "./setup";
 import { StreetWatch } from "./StreetWatch";
 import { useMapboxCamera } from "./useMapboxCamera";
@@ -21,9 +21,9 @@ interface MapboxMapProps extends RendererProps {
 
 export function MapboxMap({ isShown, onStyle, onBackground, ...props }: MapboxMapProps) {
   const { scene, insets, interactive = true } = props;
-  const { pilot, viewport, pressBackground } = scene;
+  const { controller, viewport, pressBackground } = scene;
   const [hasStyle, setHasStyle] = useState(false);
-  const [streets] = useState(() => new StreetWatch(pilot.sceneViewport, onBackground));
+  const [streets] = useState(() => new StreetWatch(controller.sceneViewport, onBackground));
   const follow = useCallback((map: MapView | null) => streets.follow(map), [streets]);
   const { camera, start, onMoved } = useMapboxCamera(scene, isShown, hasStyle);
   const bottom = (insets?.bottom ?? 0) + LOGO.margin;
@@ -79,7 +79,7 @@ export function MapboxMap({ isShown, onStyle, onBackground, ...props }: MapboxMa
         <MapFooter
           camera={viewport.camera}
           credits={[]}
-          colours={MAPBOX_COLOURS}
+          colors={MAPBOX_COLORS}
           bottom={bottom + LOGO.height}
         />
       )}

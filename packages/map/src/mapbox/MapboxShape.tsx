@@ -6,7 +6,7 @@ import { OWN_SHAPE } from "./StreetWatch";
 
 /** Stays mounted while its shape is empty, since Mapbox stacks layers in the order they arrive. */
 export const MapboxShape = memo(function MapboxShape({ shape }: { shape: Shape }) {
-  const { id, lines, colour, width, dash, fillOpacity } = shape;
+  const { id, lines, color, width, dash, fillOpacity } = shape;
   const features = lines.map((line): Feature => ({
     type: "Feature",
     properties: { [OWN_SHAPE]: true },
@@ -14,15 +14,13 @@ export const MapboxShape = memo(function MapboxShape({ shape }: { shape: Shape }
       ? { type: "Polygon", coordinates: [line] }
       : { type: "LineString", coordinates: line },
   }));
-  const fill = (
-    <FillLayer key="fill" id={`${id}-fill`} style={{ fillColor: colour, fillOpacity }} />
-  );
+  const fill = <FillLayer key="fill" id={`${id}-fill`} style={{ fillColor: color, fillOpacity }} />;
   const line = (
     <LineLayer
       key="line"
       id={`${id}-line`}
       style={{
-        lineColor: colour,
+        lineColor: color,
         lineWidth: width,
         lineCap: "round",
         lineJoin: "round",

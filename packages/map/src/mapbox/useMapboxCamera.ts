@@ -22,21 +22,27 @@ const cameraOf = ({ properties: { center, zoom } }: MapState): Camera => ({
 });
 
 /** A map on show drives the camera. One under the grid follows it, to fetch the right tiles. */
-export function useMapboxCamera({ pilot, viewport }: Scene, isShown: boolean, hasStyle: boolean) {
+export function useMapboxCamera(
+  { controller, viewport }: Scene,
+  isShown: boolean,
+  hasStyle: boolean,
+) {
   const camera = useRef<ComponentRef<typeof MapboxCamera>>(null);
   const isGrabbed = useRef(false);
   const restTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const [start] = useState(() => stopAt(pilot.camera()));
+  const [start] = useState(() => stopAt(controller.camera()));
 
   useEffect(() => {
     if (!isShown) return;
-    const detach = pilot.attach((to, duration) => camera.current?.setCamera(stopAt(to, duration)));
+    const detach = controller.attach((to, duration) =>
+      camera.current?.setCamera(stopAt(to, duration)),
+    );
     return () => {
       detach();
       clearTimeout(restTimer.current);
       isGrabbed.current = false;
     };
-  }, [pilot, isShown]);
+  }, [controller, isShown]);
 
   useEffect(() => {
     if (hasStyle && !isShown) camera.current?.setCamera(stopAt(viewport.camera));
@@ -45,16 +51,16 @@ export function useMapboxCamera({ pilot, viewport }: Scene, isShown: boolean, ha
   const onMoved = useCallback(
     (state: MapState) => {
       if (!isShown) return;
-      if (state.gestures.isGestureActive && !isGrabbed.current) pilot.grabbed();
+      if (state.gestures.isGestureActive && !isGrabbed.current) controller.grabbed();
       isGrabbed.current = state.gestures.isGestureActive;
-      pilot.moved(cameraOf(state));
+      controller.moved(cameraOf(state));
       clearTimeout(restTimer.current);
       restTimer.current = setTimeout(() => {
         isGrabbed.current = false;
-        pilot.rested(pilot.camera());
+        controller.rested(controller.camera());
       }, REST_AFTER_MS);
     },
-    [pilot, isShown],
+    [controller, isShown],
   );
 
   return { camera, start, onMoved };

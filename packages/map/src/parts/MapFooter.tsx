@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { Image, Linking, Pressable, StyleSheet, Text, View } from "react-native";
-import type { MapColours } from "../look/colours";
+import type { MapColors } from "../look/colors";
 import { scaleBar } from "../scene/scaleBar";
 import type { Camera } from "../types";
 import type { Credit } from "./credits";
@@ -8,7 +8,7 @@ import type { Credit } from "./credits";
 interface MapFooterProps {
   camera: Camera;
   credits: Credit[];
-  colours: MapColours;
+  colors: MapColors;
   bottom: number;
 }
 
@@ -19,18 +19,18 @@ const linkTo = (url: string | undefined) =>
 export const MapFooter = memo(function MapFooter({
   camera,
   credits,
-  colours,
+  colors,
   bottom,
 }: MapFooterProps) {
   const { width, text } = scaleBar(camera);
-  const print = [styles.print, { color: colours.inkQuiet, backgroundColor: colours.plate }];
+  const print = [styles.print, { color: colors.inkQuiet, backgroundColor: colors.plate }];
   return (
     <View style={[styles.footer, { bottom }]}>
       <View
         accessible
         role="img"
         aria-label={`Scale: ${text}`}
-        style={[styles.scale, { width, borderColor: colours.inkQuiet }]}
+        style={[styles.scale, { width, borderColor: colors.inkQuiet }]}
       >
         <Text numberOfLines={1} maxFontSizeMultiplier={1.2} style={print}>
           {text}

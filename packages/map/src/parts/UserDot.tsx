@@ -2,13 +2,13 @@ import { StyleSheet, View } from "react-native";
 
 export const USER_DOT_SIZE = 20;
 
-export function UserDot({ colour }: { colour: string }) {
+export function UserDot({ color }: { color: string }) {
   return (
     <View
       accessible
       role="img"
       aria-label="Your position"
-      style={[styles.dot, { backgroundColor: colour }]}
+      style={[styles.dot, { backgroundColor: color }]}
     />
   );
 }

@@ -2,14 +2,14 @@ import { fromWorld, toWorld } from "@statue-hunt/core/geo/mercator";
 import { offsetPoint, toLonLat } from "@statue-hunt/core/geo/sphere";
 import type { Fix, LonLat, Point } from "@statue-hunt/core/geo/types";
 import { clamp, metresPerPoint, type Viewport, visibleBox, wholeZoom } from "../camera/projection";
-import type { MapColours } from "../look/colours";
+import type { MapColors } from "../look/colors";
 import type { Camera, Pin, RouteLines } from "../types";
 
 /** Lines on the ground. Widths and dashes are in points. */
 export interface Shape {
   id: string;
   lines: LonLat[][];
-  colour: string;
+  color: string;
   width: number;
   dash?: number[];
   /** Fills the lines, which are then closed rings, with the colour at this opacity. */
@@ -29,29 +29,29 @@ function circle(centre: Point, metres: number): LonLat[] {
 }
 
 /** In the order to draw them. */
-export function routeShapes(route: RouteLines | undefined, colours: MapColours): Shape[] {
+export function routeShapes(route: RouteLines | undefined, colors: MapColors): Shape[] {
   const done = drawable(route?.done);
   const remaining = drawable(route?.remaining);
   return [
-    { id: "route-done", lines: done, colour: colours.routeDone, width: 4, dash: [1, 7] },
-    { id: "route-edge", lines: remaining, colour: colours.routeEdge, width: 8 },
-    { id: "route-remaining", lines: remaining, colour: colours.route, width: 5 },
+    { id: "route-done", lines: done, color: colors.routeDone, width: 4, dash: [1, 7] },
+    { id: "route-edge", lines: remaining, color: colors.routeEdge, width: 8 },
+    { id: "route-remaining", lines: remaining, color: colors.route, width: 5 },
   ];
 }
 
-export const searchShape = (selected: Pin | undefined, colours: MapColours): Shape => ({
+export const searchShape = (selected: Pin | undefined, colors: MapColors): Shape => ({
   id: "search-circle",
   lines: selected?.searchRadiusMetres ? [circle(selected, selected.searchRadiusMetres)] : [],
-  colour: colours.search,
+  color: colors.search,
   width: 2,
   dash: [6, 6],
   fillOpacity: 0.14,
 });
 
-export const accuracyShape = (fix: Fix | null, colours: MapColours): Shape => ({
+export const accuracyShape = (fix: Fix | null, colors: MapColors): Shape => ({
   id: "accuracy-circle",
   lines: fix?.accuracyMetres ? [circle(fix, fix.accuracyMetres)] : [],
-  colour: colours.user,
+  color: colors.user,
   width: 0.75,
   fillOpacity: 0.12,
 });
@@ -60,16 +60,16 @@ export const accuracyShape = (fix: Fix | null, colours: MapColours): Shape => ({
 export const riverShape = (
   river: LonLat[] | undefined,
   camera: Camera,
-  colours: MapColours,
+  colors: MapColors,
 ): Shape => ({
   id: "river",
   lines: drawable(river),
-  colour: colours.river,
+  color: colors.river,
   width: clamp(RIVER_METRES / metresPerPoint(camera), 3, 96),
 });
 
 /** Squares fixed to the ground, which halve with each whole zoom. */
-export function gridShape(viewport: Viewport, colours: MapColours): Shape {
+export function gridShape(viewport: Viewport, colors: MapColors): Shape {
   const [west, south, east, north] = visibleBox(viewport);
   const from = toWorld({ lon: west, lat: north });
   const to = toWorld({ lon: east, lat: south });
@@ -89,5 +89,5 @@ export function gridShape(viewport: Viewport, colours: MapColours): Shape {
       [east, lat],
     ]);
   }
-  return { id: "grid", lines, colour: colours.gridLine, width: 1 };
+  return { id: "grid", lines, color: colors.gridLine, width: 1 };
 }

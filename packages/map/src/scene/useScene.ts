@@ -9,19 +9,17 @@ import {
   useSyncExternalStore,
 } from "react";
 import { AccessibilityInfo, Dimensions } from "react-native";
-import { useAfterPaint } from "../afterPaint";
 import { revealing } from "../camera/framing";
-import { MARKER_OVERSCAN, Pilot } from "../camera/Pilot";
+import { MARKER_OVERSCAN, CameraController } from "../camera/CameraController";
 import { type Viewport, visibleBox, widened } from "../camera/projection";
-import { ART_SIZE } from "../look/markerBox";
 import type { Background, MapViewProps, Pin } from "../types";
 import type { Marker } from "./markers";
-import { RecentIndexes } from "./RecentIndexes";
+import { PinIndex } from "./PinIndex";
 import { opening, pinsUnder } from "./taps";
 
 /** All that a renderer draws, and what it calls when the user acts. */
 export interface Scene {
-  pilot: Pilot;
+  controller: CameraController;
   viewport: Viewport;
   markers: Marker[];
   selected: Pin | undefined;
@@ -36,19 +34,16 @@ export function useScene(props: Omit<MapViewProps, "ref">, ref: MapViewProps["re
   const { start, pins, selectedId } = props;
   const { top = 0, bottom = 0, right = 0 } = props.insets ?? {};
   // The window stands in for the map's size until layout, so the first render has pins.
-  const [pilot] = useState(() => {
+  const [controller] = useState(() => {
     const { width, height } = Dimensions.get("window");
-    return new Pilot(start, { width, height }, { top, bottom, right });
+    return new CameraController(start, { width, height }, { top, bottom, right });
   });
-  const viewport = useSyncExternalStore(pilot.onRedraw, pilot.sceneViewport);
-  const [indexes] = useState(() => new RecentIndexes());
-  const index = useMemo(() => indexes.of(pins), [indexes, pins]);
-  // New pins are drawn on the screen first, and beyond its edges a frame later.
-  const margin = useAfterPaint(index) === index ? MARKER_OVERSCAN : ART_SIZE / 2;
+  const viewport = useSyncExternalStore(controller.onRedraw, controller.sceneViewport);
+  const index = useMemo(() => new PinIndex(pins), [pins]);
   const selected = useMemo(() => pins.find((pin) => pin.id === selectedId), [pins, selectedId]);
   const markers = useMemo(
-    () => index.markersIn(widened(viewport, margin), selected),
-    [index, viewport, margin, selected],
+    () => index.markersIn(widened(viewport, MARKER_OVERSCAN), selected),
+    [index, viewport, selected],
   );
 
   // The handlers below never change, so that a marker is drawn again only when it differs.
@@ -57,32 +52,34 @@ export function useScene(props: Omit<MapViewProps, "ref">, ref: MapViewProps["re
     latest.current = props;
   });
 
-  useImperativeHandle(ref, () => pilot, [pilot]);
-  useLayoutEffect(() => pilot.cover({ top, bottom, right }), [pilot, top, bottom, right]);
+  useImperativeHandle(ref, () => controller, [controller]);
+  useLayoutEffect(() => controller.cover({ top, bottom, right }), [controller, top, bottom, right]);
   useEffect(() => {
-    pilot.observe({
+    controller.observe({
       onRest: (at) => latest.current.onCameraRest?.(at.camera, visibleBox(at)),
       onGrab: () => latest.current.onUserMove?.(),
     });
-  }, [pilot]);
+  }, [controller]);
 
   useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then(pilot.setStill);
-    const watch = AccessibilityInfo.addEventListener("reduceMotionChanged", pilot.setStill);
+    void AccessibilityInfo.isReduceMotionEnabled().then(controller.setStill);
+    const watch = AccessibilityInfo.addEventListener("reduceMotionChanged", controller.setStill);
     return () => watch.remove();
-  }, [pilot]);
+  }, [controller]);
 
   const press = useCallback(
     (marker: Marker) => {
       const props = latest.current;
       if (marker.type === "cluster") {
         props.onUserMove?.();
-        return pilot.frame(opening(marker));
+        return controller.frame(opening(marker));
       }
-      pilot.frame(revealing(marker));
-      props.onPressPins?.(pinsUnder(marker, props.pins, pilot.camera().zoom).map((pin) => pin.id));
+      controller.frame(revealing(marker));
+      props.onPressPins?.(
+        pinsUnder(marker, props.pins, controller.camera().zoom).map((pin) => pin.id),
+      );
     },
-    [pilot],
+    [controller],
   );
   const pressBackground = useCallback(() => latest.current.onPressBackground?.(), []);
   const reported = useRef<Background>(null);
@@ -91,5 +88,5 @@ export function useScene(props: Omit<MapViewProps, "ref">, ref: MapViewProps["re
     reported.current = background;
   }, []);
 
-  return { pilot, viewport, markers, selected, press, pressBackground, reportBackground };
+  return { controller, viewport, markers, selected, press, pressBackground, reportBackground };
 }

@@ -6,7 +6,7 @@ import * as fc from "fast-check";
 import { fromLonLat } from "ol/proj";
 import { HALF_SIZE } from "ol/proj/epsg3857";
 import { fitting, revealing } from "../../src/camera/framing";
-import { Pilot } from "../../src/camera/Pilot";
+import { CameraController } from "../../src/camera/CameraController";
 import { MAX_ZOOM, projector, shifted } from "../../src/camera/projection";
 import { cameraOf, poseOf, zoomedAbout } from "../../src/grid/pose";
 import { HOME, phoneAt } from "../../../core/test/support/pins";
@@ -71,71 +71,75 @@ describe("the pilot", () => {
   const NEARBY = offsetPoint(HOME, 400, 0);
 
   function fly(start = START) {
-    const pilot = new Pilot(start, { width: 390, height: 700 }, { top: 0, bottom: 0 });
+    const controller = new CameraController(
+      start,
+      { width: 390, height: 700 },
+      { top: 0, bottom: 0 },
+    );
     const [drive, onRest] = [mock(), mock()];
-    pilot.attach(drive);
-    pilot.observe({ onRest, onGrab() {} });
-    return { pilot, onRest, last: () => drive.mock.lastCall };
+    controller.attach(drive);
+    controller.observe({ onRest, onGrab() {} });
+    return { controller, onRest, last: () => drive.mock.lastCall };
   }
 
   test("adds up zoom taps made during a flight", () => {
-    const { pilot, last } = fly();
-    pilot.zoomBy(1);
-    pilot.moved({ ...START, zoom: 14.3 });
-    pilot.zoomBy(1);
+    const { controller, last } = fly();
+    controller.zoomBy(1);
+    controller.moved({ ...START, zoom: 14.3 });
+    controller.zoomBy(1);
     expect(last()[0].zoom).toBe(16);
   });
 
   test("jumps to a far place, and to any place under reduced motion", () => {
-    const { pilot, last } = fly();
-    pilot.flyTo(NEARBY);
+    const { controller, last } = fly();
+    controller.flyTo(NEARBY);
     expect(last()[1]).toBeGreaterThan(0);
-    pilot.flyTo({ lat: 37.5, lon: 127 });
+    controller.flyTo({ lat: 37.5, lon: 127 });
     expect(last()[1]).toBe(0);
-    pilot.setStill(true);
-    pilot.zoomBy(1);
+    controller.setStill(true);
+    controller.zoomBy(1);
     expect(last()[1]).toBe(0);
   });
 
   test("keeps its target above a sheet that opens, until the user takes over", () => {
-    const { pilot, last } = fly();
-    pilot.flyTo(NEARBY);
-    pilot.cover({ top: 0, bottom: 200 });
+    const { controller, last } = fly();
+    controller.flyTo(NEARBY);
+    controller.cover({ top: 0, bottom: 200 });
     const lifted = last();
     expect(projector(phoneAt(lifted[0]))(NEARBY).y).toBeCloseTo(250);
-    pilot.cover({ top: 0, bottom: 0 });
-    pilot.grabbed();
-    pilot.cover({ top: 0, bottom: 300 });
+    controller.cover({ top: 0, bottom: 0 });
+    controller.grabbed();
+    controller.cover({ top: 0, bottom: 300 });
     expect(last()).toBe(lifted);
   });
 
   test("fits again once the real size is known, and ignores being hidden", () => {
-    const { pilot } = fly({ fit: boxAround([HOME, offsetPoint(HOME, 0, 3000)]) });
-    const guessed = pilot.camera().zoom;
-    pilot.resize({ width: 0, height: 0 });
-    expect(pilot.camera().zoom).toBe(guessed);
-    pilot.resize({ width: 390, height: 240 });
-    expect(pilot.camera().zoom).toBeLessThan(guessed - 1);
+    const { controller } = fly({ fit: boxAround([HOME, offsetPoint(HOME, 0, 3000)]) });
+    const guessed = controller.camera().zoom;
+    controller.resize({ width: 0, height: 0 });
+    expect(controller.camera().zoom).toBe(guessed);
+    controller.resize({ width: 390, height: 240 });
+    expect(controller.camera().zoom).toBeLessThan(guessed - 1);
   });
 
   test("gives a new renderer the end of an unfinished flight", () => {
-    const { pilot, last } = fly();
-    pilot.flyTo(NEARBY, 16);
+    const { controller, last } = fly();
+    controller.flyTo(NEARBY, 16);
     const next = mock();
-    pilot.attach(next);
+    controller.attach(next);
     expect(next).toHaveBeenCalledWith(last()[0], 0);
   });
 
   test("asks for a new scene only after a real move, and reports each rest once", () => {
-    const { pilot, onRest } = fly();
+    const { controller, onRest } = fly();
     const redraw = mock();
-    pilot.onRedraw(redraw);
-    pilot.moved({ ...shifted(HOME, 10, 0, 14), zoom: 14 });
+    controller.onRedraw(redraw);
+    controller.moved({ ...shifted(HOME, 10, 0, 14), zoom: 14 });
     expect(redraw).toHaveBeenCalledTimes(0);
     const further = { ...shifted(HOME, 100, 0, 14), zoom: 14 };
-    pilot.moved(further);
-    pilot.rested(further);
-    pilot.rested(further);
+    controller.moved(further);
+    controller.rested(further);
+    controller.rested(further);
     expect(redraw).toHaveBeenCalledTimes(1);
     expect(onRest.mock.calls.map(([at]) => at.camera)).toEqual([START, further]);
   });

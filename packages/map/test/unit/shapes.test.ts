@@ -3,29 +3,29 @@ import { distanceMetres, toLonLat, toPoint } from "@statue-hunt/core/geo/sphere"
 import * as fc from "fast-check";
 import { joinLines } from "../../src/browser/tiles/joinLines";
 import { MAX_ZOOM, MIN_ZOOM, shifted } from "../../src/camera/projection";
-import { mapColours } from "../../src/look/colours";
+import { mapColors } from "../../src/look/colors";
 import { scaleBar } from "../../src/scene/scaleBar";
 import { shapePath } from "../../src/scene/shapePath";
 import { accuracyShape, routeShapes, searchShape } from "../../src/scene/shapes";
 import { HOME, phoneAt, pinAt } from "../../../core/test/support/pins";
 
-const colours = mapColours(false);
+const colors = mapColors(false);
 
 test("circles have their radius on the ground, and need one to be drawn", () => {
   const circles = [
-    searchShape(pinAt("a", 0, 0, { searchRadiusMetres: 150 }), colours),
-    accuracyShape({ ...HOME, accuracyMetres: 150 }, colours),
+    searchShape(pinAt("a", 0, 0, { searchRadiusMetres: 150 }), colors),
+    accuracyShape({ ...HOME, accuracyMetres: 150 }, colors),
   ];
   for (const [ring] of circles.map((circle) => circle.lines)) {
     expect(ring.at(-1)).toEqual(ring[0]);
     for (const corner of ring) expect(distanceMetres(HOME, toPoint(corner))).toBeCloseTo(150, 1);
   }
-  expect(searchShape(pinAt("a", 0, 0), colours).lines).toEqual([]);
-  expect(accuracyShape({ ...HOME, accuracyMetres: null }, colours).lines).toEqual([]);
+  expect(searchShape(pinAt("a", 0, 0), colors).lines).toEqual([]);
+  expect(accuracyShape({ ...HOME, accuracyMetres: null }, colors).lines).toEqual([]);
 });
 
 test("a route of one point is left out, since it is not a valid line", () => {
-  const shapes = routeShapes({ done: [toLonLat(HOME)], remaining: [] }, colours);
+  const shapes = routeShapes({ done: [toLonLat(HOME)], remaining: [] }, colors);
   expect(shapes.flatMap((shape) => shape.lines)).toEqual([]);
 });
 

@@ -4,7 +4,7 @@ import RenderFeature from "ol/render/Feature";
 import { resolutionAt } from "../../src/browser/olCamera";
 import { joinLines } from "../../src/browser/tiles/joinLines";
 import { labelLayer } from "../../src/browser/tiles/labelLayer";
-import { streetColours } from "../../src/browser/tiles/streetColours";
+import { streetColors } from "../../src/browser/tiles/streetColors";
 import { streetStyle } from "../../src/browser/tiles/streetStyle";
 
 const lineOf = (properties) => new RenderFeature("LineString", [0, 0, 9, 9], [4], 2, properties);
@@ -14,7 +14,7 @@ const roadway = lineOf({ layer: "transportation", class: "minor" });
 
 test("names follow the tiles and the zoom, and are left alone while the map moves", () => {
   const ground = new VectorTileLayer();
-  const source = labelLayer(ground, streetStyle(streetColours(false), "serif").labels).getSource();
+  const source = labelLayer(ground, streetStyle(streetColors(false), "serif").labels).getSource();
   function namesAfterFrame(features, zoom, isMoving = false) {
     ground.getFeaturesInExtent = () => features;
     const viewState = { resolution: resolutionAt(zoom) };

@@ -1,3 +1,3 @@
-import { screens } from "@/screens";
+import { lazyScreen } from "@/components/layout/lazyScreen";
 
-export default screens.screen("StatueScreen");
+export default lazyScreen(async () => (await import("@/features")).StatueScreen);

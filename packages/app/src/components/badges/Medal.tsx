@@ -1,41 +1,42 @@
 import type { Badge } from "@statue-hunt/core/catalogue/types";
-import { StyleSheet } from "react-native";
-import { Frame } from "@/components/ui/elements";
+import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
-import { corner, space } from "@/theme/measures";
-import { usePalette } from "@/theme/usePalette";
+import { radii, spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
 
 /** Bronze with a rim once earned; grey with a padlock until then. */
 export function Medal({ icon, earned }: { icon: Badge["icon"]; earned: boolean }) {
-  const palette = usePalette();
+  const { colors } = useTheme();
   return (
-    <Frame style={[styles.rim, { borderColor: earned ? palette.bronzeInk : palette.line }]}>
-      <Frame style={[styles.face, { backgroundColor: earned ? palette.bronzeInk : palette.well }]}>
-        <Icon name={icon} size={28} colour={earned ? "bronzeWash" : "outline"} />
-      </Frame>
+    <View style={[styles.rim, { borderColor: earned ? colors.bronzeText : colors.border }]}>
+      <View
+        style={[styles.face, { backgroundColor: earned ? colors.bronzeText : colors.surfaceMuted }]}
+      >
+        <Icon name={icon} size={28} color={earned ? "bronzeMuted" : "borderStrong"} />
+      </View>
       {!earned && (
-        <Frame style={[styles.padlock, { backgroundColor: palette.panel }]}>
+        <View style={[styles.padlock, { backgroundColor: colors.surface }]}>
           <Icon name="lock-closed" size={14} />
-        </Frame>
+        </View>
       )}
-    </Frame>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  rim: { padding: space.hair, borderWidth: 2, borderRadius: corner.round },
+  rim: { padding: spacing.xxs, borderWidth: 2, borderRadius: radii.full },
   face: {
     width: 56,
     height: 56,
     alignItems: "center",
     justifyContent: "center",
-    borderRadius: corner.round,
+    borderRadius: radii.full,
   },
   padlock: {
     position: "absolute",
-    right: -space.xs,
-    bottom: -space.xs,
-    padding: space.xs,
-    borderRadius: corner.round,
+    right: -spacing.xs,
+    bottom: -spacing.xs,
+    padding: spacing.xs,
+    borderRadius: radii.full,
   },
 });

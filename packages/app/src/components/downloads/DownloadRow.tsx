@@ -1,29 +1,28 @@
 import type { Region } from "@statue-hunt/core/catalogue/types";
 import { percentOf, type Phase } from "@statue-hunt/map/packs/downloadState";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
-import { Copy } from "@/components/ui/Copy";
-import { Frame } from "@/components/ui/elements";
-import { Meter } from "@/components/ui/Meter";
+import { Text } from "@/components/ui/Text";
+import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Grow, Row } from "@/components/ui/Row";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { tileService } from "@/services/tileSource";
 import { useConnection } from "@/stores/connection";
 import { pauseDownload, startDownload, useCanDownload, useDownload } from "@/stores/packs";
-import { space } from "@/theme/measures";
-import { useTextScale } from "@/theme/useTextScale";
-import type { Colour } from "@/theme/palettes";
+import { spacing } from "@/theme/tokens";
+import { useTextScale } from "@/theme/typography";
+import type { ColorName } from "@/theme/colors";
 import { describeDownload } from "./describeDownload";
 
-const LOOKS: Record<Phase, { action?: string; colour: Colour; meter?: true }> = {
-  absent: { action: "Download", colour: "inkQuiet" },
-  running: { action: "Pause", colour: "inkQuiet", meter: true },
-  stalled: { action: "Retry", colour: "cautionInk", meter: true },
-  paused: { action: "Resume", colour: "inkQuiet", meter: true },
-  failed: { action: "Retry", colour: "alarmInk", meter: true },
-  done: { colour: "accentInk" },
-  removing: { colour: "inkQuiet" },
+const LOOKS: Record<Phase, { action?: string; color: ColorName; meter?: true }> = {
+  absent: { action: "Download", color: "textMuted" },
+  running: { action: "Pause", color: "textMuted", meter: true },
+  stalled: { action: "Retry", color: "warningText", meter: true },
+  paused: { action: "Resume", color: "textMuted", meter: true },
+  failed: { action: "Retry", color: "dangerText", meter: true },
+  done: { color: "primaryText" },
+  removing: { color: "textMuted" },
 };
 
 /** The buttons move to their own line before the name is squeezed below this. */
@@ -42,7 +41,7 @@ export function DownloadRow({ region, title, summary, trailing }: DownloadRowPro
   const download = useDownload(region);
   const online = useConnection((connection) => connection.online);
   const canDownload = useCanDownload();
-  const { action, colour, meter } = LOOKS[download.phase];
+  const { action, color, meter } = LOOKS[download.phase];
   const running = download.phase === "running";
   const unavailable = !canDownload && download.phase === "absent";
   const failed = download.phase === "failed";
@@ -52,18 +51,18 @@ export function DownloadRow({ region, title, summary, trailing }: DownloadRowPro
   useAnnouncement(failed && `${title}. ${state}`);
 
   return (
-    <Frame style={styles.frame}>
+    <View style={styles.frame}>
       <Row wrap gap="xs">
         <Grow style={{ minWidth: NARROWEST_NAME * useTextScale() }}>
-          <Copy kind="strong">{title}</Copy>
+          <Text variant="strong">{title}</Text>
           {!!summary && (
-            <Copy kind="caption" colour="inkSoft">
+            <Text variant="caption" color="textSecondary">
               {summary}
-            </Copy>
+            </Text>
           )}
-          <Copy kind="caption" colour={colour} role={failed ? "alert" : undefined}>
+          <Text variant="caption" color={color} role={failed ? "alert" : undefined}>
             {state}
-          </Copy>
+          </Text>
         </Grow>
         {action && canDownload && (
           <Button
@@ -76,12 +75,12 @@ export function DownloadRow({ region, title, summary, trailing }: DownloadRowPro
         {trailing}
       </Row>
       {meter && (running || download.pack.share > 0) && (
-        <Meter share={percentOf(download) / 100} label={`${region.name} map`} />
+        <ProgressBar share={percentOf(download) / 100} label={`${region.name} map`} />
       )}
-    </Frame>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { gap: space.sm },
+  frame: { gap: spacing.sm },
 });

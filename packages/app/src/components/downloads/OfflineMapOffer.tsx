@@ -7,7 +7,7 @@ import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { useConnection } from "@/stores/connection";
 import { useCanDownload, usePacks } from "@/stores/packs";
-import { space } from "@/theme/measures";
+import { spacing } from "@/theme/tokens";
 import { DownloadRow } from "./DownloadRow";
 
 /** By region id, until the next launch. */
@@ -43,5 +43,5 @@ export function OfflineMapOffer({ area }: { area: Box }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: space.sm, paddingRight: space.xs },
+  card: { paddingVertical: spacing.sm, paddingRight: spacing.xs },
 });

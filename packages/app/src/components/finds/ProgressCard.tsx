@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Card } from "@/components/ui/Card";
-import { Copy } from "@/components/ui/Copy";
-import { Meter } from "@/components/ui/Meter";
+import { Text } from "@/components/ui/Text";
+import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Row } from "@/components/ui/Row";
 
 interface ProgressCardProps {
@@ -19,10 +19,10 @@ export function ProgressCard({ have, of, what, children }: ProgressCardProps) {
   return (
     <Card>
       <Row wrap style={styles.score}>
-        <Copy kind="title">{`${have}/${of}`}</Copy>
-        <Copy colour="inkSoft">{what}</Copy>
+        <Text variant="title">{`${have}/${of}`}</Text>
+        <Text color="textSecondary">{what}</Text>
       </Row>
-      <Meter share={have / of} label={`Share of ${what}`} />
+      <ProgressBar share={have / of} label={`Share of ${what}`} />
       {children && (
         <Row wrap gap="md">
           {children}

@@ -1,9 +1,8 @@
-import { memo } from "react";
 import { Figure } from "@/components/ui/Figure";
 import { useConnection } from "@/stores/connection";
-import { LARGEST_IN_BAR } from "@/theme/typeScale";
+import { LARGEST_IN_BAR } from "@/theme/typography";
 
-export const ConnectionStatus = memo(function ConnectionStatus() {
+export function ConnectionStatus() {
   const online = useConnection((connection) => connection.online);
   return (
     <Figure
@@ -12,4 +11,4 @@ export const ConnectionStatus = memo(function ConnectionStatus() {
       maxFontSizeMultiplier={LARGEST_IN_BAR}
     />
   );
-});
+}

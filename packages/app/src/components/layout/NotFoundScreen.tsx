@@ -13,7 +13,7 @@ export function NotFoundScreen({ what = "page" }: { what?: "page" | "statue" | "
           title={`This ${what} is not in the guide`}
           text="The link may be mistyped, or meant for another version of the app."
         >
-          <Button title="Open the map" look="main" onPress={() => router.dismissTo("/")} />
+          <Button title="Open the map" variant="primary" onPress={() => router.dismissTo("/")} />
         </EmptyState>
       </Page>
     </Screen>

@@ -1,10 +1,10 @@
 import type { Href } from "expo-router";
-import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { type ReactNode, useRef } from "react";
+import { StyleSheet, View } from "react-native";
 import { ConnectionStatus } from "./ConnectionStatus";
-import { Frame } from "@/components/ui/elements";
-import { goBack } from "./goBack";
+import { goBack } from "@/services/navigation";
 import { TopBar } from "./TopBar";
+import { useKeyboardFocus } from "./useKeyboardFocus";
 
 interface ScreenProps {
   title: string;
@@ -13,18 +13,29 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-/** The frame of every route: title, Back and connection status over the content. */
+/** The root of every route. One with no title bar uses it directly. */
+export function ScreenRoot({ children }: { children: ReactNode }) {
+  const root = useRef<View>(null);
+  useKeyboardFocus(root);
+  return (
+    <View ref={root} role="main" tabIndex={-1} style={styles.screen}>
+      {children}
+    </View>
+  );
+}
+
+/** Title, Back and connection status over the content. */
 export function Screen({ title, parent, children }: ScreenProps) {
   return (
-    <Frame role="main" style={styles.screen}>
+    <ScreenRoot>
       <TopBar
         title={title}
         onBack={parent ? () => goBack(parent) : undefined}
         trailing={<ConnectionStatus />}
       />
       {children}
-    </Frame>
+    </ScreenRoot>
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1 } });
+const styles = StyleSheet.create({ screen: { flex: 1, outlineStyle: "solid", outlineWidth: 0 } });

@@ -1,13 +1,12 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Copy } from "@/components/ui/Copy";
-import { Frame } from "@/components/ui/elements";
+import { Text } from "@/components/ui/Text";
 import { IconButton } from "@/components/ui/IconButton";
 import { Grow, Row } from "@/components/ui/Row";
-import { size, space } from "@/theme/measures";
-import { LARGEST_IN_BAR } from "@/theme/typeScale";
-import { usePalette } from "@/theme/usePalette";
+import { size, spacing } from "@/theme/tokens";
+import { LARGEST_IN_BAR } from "@/theme/typography";
+import { useTheme } from "@/theme/useTheme";
 
 interface TopBarProps {
   title: string;
@@ -16,36 +15,36 @@ interface TopBarProps {
 }
 
 export function TopBar({ title, onBack, trailing }: TopBarProps) {
-  const palette = usePalette();
+  const { colors } = useTheme();
   const paddingTop = useSafeAreaInsets().top;
   return (
-    <Frame
+    <View
       style={[
         styles.bar,
-        { paddingTop, backgroundColor: palette.panel, borderColor: palette.line },
+        { paddingTop, backgroundColor: colors.surface, borderColor: colors.border },
       ]}
     >
       <Row gap="xs" style={[styles.line, onBack && styles.withBack]}>
-        {onBack && <IconButton icon="arrow-back" label="Back" colour="ink" onPress={onBack} />}
+        {onBack && <IconButton icon="arrow-back" label="Back" color="text" onPress={onBack} />}
         <Grow>
-          <Copy
+          <Text
             role="heading"
             aria-level={1}
-            kind="heading"
+            variant="heading"
             numberOfLines={1}
             maxFontSizeMultiplier={LARGEST_IN_BAR}
           >
             {title}
-          </Copy>
+          </Text>
         </Grow>
         {trailing}
       </Row>
-    </Frame>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { borderBottomWidth: StyleSheet.hairlineWidth },
-  line: { minHeight: size.floating, paddingHorizontal: space.lg },
-  withBack: { paddingLeft: space.xs },
+  line: { minHeight: size.floating, paddingHorizontal: spacing.lg },
+  withBack: { paddingLeft: spacing.xs },
 });

@@ -1,26 +1,25 @@
-import { memo } from "react";
 import { StyleSheet } from "react-native";
-import { openOfflineMaps } from "@/components/layout/openScreen";
+import { openOfflineMaps } from "@/services/navigation";
 import { Pill } from "@/components/ui/Pill";
-import { Tappable } from "@/components/ui/Tappable";
-import { space } from "@/theme/measures";
-import { LARGEST_IN_BAR } from "@/theme/typeScale";
+import { Pressable } from "@/components/ui/Pressable";
+import { spacing } from "@/theme/tokens";
+import { LARGEST_IN_BAR } from "@/theme/typography";
 
 const TEXT = "Map tiles unavailable offline";
 
 /** It leads to the downloads, which offer the streets or say why there are none. */
-export const GridBanner = memo(function GridBanner() {
+export function GridBanner() {
   return (
-    <Tappable label={`${TEXT}, see offline maps`} onPress={openOfflineMaps} style={styles.target}>
+    <Pressable label={`${TEXT}, see offline maps`} onPress={openOfflineMaps} style={styles.target}>
       <Pill
-        tone="caution"
+        tone="warning"
         icon="grid-outline"
         text={TEXT}
         trailingIcon="chevron-forward"
         maxFontSizeMultiplier={LARGEST_IN_BAR}
       />
-    </Tappable>
+    </Pressable>
   );
-});
+}
 
-const styles = StyleSheet.create({ target: { maxWidth: "100%", paddingTop: space.sm } });
+const styles = StyleSheet.create({ target: { maxWidth: "100%", paddingTop: spacing.sm } });

@@ -2,13 +2,12 @@ import type { Point } from "@statue-hunt/core/geo/types";
 import type { MapViewProps } from "@statue-hunt/map/types";
 import { MapView } from "@statue-hunt/map/view";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { river } from "@/catalogue/regions";
-import { Frame } from "@/components/ui/elements";
 import { useTileSource, useTilesReachable } from "@/stores/packs";
 import { fixSource } from "@/stores/position";
-import { size, space } from "@/theme/measures";
-import { useIsDark } from "@/theme/usePalette";
+import { size, spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
 import { GridBanner } from "./GridBanner";
 
 type StatueMapProps = Omit<
@@ -21,10 +20,10 @@ export function StatueMap({ onCameraRest, ...props }: StatueMapProps) {
   const [centre, setCentre] = useState<Point | null>(null);
   const [onGrid, setOnGrid] = useState(false);
   return (
-    <Frame style={styles.frame}>
+    <View style={styles.frame}>
       <MapView
         {...props}
-        dark={useIsDark()}
+        dark={useTheme().dark}
         tiles={useTileSource()}
         tilesReachable={useTilesReachable(centre)}
         river={river}
@@ -36,11 +35,11 @@ export function StatueMap({ onCameraRest, ...props }: StatueMapProps) {
         }}
       />
       {onGrid && (
-        <Frame aria-live="polite" style={styles.banner}>
+        <View aria-live="polite" style={styles.banner}>
           <GridBanner />
-        </Frame>
+        </View>
       )}
-    </Frame>
+    </View>
   );
 }
 
@@ -49,8 +48,8 @@ const styles = StyleSheet.create({
   banner: {
     position: "absolute",
     top: 0,
-    left: space.sm,
-    right: size.floating + space.lg,
+    left: spacing.sm,
+    right: size.floating + spacing.lg,
     alignItems: "flex-start",
     pointerEvents: "box-none",
   },

@@ -20,7 +20,7 @@ export function PermissionNotice({
       showToast("Couldn't open Settings. Open it from the home screen.", "alert-circle"),
     );
   return (
-    <Notice tone="caution" icon="lock-closed-outline" title={title} text={text}>
+    <Notice tone="warning" icon="lock-closed-outline" title={title} text={text}>
       <Button title="Settings" icon="settings-outline" onPress={open} />
     </Notice>
   );

@@ -21,7 +21,7 @@ export function PositionNotice() {
     case "unasked":
       return (
         <Notice icon="locate-outline" title="Use your location?" text={PURPOSE}>
-          <Button title="Allow location" look="bare" onPress={askForPosition} />
+          <Button title="Allow location" variant="ghost" onPress={askForPosition} />
         </Notice>
       );
     case "denied":
@@ -52,7 +52,7 @@ export function PositionNotice() {
     case "weak":
       return (
         <Notice
-          tone="caution"
+          tone="warning"
           icon="cellular-outline"
           title="Weak GPS signal"
           text="Your position is too rough to tell when you arrive. Step into the open, away from tall walls."

@@ -3,6 +3,6 @@ import { CATEGORY_LOOK } from "@statue-hunt/map/categoryLook";
 import { Pill } from "@/components/ui/Pill";
 
 export function CategoryPill({ category }: { category: Category }) {
-  const { colour, symbol } = CATEGORY_LOOK[category];
-  return <Pill text={CATEGORY_NAMES[category]} icon={symbol} fill={colour} />;
+  const { color, symbol } = CATEGORY_LOOK[category];
+  return <Pill text={CATEGORY_NAMES[category]} icon={symbol} fill={color} />;
 }

@@ -3,5 +3,5 @@ import { GONE_LOOK } from "@statue-hunt/map/categoryLook";
 import { Pill } from "@/components/ui/Pill";
 
 export function GonePill() {
-  return <Pill text={GONE_LABEL} icon={GONE_LOOK.symbol} fill={GONE_LOOK.colour} />;
+  return <Pill text={GONE_LABEL} icon={GONE_LOOK.symbol} fill={GONE_LOOK.color} />;
 }

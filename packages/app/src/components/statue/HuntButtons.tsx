@@ -1,4 +1,4 @@
-import { openLog, openRadar } from "@/components/layout/openScreen";
+import { openLog, openRadar } from "@/services/navigation";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 
@@ -16,7 +16,7 @@ export function HuntButtons({ statueId, found, quiet }: HuntButtonsProps) {
       <Button
         title={found ? "Edit my find" : "Mark as found"}
         icon={found ? "create-outline" : "checkmark"}
-        look={quiet ? "side" : "main"}
+        variant={quiet ? "secondary" : "primary"}
         onPress={() => openLog(statueId)}
       />
     </ButtonRow>

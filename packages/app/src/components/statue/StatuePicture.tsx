@@ -1,8 +1,8 @@
 import { pictures } from "@statue-hunt/catalogue/data/pictures.js";
 import type { Statue } from "@statue-hunt/core/catalogue/types";
-import { Picture } from "@/components/ui/elements";
-import { corner } from "@/theme/measures";
-import { usePalette } from "@/theme/usePalette";
+import { Image } from "react-native";
+import { radii } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
 
 interface StatuePictureProps {
   statue: Pick<Statue, "imageAsset">;
@@ -14,11 +14,13 @@ const LARGE_FROM = 96;
 /** Decoration only: the statue's title is always beside it. */
 export function StatuePicture({ statue, size }: StatuePictureProps) {
   const source = pictures[statue.imageAsset];
-  const backgroundColor = usePalette().bronzeWash;
-  const borderRadius = size < LARGE_FROM ? corner.md : corner.lg;
+  const backgroundColor = useTheme().colors.bronzeMuted;
+  const borderRadius = size < LARGE_FROM ? radii.md : radii.lg;
   return (
     source && (
-      <Picture
+      <Image
+        aria-hidden
+        resizeMethod="resize"
         source={source}
         style={{ width: size, height: size, borderRadius, backgroundColor }}
       />

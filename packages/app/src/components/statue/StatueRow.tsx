@@ -29,7 +29,7 @@ export const StatueRow = memo(function StatueRow({ statue, metres, onPress }: St
       title={statue.title}
       detail={facts.filter(Boolean).join(" · ")}
       leading={<StatuePicture statue={statue} size={44} />}
-      trailing={found && <Icon name="checkmark-circle" size={20} colour="accent" />}
+      trailing={found && <Icon name="checkmark-circle" size={20} color="primary" />}
       onPress={() => onPress(statue.id)}
     />
   );

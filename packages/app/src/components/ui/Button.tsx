@@ -1,40 +1,47 @@
 import { StyleSheet } from "react-native";
-import { corner, space } from "@/theme/measures";
-import type { Colour } from "@/theme/palettes";
-import { usePalette } from "@/theme/usePalette";
-import { Copy } from "./Copy";
+import { radii, spacing } from "@/theme/tokens";
+import type { ColorName } from "@/theme/colors";
+import { useTheme } from "@/theme/useTheme";
+import { Text } from "./Text";
 import { Icon, type IconName } from "./Icon";
-import { Tappable, type TappableProps } from "./Tappable";
+import { Pressable, type PressableProps } from "./Pressable";
 
-const LOOKS = {
-  main: { fill: "accent", ink: "onAccent" },
-  side: { fill: "well", ink: "ink" },
-  bare: { fill: null, ink: "accentInk" },
-  danger: { fill: "alarmWash", ink: "alarmInk" },
-} as const satisfies Record<string, { fill: Colour | null; ink: Colour }>;
+const VARIANTS = {
+  primary: { background: "primary", color: "onPrimary" },
+  secondary: { background: "surfaceMuted", color: "text" },
+  ghost: { background: null, color: "primaryText" },
+  danger: { background: "dangerMuted", color: "dangerText" },
+} as const satisfies Record<string, { background: ColorName | null; color: ColorName }>;
 
-interface ButtonProps extends Omit<TappableProps, "label" | "children"> {
+interface ButtonProps extends Omit<PressableProps, "label" | "children"> {
   title: string;
   /** For a screen reader, where the title alone is ambiguous. */
   label?: string;
-  look?: keyof typeof LOOKS;
+  variant?: keyof typeof VARIANTS;
   icon?: IconName;
 }
 
-export function Button({ title, label = title, look = "side", icon, style, ...rest }: ButtonProps) {
-  const palette = usePalette();
-  const { fill, ink } = LOOKS[look];
+export function Button({
+  title,
+  label = title,
+  variant = "secondary",
+  icon,
+  style,
+  ...rest
+}: ButtonProps) {
+  const { colors } = useTheme();
+  const { background, color } = VARIANTS[variant];
   return (
-    <Tappable
+    <Pressable
       {...rest}
       label={label}
-      style={[styles.button, fill && { backgroundColor: palette[fill] }, style]}
+      style={[styles.button, background && { backgroundColor: colors[background] }, style]}
     >
-      {icon && <Icon name={icon} colour={ink} />}
-      <Copy kind="strong" colour={ink} style={styles.title}>
+      {icon && <Icon name={icon} color={color} />}
+      <Text variant="strong" color={color} style={styles.title}>
         {title}
-      </Copy>
-    </Tappable>
+      </Text>
+    </Pressable>
   );
 }
 
@@ -43,10 +50,10 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    borderRadius: corner.md,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.md,
   },
   title: { flexShrink: 1, textAlign: "center" },
 });

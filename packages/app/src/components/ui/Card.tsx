@@ -1,20 +1,18 @@
-import { StyleSheet } from "react-native";
-import { corner, space } from "@/theme/measures";
-import { usePalette } from "@/theme/usePalette";
-import { Frame } from "./elements";
-import type { FrameProps } from "./elements/types";
+import { StyleSheet, View, type ViewProps } from "react-native";
+import { radii, spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
 
-export function Card({ highlighted, style, ...rest }: FrameProps & { highlighted?: boolean }) {
-  const palette = usePalette();
-  const borderColor = highlighted ? palette.accent : palette.line;
+export function Card({ highlighted, style, ...rest }: ViewProps & { highlighted?: boolean }) {
+  const { colors } = useTheme();
+  const borderColor = highlighted ? colors.primary : colors.border;
   return (
-    <Frame
+    <View
       {...rest}
-      style={[styles.card, { backgroundColor: palette.panel, borderColor }, style]}
+      style={[styles.card, { backgroundColor: colors.surface, borderColor }, style]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: space.md, gap: space.sm, borderWidth: 1, borderRadius: corner.md },
+  card: { padding: spacing.md, gap: spacing.sm, borderWidth: 1, borderRadius: radii.md },
 });

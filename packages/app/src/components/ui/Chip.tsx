@@ -1,65 +1,64 @@
-import { StyleSheet } from "react-native";
-import { corner, space } from "@/theme/measures";
-import { usePalette } from "@/theme/usePalette";
-import { Copy } from "./Copy";
-import { Frame } from "./elements";
+import { StyleSheet, View } from "react-native";
+import { radii, spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
+import { Text } from "./Text";
 import { Icon, type IconName } from "./Icon";
-import { Tappable, type TappableProps } from "./Tappable";
+import { Pressable, type PressableProps } from "./Pressable";
 
-interface ChipProps extends Omit<TappableProps, "children"> {
+interface ChipProps extends Omit<PressableProps, "children"> {
   text: string;
   count?: number;
   chosen: boolean;
   /** An icon on a disc of its own colour, as on the map's pins. */
-  badge?: { symbol: IconName; colour: string };
+  badge?: { symbol: IconName; color: string };
   trailingIcon?: IconName;
 }
 
 export function Chip({ text, count, chosen, badge, trailingIcon, ...rest }: ChipProps) {
-  const palette = usePalette();
-  const ink = chosen ? "page" : "ink";
-  const look = chosen
-    ? { backgroundColor: palette.ink, borderColor: palette.ink }
-    : { backgroundColor: palette.panel, borderColor: palette.line };
+  const { colors } = useTheme();
+  const color = chosen ? "background" : "text";
+  const surface = chosen
+    ? { backgroundColor: colors.text, borderColor: colors.text }
+    : { backgroundColor: colors.surface, borderColor: colors.border };
   return (
-    <Tappable {...rest} style={styles.target}>
-      <Frame style={[styles.chip, badge && styles.withBadge, look]}>
+    <Pressable {...rest} style={styles.target}>
+      <View style={[styles.chip, badge && styles.withBadge, surface]}>
         {badge && (
-          <Frame style={[styles.badge, { backgroundColor: badge.colour }]}>
-            <Icon name={badge.symbol} size={13} colour="onFill" />
-          </Frame>
+          <View style={[styles.badge, { backgroundColor: badge.color }]}>
+            <Icon name={badge.symbol} size={13} color="onFill" />
+          </View>
         )}
-        <Copy kind="strong" colour={ink}>
+        <Text variant="strong" color={color}>
           {text}
-        </Copy>
+        </Text>
         {count !== undefined && (
-          <Copy kind="caption" colour={chosen ? ink : "inkQuiet"}>
+          <Text variant="caption" color={chosen ? color : "textMuted"}>
             {count}
-          </Copy>
+          </Text>
         )}
-        {trailingIcon && <Icon name={trailingIcon} size={14} colour={ink} />}
-      </Frame>
-    </Tappable>
+        {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
+      </View>
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: "center", paddingVertical: space.xs },
+  target: { justifyContent: "center", paddingVertical: spacing.xs },
   chip: {
     flexDirection: "row",
     alignItems: "center",
-    gap: space.xs + space.hair,
+    gap: spacing.xs + spacing.xxs,
     minHeight: 34,
-    paddingHorizontal: space.md,
+    paddingHorizontal: spacing.md,
     borderWidth: 1,
-    borderRadius: corner.round,
+    borderRadius: radii.full,
   },
-  withBadge: { paddingLeft: space.xs },
+  withBadge: { paddingLeft: spacing.xs },
   badge: {
     width: 24,
     height: 24,
     alignItems: "center",
     justifyContent: "center",
-    borderRadius: corner.round,
+    borderRadius: radii.full,
   },
 });

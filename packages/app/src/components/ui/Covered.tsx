@@ -1,13 +1,12 @@
 import type { ReactNode } from "react";
-import { Platform, StyleSheet } from "react-native";
-import { Frame } from "./elements";
+import { Platform, StyleSheet, View } from "react-native";
 
 /** Content that stays mounted and laid out under a cover, out of reach of keys and screen readers. */
 export function Covered({ covered, children }: { covered: boolean; children: ReactNode }) {
   return (
-    <Frame aria-hidden={covered} style={[styles.fill, covered && outOfReach]}>
+    <View aria-hidden={covered} style={[styles.fill, covered && outOfReach]}>
       {children}
-    </Frame>
+    </View>
   );
 }
 

@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { space } from "@/theme/measures";
-import { Copy, Heading } from "./Copy";
-import { Frame } from "./elements";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "@/theme/tokens";
+import { Text, Heading } from "./Text";
 import { Icon, type IconName } from "./Icon";
 
 interface EmptyStateProps {
@@ -15,23 +14,23 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, text, children }: EmptyStateProps) {
   return (
-    <Frame style={styles.frame}>
+    <View style={styles.frame}>
       <Icon name={icon} size={44} />
       {!!title && <Heading style={styles.centred}>{title}</Heading>}
-      <Copy colour="inkSoft" style={styles.centred}>
+      <Text color="textSecondary" style={styles.centred}>
         {text}
-      </Copy>
+      </Text>
       {children}
-    </Frame>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: {
     alignItems: "center",
-    gap: space.md,
-    paddingVertical: space.xxl,
-    paddingHorizontal: space.lg,
+    gap: spacing.md,
+    paddingVertical: spacing.xxl,
+    paddingHorizontal: spacing.lg,
   },
   centred: { textAlign: "center" },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { Copy } from "./Copy";
+import { Text } from "./Text";
 import { Icon, type IconName } from "./Icon";
 import { Row } from "./Row";
 
@@ -14,9 +14,9 @@ export function Figure({ icon, text, ...scaling }: FigureProps) {
   return (
     <Row gap="xs" style={styles.shrink}>
       <Icon name={icon} size={14} />
-      <Copy {...scaling} kind="caption" colour="inkQuiet" style={styles.shrink}>
+      <Text {...scaling} variant="caption" color="textMuted" style={styles.shrink}>
         {text}
-      </Copy>
+      </Text>
     </Row>
   );
 }

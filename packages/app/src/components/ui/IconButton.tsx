@@ -1,34 +1,34 @@
 import { StyleSheet } from "react-native";
-import { corner, lift, size } from "@/theme/measures";
-import type { Colour } from "@/theme/palettes";
-import { usePalette } from "@/theme/usePalette";
+import { radii, shadows, size } from "@/theme/tokens";
+import type { ColorName } from "@/theme/colors";
+import { useTheme } from "@/theme/useTheme";
 import { Icon, type IconName } from "./Icon";
-import { Tappable, type TappableProps } from "./Tappable";
+import { Pressable, type PressableProps } from "./Pressable";
 
-interface IconButtonProps extends Omit<TappableProps, "children"> {
+interface IconButtonProps extends Omit<PressableProps, "children"> {
   icon: IconName;
-  colour?: Colour;
+  color?: ColorName;
   /** Raised on a disc, for use over a map or a picture. */
   floating?: boolean;
 }
 
 export function IconButton({
   icon,
-  colour = "inkSoft",
+  color = "textSecondary",
   floating,
   style,
   ...rest
 }: IconButtonProps) {
-  const palette = usePalette();
-  const disc = { backgroundColor: palette.panel, borderColor: palette.line };
+  const { colors } = useTheme();
+  const disc = { backgroundColor: colors.surface, borderColor: colors.border };
   return (
-    <Tappable {...rest} style={[styles.button, floating && [styles.floating, disc], style]}>
-      <Icon name={icon} size={22} colour={colour} />
-    </Tappable>
+    <Pressable {...rest} style={[styles.button, floating && [styles.floating, disc], style]}>
+      <Icon name={icon} size={22} color={color} />
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: "center", justifyContent: "center", borderRadius: corner.round },
-  floating: { width: size.floating, height: size.floating, borderWidth: 1, ...lift.floating },
+  button: { alignItems: "center", justifyContent: "center", borderRadius: radii.full },
+  floating: { width: size.floating, height: size.floating, borderWidth: 1, ...shadows.floating },
 });

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { space } from "@/theme/measures";
-import { Copy } from "./Copy";
+import { spacing } from "@/theme/tokens";
+import { Text } from "./Text";
 import { Icon } from "./Icon";
 import { Grow } from "./Row";
-import { Tappable } from "./Tappable";
+import { Pressable } from "./Pressable";
 
 interface LinkRowProps {
   title: string;
@@ -18,22 +18,22 @@ interface LinkRowProps {
 /** A list row that leads somewhere. */
 export function LinkRow({ title, detail, leading, trailing, onPress }: LinkRowProps) {
   return (
-    <Tappable label={detail ? `${title}, ${detail}` : title} onPress={onPress} style={styles.row}>
+    <Pressable label={detail ? `${title}, ${detail}` : title} onPress={onPress} style={styles.row}>
       {leading}
       <Grow>
-        <Copy kind="strong">{title}</Copy>
+        <Text variant="strong">{title}</Text>
         {!!detail && (
-          <Copy kind="caption" colour="inkQuiet">
+          <Text variant="caption" color="textMuted">
             {detail}
-          </Copy>
+          </Text>
         )}
       </Grow>
       {trailing}
       <Icon name="chevron-forward" />
-    </Tappable>
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: space.md, paddingVertical: space.xs },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingVertical: spacing.xs },
 });

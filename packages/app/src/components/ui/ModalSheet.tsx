@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
 import { Modal, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { corner, size, space } from "@/theme/measures";
-import { usePalette } from "@/theme/usePalette";
-import { Heading } from "./Copy";
-import { Frame } from "./elements";
+import { radii, size, spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
+import { Heading } from "./Text";
 import { IconButton } from "./IconButton";
 import { Grow, Row } from "./Row";
 
@@ -18,7 +17,7 @@ interface ModalSheetProps {
 
 /** A panel over the whole screen. Render it only while it is open. */
 export function ModalSheet({ title, children, footer, onClose }: ModalSheetProps) {
-  const palette = usePalette();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -28,16 +27,16 @@ export function ModalSheet({ title, children, footer, onClose }: ModalSheetProps
       aria-label={title}
       onRequestClose={onClose}
     >
-      <Frame style={[styles.scrim, { backgroundColor: palette.scrim, paddingTop: insets.top }]}>
+      <View style={[styles.scrim, { backgroundColor: colors.scrim, paddingTop: insets.top }]}>
         <View
           style={styles.outside}
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
-        <Frame
+        <View
           style={[
             styles.sheet,
-            { backgroundColor: palette.panel, paddingBottom: insets.bottom + space.lg },
+            { backgroundColor: colors.surface, paddingBottom: insets.bottom + spacing.lg },
           ]}
         >
           <Row style={styles.header}>
@@ -49,9 +48,9 @@ export function ModalSheet({ title, children, footer, onClose }: ModalSheetProps
           <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
-          {footer && <Frame style={[styles.content, styles.footer]}>{footer}</Frame>}
-        </Frame>
-      </Frame>
+          {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
+        </View>
+      </View>
     </Modal>
   );
 }
@@ -64,10 +63,10 @@ const styles = StyleSheet.create({
     width: "100%",
     maxWidth: size.column,
     alignSelf: "center",
-    borderTopLeftRadius: corner.lg,
-    borderTopRightRadius: corner.lg,
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
   },
-  header: { padding: space.sm, paddingLeft: space.lg },
-  content: { paddingHorizontal: space.lg, gap: space.sm },
-  footer: { paddingTop: space.md },
+  header: { padding: spacing.sm, paddingLeft: spacing.lg },
+  content: { paddingHorizontal: spacing.lg, gap: spacing.sm },
+  footer: { paddingTop: spacing.md },
 });

@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { corner, space } from "@/theme/measures";
-import { type Tone, tones } from "@/theme/palettes";
-import { usePalette } from "@/theme/usePalette";
-import { Copy } from "./Copy";
-import { Frame } from "./elements";
+import { radii, spacing } from "@/theme/tokens";
+import { type Tone, tones } from "@/theme/colors";
+import { useTheme } from "@/theme/useTheme";
+import { Text } from "./Text";
 import { Icon, type IconName } from "./Icon";
 import { Grow, Row } from "./Row";
 
@@ -23,32 +22,32 @@ interface NoticeProps {
 export function Notice({
   title,
   text,
-  tone = "plain",
+  tone = "neutral",
   icon = "information-circle-outline",
-  role = tone === "alarm" ? "alert" : undefined,
+  role = tone === "danger" ? "alert" : undefined,
   children,
 }: NoticeProps) {
-  const palette = usePalette();
-  const { wash, ink } = tones[tone];
+  const { colors } = useTheme();
+  const { background, text: color } = tones[tone];
   useAnnouncement(role && [title, text].filter(Boolean).join(". "));
   return (
-    <Frame role={role} style={[styles.notice, { backgroundColor: palette[wash] }]}>
+    <View role={role} style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Row>
-        <Icon name={icon} colour={ink} />
+        <Icon name={icon} color={color} />
         <Grow>
           {!!title && (
-            <Copy kind="strong" colour={ink}>
+            <Text variant="strong" color={color}>
               {title}
-            </Copy>
+            </Text>
           )}
-          {!!text && <Copy colour={ink}>{text}</Copy>}
+          {!!text && <Text color={color}>{text}</Text>}
         </Grow>
       </Row>
       {children}
-    </Frame>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { padding: space.md, gap: space.sm, borderRadius: corner.md },
+  notice: { padding: spacing.md, gap: spacing.sm, borderRadius: radii.md },
 });

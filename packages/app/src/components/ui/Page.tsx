@@ -1,7 +1,7 @@
 import type { Ref } from "react";
 import { ScrollView, type ScrollViewProps, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { size, space } from "@/theme/measures";
+import { size, spacing } from "@/theme/tokens";
 
 interface PageProps extends ScrollViewProps {
   ref?: Ref<ScrollView>;
@@ -9,7 +9,7 @@ interface PageProps extends ScrollViewProps {
 
 /** A scrolling column of readable width, clear of the home bar and the keyboard. */
 export function Page({ contentContainerStyle, ...rest }: PageProps) {
-  const paddingBottom = useSafeAreaInsets().bottom + space.xl;
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.xl;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
@@ -25,7 +25,7 @@ export const pageStyles = StyleSheet.create({
     width: "100%",
     maxWidth: size.column,
     alignSelf: "center",
-    padding: space.lg,
-    gap: space.md,
+    padding: spacing.lg,
+    gap: spacing.md,
   },
 });

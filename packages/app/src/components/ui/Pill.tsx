@@ -1,9 +1,8 @@
-import { StyleSheet } from "react-native";
-import { corner, space } from "@/theme/measures";
-import { type Tone, tones } from "@/theme/palettes";
-import { usePalette } from "@/theme/usePalette";
-import { Copy } from "./Copy";
-import { Frame } from "./elements";
+import { StyleSheet, View } from "react-native";
+import { radii, spacing } from "@/theme/tokens";
+import { type Tone, tones } from "@/theme/colors";
+import { useTheme } from "@/theme/useTheme";
+import { Text } from "./Text";
 import { Icon, type IconName } from "./Icon";
 
 interface PillProps {
@@ -16,17 +15,17 @@ interface PillProps {
   fill?: string;
 }
 
-export function Pill({ text, tone = "plain", icon, trailingIcon, fill, ...scaling }: PillProps) {
-  const palette = usePalette();
-  const colour = fill ? "onFill" : tones[tone].ink;
+export function Pill({ text, tone = "neutral", icon, trailingIcon, fill, ...scaling }: PillProps) {
+  const { colors } = useTheme();
+  const color = fill ? "onFill" : tones[tone].text;
   return (
-    <Frame style={[styles.pill, { backgroundColor: fill ?? palette[tones[tone].wash] }]}>
-      {icon && <Icon name={icon} size={12} colour={colour} />}
-      <Copy {...scaling} kind="caption" colour={colour} style={styles.text}>
+    <View style={[styles.pill, { backgroundColor: fill ?? colors[tones[tone].background] }]}>
+      {icon && <Icon name={icon} size={12} color={color} />}
+      <Text {...scaling} variant="caption" color={color} style={styles.text}>
         {text}
-      </Copy>
-      {trailingIcon && <Icon name={trailingIcon} size={12} colour={colour} />}
-    </Frame>
+      </Text>
+      {trailingIcon && <Icon name={trailingIcon} size={12} color={color} />}
+    </View>
   );
 }
 
@@ -36,10 +35,10 @@ const styles = StyleSheet.create({
     alignItems: "center",
     alignSelf: "flex-start",
     maxWidth: "100%",
-    gap: space.xs,
-    paddingHorizontal: space.sm,
-    paddingVertical: space.hair,
-    borderRadius: corner.md,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xxs,
+    borderRadius: radii.md,
   },
   text: { flexShrink: 1 },
 });

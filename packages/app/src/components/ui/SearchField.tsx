@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
-import { corner, size, space } from "@/theme/measures";
-import { typeScale } from "@/theme/typeScale";
-import { usePalette } from "@/theme/usePalette";
+import { radii, size, spacing } from "@/theme/tokens";
+import { typography } from "@/theme/typography";
+import { useTheme } from "@/theme/useTheme";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { Row } from "./Row";
@@ -13,11 +13,11 @@ interface SearchFieldProps extends TextInputProps {
 }
 
 export function SearchField({ label, ...input }: SearchFieldProps) {
-  const palette = usePalette();
+  const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
-  const borderColor = focused ? palette.accent : palette.well;
+  const borderColor = focused ? colors.primary : colors.surfaceMuted;
   return (
-    <Row style={[styles.field, { backgroundColor: palette.well, borderColor }]}>
+    <Row style={[styles.field, { backgroundColor: colors.surfaceMuted, borderColor }]}>
       <Icon name="search" />
       <TextInput
         role="searchbox"
@@ -25,14 +25,14 @@ export function SearchField({ label, ...input }: SearchFieldProps) {
         enterKeyHint="search"
         autoCorrect={false}
         autoCapitalize="none"
-        placeholderTextColor={palette.inkQuiet}
+        placeholderTextColor={colors.textMuted}
         {...input}
         onFocus={(event) => {
           setFocused(true);
           input.onFocus?.(event);
         }}
         onBlur={() => setFocused(false)}
-        style={[styles.input, { color: palette.ink }]}
+        style={[styles.input, { color: colors.text }]}
       />
       {!!input.value && (
         <IconButton
@@ -46,7 +46,7 @@ export function SearchField({ label, ...input }: SearchFieldProps) {
 }
 
 const styles = StyleSheet.create({
-  field: { paddingLeft: space.md, borderWidth: 1, borderRadius: corner.md },
+  field: { paddingLeft: spacing.md, borderWidth: 1, borderRadius: radii.md },
   // The whole field shows the focus, in place of the browser's ring.
   input: {
     outlineStyle: "solid",
@@ -54,6 +54,6 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: size.touch,
-    ...typeScale.field,
+    ...typography.field,
   },
 });

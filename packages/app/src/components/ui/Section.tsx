@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { space } from "@/theme/measures";
-import { Heading } from "./Copy";
-import { Frame } from "./elements";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "@/theme/tokens";
+import { Heading } from "./Text";
 
 interface SectionProps {
   title: string;
@@ -12,13 +11,13 @@ interface SectionProps {
 
 export function Section({ title, count, children }: SectionProps) {
   return (
-    <Frame style={styles.section}>
-      <Heading kind="overline" colour="inkQuiet">
+    <View style={styles.section}>
+      <Heading variant="overline" color="textMuted">
         {count === undefined ? title : `${title} (${count})`}
       </Heading>
       {children}
-    </Frame>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: space.sm, paddingTop: space.sm } });
+const styles = StyleSheet.create({ section: { gap: spacing.sm, paddingTop: spacing.sm } });

@@ -1,9 +1,8 @@
-import { StyleSheet } from "react-native";
-import { corner, space } from "@/theme/measures";
-import { usePalette } from "@/theme/usePalette";
-import { Copy } from "./Copy";
-import { Frame } from "./elements";
-import { Tappable } from "./Tappable";
+import { StyleSheet, View } from "react-native";
+import { radii, spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
+import { Text } from "./Text";
+import { Pressable } from "./Pressable";
 
 interface SegmentedProps<Value> {
   label: string;
@@ -13,14 +12,14 @@ interface SegmentedProps<Value> {
 }
 
 export function Segmented<Value>({ label, options, value, onChange }: SegmentedProps<Value>) {
-  const palette = usePalette();
+  const { colors } = useTheme();
   return (
-    <Frame role="radiogroup" aria-label={label} style={styles.group}>
-      <Frame style={[styles.track, { backgroundColor: palette.well }]} />
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      <View style={[styles.track, { backgroundColor: colors.surfaceMuted }]} />
       {options.map((option) => {
         const chosen = option.value === value;
         return (
-          <Tappable
+          <Pressable
             key={option.text}
             role="radio"
             aria-checked={chosen}
@@ -28,20 +27,20 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <Frame
+            <View
               style={[
                 styles.segment,
-                chosen && { backgroundColor: palette.panel, borderColor: palette.outline },
+                chosen && { backgroundColor: colors.surface, borderColor: colors.borderStrong },
               ]}
             >
-              <Copy kind="caption" colour={chosen ? "ink" : "inkQuiet"}>
+              <Text variant="caption" color={chosen ? "text" : "textMuted"}>
                 {option.text}
-              </Copy>
-            </Frame>
-          </Tappable>
+              </Text>
+            </View>
+          </Pressable>
         );
       })}
-    </Frame>
+    </View>
   );
 }
 
@@ -55,15 +54,15 @@ const styles = StyleSheet.create({
     right: 0,
     top: INSET,
     bottom: INSET,
-    borderRadius: corner.md,
+    borderRadius: radii.md,
   },
   target: { paddingVertical: INSET },
   segment: {
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: space.sm + space.hair,
-    borderRadius: corner.md,
+    paddingHorizontal: spacing.sm + spacing.xxs,
+    borderRadius: radii.md,
     borderWidth: 1,
     borderColor: "transparent",
   },

@@ -1,11 +1,10 @@
 import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { dismissToast, useToasts } from "@/stores/toasts";
-import { corner, lift, size, space } from "@/theme/measures";
-import { usePalette } from "@/theme/usePalette";
-import { Copy } from "./Copy";
-import { Frame } from "./elements";
+import { radii, shadows, size, spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
+import { Text } from "./Text";
 import { Icon } from "./Icon";
 import { Grow, Row } from "./Row";
 
@@ -14,8 +13,8 @@ const SHOWN_MS = 3500;
 /** Shows queued toasts one at a time, over the header, where they hide no control's target. */
 export function Toasts() {
   const toast = useToasts((queue) => queue.toasts[0]);
-  const palette = usePalette();
-  const top = useSafeAreaInsets().top + space.sm;
+  const { colors } = useTheme();
+  const top = useSafeAreaInsets().top + spacing.sm;
 
   useEffect(() => {
     if (!toast) return;
@@ -25,34 +24,34 @@ export function Toasts() {
   }, [toast]);
 
   return (
-    <Frame role="status" style={[styles.layer, { top }]}>
+    <View role="status" style={[styles.layer, { top }]}>
       {toast && (
-        <Row style={[styles.toast, { backgroundColor: palette.ink }]}>
-          <Icon name={toast.icon} size={20} colour="page" />
+        <Row style={[styles.toast, { backgroundColor: colors.text }]}>
+          <Icon name={toast.icon} size={20} color="background" />
           <Grow>
-            <Copy kind="strong" colour="page">
+            <Text variant="strong" color="background">
               {toast.text}
-            </Copy>
+            </Text>
           </Grow>
         </Row>
       )}
-    </Frame>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   layer: {
     position: "absolute",
-    left: space.lg,
-    right: space.lg,
+    left: spacing.lg,
+    right: spacing.lg,
     alignItems: "center",
     pointerEvents: "none",
   },
   toast: {
     width: "100%",
     maxWidth: size.column,
-    padding: space.md,
-    borderRadius: corner.md,
-    ...lift.floating,
+    padding: spacing.md,
+    borderRadius: radii.md,
+    ...shadows.floating,
   },
 });

@@ -1,5 +1,5 @@
 import { statues } from "@/catalogue/statues";
-import { Copy } from "@/components/ui/Copy";
+import { Text } from "@/components/ui/Text";
 import { LinkRow } from "@/components/ui/LinkRow";
 import { Section } from "@/components/ui/Section";
 import { links } from "@/services/links";
@@ -16,11 +16,11 @@ export function CreditsScreen() {
   return (
     <ReadingScreen title="Credits and licences">
       <Section title="Statues">
-        <Copy colour="inkSoft">
+        <Text color="textSecondary">
           The statues are by Mihály Kolodko. The facts about them come from news reports, city
           guides and fans' maps; the app's source lists them for each statue. The wording is this
           guide's own, and the categories and pin accuracies are model-labelled.
-        </Copy>
+        </Text>
       </Section>
       {Object.entries(CREDITS).map(([title, credits]) => (
         <Section key={title} title={title}>
@@ -32,16 +32,16 @@ export function CreditsScreen() {
       {photographed.length > 0 && (
         <Section title="Photographs">
           {photographed.map(({ id, title, photoCredit }) => (
-            <Copy key={id} colour="inkSoft">
-              <Copy kind="strong">{title}:</Copy> {photoCredit}
-            </Copy>
+            <Text key={id} color="textSecondary">
+              <Text variant="strong">{title}:</Text> {photoCredit}
+            </Text>
           ))}
         </Section>
       )}
       <Section title="Open-source software">
-        <Copy colour="inkSoft">
+        <Text color="textSecondary">
           The app is built on React Native, Expo, OpenLayers and many smaller libraries.
-        </Copy>
+        </Text>
         <LicenceNotices />
       </Section>
     </ReadingScreen>

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { Copy } from "@/components/ui/Copy";
+import { Text } from "@/components/ui/Text";
 import notices from "./notices.json";
 
 /** The libraries' copyright lines and licence texts, which are long, so they wait for a tap. */
@@ -16,10 +16,10 @@ export function LicenceNotices() {
       {isOpen &&
         notices.map(({ libraries, terms }) => (
           <Card key={terms}>
-            <Copy kind="caption">{libraries.join("\n")}</Copy>
-            <Copy kind="caption" colour="inkQuiet">
+            <Text variant="caption">{libraries.join("\n")}</Text>
+            <Text variant="caption" color="textMuted">
               {terms}
-            </Copy>
+            </Text>
           </Card>
         ))}
     </>

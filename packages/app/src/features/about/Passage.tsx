@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import Markdown from "react-native-markdown-display";
-import { Heading } from "@/components/ui/Copy";
-import { space } from "@/theme/measures";
-import { typeScale } from "@/theme/typeScale";
-import { usePalette } from "@/theme/usePalette";
+import { Heading } from "@/components/ui/Text";
+import { spacing } from "@/theme/tokens";
+import { typography } from "@/theme/typography";
+import { useTheme } from "@/theme/useTheme";
 
 interface PassageProps {
   heading: string;
@@ -13,16 +13,16 @@ interface PassageProps {
 
 /** A headed stretch of reading. */
 export function Passage({ heading, body }: PassageProps) {
-  const palette = usePalette();
+  const { colors } = useTheme();
   return (
     <View style={styles.passage}>
       <Heading>{heading}</Heading>
       <Markdown
         style={{
           ...markdownStyles,
-          body: { ...typeScale.body, color: palette.inkSoft },
-          strong: { ...typeScale.strong, color: palette.ink },
-          blockquote: { backgroundColor: palette.well, borderColor: palette.outline },
+          body: { ...typography.body, color: colors.textSecondary },
+          strong: { ...typography.strong, color: colors.text },
+          blockquote: { backgroundColor: colors.surfaceMuted, borderColor: colors.borderStrong },
         }}
       >
         {body}
@@ -31,10 +31,10 @@ export function Passage({ heading, body }: PassageProps) {
   );
 }
 
-const styles = StyleSheet.create({ passage: { paddingTop: space.sm } });
+const styles = StyleSheet.create({ passage: { paddingTop: spacing.sm } });
 
 const markdownStyles = StyleSheet.create({
-  paragraph: { marginTop: space.sm, marginBottom: space.hair },
-  list_item: { marginTop: space.sm },
-  bullet_list_icon: { marginLeft: space.xs, marginRight: space.sm },
+  paragraph: { marginTop: spacing.sm, marginBottom: spacing.xxs },
+  list_item: { marginTop: spacing.sm },
+  bullet_list_icon: { marginLeft: spacing.xs, marginRight: spacing.sm },
 });

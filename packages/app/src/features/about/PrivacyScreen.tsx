@@ -6,7 +6,7 @@ import { PRIVACY_PROMISE } from "@/catalogue/statements";
 export function PrivacyScreen() {
   return (
     <ReadingScreen title="Privacy statement">
-      <Notice tone="good" icon="lock-closed-outline" text={PRIVACY_PROMISE} />
+      <Notice tone="success" icon="lock-closed-outline" text={PRIVACY_PROMISE} />
       <Passage
         heading="Location, camera and photos"
         body="Your position is used on this device, only while the app is in front. No track is

@@ -2,10 +2,10 @@ import { StyleSheet, View } from "react-native";
 import { artistSections } from "@/catalogue/artist";
 import { statues } from "@/catalogue/statues";
 import { StatuePicture } from "@/components/statue/StatuePicture";
-import { Copy, Heading } from "@/components/ui/Copy";
+import { Text, Heading } from "@/components/ui/Text";
 import { Notice } from "@/components/ui/Notice";
 import { Row } from "@/components/ui/Row";
-import { space } from "@/theme/measures";
+import { spacing } from "@/theme/tokens";
 import { Passage } from "./Passage";
 import { ReadingScreen } from "./ReadingScreen";
 import { DISCLAIMER } from "@/catalogue/statements";
@@ -22,8 +22,8 @@ export function SculptorScreen() {
         ))}
       </Row>
       <View style={styles.name}>
-        <Heading kind="title">Mihály Kolodko</Heading>
-        <Copy colour="inkQuiet">Guerrilla sculptor of very small monuments</Copy>
+        <Heading variant="title">Mihály Kolodko</Heading>
+        <Text color="textMuted">Guerrilla sculptor of very small monuments</Text>
       </View>
       {artistSections.map(({ id, heading, body }) => (
         <Passage key={id} heading={heading} body={body} />
@@ -33,4 +33,4 @@ export function SculptorScreen() {
   );
 }
 
-const styles = StyleSheet.create({ name: { gap: space.hair } });
+const styles = StyleSheet.create({ name: { gap: spacing.xxs } });

@@ -1,13 +1,12 @@
 import type { BadgeProgress } from "@statue-hunt/core/badges/progress";
 import type { Badge } from "@statue-hunt/core/catalogue/types";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { formatDay } from "@/components/finds/formatDay";
 import { Card } from "@/components/ui/Card";
-import { Copy } from "@/components/ui/Copy";
-import { Frame } from "@/components/ui/elements";
-import { Meter } from "@/components/ui/Meter";
-import { space } from "@/theme/measures";
-import { usePalette } from "@/theme/usePalette";
+import { Text } from "@/components/ui/Text";
+import { ProgressBar } from "@/components/ui/ProgressBar";
+import { spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
 import { Medal } from "@/components/badges/Medal";
 
 interface BadgeTileProps {
@@ -17,9 +16,9 @@ interface BadgeTileProps {
 }
 
 export function BadgeTile({ badge, earnedAt, progress }: BadgeTileProps) {
-  const { bronzeWash } = usePalette();
+  const { bronzeMuted } = useTheme().colors;
   const standing = earnedAt ? `Earned ${formatDay(earnedAt)}` : progress.line;
-  const lit = { backgroundColor: bronzeWash, borderColor: bronzeWash };
+  const lit = { backgroundColor: bronzeMuted, borderColor: bronzeMuted };
   return (
     <Card
       accessible
@@ -28,24 +27,32 @@ export function BadgeTile({ badge, earnedAt, progress }: BadgeTileProps) {
       style={[styles.tile, !!earnedAt && lit]}
     >
       <Medal icon={badge.icon} earned={!!earnedAt} />
-      <Frame style={styles.words}>
-        <Copy kind="strong" style={styles.centred}>
+      <View style={styles.words}>
+        <Text variant="strong" style={styles.centred}>
           {badge.title}
-        </Copy>
-        <Copy kind="caption" colour={earnedAt ? "inkSoft" : "inkQuiet"} style={styles.centred}>
+        </Text>
+        <Text
+          variant="caption"
+          color={earnedAt ? "textSecondary" : "textMuted"}
+          style={styles.centred}
+        >
           {badge.description}
-        </Copy>
-      </Frame>
-      {!earnedAt && <Meter share={progress.have / progress.need} label={badge.title} />}
-      <Copy kind="caption" colour={earnedAt ? "bronzeInk" : "inkSoft"} style={styles.centred}>
+        </Text>
+      </View>
+      {!earnedAt && <ProgressBar share={progress.have / progress.need} label={badge.title} />}
+      <Text
+        variant="caption"
+        color={earnedAt ? "bronzeText" : "textSecondary"}
+        style={styles.centred}
+      >
         {standing}
-      </Copy>
+      </Text>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, alignItems: "center", paddingTop: space.lg },
-  words: { flexGrow: 1, alignSelf: "stretch", gap: space.hair },
+  tile: { flexGrow: 1, alignItems: "center", paddingTop: spacing.lg },
+  words: { flexGrow: 1, alignSelf: "stretch", gap: spacing.xxs },
   centred: { textAlign: "center" },
 });

@@ -1,15 +1,14 @@
 import type { DamageReport } from "@statue-hunt/core/storage/launch";
 import { countOf } from "@statue-hunt/core/wording";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { statues } from "@/catalogue/statues";
 import { TopBar } from "@/components/layout/TopBar";
 import { Button } from "@/components/ui/Button";
-import { Frame } from "@/components/ui/elements";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Page } from "@/components/ui/Page";
 import { logbook } from "@/storage/logbook";
 import { continuePastDamage, type Launch, loadRecords } from "@/stores/launch";
-import { usePalette } from "@/theme/usePalette";
+import { useTheme } from "@/theme/useTheme";
 
 function describe({ damagedKeys, photosWithoutRecords }: DamageReport): string {
   if (photosWithoutRecords > 0) {
@@ -35,7 +34,7 @@ function Message({ launch }: { launch: Launch }) {
         title="Some of your data is damaged"
         text={describe(launch.report)}
       >
-        <Button title="Continue" look="main" onPress={continuePastDamage} />
+        <Button title="Continue" variant="primary" onPress={continuePastDamage} />
       </EmptyState>
     );
   }
@@ -45,19 +44,19 @@ function Message({ launch }: { launch: Launch }) {
       title="Couldn't read your finds"
       text="The device's storage did not answer, and your data has been left as it is. If trying again doesn't help, free some space and restart the device."
     >
-      <Button title="Try again" look="main" onPress={loadRecords} />
+      <Button title="Try again" variant="primary" onPress={loadRecords} />
     </EmptyState>
   );
 }
 
 export function RecoveryScreen({ launch }: { launch: Launch }) {
   return (
-    <Frame role="main" style={[styles.screen, { backgroundColor: usePalette().page }]}>
+    <View role="main" style={[styles.screen, { backgroundColor: useTheme().colors.background }]}>
       <TopBar title="Your data" />
       <Page>
         <Message launch={launch} />
       </Page>
-    </Frame>
+    </View>
   );
 }
 

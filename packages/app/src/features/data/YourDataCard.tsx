@@ -6,8 +6,8 @@ import { restoreData } from "./restoreData";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Card } from "@/components/ui/Card";
-import { Copy, Heading } from "@/components/ui/Copy";
-import { Meter } from "@/components/ui/Meter";
+import { Text, Heading } from "@/components/ui/Text";
+import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Notice } from "@/components/ui/Notice";
 import { Grow, Row } from "@/components/ui/Row";
 import { useRecords } from "@/stores/records";
@@ -21,11 +21,11 @@ function JobStatus() {
     <>
       <Row>
         <Grow>
-          <Copy>{`${verb} photo ${done + 1} of ${total}`}</Copy>
+          <Text>{`${verb} photo ${done + 1} of ${total}`}</Text>
         </Grow>
-        <Button title="Cancel" look="bare" onPress={cancelJob} />
+        <Button title="Cancel" variant="ghost" onPress={cancelJob} />
       </Row>
-      <Meter share={(done + 1) / total} label={verb} />
+      <ProgressBar share={(done + 1) / total} label={verb} />
     </>
   );
 }
@@ -36,13 +36,13 @@ export function YourDataCard() {
   return (
     <Card>
       <Heading>Your data</Heading>
-      <Copy colour="inkSoft">
+      <Text color="textSecondary">
         Your finds and photos are on this device only. Export them to keep a copy, or to move to a
         new phone.
-      </Copy>
+      </Text>
       {damagedCount > 0 && (
         <Notice
-          tone="caution"
+          tone="warning"
           icon="warning-outline"
           text={`Kept aside and included in every export: ${countOf(damagedCount, "damaged record")}.`}
         />
@@ -65,7 +65,7 @@ export function YourDataCard() {
       <Button
         title="Delete all my data"
         icon="trash-outline"
-        look="danger"
+        variant="danger"
         disabled={disabled}
         onPress={deleteData}
       />

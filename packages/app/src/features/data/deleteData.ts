@@ -1,7 +1,7 @@
 import { eraseEverything } from "@statue-hunt/core/storage/erase";
 import { router } from "expo-router";
 import { dialogs } from "@/services/dialogs";
-import { clearLeftovers } from "@/storage/clearLeftovers";
+import { clearLeftovers } from "@/stores/clearLeftovers";
 import { logbook } from "@/storage/logbook";
 import { useGuidance } from "@/stores/guidance";
 import { restartScreens } from "@/stores/launch";

@@ -3,7 +3,7 @@ import { explain, UserError } from "@statue-hunt/core/storage/UserError";
 import { create } from "zustand";
 
 interface Outcome {
-  tone: "good" | "caution" | "alarm";
+  tone: "success" | "warning" | "danger";
   text: string;
 }
 
@@ -37,9 +37,9 @@ export async function runJob(failure: string, work: () => Promise<string | null>
   if (useJob.getState().isRunning) return;
   useJob.setState({ isRunning: true, isCancelled: false, outcome: null });
   const outcome = await work().then(
-    (text): Outcome | null => (text ? { tone: "good", text } : null),
+    (text): Outcome | null => (text ? { tone: "success", text } : null),
     (error): Outcome => ({
-      tone: useJob.getState().isCancelled ? "caution" : "alarm",
+      tone: useJob.getState().isCancelled ? "warning" : "danger",
       text: explain(failure, error).message,
     }),
   );

@@ -17,10 +17,10 @@ export function ArchivedFindSheet({ find, onClose }: { find: Find; onClose(): vo
   }
   const footer = (
     <>
-      {!!failure && <Notice tone="alarm" icon="alert-circle-outline" text={failure} />}
+      {!!failure && <Notice tone="danger" icon="alert-circle-outline" text={failure} />}
       <Button
         title="Delete find"
-        look="danger"
+        variant="danger"
         icon="trash-outline"
         disabled={phase !== "ready"}
         onPress={remove}

@@ -1,7 +1,7 @@
 import { usePathname } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 import { statueById } from "@/catalogue/statues";
-import { openLog } from "@/components/layout/openScreen";
+import { openLog } from "@/services/navigation";
 import { clearPhotoCaches } from "@/services/photoFiles";
 import { latestDraft } from "@/stores/drafts";
 

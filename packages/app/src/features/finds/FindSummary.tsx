@@ -1,5 +1,5 @@
 import type { Find } from "@statue-hunt/core/records/schema";
-import { Copy } from "@/components/ui/Copy";
+import { Text } from "@/components/ui/Text";
 import { Section } from "@/components/ui/Section";
 import { PhotoGrid } from "./PhotoGrid";
 
@@ -9,7 +9,7 @@ export function FindSummary({ find: { note, photos } }: { find: Find }) {
     <>
       {!!note.trim() && (
         <Section title="My note">
-          <Copy selectable>{note}</Copy>
+          <Text selectable>{note}</Text>
         </Section>
       )}
       {photos.length > 0 && (

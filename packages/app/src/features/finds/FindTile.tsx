@@ -2,18 +2,17 @@ import { GONE_LABEL, isInPlace } from "@statue-hunt/core/catalogue/statue";
 import type { Find } from "@statue-hunt/core/records/schema";
 import { countOf } from "@statue-hunt/core/wording";
 import { memo } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { statueById } from "@/catalogue/statues";
 import { GonePill } from "@/components/statue/GonePill";
 import { StatuePicture } from "@/components/statue/StatuePicture";
-import { Copy } from "@/components/ui/Copy";
-import { Frame } from "@/components/ui/elements";
+import { Text } from "@/components/ui/Text";
 import { Figure } from "@/components/ui/Figure";
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
-import { Tappable } from "@/components/ui/Tappable";
-import { corner, space } from "@/theme/measures";
-import { usePalette } from "@/theme/usePalette";
+import { Pressable } from "@/components/ui/Pressable";
+import { radii, spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
 import { formatDay } from "@/components/finds/formatDay";
 import { PhotoImage } from "./PhotoImage";
 
@@ -24,7 +23,7 @@ interface FindTileProps {
 }
 
 export const FindTile = memo(function FindTile({ find, width, onOpen }: FindTileProps) {
-  const backgroundColor = usePalette().well;
+  const backgroundColor = useTheme().colors.surfaceMuted;
   const statue = statueById.get(find.statueId);
   const title = statue?.title ?? find.statueTitle;
   const day = formatDay(find.foundAt);
@@ -32,37 +31,37 @@ export const FindTile = memo(function FindTile({ find, width, onOpen }: FindTile
   const photos = cover && countOf(find.photos.length, "photo");
   const gone = statue && !isInPlace(statue);
   return (
-    <Tappable
+    <Pressable
       label={[title, day, photos, gone && GONE_LABEL].filter(Boolean).join(", ")}
       onPress={() => onOpen(find)}
       style={[styles.tile, { width }]}
     >
-      <Frame style={[styles.picture, { backgroundColor }]}>
+      <View style={[styles.picture, { backgroundColor }]}>
         {cover && <PhotoImage photo={cover} />}
         {!cover && statue && <StatuePicture statue={statue} size={width} />}
         {!cover && !statue && <Icon name="archive-outline" size={44} />}
-      </Frame>
-      <Copy kind="strong" numberOfLines={2}>
+      </View>
+      <Text variant="strong" numberOfLines={2}>
         {title}
-      </Copy>
+      </Text>
       <Row wrap>
         <Figure icon="calendar-outline" text={day} />
         {!!photos && <Figure icon="camera-outline" text={photos} />}
       </Row>
       {gone && <GonePill />}
-    </Tappable>
+    </Pressable>
   );
 });
 
 const styles = StyleSheet.create({
   // A desktop scroll bar takes its width from the tiles.
-  tile: { flexShrink: 1, gap: space.hair, paddingBottom: space.xs },
+  tile: { flexShrink: 1, gap: spacing.xxs, paddingBottom: spacing.xs },
   picture: {
     aspectRatio: 1,
     alignItems: "center",
     justifyContent: "center",
-    marginBottom: space.xs,
-    borderRadius: corner.lg,
+    marginBottom: spacing.xs,
+    borderRadius: radii.lg,
     overflow: "hidden",
   },
 });

@@ -1,10 +1,10 @@
 import { newestFirst } from "@statue-hunt/core/records/findOrder";
 import type { Find, FindsByStatue } from "@statue-hunt/core/records/schema";
-import { memo, useCallback, useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { statueById } from "@/catalogue/statues";
-import { openStatue } from "@/components/layout/openScreen";
-import { Copy } from "@/components/ui/Copy";
+import { openStatue } from "@/services/navigation";
+import { Text } from "@/components/ui/Text";
 import { pageStyles } from "@/components/ui/Page";
 import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
@@ -34,7 +34,7 @@ function linesOf(finds: FindsByStatue, columns: number): Line[] {
 }
 
 /** Only the rows near the screen are mounted, each tile with one photo. */
-export const FindsGrid = memo(function FindsGrid({ finds }: { finds: FindsByStatue }) {
+export function FindsGrid({ finds }: { finds: FindsByStatue }) {
   const { columns, tileWidth } = useTileGrid();
   const lines = useMemo(() => linesOf(finds, columns), [finds, columns]);
   const [readingId, setReadingId] = useState<string | null>(null);
@@ -54,7 +54,9 @@ export const FindsGrid = memo(function FindsGrid({ finds }: { finds: FindsByStat
       </Row>
     ) : (
       <Section title="Archived">
-        <Copy colour="inkSoft">The guide no longer lists these statues. Your finds are kept.</Copy>
+        <Text color="textSecondary">
+          The guide no longer lists these statues. Your finds are kept.
+        </Text>
       </Section>
     );
 
@@ -72,7 +74,7 @@ export const FindsGrid = memo(function FindsGrid({ finds }: { finds: FindsByStat
       {reading && <ArchivedFindSheet find={reading} onClose={() => setReadingId(null)} />}
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   // The list measures its rows without any gap between them, so each brings its own.

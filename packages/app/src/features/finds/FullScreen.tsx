@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
-import { Modal, StyleSheet } from "react-native";
+import { Modal, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TopBar } from "@/components/layout/TopBar";
-import { Frame } from "@/components/ui/elements";
 import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
-import { space } from "@/theme/measures";
-import { usePalette } from "@/theme/usePalette";
+import { spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
 
 interface FullScreenProps {
   title: string;
@@ -18,8 +17,8 @@ interface FullScreenProps {
 
 /** The frame of the photo viewer and the camera. Render it only while it is open. */
 export function FullScreen({ title, children, controls, onClose }: FullScreenProps) {
-  const backgroundColor = usePalette().panel;
-  const paddingBottom = useSafeAreaInsets().bottom + space.md;
+  const backgroundColor = useTheme().colors.surface;
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
   return (
     <Modal
       statusBarTranslucent
@@ -31,7 +30,7 @@ export function FullScreen({ title, children, controls, onClose }: FullScreenPro
         title={title}
         trailing={<IconButton icon="close" label="Close" onPress={onClose} />}
       />
-      <Frame style={styles.picture}>{children}</Frame>
+      <View style={styles.picture}>{children}</View>
       {controls && (
         <Row gap="xxl" style={[styles.controls, { backgroundColor, paddingBottom }]}>
           {controls}
@@ -43,5 +42,5 @@ export function FullScreen({ title, children, controls, onClose }: FullScreenPro
 
 const styles = StyleSheet.create({
   picture: { flex: 1, backgroundColor: "black" },
-  controls: { justifyContent: "center", padding: space.md },
+  controls: { justifyContent: "center", padding: spacing.md },
 });

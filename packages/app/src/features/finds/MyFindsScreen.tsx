@@ -3,11 +3,11 @@ import { Screen } from "@/components/layout/Screen";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Page } from "@/components/ui/Page";
-import { useRecordsBehind } from "@/hooks/useRecordsBehind";
+import { useRecords } from "@/stores/records";
 import { FindsGrid } from "./FindsGrid";
 
 export function MyFindsScreen() {
-  const finds = useRecordsBehind("finds");
+  const finds = useRecords((records) => records.finds);
   return (
     <Screen title="My Finds">
       {Object.keys(finds).length > 0 ? (
@@ -15,7 +15,7 @@ export function MyFindsScreen() {
       ) : (
         <Page>
           <EmptyState icon="footsteps-outline" text="No finds yet. Open the map and start hunting.">
-            <Button title="Open the map" look="main" onPress={() => router.navigate("/")} />
+            <Button title="Open the map" variant="primary" onPress={() => router.navigate("/")} />
           </EmptyState>
         </Page>
       )}

@@ -1,11 +1,10 @@
 import type { Photo } from "@statue-hunt/core/records/schema";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
-import { Frame } from "@/components/ui/elements";
+import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
-import { Tappable } from "@/components/ui/Tappable";
-import { corner, lift, space } from "@/theme/measures";
-import { usePalette } from "@/theme/usePalette";
+import { Pressable } from "@/components/ui/Pressable";
+import { radii, shadows, spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
 import { PhotoImage } from "./PhotoImage";
 import { PhotoViewer } from "./PhotoViewer";
 
@@ -17,44 +16,44 @@ interface PhotoGridProps {
 
 /** Thumbnails that open full size. */
 export function PhotoGrid({ photos, onRemove }: PhotoGridProps) {
-  const palette = usePalette();
+  const { colors } = useTheme();
   const [viewed, setViewed] = useState<number | null>(null);
   if (photos.length === 0) return null;
   return (
-    <Frame style={styles.grid}>
+    <View style={styles.grid}>
       {photos.map((photo, index) => (
-        <Frame key={photo.id} style={styles.cell}>
-          <Tappable
+        <View key={photo.id} style={styles.cell}>
+          <Pressable
             label={`View photo ${index + 1}`}
             onPress={() => setViewed(index)}
-            style={[styles.thumbnail, { backgroundColor: palette.well }]}
+            style={[styles.thumbnail, { backgroundColor: colors.surfaceMuted }]}
           >
             <PhotoImage photo={photo} />
-          </Tappable>
+          </Pressable>
           {onRemove && (
-            <Tappable
+            <Pressable
               label={`Remove photo ${index + 1}`}
               onPress={() => onRemove(photo)}
               style={styles.remove}
             >
-              <Frame style={[styles.disc, { backgroundColor: palette.panel }]}>
-                <Icon name="close" colour="ink" />
-              </Frame>
-            </Tappable>
+              <View style={[styles.disc, { backgroundColor: colors.surface }]}>
+                <Icon name="close" color="text" />
+              </View>
+            </Pressable>
           )}
-        </Frame>
+        </View>
       ))}
       {viewed !== null && (
         <PhotoViewer photos={photos} startAt={viewed} onClose={() => setViewed(null)} />
       )}
-    </Frame>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", margin: -space.xs },
-  cell: { width: "33.33%", padding: space.xs },
-  thumbnail: { aspectRatio: 1, borderRadius: corner.md, overflow: "hidden" },
+  grid: { flexDirection: "row", flexWrap: "wrap", margin: -spacing.xs },
+  cell: { width: "33.33%", padding: spacing.xs },
+  thumbnail: { aspectRatio: 1, borderRadius: radii.md, overflow: "hidden" },
   remove: {
     position: "absolute",
     top: 0,
@@ -62,5 +61,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
-  disc: { padding: space.xs, borderRadius: corner.round, ...lift.floating },
+  disc: { padding: spacing.xs, borderRadius: radii.full, ...shadows.floating },
 });

@@ -1,18 +1,17 @@
 import { CATEGORIES, CATEGORY_NAMES } from "@statue-hunt/core/catalogue/kinds";
 import { GONE_LABEL } from "@statue-hunt/core/catalogue/statue";
-import { mapColours } from "@statue-hunt/map/look/colours";
+import { mapColors } from "@statue-hunt/map/look/colors";
 import { MarkerArt } from "@statue-hunt/map/look/MarkerArt";
 import { groupMarker, pinMarker } from "@statue-hunt/map/scene/markers";
 import type { Pin } from "@statue-hunt/map/types";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { Copy } from "@/components/ui/Copy";
-import { Frame } from "@/components/ui/elements";
+import { StyleSheet, View } from "react-native";
+import { Text } from "@/components/ui/Text";
 import { Icon } from "@/components/ui/Icon";
 import { ModalSheet } from "@/components/ui/ModalSheet";
 import { Grow, Row } from "@/components/ui/Row";
-import { size } from "@/theme/measures";
-import { useIsDark } from "@/theme/usePalette";
+import { size } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
 
 const PLAIN_PIN: Pin = {
   id: "",
@@ -36,13 +35,13 @@ const sample = (look: Partial<Pin>) => <MarkerArt marker={pinMarker({ ...PLAIN_P
 function Key({ sign, name, meaning }: { sign: ReactNode; name: string; meaning?: string }) {
   return (
     <Row gap="md">
-      <Frame style={styles.sign}>{sign}</Frame>
+      <View style={styles.sign}>{sign}</View>
       <Grow>
-        <Copy kind="strong">{name}</Copy>
+        <Text variant="strong">{name}</Text>
         {meaning && (
-          <Copy kind="caption" colour="inkQuiet">
+          <Text variant="caption" color="textMuted">
             {meaning}
-          </Copy>
+          </Text>
         )}
       </Grow>
     </Row>
@@ -50,7 +49,7 @@ function Key({ sign, name, meaning }: { sign: ReactNode; name: string; meaning?:
 }
 
 export function Legend({ onClose }: { onClose(): void }) {
-  const colours = mapColours(useIsDark());
+  const colors = mapColors(useTheme().dark);
   return (
     <ModalSheet title="Legend" onClose={onClose}>
       {CATEGORIES.map((category) => (
@@ -64,12 +63,12 @@ export function Legend({ onClose }: { onClose(): void }) {
         meaning="That many statues close together. Tap to see them."
       />
       <Key
-        sign={<Icon name="ellipse-outline" size={32} tint={colours.search} />}
+        sign={<Icon name="ellipse-outline" size={32} tint={colors.search} />}
         name="Search circle"
         meaning="The pin is approximate: look inside the circle."
       />
       <Key
-        sign={<Icon name="radio-button-on" size={26} tint={colours.user} />}
+        sign={<Icon name="radio-button-on" size={26} tint={colors.user} />}
         name="You"
         meaning="The halo shows how exact your position is."
       />

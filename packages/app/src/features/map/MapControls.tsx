@@ -1,29 +1,34 @@
-import { memo, useState } from "react";
-import { StyleSheet } from "react-native";
-import { Frame } from "@/components/ui/elements";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
-import { space } from "@/theme/measures";
+import { spacing } from "@/theme/tokens";
 import { Legend } from "./Legend";
 import type { CameraMoves } from "./useMapCamera";
 
-export const MapControls = memo(function MapControls({ moves }: { moves: CameraMoves }) {
+export function MapControls({ moves }: { moves: CameraMoves }) {
   const [explaining, setExplaining] = useState(false);
   return (
-    <Frame style={styles.column}>
+    <View style={styles.column}>
       <IconButton floating icon="information" label="Legend" onPress={() => setExplaining(true)} />
-      <IconButton floating icon="add" label="Zoom in" onPress={() => moves.zoomBy(1)} />
-      <IconButton floating icon="remove" label="Zoom out" onPress={() => moves.zoomBy(-1)} />
+      <IconButton floating repeatable icon="add" label="Zoom in" onPress={() => moves.zoomBy(1)} />
+      <IconButton
+        floating
+        repeatable
+        icon="remove"
+        label="Zoom out"
+        onPress={() => moves.zoomBy(-1)}
+      />
       {explaining && <Legend onClose={() => setExplaining(false)} />}
-    </Frame>
+    </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   column: {
     position: "absolute",
-    top: space.sm,
-    right: space.md,
-    gap: space.sm,
+    top: spacing.sm,
+    right: spacing.md,
+    gap: spacing.sm,
     pointerEvents: "box-none",
   },
 });

@@ -1,19 +1,17 @@
 import { nearestNotFound } from "@statue-hunt/core/filters/nearest";
 import type { Point } from "@statue-hunt/core/geo/types";
-import { memo } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { shownWith } from "./filters/useFilters";
 import { OfflineMapOffer } from "@/components/downloads/OfflineMapOffer";
 import { PositionNotice } from "@/components/position/PositionNotice";
 import { Button } from "@/components/ui/Button";
-import { Frame } from "@/components/ui/elements";
 import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
 import { ActiveWalkBar } from "@/features/walks/ActiveWalkBar";
 import { showOnMap } from "@/stores/mapTab";
 import { useRecords } from "@/stores/records";
 import { showToast } from "@/stores/toasts";
-import { corner, lift, size, space } from "@/theme/measures";
+import { radii, shadows, size, spacing } from "@/theme/tokens";
 import { type CameraMoves, mapCentre, useVisibleArea } from "./useMapCamera";
 import { useWithFix } from "./useWithFix";
 
@@ -38,16 +36,16 @@ function OfferForArea() {
 }
 
 /** What sits at the foot of the map while no statue is picked. */
-export const MapDock = memo(function MapDock({ moves }: { moves: CameraMoves }) {
+export function MapDock({ moves }: { moves: CameraMoves }) {
   const { withFix, waiting, stopWaiting } = useWithFix();
   return (
-    <Frame style={styles.dock}>
+    <View style={styles.dock}>
       {waiting && <PositionNotice />}
       <Row style={styles.buttons}>
         <Button
           title="Nearest not found"
           icon="footsteps"
-          look="main"
+          variant="primary"
           style={styles.nearest}
           onPress={() => withFix(showNearestNotFound, showNearestToCentre)}
         />
@@ -69,22 +67,22 @@ export const MapDock = memo(function MapDock({ moves }: { moves: CameraMoves }) 
       </Row>
       <OfferForArea />
       <ActiveWalkBar />
-    </Frame>
+    </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   dock: {
-    gap: space.sm,
-    paddingHorizontal: space.md,
-    paddingBottom: space.md,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.md,
     pointerEvents: "box-none",
   },
   buttons: { justifyContent: "space-between", pointerEvents: "box-none" },
   nearest: {
     flexShrink: 1,
     minHeight: size.floating,
-    borderRadius: corner.round,
-    ...lift.floating,
+    borderRadius: radii.full,
+    ...shadows.floating,
   },
 });

@@ -1,9 +1,7 @@
-import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { statueById } from "@/catalogue/statues";
-import { Frame } from "@/components/ui/elements";
 import { useMapTab } from "@/stores/mapTab";
-import { size } from "@/theme/measures";
+import { size } from "@/theme/tokens";
 import { MapDock } from "./MapDock";
 import { PickSheet } from "./PickSheet";
 import type { CameraMoves } from "./useMapCamera";
@@ -14,16 +12,16 @@ interface MapFootProps {
 }
 
 /** The picked statues' sheet, or else the dock. */
-export const MapFoot = memo(function MapFoot({ moves, onHeight }: MapFootProps) {
+export function MapFoot({ moves, onHeight }: MapFootProps) {
   const picked = useMapTab((tab) => tab.pickedIds).flatMap((id) => statueById.get(id) ?? []);
   return (
-    <Frame style={styles.bottom}>
+    <View style={styles.bottom}>
       <View style={styles.column} onLayout={(event) => onHeight(event.nativeEvent.layout.height)}>
         {picked.length > 0 ? <PickSheet picked={picked} /> : <MapDock moves={moves} />}
       </View>
-    </Frame>
+    </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   bottom: {

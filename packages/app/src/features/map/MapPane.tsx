@@ -1,12 +1,11 @@
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import type { Camera, MapHandle } from "@statue-hunt/map/types";
-import { memo, type Ref, useMemo, useState } from "react";
-import { Keyboard, StyleSheet } from "react-native";
+import { type Ref, useMemo, useState } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { statueById } from "@/catalogue/statues";
-import { Frame } from "@/components/ui/elements";
-import { useRecordsBehind } from "@/hooks/useRecordsBehind";
+import { useRecords } from "@/stores/records";
 import { clearPick, pickStatues, useMapTab } from "@/stores/mapTab";
-import { size } from "@/theme/measures";
+import { size } from "@/theme/tokens";
 import { MapControls } from "./MapControls";
 import { MapFoot } from "./MapFoot";
 import { StatueMap } from "@/components/map/StatueMap";
@@ -31,8 +30,8 @@ function pressBackground() {
 }
 
 /** The map with everything that floats over it. */
-export const MapPane = memo(function MapPane({ ref, start, moves, shown }: MapPaneProps) {
-  const finds = useRecordsBehind("finds");
+export function MapPane({ ref, start, moves, shown }: MapPaneProps) {
+  const finds = useRecords((records) => records.finds);
   const pickedIds = useMapTab((tab) => tab.pickedIds);
   const [footHeight, setFootHeight] = useState(0);
   const insets = useMemo(
@@ -49,7 +48,7 @@ export const MapPane = memo(function MapPane({ ref, start, moves, shown }: MapPa
   );
 
   return (
-    <Frame style={styles.pane}>
+    <View style={styles.pane}>
       <StatueMap
         ref={ref}
         label="Map of the statues"
@@ -63,8 +62,8 @@ export const MapPane = memo(function MapPane({ ref, start, moves, shown }: MapPa
       />
       <MapControls moves={moves} />
       <MapFoot moves={moves} onHeight={setFootHeight} />
-    </Frame>
+    </View>
   );
-});
+}
 
 const styles = StyleSheet.create({ pane: { flex: 1, overflow: "hidden" } });

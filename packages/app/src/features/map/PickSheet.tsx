@@ -1,15 +1,14 @@
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import { useFocusEffect } from "expo-router";
-import { BackHandler, Platform, ScrollView, StyleSheet } from "react-native";
-import { openStatue } from "@/components/layout/openScreen";
+import { BackHandler, Platform, ScrollView, StyleSheet, View } from "react-native";
+import { openStatue } from "@/services/navigation";
 import { StatueRow } from "@/components/statue/StatueRow";
-import { Heading } from "@/components/ui/Copy";
+import { Heading } from "@/components/ui/Text";
 import { DragSheet } from "@/components/ui/DragSheet";
-import { Frame } from "@/components/ui/elements";
 import { IconButton } from "@/components/ui/IconButton";
 import { Grow, Row } from "@/components/ui/Row";
 import { clearPick, pickStatues } from "@/stores/mapTab";
-import { space } from "@/theme/measures";
+import { spacing } from "@/theme/tokens";
 import { PreviewBody, PreviewHeader } from "./Preview";
 
 const pickOne = (statueId: string) => pickStatues([statueId]);
@@ -45,11 +44,11 @@ export function PickSheet({ picked }: { picked: Statue[] }) {
         {only ? (
           <PreviewBody statue={only} />
         ) : (
-          <Frame>
+          <View>
             {picked.map((statue) => (
               <StatueRow key={statue.id} statue={statue} onPress={pickOne} />
             ))}
-          </Frame>
+          </View>
         )}
       </ScrollView>
     </DragSheet>
@@ -57,12 +56,12 @@ export function PickSheet({ picked }: { picked: Statue[] }) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingLeft: space.lg, paddingRight: space.xs },
+  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
   close: { alignSelf: "flex-start" },
   content: {
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingTop: space.sm,
-    paddingBottom: space.md,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
   },
 });

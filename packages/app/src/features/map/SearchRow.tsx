@@ -1,19 +1,18 @@
 import { MAX_QUERY_CHARACTERS } from "@statue-hunt/core/search/searchIndex";
-import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { prepareSearch, shownWith } from "./filters/useFilters";
 import { IconButton } from "@/components/ui/IconButton";
 import { Grow, Row } from "@/components/ui/Row";
 import { SearchField } from "@/components/ui/SearchField";
 import { setQuery, showOnMap, useMapTab } from "@/stores/mapTab";
-import { space } from "@/theme/measures";
+import { spacing } from "@/theme/tokens";
 
 function showBestMatch() {
   const [best] = shownWith();
   if (best) showOnMap(best.id);
 }
 
-export const SearchRow = memo(function SearchRow() {
+export function SearchRow() {
   const query = useMapTab((tab) => tab.query);
   const listing = useMapTab((tab) => tab.view === "list");
   return (
@@ -36,13 +35,13 @@ export const SearchRow = memo(function SearchRow() {
       />
     </Row>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: {
-    paddingLeft: space.md,
-    paddingRight: space.xs,
-    paddingTop: space.sm,
-    paddingBottom: space.hair,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xxs,
   },
 });

@@ -2,18 +2,18 @@ import type { Statue } from "@statue-hunt/core/catalogue/types";
 import { nearestFirst } from "@statue-hunt/core/filters/nearest";
 import { useMemo } from "react";
 import { FlatList, StyleSheet } from "react-native";
-import { openStatue } from "@/components/layout/openScreen";
+import { openStatue } from "@/services/navigation";
 import { StatueRow } from "@/components/statue/StatueRow";
-import { Copy } from "@/components/ui/Copy";
+import { Text } from "@/components/ui/Text";
 import { pageStyles } from "@/components/ui/Page";
 import { usePosition } from "@/stores/position";
-import { space } from "@/theme/measures";
-import { usePalette } from "@/theme/usePalette";
+import { spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
 import { NoMatches } from "./NoMatches";
 
 /** The same statues as the map shows, nearest first when the user's position is known. */
 export function StatueList({ shown }: { shown: readonly Statue[] }) {
-  const palette = usePalette();
+  const { colors } = useTheme();
   const fix = usePosition((position) => position.fix);
   const rows: { statue: Statue; metres?: number }[] = useMemo(
     () => (fix ? nearestFirst(shown, fix) : shown.map((statue) => ({ statue }))),
@@ -30,9 +30,9 @@ export function StatueList({ shown }: { shown: readonly Statue[] }) {
       )}
       ListHeaderComponent={
         fix && rows.length > 0 ? (
-          <Copy kind="overline" colour="inkQuiet">
+          <Text variant="overline" color="textMuted">
             Nearest first
-          </Copy>
+          </Text>
         ) : null
       }
       ListEmptyComponent={NoMatches}
@@ -40,10 +40,10 @@ export function StatueList({ shown }: { shown: readonly Statue[] }) {
       windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      style={[StyleSheet.absoluteFill, { backgroundColor: palette.page }]}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}
       contentContainerStyle={[pageStyles.column, styles.rows]}
     />
   );
 }
 
-const styles = StyleSheet.create({ rows: { gap: space.xs, paddingVertical: space.sm } });
+const styles = StyleSheet.create({ rows: { gap: spacing.xs, paddingVertical: spacing.sm } });

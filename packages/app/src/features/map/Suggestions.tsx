@@ -1,11 +1,10 @@
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import { Keyboard, ScrollView, StyleSheet } from "react-native";
 import { StatueRow } from "@/components/statue/StatueRow";
-import { AfterPaint } from "@/components/ui/AfterPaint";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { showOnMap, useMapTab } from "@/stores/mapTab";
-import { lift, size, space } from "@/theme/measures";
+import { shadows, size, spacing } from "@/theme/tokens";
 import { NoMatches } from "./NoMatches";
 
 /** As many as fit above a phone's keyboard. */
@@ -21,15 +20,6 @@ export function Suggestions({ shown }: { shown: readonly Statue[] }) {
   const suggesting = useMapTab((tab) => tab.suggesting && tab.query.trim() !== "");
   const picking = useMapTab((tab) => tab.pickedIds.length > 0);
   if (picking || (!suggesting && shown.length > 0)) return null;
-  // A key is answered by the field and the pins first.
-  return (
-    <AfterPaint>
-      <Matches shown={shown} />
-    </AfterPaint>
-  );
-}
-
-function Matches({ shown }: { shown: readonly Statue[] }) {
   return (
     <Card role="group" aria-label="Search results" style={styles.card}>
       <ScrollView keyboardShouldPersistTaps="handled">
@@ -39,7 +29,7 @@ function Matches({ shown }: { shown: readonly Statue[] }) {
         ))}
         {shown.length > SUGGESTED && (
           <Button
-            look="bare"
+            variant="ghost"
             title={`List all ${shown.length}`}
             onPress={() => useMapTab.setState({ view: "list", suggesting: false })}
           />
@@ -52,12 +42,12 @@ function Matches({ shown }: { shown: readonly Statue[] }) {
 const styles = StyleSheet.create({
   card: {
     position: "absolute",
-    top: space.sm,
-    left: space.sm,
-    right: space.sm,
+    top: spacing.sm,
+    left: spacing.sm,
+    right: spacing.sm,
     maxWidth: size.column,
     maxHeight: "90%",
-    paddingVertical: space.xs,
-    ...lift.floating,
+    paddingVertical: spacing.xs,
+    ...shadows.floating,
   },
 });

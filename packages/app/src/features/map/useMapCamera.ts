@@ -5,7 +5,6 @@ import type { Camera, MapHandle } from "@statue-hunt/map/types";
 import { useEffect, useMemo, useRef, useState } from "react";
 import { create } from "zustand";
 import { statueById } from "@/catalogue/statues";
-import { screens } from "@/screens";
 import { useMapTab } from "@/stores/mapTab";
 import { updateSettings, useRecords } from "@/stores/records";
 
@@ -38,7 +37,6 @@ export function useMapCamera() {
       onRest(mapCamera: Camera, box: Box) {
         useVisibleArea.setState({ box });
         updateSettings({ mapCamera });
-        screens.loadTheRest();
       },
       zoomBy: (steps: number) => map.current?.zoomBy(steps),
       closeInOn: (point: Point) => map.current?.flyTo(point, closeZoom()),

@@ -1,4 +1,4 @@
-import { openOfflineMaps } from "@/components/layout/openScreen";
+import { openOfflineMaps } from "@/services/navigation";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { LinkRow } from "@/components/ui/LinkRow";
@@ -10,7 +10,7 @@ export function OfflineMapsCard() {
       <LinkRow
         title="Download offline map"
         detail="Keep the streets for when you have no signal"
-        leading={<Icon name="cloud-download-outline" size={22} colour="accentInk" />}
+        leading={<Icon name="cloud-download-outline" size={22} color="primaryText" />}
         onPress={openOfflineMaps}
       />
       <StorageMeter />

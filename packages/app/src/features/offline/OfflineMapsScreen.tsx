@@ -1,6 +1,6 @@
 import { regions } from "@/catalogue/regions";
 import { Screen } from "@/components/layout/Screen";
-import { Copy } from "@/components/ui/Copy";
+import { Text } from "@/components/ui/Text";
 import { Notice } from "@/components/ui/Notice";
 import { Page } from "@/components/ui/Page";
 import { Section } from "@/components/ui/Section";
@@ -15,7 +15,7 @@ function Obstacle() {
   if (!useCanDownload())
     return <Notice title="Downloads are unavailable" text={tileService.unavailable.explanation} />;
   if (online) return null;
-  return <Notice tone="caution" icon="cloud-offline-outline" text="Connect to download a map." />;
+  return <Notice tone="warning" icon="cloud-offline-outline" text="Connect to download a map." />;
 }
 
 export function OfflineMapsScreen() {
@@ -23,10 +23,10 @@ export function OfflineMapsScreen() {
   return (
     <Screen title="Download offline map" parent="/more">
       <Page tabIndex={0}>
-        <Copy colour="inkSoft">
+        <Text color="textSecondary">
           Statues, walks and the radar always work offline. Download a region to keep its streets
           too.
-        </Copy>
+        </Text>
         {listed && (
           <>
             <Obstacle />

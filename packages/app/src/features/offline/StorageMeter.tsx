@@ -3,7 +3,7 @@ import { ABSENT } from "@statue-hunt/map/packs/downloadState";
 import { useEffect, useState } from "react";
 import { regions } from "@/catalogue/regions";
 import { Figure } from "@/components/ui/Figure";
-import { Meter } from "@/components/ui/Meter";
+import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Row } from "@/components/ui/Row";
 import { tileService } from "@/services/tileSource";
 import { usePacks } from "@/stores/packs";
@@ -25,7 +25,10 @@ export function StorageMeter() {
 
   return (
     <>
-      <Meter share={usedBytes / (usedBytes + bytesToCome)} label="Storage used by offline maps" />
+      <ProgressBar
+        share={usedBytes / (usedBytes + bytesToCome)}
+        label="Storage used by offline maps"
+      />
       <Row wrap gap="md">
         <Figure icon="map-outline" text={`${done} of ${countOf(regions.length, "region")}`} />
         <Figure icon="download-outline" text={`${formatBytes(usedBytes)} used`} />

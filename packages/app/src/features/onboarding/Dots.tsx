@@ -1,21 +1,20 @@
-import { StyleSheet } from "react-native";
-import { Frame } from "@/components/ui/elements";
+import { StyleSheet, View } from "react-native";
 import { Row } from "@/components/ui/Row";
-import { corner, space } from "@/theme/measures";
-import { usePalette } from "@/theme/usePalette";
+import { radii, spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
 
 export function Dots({ count, current }: { count: number; current: number }) {
-  const { accent, outline } = usePalette();
+  const { primary, borderStrong } = useTheme().colors;
   return (
     <Row accessible role="img" aria-label={`Step ${current + 1} of ${count}`} style={styles.dots}>
       {Array.from({ length: count }, (_, index) => (
-        <Frame
+        <View
           key={index}
           style={[
             styles.dot,
             index === current
-              ? { backgroundColor: accent, width: space.xl }
-              : { backgroundColor: outline },
+              ? { backgroundColor: primary, width: spacing.xl }
+              : { backgroundColor: borderStrong },
           ]}
         />
       ))}
@@ -24,6 +23,6 @@ export function Dots({ count, current }: { count: number; current: number }) {
 }
 
 const styles = StyleSheet.create({
-  dots: { justifyContent: "center", padding: space.xs },
-  dot: { width: space.sm, height: space.sm, borderRadius: corner.round },
+  dots: { justifyContent: "center", padding: spacing.xs },
+  dot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.full },
 });

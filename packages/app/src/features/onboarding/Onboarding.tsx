@@ -10,16 +10,15 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/ui/Button";
-import { Copy } from "@/components/ui/Copy";
-import { Frame } from "@/components/ui/elements";
+import { Text } from "@/components/ui/Text";
 import { IconButton } from "@/components/ui/IconButton";
 import { Page, pageStyles } from "@/components/ui/Page";
 import { Grow, Row } from "@/components/ui/Row";
 import { Toasts } from "@/components/ui/Toasts";
 import { askForPosition } from "@/stores/position";
 import { updateSettings } from "@/stores/records";
-import { size, space } from "@/theme/measures";
-import { usePalette } from "@/theme/usePalette";
+import { size, spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
 import { CARDS } from "./cards";
 import { Dots } from "./Dots";
 
@@ -34,7 +33,7 @@ function finishAndAsk() {
 }
 
 export function Onboarding() {
-  const backgroundColor = usePalette().page;
+  const backgroundColor = useTheme().colors.background;
   const { top, bottom } = useSafeAreaInsets();
   const [index, setIndex] = useState(0);
   const card = CARDS[index] ?? CARDS[0];
@@ -43,7 +42,7 @@ export function Onboarding() {
   const swipe = useMemo(
     () =>
       PanResponder.create({
-        onMoveShouldSetPanResponder: (_, { dx, dy }) => Math.abs(dx) > space.lg + Math.abs(dy),
+        onMoveShouldSetPanResponder: (_, { dx, dy }) => Math.abs(dx) > spacing.lg + Math.abs(dy),
         onPanResponderRelease: (_, { dx }) => turn(-Math.sign(dx)),
       }),
     [],
@@ -66,35 +65,35 @@ export function Onboarding() {
         <Row style={[pageStyles.column, styles.bar]}>
           {index > 0 && <IconButton icon="arrow-back" label="Previous" onPress={back} />}
           <Grow />
-          <Button title="Skip" look="bare" onPress={finish} />
+          <Button title="Skip" variant="ghost" onPress={finish} />
         </Row>
         <Page tabIndex={0} contentContainerStyle={styles.scroll}>
           <View {...swipe.panHandlers} aria-live="polite" style={styles.card}>
-            <Frame style={styles.picture}>{card.picture}</Frame>
-            <Frame style={styles.words}>
-              <Copy role="heading" aria-level={1} kind="title" style={styles.centred}>
+            <View style={styles.picture}>{card.picture}</View>
+            <View style={styles.words}>
+              <Text role="heading" aria-level={1} variant="title" style={styles.centred}>
                 {card.title}
-              </Copy>
-              <Copy kind="lead" colour="inkSoft" style={styles.centred}>
+              </Text>
+              <Text variant="lead" color="textSecondary" style={styles.centred}>
                 {card.text}
-              </Copy>
-            </Frame>
+              </Text>
+            </View>
           </View>
         </Page>
-        <Frame style={pageStyles.column}>
+        <View style={pageStyles.column}>
           {index === LAST && (
-            <Copy kind="caption" colour="inkQuiet" style={styles.centred}>
+            <Text variant="caption" color="textMuted" style={styles.centred}>
               Next, we ask for your location, to show how far each statue is.
-            </Copy>
+            </Text>
           )}
           <Dots count={CARDS.length} current={index} />
           <Button
             title={index === LAST ? "Continue" : "Next"}
-            look="main"
+            variant="primary"
             onPress={index === LAST ? finishAndAsk : () => turn(1)}
             style={styles.onwards}
           />
-        </Frame>
+        </View>
       </View>
       <Toasts />
     </Modal>
@@ -103,12 +102,12 @@ export function Onboarding() {
 
 const styles = StyleSheet.create({
   frame: { flex: 1, outlineStyle: "solid", outlineWidth: 0 },
-  bar: { padding: space.xs },
-  scroll: { flexGrow: 1, paddingBottom: space.lg },
-  card: { flexGrow: 1, gap: space.xl },
+  bar: { padding: spacing.xs },
+  scroll: { flexGrow: 1, paddingBottom: spacing.lg },
+  card: { flexGrow: 1, gap: spacing.xl },
   picture: { flexGrow: 1, alignItems: "center", justifyContent: "flex-end" },
   // The same share for each card's words keeps its picture from jumping.
-  words: { minHeight: "45%", gap: space.md },
+  words: { minHeight: "45%", gap: spacing.md },
   centred: { textAlign: "center" },
   onwards: { minHeight: size.floating },
 });

@@ -1,11 +1,10 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { statueById } from "@/catalogue/statues";
 import { StatuePicture } from "@/components/statue/StatuePicture";
-import { Frame } from "@/components/ui/elements";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
-import { corner, lift, space } from "@/theme/measures";
-import { usePalette } from "@/theme/usePalette";
+import { radii, shadows, spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
 
 const FAN = [
   { id: "balloon-dog", size: 84, rotate: "-10deg", zIndex: 0 },
@@ -15,16 +14,16 @@ const FAN = [
 
 /** Three of the catalogue's pictures, held like a hand of cards. */
 export function EmblemFan() {
-  const borderColor = usePalette().page;
+  const borderColor = useTheme().colors.background;
   return (
     <Row>
       {FAN.map(({ id, size, rotate, zIndex }) => {
         const statue = statueById.get(id);
         return (
           statue && (
-            <Frame key={id} style={[styles.held, { borderColor, zIndex, transform: [{ rotate }] }]}>
+            <View key={id} style={[styles.held, { borderColor, zIndex, transform: [{ rotate }] }]}>
               <StatuePicture statue={statue} size={size} />
-            </Frame>
+            </View>
           )
         );
       })}
@@ -33,26 +32,26 @@ export function EmblemFan() {
 }
 
 export function Roundel({ icon }: { icon: IconName }) {
-  const backgroundColor = usePalette().accentWash;
+  const backgroundColor = useTheme().colors.primaryMuted;
   return (
-    <Frame style={[styles.roundel, { backgroundColor }]}>
-      <Icon name={icon} size={64} colour="accentInk" />
-    </Frame>
+    <View style={[styles.roundel, { backgroundColor }]}>
+      <Icon name={icon} size={64} color="primaryText" />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   held: {
-    marginHorizontal: -space.md,
-    borderWidth: space.xs,
-    borderRadius: corner.lg + space.xs,
-    ...lift.floating,
+    marginHorizontal: -spacing.md,
+    borderWidth: spacing.xs,
+    borderRadius: radii.lg + spacing.xs,
+    ...shadows.floating,
   },
   roundel: {
     width: 136,
     height: 136,
     alignItems: "center",
     justifyContent: "center",
-    borderRadius: corner.round,
+    borderRadius: radii.full,
   },
 });

@@ -2,17 +2,16 @@ import { isApproximate } from "@statue-hunt/core/catalogue/statue";
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import { pulseIntervalMs } from "@statue-hunt/core/radar/nearness";
 import { useEffect, useEffectEvent } from "react";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { openLog } from "@/components/layout/openScreen";
+import { openLog } from "@/services/navigation";
 import { Button } from "@/components/ui/Button";
-import { Frame } from "@/components/ui/elements";
 import { pageStyles } from "@/components/ui/Page";
-import { useInFront } from "@/hooks/useInFront";
+import { useInFront } from "@/services/useInFront";
 import { haptics } from "@/services/haptics";
 import { useRecords } from "@/stores/records";
-import { space } from "@/theme/measures";
-import { usePalette } from "@/theme/usePalette";
+import { spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
 import { SpotHint } from "./SpotHint";
 import { useApproach } from "./useApproach";
 import { usePulses } from "./usePulses";
@@ -23,8 +22,8 @@ export function ApproachBar({ statue }: { statue: Statue }) {
   const found = useRecords(({ finds }) => statue.id in finds);
   const muted = useRecords(({ settings }) => settings.radarMuted);
   const inFront = useInFront();
-  const palette = usePalette();
-  const paddingBottom = useSafeAreaInsets().bottom + space.md;
+  const { colors } = useTheme();
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
 
   usePulses(inFront && !muted && !arrived && metres !== null ? pulseIntervalMs(metres) : null);
 
@@ -41,23 +40,23 @@ export function ApproachBar({ statue }: { statue: Statue }) {
   const searching = isApproximate(statue) && metres !== null && metres <= statue.accuracyMetres;
   const action = found ? "Edit my find" : "Mark as found";
   return (
-    <Frame style={[styles.bar, { backgroundColor: palette.panel, borderColor: palette.line }]}>
-      <Frame role="status" style={[pageStyles.column, styles.content, { paddingBottom }]}>
+    <View style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.border }]}>
+      <View role="status" style={[pageStyles.column, styles.content, { paddingBottom }]}>
         {(here || searching) && (
           <SpotHint statue={statue} title={here ? undefined : "You're in the search area"} />
         )}
         <Button
           title={here ? `You're here! ${action}` : action}
-          look={here ? "main" : "side"}
+          variant={here ? "primary" : "secondary"}
           icon="checkmark-circle-outline"
           onPress={() => openLog(statue.id)}
         />
-      </Frame>
-    </Frame>
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: StyleSheet.hairlineWidth },
-  content: { paddingTop: space.md, gap: space.sm },
+  content: { paddingTop: spacing.md, gap: spacing.sm },
 });

@@ -1,7 +1,6 @@
-import { Path, Svg } from "@statue-hunt/map/svg";
-import { memo } from "react";
-import { Frame } from "@/components/ui/elements";
-import { usePalette } from "@/theme/usePalette";
+import { View } from "react-native";
+import { Path, Svg } from "@/components/ui/svg";
+import { useTheme } from "@/theme/useTheme";
 import { Turning } from "./Turning";
 
 interface ArrowProps {
@@ -12,7 +11,7 @@ interface ArrowProps {
 
 export function Arrow({ angle, direction, size }: ArrowProps) {
   return (
-    <Frame
+    <View
       accessible
       role="img"
       aria-label={`Arrow at ${angle}°, ${direction}`}
@@ -21,22 +20,22 @@ export function Arrow({ angle, direction, size }: ArrowProps) {
       <Turning degrees={angle}>
         <Dart />
       </Turning>
-    </Frame>
+    </View>
   );
 }
 
 /** Outlined in the page's colour, so that it stands out on any ring. */
-const Dart = memo(function Dart() {
-  const palette = usePalette();
+function Dart() {
+  const { colors } = useTheme();
   return (
     <Svg width="100%" height="100%" viewBox="-50 -50 100 100">
       <Path
         d="M0 -47 L29 36 L0 19 L-29 36 Z"
-        fill={palette.ink}
-        stroke={palette.page}
+        fill={colors.text}
+        stroke={colors.background}
         strokeWidth={3}
         strokeLinejoin="round"
       />
     </Svg>
   );
-});
+}

@@ -26,7 +26,7 @@ export function CompassNotice({ upright }: { upright: boolean }) {
     case "unasked":
       return (
         <Notice icon="compass-outline" title="The compass needs your permission" text={NORTH_UP}>
-          <Button title="Allow compass" look="bare" onPress={askForCompass} />
+          <Button title="Allow compass" variant="ghost" onPress={askForCompass} />
         </Notice>
       );
     case "denied":
@@ -55,6 +55,6 @@ function CalibrationHint() {
     return () => clearTimeout(timer);
   }, []);
   return (
-    lasting && <Notice tone="caution" icon="infinite" title="Calibrate: move phone in a figure 8" />
+    lasting && <Notice tone="warning" icon="infinite" title="Calibrate: move phone in a figure 8" />
   );
 }

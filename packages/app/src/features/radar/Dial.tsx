@@ -1,11 +1,10 @@
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import { ringsWithin } from "@statue-hunt/core/radar/nearness";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { Copy } from "@/components/ui/Copy";
-import { Frame } from "@/components/ui/elements";
-import { corner, space } from "@/theme/measures";
-import { usePalette } from "@/theme/usePalette";
+import { StyleSheet, View } from "react-native";
+import { Text } from "@/components/ui/Text";
+import { radii, spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
 import { Arrow } from "./Arrow";
 import { Blip } from "./Blip";
 import { DialFace } from "./DialFace";
@@ -20,22 +19,22 @@ interface DialProps {
 
 /** The arrow on a face that turns with north, and the statue on its rim. */
 export function Dial({ statue, aim, diameter }: DialProps) {
-  const palette = usePalette();
+  const { colors } = useTheme();
   const token = Math.round(diameter * 0.16);
   const north = -(aim?.heading ?? 0);
   return (
-    <Frame style={[styles.dial, { width: diameter, height: diameter }]}>
+    <View style={[styles.dial, { width: diameter, height: diameter }]}>
       <Turning degrees={north}>
         <DialFace litRings={aim ? ringsWithin(aim.metres) : 0} />
       </Turning>
       {aim?.arrow && (
         <>
           <OnRim degrees={north} size={token}>
-            <Frame aria-hidden style={[styles.north, { backgroundColor: palette.ink }]}>
-              <Copy kind="strong" colour="page" maxFontSizeMultiplier={1}>
+            <View aria-hidden style={[styles.north, { backgroundColor: colors.text }]}>
+              <Text variant="strong" color="background" maxFontSizeMultiplier={1}>
                 N
-              </Copy>
-            </Frame>
+              </Text>
+            </View>
           </OnRim>
           <OnRim degrees={aim.arrow.angle} size={token}>
             <Blip statue={statue} size={token} />
@@ -43,7 +42,7 @@ export function Dial({ statue, aim, diameter }: DialProps) {
           <Arrow {...aim.arrow} size={diameter * 0.66} />
         </>
       )}
-    </Frame>
+    </View>
   );
 }
 
@@ -59,11 +58,11 @@ function OnRim({
 }) {
   return (
     <Turning degrees={degrees}>
-      <Frame style={[styles.seat, { width: size, height: size }]}>
+      <View style={[styles.seat, { width: size, height: size }]}>
         <Turning degrees={-degrees}>
-          <Frame style={styles.centre}>{children}</Frame>
+          <View style={styles.centre}>{children}</View>
         </Turning>
-      </Frame>
+      </View>
     </Turning>
   );
 }
@@ -73,10 +72,10 @@ const styles = StyleSheet.create({
   seat: { alignSelf: "center" },
   centre: { flex: 1, alignItems: "center", justifyContent: "center" },
   north: {
-    width: space.xl,
-    height: space.xl,
+    width: spacing.xl,
+    height: spacing.xl,
     alignItems: "center",
     justifyContent: "center",
-    borderRadius: corner.round,
+    borderRadius: radii.full,
   },
 });

@@ -9,7 +9,7 @@ export function PinNotices({ statue }: { statue: Statue }) {
     <>
       {!isInPlace(statue) && (
         <Notice
-          tone="caution"
+          tone="warning"
           icon="ban-outline"
           title={GONE_LABEL}
           text="This statue is no longer in place. The radar leads to where it stood."

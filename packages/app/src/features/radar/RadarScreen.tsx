@@ -1,19 +1,18 @@
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import { useLocalSearchParams } from "expo-router";
 import { useEffect } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { statueById } from "@/catalogue/statues";
 import { PositionNotice } from "@/components/position/PositionNotice";
 import { PositionWatch } from "@/components/position/PositionWatch";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Screen } from "@/components/layout/Screen";
-import { Copy, Heading } from "@/components/ui/Copy";
-import { Frame } from "@/components/ui/elements";
+import { Text, Heading } from "@/components/ui/Text";
 import { Page } from "@/components/ui/Page";
-import { useInFront } from "@/hooks/useInFront";
+import { useInFront } from "@/services/useInFront";
 import { useStayAwake } from "@/hooks/useStayAwake";
 import { askForPosition, givesFixes, usePosition } from "@/stores/position";
-import { space } from "@/theme/measures";
+import { spacing } from "@/theme/tokens";
 import { ApproachBar } from "./ApproachBar";
 import { CameraScope } from "./CameraScope";
 import { CompassNotice } from "./CompassNotice";
@@ -46,10 +45,10 @@ function Hunt({ statue }: { statue: Statue }) {
 
   return (
     <Page contentContainerStyle={styles.page}>
-      <Frame>
-        <Heading kind="title">{statue.title}</Heading>
-        <Copy colour="inkSoft">{statue.addressHint}</Copy>
-      </Frame>
+      <View>
+        <Heading variant="title">{statue.title}</Heading>
+        <Text color="textSecondary">{statue.addressHint}</Text>
+      </View>
       <PinNotices statue={statue} />
       {access &&
         (givesFixes(access) ? (
@@ -85,5 +84,5 @@ function Instruments({ statue }: { statue: Statue }) {
 
 const styles = StyleSheet.create({
   // The dial takes the spare height, and the bar underneath already clears the home bar.
-  page: { flexGrow: 1, paddingBottom: space.md },
+  page: { flexGrow: 1, paddingBottom: spacing.md },
 });

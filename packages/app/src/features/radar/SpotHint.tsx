@@ -5,7 +5,7 @@ import { Notice } from "@/components/ui/Notice";
 export function SpotHint({ statue, title }: { statue: Statue; title?: string }) {
   return (
     <Notice
-      tone="good"
+      tone="success"
       icon="eye-outline"
       title={title ?? (isInPlace(statue) ? "Where to look" : "Where it stood")}
       text={statue.spot ?? statue.addressHint}

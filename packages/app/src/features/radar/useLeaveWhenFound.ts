@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
-import { goBack } from "@/components/layout/goBack";
-import { useInFront } from "@/hooks/useInFront";
+import { goBack } from "@/services/navigation";
+import { useInFront } from "@/services/useInFront";
 import { useRecords } from "@/stores/records";
 
 /** A new find ends the hunt, so the radar gives way to the walk, map or page that opened it. */

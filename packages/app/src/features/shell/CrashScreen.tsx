@@ -1,18 +1,17 @@
 import { reloadAppAsync } from "expo";
 import type { ErrorBoundaryProps } from "expo-router";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
-import { Copy } from "@/components/ui/Copy";
-import { Frame } from "@/components/ui/elements";
+import { Text } from "@/components/ui/Text";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Page } from "@/components/ui/Page";
-import { SystemTheme } from "@/providers/SystemTheme";
-import { usePalette } from "@/theme/usePalette";
+import { ThemeProvider } from "@/providers/ThemeProvider";
+import { useTheme } from "@/theme/useTheme";
 import { TopBar } from "@/components/layout/TopBar";
 
 function Apology({ error }: ErrorBoundaryProps) {
   return (
-    <Frame role="main" style={[styles.screen, { backgroundColor: usePalette().page }]}>
+    <View role="main" style={[styles.screen, { backgroundColor: useTheme().colors.background }]}>
       <TopBar title="Something went wrong" />
       <Page>
         <EmptyState
@@ -20,22 +19,22 @@ function Apology({ error }: ErrorBoundaryProps) {
           title="This screen could not be shown"
           text="Your saved finds and photos are safe. Trying again starts the app afresh."
         >
-          <Button title="Try again" look="main" onPress={() => reloadAppAsync()} />
-          <Copy kind="caption" colour="inkQuiet" selectable>
+          <Button title="Try again" variant="primary" onPress={() => reloadAppAsync()} />
+          <Text variant="caption" color="textMuted" selectable>
             {error.message}
-          </Copy>
+          </Text>
         </EmptyState>
       </Page>
-    </Frame>
+    </View>
   );
 }
 
 /** It stands in for the root layout, so it brings its own theme. */
 export function CrashScreen(props: ErrorBoundaryProps) {
   return (
-    <SystemTheme>
+    <ThemeProvider>
       <Apology {...props} />
-    </SystemTheme>
+    </ThemeProvider>
   );
 }
 

@@ -1,19 +1,20 @@
+import { Stack } from "expo-router";
 import { useEffect } from "react";
 import { RecordsGate } from "@/features/data/RecordsGate";
 import { DraftResumer } from "@/features/finds/DraftResumer";
 import { OnboardingGate } from "@/features/onboarding/OnboardingGate";
 import { GestureRoot } from "@/providers/GestureRoot";
-import { SystemTheme } from "@/providers/SystemTheme";
-import { dialogs } from "@/services/dialogs";
+import { ThemeProvider } from "@/providers/ThemeProvider";
 import { watchConnection } from "@/stores/connection";
 import { startOfflineMaps } from "@/stores/packs";
-import { ScreenStack } from "./navigators";
+import { DialogHost } from "./DialogHost";
 
 function Screens() {
   useEffect(() => startOfflineMaps(), []);
   return (
     <OnboardingGate>
-      <ScreenStack />
+      {/* From iOS 26, a swipe anywhere would go back, even one that pans a walk's map. */}
+      <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
       <DraftResumer />
     </OnboardingGate>
   );
@@ -23,12 +24,12 @@ export function RootLayout() {
   useEffect(() => watchConnection(), []);
   return (
     <GestureRoot>
-      <SystemTheme>
+      <ThemeProvider>
         <RecordsGate>
           <Screens />
         </RecordsGate>
-        <dialogs.Host />
-      </SystemTheme>
+        <DialogHost />
+      </ThemeProvider>
     </GestureRoot>
   );
 }

@@ -1,12 +1,11 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Copy } from "@/components/ui/Copy";
-import { Frame } from "@/components/ui/elements";
+import { Text } from "@/components/ui/Text";
 import { Icon, type IconName } from "@/components/ui/Icon";
-import { Tappable } from "@/components/ui/Tappable";
-import { size, space } from "@/theme/measures";
-import { LARGEST_IN_BAR } from "@/theme/typeScale";
-import { usePalette } from "@/theme/usePalette";
+import { Pressable } from "@/components/ui/Pressable";
+import { size, spacing } from "@/theme/tokens";
+import { LARGEST_IN_BAR } from "@/theme/typography";
+import { useTheme } from "@/theme/useTheme";
 
 export const TABS: { name: string; title: string; icon: IconName }[] = [
   { name: "index", title: "Map", icon: "map-outline" },
@@ -23,22 +22,26 @@ interface TabBarProps {
 
 export function TabBar({ state, navigation }: TabBarProps) {
   const insets = useSafeAreaInsets();
-  const palette = usePalette();
+  const { colors } = useTheme();
   const current = state.routes[state.index]?.name;
   return (
-    <Frame
+    <View
       role="navigation"
       style={[
         styles.bar,
-        { backgroundColor: palette.panel, borderColor: palette.line, paddingBottom: insets.bottom },
+        {
+          backgroundColor: colors.surface,
+          borderColor: colors.border,
+          paddingBottom: insets.bottom,
+        },
       ]}
     >
-      <Frame role="tablist" style={styles.tabs}>
+      <View role="tablist" style={styles.tabs}>
         {TABS.map(({ name, title, icon }) => {
           const chosen = name === current;
-          const colour = chosen ? "accentInk" : "inkQuiet";
+          const color = chosen ? "primaryText" : "textMuted";
           return (
-            <Tappable
+            <Pressable
               key={name}
               role="tab"
               aria-selected={chosen}
@@ -46,29 +49,29 @@ export function TabBar({ state, navigation }: TabBarProps) {
               onPress={() => navigation.navigate(name)}
               style={styles.tab}
             >
-              <Frame style={[styles.icon, chosen && { backgroundColor: palette.accentWash }]}>
-                <Icon name={icon} size={22} colour={colour} />
-              </Frame>
-              <Copy
-                kind="caption"
-                colour={colour}
+              <View style={[styles.icon, chosen && { backgroundColor: colors.primaryMuted }]}>
+                <Icon name={icon} size={22} color={color} />
+              </View>
+              <Text
+                variant="caption"
+                color={color}
                 maxFontSizeMultiplier={LARGEST_IN_BAR}
                 style={styles.label}
               >
                 {title}
-              </Copy>
-            </Tappable>
+              </Text>
+            </Pressable>
           );
         })}
-      </Frame>
-    </Frame>
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: StyleSheet.hairlineWidth },
   tabs: { flexDirection: "row", width: "100%", maxWidth: size.column, alignSelf: "center" },
-  tab: { flex: 1, alignItems: "center", gap: space.hair, paddingVertical: space.xs },
-  icon: { paddingHorizontal: space.md, paddingVertical: space.hair, borderRadius: space.lg },
+  tab: { flex: 1, alignItems: "center", gap: spacing.xxs, paddingVertical: spacing.xs },
+  icon: { paddingHorizontal: spacing.md, paddingVertical: spacing.xxs, borderRadius: spacing.lg },
   label: { textAlign: "center" },
 });

@@ -3,7 +3,7 @@ import { coordinatesOf, walkingDirectionsLink } from "@statue-hunt/core/geo/dire
 import { useState } from "react";
 import { Platform } from "react-native";
 import { Button } from "@/components/ui/Button";
-import { Copy } from "@/components/ui/Copy";
+import { Text } from "@/components/ui/Text";
 import { Notice } from "@/components/ui/Notice";
 import { links } from "@/services/links";
 import { HuntButtons } from "@/components/statue/HuntButtons";
@@ -18,18 +18,18 @@ export function StatueActions({ statue, found }: { statue: Statue; found: boolea
       <Button
         title="Open in walking directions"
         icon="walk-outline"
-        look="bare"
+        variant="ghost"
         onPress={openDirections}
       />
       {noMapsApp && (
         <Notice
-          tone="alarm"
+          tone="danger"
           title="Couldn't open a maps app"
           text="These are the statue's coordinates:"
         >
-          <Copy kind="heading" selectable>
+          <Text variant="heading" selectable>
             {coordinatesOf(statue)}
-          </Copy>
+          </Text>
         </Notice>
       )}
     </>

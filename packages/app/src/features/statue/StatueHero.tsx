@@ -2,18 +2,17 @@ import { isInPlace } from "@statue-hunt/core/catalogue/statue";
 import type { Access } from "@statue-hunt/core/catalogue/kinds";
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import type { Find } from "@statue-hunt/core/records/schema";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { districtById } from "@/catalogue/statues";
 import { formatDay } from "@/components/finds/formatDay";
 import { DistanceTo } from "@/components/position/DistanceTo";
-import { Copy, Heading } from "@/components/ui/Copy";
-import { Frame } from "@/components/ui/elements";
+import { Text, Heading } from "@/components/ui/Text";
 import { Figure } from "@/components/ui/Figure";
 import { Notice } from "@/components/ui/Notice";
 import { Pill } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Row";
-import { corner, space } from "@/theme/measures";
-import { usePalette } from "@/theme/usePalette";
+import { radii, spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
 import { CategoryPill } from "@/components/statue/CategoryPill";
 import { GonePill } from "@/components/statue/GonePill";
 import { StatuePicture } from "@/components/statue/StatuePicture";
@@ -30,20 +29,20 @@ export function StatueHero({ statue, find }: { statue: Statue; find: Find | unde
   const district = districtById.get(statue.districtId);
   return (
     <>
-      <Frame style={[styles.picture, { backgroundColor: usePalette().bronzeWash }]}>
+      <View style={[styles.picture, { backgroundColor: useTheme().colors.bronzeMuted }]}>
         <StatuePicture statue={statue} size={168} />
-        <Copy kind="caption" colour="bronzeInk" style={styles.credit}>
+        <Text variant="caption" color="bronzeText" style={styles.credit}>
           {statue.photoCredit ?? "An emblem of its subject, not a photograph"}
-        </Copy>
-      </Frame>
-      <Frame>
-        <Heading kind="title">{statue.title}</Heading>
-        {localTitle && localTitle !== statue.title && <Copy colour="inkQuiet">{localTitle}</Copy>}
-      </Frame>
+        </Text>
+      </View>
+      <View>
+        <Heading variant="title">{statue.title}</Heading>
+        {localTitle && localTitle !== statue.title && <Text color="textMuted">{localTitle}</Text>}
+      </View>
       <Row wrap>
         <CategoryPill category={statue.category} />
         {find ? (
-          <Pill tone="good" icon="checkmark" text={`Found on ${formatDay(find.foundAt)}`} />
+          <Pill tone="success" icon="checkmark" text={`Found on ${formatDay(find.foundAt)}`} />
         ) : (
           <Pill text="Not found" />
         )}
@@ -58,7 +57,7 @@ export function StatueHero({ statue, find }: { statue: Statue; find: Find | unde
         {access && <Figure icon="enter-outline" text={ACCESS_NAMES[access]} />}
         <DistanceTo point={statue} suffix="away" />
       </Row>
-      {visitorNote && <Notice tone="caution" icon="alert-circle-outline" text={visitorNote} />}
+      {visitorNote && <Notice tone="warning" icon="alert-circle-outline" text={visitorNote} />}
     </>
   );
 }
@@ -66,10 +65,10 @@ export function StatueHero({ statue, find }: { statue: Statue; find: Find | unde
 const styles = StyleSheet.create({
   picture: {
     alignItems: "center",
-    gap: space.sm,
-    padding: space.md,
-    paddingTop: space.lg,
-    borderRadius: corner.lg,
+    gap: spacing.sm,
+    padding: spacing.md,
+    paddingTop: spacing.lg,
+    borderRadius: radii.lg,
   },
   credit: { textAlign: "center" },
 });

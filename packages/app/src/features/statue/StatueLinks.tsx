@@ -1,16 +1,15 @@
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import { nearbyStatues } from "@statue-hunt/core/filters/nearest";
-import { memo } from "react";
 import { walkOutlines } from "@/catalogue/outlines";
 import { statues } from "@/catalogue/statues";
-import { openStatue, openWalk } from "@/components/layout/openScreen";
+import { openStatue, openWalk } from "@/services/navigation";
 import { Icon } from "@/components/ui/Icon";
 import { LinkRow } from "@/components/ui/LinkRow";
 import { Section } from "@/components/ui/Section";
 import { StatueRow } from "@/components/statue/StatueRow";
 
 /** Where to go next: the walks that stop here, and the statues close by. */
-export const StatueLinks = memo(function StatueLinks({ statue }: { statue: Statue }) {
+export function StatueLinks({ statue }: { statue: Statue }) {
   const walks = walkOutlines.filter((walk) => walk.stopIds.includes(statue.id));
   const nearby = nearbyStatues(statues, statue);
   return (
@@ -37,4 +36,4 @@ export const StatueLinks = memo(function StatueLinks({ statue }: { statue: Statu
       )}
     </>
   );
-});
+}

@@ -2,30 +2,24 @@ import { isApproximate } from "@statue-hunt/core/catalogue/statue";
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import { circleBox } from "@statue-hunt/core/geo/box";
 import { router } from "expo-router";
-import { memo, useMemo } from "react";
-import { StyleSheet } from "react-native";
+import { useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+import { AfterPaint } from "@/components/map/AfterPaint";
 import { StatueMap } from "@/components/map/StatueMap";
 import { toPin } from "@/components/map/toPin";
 import { Button } from "@/components/ui/Button";
-import { Copy } from "@/components/ui/Copy";
-import { Frame } from "@/components/ui/elements";
+import { Text } from "@/components/ui/Text";
 import { Figure } from "@/components/ui/Figure";
 import { Section } from "@/components/ui/Section";
 import { showOnMap } from "@/stores/mapTab";
-import { corner } from "@/theme/measures";
-import { usePalette } from "@/theme/usePalette";
+import { radii } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
 import { approximateHint } from "@/components/statue/statueWording";
 
 const SURROUNDINGS_METRES = 60;
 
-export const StatuePlace = memo(function StatuePlace({
-  statue,
-  found,
-}: {
-  statue: Statue;
-  found: boolean;
-}) {
-  const palette = usePalette();
+export function StatuePlace({ statue, found }: { statue: Statue; found: boolean }) {
+  const { colors } = useTheme();
   const pins = useMemo(() => [toPin(statue, found)], [statue, found]);
 
   function viewOnMap() {
@@ -35,25 +29,29 @@ export const StatuePlace = memo(function StatuePlace({
 
   return (
     <Section title="Where to look">
-      <Copy kind="strong">{statue.addressHint}</Copy>
-      {statue.spot && <Copy>{statue.spot}</Copy>}
+      <Text variant="strong">{statue.addressHint}</Text>
+      {statue.spot && <Text>{statue.spot}</Text>}
       {isApproximate(statue) && (
         <Figure icon="scan-circle-outline" text={approximateHint(statue)} />
       )}
-      <Frame style={[styles.map, { borderColor: palette.line, backgroundColor: palette.well }]}>
-        <StatueMap
-          label={`Map around ${statue.title}`}
-          start={{ fit: circleBox(statue, Math.max(SURROUNDINGS_METRES, statue.accuracyMetres)) }}
-          pins={pins}
-          selectedId={statue.id}
-          interactive={false}
-        />
-      </Frame>
+      <View
+        style={[styles.map, { borderColor: colors.border, backgroundColor: colors.surfaceMuted }]}
+      >
+        <AfterPaint>
+          <StatueMap
+            label={`Map around ${statue.title}`}
+            start={{ fit: circleBox(statue, Math.max(SURROUNDINGS_METRES, statue.accuracyMetres)) }}
+            pins={pins}
+            selectedId={statue.id}
+            interactive={false}
+          />
+        </AfterPaint>
+      </View>
       <Button title="View on map" icon="map-outline" onPress={viewOnMap} />
     </Section>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  map: { height: 200, borderWidth: 1, borderRadius: corner.md, overflow: "hidden" },
+  map: { height: 200, borderWidth: 1, borderRadius: radii.md, overflow: "hidden" },
 });

@@ -1,11 +1,9 @@
-import { useAfterPaint } from "@statue-hunt/map/afterPaint";
 import { useLocalSearchParams } from "expo-router";
 import { statueById } from "@/catalogue/statues";
 import { PositionWatch } from "@/components/position/PositionWatch";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Screen } from "@/components/layout/Screen";
-import { AfterPaint } from "@/components/ui/AfterPaint";
-import { Copy } from "@/components/ui/Copy";
+import { Text } from "@/components/ui/Text";
 import { Page } from "@/components/ui/Page";
 import { Section } from "@/components/ui/Section";
 import { FindSummary } from "@/features/finds/FindSummary";
@@ -19,7 +17,6 @@ export function StatueScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const statue = statueById.get(id);
   const find = useRecords((records) => statue && records.finds[statue.id]);
-  const foundBelow = useAfterPaint(!!find);
   if (!statue) return <NotFoundScreen what="statue" />;
   return (
     <Screen title="Statue" parent="/">
@@ -29,12 +26,11 @@ export function StatueScreen() {
         <StatueActions statue={statue} found={!!find} />
         {find && <FindSummary find={find} />}
         <Section title="The story">
-          <Copy>{statue.description}</Copy>
+          <Text>{statue.description}</Text>
         </Section>
-        <AfterPaint>
-          <StatuePlace statue={statue} found={foundBelow} />
-          <StatueLinks statue={statue} />
-        </AfterPaint>
+
+        <StatuePlace statue={statue} found={!!find} />
+        <StatueLinks statue={statue} />
       </Page>
     </Screen>
   );

@@ -3,18 +3,18 @@ import { isAvailable, standingOf } from "@statue-hunt/core/walks/stops";
 import { StyleSheet } from "react-native";
 import { walkOutlines } from "@/catalogue/outlines";
 import { statueById } from "@/catalogue/statues";
-import { openWalk } from "@/components/layout/openScreen";
-import { Copy } from "@/components/ui/Copy";
+import { openWalk } from "@/services/navigation";
+import { Text } from "@/components/ui/Text";
 import { Icon } from "@/components/ui/Icon";
 import { Grow } from "@/components/ui/Row";
-import { Tappable } from "@/components/ui/Tappable";
+import { Pressable } from "@/components/ui/Pressable";
 import { useRecords } from "@/stores/records";
-import { corner, lift, space } from "@/theme/measures";
-import { usePalette } from "@/theme/usePalette";
+import { radii, shadows, spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
 
 /** Leads from the Map tab back to the walk under way. */
 export function ActiveWalkBar() {
-  const palette = usePalette();
+  const { colors } = useTheme();
   const progress = useRecords(({ walks }) => activeProgress(walks));
   const finds = useRecords((records) => records.finds);
   const walk = walkOutlines.find(({ id }) => id === progress?.walkId);
@@ -24,22 +24,22 @@ export function ActiveWalkBar() {
   const next = allFound ? undefined : statueById.get(nextStopId ?? "");
   const detail = `${found}/${required} found · ${next ? `Next: ${next.title}` : "Ready to finish"}`;
   return (
-    <Tappable
+    <Pressable
       label={`Return to walk: ${walk.title}, ${detail}`}
       onPress={() => openWalk(walk.id)}
-      style={[styles.bar, { backgroundColor: palette.accent }]}
+      style={[styles.bar, { backgroundColor: colors.primary }]}
     >
-      <Icon name="walk" size={22} colour="onAccent" />
+      <Icon name="walk" size={22} color="onPrimary" />
       <Grow>
-        <Copy kind="strong" colour="onAccent" numberOfLines={1}>
+        <Text variant="strong" color="onPrimary" numberOfLines={1}>
           {walk.title}
-        </Copy>
-        <Copy kind="caption" colour="onAccent" numberOfLines={1}>
+        </Text>
+        <Text variant="caption" color="onPrimary" numberOfLines={1}>
           {detail}
-        </Copy>
+        </Text>
       </Grow>
-      <Icon name="chevron-forward" colour="onAccent" />
-    </Tappable>
+      <Icon name="chevron-forward" color="onPrimary" />
+    </Pressable>
   );
 }
 
@@ -47,10 +47,10 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: "row",
     alignItems: "center",
-    gap: space.md,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: corner.md,
-    ...lift.floating,
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.md,
+    ...shadows.floating,
   },
 });

@@ -1,15 +1,15 @@
 import type { Standing } from "@statue-hunt/core/walks/stops";
-import { Copy } from "@/components/ui/Copy";
-import { Meter } from "@/components/ui/Meter";
+import { Text } from "@/components/ui/Text";
+import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Grow, Row } from "@/components/ui/Row";
 
 export function FoundMeter({ standing: { found, required } }: { standing: Standing }) {
   return (
     <Row>
       <Grow>
-        <Meter share={found / required} label="Stops found" />
+        <ProgressBar share={found / required} label="Stops found" />
       </Grow>
-      <Copy kind="caption" colour="inkSoft">{`${found}/${required}`}</Copy>
+      <Text variant="caption" color="textSecondary">{`${found}/${required}`}</Text>
     </Row>
   );
 }

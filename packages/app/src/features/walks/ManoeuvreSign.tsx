@@ -1,7 +1,7 @@
 import type { Manoeuvre } from "@statue-hunt/core/catalogue/walk";
-import { Path, Svg } from "@statue-hunt/map/svg";
-import type { Colour } from "@/theme/palettes";
-import { usePalette } from "@/theme/usePalette";
+import { Path, Svg } from "@/components/ui/svg";
+import type { ColorName } from "@/theme/colors";
+import { useTheme } from "@/theme/useTheme";
 
 /** Strokes on a 24-unit square. */
 const STROKES: Record<Manoeuvre, string> = {
@@ -21,17 +21,17 @@ const STROKES: Record<Manoeuvre, string> = {
 interface ManoeuvreSignProps {
   manoeuvre: Manoeuvre;
   size: number;
-  colour: Colour;
+  color: ColorName;
 }
 
-export function ManoeuvreSign({ manoeuvre, size, colour }: ManoeuvreSignProps) {
-  const palette = usePalette();
+export function ManoeuvreSign({ manoeuvre, size, color }: ManoeuvreSignProps) {
+  const { colors } = useTheme();
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
       <Path
         d={STROKES[manoeuvre]}
         fill="none"
-        stroke={palette[colour]}
+        stroke={colors[color]}
         strokeWidth={2.4}
         strokeLinecap="round"
         strokeLinejoin="round"

@@ -1,17 +1,17 @@
 import { StyleSheet } from "react-native";
-import { Copy } from "@/components/ui/Copy";
+import { Text } from "@/components/ui/Text";
 import { Grow } from "@/components/ui/Row";
 
 /** One large figure over its name. Several share a Row equally. */
 export function Tally({ value, name }: { value: string; name: string }) {
   return (
     <Grow accessible>
-      <Copy kind="heading" style={styles.centred}>
+      <Text variant="heading" style={styles.centred}>
         {value}
-      </Copy>
-      <Copy kind="caption" colour="inkQuiet" style={styles.centred}>
+      </Text>
+      <Text variant="caption" color="textMuted" style={styles.centred}>
         {name}
-      </Copy>
+      </Text>
     </Grow>
   );
 }

@@ -3,26 +3,20 @@ import { statueById } from "@/catalogue/statues";
 import { walks as allWalks } from "@/catalogue/walks";
 import { PositionWatch } from "@/components/position/PositionWatch";
 import { Screen } from "@/components/layout/Screen";
-import { AfterPaint } from "@/components/ui/AfterPaint";
 import { Page } from "@/components/ui/Page";
-import { useRecordsBehind } from "@/hooks/useRecordsBehind";
+import { useRecords } from "@/stores/records";
 import { WalkCard } from "./list/WalkCard";
 
-const CARDS_DRAWN_FIRST = 3;
-
 export function WalksScreen() {
-  const walks = useRecordsBehind("walks");
-  const finds = useRecordsBehind("finds");
+  const walks = useRecords((records) => records.walks);
+  const finds = useRecords((records) => records.finds);
   const cards = listWalks(allWalks, walks, statueById).map((walk) => (
     <WalkCard key={walk.id} walk={walk} progress={walks[walk.id]} finds={finds} />
   ));
   return (
     <Screen title="Walks">
       <PositionWatch />
-      <Page>
-        {cards.slice(0, CARDS_DRAWN_FIRST)}
-        <AfterPaint>{cards.slice(CARDS_DRAWN_FIRST)}</AfterPaint>
-      </Page>
+      <Page>{cards}</Page>
     </Screen>
   );
 }

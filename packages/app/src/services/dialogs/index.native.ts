@@ -1,22 +1,23 @@
 import { Alert } from "react-native";
-import type { Dialogs } from "./types";
+import { DOUBLE_TAP_MS } from "../doubleTap";
+import type { Dialogs, Question } from "./types";
 
-export const dialogs: Dialogs = {
-  confirm: ({ title, message, yes, no = "Cancel", destructive }) =>
-    new Promise((resolve) =>
-      Alert.alert(
-        title,
-        message,
-        [
-          { text: no, style: "cancel", onPress: () => resolve(false) },
-          {
-            text: yes,
-            style: destructive ? "destructive" : "default",
-            onPress: () => resolve(true),
-          },
-        ],
-        { cancelable: true, onDismiss: () => resolve(false) },
-      ),
-    ),
-  Host: () => null,
-};
+function confirm(question: Question): Promise<boolean> {
+  const { title, message, yes, no = "Cancel", destructive } = question;
+  const shownAt = performance.now();
+  return new Promise((resolve) => {
+    // A yes that comes before anyone could read the question is a double tap, so ask again.
+    const agree = () => resolve(performance.now() - shownAt >= DOUBLE_TAP_MS || confirm(question));
+    Alert.alert(
+      title,
+      message,
+      [
+        { text: no, style: "cancel", onPress: () => resolve(false) },
+        { text: yes, style: destructive ? "destructive" : "default", onPress: agree },
+      ],
+      { cancelable: true, onDismiss: () => resolve(false) },
+    );
+  });
+}
+
+export const dialogs: Dialogs = { confirm };

@@ -1,5 +1,3 @@
-import type { ComponentType } from "react";
-
 export interface Question {
   title: string;
   message: string;
@@ -11,6 +9,4 @@ export interface Question {
 export interface Dialogs {
   /** Resolves false when the dialog is dismissed. */
   confirm(question: Question): Promise<boolean>;
-  /** Mounted once, at the root. */
-  Host: ComponentType;
 }

@@ -1,6 +1,6 @@
 import { browserPacks } from "@statue-hunt/map/packs/browserPacks";
 import { hosted } from "./hosted";
-import { TILES_PATH, TILES_SERVED_PATH } from "@statue-hunt/core/geo/ownTileServer";
+import { TILES_PATH, TILES_SERVED_PATH } from "@statue-hunt/map/ownTileServer";
 import type { TileService } from "./types";
 
 const MEMORY_KEY = "tiles-served";

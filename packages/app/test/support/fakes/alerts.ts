@@ -9,9 +9,10 @@ beforeEach(() => {
 });
 
 /** Presses a button of the system dialog, and returns what the dialog said. */
-export async function answerDialog(buttonText) {
+export async function answerDialog(buttonText, afterMs = 500) {
   await waitFor(() => expect(open[0]?.buttons.map((button) => button.text)).toContain(buttonText));
   const { title, message, buttons } = open.shift();
+  await act(() => jest.advanceTimersByTimeAsync(afterMs));
   await act(async () => buttons.find((button) => button.text === buttonText).onPress());
   return { title, message };
 }

@@ -17,7 +17,7 @@ jest.mock("@react-native-community/datetimepicker", () => {
 export async function pickDate(label, date) {
   const input = screen.getByLabelText(label);
   if (Platform.OS === "ios") mockCalendar = input.props;
-  else fireEvent.press(input);
+  else fireEvent.press(input, { nativeEvent: {} });
   await act(async () => mockCalendar.onValueChange({}, date));
   return mockCalendar;
 }

@@ -3,7 +3,7 @@ import Stroke from "ol/style/Stroke";
 import Style from "ol/style/Style";
 import Text, { type Options } from "ol/style/Text";
 import { roadNaming } from "./roadStyle";
-import type { StreetColours } from "./streetColours";
+import type { StreetColors } from "./streetColors";
 
 /** The zooms between which each kind of place is named, and its type size. */
 const PLACES: Record<string, [from: number, to: number, size: number]> = {
@@ -30,7 +30,7 @@ export function labelStyle(
   layer: string,
   kind: string,
   zoom: number,
-  colours: StreetColours,
+  colors: StreetColors,
   fontFamily: string,
 ) {
   const label = (font: string, color: string, zIndex: number, options?: Options) =>
@@ -39,7 +39,7 @@ export function labelStyle(
       text: new Text({
         font: `${font} ${fontFamily}`,
         fill: new Fill({ color }),
-        stroke: new Stroke({ color: colours.halo, width: 3 }),
+        stroke: new Stroke({ color: colors.halo, width: 3 }),
         padding: [4, 6, 4, 6],
         ...options,
       }),
@@ -49,9 +49,9 @@ export function labelStyle(
   if (layer === "place") {
     const [from, to, size] = PLACES[kind] ?? [Infinity, 0, 0];
     if (zoom < from || zoom > to) return null;
-    if (size === 11) return label("600 11px", colours.areaName, 50);
+    if (size === 11) return label("600 11px", colors.areaName, 50);
     // Below the cluster that stands on a town with statues.
-    return label(`600 ${size}px`, colours.placeName, 50 + size, {
+    return label(`600 ${size}px`, colors.placeName, 50 + size, {
       offsetY: kind === "city" ? 28 : 0,
     });
   }
@@ -59,11 +59,11 @@ export function labelStyle(
     const naming = roadNaming(kind);
     if (!naming || zoom < naming.fromZoom) return null;
     const size = zoom < 15 ? 10 : zoom < 17 ? 11 : 13;
-    return label(`500 ${size}px`, colours.streetName, 30 + naming.rank, alongLine);
+    return label(`500 ${size}px`, colors.streetName, 30 + naming.rank, alongLine);
   }
   if (layer === "waterway" && kind === "river" && zoom >= 12)
-    return label("italic 500 13px", colours.waterName, 45, { ...alongLine, stroke: undefined });
+    return label("italic 500 13px", colors.waterName, 45, { ...alongLine, stroke: undefined });
   if (layer === "poi" && LANDMARKS.has(kind) && zoom >= 16)
-    return label("italic 500 11px", colours.areaName, 20);
+    return label("italic 500 11px", colors.areaName, 20);
   return null;
 }

@@ -1,6 +1,6 @@
 import Stroke from "ol/style/Stroke";
 import Style from "ol/style/Style";
-import type { StreetColours } from "./streetColours";
+import type { StreetColors } from "./streetColors";
 
 interface Road {
   fromZoom: number;
@@ -29,16 +29,16 @@ export const line = (color: string, width: number, zIndex: number, lineDash?: nu
   });
 
 /** Edges at z-index 10, paths at 11 and surfaces above, so that junctions join cleanly. */
-export function roadStyle(kind: string, zoom: number, colours: StreetColours): Style[] {
+export function roadStyle(kind: string, zoom: number, colors: StreetColors): Style[] {
   if (PATHS.has(kind))
-    return zoom < 15 ? [] : [line(colours.path, zoom < 17 ? 0.8 : 1.3, 11, [3, 2])];
-  if (RAILS.has(kind)) return zoom < (kind === "rail" ? 11 : 15) ? [] : [line(colours.rail, 1, 15)];
+    return zoom < 15 ? [] : [line(colors.path, zoom < 17 ? 0.8 : 1.3, 11, [3, 2])];
+  if (RAILS.has(kind)) return zoom < (kind === "rail" ? 11 : 15) ? [] : [line(colors.rail, 1, 15)];
   const road = ROADS[kind];
   if (!road || zoom < road.fromZoom) return [];
   const width = Math.max(0.8, road.width * 1.6 ** (zoom - 16));
   const [surface, edge] = road.isMain
-    ? [colours.mainRoad, colours.mainRoadEdge]
-    : [colours.street, colours.streetEdge];
+    ? [colors.mainRoad, colors.mainRoadEdge]
+    : [colors.street, colors.streetEdge];
   return [
     line(edge, width + (width < 2 ? 0.7 : 1.5), 10),
     line(surface, width, road.isMain ? 13 : 12),

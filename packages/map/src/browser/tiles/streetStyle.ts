@@ -4,7 +4,7 @@ import { zoomAt } from "../olCamera";
 import { groundStyle } from "./groundStyle";
 import { labelStyle } from "./labelStyle";
 import { nameOf } from "./readVectorTile";
-import type { StreetColours } from "./streetColours";
+import type { StreetColors } from "./streetColors";
 
 type Styling<Look> = (layer: string, kind: string, zoom: number) => Look;
 
@@ -25,10 +25,10 @@ function sharedLook<Look>(styling: Styling<Look>) {
 const wrap = (name: string) => name.replace(/(.{12,}?) (?=.{5})/g, "$1\n");
 
 /** A street map for the OpenMapTiles schema, as a style for its shapes and one for its names. */
-export function streetStyle(colours: StreetColours, fontFamily: string) {
-  const labelLook = sharedLook((...feature) => labelStyle(...feature, colours, fontFamily));
+export function streetStyle(colors: StreetColors, fontFamily: string) {
+  const labelLook = sharedLook((...feature) => labelStyle(...feature, colors, fontFamily));
   return {
-    ground: sharedLook((...feature) => groundStyle(...feature, colours)),
+    ground: sharedLook((...feature) => groundStyle(...feature, colors)),
     labels(feature: FeatureLike, resolution: number): Style | undefined {
       const name = nameOf(feature);
       const style = name && labelLook(feature, resolution);

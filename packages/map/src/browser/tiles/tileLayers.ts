@@ -5,14 +5,14 @@ import VectorTileSource from "ol/source/VectorTile";
 import VectorTile from "ol/VectorTile";
 import { labelLayer } from "./labelLayer";
 import { readVectorTile } from "./readVectorTile";
-import { streetColours } from "./streetColours";
+import { streetColors } from "./streetColors";
 import { streetStyle } from "./streetStyle";
-import type { TileLedger } from "./TileLedger";
+import type { TileTracker } from "./TileTracker";
 
 // A missing tile is drawn as an empty one. As an error, it would be patched with a blur from
 // another zoom, and the grid would not show.
 
-export function vectorLayers(ledger: TileLedger, maxZoom: number, dark: boolean) {
+export function vectorLayers(tracker: TileTracker, maxZoom: number, dark: boolean) {
   const source = new VectorTileSource({
     // Only a key: the ledger does the fetching.
     url: "{z}/{x}/{y}",
@@ -23,15 +23,15 @@ export function vectorLayers(ledger: TileLedger, maxZoom: number, dark: boolean)
       if (!(tile instanceof VectorTile)) return;
       const [z = 0, x = 0, y = 0] = tile.tileCoord;
       const read = (bytes: ArrayBuffer) => readVectorTile(bytes, tile.extent ?? []);
-      tile.setFeatures((await ledger.load({ z, x, y }, read)) ?? []);
+      tile.setFeatures((await tracker.load({ z, x, y }, read)) ?? []);
     },
   });
-  const style = streetStyle(streetColours(dark), getComputedStyle(document.body).fontFamily);
+  const style = streetStyle(streetColors(dark), getComputedStyle(document.body).fontFamily);
   const ground = new VectorTileLayer({ source, style: style.ground });
   return { source, layers: [ground, labelLayer(ground, style.labels)] };
 }
 
-export function rasterLayers(ledger: TileLedger, maxZoom: number) {
+export function rasterLayers(tracker: TileTracker, maxZoom: number) {
   const source = new ImageTileSource({
     maxZoom,
     tileSize: 512,
@@ -39,7 +39,7 @@ export function rasterLayers(ledger: TileLedger, maxZoom: number) {
     wrapX: false,
     transition: 0,
     loader: async (z, x, y) =>
-      (await ledger.load({ z, x, y }, (bytes) => createImageBitmap(new Blob([bytes])))) ??
+      (await tracker.load({ z, x, y }, (bytes) => createImageBitmap(new Blob([bytes])))) ??
       document.createElement("canvas"),
   });
   return { source, layers: [new TileLayer({ source })] };

@@ -1,5 +1,5 @@
 import { type PointerEvent, useEffect, useRef, useState } from "react";
-import { Frame } from "../elements";
+import { View } from "react-native";
 import { type DragSheetProps, Grip, MAX_RISE, settleDrag, useSheetStyle } from "./sheet";
 
 export function DragSheet({ label, header, children, ...outcomes }: DragSheetProps) {
@@ -17,7 +17,7 @@ export function DragSheet({ label, header, children, ...outcomes }: DragSheetPro
 
   const translateY = Math.max(-MAX_RISE, drag?.travel ?? 0);
   return (
-    <Frame
+    <View
       role="region"
       aria-label={label}
       style={[useSheetStyle(), { transform: [{ translateY }] }]}
@@ -43,6 +43,6 @@ export function DragSheet({ label, header, children, ...outcomes }: DragSheetPro
         {header}
       </div>
       {children}
-    </Frame>
+    </View>
   );
 }

@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { corner, lift, space } from "@/theme/measures";
-import { usePalette } from "@/theme/usePalette";
-import { Frame } from "../elements";
+import { StyleSheet, View } from "react-native";
+import { radii, shadows, spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
 
 export interface DragSheetProps {
   label: string;
@@ -29,10 +28,10 @@ export function settleDrag(
 }
 
 export function Grip() {
-  return <Frame style={[styles.grip, { backgroundColor: usePalette().outline }]} />;
+  return <View style={[styles.grip, { backgroundColor: useTheme().colors.borderStrong }]} />;
 }
 
-export const useSheetStyle = () => [styles.sheet, { backgroundColor: usePalette().panel }];
+export const useSheetStyle = () => [styles.sheet, { backgroundColor: useTheme().colors.surface }];
 
 const styles = StyleSheet.create({
   // The skirt below the screen's edge fills the gap while the sheet is pulled up.
@@ -40,15 +39,15 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     marginBottom: -MAX_RISE,
     paddingBottom: MAX_RISE,
-    borderTopLeftRadius: corner.lg,
-    borderTopRightRadius: corner.lg,
-    ...lift.sheet,
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+    ...shadows.sheet,
   },
   grip: {
     alignSelf: "center",
     width: 36,
     height: 4,
-    marginVertical: space.sm,
-    borderRadius: corner.round,
+    marginVertical: spacing.sm,
+    borderRadius: radii.full,
   },
 });

@@ -1,6 +1,5 @@
 import createIconSet from "@expo/vector-icons/createIconSet";
-import glyphs from "../../../../assets/icons.json";
-import type { GlyphProps } from "./types";
+import { type GlyphProps, glyphs } from "@/theme/icons";
 
 const IconSet = createIconSet(glyphs, "icons", require("../../../../assets/icons.ttf"));
 

@@ -1,5 +1,4 @@
-import glyphs from "../../../../assets/icons.json";
-import type { GlyphProps } from "./types";
+import { type GlyphProps, glyphs } from "@/theme/icons";
 
 // The browser redraws text by itself once its font arrives, so no icon has to wait for it.
 document.fonts.add(

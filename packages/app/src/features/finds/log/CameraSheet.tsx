@@ -1,12 +1,12 @@
 import { useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import { Icon } from "@/components/ui/Icon";
-import { Tappable } from "@/components/ui/Tappable";
-import { useInFront } from "@/hooks/useInFront";
+import { Pressable } from "@/components/ui/Pressable";
+import { useInFront } from "@/services/useInFront";
 import { camera } from "@/services/camera";
 import type { CameraHandle } from "@/services/camera/types";
-import { corner, space } from "@/theme/measures";
-import { usePalette } from "@/theme/usePalette";
+import { radii, spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
 import { FullScreen } from "../FullScreen";
 import type { ImportOutcome } from "./usePhotoImport";
 
@@ -18,7 +18,7 @@ interface CameraSheetProps {
 
 /** Takes one picture, then closes. */
 export function CameraSheet({ onTaken, onTrouble, onClose }: CameraSheetProps) {
-  const backgroundColor = usePalette().accent;
+  const backgroundColor = useTheme().colors.primary;
   const inFront = useInFront();
   const preview = useRef<CameraHandle>(null);
   const [ready, setReady] = useState(false);
@@ -39,14 +39,14 @@ export function CameraSheet({ onTaken, onTrouble, onClose }: CameraSheetProps) {
   }
 
   const shutter = (
-    <Tappable
+    <Pressable
       label="Shutter"
       disabled={!ready}
       onPress={shoot}
       style={[styles.shutter, { backgroundColor }]}
     >
-      <Icon name="camera" size={32} colour="onAccent" />
-    </Tappable>
+      <Icon name="camera" size={32} color="onPrimary" />
+    </Pressable>
   );
   return (
     <FullScreen title="Camera" controls={shutter} onClose={onClose}>
@@ -56,5 +56,5 @@ export function CameraSheet({ onTaken, onTrouble, onClose }: CameraSheetProps) {
 }
 
 const styles = StyleSheet.create({
-  shutter: { padding: space.lg, borderRadius: corner.round, alignItems: "center" },
+  shutter: { padding: spacing.lg, borderRadius: radii.full, alignItems: "center" },
 });

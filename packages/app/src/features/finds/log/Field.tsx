@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
-import { Copy } from "@/components/ui/Copy";
+import { Text } from "@/components/ui/Text";
 import { Grow, Row } from "@/components/ui/Row";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { corner, size, space } from "@/theme/measures";
-import { usePalette } from "@/theme/usePalette";
+import { radii, size, spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
 
 interface FieldProps extends Pick<ViewProps, "onLayout"> {
   label: string;
@@ -20,38 +20,38 @@ export function Field({ label, tally, problem, children, onLayout }: FieldProps)
     <View onLayout={onLayout} style={styles.field}>
       <Row>
         <Grow>
-          <Copy kind="strong">{label}</Copy>
+          <Text variant="strong">{label}</Text>
         </Grow>
         {!!tally && (
-          <Copy kind="caption" colour={problem ? "alarmInk" : "inkQuiet"}>
+          <Text variant="caption" color={problem ? "dangerText" : "textMuted"}>
             {tally}
-          </Copy>
+          </Text>
         )}
       </Row>
       {/* Above the input, where the keyboard cannot cover it. */}
       {!!problem && (
-        <Copy role="alert" colour="alarmInk">
+        <Text role="alert" color="dangerText">
           {problem}
-        </Copy>
+        </Text>
       )}
       {children}
     </View>
   );
 }
 
-/** The outline and colours that every input shares. */
+/** The borderStrong and colours that every input shares. */
 export function useInputBox() {
-  const { outline, panel } = usePalette();
+  const { borderStrong, surface } = useTheme().colors;
   return {
     minHeight: size.touch,
-    paddingLeft: space.md,
-    paddingRight: space.md,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.md,
     borderWidth: 1,
     borderStyle: "solid",
-    borderRadius: corner.md,
-    borderColor: outline,
-    backgroundColor: panel,
+    borderRadius: radii.md,
+    borderColor: borderStrong,
+    backgroundColor: surface,
   } as const;
 }
 
-const styles = StyleSheet.create({ field: { gap: space.sm } });
+const styles = StyleSheet.create({ field: { gap: spacing.sm } });

@@ -2,15 +2,14 @@ import { calendarDay, dayProblem } from "@statue-hunt/core/records/findRules";
 import { useEffect, useRef } from "react";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
-import { goBack } from "@/components/layout/goBack";
+import { goBack } from "@/services/navigation";
 import { StatuePicture } from "@/components/statue/StatuePicture";
-import { AfterPaint } from "@/components/ui/AfterPaint";
 import { Button } from "@/components/ui/Button";
-import { Copy, Heading } from "@/components/ui/Copy";
+import { Text, Heading } from "@/components/ui/Text";
 import { Notice } from "@/components/ui/Notice";
 import { Grow, Row } from "@/components/ui/Row";
 import { deleteFind } from "@/stores/findActions";
-import { space } from "@/theme/measures";
+import { spacing } from "@/theme/tokens";
 import { confirmDelete } from "../confirmDelete";
 import { useWrite } from "../useWrite";
 import { DateInput } from "./DateInput";
@@ -45,8 +44,8 @@ export function FindForm({ session }: { session: FindSession }) {
 
   const footer = (
     <>
-      {!!failure && <Notice tone="alarm" icon="alert-circle-outline" text={failure} />}
-      <Button title="Save" look="main" disabled={busy} onPress={() => write(session.save)} />
+      {!!failure && <Notice tone="danger" icon="alert-circle-outline" text={failure} />}
+      <Button title="Save" variant="primary" disabled={busy} onPress={() => write(session.save)} />
     </>
   );
   return (
@@ -55,9 +54,9 @@ export function FindForm({ session }: { session: FindSession }) {
         <StatuePicture statue={statue} size={56} />
         <Grow>
           <Heading>{statue.title}</Heading>
-          <Copy kind="caption" colour="inkQuiet">
+          <Text variant="caption" color="textMuted">
             {statue.addressHint}
-          </Copy>
+          </Text>
         </Grow>
       </Row>
       {session.resumed && changed && <Notice text="Your unsaved changes are back." />}
@@ -75,26 +74,25 @@ export function FindForm({ session }: { session: FindSession }) {
         onChange={(note) => edit({ note })}
         onTypingAt={(top) => frame.current?.keepInView(top)}
       />
-      <AfterPaint>
-        <PhotosField
-          photos={entries.photos}
-          photoImport={photoImport}
-          onChange={(photos) => edit({ photos })}
-          onOutcomeAt={(top) => frame.current?.scrollTo(top)}
+
+      <PhotosField
+        photos={entries.photos}
+        photoImport={photoImport}
+        onChange={(photos) => edit({ photos })}
+        onOutcomeAt={(top) => frame.current?.scrollTo(top)}
+      />
+      {opened && (
+        <Button
+          title="Delete find"
+          variant="danger"
+          icon="trash-outline"
+          disabled={busy}
+          onPress={remove}
+          style={styles.apart}
         />
-        {opened && (
-          <Button
-            title="Delete find"
-            look="danger"
-            icon="trash-outline"
-            disabled={busy}
-            onPress={remove}
-            style={styles.apart}
-          />
-        )}
-      </AfterPaint>
+      )}
     </FormFrame>
   );
 }
 
-const styles = StyleSheet.create({ apart: { marginTop: space.xl } });
+const styles = StyleSheet.create({ apart: { marginTop: spacing.xl } });

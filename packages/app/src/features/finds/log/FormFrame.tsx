@@ -1,10 +1,9 @@
 import { type ReactNode, type Ref, useImperativeHandle, useRef } from "react";
-import { KeyboardAvoidingView, type ScrollView, StyleSheet } from "react-native";
+import { KeyboardAvoidingView, type ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Frame } from "@/components/ui/elements";
 import { Page, pageStyles } from "@/components/ui/Page";
-import { space } from "@/theme/measures";
-import { usePalette } from "@/theme/usePalette";
+import { spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
 
 export interface FormFrameHandle {
   scrollTo(top: number): void;
@@ -20,11 +19,11 @@ interface FormFrameProps {
 
 /** Fields that scroll above a footer, which stays on top of the keyboard. */
 export function FormFrame({ ref, children, footer }: FormFrameProps) {
-  const palette = usePalette();
+  const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const page = useRef<ScrollView>(null);
   const typingAt = useRef<number | null>(null);
-  const scrollTo = (top: number) => page.current?.scrollTo({ y: top - space.sm });
+  const scrollTo = (top: number) => page.current?.scrollTo({ y: top - spacing.sm });
   useImperativeHandle(ref, () => ({
     scrollTo,
     keepInView: (top) => void (typingAt.current = top),
@@ -45,21 +44,21 @@ export function FormFrame({ ref, children, footer }: FormFrameProps) {
       >
         {children}
       </Page>
-      <Frame
+      <View
         style={[
           styles.footer,
-          { paddingBottom: bottom, backgroundColor: palette.panel, borderColor: palette.line },
+          { paddingBottom: bottom, backgroundColor: colors.surface, borderColor: colors.border },
         ]}
       >
-        <Frame style={[pageStyles.column, styles.footerColumn]}>{footer}</Frame>
-      </Frame>
+        <View style={[pageStyles.column, styles.footerColumn]}>{footer}</View>
+      </View>
     </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  fields: { gap: space.lg, paddingBottom: space.xl },
+  fields: { gap: spacing.lg, paddingBottom: spacing.xl },
   footer: { borderTopWidth: StyleSheet.hairlineWidth },
-  footerColumn: { paddingVertical: space.sm, gap: space.sm },
+  footerColumn: { paddingVertical: spacing.sm, gap: spacing.sm },
 });

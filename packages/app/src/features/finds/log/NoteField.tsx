@@ -3,9 +3,9 @@ import type { Find } from "@statue-hunt/core/records/schema";
 import { grouped } from "@statue-hunt/core/wording";
 import { useRef } from "react";
 import { StyleSheet, TextInput } from "react-native";
-import { space } from "@/theme/measures";
-import { typeScale } from "@/theme/typeScale";
-import { usePalette } from "@/theme/usePalette";
+import { spacing } from "@/theme/tokens";
+import { typography } from "@/theme/typography";
+import { useTheme } from "@/theme/useTheme";
 import { Field, useInputBox } from "./Field";
 
 interface NoteFieldProps {
@@ -19,7 +19,7 @@ interface NoteFieldProps {
 
 /** It has no `maxLength`, which would cut a long paste without a word. */
 export function NoteField({ note, opened, onChange, onTypingAt }: NoteFieldProps) {
-  const palette = usePalette();
+  const { colors } = useTheme();
   const box = useInputBox();
   const top = useRef(0);
   const problem = noteProblem(note, opened);
@@ -34,7 +34,7 @@ export function NoteField({ note, opened, onChange, onTypingAt }: NoteFieldProps
         multiline
         aria-label="Note"
         placeholder="How did you spot it? Who came along?"
-        placeholderTextColor={palette.inkQuiet}
+        placeholderTextColor={colors.textMuted}
         value={note}
         onChangeText={onChange}
         onFocus={() => onTypingAt(top.current)}
@@ -42,8 +42,8 @@ export function NoteField({ note, opened, onChange, onTypingAt }: NoteFieldProps
         style={[
           box,
           styles.input,
-          { color: palette.ink },
-          !!problem && { borderColor: palette.alarmInk },
+          { color: colors.text },
+          !!problem && { borderColor: colors.dangerText },
         ]}
       />
     </Field>
@@ -52,5 +52,10 @@ export function NoteField({ note, opened, onChange, onTypingAt }: NoteFieldProps
 
 const styles = StyleSheet.create({
   // A fixed height scrolls inside, so the line being typed never grows in under the keyboard.
-  input: { ...typeScale.field, height: 136, paddingVertical: space.md, textAlignVertical: "top" },
+  input: {
+    ...typography.field,
+    height: 136,
+    paddingVertical: spacing.md,
+    textAlignVertical: "top",
+  },
 });

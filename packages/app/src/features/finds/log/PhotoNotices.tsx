@@ -15,7 +15,7 @@ export function PhotoNotices({ outcome, full, limit }: PhotoNoticesProps) {
     <>
       {!!failed && (
         <Notice
-          tone="alarm"
+          tone="danger"
           icon="alert-circle-outline"
           title="Couldn't save photo"
           text={`${countOf(failed, "picture")} could not be read, or storage is full. Everything else is kept.`}
@@ -23,7 +23,7 @@ export function PhotoNotices({ outcome, full, limit }: PhotoNoticesProps) {
       )}
       {full && (
         <Notice
-          tone={leftOut ? "caution" : "plain"}
+          tone={leftOut ? "warning" : "neutral"}
           title={`Limit of ${limit} photos`}
           text={`${leftOut ? `${leftOut} more did not fit. ` : ""}Remove one to add another.`}
         />
@@ -36,7 +36,7 @@ export function PhotoNotices({ outcome, full, limit }: PhotoNoticesProps) {
       )}
       {obstacle === "cameraMissing" && (
         <Notice
-          tone="caution"
+          tone="warning"
           icon="camera-outline"
           title="The camera did not start"
           text="There may be none, or another app may be using it. You can still choose from the gallery."

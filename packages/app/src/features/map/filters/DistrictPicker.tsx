@@ -2,12 +2,11 @@ import type { RegionType } from "@statue-hunt/core/catalogue/kinds";
 import { type Filtered, toggled } from "@statue-hunt/core/filters/applyFilters";
 import { groupDistricts } from "@statue-hunt/core/filters/districtGroups";
 import { countOf } from "@statue-hunt/core/wording";
-import { createContext, memo, use, useCallback, useMemo } from "react";
+import { createContext, use, useCallback, useMemo } from "react";
+import { View } from "react-native";
 import { districts, statues } from "@/catalogue/statues";
-import { AfterPaint } from "@/components/ui/AfterPaint";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
-import { Frame } from "@/components/ui/elements";
 import { ModalSheet } from "@/components/ui/ModalSheet";
 import { useRecords } from "@/stores/records";
 import { DistrictRow, GroupRow } from "./DistrictRow";
@@ -40,10 +39,10 @@ function Groups() {
     (...ids: string[]) => onChange(toggled(currentFilters().filterDistricts, ids)),
     [onChange],
   );
-  const [capital, ...beyond] = groups.map(({ regionType, rows }) => {
+  return groups.map(({ regionType, rows }) => {
     const chosenHere = rows.filter((row) => chosen.includes(row.district.id)).length;
     return (
-      <Frame key={regionType}>
+      <View key={regionType}>
         <GroupRow
           name={GROUP_NAMES[regionType]}
           rows={rows}
@@ -59,15 +58,9 @@ function Groups() {
             onToggle={toggle}
           />
         ))}
-      </Frame>
+      </View>
     );
   });
-  return (
-    <>
-      {capital}
-      <AfterPaint>{beyond}</AfterPaint>
-    </>
-  );
 }
 
 function Footer({ onClose }: Closable) {
@@ -77,20 +70,20 @@ function Footer({ onClose }: Closable) {
       <Button title="Any district" disabled={chosen.length === 0} onPress={() => onChange([])} />
       <Button
         title={`Show ${countOf(filtered.shown.length, "statue")}`}
-        look="main"
+        variant="primary"
         onPress={onClose}
       />
     </ButtonRow>
   );
 }
 
-const Sheet = memo(function Sheet({ onClose }: Closable) {
+function Sheet({ onClose }: Closable) {
   return (
     <ModalSheet title="Districts" footer={<Footer onClose={onClose} />} onClose={onClose}>
       <Groups />
     </ModalSheet>
   );
-});
+}
 
 export function DistrictPicker({ onClose, ...choice }: Choice & Closable) {
   return (

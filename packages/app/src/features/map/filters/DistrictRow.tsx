@@ -2,11 +2,11 @@ import type { DistrictProgress } from "@statue-hunt/core/filters/districtGroups"
 import { countOf } from "@statue-hunt/core/wording";
 import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { Copy } from "@/components/ui/Copy";
+import { Text } from "@/components/ui/Text";
 import { Icon } from "@/components/ui/Icon";
 import { Grow } from "@/components/ui/Row";
-import { Tappable } from "@/components/ui/Tappable";
-import { space } from "@/theme/measures";
+import { Pressable } from "@/components/ui/Pressable";
+import { spacing } from "@/theme/tokens";
 
 interface Choice {
   checked: boolean | "mixed";
@@ -22,7 +22,7 @@ function CheckRow({
   const box =
     checked === "mixed" ? "remove-circle" : checked ? "checkmark-circle" : "ellipse-outline";
   return (
-    <Tappable
+    <Pressable
       role="checkbox"
       aria-checked={checked}
       label={label}
@@ -30,8 +30,8 @@ function CheckRow({
       style={styles.row}
     >
       {children}
-      <Icon name={box} size={24} colour={checked ? "accent" : "outline"} />
-    </Tappable>
+      <Icon name={box} size={24} color={checked ? "primary" : "borderStrong"} />
+    </Pressable>
   );
 }
 
@@ -50,13 +50,13 @@ export const GroupRow = memo(function GroupRow({ name, rows, checked, onToggle }
       label={`${name}, all`}
     >
       <Grow>
-        <Copy kind="overline" colour="inkQuiet">
+        <Text variant="overline" color="textMuted">
           {name}
-        </Copy>
+        </Text>
       </Grow>
-      <Copy kind="caption" colour="accentInk">
+      <Text variant="caption" color="primaryText">
         All
-      </Copy>
+      </Text>
     </CheckRow>
   );
 });
@@ -83,14 +83,14 @@ export const DistrictRow = memo(function DistrictRow({
       label={`${district.name}, ${countOf(matches, "statue")}, ${progress}`}
     >
       <Grow>
-        <Copy kind="strong" colour={matches > 0 ? "ink" : "inkQuiet"}>
+        <Text variant="strong" color={matches > 0 ? "text" : "textMuted"}>
           {district.name}
-        </Copy>
-        <Copy kind="caption" colour={found > 0 ? "accentInk" : "inkQuiet"}>
+        </Text>
+        <Text variant="caption" color={found > 0 ? "primaryText" : "textMuted"}>
           {progress}
-        </Copy>
+        </Text>
       </Grow>
-      <Copy colour="inkSoft">{matches}</Copy>
+      <Text color="textSecondary">{matches}</Text>
     </CheckRow>
   );
 });
@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     alignItems: "center",
-    gap: space.md,
-    paddingVertical: space.xs + space.hair,
+    gap: spacing.md,
+    paddingVertical: spacing.xs + spacing.xxs,
   },
 });

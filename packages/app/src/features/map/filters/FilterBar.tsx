@@ -4,14 +4,13 @@ import {
   NO_FILTERS,
   type Filters,
 } from "@statue-hunt/core/filters/applyFilters";
-import { useAfterPaint } from "@statue-hunt/map/afterPaint";
 import { useCallback, useState } from "react";
 import { StyleSheet } from "react-native";
 import { statues } from "@/catalogue/statues";
-import { Copy } from "@/components/ui/Copy";
+import { Text } from "@/components/ui/Text";
 import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
-import { space } from "@/theme/measures";
+import { spacing } from "@/theme/tokens";
 import { DistrictPicker } from "./DistrictPicker";
 import { FilterChips } from "./FilterChips";
 import { FoundToggle } from "./FoundToggle";
@@ -27,18 +26,19 @@ export function FilterBar({ filters, filtered, onChooseDistricts }: FilterBarPro
   const [picking, setPicking] = useState(false);
   const openPicker = useCallback(() => setPicking(true), []);
   const closePicker = useCallback(() => setPicking(false), []);
-  // The pins and the control that was pressed answer first.
-  const districtIds = useAfterPaint(filters.filterDistricts);
-  const counts = useAfterPaint(filtered.counts.byCategory);
   return (
     <>
-      <FilterChips districtIds={districtIds} counts={counts} onPickDistricts={openPicker} />
+      <FilterChips
+        districtIds={filters.filterDistricts}
+        counts={filtered.counts.byCategory}
+        onPickDistricts={openPicker}
+      />
       <Row wrap gap="xs" style={styles.summary}>
         <FoundToggle value={filters.filterFound} />
-        <Row gap="hair">
-          <Copy kind="caption" colour="inkSoft" aria-live="polite">
+        <Row gap="xxs">
+          <Text variant="caption" color="textSecondary" aria-live="polite">
             {`${filtered.shown.length} of ${statues.length} shown`}
-          </Copy>
+          </Text>
           {isFiltering(filters) && (
             <IconButton
               icon="close-circle-outline"
@@ -62,6 +62,6 @@ export function FilterBar({ filters, filtered, onChooseDistricts }: FilterBarPro
 }
 
 const styles = StyleSheet.create({
-  summary: { justifyContent: "space-between", paddingHorizontal: space.md },
-  clear: { marginRight: -space.md, marginLeft: -space.xs },
+  summary: { justifyContent: "space-between", paddingHorizontal: spacing.md },
+  clear: { marginRight: -spacing.md, marginLeft: -spacing.xs },
 });

@@ -1,10 +1,9 @@
 import { CATEGORIES, type Category } from "@statue-hunt/core/catalogue/kinds";
 import { countOf } from "@statue-hunt/core/wording";
-import { memo } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { districtById } from "@/catalogue/statues";
 import { Chip } from "@/components/ui/Chip";
-import { space } from "@/theme/measures";
+import { spacing } from "@/theme/tokens";
 import { CategoryChip } from "./CategoryChip";
 
 interface FilterChipsProps {
@@ -18,11 +17,7 @@ function districtSummary([first, ...more]: string[]): string | undefined {
   return first && districtById.get(first)?.shortName;
 }
 
-export const FilterChips = memo(function FilterChips({
-  districtIds,
-  counts,
-  onPickDistricts,
-}: FilterChipsProps) {
+export function FilterChips({ districtIds, counts, onPickDistricts }: FilterChipsProps) {
   const districts = districtSummary(districtIds);
   return (
     <ScrollView
@@ -43,6 +38,6 @@ export const FilterChips = memo(function FilterChips({
       ))}
     </ScrollView>
   );
-});
+}
 
-const styles = StyleSheet.create({ chips: { gap: space.sm, paddingHorizontal: space.md } });
+const styles = StyleSheet.create({ chips: { gap: spacing.sm, paddingHorizontal: spacing.md } });

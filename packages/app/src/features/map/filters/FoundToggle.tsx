@@ -1,5 +1,4 @@
 import type { FoundFilter } from "@statue-hunt/core/filters/applyFilters";
-import { memo } from "react";
 import { Segmented } from "@/components/ui/Segmented";
 import { changeFilters } from "./useFilters";
 
@@ -9,7 +8,7 @@ const OPTIONS = [
   { value: "NOT_FOUND", text: "Not found" },
 ] as const;
 
-export const FoundToggle = memo(function FoundToggle({ value }: { value: FoundFilter }) {
+export function FoundToggle({ value }: { value: FoundFilter }) {
   return (
     <Segmented
       label="Show"
@@ -18,4 +17,4 @@ export const FoundToggle = memo(function FoundToggle({ value }: { value: FoundFi
       onChange={(filterFound) => changeFilters({ filterFound })}
     />
   );
-});
+}

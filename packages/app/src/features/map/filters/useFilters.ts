@@ -3,7 +3,6 @@ import { createSearch } from "@statue-hunt/core/search/searchIndex";
 import { useMemo } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { districtById, statues } from "@/catalogue/statues";
-import { useRecordsBehind } from "@/hooks/useRecordsBehind";
 import { clearPick, useMapTab } from "@/stores/mapTab";
 import { updateSettings, useRecords } from "@/stores/records";
 
@@ -30,7 +29,7 @@ export function useFilters(): Filters {
 
 export function useFiltered(filters: Filters): Filtered {
   const query = useMapTab((tab) => tab.query);
-  const finds = useRecordsBehind("finds");
+  const finds = useRecords((records) => records.finds);
   const matches = useMemo(() => search(query), [query]);
   return useMemo(() => applyFilters(matches, filters, finds), [matches, filters, finds]);
 }

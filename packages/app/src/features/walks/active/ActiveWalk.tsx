@@ -1,9 +1,8 @@
 import type { Walk } from "@statue-hunt/core/catalogue/walk";
 import type { Standing } from "@statue-hunt/core/walks/stops";
-import { memo, useLayoutEffect } from "react";
+import { useLayoutEffect } from "react";
 import { statueById } from "@/catalogue/statues";
 import { PositionNotice } from "@/components/position/PositionNotice";
-import { AfterPaint } from "@/components/ui/AfterPaint";
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import { Grow, Row } from "@/components/ui/Row";
@@ -25,7 +24,7 @@ interface ActiveWalkProps {
 }
 
 /** The top of the page for the walk under way. Each part redraws only for its own figures. */
-export const ActiveWalk = memo(function ActiveWalk({ walk, standing, onAlert }: ActiveWalkProps) {
+export function ActiveWalk({ walk, standing, onAlert }: ActiveWalkProps) {
   useLayoutEffect(() => aimGuidance(walk), [walk, standing]);
   useFollowing(walk, standing, onAlert);
   useStayAwake();
@@ -37,11 +36,11 @@ export const ActiveWalk = memo(function ActiveWalk({ walk, standing, onAlert }: 
     <>
       {standing.allFound && (
         <Notice
-          tone="good"
+          tone="success"
           icon="checkmark-circle"
           text="Every stop is found. Finish now, or follow the route first."
         >
-          <Button title="Finish" icon="flag" look="main" onPress={() => finish(walk)} />
+          <Button title="Finish" icon="flag" variant="primary" onPress={() => finish(walk)} />
         </Notice>
       )}
       <InstructionBanner
@@ -52,16 +51,15 @@ export const ActiveWalk = memo(function ActiveWalk({ walk, standing, onAlert }: 
       />
       <HandierStop walk={walk} standing={standing} />
       <NextStopCard walk={walk} standing={standing} stop={stop} statue={statue} />
-      <AfterPaint>
-        <PositionNotice />
-        <LeftToWalk walk={walk} standing={standing} />
-        <Row>
-          <Grow>
-            <FoundMeter standing={standing} />
-          </Grow>
-          <Button title="Stop walk" look="bare" onPress={leave} />
-        </Row>
-      </AfterPaint>
+
+      <PositionNotice />
+      <LeftToWalk walk={walk} standing={standing} />
+      <Row>
+        <Grow>
+          <FoundMeter standing={standing} />
+        </Grow>
+        <Button title="Stop walk" variant="ghost" onPress={leave} />
+      </Row>
     </>
   );
-});
+}

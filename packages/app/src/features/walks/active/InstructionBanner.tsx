@@ -1,31 +1,30 @@
 import { type Advice, advise } from "@statue-hunt/core/guidance/advice";
 import { type Destination, wordAdvice } from "@statue-hunt/core/guidance/wording";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
-import { Copy } from "@/components/ui/Copy";
-import { Frame } from "@/components/ui/elements";
+import { Text } from "@/components/ui/Text";
 import { Icon } from "@/components/ui/Icon";
 import { Grow, Row } from "@/components/ui/Row";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useGuidance } from "@/stores/guidance";
-import { corner, space } from "@/theme/measures";
-import { tones } from "@/theme/palettes";
-import { usePalette } from "@/theme/usePalette";
+import { radii, spacing } from "@/theme/tokens";
+import { tones } from "@/theme/colors";
+import { useTheme } from "@/theme/useTheme";
 import { ManoeuvreSign } from "../ManoeuvreSign";
 import { StepByHand } from "./StepByHand";
 
 const SIGN_SIZE = 40;
 const ARROW_STEP_DEGREES = 15;
 
-const GOING = { wash: "accent", ink: "onAccent" } as const;
+const GOING = { background: "primary", text: "onPrimary" } as const;
 const LOOKS = {
   step: GOING,
   "last-stretch": GOING,
   approach: GOING,
   join: GOING,
-  arrived: tones.good,
-  "off-route": tones.caution,
-  "wrong-way": tones.caution,
+  arrived: tones.success,
+  "off-route": tones.warning,
+  "wrong-way": tones.warning,
 } as const;
 
 /** A turn, or an arrow that agrees with the north-up map, or nothing on arrival. */
@@ -40,7 +39,7 @@ function signOf(advice: Advice) {
 }
 
 export function InstructionBanner({ stopId, ...destination }: Destination & { stopId: string }) {
-  const palette = usePalette();
+  const { colors } = useTheme();
   const shown = useGuidance(
     useShallow(({ guidance }) => {
       const advice = guidance?.course.statue.id === stopId ? advise(guidance) : null;
@@ -52,39 +51,39 @@ export function InstructionBanner({ stopId, ...destination }: Destination & { st
   if (!shown) return null;
 
   const { kind, manoeuvre, degrees, figure, detail } = shown;
-  const { wash, ink } = LOOKS[kind];
+  const { background, text: color } = LOOKS[kind];
   return (
-    <Frame style={styles.frame}>
-      <Row gap="md" style={[styles.banner, { backgroundColor: palette[wash] }]}>
-        <Frame style={styles.sign}>
-          <Frame style={{ transform: [{ rotate: `${degrees}deg` }] }}>
+    <View style={styles.frame}>
+      <Row gap="md" style={[styles.banner, { backgroundColor: colors[background] }]}>
+        <View style={styles.sign}>
+          <View style={{ transform: [{ rotate: `${degrees}deg` }] }}>
             {manoeuvre ? (
-              <ManoeuvreSign manoeuvre={manoeuvre} size={SIGN_SIZE} colour={ink} />
+              <ManoeuvreSign manoeuvre={manoeuvre} size={SIGN_SIZE} color={color} />
             ) : (
-              <Icon name="search" size={SIGN_SIZE} colour={ink} />
+              <Icon name="search" size={SIGN_SIZE} color={color} />
             )}
-          </Frame>
+          </View>
           {!!figure && (
-            <Copy kind="heading" colour={ink}>
+            <Text variant="heading" color={color}>
               {figure}
-            </Copy>
+            </Text>
           )}
-        </Frame>
+        </View>
         <Grow>
-          <Copy role="status" kind="title" colour={ink}>
+          <Text role="status" variant="title" color={color}>
             {text}
-          </Copy>
-          {!!detail && <Copy colour={ink}>{detail}</Copy>}
+          </Text>
+          {!!detail && <Text color={color}>{detail}</Text>}
         </Grow>
       </Row>
       <StepByHand />
-    </Frame>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { gap: space.sm },
+  frame: { gap: spacing.sm },
   // Room for two lines, so that the buttons below stay under the thumb from one step to the next.
-  banner: { minHeight: 102, padding: space.md, borderRadius: corner.md },
-  sign: { minWidth: 56, alignItems: "center", gap: space.hair },
+  banner: { minHeight: 102, padding: spacing.md, borderRadius: radii.md },
+  sign: { minWidth: 56, alignItems: "center", gap: spacing.xxs },
 });

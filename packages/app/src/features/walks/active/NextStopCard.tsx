@@ -7,10 +7,10 @@ import { HuntButtons } from "@/components/statue/HuntButtons";
 import { StatuePicture } from "@/components/statue/StatuePicture";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { Copy, Heading } from "@/components/ui/Copy";
+import { Text, Heading } from "@/components/ui/Text";
 import { Grow, Row } from "@/components/ui/Row";
 import { useGuidance } from "@/stores/guidance";
-import { size } from "@/theme/measures";
+import { size } from "@/theme/tokens";
 import { SpotHint } from "../SpotHint";
 import { headFor } from "../walkActions";
 
@@ -28,7 +28,7 @@ function StopLine({ walk, stop }: Pick<NextStopCardProps, "walk" | "stop">) {
     return ` · ${formatWalkingDistance(metres)} ${guidance.atMetres > stop.atMetres ? "back" : "ahead"}`;
   });
   return (
-    <Copy colour="inkSoft">{`Stop ${walk.stops.indexOf(stop) + 1} of ${walk.stops.length}${distance}`}</Copy>
+    <Text color="textSecondary">{`Stop ${walk.stops.indexOf(stop) + 1} of ${walk.stops.length}${distance}`}</Text>
   );
 }
 
@@ -49,7 +49,7 @@ export function NextStopCard({ walk, standing, stop, statue }: NextStopCardProps
           <Button
             title={allFound ? "Move on" : "Skip"}
             label={allFound ? "Move on" : "Skip for now"}
-            look="bare"
+            variant="ghost"
             onPress={() => headFor(walk, afterId)}
           />
         )}
@@ -57,7 +57,7 @@ export function NextStopCard({ walk, standing, stop, statue }: NextStopCardProps
 
       <HuntButtons statueId={statue.id} found={allFound} quiet={!arrived || allFound} />
       {arrived && <SpotHint stop={stop} statue={statue} />}
-      {arrived && <Copy>{stop.story}</Copy>}
+      {arrived && <Text>{stop.story}</Text>}
     </Card>
   );
 }

@@ -14,12 +14,14 @@ export function StepByHand() {
     <ButtonRow>
       <Button
         title="Previous step"
+        repeatable
         icon="chevron-back"
         disabled={index === 0}
         onPress={() => stepGuidance(-1)}
       />
       <Button
         title="Next step"
+        repeatable
         icon="chevron-forward"
         disabled={index === steps.length}
         onPress={() => stepGuidance(1)}

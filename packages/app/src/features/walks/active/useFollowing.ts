@@ -3,7 +3,7 @@ import { eventBetween } from "@statue-hunt/core/guidance/events";
 import { onwardStopId } from "@statue-hunt/core/guidance/itinerary";
 import type { Standing } from "@statue-hunt/core/walks/stops";
 import { useEffect } from "react";
-import { useInFront } from "@/hooks/useInFront";
+import { useInFront } from "@/services/useInFront";
 import { haptics } from "@/services/haptics";
 import { guideByPosition, useGuidance } from "@/stores/guidance";
 import { headFor } from "../walkActions";

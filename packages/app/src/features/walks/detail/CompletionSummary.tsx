@@ -13,12 +13,12 @@ import { Medal } from "@/components/badges/Medal";
 import { formatDay } from "@/components/finds/formatDay";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { Copy, Heading } from "@/components/ui/Copy";
+import { Text, Heading } from "@/components/ui/Text";
 import { Icon } from "@/components/ui/Icon";
 import { Grow, Row } from "@/components/ui/Row";
 import { useRecords } from "@/stores/records";
-import { corner, space } from "@/theme/measures";
-import { usePalette } from "@/theme/usePalette";
+import { radii, spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
 import { Tally } from "../Tally";
 import { lengthOf } from "../WalkFigures";
 
@@ -29,7 +29,7 @@ interface CompletionSummaryProps {
 }
 
 export function CompletionSummary({ walk, progress, standing }: CompletionSummaryProps) {
-  const palette = usePalette();
+  const { colors } = useTheme();
   const walks = useRecords((records) => records.walks);
   const earned = useRecords((records) => records.badges);
   const photos = useRecords(
@@ -40,13 +40,13 @@ export function CompletionSummary({ walk, progress, standing }: CompletionSummar
   return (
     <Card highlighted>
       <Row gap="md">
-        <Icon name="checkmark-circle" size={40} colour="accent" />
+        <Icon name="checkmark-circle" size={40} color="primary" />
         <Grow>
           <Heading>Completed</Heading>
-          <Copy colour="inkQuiet">
+          <Text color="textMuted">
             {progress.completedAt && `${formatDay(progress.completedAt)} · `}
             {`${completed} of ${available} walks done`}
-          </Copy>
+          </Text>
         </Grow>
       </Row>
       <Row>
@@ -60,21 +60,21 @@ export function CompletionSummary({ walk, progress, standing }: CompletionSummar
           key={id}
           gap="md"
           accessible
-          style={[styles.badge, { backgroundColor: palette.bronzeWash }]}
+          style={[styles.badge, { backgroundColor: colors.bronzeMuted }]}
         >
           <Medal icon={icon} earned />
           <Grow>
-            <Copy kind="overline" colour="bronzeInk">
+            <Text variant="overline" color="bronzeText">
               Badge
-            </Copy>
-            <Copy kind="heading">{title}</Copy>
+            </Text>
+            <Text variant="heading">{title}</Text>
           </Grow>
         </Row>
       ))}
       {completed < available && (
         <Button
           title="Choose another walk"
-          look="main"
+          variant="primary"
           onPress={() => router.dismissTo("/walks")}
         />
       )}
@@ -82,4 +82,4 @@ export function CompletionSummary({ walk, progress, standing }: CompletionSummar
   );
 }
 
-const styles = StyleSheet.create({ badge: { padding: space.sm, borderRadius: corner.md } });
+const styles = StyleSheet.create({ badge: { padding: spacing.sm, borderRadius: radii.md } });

@@ -1,8 +1,8 @@
 import type { Walk } from "@statue-hunt/core/catalogue/walk";
 import { type Standing, stopStateOf } from "@statue-hunt/core/walks/stops";
 import { Fragment } from "react";
+import { View } from "react-native";
 import { statueById } from "@/catalogue/statues";
-import { Frame } from "@/components/ui/elements";
 import { Section } from "@/components/ui/Section";
 import { useRecords } from "@/stores/records";
 import { LegRow } from "./LegRow";
@@ -21,7 +21,7 @@ export function StopList({ walk, standing, selection, actions }: StopListProps) 
   const { nextStopId, waitingIds } = standing;
   return (
     <Section title="Stops" count={walk.stops.length}>
-      <Frame>
+      <View>
         {walk.stops.map((stop, index) => {
           const statue = statueById.get(stop.statueId);
           const leg = walk.legs[index];
@@ -49,7 +49,7 @@ export function StopList({ walk, standing, selection, actions }: StopListProps) 
             </Fragment>
           );
         })}
-      </Frame>
+      </View>
     </Section>
   );
 }

@@ -5,26 +5,25 @@ import type { StopState } from "@statue-hunt/core/walks/stops";
 import { CATEGORY_LOOK, GONE_LOOK } from "@statue-hunt/map/categoryLook";
 import { memo, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
-import { openRadar, openStatue } from "@/components/layout/openScreen";
+import { openRadar, openStatue } from "@/services/navigation";
 import { StatuePicture } from "@/components/statue/StatuePicture";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Card } from "@/components/ui/Card";
-import { Copy } from "@/components/ui/Copy";
-import { Frame } from "@/components/ui/elements";
+import { Text } from "@/components/ui/Text";
 import { Icon } from "@/components/ui/Icon";
 import { Grow, Row } from "@/components/ui/Row";
-import { Tappable } from "@/components/ui/Tappable";
-import { corner, size, space } from "@/theme/measures";
+import { Pressable } from "@/components/ui/Pressable";
+import { radii, size, spacing } from "@/theme/tokens";
 import { SpotHint } from "../SpotHint";
 import { headFor } from "../walkActions";
 
 const LOOKS = {
-  next: { text: "Next stop", ink: "accentInk" },
-  found: { text: "Found", ink: "accentInk" },
-  skipped: { text: "Skipped for now", ink: "cautionInk" },
-  gone: { text: GONE_LABEL, ink: "inkQuiet" },
-  waiting: { text: null, ink: "inkQuiet" },
+  next: { text: "Next stop", color: "primaryText" },
+  found: { text: "Found", color: "primaryText" },
+  skipped: { text: "Skipped for now", color: "warningText" },
+  gone: { text: GONE_LABEL, color: "textMuted" },
+  waiting: { text: null, color: "textMuted" },
 } as const;
 
 interface StopRowProps {
@@ -47,35 +46,35 @@ export const StopRow = memo(function StopRow(props: StopRowProps) {
   useEffect(() => void (row.current && onShown?.(row.current)), [onShown]);
 
   const look = LOOKS[state];
-  const pinColour = (state === "gone" ? GONE_LOOK : CATEGORY_LOOK[statue.category]).colour;
+  const pinColor = (state === "gone" ? GONE_LOOK : CATEGORY_LOOK[statue.category]).color;
   const status = look.text ?? statue.addressHint;
   return (
     <View ref={row} collapsable={false}>
       <Card highlighted={state === "next" || selected} style={styles.card}>
         <Row>
-          <Tappable
+          <Pressable
             label={`${number}. ${statue.title}, ${status}`}
             aria-expanded={selected}
             onPress={() => onToggle(statue.id)}
             style={styles.head}
           >
-            <Frame style={[styles.disc, { backgroundColor: pinColour }]}>
-              <Copy kind="strong" colour="onFill">
+            <View style={[styles.disc, { backgroundColor: pinColor }]}>
+              <Text variant="strong" color="onFill">
                 {number}
-              </Copy>
-            </Frame>
+              </Text>
+            </View>
             <StatuePicture statue={statue} size={size.touch} />
             <Grow>
-              <Copy kind="strong" colour={state === "gone" ? "inkQuiet" : "ink"}>
+              <Text variant="strong" color={state === "gone" ? "textMuted" : "text"}>
                 {statue.title}
-              </Copy>
-              <Copy kind="caption" colour={look.ink} numberOfLines={selected ? undefined : 1}>
+              </Text>
+              <Text variant="caption" color={look.color} numberOfLines={selected ? undefined : 1}>
                 {status}
-              </Copy>
+              </Text>
             </Grow>
-            {state === "found" && <Icon name="checkmark-circle" size={22} colour="accent" />}
+            {state === "found" && <Icon name="checkmark-circle" size={22} color="primary" />}
             {state !== "next" && <Icon name={selected ? "chevron-up" : "chevron-down"} />}
-          </Tappable>
+          </Pressable>
           {state === "next" && (
             <Button
               title="Radar"
@@ -85,8 +84,8 @@ export const StopRow = memo(function StopRow(props: StopRowProps) {
           )}
         </Row>
         {selected && (
-          <Frame style={styles.body}>
-            <Copy>{stop.story}</Copy>
+          <View style={styles.body}>
+            <Text>{stop.story}</Text>
             {state !== "gone" && <SpotHint stop={stop} statue={statue} />}
             <ButtonRow>
               <Button title="Details" onPress={() => openStatue(statue.id)} />
@@ -98,7 +97,7 @@ export const StopRow = memo(function StopRow(props: StopRowProps) {
                 />
               )}
             </ButtonRow>
-          </Frame>
+          </View>
         )}
       </Card>
     </View>
@@ -106,13 +105,13 @@ export const StopRow = memo(function StopRow(props: StopRowProps) {
 });
 
 const styles = StyleSheet.create({
-  card: { padding: space.sm },
-  head: { flex: 1, flexDirection: "row", alignItems: "center", gap: space.sm },
+  card: { padding: spacing.sm },
+  head: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.sm },
   disc: {
     minWidth: 28,
-    padding: space.xs,
+    padding: spacing.xs,
     alignItems: "center",
-    borderRadius: corner.round,
+    borderRadius: radii.full,
   },
-  body: { gap: space.sm, padding: space.xs },
+  body: { gap: spacing.sm, padding: spacing.xs },
 });

@@ -1,11 +1,9 @@
 import type { Walk } from "@statue-hunt/core/catalogue/walk";
-import { useAfterPaint } from "@statue-hunt/map/afterPaint";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { AfterPaint } from "@/components/ui/AfterPaint";
-import { Frame } from "@/components/ui/elements";
+import { AfterPaint } from "@/components/map/AfterPaint";
 import { Page } from "@/components/ui/Page";
-import { space } from "@/theme/measures";
-import { usePalette } from "@/theme/usePalette";
+import { spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
 import { ActiveWalk } from "../active/ActiveWalk";
 import { useStanding } from "./useStanding";
 import { StopList } from "./StopList";
@@ -19,24 +17,23 @@ const MAP_SHARE_OF_HEIGHT = 0.38;
 
 /** The map stays in place, so that it can answer whatever is picked in the page under it. */
 export function WalkDetail({ walk }: { walk: Walk }) {
-  const palette = usePalette();
+  const { colors } = useTheme();
   const height = Math.round(useWindowDimensions().height * MAP_SHARE_OF_HEIGHT);
   const standing = useStanding(walk);
   const { pageRef, contentRef, selection, actions } = useStopSelection(standing.nextStopId);
   const active = standing.nextStopId !== null;
-  // A tap is answered in the page first; the map, and the list far below, follow a moment later.
-  const mapSelection = useAfterPaint(selection);
-  const listStanding = useAfterPaint(standing);
-  const listActive = listStanding.nextStopId !== null;
   return (
     <>
-      <Frame
-        style={[styles.map, { height, backgroundColor: palette.well, borderColor: palette.line }]}
+      <View
+        style={[
+          styles.map,
+          { height, backgroundColor: colors.surfaceMuted, borderColor: colors.border },
+        ]}
       >
         <AfterPaint>
-          <WalkMap walk={walk} selection={mapSelection} actions={actions} />
+          <WalkMap walk={walk} selection={selection} actions={actions} />
         </AfterPaint>
-      </Frame>
+      </View>
       <Page ref={pageRef} contentContainerStyle={styles.page}>
         <View ref={contentRef} collapsable={false} style={styles.content}>
           {active ? (
@@ -44,12 +41,11 @@ export function WalkDetail({ walk }: { walk: Walk }) {
           ) : (
             <WalkOverview walk={walk} standing={standing} />
           )}
-          <AfterPaint>
-            {!listActive && <WalkTheme walk={walk} />}
-            <StopList walk={walk} standing={listStanding} selection={selection} actions={actions} />
-            {listActive && <WalkTheme walk={walk} />}
-            <WalkFooter walk={walk} />
-          </AfterPaint>
+
+          {!active && <WalkTheme walk={walk} />}
+          <StopList walk={walk} standing={standing} selection={selection} actions={actions} />
+          {active && <WalkTheme walk={walk} />}
+          <WalkFooter walk={walk} />
         </View>
       </Page>
     </>
@@ -58,6 +54,6 @@ export function WalkDetail({ walk }: { walk: Walk }) {
 
 const styles = StyleSheet.create({
   map: { borderBottomWidth: StyleSheet.hairlineWidth },
-  page: { paddingTop: space.md },
-  content: { gap: space.md },
+  page: { paddingTop: spacing.md },
+  content: { gap: spacing.md },
 });

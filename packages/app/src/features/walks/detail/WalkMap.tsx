@@ -1,25 +1,23 @@
 import type { Walk } from "@statue-hunt/core/catalogue/walk";
 import { splitTrack, trackOf } from "@statue-hunt/core/guidance/track";
 import { routeBox } from "@statue-hunt/core/walks/sketch";
-import { useAfterPaint } from "@statue-hunt/map/afterPaint";
 import type { MapHandle, Pin } from "@statue-hunt/map/types";
-import { memo, useMemo, useRef } from "react";
-import { StyleSheet } from "react-native";
+import { useMemo, useRef } from "react";
+import { StyleSheet, View } from "react-native";
 import { statueById } from "@/catalogue/statues";
 import { StatueMap } from "@/components/map/StatueMap";
 import { toPin } from "@/components/map/toPin";
-import { Frame } from "@/components/ui/elements";
 import { IconButton } from "@/components/ui/IconButton";
 import { useGuidance } from "@/stores/guidance";
 import { useRecords } from "@/stores/records";
-import { space } from "@/theme/measures";
+import { spacing } from "@/theme/tokens";
 import type { Selection, SelectionActions } from "./useStopSelection";
 import { useWalkCamera } from "./useWalkCamera";
 
 /** The line is drawn again only when the walker has moved this far along it. */
 const REDRAW_METRES = 10;
 
-const CLEAR_OF_BANNER = { top: space.md, bottom: 0 };
+const CLEAR_OF_BANNER = { top: spacing.md, bottom: 0 };
 
 interface WalkMapProps {
   walk: Walk;
@@ -42,19 +40,18 @@ function useStopPins({ stopIds }: Walk): Pin[] {
 }
 
 function useRouteLines(walk: Walk, active: boolean) {
-  const latestMetres = useGuidance(({ guidance }) => {
+  const doneMetres = useGuidance(({ guidance }) => {
     if (!active || !guidance) return 0;
     const metres = Math.min(guidance.atMetres, guidance.course.goalMetres);
     return Math.round(metres / REDRAW_METRES) * REDRAW_METRES;
   });
-  const doneMetres = useAfterPaint(latestMetres);
   return useMemo(() => {
     const [done, remaining] = splitTrack(trackOf(walk), doneMetres);
     return { done, remaining };
   }, [walk, doneMetres]);
 }
 
-export const WalkMap = memo(function WalkMap({ walk, selection, actions }: WalkMapProps) {
+export function WalkMap({ walk, selection, actions }: WalkMapProps) {
   const { nextStopId, selectedId, framing } = selection;
   const { frame, pickOnMap } = actions;
   const map = useRef<MapHandle>(null);
@@ -73,7 +70,7 @@ export const WalkMap = memo(function WalkMap({ walk, selection, actions }: WalkM
         onPressPins={pickOnMap}
         onUserMove={() => frame("free")}
       />
-      <Frame style={styles.controls}>
+      <View style={styles.controls}>
         {framing !== "route" && (
           <IconButton
             floating
@@ -86,22 +83,22 @@ export const WalkMap = memo(function WalkMap({ walk, selection, actions }: WalkM
           <IconButton
             floating
             icon="navigate"
-            colour="accentInk"
+            color="primaryText"
             label="Follow me"
             onPress={() => frame("walker")}
           />
         )}
-      </Frame>
+      </View>
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   controls: {
     position: "absolute",
-    top: space.sm,
-    right: space.md,
-    gap: space.sm,
+    top: spacing.sm,
+    right: spacing.md,
+    gap: spacing.sm,
     pointerEvents: "box-none",
   },
 });

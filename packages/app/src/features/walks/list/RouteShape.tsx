@@ -1,12 +1,9 @@
 import type { Walk } from "@statue-hunt/core/catalogue/walk";
 import { sketchRoute } from "@statue-hunt/core/walks/sketch";
-import { Path, Svg } from "@statue-hunt/map/svg";
-import { memo } from "react";
-import { StyleSheet } from "react-native";
-import { AfterPaint } from "@/components/ui/AfterPaint";
-import { Frame } from "@/components/ui/elements";
-import { corner } from "@/theme/measures";
-import { usePalette } from "@/theme/usePalette";
+import { Path, Svg } from "@/components/ui/svg";
+import { StyleSheet, View } from "react-native";
+import { radii } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
 
 const SIDE = 88;
 const MARGIN = 12;
@@ -16,27 +13,25 @@ const PEN = { fill: "none", strokeLinecap: "round", strokeLinejoin: "round" } as
 const dots = (points: string[]) => points.map((point) => `M${point}h0.01`).join("");
 
 function Drawing({ walk }: { walk: Walk }) {
-  const palette = usePalette();
+  const { colors } = useTheme();
   const { line, stops } = sketchRoute(walk, SIDE - 2 * MARGIN);
   return (
     <Svg width={SIDE} height={SIDE} viewBox={`${-MARGIN} ${-MARGIN} ${SIDE} ${SIDE}`}>
-      <Path {...PEN} d={`M${line.join("L")}`} stroke={palette.accent} strokeWidth={2.5} />
-      <Path {...PEN} d={dots(stops)} stroke={palette.accentInk} strokeWidth={8} />
-      <Path {...PEN} d={dots(stops.slice(1))} stroke={palette.panel} strokeWidth={4} />
+      <Path {...PEN} d={`M${line.join("L")}`} stroke={colors.primary} strokeWidth={2.5} />
+      <Path {...PEN} d={dots(stops)} stroke={colors.primaryText} strokeWidth={8} />
+      <Path {...PEN} d={dots(stops.slice(1))} stroke={colors.surface} strokeWidth={4} />
     </Svg>
   );
 }
 
 /** The route in miniature, north up, with a ring for each stop and a dot for the start. */
-export const RouteShape = memo(function RouteShape({ walk }: { walk: Walk }) {
-  const palette = usePalette();
+export function RouteShape({ walk }: { walk: Walk }) {
+  const { colors } = useTheme();
   return (
-    <Frame aria-hidden style={[styles.tile, { backgroundColor: palette.accentWash }]}>
-      <AfterPaint>
-        <Drawing walk={walk} />
-      </AfterPaint>
-    </Frame>
+    <View aria-hidden style={[styles.tile, { backgroundColor: colors.primaryMuted }]}>
+      <Drawing walk={walk} />
+    </View>
   );
-});
+}
 
-const styles = StyleSheet.create({ tile: { width: SIDE, height: SIDE, borderRadius: corner.md } });
+const styles = StyleSheet.create({ tile: { width: SIDE, height: SIDE, borderRadius: radii.md } });

@@ -4,13 +4,13 @@ import { standingOf } from "@statue-hunt/core/walks/stops";
 import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { statueById } from "@/catalogue/statues";
-import { openWalk } from "@/components/layout/openScreen";
+import { openWalk } from "@/services/navigation";
 import { Card } from "@/components/ui/Card";
-import { Copy } from "@/components/ui/Copy";
+import { Text } from "@/components/ui/Text";
 import { Pill } from "@/components/ui/Pill";
 import { Grow, Row } from "@/components/ui/Row";
-import { Tappable } from "@/components/ui/Tappable";
-import { space } from "@/theme/measures";
+import { Pressable } from "@/components/ui/Pressable";
+import { spacing } from "@/theme/tokens";
 import { useDistanceToStart } from "../DistanceToStart";
 import { FoundMeter } from "../FoundMeter";
 import { figuresOf, WalkFigures } from "../WalkFigures";
@@ -34,12 +34,12 @@ interface CardButtonProps {
 function CardButton({ walk, before, after, children }: CardButtonProps) {
   const distance = useDistanceToStart(walk);
   return (
-    <Tappable
+    <Pressable
       label={[...before, distance, after].filter(Boolean).join(", ")}
       onPress={() => openWalk(walk.id)}
     >
       {children}
-    </Tappable>
+    </Pressable>
   );
 }
 
@@ -64,14 +64,14 @@ export const WalkCard = memo(function WalkCard({ walk, progress, finds }: WalkCa
         <Row gap="md" style={styles.top}>
           <RouteShape walk={walk} />
           <Grow style={styles.words}>
-            <Copy kind="heading">{walk.title}</Copy>
+            <Text variant="heading">{walk.title}</Text>
             <Row wrap>
               <Pill text={walk.region} />
-              {pill && <Pill {...pill} tone="good" />}
+              {pill && <Pill {...pill} tone="success" />}
             </Row>
-            <Copy kind="caption" colour="inkSoft">
+            <Text variant="caption" color="textSecondary">
               {walk.summary}
-            </Copy>
+            </Text>
           </Grow>
         </Row>
         <WalkFigures walk={walk} />
@@ -84,5 +84,5 @@ export const WalkCard = memo(function WalkCard({ walk, progress, finds }: WalkCa
 
 const styles = StyleSheet.create({
   top: { alignItems: "flex-start" },
-  words: { gap: space.xs },
+  words: { gap: spacing.xs },
 });

@@ -2,19 +2,19 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import { calendarDay } from "@statue-hunt/core/records/findRules";
 import dayjs from "dayjs";
 import { Platform, StyleSheet } from "react-native";
-import { Copy } from "@/components/ui/Copy";
+import { Text } from "@/components/ui/Text";
 import { Icon } from "@/components/ui/Icon";
-import { Tappable } from "@/components/ui/Tappable";
-import { size } from "@/theme/measures";
-import { typeScale } from "@/theme/typeScale";
-import { usePalette } from "@/theme/usePalette";
+import { Pressable } from "@/components/ui/Pressable";
+import { size } from "@/theme/tokens";
+import { typography } from "@/theme/typography";
+import { useTheme } from "@/theme/useTheme";
 import { formatDay } from "@/components/finds/formatDay";
 import { useInputBox } from "../Field";
 import type { DateInputProps } from "./types";
 
 export function DateInput({ label, day, latest, onChange }: DateInputProps) {
   const box = useInputBox();
-  const { accent } = usePalette();
+  const { primary } = useTheme().colors;
   // dayjs reads a bare day as local midnight; Date would read it as UTC, and slip a day westwards.
   const calendar = {
     value: dayjs(day).toDate(),
@@ -28,20 +28,20 @@ export function DateInput({ label, day, latest, onChange }: DateInputProps) {
         {...calendar}
         display="compact"
         accessibilityLabel={label}
-        accentColor={accent}
+        accentColor={primary}
         style={styles.compact}
       />
     );
   return (
-    <Tappable
+    <Pressable
       label={label}
       aria-valuetext={formatDay(day)}
       onPress={() => DateTimePickerAndroid.open(calendar)}
       style={[box, styles.opener]}
     >
-      <Copy style={typeScale.field}>{formatDay(day)}</Copy>
+      <Text style={typography.field}>{formatDay(day)}</Text>
       <Icon name="calendar-outline" />
-    </Tappable>
+    </Pressable>
   );
 }
 

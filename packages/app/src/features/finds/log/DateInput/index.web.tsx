@@ -1,26 +1,26 @@
 import type { CSSProperties } from "react";
-import { Copy } from "@/components/ui/Copy";
-import { typeScale } from "@/theme/typeScale";
+import { Text } from "@/components/ui/Text";
+import { typography } from "@/theme/typography";
 import { useInputBox } from "../Field";
 import type { DateInputProps } from "./types";
 
 export function DateInput({ label, day, latest, onChange }: DateInputProps) {
   const box = useInputBox();
   return (
-    <Copy style={typeScale.field}>
+    <Text style={typography.field}>
       <input
         type="date"
         aria-label={label}
         value={day}
         max={latest}
         onChange={(event) => onChange(event.target.value)}
-        style={{ ...box, ...likeCopy }}
+        style={{ ...box, ...likeText }}
       />
-    </Copy>
+    </Text>
   );
 }
 
-const likeCopy: CSSProperties = {
+const likeText: CSSProperties = {
   width: "100%",
   boxSizing: "border-box",
   font: "inherit",

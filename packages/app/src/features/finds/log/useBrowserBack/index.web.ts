@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from "react";
-import { goBack } from "@/components/layout/goBack";
+import { goBack } from "@/services/navigation";
 import type { UseBrowserBack } from "./types";
 
 /** Where a browser will not hold the step back, the draft stays, and returns with the form. */

@@ -1,4 +1,0 @@
-import * as later from "./later";
-import type { ScreenLoader } from "./types";
-
-export const screens: ScreenLoader = { screen: (name) => later[name], loadTheRest() {} };

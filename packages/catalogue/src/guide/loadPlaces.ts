@@ -1,0 +1,23 @@
+import { type Place, PLACE_KINDS } from "@statue-hunt/core/catalogue/place";
+import { z } from "zod/v3";
+import { type ContentFolder, indexById } from "../content/ContentFolder";
+import { id, oneOf, optional, position, text } from "../content/fields";
+
+const placeSchema = z
+  .object({
+    id,
+    name: text,
+    localName: optional(text),
+    aliases: z.array(text).default([]),
+    kind: oneOf(PLACE_KINDS),
+    town: text,
+    lines: z.array(text).default([]),
+    position,
+    source: text,
+  })
+  .strict();
+
+export const loadPlaces = (content: ContentFolder): Place[] =>
+  [...indexById(content.readList("places.yaml", placeSchema)).values()].map(
+    ({ value: { position, source, ...place } }) => ({ ...place, ...position }),
+  );

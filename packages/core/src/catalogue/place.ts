@@ -1,0 +1,43 @@
+import { distanceMetres } from "../geo/sphere";
+import type { Point } from "../geo/types";
+
+export const PLACE_KINDS = [
+  "metro",
+  "station",
+  "bridge",
+  "square",
+  "landmark",
+  "park",
+  "hill",
+  "quarter",
+] as const;
+export type PlaceKind = (typeof PLACE_KINDS)[number];
+
+/** Somewhere to steer by. A quarter's point is only where its label goes. */
+export interface Place extends Point {
+  id: string;
+  name: string;
+  /** Null where it is the same as `name`. */
+  localName: string | null;
+  aliases: string[];
+  kind: PlaceKind;
+  town: string;
+  /** The metro lines that stop there, such as "M2". */
+  lines: string[];
+}
+
+export const isStation = ({ kind }: Place): boolean => kind === "metro" || kind === "station";
+
+/** A station further off than this is no help to someone on foot. */
+const STATION_REACH_METRES = 5000;
+
+export function nearestStation(
+  places: readonly Place[],
+  point: Point,
+): { station: Place; metres: number } | undefined {
+  return places
+    .filter(isStation)
+    .map((station) => ({ station, metres: distanceMetres(station, point) }))
+    .filter(({ metres }) => metres <= STATION_REACH_METRES)
+    .sort((a, b) => a.metres - b.metres)[0];
+}

@@ -1,0 +1,144 @@
+import type { Box, Point } from "@statue-hunt/core/geo/types";
+import type { Camera, Insets, MapHandle, MapViewProps } from "../types";
+import { centring, fitting, type Framing, zoomed } from "./framing";
+import { clusterZoom, looksSame, pointsApart, type Size, type Viewport } from "./projection";
+
+/** How a renderer moves its camera. It reports back through `moved` and `rested`. */
+type Drive = (camera: Camera, milliseconds: number) => void;
+
+interface Observer {
+  onRest(viewport: Viewport): void;
+  onGrab(): void;
+}
+
+/** Markers are kept this many points beyond each edge, and topped up in small steps during a pan. */
+export const MARKER_OVERSCAN = 56;
+const REDRAW_AFTER = 40;
+const FLIGHT_MS = 350;
+/** A longer flight would be a blur, and would fetch every tile on the way. */
+const LONGEST_FLIGHT = 2000;
+
+/** Owns the camera, so that it follows the same rules on every renderer and outlives each. */
+export class CameraController implements MapHandle {
+  /** The system asks for reduced motion. */
+  private isStill = false;
+  private live: Viewport;
+  private drawn: Viewport;
+  /** The app's last request, until the user takes over. */
+  private framing: Framing | null;
+  private destination: Camera | null = null;
+  private drive: Drive | null = null;
+  private insets: Insets;
+  private readonly drawListeners = new Set<() => void>();
+  private observer: Observer | null = null;
+  private lastRest: Viewport | null = null;
+
+  constructor(start: MapViewProps["start"], size: Size, insets: Insets) {
+    const unplaced = { ...size, camera: { lat: 0, lon: 0, zoom: 0 } };
+    const camera = "fit" in start ? fitting(start.fit)(unplaced, insets) : start;
+    this.framing = "fit" in start ? fitting(start.fit) : null;
+    this.insets = insets;
+    this.live = this.drawn = { ...size, camera };
+  }
+
+  camera = (): Camera => this.live.camera;
+
+  /** The viewport to work out the scene for. It changes far less often than the camera. */
+  sceneViewport = (): Viewport => this.drawn;
+
+  onRedraw = (listener: () => void) => {
+    this.drawListeners.add(listener);
+    return () => void this.drawListeners.delete(listener);
+  };
+
+  observe(observer: Observer) {
+    this.observer = observer;
+    this.lastRest = this.live;
+    observer.onRest(this.live);
+  }
+
+  /** Hands the camera to a renderer, until the returned function is called. */
+  attach(drive: Drive) {
+    this.drive = drive;
+    this.go(this.destination ?? this.live.camera, 0);
+    return () => {
+      if (this.drive === drive) this.drive = null;
+    };
+  }
+
+  flyTo = (centre: Point, zoom = this.heading().zoom) => this.frame(centring(centre, zoom));
+
+  fit = (box: Box) => this.frame(fitting(box));
+
+  zoomBy = (steps: number) => {
+    this.frame(zoomed(this.heading(), steps, this.insets));
+    this.framing = null;
+  };
+
+  frame(framing: Framing) {
+    this.framing = framing;
+    const from = this.live.camera;
+    const to = framing({ ...this.live, camera: this.heading() }, this.insets);
+    const isNear = pointsApart(from, to, Math.min(from.zoom, to.zoom)) < LONGEST_FLIGHT;
+    this.go(to, isNear && !this.isStill ? FLIGHT_MS : 0);
+  }
+
+  /** A hidden map has no size, and keeps its last one. */
+  resize({ width, height }: Size) {
+    const isSame = width === this.live.width && height === this.live.height;
+    if (isSame || width === 0 || height === 0) return;
+    this.live = { camera: this.heading(), width, height };
+    this.go(this.framing?.(this.live, this.insets) ?? this.live.camera, 0);
+  }
+
+  /** A sheet that opens must not cover what was just asked for. One that closes moves nothing. */
+  cover(insets: Insets) {
+    const grew = insets.top > this.insets.top || insets.bottom > this.insets.bottom;
+    this.insets = insets;
+    if (grew && this.framing) this.frame(this.framing);
+  }
+
+  setStill = (isStill: boolean) => {
+    this.isStill = isStill;
+  };
+
+  grabbed = () => {
+    this.framing = this.destination = null;
+    this.observer?.onGrab();
+  };
+
+  moved = (camera: Camera) => {
+    this.live = { ...this.live, camera };
+    const before = this.drawn.camera;
+    if (
+      clusterZoom(camera.zoom) !== clusterZoom(before.zoom) ||
+      before.zoom - camera.zoom > 0.2 ||
+      pointsApart(before, camera, camera.zoom) > REDRAW_AFTER
+    )
+      this.redraw();
+  };
+
+  rested = (camera: Camera) => {
+    this.destination = null;
+    this.live = { ...this.live, camera };
+    if (!looksSame(this.drawn, this.live)) this.redraw();
+    if (this.lastRest && looksSame(this.lastRest, this.live)) return;
+    this.lastRest = this.live;
+    this.observer?.onRest(this.live);
+  };
+
+  private heading(): Camera {
+    return this.destination ?? this.live.camera;
+  }
+
+  private go(camera: Camera, milliseconds: number) {
+    this.destination = camera;
+    this.drive?.(camera, milliseconds);
+    if (milliseconds === 0) this.rested(camera);
+  }
+
+  private redraw() {
+    this.drawn = this.live;
+    for (const listener of this.drawListeners) listener();
+  }
+}
