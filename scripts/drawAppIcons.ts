@@ -4,7 +4,7 @@ import sharp from "sharp";
 import { lightColors } from "../packages/app/src/theme/colors";
 
 const SIZE = 1024;
-const { accent, onAccent, bronzeInk } = lightColors;
+const { primary, onPrimary, bronzeText } = lightColors;
 
 // A map pin around a faceless bust, centred on 0,0 and 400 units in radius.
 const PIN = "M0 400C-70 320-290 110-290-110a290 290 0 1 1 580 0C290 110 70 320 0 400Z";
@@ -26,12 +26,12 @@ const fill = (color: string, attributes = ""): string =>
 const ADAPTIVE_SCALE = 0.7;
 
 const DRAWINGS = {
-  icon: fill(accent) + mark(onAccent, bronzeInk, 0.96),
-  "adaptive-icon": mark(onAccent, bronzeInk, ADAPTIVE_SCALE),
+  icon: fill(primary) + mark(onPrimary, bronzeText, 0.96),
+  "adaptive-icon": mark(onPrimary, bronzeText, ADAPTIVE_SCALE),
   "monochrome-icon":
     `<mask id="cut">${mark("white", "black", ADAPTIVE_SCALE)}</mask>` +
     fill("black", 'mask="url(#cut)"'),
-  "splash-icon": mark(accent, onAccent, 1.1),
+  "splash-icon": mark(primary, onPrimary, 1.1),
 };
 
 for (const [name, drawing] of Object.entries(DRAWINGS)) {

@@ -15,7 +15,7 @@ test.describe("when a screen cannot be fetched", () => {
   test.use({ expectedError: /net::ERR_FAILED|AsyncRequireError|Loading module/ });
 
   test("the crash page says so, and Try again recovers", async ({ page }) => {
-    await page.route(/laterChunk/, (route) => route.abort());
+    await page.route(/screens-/, (route) => route.abort());
     await open(page, "/walks");
     await expect(text(page, "This screen could not be shown")).toBeVisible();
     await expectAccessible(page);

@@ -1,3 +1,3 @@
 import { lazyScreen } from "@/components/layout/lazyScreen";
 
-export default lazyScreen(async () => (await import("@/features")).BadgesScreen);
+export default lazyScreen(async () => (await import("@/features/screens")).BadgesScreen);

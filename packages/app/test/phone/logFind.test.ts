@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { act } from "expo-router/testing-library";
+import { act, fireEvent } from "expo-router/testing-library";
 import {
   DeviceEventEmitter,
   Image,

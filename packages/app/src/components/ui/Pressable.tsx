@@ -1,6 +1,7 @@
-import type { ReactNode } from "react";
+import type { KeyboardEvent, ReactNode } from "react";
 import {
   type GestureResponderEvent,
+  Platform,
   Pressable as NativePressable,
   type PressableProps as NativePressableProps,
   type StyleProp,
@@ -33,9 +34,17 @@ export function Pressable({
     const { pageX, pageY, timestamp } = nativeEvent;
     if (repeatable || !isDoubleTap({ pageX, pageY, timestamp: timestamp ?? timeStamp })) onPress();
   }
+  // react-native-web gives the space bar to buttons only.
+  const needsSpaceKey = Platform.OS === "web" && role !== "button";
+  function pressOnSpace(event: KeyboardEvent) {
+    if (event.key !== " ") return;
+    event.preventDefault();
+    if (!event.repeat) onPress();
+  }
   return (
     <NativePressable
       {...rest}
+      {...(needsSpaceKey && { onKeyDown: pressOnSpace })}
       role={role}
       aria-label={label}
       onPress={press}

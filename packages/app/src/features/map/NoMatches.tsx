@@ -1,7 +1,7 @@
 import { NO_FILTERS } from "@statue-hunt/core/filters/applyFilters";
 import { countOf } from "@statue-hunt/core/wording";
 import { StyleSheet, View } from "react-native";
-import { changeFilters, shownWith } from "./filters/useFilters";
+import { changeFilters, useFiltered } from "./filters/useFilters";
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
 import { setQuery, useMapTab } from "@/stores/mapTab";
@@ -10,7 +10,7 @@ import { spacing } from "@/theme/tokens";
 /** Says whether the search or the filters left nothing, and undoes the one to blame. */
 export function NoMatches() {
   const query = useMapTab((tab) => tab.query).trim();
-  const hidden = shownWith(NO_FILTERS).length;
+  const hidden = useFiltered(NO_FILTERS).shown.length;
   return (
     <View style={styles.frame}>
       {hidden > 0 ? (
