@@ -23,6 +23,8 @@ export const useRecords = create<RecordsState>(() => ({
   finds: {},
   walks: {},
   badges: {},
+  starred: {},
+  missed: {},
   settings: DEFAULT_SETTINGS,
   unsavedSettings: null,
   damagedCount: 0,

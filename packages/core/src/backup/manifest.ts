@@ -1,9 +1,9 @@
 import { strFromU8, strToU8 } from "fflate";
 import { z } from "zod/v3";
+import { instant } from "../records/fields";
 import {
   earnedBadgeSchema,
   findSchema,
-  instant,
   settingsSchema,
   walkProgressSchema,
 } from "../records/schema";

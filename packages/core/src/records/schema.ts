@@ -1,18 +1,9 @@
-import { datetimeRegex, z } from "zod/v3";
+import { z } from "zod/v3";
 import { CATEGORIES } from "../catalogue/kinds";
+import { catalogueId, instant, photoPath } from "./fields";
 
 export const MAX_NOTE_CHARACTERS = 2000;
 export const MAX_PHOTOS_PER_FIND = 10;
-
-// `.datetime()` would compile this pattern again for each value: a thousand times at a launch.
-export const instant = z
-  .string()
-  .regex(datetimeRegex({}), "Expected a UTC time like 2025-05-04T10:00:00Z");
-const catalogueId = z.string().regex(/^[\w-]{1,100}$/);
-
-export const PHOTO_FOLDER = "photos";
-/** Relative to the documents directory, which iOS moves on each update. */
-export const photoPath = z.string().regex(/^photos\/[a-z0-9-]{1,100}\.jpg$/);
 
 const photoSchema = z.object({
   id: z.string().uuid(),
@@ -54,11 +45,18 @@ export const walkProgressSchema = z.object({
 
 export const earnedBadgeSchema = z.object({ badgeId: catalogueId, earnedAt: instant });
 
+/** A statue on "My list". */
+export const starSchema = z.object({ statueId: catalogueId, starredAt: instant });
+
+/** "Couldn't find it". A find of the statue clears it. */
+export const missSchema = z.object({ statueId: catalogueId, missedAt: instant });
+
 export const settingsSchema = z.object({
   onboardingDone: z.boolean().default(false),
   filterCategories: z.array(z.enum(CATEGORIES)).default([]),
   filterDistricts: z.array(z.string()).default([]),
   filterFound: z.enum(["ALL", "FOUND", "NOT_FOUND"]).default("ALL"),
+  filterStarred: z.boolean().default(false),
   downloadedRegions: z.array(z.string()).default([]),
   catalogVersion: z.number().int().default(0),
   mapCamera: z
@@ -73,16 +71,22 @@ export type Find = z.infer<typeof findSchema>;
 export type Draft = z.infer<typeof draftSchema>;
 export type WalkProgress = z.infer<typeof walkProgressSchema>;
 export type EarnedBadge = z.infer<typeof earnedBadgeSchema>;
+export type Star = z.infer<typeof starSchema>;
+export type Miss = z.infer<typeof missSchema>;
 export type Settings = z.infer<typeof settingsSchema>;
 
 export type FindsByStatue = Readonly<Record<string, Find>>;
 export type ProgressByWalk = Readonly<Record<string, WalkProgress>>;
 export type EarnedByBadge = Readonly<Record<string, EarnedBadge>>;
+export type StarsByStatue = Readonly<Record<string, Star>>;
+export type MissesByStatue = Readonly<Record<string, Miss>>;
 
 export interface Records {
   finds: FindsByStatue;
   walks: ProgressByWalk;
   badges: EarnedByBadge;
+  starred: StarsByStatue;
+  missed: MissesByStatue;
   settings: Settings;
 }
 

@@ -3,9 +3,11 @@ import {
   draftSchema,
   earnedBadgeSchema,
   findSchema,
+  missSchema,
   type Records,
   type Settings,
   settingsSchema,
+  starSchema,
   walkProgressSchema,
 } from "../records/schema";
 import {
@@ -34,10 +36,20 @@ export class Logbook implements TableHost {
   readonly drafts = new Table(this, "draft", draftSchema, (draft) => draft.statueId);
   readonly walks = new Table(this, "walk", walkProgressSchema, (walk) => walk.walkId);
   readonly badges = new Table(this, "badge", earnedBadgeSchema, (badge) => badge.badgeId);
+  readonly starred = new Table(this, "star", starSchema, (star) => star.statueId);
+  readonly missed = new Table(this, "miss", missSchema, (miss) => miss.statueId);
   readonly settings = new Table(this, "settings", settingsSchema, () => SETTINGS_ID);
   readonly looseFiles = new Table(this, "loose", looseFileSchema, (file) => file.fileUri);
   readonly setAsides = new Table(this, "aside", setAsideSchema, (aside) => aside.id);
-  readonly userTables = [this.finds, this.drafts, this.walks, this.badges, this.settings];
+  readonly userTables = [
+    this.finds,
+    this.drafts,
+    this.walks,
+    this.badges,
+    this.starred,
+    this.missed,
+    this.settings,
+  ];
 
   /** Whether a "Delete all my data" is still to be finished. */
   isErasing = false;
@@ -56,7 +68,14 @@ export class Logbook implements TableHost {
   get records(): Records {
     const fallback = this.settings.damage.length > 0 ? RECOVERED_SETTINGS : DEFAULT_SETTINGS;
     const settings: Settings = this.settings.get(SETTINGS_ID) ?? fallback;
-    return { finds: this.finds.byId, walks: this.walks.byId, badges: this.badges.byId, settings };
+    return {
+      finds: this.finds.byId,
+      walks: this.walks.byId,
+      badges: this.badges.byId,
+      starred: this.starred.byId,
+      missed: this.missed.byId,
+      settings,
+    };
   }
 
   /** Damaged records that have not been set aside yet. */

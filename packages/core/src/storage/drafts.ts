@@ -1,5 +1,6 @@
+import { PHOTO_FOLDER } from "../records/fields";
 import { mergeEdit } from "../records/merge";
-import { type Draft, type Photo, PHOTO_FOLDER } from "../records/schema";
+import type { Draft, Photo } from "../records/schema";
 import type { Logbook } from "./Logbook";
 import { markLoose, sweepLooseFiles } from "./looseFiles";
 

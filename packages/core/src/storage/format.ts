@@ -1,5 +1,5 @@
 import { z } from "zod/v3";
-import { instant, photoPath } from "../records/schema";
+import { instant, photoPath } from "../records/fields";
 
 /** Raise it with any change to a stored shape that an older app would misread or drop. */
 export const SCHEMA_VERSION = 1;

@@ -12,8 +12,8 @@ export async function putWalks(book: Logbook, walks: ProgressByWalk): Promise<vo
 }
 
 /**
- * Writes what follows from the finds: first a completed walk, then badges. Returns the new badges.
- * It never fails, because it runs again after the next change and at the next launch.
+ * Writes what follows from the finds: cleared misses, a completed walk, then badges, which it
+ * returns. It never fails, because it runs again after the next change and at the next launch.
  */
 export async function settleProgress(book: Logbook): Promise<Badge[]> {
   const { statueById, outlines, badges } = book.catalogue;
@@ -21,6 +21,7 @@ export async function settleProgress(book: Logbook): Promise<Badge[]> {
   const now = book.nowIso();
   const awarded: Badge[] = [];
   try {
+    await book.missed.remove(Object.keys(book.missed.byId).filter((id) => finds[id]));
     await putWalks(book, settleWalks(book.walks.byId, finds, outlines, statueById, now));
     const hunt = { ...book.catalogue, finds, walks: book.walks.byId };
     for (const badge of badgesDue(badges, book.badges.byId, hunt)) {

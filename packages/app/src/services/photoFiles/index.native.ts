@@ -1,4 +1,4 @@
-import { PHOTO_FOLDER } from "@statue-hunt/core/records/schema";
+import { PHOTO_FOLDER } from "@statue-hunt/core/records/fields";
 import { Directory, File, Paths } from "expo-file-system";
 import { excludeFromBackup } from "../../../modules/backup-exclusion";
 import { removeIfPresent } from "./removeIfPresent";
