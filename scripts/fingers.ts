@@ -28,10 +28,22 @@ export async function slideFingers(page: Page, ...fingers: [from: Place, to: Pla
   return () => browser.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
 }
 
-/** Runs in the page. It makes a script's quick clicks count as taps a second apart. */
+declare global {
+  interface Window {
+    nextClickAfterMs?: number;
+  }
+}
+
+/**
+ * Runs in the page. A script taps faster than anyone can read, which the app would take for double
+ * taps. This stamps clicks a second apart, or `nextClickAfterMs` apart once that is set.
+ */
 export function stampClicksApart(): void {
   let value = 0;
-  const stamp = (click: Event) =>
-    Object.defineProperty(click, "timeStamp", { value: (value += 1000) });
+  function stamp(click: Event) {
+    value += window.nextClickAfterMs ?? 1000;
+    delete window.nextClickAfterMs;
+    Object.defineProperty(click, "timeStamp", { value });
+  }
   addEventListener("click", stamp, { capture: true });
 }

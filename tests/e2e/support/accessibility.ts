@@ -17,16 +17,21 @@ export const layoutFaults = (page) =>
     const scrollsSideways = (element) =>
       element &&
       (getComputedStyle(element).overflowX === "auto" || scrollsSideways(element.parentElement));
-    const small = shown("button, input, textarea").filter(
-      ({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44,
+    const small = shown(
+      "button, input, textarea, [role=tab], [role=checkbox], [role=radio], [role=switch]",
+    ).filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44);
+    // react-native-web gives each Text a direction, and an ellipsis when its lines are limited.
+    const texts = shown("[dir=auto]:not(input, textarea)").filter(
+      (text) => getComputedStyle(text).textOverflow !== "ellipsis",
     );
-    const cut = shown(".words:not(.clamped)").filter(
-      (words) =>
-        words.scrollWidth > words.clientWidth + 1 ||
-        (words.getBoundingClientRect().right > innerWidth + 1 && !scrollsSideways(words)),
+    if (texts.length === 0) return ["No text was found to check"];
+    const cut = texts.filter(
+      (text) =>
+        text.scrollWidth > text.clientWidth + 1 ||
+        (text.getBoundingClientRect().right > innerWidth + 1 && !scrollsSideways(text)),
     );
     return [
       ...small.map((control) => `Too small: ${control.ariaLabel}`),
-      ...cut.map((words) => `Cut off: ${words.textContent}`),
+      ...cut.map((text) => `Cut off: ${text.textContent}`),
     ];
   });

@@ -7,14 +7,9 @@ export { expect };
 export const test = base.extend({
   /** Console errors that a journey causes on purpose. */
   expectedError: [/net::ERR_INTERNET_DISCONNECTED/, { option: true }],
-  /**
-   * A journey taps faster than anyone can read, which the app would take for double taps. So its
-   * clicks are stamped a second apart, unless it asks for their real times.
-   */
-  realTapTimes: [false, { option: true }],
   deliberateTaps: [
-    async ({ context, realTapTimes }, run) => {
-      if (!realTapTimes) await context.addInitScript(stampClicksApart);
+    async ({ context }, run) => {
+      await context.addInitScript(stampClicksApart);
       await run();
     },
     { auto: true },

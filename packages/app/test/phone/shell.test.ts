@@ -1,5 +1,6 @@
 import { act } from "expo-router/testing-library";
-import { press, open, screen, tap, wait } from "../support/app";
+import { launch, open, press, screen, tap, wait } from "../support/app";
+import { answerDialog } from "../support/fakes/alerts";
 import { setOnline } from "../support/fakes/network";
 
 test("the header follows the connection", async () => {
@@ -28,4 +29,23 @@ test("a double tap opens a screen once, and another statue opens on top", async 
   expect(app.getPathname()).not.toBe("/statue/chief-worm");
   await tap("Back");
   expect(app.getPathname()).toBe("/statue/chief-worm");
+});
+
+test("a second tap within 250 ms does not press what the first one brought", async () => {
+  await launch();
+  await tap("Next");
+  await tap("Next");
+  await tap("Continue", 250);
+  expect(screen.getByLabelText("Continue")).toBeVisible();
+  await tap("Continue", 250);
+  expect(screen.queryByLabelText("Continue")).toBeNull();
+});
+
+test("a double tap answers one system dialog, and the next is asked again", async () => {
+  await open("/more");
+  await tap("Delete all my data");
+  await answerDialog("Continue");
+  await answerDialog("Delete everything", 200);
+  await answerDialog("Cancel");
+  expect(screen.getByLabelText("Delete all my data")).toBeVisible();
 });

@@ -9,12 +9,14 @@ import { Icon } from "./Icon";
 import { Grow, Row } from "./Row";
 
 const SHOWN_MS = 3500;
+/** It also clears a row of buttons at the foot of a screen. */
+const ABOVE_TAB_BAR = 72;
 
-/** Shows queued toasts one at a time, over the header, where they hide no control's target. */
+/** Shows queued toasts one at a time, clear of the title, Back and a walk's next turn. */
 export function Toasts() {
   const toast = useToasts((queue) => queue.toasts[0]);
   const { colors } = useTheme();
-  const top = useSafeAreaInsets().top + spacing.sm;
+  const bottom = useSafeAreaInsets().bottom + ABOVE_TAB_BAR;
 
   useEffect(() => {
     if (!toast) return;
@@ -24,7 +26,7 @@ export function Toasts() {
   }, [toast]);
 
   return (
-    <View role="status" style={[styles.layer, { top }]}>
+    <View role="status" style={[styles.layer, { bottom }]}>
       {toast && (
         <Row style={[styles.toast, { backgroundColor: colors.text }]}>
           <Icon name={toast.icon} size={20} color="background" />
