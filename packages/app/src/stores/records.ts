@@ -1,12 +1,13 @@
 import {
   DEFAULT_SETTINGS,
   type FindsByStatue,
+  type MadeWalksById,
   type ProgressByWalk,
   type Records,
   type Settings,
 } from "@statue-hunt/core/records/schema";
 import { SETTINGS_ID } from "@statue-hunt/core/storage/Logbook";
-import { putWalks, settleProgress } from "@statue-hunt/core/storage/progress";
+import { putMadeWalks, putWalks, settleProgress } from "@statue-hunt/core/storage/progress";
 import { explain } from "@statue-hunt/core/storage/UserError";
 import { create } from "zustand";
 import { logbook } from "@/storage/logbook";
@@ -25,6 +26,7 @@ export const useRecords = create<RecordsState>(() => ({
   badges: {},
   starred: {},
   missed: {},
+  madeWalks: {},
   settings: DEFAULT_SETTINGS,
   unsavedSettings: null,
   damagedCount: 0,
@@ -60,6 +62,28 @@ export const changeWalks = (
 ): Promise<void> =>
   commit("Couldn't save the walk", () =>
     putWalks(logbook, change(logbook.walks.byId, logbook.finds.byId, logbook.nowIso())),
+  );
+
+/** A walk that `change` leaves out is deleted with its progress. */
+export const changeMadeWalks = (
+  change: (madeWalks: MadeWalksById, walks: ProgressByWalk, nowIso: string) => MadeWalksById,
+): Promise<void> =>
+  commit("Couldn't save the walk", () =>
+    putMadeWalks(logbook, change(logbook.madeWalks.byId, logbook.walks.byId, logbook.nowIso())),
+  );
+
+export const setStarred = (statueId: string, isStarred: boolean): Promise<void> =>
+  commit("Couldn't save your list", () =>
+    isStarred
+      ? logbook.starred.put({ statueId, starredAt: logbook.nowIso() })
+      : logbook.starred.remove([statueId]),
+  );
+
+export const setMissed = (statueId: string, isMissed: boolean): Promise<void> =>
+  commit("Couldn't save that", () =>
+    isMissed
+      ? logbook.missed.put({ statueId, missedAt: logbook.nowIso() })
+      : logbook.missed.remove([statueId]),
   );
 
 async function saveSettings(): Promise<void> {

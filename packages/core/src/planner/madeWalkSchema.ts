@@ -1,6 +1,6 @@
 import { z } from "zod/v3";
 import { CATEGORIES } from "../catalogue/kinds";
-import { instant } from "../records/schema";
+import { instant } from "../records/fields";
 
 export const MAX_WALK_TITLE_CHARACTERS = 60;
 

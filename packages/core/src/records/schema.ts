@@ -1,5 +1,6 @@
 import { z } from "zod/v3";
 import { CATEGORIES } from "../catalogue/kinds";
+import type { MadeWalk } from "../planner/madeWalkSchema";
 import { catalogueId, instant, photoPath } from "./fields";
 
 export const MAX_NOTE_CHARACTERS = 2000;
@@ -80,6 +81,7 @@ export type ProgressByWalk = Readonly<Record<string, WalkProgress>>;
 export type EarnedByBadge = Readonly<Record<string, EarnedBadge>>;
 export type StarsByStatue = Readonly<Record<string, Star>>;
 export type MissesByStatue = Readonly<Record<string, Miss>>;
+export type MadeWalksById = Readonly<Record<string, MadeWalk>>;
 
 export interface Records {
   finds: FindsByStatue;
@@ -87,6 +89,7 @@ export interface Records {
   badges: EarnedByBadge;
   starred: StarsByStatue;
   missed: MissesByStatue;
+  madeWalks: MadeWalksById;
   settings: Settings;
 }
 

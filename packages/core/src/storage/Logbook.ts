@@ -1,3 +1,4 @@
+import { madeWalkSchema } from "../planner/madeWalkSchema";
 import {
   DEFAULT_SETTINGS,
   draftSchema,
@@ -38,6 +39,7 @@ export class Logbook implements TableHost {
   readonly badges = new Table(this, "badge", earnedBadgeSchema, (badge) => badge.badgeId);
   readonly starred = new Table(this, "star", starSchema, (star) => star.statueId);
   readonly missed = new Table(this, "miss", missSchema, (miss) => miss.statueId);
+  readonly madeWalks = new Table(this, "madeWalk", madeWalkSchema, (walk) => walk.id);
   readonly settings = new Table(this, "settings", settingsSchema, () => SETTINGS_ID);
   readonly looseFiles = new Table(this, "loose", looseFileSchema, (file) => file.fileUri);
   readonly setAsides = new Table(this, "aside", setAsideSchema, (aside) => aside.id);
@@ -48,6 +50,7 @@ export class Logbook implements TableHost {
     this.badges,
     this.starred,
     this.missed,
+    this.madeWalks,
     this.settings,
   ];
 
@@ -74,6 +77,7 @@ export class Logbook implements TableHost {
       badges: this.badges.byId,
       starred: this.starred.byId,
       missed: this.missed.byId,
+      madeWalks: this.madeWalks.byId,
       settings,
     };
   }

@@ -41,6 +41,11 @@ export class Table<Row> {
     return this.cells.get(this.keyOf(id))?.row;
   }
 
+  /** True also for a record that is damaged, or can't be read just now. */
+  has(id: string): boolean {
+    return this.cells.has(this.keyOf(id));
+  }
+
   get rows(): Row[] {
     return [...this.cells.values()].flatMap(({ row }) => (row ? [row] : []));
   }

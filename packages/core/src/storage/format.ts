@@ -2,7 +2,7 @@ import { z } from "zod/v3";
 import { instant, photoPath } from "../records/fields";
 
 /** Raise it with any change to a stored shape that an older app would misread or drop. */
-export const SCHEMA_VERSION = 1;
+export const SCHEMA_VERSION = 2;
 
 export const KEY_PREFIX = "hunt/";
 export const VERSION_KEY = `${KEY_PREFIX}schemaVersion`;

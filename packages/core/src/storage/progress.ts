@@ -1,6 +1,7 @@
 import { badgesDue } from "../badges/progress";
 import type { Badge } from "../catalogue/types";
-import type { ProgressByWalk } from "../records/schema";
+import { isMadeWalkId } from "../planner/madeWalkSchema";
+import type { MadeWalksById, ProgressByWalk } from "../records/schema";
 import { settleWalks } from "../walks/state";
 import type { Logbook } from "./Logbook";
 
@@ -9,6 +10,14 @@ export async function putWalks(book: Logbook, walks: ProgressByWalk): Promise<vo
   const all = Object.values(walks);
   for (const walk of all) if (walk.state !== "ACTIVE") await book.walks.put(walk);
   for (const walk of all) if (walk.state === "ACTIVE") await book.walks.put(walk);
+}
+
+/** A removed walk's progress goes first, so that no crash leaves an active walk without stops. */
+export async function putMadeWalks(book: Logbook, walks: MadeWalksById): Promise<void> {
+  for (const walk of Object.values(walks)) await book.madeWalks.put(walk);
+  const removed = Object.keys(book.madeWalks.byId).filter((id) => !walks[id]);
+  await book.walks.remove(removed);
+  await book.madeWalks.remove(removed);
 }
 
 /**
@@ -22,6 +31,10 @@ export async function settleProgress(book: Logbook): Promise<Badge[]> {
   const awarded: Badge[] = [];
   try {
     await book.missed.remove(Object.keys(book.missed.byId).filter((id) => finds[id]));
+    // A made walk's record may have been damaged and set aside.
+    await book.walks.remove(
+      Object.keys(book.walks.byId).filter((id) => isMadeWalkId(id) && !book.madeWalks.has(id)),
+    );
     await putWalks(book, settleWalks(book.walks.byId, finds, outlines, statueById, now));
     const hunt = { ...book.catalogue, finds, walks: book.walks.byId };
     for (const badge of badgesDue(badges, book.badges.byId, hunt)) {
