@@ -1,6 +1,7 @@
 import type { Category } from "@statue-hunt/core/catalogue/kinds";
 import type { Box, Fix, LonLat, Point } from "@statue-hunt/core/geo/types";
 import type { Ref } from "react";
+import type { ImageSourcePropType } from "react-native";
 
 /** Zoom counts 512-point tiles, as Mapbox does. */
 export interface Camera extends Point {
@@ -19,16 +20,37 @@ export interface Pin extends Point {
   searchRadiusMetres: number | null;
   /** A walk's stops show their number and never cluster. */
   stopNumber?: number;
+  /** On the user's list. */
+  starred?: boolean;
+  /** Near a route but no stop of it: drawn small, and left out where there is no room. */
+  quiet?: boolean;
+  /** Written beside the pin at street zoom. */
+  name?: string;
+  /** Shown in the pin at street zoom. */
+  emblem?: ImageSourcePropType;
+}
+
+/** Marks where a route starts, or a place that was searched for. */
+export interface Flag extends Point {
+  name: string;
 }
 
 export interface RouteLines {
   done: LonLat[];
   remaining: LonLat[];
+  /** Stretches that follow no known path, drawn dashed. */
+  approaches?: LonLat[][];
 }
 
 /** Lets the user's dot move without rendering the screen around the map again. */
 export interface FixSource {
   get(): Fix | null;
+  subscribe(onChange: () => void): () => void;
+}
+
+/** Which way the phone faces, in degrees clockwise from north. Null without a compass. */
+export interface HeadingSource {
+  get(): number | null;
   subscribe(onChange: () => void): () => void;
 }
 
@@ -45,12 +67,24 @@ export interface Insets {
   right?: number;
 }
 
+/** A control that floats over the map, placed like an absolutely positioned view. */
+export type CoveredArea = { width: number; height: number } & (
+  { left: number } | { right: number }
+) &
+  ({ top: number } | { bottom: number });
+
+export interface ZoomLimits {
+  minZoom?: number;
+  /** 17 unless given. */
+  maxZoom?: number;
+}
+
 export type Background = "streets" | "grid";
 
 export interface MapHandle {
   /** Centres a point in the part of the map that the insets leave clear. The zoom stays unless given. */
   flyTo(centre: Point, zoom?: number): void;
-  fit(box: Box): void;
+  fit(box: Box, limits?: ZoomLimits): void;
   zoomBy(steps: number): void;
 }
 
@@ -58,13 +92,15 @@ export interface MapViewProps {
   ref?: Ref<MapHandle>;
   label: string;
   dark: boolean;
-  start: Camera | { fit: Box };
+  start: Camera | ({ fit: Box } & ZoomLimits);
   pins: readonly Pin[];
   selectedId?: string | null;
   route?: RouteLines;
   /** A schematic river, drawn on the grid only. */
   river?: LonLat[];
+  flag?: Flag | null;
   user?: FixSource;
+  heading?: HeadingSource;
   tiles: TileSource;
   /** False forces the grid: offline, with the centre outside every finished pack. */
   tilesReachable: boolean;
@@ -72,6 +108,10 @@ export interface MapViewProps {
   interactive?: boolean;
   /** Points covered by the screen's own controls; the scale and credits keep clear of them. */
   insets?: Insets;
+  /** Controls that reach beyond the top and bottom insets. No name is written under either. */
+  covered?: readonly CoveredArea[];
+  /** False while another screen hides the map. The camera then jumps, as a flight may be cancelled. */
+  inFront?: boolean;
   /** One id, or several that share a spot, nearest the tap first. Clusters open by themselves. */
   onPressPins?(ids: string[]): void;
   onPressBackground?(): void;

@@ -1,5 +1,5 @@
 import type { Box, Point } from "@statue-hunt/core/geo/types";
-import type { Camera, Insets, MapHandle, MapViewProps } from "../types";
+import type { Camera, Insets, MapHandle, MapViewProps, ZoomLimits } from "../types";
 import { centring, fitting, type Framing, zoomed } from "./framing";
 import { clusterZoom, looksSame, pointsApart, type Size, type Viewport } from "./projection";
 
@@ -35,8 +35,8 @@ export class CameraController implements MapHandle {
 
   constructor(start: MapViewProps["start"], size: Size, insets: Insets) {
     const unplaced = { ...size, camera: { lat: 0, lon: 0, zoom: 0 } };
-    const camera = "fit" in start ? fitting(start.fit)(unplaced, insets) : start;
-    this.framing = "fit" in start ? fitting(start.fit) : null;
+    const camera = "fit" in start ? fitting(start.fit, start)(unplaced, insets) : start;
+    this.framing = "fit" in start ? fitting(start.fit, start) : null;
     this.insets = insets;
     this.live = this.drawn = { ...size, camera };
   }
@@ -68,7 +68,7 @@ export class CameraController implements MapHandle {
 
   flyTo = (centre: Point, zoom = this.heading().zoom) => this.frame(centring(centre, zoom));
 
-  fit = (box: Box) => this.frame(fitting(box));
+  fit = (box: Box, limits?: ZoomLimits) => this.frame(fitting(box, limits));
 
   zoomBy = (steps: number) => {
     this.frame(zoomed(this.heading(), steps, this.insets));

@@ -1,6 +1,6 @@
 import { fromWorld, toWorld } from "@statue-hunt/core/geo/mercator";
 import type { Box, Point } from "@statue-hunt/core/geo/types";
-import type { Camera, Insets } from "../types";
+import type { Camera, Insets, ZoomLimits } from "../types";
 import {
   clamp,
   MAX_ZOOM,
@@ -27,7 +27,10 @@ export const centring =
   };
 
 export const fitting =
-  ([west, south, east, north]: Box, leastZoom = MIN_ZOOM): Framing =>
+  (
+    [west, south, east, north]: Box,
+    { minZoom = MIN_ZOOM, maxZoom = CLOSEST_FIT }: ZoomLimits = {},
+  ): Framing =>
   (viewport, insets) => {
     const top = insets.top + MARGIN.top;
     const bottom = insets.bottom + MARGIN.bottom;
@@ -38,7 +41,7 @@ export const fitting =
       Math.max(LEAST_ROOM, viewport.width - 2 * MARGIN.side - right) / (to.x - from.x),
       Math.max(LEAST_ROOM, viewport.height - top - bottom) / (to.y - from.y),
     );
-    const zoom = Math.max(leastZoom, Math.min(CLOSEST_FIT, Math.log2(scale / worldSize(0))));
+    const zoom = Math.max(minZoom, Math.min(maxZoom, Math.log2(scale / worldSize(0))));
     const middle = fromWorld({ x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 });
     const camera = centring(middle, zoom)(viewport, { top, bottom });
     return { ...camera, ...shifted(camera, right / 2, 0, camera.zoom) };

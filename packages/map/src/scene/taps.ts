@@ -16,7 +16,7 @@ export function opening({ pins }: GroupMarker): Framing {
     pointsApart({ lon: west, lat: south }, { lon: east, lat: south }, 0),
     pointsApart({ lon: west, lat: south }, { lon: west, lat: north }, 0),
   );
-  return fitting(box, Math.floor(Math.log2((2 * CROWDED_RADIUS) / widest)) + 1);
+  return fitting(box, { minZoom: Math.floor(Math.log2((2 * CROWDED_RADIUS) / widest)) + 1 });
 }
 
 /** The pins that a tap may have meant, nearest first. Stops step apart, so they cover nothing. */

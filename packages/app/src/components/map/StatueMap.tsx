@@ -12,7 +12,14 @@ import { GridBanner } from "./GridBanner";
 
 type StatueMapProps = Omit<
   MapViewProps,
-  "dark" | "tiles" | "tilesReachable" | "river" | "user" | "onBackgroundChange"
+  | "dark"
+  | "tiles"
+  | "tilesReachable"
+  | "river"
+  | "user"
+  | "heading"
+  | "inFront"
+  | "onBackgroundChange"
 >;
 
 /** The map with this app's tiles, theme and position, and the banner that explains the grid. */
@@ -35,7 +42,7 @@ export function StatueMap({ onCameraRest, ...props }: StatueMapProps) {
         }}
       />
       {onGrid && (
-        <View aria-live="polite" style={styles.banner}>
+        <View aria-live="polite" style={[styles.banner, { top: props.insets?.top ?? 0 }]}>
           <GridBanner />
         </View>
       )}
@@ -47,7 +54,6 @@ const styles = StyleSheet.create({
   frame: { flex: 1, overflow: "hidden" },
   banner: {
     position: "absolute",
-    top: 0,
     left: spacing.sm,
     right: size.floating + spacing.lg,
     alignItems: "flex-start",
