@@ -8,6 +8,8 @@ export function goBack(otherwise: Href = "/"): void {
 
 export const openStatue = (statueId: string): void => router.navigate(`/statue/${statueId}`);
 
+export const openDirections = (statueId: string): void => router.navigate(`/statue/${statueId}/go`);
+
 export const openRadar = (statueId: string): void => router.navigate(`/statue/${statueId}/radar`);
 
 export const openLog = (statueId: string): void => router.navigate(`/statue/${statueId}/log`);
