@@ -1,12 +1,8 @@
 import { strFromU8, strToU8 } from "fflate";
 import { z } from "zod/v3";
 import { instant } from "../records/fields";
-import {
-  earnedBadgeSchema,
-  findSchema,
-  settingsSchema,
-  walkProgressSchema,
-} from "../records/schema";
+import { earnedBadgeSchema, findSchema, settingsSchema } from "../records/schema";
+import { walkProgressSchema } from "../walks/progressSchema";
 import { setAsideSchema } from "../storage/format";
 import { UserError } from "../storage/UserError";
 

@@ -1,6 +1,7 @@
 import { z } from "zod/v3";
 import { CATEGORIES } from "../catalogue/kinds";
 import type { MadeWalk } from "../planner/madeWalkSchema";
+import type { walkProgressSchema } from "../walks/progressSchema";
 import { catalogueId, instant, photoPath } from "./fields";
 
 export const MAX_NOTE_CHARACTERS = 2000;
@@ -34,15 +35,6 @@ export const findSchema = z.object({
 export const draftSchema = findSchema
   .pick({ statueId: true, note: true, photos: true, updatedAt: true })
   .extend({ foundAt: z.string(), opened: findSchema.nullable() });
-
-export const walkProgressSchema = z.object({
-  walkId: catalogueId,
-  state: z.enum(["NOT_STARTED", "ACTIVE", "COMPLETED"]),
-  startedAt: instant.nullable(),
-  /** The first completion. It stays while the walk is followed again. */
-  completedAt: instant.nullable(),
-  skippedStopIds: z.array(z.string()),
-});
 
 export const earnedBadgeSchema = z.object({ badgeId: catalogueId, earnedAt: instant });
 

@@ -9,8 +9,8 @@ import {
   type Settings,
   settingsSchema,
   starSchema,
-  walkProgressSchema,
 } from "../records/schema";
+import { walkProgressSchema } from "../walks/progressSchema";
 import {
   ERASING_KEY,
   KEY_PREFIX,

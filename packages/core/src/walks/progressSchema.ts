@@ -28,4 +28,15 @@ export const walkProgressSchema = z.object({
   bookmark: bookmarkSchema.nullable().default(null),
 });
 
+export const exportedWalkProgressSchema = walkProgressSchema.pick({
+  walkId: true,
+  state: true,
+  startedAt: true,
+  completedAt: true,
+  skippedStopIds: true,
+  firstStartedAt: true,
+  endedAt: true,
+  startedAllFound: true,
+});
+
 export type Bookmark = z.infer<typeof bookmarkSchema>;

@@ -39,7 +39,18 @@ export function startWalk(walks: ProgressByWalk, walkId: string, now: string): P
   const completedAt = walks[walkId]?.completedAt ?? null;
   return {
     ...stopWalk(walks),
-    [walkId]: { walkId, state: "ACTIVE", startedAt: now, completedAt, skippedStopIds: [] },
+    [walkId]: {
+      walkId,
+      state: "ACTIVE",
+      startedAt: now,
+      completedAt,
+      skippedStopIds: [],
+      firstStartedAt: null,
+      endedAt: null,
+      startedAllFound: null,
+      order: null,
+      bookmark: null,
+    },
   };
 }
 
