@@ -1,5 +1,6 @@
 # Districts, in the order that the app lists them. One without statues is not shown.
 # Budapest's II, XIII, XV and XVI have no name of their own, and one quarter's would mislead.
+# "knownAs" is model-labelled: quarters and sights, wholly or partly inside, that visitors know.
 # "centre" can be rough: it only catches pins that land far away.
 # Budapest's centres are worked out from boundaries © OpenStreetMap contributors (ODbL).
 
@@ -8,12 +9,16 @@
   town: Budapest
   number: I
   name: Várkerület
+  bank: Buda
+  knownAs: [Castle District, Víziváros, Tabán]
   centre: 47.50, 19.04
 
 - id: budapest-2
   region: capital
   town: Budapest
   number: II
+  bank: Buda
+  knownAs: [Rózsadomb, Víziváros]
   centre: 47.54, 18.98
 
 - id: budapest-3
@@ -21,6 +26,8 @@
   town: Budapest
   number: III
   name: Óbuda-Békásmegyer
+  bank: Buda
+  knownAs: [Óbuda]
   centre: 47.57, 19.03
 
 - id: budapest-4
@@ -28,6 +35,7 @@
   town: Budapest
   number: IV
   name: Újpest
+  bank: Pest
   centre: 47.58, 19.10
 
 - id: budapest-5
@@ -35,6 +43,8 @@
   town: Budapest
   number: V
   name: Belváros-Lipótváros
+  bank: Pest
+  knownAs: [Inner City, Parliament]
   centre: 47.50, 19.05
 
 - id: budapest-6
@@ -42,6 +52,8 @@
   town: Budapest
   number: VI
   name: Terézváros
+  bank: Pest
+  knownAs: [Opera, Andrássy Avenue]
   centre: 47.51, 19.07
 
 - id: budapest-7
@@ -49,6 +61,8 @@
   town: Budapest
   number: VII
   name: Erzsébetváros
+  bank: Pest
+  knownAs: [Jewish Quarter]
   centre: 47.50, 19.07
 
 - id: budapest-8
@@ -56,6 +70,8 @@
   town: Budapest
   number: VIII
   name: Józsefváros
+  bank: Pest
+  knownAs: [Palace Quarter]
   centre: 47.49, 19.08
 
 - id: budapest-9
@@ -63,6 +79,8 @@
   town: Budapest
   number: IX
   name: Ferencváros
+  bank: Pest
+  knownAs: [Great Market Hall]
   centre: 47.46, 19.09
 
 - id: budapest-10
@@ -70,6 +88,7 @@
   town: Budapest
   number: X
   name: Kőbánya
+  bank: Pest
   centre: 47.48, 19.16
 
 - id: budapest-11
@@ -77,6 +96,8 @@
   town: Budapest
   number: XI
   name: Újbuda
+  bank: Buda
+  knownAs: [Gellért Hill]
   centre: 47.46, 19.02
 
 - id: budapest-12
@@ -84,12 +105,15 @@
   town: Budapest
   number: XII
   name: Hegyvidék
+  bank: Buda
   centre: 47.50, 18.98
 
 - id: budapest-13
   region: capital
   town: Budapest
   number: XIII
+  bank: Pest
+  knownAs: [Újlipótváros]
   centre: 47.54, 19.07
 
 - id: budapest-14
@@ -97,18 +121,22 @@
   town: Budapest
   number: XIV
   name: Zugló
+  bank: Pest
+  knownAs: [City Park, Heroes' Square]
   centre: 47.52, 19.11
 
 - id: budapest-15
   region: capital
   town: Budapest
   number: XV
+  bank: Pest
   centre: 47.56, 19.14
 
 - id: budapest-16
   region: capital
   town: Budapest
   number: XVI
+  bank: Pest
   centre: 47.52, 19.20
 
 - id: budapest-17
@@ -116,6 +144,7 @@
   town: Budapest
   number: XVII
   name: Rákosmente
+  bank: Pest
   centre: 47.48, 19.27
 
 - id: budapest-18
@@ -123,6 +152,8 @@
   town: Budapest
   number: XVIII
   name: Pestszentlőrinc-Pestszentimre
+  bank: Pest
+  knownAs: [Airport]
   centre: 47.43, 19.21
 
 - id: budapest-19
@@ -130,6 +161,7 @@
   town: Budapest
   number: XIX
   name: Kispest
+  bank: Pest
   centre: 47.45, 19.14
 
 - id: budapest-20
@@ -137,6 +169,7 @@
   town: Budapest
   number: XX
   name: Pesterzsébet
+  bank: Pest
   centre: 47.43, 19.12
 
 - id: budapest-21
@@ -151,6 +184,7 @@
   town: Budapest
   number: XXII
   name: Budafok-Tétény
+  bank: Buda
   centre: 47.41, 19.00
 
 - id: budapest-23
@@ -158,6 +192,7 @@
   town: Budapest
   number: XXIII
   name: Soroksár
+  bank: Pest
   centre: 47.39, 19.15
 
 - id: szigliget
@@ -191,6 +226,12 @@
   town: Barcelona
   country: Spain
   centre: 41.37, 2.15
+
+- id: munich
+  region: abroad
+  town: Munich
+  country: Germany
+  centre: 48.14, 11.57
 
 - id: pula
   region: abroad

@@ -42,6 +42,7 @@ export async function buildCatalogue(
   const outlines = walks.map(({ id, title, stopIds }) => ({ id, title, stopIds }));
   const lists = {
     statues,
+    mapStatues: statues.map((statue) => ({ ...statue, description: undefined })),
     districts,
     walks,
     outlines,

@@ -1,5 +1,5 @@
 import districtsJson from "@statue-hunt/catalogue/data/districts.json";
-import statuesJson from "@statue-hunt/catalogue/data/statues.json";
+import statuesJson from "@statue-hunt/catalogue/data/mapStatues.json";
 import type { District, Statue } from "@statue-hunt/core/catalogue/types";
 
 // The catalogue's build has checked these files, so the app spends no launch time on it.

@@ -8,12 +8,12 @@ madeFor:
   - lunar-rover at 47.505784, 19.052240
   - axe at 47.505012, 19.049993
   - kermit at 47.503881, 19.050233
-  - money-blower at 47.503411, 19.052526
+  - money-blower at 47.503408, 19.052584
   - a via point at 47.501200, 19.052880
   - a via point at 47.500450, 19.050500
   - a via point at 47.501100, 19.048300
-  - dirty-fred at 47.500877, 19.045907, seen from 47.500830, 19.046180
   - pinocchio at 47.500769, 19.046013, seen from 47.500700, 19.046240
+  - dirty-fred at 47.500170, 19.045980
   - a via point at 47.500610, 19.047000
   - a via point at 47.499600, 19.047700
   - balloon-dog at 47.497368, 19.047444
@@ -275,7 +275,8 @@ legs:
           - 47.503203, 19.051355
           - 47.503192, 19.051484
           - 47.503294, 19.052519
-          - 47.503349, 19.052627
+          - 47.503341, 19.052616
+          - 47.503367, 19.052651
     stepsBack:
       - manoeuvre: depart
         text: Head west along Szabadság tér
@@ -284,17 +285,18 @@ legs:
       - manoeuvre: right
         text: Turn right, then left to stay on Szabadság tér
         street: Szabadság tér
-        afterMetres: 129
+        afterMetres: 132
       - manoeuvre: right
         text: Turn right to stay on Szabadság tér
         street: Szabadság tér
-        afterMetres: 199
+        afterMetres: 202
   - steps:
       - manoeuvre: depart
         text: Head south along Hercegprímás utca
         street: Hercegprímás utca
         line:
-          - 47.503349, 19.052627
+          - 47.503367, 19.052651
+          - 47.503341, 19.052616
           - 47.503294, 19.052519
           - 47.502363, 19.052723
           - 47.500844, 19.053077
@@ -326,50 +328,96 @@ legs:
           - 47.500985, 19.047187
           - 47.501040, 19.047166
           - 47.500953, 19.046264
-          - 47.500829, 19.046183
-    stepsBack:
-      - manoeuvre: depart
-        text: Head east along the path
-        afterMetres: 0
-      - manoeuvre: straight
-        text: Continue onto Vigyázó Ferenc utca
-        street: Vigyázó Ferenc utca
-        afterMetres: 56
-      - manoeuvre: right
-        text: Turn right onto Nádor utca
-        street: Nádor utca
-        afterMetres: 243
-      - manoeuvre: left
-        text: Turn left onto Zrínyi utca
-        street: Zrínyi utca
-        afterMetres: 337
-      - manoeuvre: straight
-        text: Continue onto Szent István tér
-        street: Szent István tér
-        afterMetres: 541
-      - manoeuvre: left
-        text: Turn left onto Hercegprímás utca
-        street: Hercegprímás utca
-        afterMetres: 636
-  - steps:
-      - manoeuvre: depart
-        text: Head south along Széchenyi István tér
-        street: Széchenyi István tér
+      - manoeuvre: slight-left
+        text: Bear left along the path
         line:
-          - 47.500829, 19.046183
+          - 47.500953, 19.046264
           - 47.500822, 19.046178
           - 47.500701, 19.046246
     stepsBack:
       - manoeuvre: depart
-        text: Head north along Széchenyi István tér
-        street: Széchenyi István tér
+        text: Head north-east along the path
         afterMetres: 0
+      - manoeuvre: slight-right
+        text: Bear right along the path
+        afterMetres: 30
+      - manoeuvre: straight
+        text: Continue onto Vigyázó Ferenc utca
+        street: Vigyázó Ferenc utca
+        afterMetres: 71
+      - manoeuvre: right
+        text: Turn right onto Nádor utca
+        street: Nádor utca
+        afterMetres: 258
+      - manoeuvre: left
+        text: Turn left onto Zrínyi utca
+        street: Zrínyi utca
+        afterMetres: 352
+      - manoeuvre: straight
+        text: Continue onto Szent István tér
+        street: Szent István tér
+        afterMetres: 556
+      - manoeuvre: left
+        text: Turn left onto Hercegprímás utca
+        street: Hercegprímás utca
+        afterMetres: 652
   - steps:
       - manoeuvre: depart
-        text: Head east along Széchenyi István tér
-        street: Széchenyi István tér
+        text: Head south-west and take the steps
         line:
           - 47.500701, 19.046246
+          - 47.500786, 19.046200
+          - 47.500775, 19.046162
+      - manoeuvre: straight
+        text: Continue along the path
+        line:
+          - 47.500775, 19.046162
+          - 47.500743, 19.046028
+          - 47.500645, 19.046087
+          - 47.500587, 19.045835
+          - 47.500587, 19.045765
+      - manoeuvre: left
+        text: Turn left onto Id. Antall József rakpart
+        street: Id. Antall József rakpart
+        line:
+          - 47.500587, 19.045765
+          - 47.500160, 19.045914
+    stepsBack:
+      - manoeuvre: depart
+        text: Head north along Id. Antall József rakpart
+        street: Id. Antall József rakpart
+        afterMetres: 0
+      - manoeuvre: right
+        text: Turn right along the path
+        afterMetres: 49
+      - manoeuvre: steps
+        text: Take the steps
+        afterMetres: 97
+  - steps:
+      - manoeuvre: depart
+        text: Head back north along Id. Antall József rakpart
+        street: Id. Antall József rakpart
+        line:
+          - 47.500160, 19.045914
+          - 47.500587, 19.045765
+      - manoeuvre: right
+        text: Turn right along the path
+        line:
+          - 47.500587, 19.045765
+          - 47.500587, 19.045835
+          - 47.500645, 19.046087
+          - 47.500743, 19.046028
+          - 47.500786, 19.046200
+      - manoeuvre: right
+        text: Turn right onto Széchenyi István tér
+        street: Széchenyi István tér
+        line:
+          - 47.500786, 19.046200
+          - 47.500474, 19.046350
+      - manoeuvre: left
+        text: Turn left to stay on Széchenyi István tér
+        street: Széchenyi István tér
+        line:
           - 47.500474, 19.046350
           - 47.500518, 19.046554
           - 47.500561, 19.046634
@@ -450,6 +498,17 @@ legs:
         text: Turn left to stay on Széchenyi István tér
         street: Széchenyi István tér
         afterMetres: 409
+      - manoeuvre: right
+        text: Turn right to stay on Széchenyi István tér
+        street: Széchenyi István tér
+        afterMetres: 483
+      - manoeuvre: left
+        text: Turn left along the path
+        afterMetres: 519
+      - manoeuvre: left
+        text: Turn left onto Id. Antall József rakpart
+        street: Id. Antall József rakpart
+        afterMetres: 570
   - steps:
       - manoeuvre: depart
         text: Head south along Belgrád rakpart

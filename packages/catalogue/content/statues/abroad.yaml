@@ -9,6 +9,8 @@
 - id: stockholm-alfred-nobel
   title: Alfred Nobel
   localTitle: Alfred Nobel
+  aliases:
+    - Mininobel
   subject: founder of the Nobel Prize
   category: history
   district: stockholm
@@ -83,6 +85,9 @@
 - id: barcelona-mercury-caballe
   title: Freddie Mercury and Montserrat Caballé
   localTitle: Freddie Mercury i Montserrat Caballé
+  aliases:
+    - Freddie Mercury
+    - Montserrat Caballé
   subject: two singers
   category: pop culture
   district: barcelona
@@ -111,6 +116,12 @@
 - id: uzhhorod-mykolaichyk
   title: St Nicholas's Helper
   localTitle: Миколайчик
+  aliases:
+    - Mykolaichyk
+    - Mykolaychyk
+    - Mikolajczyk
+    - Santa's helper
+    - Mikulás
   subject: St Nicholas's helper
   category: fairy tale
   district: uzhhorod
@@ -121,6 +132,9 @@
   year: 2010
   status: active
   emblem: santa-hat
+  level: waist
+  looksLike: >-
+    St Nicholas's little helper, wearing a hat, on the riverside railing.
   spot: >-
     On the riverside railing.
   description: >-
@@ -135,6 +149,12 @@
 - id: uzhhorod-statue-of-liberty
   title: Little Liberty (Ungvár Lighthouse)
   localTitle: Свободка (Маяк Унгвар)
+  aliases:
+    - Svobodka
+    - Statue of Liberty
+    - Freiheitsstatue
+    - Leuchtturm Ungvar
+    - Szabadság-szobor
   subject: tiny Statue of Liberty
   category: pop culture
   district: uzhhorod
@@ -145,6 +165,10 @@
   year: 2011
   status: active
   emblem: lighthouse
+  level: waist
+  heightCm: 30
+  looksLike: >-
+    A small Statue of Liberty with a working light in her torch, dressed up on holidays.
   spot: >-
     On the footbridge railing at the Petőfi Square end.
   description: >-
@@ -156,10 +180,14 @@
     - https://go-to.rest/blog/de/uzhgorod-leuchtturm-mini-skulptur-svobodka
     - an Uzhhorod city guide app (repository not confirmed)
     - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+    - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
 
 - id: uzhhorod-franz-liszt
   title: Franz Liszt (Uzhhorod)
   localTitle: Ференц Ліст
+  aliases:
+    - Ferenc Liszt
+    - Liszt Ferenc
   subject: composer
   category: culture
   district: uzhhorod
@@ -170,6 +198,8 @@
   year: 2012
   status: active
   emblem: piano-keys
+  looksLike: >-
+    A small figure of the composer with a suitcase.
   description: >-
     This Liszt has had an eventful life: he was lost in a storm in 2012, railing and all, and then
     found again. He first stood opposite the Philharmonic, and was the model for the figure at
@@ -183,10 +213,16 @@
     - http://uzhgorod.in/en/ferents-list-s-sculpture-that-disappeared-during-a-hurricane-was-found/
     - an Uzhhorod city guide app (repository not confirmed)
     - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+    - github.com/hullss/uzhhorod-app, backend/src/main/resources/mini-sculptures.json (at e799590)
+    - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
 
 - id: uzhhorod-svejk
   title: The Good Soldier Švejk
   localTitle: Бравий вояк Швейк
+  aliases:
+    - Brave Soldier Schweik
+    - Schweik
+    - Švejk, a derék katona
   subject: Hašek's soldier
   category: culture
   district: uzhhorod
@@ -197,6 +233,9 @@
   year: 2012
   status: active
   emblem: dumpling
+  level: waist
+  looksLike: >-
+    A soldier sitting on the railing and watching the river, holding a dumpling and his cap.
   spot: >-
     On an old stretch of railing with wartime bullet marks.
   description: >-
@@ -207,10 +246,19 @@
     - https://go-to.rest/place/en/mini_sculpture_brave_soldier_schweik_146
     - an Uzhhorod city guide app (repository not confirmed)
     - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+    - github.com/hullss/uzhhorod-app, backend/src/main/resources/mini-sculptures.json (at e799590)
+    - https://www.24-my.info/in-odessa-kidnapped-little-schweik/
+    - https://go-to.rest/en/location/transcarpathia/uzhhorod/mini-skulptura-bravyi-soldat-shveyk
+    - https://uzhgorod.net.ua/news/147435
+    - https://podiji.ko.net.ua/?p=68044
 
 - id: uzhhorod-kroton-knot
   title: Kroton's Knot
   localTitle: Вузол Кротона
+  aliases:
+    - Croton Node
+    - Kroton
+    - Ivan Firtsak
   subject: strongman's knot
   category: history
   district: uzhhorod
@@ -221,6 +269,9 @@
   year: 2012
   status: active
   emblem: knot
+  level: waist
+  looksLike: >-
+    A metal knot that forms part of the railing.
   spot: >-
     Part of the railing.
   description: >-
@@ -230,10 +281,15 @@
     - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
     - an Uzhhorod city guide app (repository not confirmed)
     - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+    - github.com/hullss/uzhhorod-app, backend/src/main/resources/mini-sculptures.json (at e799590)
 
 - id: uzhhorod-havrylo-hliuk
   title: Havrylo Hliuk
   localTitle: Гаврило Глюк
+  aliases:
+    - Gabriel Gluck
+    - Glück Gábor
+    - Havryil Hliuk
   subject: painter in a jeep
   category: culture
   district: uzhhorod
@@ -244,6 +300,8 @@
   year: 2012
   status: active
   emblem: jeep
+  looksLike: >-
+    A painter at the wheel of a Willys jeep, with an easel on board.
   description: >-
     The Transcarpathian painter used to drive his Willys up into the mountains to paint. Here he is,
     still at the wheel.
@@ -251,10 +309,14 @@
     - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
     - an Uzhhorod city guide app (repository not confirmed)
     - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+    - github.com/hullss/uzhhorod-app, backend/src/main/resources/mini-sculptures.json (at e799590)
 
 - id: uzhhorod-carpathia
   title: Carpathia
   localTitle: Карпатія
+  aliases:
+    - Carpathia gőzhajó
+    - steamboat
   subject: Titanic rescue ship
   category: history
   district: uzhhorod
@@ -265,6 +327,9 @@
   year: 2013
   status: active
   emblem: dreadnought
+  level: waist
+  looksLike: >-
+    A little steamship with tiny portholes, on the quay railing.
   spot: >-
     On the quay railing, a few metres from St Nicholas's Helper.
   description: >-
@@ -277,10 +342,13 @@
     - https://old.day.kyiv.ua/en/profile/viktoria-sabo
     - an Uzhhorod city guide app (repository not confirmed)
     - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+    - https://foter.ro/nagyitas/gerillaszobrok-amikor-nem-a-meret-szamit
 
 - id: uzhhorod-jihlava-hedgehogs
   title: Jihlava Hedgehogs
   localTitle: Їглавські їжачки
+  aliases:
+    - three hedgehogs
   subject: hedgehog family
   category: culture
   district: uzhhorod
@@ -291,6 +359,9 @@
   year: 2013
   status: active
   emblem: hedgehog
+  level: waist
+  looksLike: >-
+    Three little hedgehogs on the railing.
   spot: >-
     On the railing.
   description: >-
@@ -304,6 +375,9 @@
 - id: uzhhorod-jon-lord
   title: Jon Lord
   localTitle: Джон Лорд
+  aliases:
+    - John Lord
+    - Deep Purple
   subject: Deep Purple keyboardist
   category: pop culture
   district: uzhhorod
@@ -314,6 +388,9 @@
   year: 2014
   status: active
   emblem: musical-keyboard
+  level: waist
+  looksLike: >-
+    A seated, long-haired musician in flared trousers and headphones, with a cigarette in his hand.
   spot: >-
     On the railing at the start of the lime avenue.
   description: >-
@@ -323,10 +400,14 @@
     - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
     - an Uzhhorod city guide app (repository not confirmed)
     - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+    - https://foter.ro/nagyitas/gerillaszobrok-amikor-nem-a-meret-szamit
+    - github.com/hullss/uzhhorod-app, backend/src/main/resources/mini-sculptures.json (at e799590)
 
 - id: uzhhorod-rubiks-cube
   title: Rubik's Cube (Uzhhorod)
   localTitle: Кубик Рубіка
+  aliases:
+    - Rubik-kocka
   subject: puzzle cube
   category: culture
   district: uzhhorod
@@ -337,6 +418,9 @@
   year: 2014
   status: active
   emblem: cube
+  level: waist
+  looksLike: >-
+    A bronze puzzle cube on the stair railing.
   spot: >-
     On the stair railing, next to Little Liberty.
   description: >-
@@ -345,10 +429,15 @@
   sources:
     - https://go-to.rest/blog/de/zauberw-rfel-mini-skulptur
     - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+    - github.com/hullss/uzhhorod-app, backend/src/main/resources/mini-sculptures.json (at e799590)
+    - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
 
 - id: uzhhorod-little-uzh
   title: Little Uzh
   localTitle: Малий Уж
+  aliases:
+    - Small Uzh
+    - two fish
   subject: a lost river branch
   category: history
   district: uzhhorod
@@ -359,16 +448,21 @@
   year: 2015
   status: active
   emblem: water-mill
+  looksLike: >-
+    Two stainless-steel fish with shiny scales.
   description: >-
     Until about 1930 an arm of the river Uzh ran here, and it once drove a watermill. The water has
     vanished, and this miniature marks where it flowed.
   sources:
     - an Uzhhorod city guide app (repository not confirmed)
     - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+    - github.com/hullss/uzhhorod-app, backend/src/main/resources/mini-sculptures.json (at e799590)
 
 - id: uzhhorod-michael-strank
   title: Michael Strank
   localTitle: Майкл Стренк
+  aliases:
+    - Michael Strenk
   subject: Iwo Jima marine
   category: history
   district: uzhhorod
@@ -392,6 +486,9 @@
 - id: uzhhorod-bela-bartok
   title: Béla Bartók
   localTitle: Бейла Барток
+  aliases:
+    - Bartók Béla
+    - Beila Bartok
   subject: composer
   category: culture
   district: uzhhorod
@@ -402,6 +499,9 @@
   year: 2015
   status: active
   emblem: musical-notes
+  level: waist
+  looksLike: >-
+    A small figure of the composer holding a phonograph.
   spot: >-
     On the railing opposite the Hungarian consulate.
   description: >-
@@ -411,10 +511,14 @@
     - https://go-to.rest/place/de/bale_bartoks_miniskulptur_170
     - an Uzhhorod city guide app (repository not confirmed)
     - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+    - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
+    - github.com/hullss/uzhhorod-app, backend/src/main/resources/mini-sculptures.json (at e799590)
 
 - id: uzhhorod-harry-houdini
   title: Harry Houdini (Uzhhorod)
   localTitle: Гаррі Гудіні
+  aliases:
+    - Houdini
   subject: escape artist
   category: culture
   district: uzhhorod
@@ -422,8 +526,11 @@
   position: 48.621356, 22.286929
   accuracyMetres: 20
   access: street
+  year: 2015
   status: active
   emblem: padlock
+  looksLike: >-
+    The escape artist on a metal pedestal hung with padlocks.
   spot: >-
     On a pedestal hung with padlocks, in front of Hotel Uzhhorod.
   description: >-
@@ -433,10 +540,14 @@
     - https://ua.igotoworld.com/en/poi_object/88312_skulptura-garri-gudini.htm
     - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
     - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+    - https://foter.ro/nagyitas/gerillaszobrok-amikor-nem-a-meret-szamit
+    - github.com/hullss/uzhhorod-app, backend/src/main/resources/mini-sculptures.json (at e799590)
 
 - id: uzhhorod-andy-warhol
   title: Andy Warhol
   localTitle: Енді Уорхол
+  aliases:
+    - Warhol
   subject: pop artist with a camera
   category: pop culture
   district: uzhhorod
@@ -444,8 +555,11 @@
   position: 48.625372, 22.296508
   accuracyMetres: 20
   access: street
+  year: 2014
   status: active
   emblem: photo-camera
+  looksLike: >-
+    A man on the museum railing, watching the street through a camera.
   spot: >-
     On the museum railing.
   description: >-
@@ -455,10 +569,15 @@
     - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
     - https://foter.ro/nagyitas/gerillaszobrok-amikor-nem-a-meret-szamit
     - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+    - github.com/hullss/uzhhorod-app, backend/src/main/resources/mini-sculptures.json (at e799590)
 
 - id: uzhhorod-mykola-shuhai
   title: Mykola Shuhai
   localTitle: Микола Шугай
+  aliases:
+    - Mykola Shugai
+    - Mykola Shuhay
+    - Suhaj
   subject: Carpathian outlaw
   category: history
   district: uzhhorod
@@ -466,6 +585,7 @@
   position: 48.620629, 22.303882
   accuracyMetres: 20
   access: street
+  year: 2015
   status: active
   emblem: robin-hood-hat
   spot: >-
@@ -476,10 +596,14 @@
   sources:
     - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
     - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+    - github.com/hullss/uzhhorod-app, backend/src/main/resources/mini-sculptures.json (at e799590)
 
 - id: uzhhorod-csontvary
   title: Tivadar Csontváry Kosztka
   localTitle: Тівадар Чонтварі Костка
+  aliases:
+    - Csontváry Kosztka Tivadar
+    - Tivadar Chontavari Kostka
   subject: painter on skates
   category: culture
   district: uzhhorod
@@ -487,8 +611,12 @@
   position: 48.621237, 22.298118
   accuracyMetres: 20
   access: street
+  year: 2016
   status: active
   emblem: ice-skate
+  level: waist
+  looksLike: >-
+    A painter on skates, gliding along the railing.
   spot: >-
     On the railing a few metres from the footbridge.
   description: >-
@@ -498,10 +626,14 @@
     - https://rferl.org/amp/budapest-ukrainian-guerrilla-artist-russia-war/32502127.html
     - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
     - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+    - github.com/hullss/uzhhorod-app, backend/src/main/resources/mini-sculptures.json (at e799590)
 
 - id: uzhhorod-istvan-laudon
   title: István Laudon
   localTitle: Іштван Лаудон
+  aliases:
+    - Laudon István
+    - Mini-Laudon
   subject: teacher and botanist
   category: history
   district: uzhhorod
@@ -509,8 +641,11 @@
   position: 48.625974, 22.292749
   accuracyMetres: 20
   access: street
+  year: 2018
   status: active
   emblem: ginkgo-leaf
+  looksLike: >-
+    A bronze man on a fence, holding three leaves of an exotic plant.
   spot: >-
     On the fence of his former arboretum.
   description: >-
@@ -519,10 +654,15 @@
   sources:
     - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
     - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+    - https://zakarpat.brovdi.art/en/publication/v-uzhgorodi-vidkrili-dvi-novi-mini-skulpturki-mihajla-kolodka
+    - github.com/hullss/uzhhorod-app, backend/src/main/resources/mini-sculptures.json (at e799590)
 
 - id: uzhhorod-bercsenyi-and-csaky
   title: Miklós Bercsényi and Krisztina Csáky
   localTitle: Міклош Берчені і Крістіна Чакі
+  aliases:
+    - Bercsényi Miklós és Csáky Krisztina
+    - Miklos Berceny and Christina Csaki
   subject: noble lovers
   category: history
   district: uzhhorod
@@ -530,8 +670,11 @@
   position: 48.6209, 22.298636
   accuracyMetres: 20
   access: street
+  year: 2015
   status: active
   emblem: lovers
+  looksLike: >-
+    A count and countess about to kiss, with the man on the left.
   description: >-
     The count and countess of Uzhhorod Castle are caught in the moment before a kiss. At other times
     he was a leader of the Hungarian war of independence.
@@ -540,10 +683,13 @@
   sources:
     - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
     - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+    - github.com/hullss/uzhhorod-app, backend/src/main/resources/mini-sculptures.json (at e799590)
 
 - id: uzhhorod-ferenc-erkel
   title: Ferenc Erkel
   localTitle: Ференц Еркель
+  aliases:
+    - Erkel Ferenc
   subject: opera composer
   category: culture
   district: uzhhorod
@@ -554,6 +700,8 @@
   year: 2018
   status: active
   emblem: g-clef
+  looksLike: >-
+    The composer seated on a piece of stone grooved like a musical stave.
   spot: >-
     On the wall by the children's art school entrance.
   description: >-
@@ -562,10 +710,14 @@
   sources:
     - https://www.0312.ua/amp/news/2187078/kolekcia-unikalnih-uzgorodskih-mini-skulpturok-popovnilas-novinkou
     - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+    - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
 
 - id: uzhhorod-ferenc-kolcsey
   title: Ferenc Kölcsey
   localTitle: Ференц Келчеї
+  aliases:
+    - Kölcsey Ferenc
+    - Ferenc Kelcey
   subject: poet
   category: culture
   district: uzhhorod
@@ -575,6 +727,8 @@
   year: 2019
   status: active
   emblem: quill-ink
+  looksLike: >-
+    A thoughtful bronze poet sitting on the railing.
   spot: >-
     Seated on the railing.
   description: >-
@@ -587,16 +741,21 @@
 - id: uzhhorod-janos-arany
   title: János Arany
   localTitle: Янош Арань
+  aliases:
+    - Arany János
+    - Janos Aran
   subject: poet
   category: culture
   district: uzhhorod
   address: Uzhhorod National University, Hungarian philology department
-  position: 48.634733, 22.290821
-  accuracyMetres: 60
+  position: 48.635215, 22.290656
+  accuracyMetres: 40
   access: indoors
   year: 2018
   status: active
   emblem: scroll-quill
+  looksLike: >-
+    A fist-sized figure of the poet.
   spot: >-
     Indoors, in a corridor at about chest height.
   description: >-
@@ -610,10 +769,13 @@
     - https://foter.ro/nagyitas/gerillaszobrok-amikor-nem-a-meret-szamit
     - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
     - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+    - github.com/hullss/uzhhorod-app, backend/src/main/resources/mini-sculptures.json (at e799590)
 
 - id: uzhhorod-holy-crown
   title: Holy Crown
   localTitle: Свята корона
+  aliases:
+    - Crown of Saint Stephen
   subject: Hungarian crown on a cushion
   category: history
   district: uzhhorod
@@ -624,6 +786,8 @@
   year: 2019
   status: active
   emblem: crown
+  looksLike: >-
+    A bronze crown on a cushion, on a rectangular pedestal inscribed in Hungarian.
   spot: >-
     On the railing.
   description: >-
@@ -631,10 +795,16 @@
     on its cushion since 19 March 2019.
   sources:
     - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+    - github.com/hullss/uzhhorod-app, backend/src/main/resources/mini-sculptures.json (at e799590)
+    - http://patrioty.org.ua/politic/svidoma-provokatsiia-henkonsulstvo-uhorshchyny-bez-pohodzhennia-vstanovylo-v-uzhhorodi-imperskyi-pamiatnyk-foto-271512.html
 
 - id: uzhhorod-chief-worm
   title: Chief Worm (Uzhhorod)
   localTitle: Черв'ячок Кукоц
+  aliases:
+    - Kukots
+    - The Little Worm Kukots
+    - Főkukac
   subject: cartoon bait worm
   category: fairy tale
   district: uzhhorod
@@ -645,6 +815,8 @@
   year: 2016
   status: active
   emblem: earth-worm
+  looksLike: >-
+    A little bronze cartoon worm hiding behind a railing post.
   spot: >-
     Behind a railing post near the steps to the river.
   description: >-
@@ -657,10 +829,15 @@
   sources:
     - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
     - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+    - github.com/hullss/uzhhorod-app, backend/src/main/resources/mini-sculptures.json (at e799590)
 
 - id: uzhhorod-hanukkiah
   title: Hanukkiah
   localTitle: Ханукія
+  aliases:
+    - Hanukkah
+    - menorah
+    - Chanukia
   subject: Hanukkah lamp
   category: culture
   district: uzhhorod
@@ -671,6 +848,9 @@
   year: 2016
   status: active
   emblem: candle-holder
+  level: waist
+  looksLike: >-
+    A small bronze Hanukkah candelabrum on the railing.
   spot: >-
     On the railing.
   description: >-
@@ -683,6 +863,10 @@
 - id: uzhhorod-united-ukraine
   title: United Ukraine
   localTitle: Єдина
+  aliases:
+    - Chocolate Ukraine
+    - United Chocolate
+    - The Only One
   subject: chocolate bar shaped like Ukraine
   category: history
   district: uzhhorod
@@ -693,6 +877,8 @@
   year: 2016
   status: active
   emblem: chocolate-bar
+  looksLike: >-
+    A chocolate bar in the outline of Ukraine, fixed to a stone wall.
   spot: >-
     On a wall; very hard to see.
   description: >-
@@ -704,10 +890,14 @@
     - https://go-to.rest/place/en/mini_sculpture_united_ukraine_164/
     - https://ecency.com/hive-165469/@scrodinger/mini-sculptures-small-but-weighty-reasons-to-visit-uzhhorod-10-united-ukraine-ua-en
     - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+    - github.com/hullss/uzhhorod-app, backend/src/main/resources/mini-sculptures.json (at e799590)
 
 - id: uzhhorod-hasta-la-vista-lenin
   title: Hasta la vista, Lenin
   localTitle: Hasta la vista, Lenin!
+  aliases:
+    - Auf Wiedersehen Lenin
+    - railway carriage
   subject: Lenin's railway carriage
   category: history
   district: uzhhorod
@@ -718,6 +908,8 @@
   year: 2017
   status: active
   emblem: steam-locomotive
+  looksLike: >-
+    A small, closed bronze railway carriage, with a bust of Lenin visible through the gaps.
   description: >-
     A hundred years after the October Revolution, Lenin gets a mock farewell by the station, with a
     First World War carriage to leave in. It was made with the smith Roman Murnyk.
@@ -728,12 +920,16 @@
 - id: uzhhorod-napoleon
   title: Napoleon
   localTitle: Наполеон Бонапарт
+  aliases:
+    - Napoleon Bonaparte
+    - Napóleon
   subject: French emperor
   category: history
   district: uzhhorod
   address: Southern edge of town
-  position: 48.594984, 22.314549
-  accuracyMetres: 40
+  position: 48.595023, 22.314556
+  accuracyMetres: 20
+  year: 2018
   status: active
   emblem: laurel-crown
   description: >-
@@ -742,3 +938,273 @@
   sources:
     - https://foter.ro/nagyitas/gerillaszobrok-amikor-nem-a-meret-szamit
     - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+    - github.com/hullss/uzhhorod-app, backend/src/main/resources/mini-sculptures.json (at e799590)
+
+- id: uzhhorod-meteorite
+  title: Kniahynia Meteorite
+  localTitle: Метеорит «Княгиня»
+  subject: meteorite and its finder
+  category: history
+  district: uzhhorod
+  address: Petőfi Square
+  position: 48.619794, 22.295586
+  accuracyMetres: 15
+  access: street
+  year: 2018
+  status: active
+  emblem: asteroid
+  looksLike: >-
+    A model meteorite with a tiny human figure.
+  description: >-
+    On 9 June 1866 a meteorite burst over the village of Kniahynia. This model of it was unveiled in
+    May 2018, with a tiny figure to stand for its finder.
+  sources:
+    - https://zakarpat.brovdi.art/en/publication/v-uzhgorodi-vidkrili-dvi-novi-mini-skulpturki-mihajla-kolodka
+    - github.com/hullss/uzhhorod-app, backend/src/main/resources/mini-sculptures.json (at e799590)
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-eiffel-tower
+  title: Eiffel Tower
+  localTitle: Ейфелева вежа
+  subject: tiny Eiffel Tower
+  category: culture
+  district: uzhhorod
+  address: Kapitulna Street 9, at Dukhnovycha Street
+  position: 48.622905, 22.301648
+  accuracyMetres: 15
+  access: street
+  year: 2015
+  status: active
+  emblem: street-light
+  looksLike: >-
+    A tiny Eiffel Tower fixed to an old street lamp.
+  spot: >-
+    On an old street lamp near the cathedral.
+  description: >-
+    Paris in miniature, fixed to a street lamp. It was made for the French culture days of 2015, and
+    the French consul came to see it unveiled.
+  visitorNote: >-
+    Only one source credits this piece to Kolodko.
+  editorNote: >-
+    Only one source, a city app of October 2026, names Kolodko as the sculptor.
+  sources:
+    - github.com/hullss/uzhhorod-app, backend/src/main/resources/mini-sculptures.json (at e799590)
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-hallom
+  title: Hallom
+  subject: early telephone
+  category: history
+  district: uzhhorod
+  address: Poshtova Square
+  position: 48.623759, 22.295034
+  accuracyMetres: 15
+  access: street
+  year: 2017
+  status: active
+  emblem: rotary-phone
+  looksLike: >-
+    A bulky, old-fashioned telephone in miniature bronze.
+  spot: >-
+    Near the steps, by the main post office.
+  description: >-
+    Hallom is Hungarian for "I hear". This early telephone honours Tivadar Puskás, a pioneer of the
+    telephone exchange, and was unveiled on 17 September 2017.
+  visitorNote: >-
+    Only one source credits this piece to Kolodko.
+  editorNote: >-
+    Only one source, a city app of October 2026, names Kolodko as the sculptor.
+  sources:
+    - github.com/hullss/uzhhorod-app, backend/src/main/resources/mini-sculptures.json (at e799590)
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-liberty-bell
+  title: Liberty Bell (Hryhorii Zhatkovych)
+  localTitle: Григорій Жаткович
+  subject: governor on a bell
+  category: history
+  district: uzhhorod
+  address: Zhupanatska Square
+  position: 48.625039, 22.296608
+  accuracyMetres: 30
+  access: street
+  year: 2017
+  status: active
+  emblem: ringing-bell
+  looksLike: >-
+    A small man sitting on a bell.
+  spot: >-
+    In front of the Bokshay Art Museum.
+  description: >-
+    Hryhorii Zhatkovych was the first governor of Subcarpathian Rus. He grew up and studied law in
+    the United States, and here he takes his seat on the Liberty Bell.
+  visitorNote: >-
+    Only one source credits this piece to Kolodko.
+  editorNote: >-
+    Only one source, a city app of October 2026, names Kolodko as the sculptor. The two sources'
+    pins are 26 m apart.
+  sources:
+    - github.com/hullss/uzhhorod-app, backend/src/main/resources/mini-sculptures.json (at e799590)
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+    - https://vesti.dp.ua/v-ukrayini-popovnilasya-kolekciya-mini-skulptur-foto
+
+- id: uzhhorod-al-idrisi
+  title: Muhammad al-Idrisi
+  localTitle: Мухаммад аль-Ідрісі
+  subject: Arab mapmaker
+  category: history
+  district: uzhhorod
+  address: Koriatovycha Square 1
+  position: 48.624123, 22.29801
+  accuracyMetres: 15
+  access: street
+  year: 2015
+  status: active
+  emblem: treasure-map
+  looksLike: >-
+    A mapmaker sitting at a little table.
+  spot: >-
+    Opposite the Kobzar bookshop.
+  description: >-
+    The Arab mapmaker worked at the court of Roger II of Sicily. The town has a reason to remember
+    him: his work is said to hold the first mention of Uzhhorod.
+  visitorNote: >-
+    Only one source credits this piece to Kolodko.
+  editorNote: >-
+    Only one source, a city app of October 2026, names Kolodko as the sculptor. It says that Roman
+    Murnyk restored the piece.
+  sources:
+    - github.com/hullss/uzhhorod-app, backend/src/main/resources/mini-sculptures.json (at e799590)
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-manneken-pis
+  title: One Step to Europe (Manneken Pis)
+  localTitle: За крок до Європи
+  subject: copy of the Brussels boy
+  category: culture
+  district: uzhhorod
+  address: Dytiacha Street 1H
+  position: 48.642426, 22.310458
+  accuracyMetres: 15
+  access: street
+  year: 2015
+  status: active
+  emblem: water-fountain
+  looksLike: >-
+    A small copy of the Manneken Pis on a drinking fountain.
+  spot: >-
+    On a drinking fountain in front of the Kilikia restaurant.
+  description: >-
+    The boy of the Brussels fountain has a small copy here, on a fountain of his own. The Slovak
+    border is only about 2 km away.
+  visitorNote: >-
+    Only one source credits this piece to Kolodko.
+  editorNote: >-
+    Only one source, a city app of October 2026, names Kolodko as the sculptor.
+  sources:
+    - github.com/hullss/uzhhorod-app, backend/src/main/resources/mini-sculptures.json (at e799590)
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-prince-laborets
+  title: Prince Laborets
+  localTitle: Князь Лаборець
+  subject: legendary prince tied to a sword
+  category: history
+  district: uzhhorod
+  address: Uzhhorod Castle, Kapitulna Street
+  position: 48.621081, 22.305645
+  accuracyMetres: 15
+  year: 2016
+  status: active
+  emblem: sword-in-stone
+  looksLike: >-
+    A bronze figure roped to the hilt of a sword stuck in stone.
+  spot: >-
+    On the castle wall near the entrance.
+  description: >-
+    Laborets is said to have founded the town and its fortress. In the legend he is caught, and
+    hanged beside the river that now carries his name.
+  visitorNote: >-
+    Only one source credits this piece to Kolodko.
+  editorNote: >-
+    Only one source, a city app of October 2026, names Kolodko as the sculptor.
+  sources:
+    - github.com/hullss/uzhhorod-app, backend/src/main/resources/mini-sculptures.json (at e799590)
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: uzhhorod-swan-lake
+  title: Swan Lake
+  localTitle: Лебедине озеро
+  subject: television showing a ballet
+  category: history
+  district: uzhhorod
+  address: Kyivska Embankment at Masaryk Bridge
+  position: 48.622102, 22.286979
+  accuracyMetres: 15
+  access: street
+  year: 2017
+  status: active
+  emblem: tv
+  looksLike: >-
+    An old bronze television set with a ballet scene on its screen.
+  spot: >-
+    At the start of the bridge railing, near Hotel Uzhhorod.
+  description: >-
+    During the coup of August 1991, Soviet television showed Swan Lake. On this set, near the
+    regional television tower, the ballet is still running.
+  visitorNote: >-
+    Only one source credits this piece to Kolodko.
+  editorNote: >-
+    Only one source, a city app of October 2026, names Kolodko as the sculptor.
+  sources:
+    - github.com/hullss/uzhhorod-app, backend/src/main/resources/mini-sculptures.json (at e799590)
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+    - https://vesti.dp.ua/v-ukrayini-popovnilasya-kolekciya-mini-skulptur-foto
+
+- id: uzhhorod-mozart
+  title: Wolfgang Amadeus Mozart
+  localTitle: Амадей Моцарт
+  subject: composer
+  category: culture
+  district: uzhhorod
+  address: Voloshyna Street 11
+  position: 48.623275, 22.299768
+  accuracyMetres: 15
+  year: 2015
+  status: active
+  emblem: musical-notes
+  spot: >-
+    In the music school courtyard.
+  description: >-
+    The composer hides in the yard of a music school. His youngest son worked in Lviv.
+  visitorNote: >-
+    You can see it only when the school grounds are open. Only one source credits this piece to
+    Kolodko.
+  editorNote: >-
+    Only one source, a city app of October 2026, names Kolodko as the sculptor.
+  sources:
+    - github.com/hullss/uzhhorod-app, backend/src/main/resources/mini-sculptures.json (at e799590)
+    - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
+
+- id: munich-pumuckl
+  title: Pumuckl (Thirst)
+  localTitle: Pumuckl - Durst
+  subject: cartoon goblin
+  category: fairy tale
+  district: munich
+  address: Near Lenbachplatz
+  position: 48.141305, 11.569439
+  accuracyMetres: 20
+  year: 2022
+  status: active
+  emblem: tv
+  description: >-
+    The goblin comes from the television series Meister Eder und sein Pumuckl, whose animation was
+    Hungarian. Hungarians call him Pumukli. The figure is unofficial, but the city lets it stay.
+  visitorNote: >-
+    This is not the Pumuckl fountain in Luitpoldpark, which is by Claus Nageler.
+  editorNote: >-
+    Known from one OpenStreetMap node, which names Kolodko and links to his site.
+  sources:
+    - github.com/daddycoolix/triparty, data/muenchen/osm_art.json (at a452dc6; OpenStreetMap node 10043773740)
+    - github.com/daddycoolix/triparty, work/muenchen/build/art/muenchen/c01.py (at a452dc6)

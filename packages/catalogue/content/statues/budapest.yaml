@@ -5,6 +5,11 @@
 - id: chief-worm
   title: Chief Worm
   localTitle: Főkukac
+  aliases:
+    - worm
+    - maggot
+    - kukac
+    - csalikukac
   subject: cartoon bait worm
   category: fairy tale
   district: budapest-1
@@ -15,6 +20,10 @@
   year: 2016
   status: active
   emblem: earth-worm
+  level: waist
+  heightCm: 15
+  looksLike: >-
+    A plump bronze worm lying on the parapet with head and tail raised, gazing across the river.
   spot: >-
     On the stone parapet of the upper quay, river side, near the Halász utca tram stop.
   description: >-
@@ -31,10 +40,20 @@
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
     - a fan's web map (repository unknown)
     - OpenStreetMap, August 2021
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/chief-worm/0.jpg
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/chief-worm/1.jpg
+    - http://www.retro.co.za/blog/?p=5257
+    - https://traveladdict.hu/en/budapest-kolodko-mini-statues/
+    - https://welovebudapest.com/cikk/2017/01/26/miniszobrot-allitottak-a-nagy-ho-ho-horgasz-csalijanak-a-bem-rakparton
+    - http://www.ma.hu/kulturport.hu/354246/Mr_Bean_mackoja_lett_Kolodko_Mihaly_uj_miniszobra?place=srss
 
 - id: sad-tank
   title: Sad Tank
   localTitle: Szomorú tank
+  aliases:
+    - Mini Tank
+    - tank
+    - Ruszkik haza
   subject: tank with a drooping gun
   category: history
   district: budapest-1
@@ -45,6 +64,10 @@
   year: 2017
   status: active
   emblem: tank
+  level: waist
+  heightCm: 5
+  looksLike: >-
+    A toy-sized dark bronze tank with a domed turret, its gun barrel drooping like a trunk.
   spot: >-
     On the upper quay beside the Kossuth Bridge memorial stone, opposite Parliament.
   description: >-
@@ -60,10 +83,21 @@
     - a fan's web map (repository unknown)
     - github.com/Balogh-Kristof/kolodko_project, kepek/krisztian/tank.jpg (EXIF GPS)
     - OpenStreetMap, August 2021
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/sad-tank/0.jpg
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/sad-tank/1.jpg
+    - github.com/peti-339/kolodko, kolodko2/szomorú_tank2.jpg
+    - https://www.travelmag.com/articles/the-mini-statues-of-budapest/
+    - https://alle.travel/en/budapest/pages/kolodko-budapest
+    - http://www.retro.co.za/blog/?p=5257
 
 - id: rubiks-cube
   title: Rubik's Cube
   localTitle: Rubik-kocka
+  aliases:
+    - Rubik cube
+    - magic cube
+    - Zauberwürfel
+    - Würfel
   subject: the Hungarian puzzle cube
   category: culture
   district: budapest-1
@@ -74,6 +108,10 @@
   year: 2019
   status: active
   emblem: cube
+  level: waist
+  looksLike: >-
+    A small unpainted bronze puzzle cube with one layer twisted, tilted on the sloping stone wall of
+    the stairs.
   spot: >-
     On the side of a stairway going down from the upper quay to the lower one.
   description: >-
@@ -87,10 +125,19 @@
     - a fan's web map (repository unknown)
     - a German-language quest game's location table, July 2026 (repository unknown)
     - OpenStreetMap, August 2021
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/rubik-s-cube/0.jpg
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/rubik-s-cube/1.jpg
+    - github.com/peti-339/kolodko, kolodko2/rubik_kocka2.jpg
+    - https://traveladdict.hu/en/budapest-kolodko-mini-statues/
+    - a German-language quest game (repository unknown)
 
 - id: checkered-eared-rabbit
   title: Rabbit with Checkered Ears
   localTitle: A kockásfülű nyúl
+  aliases:
+    - rabbit with checked ears
+    - Kockásfülű nyúl
+    - rabbit
   subject: cartoon rabbit with a spyglass
   category: fairy tale
   district: budapest-1
@@ -101,6 +148,8 @@
   year: 2018
   status: active
   emblem: rabbit
+  looksLike: >-
+    A dark bronze rabbit peering through a spyglass, his two huge ears looping down to the wall.
   spot: >-
     On the stone wall beside the upper funicular station, facing the Chain Bridge.
   description: >-
@@ -119,10 +168,18 @@
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
     - a fan's web map (repository unknown)
     - OpenStreetMap, August 2021
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/rabbit-with-checkered-ears/0.jpg
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/rabbit-with-checkered-ears/1.jpg
+    - https://veszpreminfo.hu/record/kolodko-mini-sculptures-in-veszprem
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
 
 - id: no-compote
   title: No Compote
   localTitle: Nincs kompót
+  aliases:
+    - Russian soldier in the pantry
+    - Már a spájzban vannak az oroszok
+    - orosz katona
   subject: soldier hiding in a pantry
   category: history
   district: budapest-1
@@ -133,6 +190,9 @@
   year: 2022
   status: active
   emblem: wooden-door
+  looksLike: >-
+    A tiny blue-green door and shelves wedged in a gap in the stonework, with a soldier sitting
+    behind them.
   spot: >-
     Set between the stones of the quay wall, behind a tiny door; hard to spot.
   description: >-
@@ -147,10 +207,19 @@
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
     - github.com/gkp332/szobrok-, szobor.md
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/nincs-kompot/0.jpg
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/nincs-kompot/1.jpg
+    - http://www.retro.co.za/blog/?p=5257
 
 - id: ratatouille-rat
   title: Ratatouille Rat
   localTitle: Lecsó
+  aliases:
+    - Remy
+    - L'ecsó
+    - Ratatouille
+    - patkány
+    - gastro egér
   subject: Remy the rat as a graffiti artist
   category: pop culture
   district: budapest-1
@@ -161,6 +230,9 @@
   year: 2021
   status: active
   emblem: rat
+  level: knee
+  looksLike: >-
+    A blue-green rat sitting upright on a ledge with a spray can, beside the word LECSÓ in pink.
   spot: >-
     On the riverside wall just north of the bridge; look for the word Lecsó.
   description: >-
@@ -173,10 +245,19 @@
     - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
     - a fan's web map (repository unknown)
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/ratatouille-lecso-rat/0.jpg
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/ratatouille-lecso-rat/1.jpg
+    - github.com/Balogh-Kristof/kolodko_project, kepek/krisztian/lecso.jpg
+    - github.com/Balogh-Kristof/kolodko_project, szobrok.md
 
 - id: swinging-vuk
   title: Swinging Vuk
   localTitle: Himbálózó Vuk
+  aliases:
+    - Vuk the Fox
+    - Kis Vuk
+    - fox cub
+    - róka
   subject: fox cub riding a bomb
   category: fairy tale
   district: budapest-1
@@ -187,6 +268,9 @@
   year: 2023
   status: active
   emblem: fox
+  level: overhead
+  looksLike: >-
+    A fox cub clinging to the tail of a dark, fat bomb that sticks out of the rock face.
   spot: >-
     Hanging on the Gellért Hill rock face at the spring cave.
   description: >-
@@ -202,10 +286,17 @@
     - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
     - https://thatch.co/guide/1tlqkfd84vci5/view
     - OpenStreetMap, July 2026
+    - github.com/Balogh-Kristof/kolodko_project, kepek/krisztian/vuk.jpg
+    - github.com/Balogh-Kristof/kolodko_project, szobrok.md
+    - https://mizumiskolc.hu/keresd_meg_a_csacsi_oreg_medvet_
 
 - id: buda-dog-market
   title: Dog Market in Buda
   localTitle: Egyszer volt Budán kutyavásár
+  aliases:
+    - Dog Fair in Buda
+    - dogs
+    - kutyavásár
   subject: four small dog sculptures
   category: fairy tale
   district: budapest-1
@@ -216,6 +307,10 @@
   year: 2022
   status: active
   emblem: labrador-head
+  level: waist
+  looksLike: >-
+    Three shaggy bronze puppies sitting in a woven basket, with three more dog pieces along the same
+    wall.
   spot: >-
     Four pieces spread along the stone parapet of a pocket park.
   description: >-
@@ -228,10 +323,17 @@
     - http://www.retro.co.za/blog/?p=5257
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
     - a fan's web map (repository unknown)
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/dog-fair-in-buda/0.jpg
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/dog-fair-in-buda/1.jpg
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
 
 - id: mekk-elek
   title: Mekk Elek the Handyman
   localTitle: Mekk Elek
+  aliases:
+    - Mekk Mester
+    - Mekk Elek, az ezermester
+    - handyman goat
   subject: puppet goat handyman
   category: fairy tale
   district: budapest-2
@@ -242,6 +344,10 @@
   year: 2018
   status: active
   emblem: goat
+  heightCm: 20
+  looksLike: >-
+    An upright bronze goat with short horns, a beard and boots, holding a tall signboard at his
+    side.
   spot: >-
     At the foot of the stairs towards the castle; left of the metro exit, over the crossing.
   description: >-
@@ -258,10 +364,17 @@
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
     - a fan's web map (repository unknown)
     - OpenStreetMap, August 2021
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/mekk-elek/0.jpg
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/mekk-elek/1.jpg
+    - https://24.hu/kultura/2020/05/30/kolodko-mihaly-gomboc-artur-tihany-szobor/
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json (at 8e1527b)
 
 - id: paddington-and-bear
   title: Paddington and Masha's Bear
   localTitle: Paddington (Medve utca)
+  aliases:
+    - Paddington Bear
+    - Masha and the Bear
   subject: two storybook bears
   category: fairy tale
   district: budapest-2
@@ -272,6 +385,8 @@
   year: 2024
   status: active
   emblem: polar-bear
+  looksLike: >-
+    Two bronze bears under a street tree, Paddington sitting on the other one's belly.
   spot: >-
     On the guard rail around a street tree.
   description: >-
@@ -284,10 +399,14 @@
     - https://www.newsgram.com/art/2023/07/14/small-wonder-the-ukrainian-sculptor-having-an-outsized-impact-on-budapest
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
     - a fan's web map (repository unknown)
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json (at 8e1527b)
 
 - id: wind-up-trabant
   title: Wind-up Trabant
   localTitle: Felhúzható Trabant
+  aliases:
+    - Trabant
+    - Rusty Old Wind-Up Toy
   subject: limestone toy Trabant
   category: history
   district: budapest-2
@@ -298,6 +417,9 @@
   year: 2022
   status: active
   emblem: city-car
+  level: waist
+  looksLike: >-
+    A boxy little car carved from white stone, with a dark wind-up key in its side.
   spot: >-
     On the stone parapet of the promenade.
   description: >-
@@ -314,19 +436,30 @@
     - https://magyarnemzet.hu/kultura/2024/10/kolodko-mihaly-szobrai-seo
     - https://de.trip.com/things-to-do/detail/97830181
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/trabant/0.jpg
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/trabant/1.jpg
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json (at 8e1527b)
 
 - id: queen-elizabeth
   title: Empire (Queen Elizabeth II)
   localTitle: II. Erzsébet királynő
+  aliases:
+    - Empire
+    - Queen Elizabeth II
+    - Yellow Submarine
   subject: the Queen on a yellow submarine
   category: pop culture
   district: budapest-2
   address: Millenáris Park
-  position: 47.511389, 19.024906
+  position: 47.511672, 19.024423
   accuracyMetres: 250
   access: street
   status: active
   emblem: submarine
+  looksLike: >-
+    A bronze Queen in hat and coat, waving and holding a handbag, on a pale blue-green submarine
+    above water.
   description: >-
     Hat on and handbag at the ready, the Queen stands on top of a Yellow Submarine. Her unusual
     transport is a reminder of the royal honours given to the Beatles.
@@ -338,10 +471,16 @@
   sources:
     - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
     - OpenStreetMap, August 2021 (streets and buildings, used to place the pin)
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/empire-queen-elizabeth-ii/0.jpg
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/empire-queen-elizabeth-ii/1.jpg
+    - OpenStreetMap, August 2021
 
 - id: pasaret-florists
   title: Aunt Aranka and Uncle Béla
   localTitle: Aranka néni és Béla bácsi
+  aliases:
+    - A pasaréti virágárus házaspár
+    - Aranka Néni and Béla Bácsi
   subject: flower-seller couple
   category: culture
   district: budapest-2
@@ -352,6 +491,8 @@
   year: 2022
   status: active
   emblem: flower-pot
+  looksLike: >-
+    An elderly couple in bronze, seated on a concrete flower.
   spot: >-
     On a concrete flower by the bus 29 stop, opposite the church.
   description: >-
@@ -361,10 +502,13 @@
     - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
     - https://funzine.hu/tag/kolodko-mihaly/page/2
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json (at 8e1527b)
 
 - id: in-vino-veritas
   title: In Vino Veritas
   localTitle: In vino veritas
+  aliases:
+    - Roman legionary
   subject: drunk Roman legionary
   category: history
   district: budapest-3
@@ -374,6 +518,9 @@
   access: street
   status: active
   emblem: amphora
+  looksLike: >-
+    A Roman soldier in a tall crested helmet, sprawled on his back on the stone with a jug beside
+    him.
   spot: >-
     At the amphitheatre ruins, eastern side.
   description: >-
@@ -383,10 +530,14 @@
     - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
     - github.com/psorapeter/Kolodko, eletrajz.txt
     - a fan's web map (repository unknown)
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/in-vino-veritas/0.jpg
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/in-vino-veritas/1.jpg
 
 - id: chuck-norris
   title: Chuck Norris, Tied Up
   localTitle: Chuck Norris
+  aliases:
+    - Tied-Up Chuck Norris
   subject: action hero in ropes
   category: pop culture
   district: budapest-4
@@ -397,6 +548,9 @@
   year: 2024
   status: active
   emblem: high-kick
+  level: ground
+  looksLike: >-
+    A bronze man wound in rope from shoulders to ankles, lying down with his head raised.
   spot: >-
     On the southern footway, by the glass sign reading Pest.
   description: >-
@@ -408,10 +562,16 @@
     - https://www.elperiodico.com/es/barcelona/20260204/chuck-norris-rana-gustavo-caballe-mercury-barcelona-budapest-126446170
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/tied-up-chuck-norris/0.jpg
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json (at 8e1527b)
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
 
 - id: dead-squirrel
   title: Dead Squirrel
   localTitle: Halott mókus
+  aliases:
+    - öngyilkos mókus
+    - Das tote Eichhörnchen
   subject: squirrel crime scene
   category: pop culture
   district: budapest-5
@@ -422,6 +582,9 @@
   year: 2018
   status: active
   emblem: squirrel
+  level: ground
+  looksLike: >-
+    A bronze squirrel sprawled on a pale slab with a pistol in its paw, ringed by a white outline.
   spot: >-
     On the pavement at the foot of an electrical cabinet, behind the Columbo statue.
   description: >-
@@ -438,10 +601,18 @@
     - a fan's web map (repository unknown)
     - a German-language quest game's location table, July 2026 (repository unknown)
     - OpenStreetMap, August 2021
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/dead-squirrel/0.jpg
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/dead-squirrel/1.jpg
+    - https://budapestflow.com/hidden-mini-statues-budapest/
+    - http://valasz.hu/kultura/az-apro-is-monumentalis-o-alkotta-budapest-titokzatos-szobrait-128971
+    - a German-language quest game (repository unknown)
 
 - id: ushanka-returns
   title: The Ushanka Returns
   localTitle: Usánka visszatér
+  aliases:
+    - usánka
+    - fur hat with frog legs
   subject: fur hat with frog legs
   category: history
   district: budapest-5
@@ -452,6 +623,9 @@
   year: 2023
   status: active
   emblem: ushanka
+  level: ground
+  looksLike: >-
+    A dark fur hat with a star on the front, squatting on two splayed, webbed frog legs.
   spot: >-
     On the stone river steps behind the Parliament Visitor Centre.
   description: >-
@@ -468,10 +642,16 @@
     - https://funzine.hu/2023/05/11/goodapest/a-duna-partra-maszott-ki-a-vizbol-kolodko-mihaly-legujabb-miniszobra
     - github.com/psorapeter/Kolodko, index.html
     - a fan's web map (repository unknown)
+    - github.com/psorapeter/Kolodko, pics/usanka_parlament/usankaV2_1.jpg
+    - github.com/psorapeter/Kolodko, pics/usanka_parlament/usankaV2_2.jpg
 
 - id: ushanka
   title: Ushanka
   localTitle: Usánka
+  aliases:
+    - Russian hat
+    - orosz katonai sapka
+    - usanka
   subject: Soviet fur hat on a cushion
   category: history
   district: budapest-5
@@ -482,6 +662,9 @@
   year: 2019
   status: removed
   emblem: ushanka
+  level: knee
+  looksLike: >-
+    A small bronze fur hat with a star on the front, resting on a plump cushion.
   spot: >-
     It was on the park fence where the Axe now lies.
   description: >-
@@ -498,10 +681,17 @@
     - https://index.hu/kultur/2020/01/03/kolodko-mihaly-szobor-usanka-mi-hazank-mozgalom-kisbalta/
     - https://www.newsgram.com/art/2023/07/14/small-wonder-the-ukrainian-sculptor-having-an-outsized-impact-on-budapest
     - github.com/psorapeter/Kolodko, index.html
+    - github.com/psorapeter/Kolodko, pics/usanka_parlament/usankaV1_1.jpg
+    - github.com/peti-339/kolodko, kolodko2/mini_balta2.jpg
+    - http://www.retro.co.za/blog/?p=5257
+    - https://mail.infostart.hu/belfold/2019/11/25/parlamenti-kepviselo-dobta-a-dunaba-a-legujabb-kolodko-szobrot
 
 - id: axe
   title: The Axe
   localTitle: Balta
+  aliases:
+    - mini balta
+    - ax
   subject: axe on a cushion
   category: history
   district: budapest-5
@@ -512,6 +702,9 @@
   year: 2020
   status: active
   emblem: hatchet
+  level: knee
+  looksLike: >-
+    A small brown axe lying on a square, dark green cushion on top of a low iron fence.
   spot: >-
     On top of the park fence opposite the gate of number 15, between Vécsey utca and Honvéd utca.
   description: >-
@@ -528,10 +721,21 @@
     - github.com/davutayd/MonuTell, src/data/monuments.js (at 3432c98^)
     - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
     - OpenStreetMap, August 2021
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/the-axe/0.jpg
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/the-axe/1.jpg
+    - github.com/peti-339/kolodko, kolodko2/mini_balta2.jpg
+    - http://www.retro.co.za/blog/?p=5257
+    - https://www.newsgram.com/art/2023/07/14/small-wonder-the-ukrainian-sculptor-having-an-outsized-impact-on-budapest
 
 - id: kermit
   title: Kermit the Frog
   localTitle: Breki
+  aliases:
+    - frog
+    - Kermit
+    - The End of the Show
+    - Der Frosch
+    - Muppet
   subject: Muppet frog
   category: pop culture
   district: budapest-5
@@ -542,6 +746,10 @@
   year: 2017
   status: active
   emblem: frog
+  level: ground
+  looksLike: >-
+    A squatting blue-green bronze frog with a pointed collar and splayed feet, his chin tipped
+    upwards.
   spot: >-
     At ankle height at the foot of a green iron park fence, across from the Hütte café.
   description: >-
@@ -559,10 +767,18 @@
     - github.com/psorapeter/Kolodko, index.html
     - github.com/davutayd/MonuTell, src/data/monuments.js (at 3432c98^)
     - OpenStreetMap, August 2021
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/kermit-the-frog/0.jpg
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/kermit-the-frog/1.jpg
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json (at 8e1527b)
+    - a German-language quest game (repository unknown)
+    - https://budapestflow.com/hidden-mini-statues-budapest/
 
 - id: susu-dragon
   title: Süsü the Dragon
   localTitle: Süsü (Bodrogi Gyula)
+  aliases:
+    - Süsü
+    - Bodrogi Gyula
   subject: actor in a dragon costume
   category: fairy tale
   district: budapest-5
@@ -572,7 +788,10 @@
   access: street
   year: 2020
   status: active
+  mayBeGone: yes
   emblem: sea-dragon
+  looksLike: >-
+    A dragon lifting off its own head to show a man's face underneath.
   spot: >-
     Fixed to the building.
   description: >-
@@ -588,10 +807,16 @@
     - https://www.borsonline.hu/aktualis/2020/04/bodrogi-gyula-nem-hasonlit-ram-a-susu-szobor
     - http://budnews.hu/news/Culture/1635/hungarian-cartoon-character-gets-mini-statue-in-budapest
     - OpenStreetMap, August 2021
+    - https://24.hu/kultura/2020/11/12/kolodko-mihaly-mihajlo-miniszobor-mr-bean-macko-teddy-erzsebet-ter/
 
 - id: lunar-rover
   title: Lunar Rover
   localTitle: Holdjáró
+  aliases:
+    - moon buggy
+    - Lunar Roving Vehicle
+    - holdautó
+    - Hold utca miniszobra
   subject: astronaut in a moon buggy
   category: history
   district: budapest-5
@@ -602,6 +827,9 @@
   year: 2019
   status: active
   emblem: astronaut-helmet
+  level: knee
+  looksLike: >-
+    A tiny round-helmeted astronaut driving a dark open buggy over a pale, ball-shaped bollard.
   spot: >-
     On top of a round concrete bollard.
   description: >-
@@ -615,19 +843,31 @@
     - github.com/psorapeter/Kolodko, index.html
     - a fan's web map (repository unknown)
     - OpenStreetMap, August 2021
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/lunar-roving-vehicle/0.jpg
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/lunar-roving-vehicle/1.jpg
+    - github.com/peti-339/kolodko, kolodko2/holdjáró2.jpg
+    - http://www.retro.co.za/blog/?p=5257
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - https://24.hu/kultura/2020/11/12/kolodko-mihaly-mihajlo-miniszobor-mr-bean-macko-teddy-erzsebet-ter/
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json (at 8e1527b)
 
 - id: money-blower
   title: Money Blower
+  aliases:
+    - Pénzseprő
+    - leaf blower
   subject: worker blowing away banknotes
   category: history
   district: budapest-5
   address: Hold utca at Bank utca, National Bank
-  position: 47.503411, 19.052526
-  accuracyMetres: 40
+  position: 47.503408, 19.052584
+  accuracyMetres: 15
   access: street
   year: 2026
   status: active
   emblem: money-stack
+  looksLike: >-
+    A small bronze worker scattering banknotes with a leaf blower.
   spot: >-
     On the fence at the bank's corner.
   description: >-
@@ -644,10 +884,14 @@
     - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
     - OpenStreetMap, August 2021 (streets and buildings, used to place the pin)
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json (at 8e1527b)
 
 - id: mr-beans-teddy
   title: Mr. Bean's Teddy
   localTitle: Mr. Bean mackója
+  aliases:
+    - Teddy
+    - Mackó
   subject: the TV teddy bear
   category: pop culture
   district: budapest-5
@@ -658,6 +902,10 @@
   year: 2020
   status: active
   emblem: bear-face
+  level: overhead
+  looksLike: >-
+    A dark, button-eyed teddy fixed flat to a pale wall panel, above head height and below a lion's
+    head.
   spot: >-
     On the wall beside the entrance of the former British Embassy.
   description: >-
@@ -671,10 +919,18 @@
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
     - a fan's web map (repository unknown)
     - OpenStreetMap, August 2021
+    - github.com/gkp332/szobrok-, Képek/bean.png
+    - github.com/peti-339/kolodko, kolodko2/mr_bean-mackója2.jpg
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json (at 8e1527b)
+    - https://24.hu/kultura/2020/11/12/kolodko-mihaly-mihajlo-miniszobor-mr-bean-macko-teddy-erzsebet-ter/
 
 - id: balloon-dog
   title: Balloon Dog (Libido)
   localTitle: Lufikutya (Libido)
+  aliases:
+    - Lufikutya csonttal
+    - Libidó
+    - Balloon Dog with a Bone
   subject: balloon dog and bone
   category: pop culture
   district: budapest-5
@@ -685,6 +941,9 @@
   year: 2019
   status: active
   emblem: balloon-dog
+  level: ground
+  looksLike: >-
+    A dark bronze balloon dog lying at the foot of a railing post, with a bone in front of it.
   spot: >-
     Between the posts of the promenade railing, opposite the Corso restaurant.
   description: >-
@@ -698,20 +957,30 @@
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
     - a fan's web map (repository unknown)
     - OpenStreetMap, August 2021
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/balloon-dog-libido/0.jpg
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/balloon-dog-libido/1.jpg
+    - github.com/RRolcsi/Kolodko-IKT, weboldal/szobrok-nevezetessegek.html
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json (at 8e1527b)
 
 - id: dirty-fred
   title: Dirty Fred the Captain
   localTitle: Piszkos Fred, a kapitány
+  aliases:
+    - Piszkos Fred
+    - Dirty Fred
   subject: pulp-novel sea captain
   category: culture
   district: budapest-5
   address: Széchenyi István tér, edge of Id. Antall József rakpart
-  position: 47.500877, 19.045907
-  accuracyMetres: 70
+  position: 47.50017, 19.04598
+  accuracyMetres: 30
   access: street
   year: 2025
   status: active
   emblem: ship-wheel
+  looksLike: >-
+    A bronze man lounging on his back on greenish planks, his head inside a slatted crate tipped on
+    its side.
   spot: >-
     On a stone block by the Academy of Sciences.
   description: >-
@@ -729,10 +998,18 @@
     - github.com/Enriquesilvac/kolodko, index.html
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
     - OpenStreetMap, August 2021 (streets and buildings, used to place the pin)
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/piszkos-fred-dirty-fred/0.jpg
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/piszkos-fred-dirty-fred/1.jpg
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json (at 8e1527b)
+    - OpenStreetMap, August 2021
 
 - id: pinocchio
   title: Pinocchio
   localTitle: Pinokkió
+  aliases:
+    - wooden puppet
+    - fabábu
   subject: long-nosed puppet
   category: fairy tale
   district: budapest-5
@@ -743,6 +1020,8 @@
   year: 2026
   status: active
   emblem: liar
+  looksLike: >-
+    A small hanging bronze puppet with a very long nose.
   spot: >-
     Hanging at the river-side tram stop.
   description: >-
@@ -758,11 +1037,15 @@
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
     - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
     - OpenStreetMap, August 2021 (streets and buildings, used to place the pin)
-    - BKK (Budapest transport) stop list, in github.com/budaidev/RealEstate, data/bkk/stops.txt
+    - BKK (Budapest transport) stop list, in budaidev/RealEstate:data/bkk/stops.txt
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json (at 8e1527b)
+    - github.com/RRolcsi/Kolodko-IKT, weboldal/szobrok-nevezetessegek.html
 
 - id: skala-kope
   title: Skála Kópé
   localTitle: Skála Kópé
+  aliases:
+    - mascot
   subject: department-store mascot
   category: pop culture
   district: budapest-6
@@ -773,6 +1056,10 @@
   year: 2022
   status: active
   emblem: shopping-bag
+  level: knee
+  looksLike: >-
+    A big-headed, thin-limbed bronze figure leaning back on a wavy lounger, with a heart on his
+    chest.
   spot: >-
     On the edge of a flower bed facing the former Skála Metró entrance.
   description: >-
@@ -786,10 +1073,15 @@
     - github.com/Enriquesilvac/kolodko, index.html
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
     - a fan's web map (repository unknown)
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/skala-kope/0.jpg
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/skala-kope/1.jpg
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
 
 - id: theodor-herzl
   title: Theodor Herzl
   localTitle: Herzl Tivadar
+  aliases:
+    - Tivadar Herzl
   subject: Herzl with a bicycle
   category: history
   district: budapest-7
@@ -800,6 +1092,9 @@
   year: 2018
   status: active
   emblem: dutch-bike
+  level: eye
+  looksLike: >-
+    A bearded man in a hat and long coat, standing with his bicycle against a grey-green plate.
   spot: >-
     On a trolleybus pole by the crossing, about eye level.
   description: >-
@@ -810,10 +1105,16 @@
     - github.com/Enriquesilvac/kolodko, index.html
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
     - OpenStreetMap, August 2021
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/theodor-herzl/0.jpg
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/theodor-herzl/1.jpg
+    - http://www.retro.co.za/blog/?p=5257
 
 - id: diver
   title: The Diver and the Key
   localTitle: Búvár és a kulcs
+  aliases:
+    - Búvár
+    - deep-sea diver
   subject: deep-sea diver with a key
   category: culture
   district: budapest-7
@@ -824,6 +1125,9 @@
   year: 2019
   status: active
   emblem: diving-helmet
+  level: waist
+  looksLike: >-
+    A diver in a round, grilled helmet and flippers, sitting on a pale stone post with a big key.
   spot: >-
     On top of a hydrant beside the New York Café.
   description: >-
@@ -842,10 +1146,17 @@
     - a fan's web map (repository unknown)
     - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
     - OpenStreetMap, August 2021
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/scuba-diver/0.jpg
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/scuba-diver/1.jpg
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json (at 8e1527b)
 
 - id: fourteen-carat-car
   title: The Fourteen-Carat Car
   localTitle: A tizennégy karátos autó
+  aliases:
+    - racecar
+    - Alfa Romeo
+    - Fourteen Carat Car
   subject: roadster from a novel
   category: culture
   district: budapest-7
@@ -856,6 +1167,9 @@
   year: 2019
   status: active
   emblem: race-car
+  level: knee
+  looksLike: >-
+    A long, dark vintage car with a pointed grille, driving along the sloping side of a flower bed.
   spot: >-
     On the brick edge of a flower bed in front of the Pesti Magyar Színház.
   description: >-
@@ -869,10 +1183,14 @@
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
     - a fan's web map (repository unknown)
     - OpenStreetMap, August 2021
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/fourteen-carat-car/0.jpg
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/fourteen-carat-car/1.jpg
 
 - id: noahs-ark
   title: Noah's Ark
   localTitle: Noé bárkája
+  aliases:
+    - ark
   subject: the ark
   category: culture
   district: budapest-7
@@ -883,6 +1201,9 @@
   year: 2019
   status: active
   emblem: peace-dove
+  looksLike: >-
+    A deep-hulled, dark green boat with a roofed cabin and a lowered gangplank, on a speckled stone
+    post.
   spot: >-
     On a stone post at the corner of the garden facing the bike station.
   description: >-
@@ -900,10 +1221,14 @@
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
     - a fan's web map (repository unknown)
     - OpenStreetMap, August 2021
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/noah-s-ark/0.jpg
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/noah-s-ark/1.jpg
 
 - id: hanna-szenes
   title: Hanna Szenes
   localTitle: Szenes Hanna
+  aliases:
+    - paratrooper
   subject: poet and parachutist
   category: history
   district: budapest-7
@@ -914,6 +1239,9 @@
   year: 2020
   status: active
   emblem: parachute
+  looksLike: >-
+    A small green-bronze woman in a close-fitting cap, knees bent, against a much larger white stone
+    map of Hungary.
   spot: >-
     On the fence at a corner of the park.
   description: >-
@@ -926,10 +1254,15 @@
     - http://www.retro.co.za/blog/?m=202506
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
     - OpenStreetMap, August 2021
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/hanna-szenes/0.jpg
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/hanna-szenes/1.jpg
 
 - id: rezso-seress
   title: Rezső Seress
   localTitle: Seress Rezső
+  aliases:
+    - Gloomy Sunday
+    - Szomorú vasárnap
   subject: composer of Gloomy Sunday
   category: culture
   district: budapest-7
@@ -940,6 +1273,9 @@
   year: 2019
   status: active
   emblem: pianist
+  looksLike: >-
+    A tiny pianist inside the bowl of a dark tobacco pipe, on a pale plaque under a carved Wi-Fi
+    symbol.
   spot: >-
     On the left side of the Kispipa restaurant's front.
   description: >-
@@ -950,10 +1286,16 @@
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
     - OpenStreetMap, August 2021
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/rezso-seress/0.jpg
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/rezso-seress/1.jpg
+    - https://24.hu/kultura/2020/11/12/kolodko-mihaly-mihajlo-miniszobor-mr-bean-macko-teddy-erzsebet-ter/
 
 - id: winnie-the-pooh
   title: Winnie the Pooh
   localTitle: Micimackó
+  aliases:
+    - Csacsi öreg medve
+    - Pooh
   subject: the honey-loving bear
   category: fairy tale
   district: budapest-7
@@ -964,6 +1306,9 @@
   year: 2023
   status: active
   emblem: honey-jar
+  looksLike: >-
+    A dark bronze bear dangling by his arms from an upturned honey pot, at the bottom edge of a
+    memorial plaque.
   spot: >-
     On the facade of Frigyes Karinthy's birthplace.
   description: >-
@@ -978,10 +1323,16 @@
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
     - OpenStreetMap, August 2021 (streets and buildings, used to place the pin)
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/winnie-the-pooh/0.jpg
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/winnie-the-pooh/1.jpg
+    - https://mizumiskolc.hu/keresd_meg_a_csacsi_oreg_medvet_
 
 - id: garfield
   title: Garfield
   localTitle: Garfield
+  aliases:
+    - Garfield macska
+    - cat
   subject: comic-strip cat
   category: pop culture
   district: budapest-7
@@ -992,6 +1343,8 @@
   year: 2023
   status: active
   emblem: cat
+  looksLike: >-
+    Just the cat's face, painted bright orange, with half-closed eyes and a smirk.
   spot: >-
     A small relief on the Veterinary University's rear brick fence.
   description: >-
@@ -1002,10 +1355,15 @@
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
     - http://www.retro.co.za/blog/?m=202506
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/garfield/0.jpg
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/garfield/1.jpg
+    - https://mizumiskolc.hu/keresd_meg_a_csacsi_oreg_medvet_
 
 - id: miksa-roth
   title: Miksa Róth
   localTitle: Róth Miksa
+  aliases:
+    - stained-glass master
   subject: stained-glass master
   category: culture
   district: budapest-7
@@ -1015,6 +1373,8 @@
   access: indoors
   status: active
   emblem: window
+  looksLike: >-
+    A small figure of a man holding a frame.
   spot: >-
     Indoors, in the ground-floor study.
   description: >-
@@ -1032,6 +1392,9 @@
 - id: harry-houdini
   title: Harry Houdini
   localTitle: Harry Houdini
+  aliases:
+    - Houdini
+    - illusionist
   subject: escape artist
   category: culture
   district: budapest-7
@@ -1058,6 +1421,8 @@
 - id: forward-to-the-past
   title: Forward to the Past
   localTitle: Előre a múltba
+  aliases:
+    - Trabant
   subject: small Trabant-like car
   category: pop culture
   district: budapest-8
@@ -1068,6 +1433,8 @@
   year: 2023
   status: removed
   emblem: backward-time
+  looksLike: >-
+    A miniature car shaped much like a Trabant.
   description: >-
     In February 2023 a small car, much like a Trabant, pulled up in front of Keleti station. Its
     title threw Back to the Future into reverse.
@@ -1084,6 +1451,8 @@
 - id: meerkat
   title: Meerkat
   localTitle: Szurikáta
+  aliases:
+    - hátizsákos szurikáta
   subject: meerkat with a backpack
   category: culture
   district: budapest-8
@@ -1094,6 +1463,8 @@
   year: 2022
   status: active
   emblem: backpack
+  looksLike: >-
+    A dark bronze meerkat rising upright from a hole in the stone base of an iron fence.
   spot: >-
     On the clinic's fence.
   description: >-
@@ -1105,10 +1476,17 @@
     - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/meerkat/0.jpg
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/meerkat/1.jpg
 
 - id: franz-joseph
   title: Franz Joseph in a Hammock
   localTitle: Ferenc József (Ferenc Jóska)
+  aliases:
+    - Ferenc Jóska
+    - Liberty
+    - Franz Joseph
+    - I. Ferenc József
   subject: emperor in a hammock
   category: history
   district: budapest-9
@@ -1119,6 +1497,10 @@
   year: 2021
   status: active
   emblem: imperial-crown
+  level: waist
+  looksLike: >-
+    A tiny dark figure reclining in a hammock, slung from two padlocks inside a ring of the green
+    railing.
   spot: >-
     On the railing at the Pest tower, on the right when walking from Fővám tér.
   description: >-
@@ -1138,10 +1520,18 @@
     - a fan's web map (repository unknown)
     - OpenStreetMap, August 2021
     - OpenStreetMap, July 2026
+    - github.com/gkp332/szobrok-, Képek/liberty.png
+    - github.com/krinyoo1/Kolodk-Mih-ly, Kolodk-Mih-ly-1.2/Weboldal/images/statues/ferenc.jpg
+    - https://10perc.hu/hir/belfold/2021/05/14/ujabb-kolodko-szobor-ezuttal-szabadsag-hidnal
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
 
 - id: lisa-simpson
   title: Lisa Simpson as Joan of Arc
   localTitle: Jeanne d'Arc (Lisa Simpson)
+  aliases:
+    - Lisa Simpson
+    - Jeanne d'Arc
+    - Saint Joan of Arc
   subject: Lisa tied to a stake
   category: pop culture
   district: budapest-9
@@ -1152,6 +1542,8 @@
   year: 2024
   status: active
   emblem: fleur-de-lys
+  looksLike: >-
+    A girl with a spiky, bright yellow head, her grey body roped to a post.
   spot: >-
     Tied to a railing post by the riverside benches, where tram 2 leaves the underpass.
   description: >-
@@ -1168,10 +1560,18 @@
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
     - https://infostart.hu/kultura/2019/08/05/simpson-csalados-szoborral-gazdagodott-budapest
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
+    - github.com/krinyoo1/Kolodk-Mih-ly, Kolodk-Mih-ly-1.2/Weboldal/images/statues/lisa.jpg
+    - github.com/gkp332/szobrok-, Képek/jeanne.png
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json (at 8e1527b)
+    - https://budapestflow.com/hidden-mini-statues-budapest/
 
 - id: headphones
   title: Headphones
   localTitle: Füles
+  aliases:
+    - Headphone
+    - fejhallgató
   subject: headphones that play music
   category: culture
   district: budapest-9
@@ -1182,6 +1582,9 @@
   year: 2023
   status: active
   emblem: headphones
+  level: waist
+  looksLike: >-
+    A pair of bronze headphones hooked over the end of a steel handrail.
   spot: >-
     On the handrail of the steps to the main entrance.
   description: >-
@@ -1198,10 +1601,15 @@
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
     - OpenStreetMap, August 2021 (streets and buildings, used to place the pin)
+    - github.com/gkp332/szobrok-, Képek/fules.png
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json (at 8e1527b)
 
 - id: brewery-horses
   title: Brewery Horses
   localTitle: Söröslovak
+  aliases:
+    - Draft Horses
+    - sörös lovak
   subject: dray horses and beer cart
   category: history
   district: budapest-10
@@ -1212,6 +1620,9 @@
   year: 2020
   status: active
   emblem: horse-head
+  level: waist
+  looksLike: >-
+    Two stocky grey-green horses pulling a stack of barrels over a small humped stone bridge.
   spot: >-
     On a limestone bridge in front of the brewery.
   description: >-
@@ -1226,10 +1637,15 @@
     - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
     - OpenStreetMap, August 2021
+    - github.com/gkp332/szobrok-, Képek/lovak.png
+    - github.com/peti-339/kolodko, kolodko2/sörös_lovak2.jpg
+    - github.com/peti-339/kolodko, kolodko/sörös_lovak.jpg
 
 - id: antal-dreher
   title: Antal Dreher
   localTitle: Dreher Antal
+  aliases:
+    - idősebb Dreher Antal
   subject: brewery founder on a barrel
   category: history
   district: budapest-10
@@ -1240,6 +1656,8 @@
   year: 2020
   status: active
   emblem: barrel
+  looksLike: >-
+    A man with a walking stick, standing on a beer barrel.
   spot: >-
     Inside the works, standing on a barrel.
   description: >-
@@ -1259,6 +1677,9 @@
 - id: yoda
   title: Yoda
   localTitle: Yoda mester
+  aliases:
+    - Jedi Master
+    - Star Wars
   subject: Jedi master
   category: pop culture
   district: budapest-11
@@ -1269,6 +1690,9 @@
   year: 2024
   status: active
   emblem: meditation
+  level: waist
+  looksLike: >-
+    A pale green, robed figure with long pointed ears, perched on a steel rail.
   spot: >-
     In the underpass, on the metal rail at the top of the escalators.
   description: >-
@@ -1286,21 +1710,27 @@
     - github.com/krinyoo1/Kolodk-Mih-ly, Kolodk-Mih-ly-1.2/markdown/szobrok.md
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
     - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
-    - BKK (Budapest transport) stop list, in github.com/budaidev/RealEstate, data/bkk/stops.txt
+    - BKK (Budapest transport) stop list, in budaidev/RealEstate:data/bkk/stops.txt
+    - github.com/krinyoo1/Kolodk-Mih-ly, Kolodk-Mih-ly-1.2/Weboldal/images/statues/yoda.jpg
 
 - id: footprint
   title: Footprint
   localTitle: Lábnyom
+  aliases:
+    - Khanty hunter
   subject: Khanty hunter carrying a deer
   category: culture
   district: budapest-11
   address: Buda end of Rákóczi Bridge
-  position: 47.46891, 19.064321
-  accuracyMetres: 250
+  position: 47.46974, 19.063913
+  accuracyMetres: 30
   access: street
   year: 2026
   status: active
   emblem: footprint
+  level: ground
+  looksLike: >-
+    A bronze hunter with a deer on his shoulders, on a rocky base in the grass.
   spot: >-
     On a rocky base, facing the MOL tower.
   description: >-
@@ -1315,19 +1745,27 @@
     - https://funzine.hu/2026/01/05/goodapest/ujabb-kolodko-szobor-bukkant-fel-a-fovaros-legmagasabb-pontjanal/
     - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
     - OpenStreetMap, August 2021 (streets and buildings, used to place the pin)
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json (at 8e1527b)
+    - OpenStreetMap, August 2021
 
 - id: leo-and-fred
   title: Leo and Fred
   localTitle: Leó és Fred
+  aliases:
+    - Circus caravan
+    - circus lion
   subject: circus lion and his trainer
   category: fairy tale
   district: budapest-11
   address: Kopaszi-gát
-  position: 47.46605, 19.063221
-  accuracyMetres: 100
+  position: 47.465443, 19.063025
+  accuracyMetres: 30
   access: street
+  year: 2026
   status: active
   emblem: lion
+  looksLike: >-
+    A lion and his trainer resting beside a little bronze circus caravan.
   spot: >-
     By the amphitheatre steps.
   description: >-
@@ -1341,10 +1779,15 @@
   sources:
     - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
     - OpenStreetMap, August 2021 (streets and buildings, used to place the pin)
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json (at 8e1527b)
 
 - id: russian-warship
   title: Message (Russian Warship)
   localTitle: Üzenet
+  aliases:
+    - Russian Warship
+    - Putin
+    - Moskva
   subject: warship on a stone finger
   category: history
   district: budapest-13
@@ -1355,6 +1798,9 @@
   year: 2022
   status: active
   emblem: battleship
+  looksLike: >-
+    A cigar-sized warship with a tiny Putin aboard, on a stone post shaped like a raised middle
+    finger.
   spot: >-
     On top of a stone post on a small mound at the start of the promenade.
   description: >-
@@ -1376,6 +1822,9 @@
 - id: dracula
   title: Dracula
   localTitle: Drakula
+  aliases:
+    - Lugosi Béla
+    - Béla Lugosi
   subject: Béla Lugosi reading
   category: pop culture
   district: budapest-14
@@ -1386,6 +1835,8 @@
   year: 2023
   status: stolen
   emblem: vampire-dracula
+  looksLike: >-
+    A thin, dark figure in a high collar, sitting on a stone edge with an open book on his lap.
   spot: >-
     It sat with legs dangling, beside the castle.
   description: >-
@@ -1405,10 +1856,16 @@
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json
     - a fan's web map (repository unknown)
     - github.com/davutayd/MonuTell, src/data/monuments.js (at 3432c98^)
+    - github.com/gkp332/szobrok-, Képek/drakula.png
+    - github.com/peti-339/kolodko, kolodko/drakula.jpg
 
 - id: stalins-boots
   title: Among Us (Stalin's Boots)
   localTitle: Among Us (Sztálin csizmája)
+  aliases:
+    - Among Us
+    - Közöttünk
+    - Sztálin csizmája
   subject: boots on a skateboard
   category: history
   district: budapest-14
@@ -1418,7 +1875,11 @@
   access: street
   year: 2022
   status: active
+  mayBeGone: yes
   emblem: boots
+  level: knee
+  looksLike: >-
+    A very small pair of dark boots, bones poking out, riding a skateboard on a low grey ledge.
   spot: >-
     On a low ledge on the Heroes' Square side of the museum.
   description: >-
@@ -1434,6 +1895,9 @@
     - https://turizmusonline.hu/cikkek/belfold/ujabb_kolodko_miniszobor_a_fovarosban.html
     - http://www.retro.co.za/blog/?p=5257
     - OpenStreetMap, August 2021 (streets and buildings, used to place the pin)
+    - github.com/peti-339/kolodko, kolodko/sztálin_csizmája.jpg
+    - github.com/peti-339/kolodko, kolodko2/sztálin_csizmája2.jpg
+    - github.com/peti-339/kolodko, leíras/sztálin_csizmája.md
 
 - id: urinal
   title: Urinal
@@ -1446,7 +1910,10 @@
   accuracyMetres: 20
   access: street
   status: active
+  mayBeGone: yes
   emblem: tap
+  looksLike: >-
+    A urinal in miniature.
   spot: >-
     By the lakeside path, just north of the bridge to the castle gate.
   description: >-
@@ -1465,16 +1932,20 @@
 - id: vilmos-zsigmondy
   title: Vilmos Zsigmondy
   localTitle: Zsigmondy Vilmos
+  aliases:
+    - bather
   subject: well-driller as a bather
   category: history
   district: budapest-14
   address: City Park, opposite Széchenyi Baths
-  position: 47.517762, 19.082867
-  accuracyMetres: 70
+  position: 47.517695, 19.082479
+  accuracyMetres: 30
   access: street
   year: 2026
   status: active
   emblem: bathtub
+  looksLike: >-
+    A tiny bronze bather relaxing within one section of a metal railing.
   spot: >-
     On a metal park railing facing the main entrance.
   description: >-
@@ -1490,19 +1961,26 @@
     - github.com/Enriquesilvac/kolodko, index.html
     - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
     - OpenStreetMap, August 2021 (streets and buildings, used to place the pin)
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json (at 8e1527b)
 
 - id: dr-bubo
   title: Dr. Bubó and the Nervous Rabbit
   localTitle: Dr. Bubó
+  aliases:
+    - Dr. Bubó és a gyógyuló nyúl
+    - owl doctor
   subject: owl doctor and patient
   category: fairy tale
   district: budapest-14
   address: Bethesda Children's Hospital
-  position: 47.517847, 19.088462
-  accuracyMetres: 850
+  position: 47.517375, 19.087522
+  accuracyMetres: 30
   access: street
+  year: 2026
   status: active
   emblem: owl
+  looksLike: >-
+    A bronze owl doctor with his rabbit patient beside him, on a fence.
   spot: >-
     On the hospital's fence.
   description: >-
@@ -1519,10 +1997,14 @@
     - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
     - OpenStreetMap, August 2021 (streets and buildings, used to place the pin)
     - https://hu.wikipedia.org/wiki/Bethesda_Gyermekkórház
+    - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json (at 8e1527b)
+    - OpenStreetMap, August 2021
 
 - id: lucky-saint-nicholas
   title: Lucky Saint Nicholas
   localTitle: Mikulás
+  aliases:
+    - Saint Nicholas
   subject: Saint Nicholas charm
   category: fairy tale
   district: budapest-16
@@ -1532,6 +2014,8 @@
   access: indoors
   status: active
   emblem: present
+  looksLike: >-
+    A small figure of Saint Nicholas.
   spot: >-
     Indoors, in the foyer.
   description: >-
@@ -1549,6 +2033,8 @@
 - id: franz-liszt-airport
   title: Franz Liszt
   localTitle: Liszt Ferenc
+  aliases:
+    - Ferenc Liszt
   subject: composer on a suitcase
   category: culture
   district: budapest-18
@@ -1559,6 +2045,8 @@
   year: 2018
   status: active
   emblem: suitcase
+  looksLike: >-
+    A long-haired man sitting cross-legged on a suitcase, on top of a speckled granite post.
   spot: >-
     On a granite post a few steps from the bus stop.
   description: >-
@@ -1572,3 +2060,5 @@
     - https://funzine.hu/sl/2025/02/26/kult/9-mini-kipov-ki-cakajo-na-odkritje-v-budimpesti-navdihnjena-z-zgodovinsko-osebnostjo/
     - github.com/gkp332/szobrok-, szobor.md
     - OpenStreetMap, August 2021
+    - github.com/gkp332/szobrok-, Képek/liszt.png
+    - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json

@@ -5,6 +5,10 @@
 - id: veszprem-erno-guard
   title: Ernő the Guard
   localTitle: Ernő, az őr
+  aliases:
+    - Der Wächter
+    - Ernő őr
+    - The Guard
   subject: crown guard
   category: history
   district: veszprem
@@ -15,6 +19,10 @@
   year: 2020
   status: active
   emblem: guards
+  level: ground
+  heightCm: 30
+  looksLike: >-
+    A stern bronze sentry in uniform, with a letter B on his helmet, guarding a little chest.
   spot: >-
     At the foot of the gate's eastern pillar.
   description: >-
@@ -27,10 +35,17 @@
     - a Veszprém sightseeing app (repository unknown)
     - OpenStreetMap, August 2021
     - https://welovebalaton.hu/en/article/2020/07/29/kolodko-statuette-appears-in-veszprem-now-locals-need-to-name-him-1
+    - https://veszpreminfo.hu/record/kolodko-mini-sculptures-in-veszprem
+    - https://www.veszpreminfo.hu/de/der-verborgene-schatz-von-veszprem/mihaly-kolodko-odon-der-straenmusiker
+    - https://www.veol.hu/kultura/helyi-kultura/kikerult-a-harmadik-veszpremi-miniszobor-4015625/
 
 - id: veszprem-odon-busker
   title: Ödön the Busker
   localTitle: Ödön, az utcazenész
+  aliases:
+    - Ödön, the street musician
+    - Straßenmusiker
+    - utcazenész
   subject: street musician
   category: culture
   district: veszprem
@@ -41,6 +56,9 @@
   year: 2020
   status: active
   emblem: snail
+  looksLike: >-
+    A whistling bronze musician sitting on a big limestone suitcase, with a snail-shell instrument
+    in his lap.
   spot: >-
     At the park edge opposite number 1, on the left walking down to Hangvilla.
   description: >-
@@ -51,10 +69,16 @@
     - https://www.veszpreminfo.hu/de/der-verborgene-schatz-von-veszprem/mihaly-kolodko-odon-der-straenmusiker
     - https://life.ko.net.ua/?p=104645
     - OpenStreetMap, August 2021
+    - https://veszpreminfo.hu/record/kolodko-mini-sculptures-in-veszprem
+    - https://www.veol.hu/kultura/helyi-kultura/kikerult-a-harmadik-veszpremi-miniszobor-4015625/
 
 - id: veszprem-leonora
   title: LeoNóra, the Girl and the Lion
   localTitle: LeoNóra, a kislány és az oroszlán
+  aliases:
+    - Leonóra and the lion
+    - Das Mädchen und der Löwe
+    - Kislány és az oroszlán
   subject: girl with a lion
   category: fairy tale
   district: veszprem
@@ -65,6 +89,10 @@
   year: 2020
   status: active
   emblem: lion
+  level: waist
+  heightCm: 25
+  looksLike: >-
+    A little bronze girl together with a limestone lion.
   spot: >-
     On the parapet of the footbridge over the Séd.
   description: >-
@@ -75,10 +103,14 @@
     - https://funzine.hu/sl/2023/07/10/utazas/mini-skulpture-okoli-blatnega-jezera-5-ocarljivih-umetnin-ki-jih-ne-smete-zamuditi/
     - https://www.veol.hu/kultura/helyi-kultura/kikerult-a-harmadik-veszpremi-miniszobor-4015625/
     - OpenStreetMap, August 2021
+    - https://veszpreminfo.hu/record/kolodko-mini-sculptures-in-veszprem
+    - https://www.veszpreminfo.hu/de/der-verborgene-schatz-von-veszprem/mihaly-kolodko-odon-der-straenmusiker
 
 - id: tihany-gomboc-artur
   title: Gombóc Artúr
   localTitle: Gombóc Artúr
+  aliases:
+    - Pom Pom meséi
   subject: chocolate-loving cartoon bird
   category: fairy tale
   district: tihany
@@ -89,6 +121,8 @@
   year: 2020
   status: active
   emblem: finch
+  looksLike: >-
+    A plump cartoon bird clutching a Balaton wafer bar.
   spot: >-
     On the brick wall of the promenade between the abbey and Echo Hill.
   description: >-
@@ -106,6 +140,10 @@
 - id: szigliget-caravan
   title: Car and Caravan
   localTitle: Badacsonyi lakókocsi
+  aliases:
+    - minikaraván
+    - Volkswagen Golf
+    - lakókocsi
   subject: Volkswagen towing a caravan
   category: pop culture
   district: szigliget
@@ -116,6 +154,8 @@
   year: 2024
   status: active
   emblem: caravan
+  looksLike: >-
+    A little Volkswagen Golf towing a holiday caravan, with a board carried on top.
   spot: >-
     On the wall of the Benedictine tower, on the side facing Badacsony.
   description: >-
@@ -137,6 +177,8 @@
 - id: vac-maria-theresa
   title: Maria Theresa
   localTitle: Mária Terézia
+  aliases:
+    - empress
   subject: swooning empress
   category: history
   district: vac
@@ -147,6 +189,8 @@
   year: 2021
   status: active
   emblem: arc-triomphe
+  looksLike: >-
+    A swooning empress looking skywards, one hand on her forehead and the other on her heart.
   spot: >-
     On a plinth next to the arch, with her back to it.
   description: >-
@@ -176,6 +220,8 @@
   access: street
   status: active
   emblem: slingshot
+  looksLike: >-
+    A miniature slingshot on a three-sided plinth.
   spot: >-
     On a plinth in front of the house, at the north tip of the main square.
   description: >-
@@ -193,6 +239,10 @@
 - id: vac-morzsa-and-hen
   title: Morzsa the Dog and Mother Hen
   localTitle: Morzsa kutya és Tyúkanyó
+  aliases:
+    - Anyám tyúkja
+    - Morzsa kutya
+    - tyúkanyó
   subject: dog and hen from a Petőfi poem
   category: culture
   district: vac
@@ -203,6 +253,8 @@
   year: 2021
   status: active
   emblem: chicken
+  looksLike: >-
+    A little dog and a hen together on a plinth.
   spot: >-
     On their own plinth by the main station building.
   description: >-

@@ -51,24 +51,24 @@ stops:
       He reported for duty in July 2026, on the forint's anniversary.
     lookFor: >
       Search the fence at the corner of the National Bank. The pin marks the corner, not the figure.
-  - statue: dirty-fred
+  - statue: pinocchio
     via:
       - 47.501200, 19.052880 # Towards the Basilica
       - 47.500450, 19.050500 # Zrínyi utca
       - 47.501100, 19.048300 # Vigyázó Ferenc utca
-    standAt: 47.500830, 19.046180 # The pavement beside the tram stop
-    story: >
-      The rogue captain of Jenő Rejtő's novels has put in beside the Academy of Sciences, 85 years
-      after his book of 1940. He has brought a ship's crate ashore.
-    lookFor: >
-      He is on a stone block along the quay by the Academy. We do not know which side of the road,
-      so allow a little longer.
-  - statue: pinocchio
-    standAt: 47.500700, 19.046240
+    standAt: 47.500700, 19.046240 # The pavement beside the tram stop
     story: >
       Every lie makes the puppet's nose grow. To judge by this one, which appeared in July 2026,
       he has had a great deal to say.
     lookFor: He hangs at the river-side stop of tram 2. The pin marks the platform, not the figure.
+  - statue: dirty-fred
+    story: >
+      The rogue captain of Jenő Rejtő's novels put in below the Academy of Sciences on 26 December
+      2025, 85 years after his book. He has brought a ship's crate ashore, and is in no hurry to
+      unload it.
+    lookFor: >
+      He lies on a pebbly concrete block on the lower quay, on the river side of the road. Take care
+      crossing it.
   - statue: balloon-dog
     via:
       - 47.500610, 19.047000 # Round the square, as the Chain Bridge's approach has no crossing

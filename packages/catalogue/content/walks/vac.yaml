@@ -1,5 +1,5 @@
 id: vac
-order: 7
+order: 9
 title: A Poet, a Cartoonist and an Empress
 region: Vác
 summary: From the railway station through the main square to the Triumphal Arch

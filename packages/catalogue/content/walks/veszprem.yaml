@@ -1,5 +1,5 @@
 id: veszprem
-order: 6
+order: 8
 title: Present, Past and Future
 region: Veszprém
 summary: Three figures tell the town's story, from the high street to the Séd

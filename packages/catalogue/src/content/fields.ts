@@ -22,6 +22,9 @@ export const optional = <Field extends z.ZodTypeAny>(field: Field) =>
     field.nullable(),
   );
 
+/** A list of names, empty when left out. */
+export const textList = optional(z.array(text)).transform((list) => list ?? []);
+
 export const wholeNumber = (min: number, max: number) =>
   text.transform((typed, context) => {
     if (/^\d+$/.test(typed) && Number(typed) >= min && Number(typed) <= max) return Number(typed);
@@ -39,6 +42,11 @@ export const oneOf = <Choice extends string>(choices: readonly Choice[]) =>
       refuse(context, `"${typed}" is not one of: ${listed}`)
     );
   });
+
+/** No when left out. */
+export const yesOrNo = optional(oneOf(["yes", "no", "true", "false"])).transform(
+  (answer) => answer === "yes" || answer === "true",
+);
 
 /** "47.502405, 19.03992": latitude first, as maps copy it. */
 export const position = text.transform((typed, context): Point => {

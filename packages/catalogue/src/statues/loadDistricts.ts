@@ -1,9 +1,9 @@
-import { REGION_TYPES } from "@statue-hunt/core/catalogue/kinds";
+import { BANKS, REGION_TYPES } from "@statue-hunt/core/catalogue/kinds";
 import type { District } from "@statue-hunt/core/catalogue/types";
 import type { Point } from "@statue-hunt/core/geo/types";
 import { z } from "zod/v3";
 import { type ContentFolder, indexById } from "../content/ContentFolder";
-import { id, oneOf, optional, position, text } from "../content/fields";
+import { id, oneOf, optional, position, text, textList } from "../content/fields";
 
 const districtSchema = z
   .object({
@@ -12,6 +12,8 @@ const districtSchema = z
     town: text,
     number: optional(text),
     name: optional(text),
+    bank: optional(oneOf(BANKS)),
+    knownAs: textList,
     country: optional(text),
     centre: position,
   })
@@ -23,13 +25,15 @@ export function loadDistricts(content: ContentFolder): DistrictsById {
   const entries = indexById(content.readList("districts.yaml", districtSchema));
   return new Map(
     [...entries.values()].map(({ value }, index) => {
-      const { id, region, town, number, name, country, centre } = value;
+      const { id, region, town, number, name, bank, knownAs, country, centre } = value;
       const shortName = number ? `District ${number}` : town;
       const district = {
         id,
         name: `${shortName}${name ? ` · ${name}` : ""}${country ? `, ${country}` : ""}`,
         shortName,
         town,
+        bank,
+        knownAs,
         regionType: region,
         sortOrder: index + 1,
       };

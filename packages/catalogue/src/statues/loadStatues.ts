@@ -1,4 +1,4 @@
-import type { Statue } from "@statue-hunt/core/catalogue/types";
+import type { DescribedStatue, Statue } from "@statue-hunt/core/catalogue/types";
 import { distanceMetres } from "@statue-hunt/core/geo/sphere";
 import type { Point } from "@statue-hunt/core/geo/types";
 import { formatDistance } from "@statue-hunt/core/geo/wording";
@@ -14,7 +14,7 @@ export function loadStatues(content: ContentFolder, districts: DistrictsById) {
   const entries = content
     .filesIn("statues")
     .flatMap((file) => content.readList(file, statueSchema));
-  const statues: Statue[] = [];
+  const statues: DescribedStatue[] = [];
   const pictures: Picture[] = [];
   for (const entry of indexById(entries).values()) {
     const record = entry.value;
@@ -29,6 +29,7 @@ export function loadStatues(content: ContentFolder, districts: DistrictsById) {
       id: record.id,
       title: record.title,
       localTitle: record.localTitle,
+      aliases: record.aliases,
       subject: record.subject,
       category: record.category,
       regionType: home.district.regionType,
@@ -36,6 +37,9 @@ export function loadStatues(content: ContentFolder, districts: DistrictsById) {
       ...record.position,
       addressHint: record.address,
       spot: record.spot,
+      looksLike: record.looksLike,
+      level: record.level,
+      heightCm: record.heightCm,
       accuracyMetres: record.accuracyMetres,
       access: record.access,
       visitorNote: record.visitorNote,
@@ -44,6 +48,7 @@ export function loadStatues(content: ContentFolder, districts: DistrictsById) {
       imageAsset: picture.asset,
       photoCredit: record.photoCredit,
       status: record.status,
+      mayBeGone: record.mayBeGone && record.status === "ACTIVE",
     });
   }
   const rank = (statue: Statue) => districts.get(statue.districtId)?.district.sortOrder ?? 0;

@@ -1,12 +1,28 @@
-import { ACCESS_KINDS, CATEGORIES, STATUE_STATUSES } from "@statue-hunt/core/catalogue/kinds";
+import {
+  ACCESS_KINDS,
+  CATEGORIES,
+  LEVELS,
+  STATUE_STATUSES,
+} from "@statue-hunt/core/catalogue/kinds";
 import { z } from "zod/v3";
-import { id, oneOf, optional, position, sources, text, wholeNumber } from "../content/fields";
+import {
+  id,
+  oneOf,
+  optional,
+  position,
+  sources,
+  text,
+  textList,
+  wholeNumber,
+  yesOrNo,
+} from "../content/fields";
 
 export const statueSchema = z
   .object({
     id,
     title: text,
     localTitle: optional(text),
+    aliases: textList,
     subject: text,
     category: oneOf(CATEGORIES),
     district: text,
@@ -16,9 +32,13 @@ export const statueSchema = z
     access: optional(oneOf(ACCESS_KINDS)),
     year: optional(wholeNumber(2000, 2099)),
     status: oneOf(STATUE_STATUSES),
+    mayBeGone: yesOrNo,
     emblem: optional(text),
     photo: optional(text),
     photoCredit: optional(text),
+    level: optional(oneOf(LEVELS)),
+    heightCm: optional(wholeNumber(1, 300)),
+    looksLike: optional(text),
     spot: optional(text),
     description: text,
     visitorNote: optional(text),

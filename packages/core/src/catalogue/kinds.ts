@@ -17,6 +17,13 @@ export type StatueStatus = (typeof STATUE_STATUSES)[number];
 export const ACCESS_KINDS = ["street", "indoors", "ticket", "private"] as const;
 export type Access = (typeof ACCESS_KINDS)[number];
 
+/** How high a statue sits, against someone standing beside it. */
+export const LEVELS = ["ground", "knee", "waist", "eye", "overhead"] as const;
+export type Level = (typeof LEVELS)[number];
+
+export const BANKS = ["Buda", "Pest"] as const;
+export type Bank = (typeof BANKS)[number];
+
 export const BADGE_KINDS = ["FINDS", "PHOTOS", "WALKS", "CATEGORY_COMPLETE"] as const;
 export type BadgeKind = (typeof BADGE_KINDS)[number];
 

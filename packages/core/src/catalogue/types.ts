@@ -1,10 +1,22 @@
 import type { Box, Point } from "../geo/types";
-import type { Access, BadgeIcon, BadgeKind, Category, RegionType, StatueStatus } from "./kinds";
+import type {
+  Access,
+  BadgeIcon,
+  BadgeKind,
+  Bank,
+  Category,
+  Level,
+  RegionType,
+  StatueStatus,
+} from "./kinds";
 
+/** All but the description, which only the detail page reads and the map need not wait for. */
 export interface Statue extends Point {
   id: string;
   title: string;
   localTitle: string | null;
+  /** Other names that the sources use. */
+  aliases: string[];
   /** What it shows, in a few words. */
   subject: string;
   category: Category;
@@ -13,15 +25,24 @@ export interface Statue extends Point {
   addressHint: string;
   /** What it sits on, as a sentence. */
   spot: string | null;
+  /** Its appearance, as a sentence. */
+  looksLike: string | null;
+  level: Level | null;
+  heightCm: number | null;
   accuracyMetres: number;
   access: Access | null;
   visitorNote: string | null;
   yearInstalled: number | null;
-  description: string;
   imageAsset: string;
   /** Set when the picture is a photograph; an emblem has none. */
   photoCredit: string | null;
   status: StatueStatus;
+  /** Still ACTIVE, but in doubt. `visitorNote` says why. */
+  mayBeGone: boolean;
+}
+
+export interface DescribedStatue extends Statue {
+  description: string;
 }
 
 export interface District {
@@ -31,6 +52,10 @@ export interface District {
   /** "District I", "Veszprém", "Uzhhorod". */
   shortName: string;
   town: string;
+  /** Null outside Budapest, and on Csepel Island. */
+  bank: Bank | null;
+  /** The names that visitors know its parts by, best known first: "Castle District". */
+  knownAs: string[];
   regionType: RegionType;
   sortOrder: number;
 }

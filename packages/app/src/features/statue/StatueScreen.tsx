@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
+import { descriptionById } from "@/catalogue/descriptions";
 import { statueById } from "@/catalogue/statues";
 import { PositionWatch } from "@/components/position/PositionWatch";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
@@ -26,7 +27,7 @@ export function StatueScreen() {
         <StatueActions statue={statue} found={!!find} />
         {find && <FindSummary find={find} />}
         <Section title="The story">
-          <Text>{statue.description}</Text>
+          <Text>{descriptionById.get(statue.id)}</Text>
         </Section>
 
         <StatuePlace statue={statue} found={!!find} />
