@@ -5,7 +5,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { createSiteServer, listen } from "../../../scripts/web/server";
 import { HASHED_FILE, SITE_FOLDER } from "../../../scripts/web/site";
-import { openTileFolder } from "../../../scripts/web/tileFolder";
+import { openTileFolder } from "../../../scripts/web/tiles/folder";
 import { test as base } from "./test";
 import { writeTestTiles } from "./tiles";
 
@@ -39,16 +39,21 @@ export const test = base.extend({
         answered: [],
         hangsUpOn: (_path) => false,
         ignores: (_path) => false,
+        /** Answers as a hotel's Wi-Fi does until its guest has signed in. */
+        asksToSignIn: (_path) => false,
+        lacks: (_path) => false,
         async start({ tiles = true } = {}) {
           server = createSiteServer(folder, tiles ? openTileFolder(tileFolder) : null);
           const [answer] = server.listeners("request");
           server.off("request", answer).on("request", (request, response) => {
             if (site.hangsUpOn(request.url)) return request.socket.destroy();
             if (site.ignores(request.url)) return;
+            if (site.asksToSignIn(request.url)) return response.end("<!doctype html>Sign in");
+            if (site.lacks(request.url)) return response.writeHead(204).end();
             site.answered.push(request.url);
             answer(request, response);
           });
-          site.address = await listen(server, [Number(site.address?.port ?? 0)]);
+          site.address = await listen(server, Number(site.address?.port ?? 0));
         },
         async stop() {
           if (!server.listening) return;
