@@ -1,5 +1,13 @@
-import placesJson from "@statue-hunt/catalogue/data/places.json";
 import type { Place } from "@statue-hunt/core/catalogue/place";
+import { lazyData } from "./lazyData";
 
-export const places = placesJson as Place[];
-export const placeById = new Map(places.map((place) => [place.id, place]));
+const NO_PLACES: Place[] = [];
+
+const { load, useData } = lazyData(
+  async () => (await import("@statue-hunt/catalogue/data/places.json")).default as Place[],
+);
+
+export const loadPlaces = load;
+
+/** Empty until they have loaded. */
+export const usePlaces = (): Place[] => useData() ?? NO_PLACES;

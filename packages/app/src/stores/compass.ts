@@ -30,11 +30,15 @@ export function setHeading(reading: Heading | null): void {
     useCompass.setState({ heading, starting: false });
 }
 
-/** Starts the wait for a first heading. The returned function forgets the last one. */
+/** One screen may start listening before another has stopped. */
+let listeners = 0;
+
+/** Starts the wait for a first heading. When the last listener stops, the heading is forgotten. */
 export function awaitHeading(): () => void {
+  listeners++;
   const timer = setTimeout(() => useCompass.setState({ starting: false }), SILENT_FOR_MS);
   return () => {
     clearTimeout(timer);
-    useCompass.setState({ heading: null, starting: true });
+    if (--listeners === 0) useCompass.setState({ heading: null, starting: true });
   };
 }

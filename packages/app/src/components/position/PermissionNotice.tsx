@@ -1,4 +1,6 @@
+import type { ReactNode } from "react";
 import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Notice } from "@/components/ui/Notice";
 import { systemSettings } from "@/services/systemSettings";
 import { showToast } from "@/stores/toasts";
@@ -7,6 +9,8 @@ interface PermissionNoticeProps {
   title?: string;
   text: string;
   openSettings?(): Promise<void>;
+  /** A button that asks again, where the system still would. */
+  children?: ReactNode;
 }
 
 /** Says why a permission is needed, and leads to where it is given. */
@@ -14,6 +18,7 @@ export function PermissionNotice({
   title,
   text,
   openSettings = systemSettings.openPermissions,
+  children,
 }: PermissionNoticeProps) {
   const open = () =>
     openSettings().catch(() =>
@@ -21,7 +26,10 @@ export function PermissionNotice({
     );
   return (
     <Notice tone="warning" icon="lock-closed-outline" title={title} text={text}>
-      <Button title="Settings" icon="settings-outline" onPress={open} />
+      <ButtonRow>
+        {children}
+        <Button title="Settings" icon="settings-outline" onPress={open} />
+      </ButtonRow>
     </Notice>
   );
 }

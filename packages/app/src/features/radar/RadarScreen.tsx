@@ -3,20 +3,20 @@ import { useLocalSearchParams } from "expo-router";
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { statueById } from "@/catalogue/statues";
+import { CompassWatch } from "@/components/position/CompassWatch";
 import { PositionNotice } from "@/components/position/PositionNotice";
 import { PositionWatch } from "@/components/position/PositionWatch";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Screen } from "@/components/layout/Screen";
 import { Text, Heading } from "@/components/ui/Text";
 import { Page } from "@/components/ui/Page";
-import { useInFront } from "@/services/useInFront";
 import { useStayAwake } from "@/hooks/useStayAwake";
+import { askForCompass, useCompass } from "@/stores/compass";
 import { askForPosition, givesFixes, usePosition } from "@/stores/position";
 import { spacing } from "@/theme/tokens";
 import { ApproachBar } from "./ApproachBar";
 import { CameraScope } from "./CameraScope";
 import { CompassNotice } from "./CompassNotice";
-import { CompassWatch } from "./CompassWatch";
 import { DialScope } from "./DialScope";
 import { PinNotices } from "./PinNotices";
 import { RadarControls } from "./RadarControls";
@@ -65,11 +65,12 @@ function Hunt({ statue }: { statue: Statue }) {
 
 function Instruments({ statue }: { statue: Statue }) {
   useStayAwake();
-  const inFront = useInFront();
+  const compassAccess = useCompass((state) => state.access);
+  useEffect(() => void askForCompass(), []);
   const { mode, toggle, fail } = useCameraMode();
   return (
     <>
-      {inFront && <CompassWatch />}
+      {compassAccess && <CompassWatch />}
       {mode === "on" ? (
         <CameraScope statue={statue} onError={fail} />
       ) : (

@@ -9,7 +9,8 @@ import { Page } from "@/components/ui/Page";
 import { Section } from "@/components/ui/Section";
 import { FindSummary } from "@/features/finds/FindSummary";
 import { useRecords } from "@/stores/records";
-import { StatueActions } from "./StatueActions";
+import { HuntButtons } from "@/components/statue/HuntButtons";
+import { MapsAppButton } from "@/components/statue/MapsAppButton";
 import { StatueHero } from "./StatueHero";
 import { StatueLinks } from "./StatueLinks";
 import { StatuePlace } from "./StatuePlace";
@@ -24,7 +25,8 @@ export function StatueScreen() {
       <PositionWatch />
       <Page>
         <StatueHero statue={statue} find={find} />
-        <StatueActions statue={statue} found={!!find} />
+        <HuntButtons statueId={statue.id} found={!!find} />
+        <MapsAppButton statue={statue} />
         {find && <FindSummary find={find} />}
         <Section title="The story">
           <Text>{descriptionById.get(statue.id)}</Text>

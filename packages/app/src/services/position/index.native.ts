@@ -25,7 +25,8 @@ async function toAccess(permission: LocationPermissionResponse): Promise<Positio
   if (permission.status === "undetermined") return "unasked";
   // With the switch off, iOS reports every app as denied.
   if (!(await hasServicesEnabledAsync())) return "off";
-  if (!permission.granted) return "denied";
+  // Android reports a lapsed "Only this time" just as it does a first refusal.
+  if (!permission.granted) return permission.canAskAgain ? "askAgain" : "denied";
   const coarse =
     permission.android?.accuracy === "coarse" || permission.ios?.accuracy === "reduced";
   return coarse ? "coarse" : "granted";

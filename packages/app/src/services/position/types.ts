@@ -1,7 +1,10 @@
 import type { Fix } from "@statue-hunt/core/geo/types";
 
-/** "off" is the phone's own location switch; "coarse" is permission for an approximate position. */
-export type PositionAccess = "unasked" | "denied" | "off" | "coarse" | "granted";
+/**
+ * "askAgain" is no permission, where the system would still prompt. "off" is the phone's own
+ * location switch, and "coarse" is permission for an approximate position.
+ */
+export type PositionAccess = "unasked" | "askAgain" | "denied" | "off" | "coarse" | "granted";
 
 interface PositionListener {
   onAccess(access: PositionAccess): void;

@@ -6,20 +6,19 @@ import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
 import { Notice } from "@/components/ui/Notice";
 import { links } from "@/services/links";
-import { HuntButtons } from "@/components/statue/HuntButtons";
 
-export function StatueActions({ statue, found }: { statue: Statue; found: boolean }) {
+/** Hands the statue's position to the phone's maps app, or shows it where there is none. */
+export function MapsAppButton({ statue }: { statue: Statue }) {
   const [noMapsApp, setNoMapsApp] = useState(false);
-  const openDirections = () =>
+  const open = () =>
     links.open(walkingDirectionsLink(statue, Platform.OS)).catch(() => setNoMapsApp(true));
   return (
     <>
-      <HuntButtons statueId={statue.id} found={found} />
       <Button
         title="Open in walking directions"
-        icon="walk-outline"
+        icon="open-outline"
         variant="ghost"
-        onPress={openDirections}
+        onPress={open}
       />
       {noMapsApp && (
         <Notice
