@@ -22,6 +22,8 @@ export const useSearch = create<SearchState>(() => ({
   results: null,
 }));
 
+const nextTask = () => new Promise<void>((resume) => setTimeout(resume, 0));
+
 /** Loads search and builds its index, which the map's first load does not wait for. */
 export async function prepareSearch(): Promise<void> {
   const { search, loading } = useSearch.getState();
@@ -34,7 +36,7 @@ export async function prepareSearch(): Promise<void> {
     ]);
     const descriptionById = new Map<string, string>();
     useSearch.setState({
-      search: await createSearch({ statues, districts, places, descriptionById }),
+      search: await createSearch({ statues, districts, places, descriptionById }, nextTask),
     });
     const { query, near } = useSearch.getState();
     searchFor(query, near);

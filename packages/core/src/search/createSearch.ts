@@ -99,10 +99,13 @@ function distinctPlaces(ranked: Ranked<Place>[]): Place[] {
   return [...new Set(merged)].slice(0, MAX_PLACES);
 }
 
-/** Search ranks partial matches: no word of the query has to be there, and one of them must. */
-export async function createSearch(catalogue: Catalogue): Promise<Search> {
+/** `pause` is awaited between batches of statues, so that indexing leaves the keyboard alive. */
+export async function createSearch(
+  catalogue: Catalogue,
+  pause?: () => Promise<void>,
+): Promise<Search> {
   const { statues, districts, places } = catalogue;
-  const index = await indexCatalogue(catalogue);
+  const index = await indexCatalogue(catalogue, pause);
 
   function inArea(area: Area, near: Point | null): SearchResults {
     const inside = statues

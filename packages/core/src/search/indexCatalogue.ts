@@ -51,8 +51,10 @@ function areasOf(districts: readonly District[]): Map<string, Area> {
   return byName;
 }
 
-/** Pauses as it goes, so that the keyboard stays alive with any number of statues. */
-export async function indexCatalogue(catalogue: Catalogue): Promise<WordIndex<Entry>> {
+export async function indexCatalogue(
+  catalogue: Catalogue,
+  pause?: () => Promise<void>,
+): Promise<WordIndex<Entry>> {
   const { statues, districts, places, descriptionById } = catalogue;
   const index = new WordIndex<Entry>();
 
@@ -81,7 +83,7 @@ export async function indexCatalogue(catalogue: Catalogue): Promise<WordIndex<En
     ]),
   );
   for (const [at, statue] of statues.entries()) {
-    if (at % STATUES_BETWEEN_PAUSES === 0) await new Promise((resume) => setTimeout(resume, 0));
+    if (at % STATUES_BETWEEN_PAUSES === 0) await pause?.();
     const entry = { statue };
     const district = districtWords.get(statue.districtId);
     index.add(entry, wordsOfAll(statue.title, statue.localTitle), WEIGHTS.title);
