@@ -1,15 +1,19 @@
+import { readNetwork } from "@statue-hunt/core/routing/networkFile";
 import type { ContentFolder } from "./content/ContentFolder";
 import { loadBadges } from "./guide/loadBadges";
 import { loadPlaces } from "./guide/loadPlaces";
 import { loadSculptor } from "./guide/loadSculptor";
 import { loadGuideMap } from "./guideMap/loadGuideMap";
+import { loadNetwork } from "./network/loadNetwork";
+import { townsOf } from "./network/towns";
 import type { DataFiles } from "./output/dataFolder";
 import { fingerprint } from "./output/fingerprint";
 import { drawPictures, recipeOf } from "./pictures/drawPictures";
 import { planRegions } from "./regions/planRegions";
 import { loadDistricts } from "./statues/loadDistricts";
 import { loadStatues } from "./statues/loadStatues";
-import { loadWalks } from "./walks/loadWalks";
+import { assembleWalk } from "./walks/assembleWalk";
+import { readWalkPlans } from "./walks/readWalkPlans";
 
 /**
  * What the data folder should hold, or undefined when `content.problems` says why it cannot be
@@ -18,7 +22,7 @@ import { loadWalks } from "./walks/loadWalks";
 export async function buildCatalogue(
   content: ContentFolder,
   present: DataFiles,
-): Promise<DataFiles | undefined> {
+): Promise<{ files: DataFiles; notices: string[] } | undefined> {
   const isFaulty = () => content.problems.length > 0;
 
   const knownDistricts = loadDistricts(content);
@@ -29,8 +33,12 @@ export async function buildCatalogue(
   if (isFaulty()) return undefined;
   const guideMap = loadGuideMap(content, { districts: knownDistricts, statues, places });
   if (isFaulty()) return undefined;
-  const walks = loadWalks(content, new Map(statues.map((statue) => [statue.id, statue])));
+  const plans = readWalkPlans(content, new Map(statues.map((statue) => [statue.id, statue])));
+  const towns = townsOf(knownDistricts, statues, plans);
+  const { network, notices } = loadNetwork(content, { towns, places, rivers: guideMap.rivers });
   if (isFaulty()) return undefined;
+  const shipped = readNetwork(network);
+  const walks = plans.map(({ value }) => assembleWalk(value, shipped));
   const badges = loadBadges(content, statues, walks);
   const pictureFiles = await drawPictures(pictures, present);
   if (isFaulty()) return undefined;
@@ -50,16 +58,18 @@ export async function buildCatalogue(
     artist,
     regions,
     places,
+    network,
     ...guideMap.files,
   };
 
   const digest = fingerprint(JSON.stringify(lists), ...pictures.map(recipeOf));
   const catalogVersion = Number.parseInt(digest.slice(0, 7), 16) + 1;
-  return new Map([
+  const files = new Map([
     ...Object.entries(lists).map(([name, list]) => [`${name}.json`, toJson(list)] as const),
     ["version.json", Buffer.from(`${JSON.stringify({ catalogVersion })}\n`)],
     ...pictureFiles,
   ]);
+  return { files, notices };
 }
 
 /** A list has a record on each line, so that a change to one shows as one line. */

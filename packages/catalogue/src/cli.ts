@@ -8,7 +8,7 @@ const USAGE = [
   "npm run catalogue                 check content/ and regenerate data/",
   "npm run catalogue -- --check      write nothing, and fail if data/ is out of date",
   "npm run catalogue -- route <streets.geojson> [walk ids]",
-  "                                  work out the walks' routes along those streets",
+  "                                  work out the walks, and the routes between statues",
 ];
 
 async function run([command, ...rest]: string[]): Promise<Outcome> {

@@ -15,18 +15,19 @@ export async function updateData(root: string, checkOnly: boolean): Promise<Outc
   const content = new ContentFolder(join(root, "content"));
   const folder = join(root, "data");
   const present = readDataFolder(folder);
-  const wanted = await buildCatalogue(content, present);
-  if (!wanted) {
+  const built = await buildCatalogue(content, present);
+  if (!built) {
     const summary = `${countOf(content.problems.length, "mistake")} found. Nothing was written.`;
     return { ok: false, lines: [...content.problems.map(describeProblem), summary] };
   }
 
-  const stale = staleFiles(present, wanted);
-  if (stale.length === 0) return { ok: true, lines: ["The catalogue is sound and up to date."] };
+  const stale = staleFiles(present, built.files);
+  const succeed = (summary: string) => ({ ok: true, lines: [summary, ...built.notices] });
+  if (stale.length === 0) return succeed("The catalogue is sound and up to date.");
   if (checkOnly) {
     const advice = "Run `npm run catalogue` and commit the result.";
     return { ok: false, lines: [...stale.map((name) => `data/${name} is out of date`), advice] };
   }
-  updateFiles(folder, stale, wanted);
-  return { ok: true, lines: [`The catalogue is sound. Updated ${countOf(stale.length, "file")}.`] };
+  updateFiles(folder, stale, built.files);
+  return succeed(`The catalogue is sound. Updated ${countOf(stale.length, "file")}.`);
 }

@@ -1,4 +1,4 @@
-# Written by `npm run catalogue -- route`. To change the way, add via points to the walk.
+# Written by `npm run catalogue -- route`: see docs/editing-walks.md.
 # Worked out from map data © OpenStreetMap contributors, ODbL 1.0.
 madeFor:
   - uzhhorod-svejk at 48.621410, 22.297453
@@ -12,272 +12,152 @@ madeFor:
   - uzhhorod-prince-laborets at 48.621081, 22.305645
   - uzhhorod-mykola-shuhai at 48.620629, 22.303882
   - uzhhorod-chief-worm at 48.621585, 22.299434
-hasSteps: true
+stops:
+  uzhhorod-svejk: 48.621392, 22.297427
+  uzhhorod-statue-of-liberty: 48.621207, 22.297866
+  uzhhorod-mykolaichyk: 48.622071, 22.298200
+  uzhhorod-jon-lord: 48.622532, 22.297014
+  uzhhorod-franz-liszt: 48.624210, 22.297361
+  uzhhorod-al-idrisi: 48.624091, 22.298028
+  uzhhorod-eiffel-tower: 48.622883, 22.301661
+  uzhhorod-prince-laborets: 48.621086, 22.305651
+  uzhhorod-mykola-shuhai: 48.620621, 22.303876
+  uzhhorod-chief-worm: 48.621605, 22.299488
 legs:
-  - steps:
-      - manoeuvre: depart
-        text: Head south and take the steps
-        line:
-          - 48.621392, 22.297427
-          - 48.621279, 22.297358
-          - 48.621224, 22.297387
-          - 48.621226, 22.297693
-          - 48.621280, 22.297742
-          - 48.621260, 22.297807
-          - 48.621212, 22.297771
-          - 48.621194, 22.297834
-          - 48.621207, 22.297866
-    stepsBack:
-      - manoeuvre: depart
-        text: Head north and take the steps
-        afterMetres: 0
-  - steps:
-      - manoeuvre: depart
-        text: Head north-east and take the steps
-        line:
-          - 48.621207, 22.297866
-          - 48.621194, 22.297834
-          - 48.621212, 22.297771
-          - 48.621248, 22.297797
-      - manoeuvre: bridge
-        text: Continue onto the bridge (міст Пішохідний)
-        street: міст Пішохідний
-        line:
-          - 48.621248, 22.297797
-          - 48.621260, 22.297807
-          - 48.621280, 22.297742
-          - 48.621995, 22.298264
-          - 48.622037, 22.298317
-          - 48.622071, 22.298200
-    stepsBack:
-      - manoeuvre: depart
-        text: Head south-west over the bridge (міст Пішохідний)
-        street: міст Пішохідний
-        afterMetres: 0
-      - manoeuvre: steps
-        text: Take the steps
-        afterMetres: 102
-  - steps:
-      - manoeuvre: depart
-        text: Head north-west along пл. Театральна
-        street: пл. Театральна
-        line:
-          - 48.622071, 22.298200
-          - 48.622190, 22.297791
-      - manoeuvre: straight
-        text: Continue onto наб. Незалежності
-        street: наб. Незалежності
-        line:
-          - 48.622190, 22.297791
-          - 48.622532, 22.297014
-    stepsBack:
-      - manoeuvre: depart
-        text: Head south-east along наб. Незалежності
-        street: наб. Незалежності
-        afterMetres: 0
-      - manoeuvre: straight
-        text: Continue onto пл. Театральна
-        street: пл. Театральна
-        afterMetres: 63
-  - steps:
-      - manoeuvre: depart
-        text: Head north-east along вул. Корзо
-        street: вул. Корзо
-        line:
-          - 48.622532, 22.297014
-          - 48.622824, 22.297535
-          - 48.622851, 22.297499
-      - manoeuvre: left
-        text: Turn left along the path
-        line:
-          - 48.622851, 22.297499
-          - 48.623338, 22.296786
-          - 48.623489, 22.296688
-      - manoeuvre: slight-left
-        text: Bear left along the path
-        line:
-          - 48.623489, 22.296688
-          - 48.623495, 22.296276
-      - manoeuvre: right
-        text: Turn right along the path
-        line:
-          - 48.623495, 22.296276
-          - 48.624104, 22.296564
-      - manoeuvre: right
-        text: Turn right onto пл. Жупанатська
-        street: пл. Жупанатська
-        line:
-          - 48.624104, 22.296564
-          - 48.624068, 22.297401
-          - 48.624128, 22.297397
-          - 48.624210, 22.297361
-    stepsBack:
-      - manoeuvre: depart
-        text: Head west along пл. Жупанатська
-        street: пл. Жупанатська
-        afterMetres: 0
-      - manoeuvre: left
-        text: Turn left along the path
-        afterMetres: 78
-      - manoeuvre: left
-        text: Turn left onto пл. Поштова
-        street: пл. Поштова
-        afterMetres: 149
-      - manoeuvre: slight-right
-        text: Bear right along the path
-        afterMetres: 179
-      - manoeuvre: right
-        text: Turn right onto вул. Корзо
-        street: вул. Корзо
-        afterMetres: 273
-  - steps:
-      - manoeuvre: depart
-        text: Head east along пл. Корятовича
-        street: пл. Корятовича
-        line:
-          - 48.624210, 22.297361
-          - 48.624128, 22.297397
-          - 48.624068, 22.297401
-          - 48.624045, 22.297753
-          - 48.624047, 22.297851
-          - 48.624091, 22.298028
-    stepsBack:
-      - manoeuvre: depart
-        text: Head west along пл. Корятовича
-        street: пл. Корятовича
-        afterMetres: 0
-  - steps:
-      - manoeuvre: depart
-        text: Head north-east along пл. Корятовича
-        street: пл. Корятовича
-        line:
-          - 48.624091, 22.298028
-          - 48.624398, 22.298957
-          - 48.624616, 22.299649
-      - manoeuvre: right
-        text: Turn right to stay on пл. Корятовича
-        street: пл. Корятовича
-        line:
-          - 48.624616, 22.299649
-          - 48.624324, 22.299909
-      - manoeuvre: straight
-        text: Continue onto вул. Олександра Духновича
-        street: вул. Олександра Духновича
-        line:
-          - 48.624324, 22.299909
-          - 48.624101, 22.300134
-          - 48.623917, 22.300361
-          - 48.623312, 22.301312
-          - 48.623151, 22.301520
-          - 48.622894, 22.301702
-          - 48.622883, 22.301661
-    stepsBack:
-      - manoeuvre: depart
-        text: Head north-west along вул. Олександра Духновича
-        street: вул. Олександра Духновича
-        afterMetres: 0
-      - manoeuvre: left
-        text: Turn left onto пл. Корятовича
-        street: пл. Корятовича
-        afterMetres: 249
-  - steps:
-      - manoeuvre: depart
-        text: Head south-east along вул. Капітульна
-        street: вул. Капітульна
-        line:
-          - 48.622883, 22.301661
-          - 48.622894, 22.301702
-          - 48.622713, 22.302081
-          - 48.622683, 22.302211
-          - 48.622687, 22.302326
-          - 48.622706, 22.302345
-          - 48.622734, 22.302792
-          - 48.622496, 22.303650
-          - 48.622264, 22.304086
-          - 48.622118, 22.304268
-          - 48.621956, 22.304412
-          - 48.621558, 22.304711
-          - 48.621086, 22.305651
-    stepsBack:
-      - manoeuvre: depart
-        text: Head north-west along вул. Капітульна
-        street: вул. Капітульна
-        afterMetres: 0
-  - steps:
-      - manoeuvre: depart
-        text: Head back north-west along вул. Капітульна
-        street: вул. Капітульна
-        line:
-          - 48.621086, 22.305651
-          - 48.621066, 22.305690
-          - 48.621010, 22.305625
-          - 48.621412, 22.304807
-      - manoeuvre: left
-        text: Turn left onto вул. Замкова
-        street: вул. Замкова
-        line:
-          - 48.621412, 22.304807
-          - 48.621156, 22.304327
-          - 48.621025, 22.304013
-      - manoeuvre: slight-left
-        text: Bear left along the path
-        line:
-          - 48.621025, 22.304013
-          - 48.620667, 22.303943
-      - manoeuvre: steps
-        text: Take the steps
-        line:
-          - 48.620667, 22.303943
-          - 48.620604, 22.303925
-          - 48.620621, 22.303876
-    stepsBack:
-      - manoeuvre: depart
-        text: Head north and take the steps
-        afterMetres: 0
-      - manoeuvre: straight
-        text: Continue along the path
-        afterMetres: 11
-      - manoeuvre: slight-right
-        text: Bear right onto вул. Замкова
-        street: вул. Замкова
-        afterMetres: 51
-      - manoeuvre: right
-        text: Turn right onto вул. Капітульна
-        street: вул. Капітульна
-        afterMetres: 124
-  - steps:
-      - manoeuvre: depart
-        text: Head south-west along пров. Ботанічний Сад
-        street: пров. Ботанічний Сад
-        line:
-          - 48.620621, 22.303876
-          - 48.620561, 22.304052
-          - 48.620493, 22.303934
-          - 48.620455, 22.303784
-          - 48.620316, 22.302667
-          - 48.620215, 22.302478
-          - 48.620057, 22.302253
-          - 48.620029, 22.302157
-      - manoeuvre: right
-        text: Turn right onto наб. Ботанічна
-        street: наб. Ботанічна
-        line:
-          - 48.620029, 22.302157
-          - 48.620872, 22.300793
-          - 48.621060, 22.300513
-          - 48.621146, 22.300446
-          - 48.621214, 22.300244
-          - 48.621337, 22.300033
-          - 48.621399, 22.299798
-          - 48.621489, 22.299591
-          - 48.621569, 22.299547
-          - 48.621605, 22.299488
-    stepsBack:
-      - manoeuvre: depart
-        text: Head south-east along наб. Ботанічна
-        street: наб. Ботанічна
-        afterMetres: 0
-      - manoeuvre: left
-        text: Turn left onto пров. Ботанічний Сад
-        street: пров. Ботанічний Сад
-        afterMetres: 267
+  - paths:
+      - ground: steps
+        line: _trv{Aet|oi@`FhC
+        junctions: "1"
+      - street: Sándor Petőfi Square
+        ground: square
+        line: "}lrv{A{o|oi@lBy@"
+        junctions: 0 1
+      - line: oirv{Auq|oi@EeD
+        junctions: "0"
+      - ground: steps
+        line: uirv{A{v|oi@AeF
+      - line: wirv{Aa~|oi@BwE
+        junctions: "1"
+      - street: Sándor Petőfi Square
+        ground: square
+        line: sirv{Ayd}oi@kBaBf@aCHFLJ
+        junctions: 0 1
+      - ground: steps
+        line: _krv{Aik}oi@fAr@
+      - street: Sándor Petőfi Square
+        ground: square
+        line: whrv{Aui}oi@b@}BY_A
+        junctions: "1"
+  - paths:
+      - street: Sándor Petőfi Square
+        ground: square
+        line: mhrv{Aso}oi@X~@c@|B
+        junctions: "1"
+      - ground: steps
+        line: whrv{Aui}oi@gAs@
+      - street: Sándor Petőfi Square
+        ground: square
+        line: _krv{Aik}oi@MKIGg@`CY[
+        junctions: "3"
+      - street: Pishokhidnyi Bridge
+        ground: bridge
+        line: ymrv{Awh}oi@wTwNcU_O
+      - street: Theatre Square
+        ground: square
+        line: uysv{Aoh~oi@i@u@i@s@cAhF
+        junctions: 1 2
+  - paths:
+      - street: Theatre Square
+        ground: square
+        line: m~sv{Aod~oi@{@jEqDdR
+      - ground: steps
+        line: "{etv{A}j}oi@_AbC"
+      - street: Independence Quay
+        line: "{gtv{Ayf}oi@kRlk@"
+  - paths:
+      - street: Independence Quay
+        line: g{tv{Akz{oi@Se@u@uA
+        junctions: "2"
+      - street: Korzo Street
+        line: q}tv{Ag~{oi@Wk@{IsRiCuF
+        junctions: 0 1 2 3
+      - street: Theatre Square
+        ground: square
+        line: omuv{A}z|oi@u@fA
+        junctions: "0"
+      - ground: passage
+        line: eouv{Aux|oi@yDlG
+      - line: _uuv{Agp|oi@sWbc@mHbEGpP
+        junctions: 2 3
+      - street: Poshtova Square
+        line: iwvv{Amtzoi@A`EAbA
+        junctions: 0 1 2
+      - line: mwvv{Aglzoi@mOeGsTyH
+        junctions: 0 1 2
+      - street: Zhupanatska Square
+        line: o}wv{Ag~zoi@L}DDaCZyZVoM
+        junctions: 0 1 2 3 4
+      - street: Oleksandra Fedyntsia Street
+        line: g{wv{Aqr|oi@wBFcDfA
+        junctions: "0"
+  - paths:
+      - street: Oleksandra Fedyntsia Street
+        line: cdxv{Aap|oi@bDgAvBG
+        junctions: "2"
+      - street: Koriatovycha Square
+        line: g{wv{Aqr|oi@l@_UCcEwAaJ
+        junctions: "0"
+  - paths:
+      - street: Koriatovycha Square
+        line: u|wv{Awy}oi@O{@uQew@sLgj@fQgO
+        junctions: 2 3 4
+      - street: Oleksandra Dukhnovycha Street
+        line: gkxv{Aioapi@dBiBvIwInJeMxd@mz@`I_L`OkJ
+        junctions: 0 1 5 6
+      - street: Kapitulna Street
+        line: "{quv{Ak_epi@TpA"
+        junctions: "0"
+  - paths:
+      - street: Kapitulna Street
+        line: equv{Ay|dpi@UqA`E_KfDuJz@cGGeF
+        junctions: 1 2 5
+      - street: Andrii Bachynskyi Square
+        line: "}duv{Akffpi@e@e@"
+        junctions: 0 1
+      - street: Kapitulna Street
+        line: cfuv{Aqgfpi@w@}ZzMst@nMgZbHkJbI_HzWuQn\wy@
+        junctions: 0 1
+  - paths:
+      - street: Kapitulna Street
+        line: "{`rv{Aevlpi@f@mA"
+        junctions: "1"
+      - line: s_rv{Asxlpi@nB`C
+        junctions: 0 1
+      - street: Kapitulna Street
+        line: c|qv{Aqtlpi@cXbr@
+        junctions: 0 1
+      - street: Zamkova Street
+        line: gurv{Amakpi@~N~\dGrR
+        junctions: 0 2
+      - line: a}qv{Ayoipi@jUjC
+        junctions: "0"
+      - ground: steps
+        line: ufqv{Amkipi@|Bb@
+        junctions: "1"
+      - street: Ivana Olbrakhta Street
+        line: wbqv{Aijipi@a@`B
+        junctions: "0"
+  - paths:
+      - street: Ivana Olbrakhta Street
+        line: ycqv{Aggipi@`@aBtA}F
+        junctions: 1 2
+      - street: Botanichnyi Sad Lane
+        line: a`qv{Agripi@fCjFjAjHtGxdAhExJzH`M
+        junctions: "0"
+      - line: q`pv{Ayafpi@v@~D
+        junctions: "1"
+      - street: Botanichna Emb.
+        line: y~ov{Ay{epi@us@ftAwJnPkDdCgCrKuFdL{BtMsD|K_DvA
+        junctions: 0 2 5
+      - ground: steps
+        line: a_sv{Aux`pi@gAtB

@@ -1,4 +1,4 @@
-import { isSet, type Tags } from "./streets";
+import type { Tags } from "./streets";
 
 /** How many metres of pavement a walker would rather take than one metre of each kind of way. */
 const EFFORT: Record<string, number> = {
@@ -40,11 +40,14 @@ const LOWER_QUAYS = new Set(
 const FOOT_WAYS = new Set(["pedestrian", "footway", "path", "steps", "cycleway", "corridor"]);
 const CLOSED = new Set(["no", "private"]);
 
-export const isLowerQuay = (tags: Tags): boolean => LOWER_QUAYS.has(tags.name ?? "");
+/** OpenStreetMap also writes `bridge=viaduct`, and sometimes `bridge=no`. */
+export const isSet = (value: Tags["bridge"]): boolean => value != null && value !== "no";
 
-const isForWalkers = (tags: Tags): boolean => FOOT_WAYS.has(tags.highway);
+export const isLowerQuay = (name: Tags["name"]): boolean => LOWER_QUAYS.has(name ?? "");
 
-/** Never below 1, so that distance is a safe estimate for A*. Null where nobody should walk. */
+export const isForWalkers = (tags: Tags): boolean => FOOT_WAYS.has(tags.highway);
+
+/** Null where nobody should walk. */
 export function effortOf(tags: Tags): number | null {
   const effort = EFFORT[tags.highway.replace(/_link$/, "")];
   if (effort === undefined || CLOSED.has(tags.foot ?? tags.access ?? "")) return null;
@@ -52,5 +55,5 @@ export function effortOf(tags: Tags): number | null {
   if (isForWalkers(tags)) return effort;
   // Slip roads, car parks and drives seldom have a pavement.
   const isForCars = tags.highway.endsWith("_link") || tags.service != null;
-  return effort * (isForCars ? 1.5 : 1) * (isLowerQuay(tags) ? 3 : 1);
+  return effort * (isForCars ? 1.5 : 1) * (isLowerQuay(tags.name) ? 3 : 1);
 }

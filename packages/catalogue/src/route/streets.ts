@@ -1,6 +1,8 @@
 import { readFileSync } from "node:fs";
-import type { Point } from "@statue-hunt/core/geo/types";
+import type { Ground } from "@statue-hunt/core/routing/leg";
+import type { Path } from "@statue-hunt/core/routing/network";
 import { z } from "zod/v3";
+import { effortOf, isForWalkers, isSet } from "./effort";
 
 const tag = z.string().nullish();
 const position = z.tuple([z.number(), z.number()]).rest(z.number());
@@ -9,6 +11,7 @@ const wayFeature = z.object({
   properties: z.object({
     highway: z.string(),
     name: tag,
+    "name:en": tag,
     bridge: tag,
     tunnel: tag,
     service: tag,
@@ -17,17 +20,46 @@ const wayFeature = z.object({
   }),
   geometry: z.object({ type: z.literal("LineString"), coordinates: z.array(position) }),
 });
-
-export type Way = z.infer<typeof wayFeature>;
-export type Tags = Way["properties"];
-
-/** OpenStreetMap also writes `bridge=viaduct`, and sometimes `bridge=no`. */
-export const isSet = (value: Tags["bridge"]): boolean => value != null && value !== "no";
-
 const featureCollection = z.object({ features: z.array(z.unknown()) });
 
+type Way = z.infer<typeof wayFeature>;
+export type Tags = Way["properties"];
+
+/** A way of the street file that may be walked. */
+export type Street = Required<Path>;
+
+/** What the street sign says, or its English form where a visitor could not read that. */
+function nameOf({ name, "name:en": english, highway }: Tags): string | null {
+  // Nobody finds the name of a tram stop or a cycle route on a street sign.
+  if (!name || highway === "platform" || /EuroVelo|kerékpárút/.test(name)) return null;
+  return /\p{Script=Cyrillic}/u.test(name) && english ? english : name;
+}
+
+/** A road round a square has the square's name, but only the part for walkers can be crossed. */
+function groundOf(tags: Tags): Ground {
+  if (tags.highway === "steps") return "steps";
+  if (isSet(tags.tunnel)) return "passage";
+  if (isSet(tags.bridge)) return "bridge";
+  return isForWalkers(tags) && /(tér|tere| square| sq)$/i.test(nameOf(tags) ?? "")
+    ? "square"
+    : "street";
+}
+
+export const toStreets = (ways: Way[]): Street[] =>
+  ways.flatMap(({ properties: tags, geometry }): Street | [] => {
+    const effort = effortOf(tags);
+    if (effort === null) return [];
+    return {
+      line: geometry.coordinates.map(([lon, lat]) => [lon, lat]),
+      street: nameOf(tags),
+      ground: groundOf(tags),
+      junctions: [],
+      effort,
+    };
+  });
+
 /** The streets and paths of a GeoJSON file. Exports also hold points and areas: left out. */
-export function readStreets(path: string): Way[] | { fault: string } {
+export function readStreets(path: string): Street[] | { fault: string } {
   let geoJson: unknown;
   try {
     geoJson = JSON.parse(new TextDecoder().decode(readFileSync(path)));
@@ -38,8 +70,6 @@ export function readStreets(path: string): Way[] | { fault: string } {
   const ways = (featureCollection.safeParse(geoJson).data?.features ?? []).flatMap(
     (feature) => wayFeature.safeParse(feature).data ?? [],
   );
-  return ways.length > 0 ? ways : { fault: 'holds no LineString with a "highway" property' };
+  if (ways.length === 0) return { fault: 'holds no LineString with a "highway" property' };
+  return toStreets(ways);
 }
-
-export const pointsOf = ({ geometry }: Way): Point[] =>
-  geometry.coordinates.map(([lon, lat]) => ({ lat, lon }));

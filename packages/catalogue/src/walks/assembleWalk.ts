@@ -1,62 +1,55 @@
-import type { Walk, WalkLeg } from "@statue-hunt/core/catalogue/walk";
-import { distanceMetres, toLonLat } from "@statue-hunt/core/geo/sphere";
-import type { Point } from "@statue-hunt/core/geo/types";
+import type { Walk } from "@statue-hunt/core/catalogue/walk";
+import type { Leg } from "@statue-hunt/core/routing/leg";
+import type { Network } from "@statue-hunt/core/routing/network";
+import { scenicLeg } from "@statue-hunt/core/routing/route";
+import { manoeuvreOf, wordStep } from "@statue-hunt/core/routing/wording";
 import { minutesFor } from "@statue-hunt/core/walks/pace";
 import type { WalkPlan } from "./readWalkPlans";
-import type { Route } from "./routeFile";
 
-const toDecimetre = (metres: number): number => Math.round(metres * 10) / 10;
+const metresOf = (legs: Leg[]): number =>
+  Math.round(legs.reduce((sum, { lengthMetres }) => sum + lengthMetres, 0) * 10) / 10;
 
-/** Every distance is measured here, along the line that ships, so that they cannot disagree. */
-function measure(route: Route): { line: Point[]; legs: WalkLeg[]; stopMetres: number[] } {
-  const line: Point[] = [];
-  const stopMetres = [0];
-  let walked = 0;
-
-  const legs = route.legs.map((leg) => {
-    const legStart = toDecimetre(walked);
-    const steps = leg.steps.map(({ line: points, ...instruction }) => {
-      const atMetres = toDecimetre(walked);
-      for (const point of points) {
-        const last = line.at(-1);
-        const metres = last ? distanceMetres(last, point) : 0;
-        if (!last || metres > 0) line.push(point);
-        walked += metres;
-      }
-      return { ...instruction, atMetres, lengthMetres: toDecimetre(walked - atMetres) };
-    });
-    const legEnd = toDecimetre(walked);
-    const lengthMetres = toDecimetre(legEnd - legStart);
-    const stepsBack = leg.stepsBack.map(({ afterMetres, ...instruction }, index) => ({
-      ...instruction,
-      atMetres: toDecimetre(legEnd - afterMetres),
-      lengthMetres: toDecimetre(
-        (leg.stepsBack[index + 1]?.afterMetres ?? lengthMetres) - afterMetres,
-      ),
+/** Every figure is measured on the legs that the app will guide along, so they cannot disagree. */
+export function assembleWalk({ order: _order, stops, ...about }: WalkPlan, network: Network): Walk {
+  const stopIds = stops.map(({ statue }) => statue.id);
+  const legs = stopIds.flatMap(
+    (id, index) => scenicLeg(network, about.id, id, stopIds[index + 1] ?? id) ?? [],
+  );
+  const metres = metresOf(legs);
+  const worded = (leg: Leg | null, from: number, sign: number) =>
+    (leg?.steps ?? []).map((step) => ({
+      manoeuvre: manoeuvreOf(step),
+      text: wordStep(step),
+      street: step.street,
+      atMetres: Math.round((from + sign * step.atMetres) * 10) / 10,
+      lengthMetres: Math.round(step.lengthMetres * 10) / 10,
     }));
-    stopMetres.push(legEnd);
-    return { lengthMetres, minutes: minutesFor(lengthMetres, 0), steps, stepsBack };
-  });
-  return { line, legs, stopMetres };
-}
-
-export function assembleWalk({ order: _order, stops, ...about }: WalkPlan, route: Route): Walk {
-  const { line, legs, stopMetres } = measure(route);
-  const metres = Math.max(...stopMetres);
   return {
     ...about,
-    stopIds: stops.map(({ statue }) => statue.id),
-    routeGeoJson: { type: "LineString", coordinates: line.map(toLonLat) },
+    stopIds,
+    routeGeoJson: {
+      type: "LineString",
+      coordinates: legs.flatMap(({ line }, index) => (index === 0 ? line : line.slice(1))),
+    },
     lengthKm: Math.round(metres / 10) / 100,
     estMinutes: minutesFor(metres, stops.length),
-    hasSteps: route.hasSteps,
+    hasSteps: legs.some(({ hasSteps }) => hasSteps),
     hasIndoorStop: stops.some(({ statue }) => statue.access === "indoors"),
     stops: stops.map(({ statue, story, lookFor }, index) => ({
       statueId: statue.id,
-      atMetres: stopMetres[index] ?? 0,
+      atMetres: metresOf(legs.slice(0, index)),
       story,
       lookFor,
     })),
-    legs,
+    legs: legs.map((leg, index) => ({
+      lengthMetres: metresOf([leg]),
+      minutes: minutesFor(leg.lengthMetres, 0),
+      steps: worded(leg, metresOf(legs.slice(0, index)), 1),
+      stepsBack: worded(
+        scenicLeg(network, about.id, stopIds[index + 1] ?? "", stopIds[index] ?? ""),
+        metresOf(legs.slice(0, index + 1)),
+        -1,
+      ),
+    })),
   };
 }

@@ -1,10 +1,13 @@
+import type { Place } from "@statue-hunt/core/catalogue/place";
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import type { Point } from "@statue-hunt/core/geo/types";
 
-/** A place that a route must pass: a stop, or a via point. */
+/** A point that a route must pass: a statue, a via point or a place to start from. */
 export interface Waypoint extends Point {
-  isStop: boolean;
-  /** A statue's pin, as against a point that an editor put on the very way to take. */
+  /** The statue's id, or the place's name. */
+  name: string;
+  isStatue: boolean;
+  /** A pin on the map, as against a point that an editor put on the very way to take. */
   isPin: boolean;
   reachMetres: number;
   /** Names it in messages, and changes whenever the route would have to. */
@@ -19,6 +22,8 @@ interface Stop {
 
 const REACH_METRES = 30;
 const STANDING_METRES = 5;
+/** From the middle of a large building to the street. */
+const PLACE_REACH_METRES = 120;
 
 /** How near to a statue's pin its route has to come. */
 export const reachOf = (statue: Stop["statue"]): number =>
@@ -28,23 +33,28 @@ export const reachOf = (statue: Stop["statue"]): number =>
 export const writePosition = ({ lat, lon }: Point): string =>
   `${lat.toFixed(6)}, ${lon.toFixed(6)}`;
 
-function viaWaypoint(point: Point): Waypoint {
-  const label = `a via point at ${writePosition(point)}`;
-  return { ...point, isStop: false, isPin: false, reachMetres: REACH_METRES, label };
-}
+const waypoint = (name: string, { lat, lon }: Point, reachMetres: number): Waypoint => ({
+  lat,
+  lon,
+  name,
+  isStatue: false,
+  isPin: true,
+  reachMetres,
+  label: `${name} at ${writePosition({ lat, lon })}`,
+});
 
-function stopWaypoint({ statue, standAt }: Stop): Waypoint {
-  const { lat, lon } = standAt ?? statue;
-  const pin = `${statue.id} at ${writePosition(statue)}`;
-  return {
-    lat,
-    lon,
-    isStop: true,
-    isPin: !standAt,
-    reachMetres: standAt ? STANDING_METRES : reachOf(statue),
-    label: standAt ? `${pin}, seen from ${writePosition(standAt)}` : pin,
-  };
+export const placeWaypoint = (place: Place): Waypoint =>
+  waypoint(place.name, place, PLACE_REACH_METRES);
+
+export function stopWaypoint({ statue, standAt }: Omit<Stop, "via">): Waypoint {
+  const pin = { ...waypoint(statue.id, statue, reachOf(statue)), isStatue: true };
+  if (!standAt) return pin;
+  const label = `${pin.label}, seen from ${writePosition(standAt)}`;
+  return { ...pin, ...standAt, isPin: false, reachMetres: STANDING_METRES, label };
 }
 
 export const waypointsOf = (stops: Stop[]): Waypoint[] =>
-  stops.flatMap((stop) => [...stop.via.map(viaWaypoint), stopWaypoint(stop)]);
+  stops.flatMap((stop) => [
+    ...stop.via.map((point) => ({ ...waypoint("a via point", point, REACH_METRES), isPin: false })),
+    stopWaypoint(stop),
+  ]);

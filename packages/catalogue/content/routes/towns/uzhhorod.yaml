@@ -1,0 +1,955 @@
+# Written by `npm run catalogue -- route`: see docs/editing-walks.md.
+# Worked out from map data © OpenStreetMap contributors, ODbL 1.0.
+madeFor:
+  - uzhhorod-mykolaichyk at 48.622069, 22.298199
+  - uzhhorod-statue-of-liberty at 48.621217, 22.297856
+  - uzhhorod-franz-liszt at 48.624201, 22.297312
+  - uzhhorod-svejk at 48.621410, 22.297453
+  - uzhhorod-kroton-knot at 48.621492, 22.297193
+  - uzhhorod-havrylo-hliuk at 48.625797, 22.302832
+  - uzhhorod-carpathia at 48.622083, 22.298086
+  - uzhhorod-jihlava-hedgehogs at 48.622293, 22.294021
+  - uzhhorod-jon-lord at 48.622475, 22.296944
+  - uzhhorod-rubiks-cube at 48.621257, 22.297796
+  - uzhhorod-little-uzh at 48.625091, 22.298392
+  - uzhhorod-michael-strank at 48.625937, 22.296445
+  - uzhhorod-bela-bartok at 48.620560, 22.299670
+  - uzhhorod-harry-houdini at 48.621356, 22.286929
+  - uzhhorod-andy-warhol at 48.625372, 22.296508
+  - uzhhorod-mykola-shuhai at 48.620629, 22.303882
+  - uzhhorod-csontvary at 48.621237, 22.298118
+  - uzhhorod-istvan-laudon at 48.625974, 22.292749
+  - uzhhorod-bercsenyi-and-csaky at 48.620900, 22.298636
+  - uzhhorod-ferenc-erkel at 48.619536, 22.295789
+  - uzhhorod-ferenc-kolcsey at 48.614990, 22.301170
+  - uzhhorod-janos-arany at 48.635215, 22.290656
+  - uzhhorod-holy-crown at 48.620150, 22.299380
+  - uzhhorod-chief-worm at 48.621585, 22.299434
+  - uzhhorod-hanukkiah at 48.621544, 22.299479
+  - uzhhorod-united-ukraine at 48.624524, 22.295670
+  - uzhhorod-hasta-la-vista-lenin at 48.609164, 22.298584
+  - uzhhorod-napoleon at 48.595023, 22.314556
+  - uzhhorod-meteorite at 48.619794, 22.295586
+  - uzhhorod-eiffel-tower at 48.622905, 22.301648
+  - uzhhorod-hallom at 48.623759, 22.295034
+  - uzhhorod-liberty-bell at 48.625039, 22.296608
+  - uzhhorod-al-idrisi at 48.624123, 22.298010
+  - uzhhorod-manneken-pis at 48.642426, 22.310458
+  - uzhhorod-prince-laborets at 48.621081, 22.305645
+  - uzhhorod-swan-lake at 48.622102, 22.286979
+  - uzhhorod-mozart at 48.623275, 22.299768
+stops:
+  uzhhorod-mykolaichyk: 48.622071, 22.298200
+  uzhhorod-statue-of-liberty: 48.621207, 22.297866
+  uzhhorod-franz-liszt: 48.624210, 22.297361
+  uzhhorod-svejk: 48.621392, 22.297427
+  uzhhorod-kroton-knot: 48.621551, 22.297235
+  uzhhorod-havrylo-hliuk: 48.625816, 22.302826
+  uzhhorod-carpathia: 48.622101, 22.298098
+  uzhhorod-jihlava-hedgehogs: 48.622278, 22.293941
+  uzhhorod-jon-lord: 48.622532, 22.297014
+  uzhhorod-rubiks-cube: 48.621255, 22.297803
+  uzhhorod-little-uzh: 48.625207, 22.298304
+  uzhhorod-michael-strank: 48.625927, 22.296455
+  uzhhorod-bela-bartok: 48.620428, 22.299637
+  uzhhorod-harry-houdini: 48.621367, 22.286921
+  uzhhorod-andy-warhol: 48.625381, 22.296505
+  uzhhorod-mykola-shuhai: 48.620621, 22.303876
+  uzhhorod-csontvary: 48.621248, 22.298125
+  uzhhorod-istvan-laudon: 48.626039, 22.292765
+  uzhhorod-bercsenyi-and-csaky: 48.620960, 22.298686
+  uzhhorod-ferenc-erkel: 48.619683, 22.295965
+  uzhhorod-ferenc-kolcsey: 48.614997, 22.301190
+  uzhhorod-janos-arany: 48.635119, 22.290940
+  uzhhorod-holy-crown: 48.620226, 22.299497
+  uzhhorod-chief-worm: 48.621605, 22.299488
+  uzhhorod-hanukkiah: 48.621605, 22.299488
+  uzhhorod-united-ukraine: 48.624534, 22.295679
+  uzhhorod-hasta-la-vista-lenin: 48.609116, 22.298528
+  uzhhorod-meteorite: 48.619847, 22.295652
+  uzhhorod-eiffel-tower: 48.622883, 22.301661
+  uzhhorod-hallom: 48.623700, 22.295050
+  uzhhorod-liberty-bell: 48.625038, 22.296608
+  uzhhorod-al-idrisi: 48.624091, 22.298028
+  uzhhorod-prince-laborets: 48.621086, 22.305651
+  uzhhorod-swan-lake: 48.622139, 22.286953
+  uzhhorod-mozart: 48.623278, 22.299764
+routes:
+  - route: uzhhorod-mykolaichyk to uzhhorod-carpathia
+    paths:
+      - street: Theatre Square
+        ground: square
+        line: m~sv{Aod~oi@{@jE
+  - route: uzhhorod-statue-of-liberty to uzhhorod-rubiks-cube
+    paths:
+      - street: Sándor Petőfi Square
+        ground: square
+        line: mhrv{Aso}oi@X~@c@|B
+        junctions: "1"
+      - ground: steps
+        line: whrv{Aui}oi@gAs@
+      - street: Sándor Petőfi Square
+        ground: square
+        line: _krv{Aik}oi@MK
+  - route: uzhhorod-ferenc-erkel to uzhhorod-meteorite
+    paths:
+      - street: Sándor Petőfi Square
+        line: eiov{Ayxyoi@mH~PYp@
+        junctions: "1"
+  - route: uzhhorod-bela-bartok to uzhhorod-holy-crown
+    paths:
+      - street: Pravoslavna Quay
+        line: wwpv{Ai~`pi@[|F`C|@|ADfDsC
+        junctions: 1 3 4
+      - line: klpv{A{x`pi@f@hB
+        junctions: "0"
+  - route: uzhhorod-statue-of-liberty to uzhhorod-csontvary
+    paths:
+      - street: Sándor Petőfi Square
+        ground: square
+        line: mhrv{Aso}oi@u@gCiA~B
+        junctions: "1"
+      - ground: steps
+        line: mlrv{A{o}oi@a@bB
+      - street: Sándor Petőfi Square
+        ground: square
+        line: omrv{Awl}oi@gA{@vCeP
+        junctions: "1"
+  - route: uzhhorod-svejk to uzhhorod-rubiks-cube
+    paths:
+      - ground: steps
+        line: _trv{Aet|oi@`FhC
+        junctions: "1"
+      - street: Sándor Petőfi Square
+        ground: square
+        line: "}lrv{A{o|oi@lBy@"
+        junctions: 0 1
+      - line: oirv{Auq|oi@EeD
+        junctions: "0"
+      - ground: steps
+        line: uirv{A{v|oi@AeF
+      - line: wirv{Aa~|oi@BwE
+        junctions: "1"
+      - street: Sándor Petőfi Square
+        ground: square
+        line: sirv{Ayd}oi@kBaBf@aCHF
+        junctions: 0 1
+  - route: uzhhorod-andy-warhol to uzhhorod-liberty-bell
+    paths:
+      - street: Pidhirna Street
+        line: imzv{Aqzzoi@@J
+      - line: gmzv{Aezzoi@zBhC
+      - street: Zhupanatska Square
+        line: kizv{A{uzoi@pSwG
+        junctions: "1"
+      - line: ytyv{As~zoi@MkB
+        junctions: "0"
+      - ground: steps
+        line: guyv{A_b{oi@sA^
+  - route: uzhhorod-franz-liszt to uzhhorod-al-idrisi
+    paths:
+      - street: Oleksandra Fedyntsia Street
+        line: cdxv{Aap|oi@bDgAvBG
+        junctions: "2"
+      - street: Koriatovycha Square
+        line: g{wv{Aqr|oi@l@_UCcEwAaJ
+        junctions: "0"
+  - route: uzhhorod-statue-of-liberty to uzhhorod-bercsenyi-and-csaky
+    paths:
+      - street: Sándor Petőfi Square
+        ground: square
+        line: cjrv{A{s}oi@|AaG
+        junctions: "0"
+      - street: Pravoslavna Quay
+        line: egrv{A}{}oi@dM}e@
+  - route: uzhhorod-statue-of-liberty to uzhhorod-kroton-knot
+    paths:
+      - street: Sándor Petőfi Square
+        ground: square
+        line: worv{Asn}oi@sCrF
+        junctions: "0"
+      - street: Kyivska Quay
+        line: ktrv{A_g}oi@qHx]
+  - route: uzhhorod-michael-strank to uzhhorod-andy-warhol
+    paths:
+      - street: Zhupanatska Square
+        line: mo{v{Amwzoi@tAxDtNsDnEgEdGoB
+        junctions: 1 2 3 4
+      - street: Pidhirna Street
+        line: knzv{A_a{oi@`@lE
+        junctions: "0"
+  - route: uzhhorod-carpathia to uzhhorod-jon-lord
+    paths:
+      - street: Theatre Square
+        ground: square
+        line: i`tv{Ac~}oi@qDdR
+      - ground: steps
+        line: "{etv{A}j}oi@_AbC"
+      - street: Independence Quay
+        line: "{gtv{Ayf}oi@kRlk@"
+  - route: uzhhorod-bela-bartok to uzhhorod-bercsenyi-and-csaky
+    paths:
+      - street: Pravoslavna Quay
+        line: sxpv{Akv`pi@oKxMcHlLsDnIgCjI[jA
+        junctions: 0 2
+  - route: uzhhorod-mykolaichyk to uzhhorod-rubiks-cube
+    paths:
+      - street: Theatre Square
+        ground: square
+        line: m~sv{Aod~oi@bAiFh@r@h@t@
+        junctions: 1 2
+      - street: Pishokhidnyi Bridge
+        ground: bridge
+        line: uysv{Aoh~oi@bU~NvTvN
+      - street: Sándor Petőfi Square
+        ground: square
+        line: ymrv{Awh}oi@XZ
+        junctions: "1"
+  - route: uzhhorod-franz-liszt to uzhhorod-little-uzh
+    paths:
+      - street: Oleksandra Fedyntsia Street
+        line: cdxv{Aap|oi@kDjAeDfC_D~@wHEuE_BmCiB_EkGoEuLeCeJeHyZ
+        junctions: 1 3 7 8 9
+  - route: uzhhorod-united-ukraine to uzhhorod-liberty-bell
+    paths:
+      - street: Poshtova Square
+        line: kxxv{A}fyoi@y@hC
+      - ground: steps
+        line: ezxv{Asbyoi@MX
+      - street: Poshtova Square
+        line: szxv{Ayayoi@kCtD
+        junctions: "1"
+      - ground: steps
+        line: __yv{Ac|xoi@]_A
+        junctions: 0 1
+      - street: Poshtova Square
+        line: "}_yv{Ac~xoi@kIpK"
+        junctions: 0 1
+      - line: ijyv{Aqqxoi@uB{KM_B
+        junctions: "0"
+      - ground: steps
+        line: mnyv{Amayoi@s@RGg@
+      - line: ipyv{Aabyoi@oBwW~AYs@kL
+      - ground: passage
+        line: mryv{A_izoi@k@kM
+      - line: ysyv{Akwzoi@_@gF
+        junctions: "1"
+  - route: uzhhorod-mykolaichyk to uzhhorod-chief-worm
+    paths:
+      - street: Theatre Square
+        ground: square
+        line: i|sv{Ayk~oi@}NwQxBcGfDeJdEeL|Ha[lAwE
+        junctions: 0 1 3 5 6
+      - street: Yevhena Fentsyka Sq
+        ground: square
+        line: spsv{A{aapi@zIbHlCvB
+        junctions: 0 1
+  - route: uzhhorod-franz-liszt to uzhhorod-andy-warhol
+    paths:
+      - line: oixv{Aum|oi@fAnD
+        junctions: "0"
+      - ground: steps
+        line: ggxv{Aeh|oi@RdA
+      - street: Zhupanatska Square
+        line: sfxv{A_f|oi@R|CqFfJcGlCmGbBeXrDaVrF
+        junctions: 1 6
+  - route: uzhhorod-franz-liszt to uzhhorod-united-ukraine
+    paths:
+      - street: Zhupanatska Square
+        line: g{wv{Aqr|oi@WnM[xZE`C
+        junctions: 0 1 2 3
+      - line: a}wv{Aed{oi@eEt@
+        junctions: 0 1
+      - street: Poshtova Square
+        line: gcxv{Aob{oi@Yb@cEhO
+        junctions: 0 1 2
+      - line: ejxv{Aaqzoi@iBqB
+        junctions: "0"
+      - ground: steps
+        line: omxv{Astzoi@aAt@
+      - street: Poshtova Square
+        line: qoxv{A}rzoi@e@nC
+        junctions: "1"
+      - line: wpxv{Amnzoi@qBeA
+        junctions: 0 1
+      - street: Poshtova Square
+        line: itxv{Aspzoi@kDrQ
+        junctions: 0 1
+      - ground: steps
+        line: uyxv{A_~yoi@PjF
+        junctions: "0"
+      - street: Poshtova Square
+        line: cyxv{Asvyoi@C\
+        junctions: "1"
+      - ground: steps
+        line: gyxv{Auuyoi@|AbE
+        junctions: "0"
+      - line: ivxv{Aqoyoi@\p@
+      - street: Poshtova Square
+        line: kuxv{A_nyoi@_B`F
+  - route: uzhhorod-mykolaichyk to uzhhorod-mozart
+    paths:
+      - street: Theatre Square
+        ground: square
+        line: gltv{Aq~~oi@_ByE
+        junctions: "0"
+      - street: Pasazh Ln
+        ground: passage
+        line: gotv{Ake_pi@mDsH
+      - street: Pasazh Ln
+        line: uttv{A_o_pi@mQo]
+      - street: Pasazh Ln
+        ground: passage
+        line: cguv{Aom`pi@_B_D
+      - street: Pasazh Ln
+        line: cjuv{Aor`pi@mJqQ
+      - street: Pasazh Ln
+        ground: passage
+        line: quuv{Aaeapi@yBaE
+      - street: Pasazh Ln
+        line: kyuv{Ackapi@qA_C
+        junctions: "1"
+      - street: Avhustyna Voloshyna Street
+        line: "}{uv{Acoapi@wHdN"
+        junctions: 0 1
+      - street: Pasazh Ln
+        line: uevv{A}_api@eCiE
+        junctions: "0"
+  - route: uzhhorod-mykola-shuhai to uzhhorod-prince-laborets
+    paths:
+      - street: Ivana Olbrakhta Street
+        line: ycqv{Aggipi@`@aB
+        junctions: "1"
+      - ground: steps
+        line: wbqv{Aijipi@}Bc@
+        junctions: "0"
+      - line: ufqv{Amkipi@kUkC
+        junctions: "1"
+      - street: Zamkova Street
+        line: a}qv{Ayoipi@eGsR_O_]
+        junctions: 0 2
+      - street: Kapitulna Street
+        line: gurv{Amakpi@bXcr@
+        junctions: 0 1
+      - line: c|qv{Aqtlpi@oBaC
+        junctions: 0 1
+      - street: Kapitulna Street
+        line: s_rv{Asxlpi@g@lA
+        junctions: "0"
+  - route: uzhhorod-jon-lord to uzhhorod-hallom
+    paths:
+      - street: Independence Quay
+        line: g{tv{Akz{oi@Se@u@uAS~@aGbZwG|]
+        junctions: 2 3 4 5
+      - line: _ouv{Aebzoi@YB
+        junctions: 0 1
+      - street: Independence Quay
+        line: youv{Aabzoi@_CjMkB`K
+        junctions: 0 2
+      - line: ewuv{Asgyoi@sDu@
+        junctions: 0 1
+      - street: Independence Quay
+        line: y|uv{Aiiyoi@qBnD
+        junctions: "0"
+      - line: k`vv{Aycyoi@iKrA
+      - street: Poshtova Square
+        line: ulvv{Aeayoi@KsB
+      - line: amvv{Aydyoi@iGVmBF
+        junctions: "2"
+      - street: Poshtova Square
+        line: yxvv{Aycyoi@sAnRyCvQ_CaA
+        junctions: 0 1 2
+  - route: uzhhorod-franz-liszt to uzhhorod-hallom
+    paths:
+      - street: Zhupanatska Square
+        line: a}wv{Aed{oi@M|D
+        junctions: 0 1
+      - line: o}wv{Ag~zoi@rTxHlOdG
+        junctions: 0 1 2
+      - street: Poshtova Square
+        line: mwvv{Aglzoi@A~@MpX[zK
+        junctions: 0 2 3
+  - route: uzhhorod-svejk to uzhhorod-jihlava-hedgehogs
+    paths:
+      - street: Kyivska Quay
+        line: "}lrv{A{o|oi@{DdMyDfPyDbRaI``@kKth@{ArJqC|PwCxS}Bpf@"
+        junctions: 0 2 3 4 6 7 9
+      - ground: steps
+        line: _etv{Asxuoi@mBq@
+        junctions: "0"
+      - street: Eduarda Mykhailiantsa Ln
+        line: mhtv{Aezuoi@}AC
+  - route: uzhhorod-istvan-laudon to uzhhorod-united-ukraine
+    paths:
+      - street: Ferentsa Rakotsi Street
+        line: mv{v{Aypsoi@TgEhByLXeAfC_JvCeHfDuFfBuCpB{Cba@{i@fJwK`EoA
+        junctions: 2 3 6 7 8 9 11
+      - street: Poshtova Square
+        line: ciyv{Asfwoi@fBcI
+        junctions: 0 1
+      - line: "{eyv{Awpwoi@iEoI"
+        junctions: "0"
+      - ground: steps
+        line: elyv{Ag{woi@qCuG
+        junctions: "1"
+      - street: Poshtova Square
+        line: wpyv{A}cxoi@u@n@
+        junctions: "0"
+      - ground: steps
+        line: mryv{Ambxoi@sAmD
+        junctions: "1"
+      - street: Poshtova Square
+        line: auyv{A{gxoi@|GcG
+        junctions: "0"
+      - ground: steps
+        line: clyv{A_pxoi@x@q@
+        junctions: "1"
+  - route: uzhhorod-eiffel-tower to uzhhorod-prince-laborets
+    paths:
+      - street: Kapitulna Street
+        line: equv{Ay|dpi@UqA`E_KfDuJz@cGGeF
+        junctions: 1 2 5
+      - street: Andrii Bachynskyi Square
+        line: "}duv{Akffpi@e@e@"
+        junctions: 0 1
+      - street: Kapitulna Street
+        line: cfuv{Aqgfpi@w@}ZzMst@nMgZbHkJbI_HzWuQn\wy@
+        junctions: 0 1
+  - route: uzhhorod-eiffel-tower to uzhhorod-al-idrisi
+    paths:
+      - street: Oleksandra Dukhnovycha Street
+        line: "{quv{Ak_epi@aOjJaI~Kyd@lz@oJdMwIvIeBhB"
+        junctions: 0 1 5 6
+      - street: Koriatovycha Square
+        line: gkxv{Aioapi@gQfOrLfj@tQdw@Nz@
+        junctions: 0 1 2
+  - route: uzhhorod-svejk to uzhhorod-meteorite
+    paths:
+      - street: Eduarda Mykhailiantsa Ln
+        line: ohsv{Ag|yoi@~BtBhVzMlAvB|OzXrHdIve@vT
+        junctions: 0 1 2 3 4 5 6
+      - street: Ivana Chendeia St
+        line: mipv{Aclwoi@pEkXxCeK
+        junctions: 0 2
+      - street: Sándor Petőfi Square
+        line: a~ov{Auqxoi@rIqR
+        junctions: "0"
+  - route: uzhhorod-havrylo-hliuk to uzhhorod-little-uzh
+    paths:
+      - street: Pidhirna Street
+        line: oh{v{Asegpi@T~C
+        junctions: "1"
+      - line: yg{v{As`gpi@bGkBl@y@
+        junctions: 0 1 2
+      - street: Volodymyra Hnatyuka Street
+        line: g~zv{Ayegpi@b[`a@jBpC
+        junctions: 0 1 2
+      - street: Oleksandra Fedyntsia Street
+        line: w~yv{Ae_fpi@{DpI}ApEc@nAq@hC_BdGsCvMeAvIo@hIMzBw@lN[nRK|JR~ElBrYnDz^tDb\~E|\H\
+        junctions: 0 1 2 8 9 11 15
+  - route: uzhhorod-mykola-shuhai to uzhhorod-eiffel-tower
+    paths:
+      - street: Ivana Olbrakhta Street
+        line: ycqv{Aggipi@wJbb@
+        junctions: "1"
+      - street: Avhustyna Voloshyna Street
+        line: qoqv{Acdhpi@uChLoGzTuJzTaRzYkWda@aDtE_G|IcCtD
+        junctions: 0 1 4 5 6 7 8
+      - line: aetv{Auvcpi@c@}@
+        junctions: 0 1
+      - street: Avhustyna Voloshyna Street
+        line: eftv{Asxcpi@aSxY
+        junctions: 0 1
+      - street: Kapitulna Street
+        line: gztv{Ay}bpi@mM{b@eEaQiAaH
+        junctions: "0"
+  - route: uzhhorod-hallom to uzhhorod-mozart
+    paths:
+      - street: Poshtova Square
+        line: mwvv{Aglzoi@@cA@aE
+        junctions: 0 1 2
+      - line: iwvv{Amtzoi@FqPW_GiB}K
+        junctions: 0 1 3
+      - ground: steps
+        line: c{vv{A}z{oi@bCcE
+        junctions: "0"
+      - line: _wvv{Aaa|oi@tN_XpEiL
+      - ground: passage
+        line: w`vv{Akg}oi@dD_H
+      - street: Theatre Square
+        ground: square
+        line: q{uv{Akp}oi@`AuB
+        junctions: "1"
+      - street: Korzo Street
+        line: oyuv{Aat}oi@mBqDsEoIeLcRyC_FiJkO
+        junctions: 0 1 2 4 5
+      - street: Avhustyna Voloshyna Street
+        line: "{`wv{Asn_pi@l@oFfIsOdJqQ`@s@fB_D"
+        junctions: 0 2 3 5
+  - route: uzhhorod-havrylo-hliuk to uzhhorod-al-idrisi
+    paths:
+      - street: Volodymyra Hnatyuka Street
+        line: w~yv{Ae_fpi@fHnJ
+        junctions: 0 1
+      - street: Oleksandra Fedyntsia Street
+        line: ouyv{Ausepi@}AhI
+        junctions: 0 1
+      - street: Koriatovycha Square
+        line: mxyv{Akiepi@IjETvE~Hx`@jBpe@dLxs@
+        junctions: 0 3 4 5
+  - route: uzhhorod-mykola-shuhai to uzhhorod-chief-worm
+    paths:
+      - street: Ivana Olbrakhta Street
+        line: wbqv{Aijipi@tA}F
+        junctions: 0 1
+      - street: Botanichnyi Sad Lane
+        line: a`qv{Agripi@fCjFjAjHtGxdAhExJzH`M
+        junctions: "0"
+      - line: q`pv{Ayafpi@v@~D
+        junctions: "1"
+      - street: Botanichna Emb.
+        line: y~ov{Ay{epi@us@ftAwJnPkDdCgCrKuFdL{BtMsD|K_DvA
+        junctions: 0 2 5
+      - ground: steps
+        line: a_sv{Aux`pi@gAtB
+  - route: uzhhorod-istvan-laudon to uzhhorod-hallom
+    paths:
+      - street: Klary Labyk St
+        line: c`{v{Asguoi@lBhC~GfGxFdFbYbWfEvAlSpAxFjB~D|B
+        junctions: 0 2 3 5 8
+      - street: Heroiv Nebesnoi Sotni Street
+        line: gixv{Acosoi@hJmg@bDeHx@cJpLao@
+        junctions: 0 2 4
+      - street: Poshtova Square
+        line: miwv{A}{voi@xFg[j@kD
+        junctions: 0 1 2
+  - route: uzhhorod-franz-liszt to uzhhorod-chief-worm
+    paths:
+      - line: awvv{A_f{oi@lHcErWcc@
+        junctions: "0"
+      - ground: passage
+        line: _uuv{Agp|oi@xDmG
+      - street: Theatre Square
+        ground: square
+        line: eouv{Aux|oi@t@gA
+        junctions: "1"
+      - street: Korzo Street
+        line: omuv{A}z|oi@kD{L
+        junctions: 0 1
+      - street: Theatre Square
+        ground: square
+        line: "{ruv{Ayh}oi@~A}@nGyKjAsBrEiHbQaY"
+        junctions: 0 2 3 4 5
+  - route: uzhhorod-jihlava-hedgehogs to uzhhorod-harry-houdini
+    paths:
+      - street: Kyivska Quay
+        line: _etv{Asxuoi@[pFuCz[cIliAI`BcBxXsB~k@WzSEbV\~\F|AbDto@fDna@|Jlo@lDlIbFvH|G|F
+        junctions: 0 1 2 3 4 5 6 7 8 9 10 11 12 13 16
+      - street: Slovianska Quay
+        line: uosv{Aeshoi@o@tFtCdb@
+        junctions: 0 1 2
+      - line: olsv{Aihgoi@v[cRuAcG
+        junctions: 0 1
+  - route: uzhhorod-ferenc-erkel to uzhhorod-ferenc-kolcsey
+    paths:
+      - street: Sándor Petőfi Square
+        line: eiov{Ayxyoi@|LqYv[iy@~EuLzAoDtK{VxHqO
+        junctions: 2 4 5 6
+      - street: Mukachivska Street
+        line: c~lv{Aii~oi@jD}FhFuI~LoMjGoFfe@w]zMqKtn@qb@jr@ye@p]wV
+        junctions: 0 1 3 4 5 6 7 8
+  - route: uzhhorod-ferenc-kolcsey to uzhhorod-holy-crown
+    paths:
+      - street: Robocha Street
+        line: "}ejv{Ag}`pi@k@wCiIc`@aGkh@qHyi@a@yC"
+        junctions: 0 1 3 4 5
+      - street: Ruska Street
+        line: idkv{Ac|dpi@q_@|P_d@rY{O`M
+        junctions: 0 1 3
+      - street: Pravoslavna Quay
+        line: wzmv{Aoacpi@UR}oA~fA
+        junctions: 0 1 2
+  - route: uzhhorod-havrylo-hliuk to uzhhorod-prince-laborets
+    paths:
+      - street: Oleksandra Fedyntsia Street
+        line: ouyv{Ausepi@hAyDd@uA~BiHn@oBzFaQ
+        junctions: 0 1 4 5
+      - line: sdyv{Aa{fpi@rA{@
+        junctions: "0"
+      - street: Oleksandra Fedyntsia Street
+        line: _byv{A}|fpi@|CiHToB
+      - line: k|xv{Awigpi@UmC
+        junctions: "1"
+      - street: Oleksandra Fedyntsia Street
+        line: a}xv{Aengpi@jKaWnQ_Z
+        junctions: 0 1 2
+      - line: e~wv{Agaipi@bAxA
+        junctions: "0"
+      - ground: steps
+        line: a|wv{Am~hpi@rKxTjIaJrI_G
+      - street: Zamkovi Skhody Street
+        line: mzvv{Au{hpi@|Vd\bQrRnGjF
+        junctions: "3"
+  - route: uzhhorod-harry-houdini to uzhhorod-meteorite
+    paths:
+      - street: Bohdana Khmelnytskoho Square
+        line: worv{Am{goi@xQcLrN}E
+        junctions: 0 2
+      - street: Yuriia Stanyntsia Street
+        line: imqv{Aoohoi@qFcW
+        junctions: 0 1
+      - street: Bohdana Khmelnytskoho Square
+        line: "{tqv{Asgioi@nAcF"
+        junctions: 0 1
+      - street: Svobody Avenue
+        line: krqv{Awnioi@nGyMfHkJdSkJ
+        junctions: 0 2 3
+      - line: mlpv{Aitjoi@cFa\pEeC{BkMnN}HgA_GtCiB~HmQe@eCeLin@}BeAv@{HdDo\bFma@
+        junctions: 0 1 2 3 5 8 10 11 12 13
+      - street: Andriia Novaka Street
+        line: eyov{Ackqoi@rAuKJ{@b@cErCyU|Fsj@nDaXbKm[
+        junctions: 0 2 3 4 5 7
+      - street: Kapushanska Street
+        line: "{vnv{Awwuoi@]w@KcA?eAPaA^w@"
+        junctions: "0"
+      - street: Andriia Novaka Street
+        line: svnv{Asavoi@f@_@h@K
+        junctions: "2"
+      - street: Kapushanska Street
+        line: atnv{A_cvoi@ZiEGcDoBwJgEoI{_@_l@
+        junctions: 0 5
+  - route: uzhhorod-harry-houdini to uzhhorod-swan-lake
+    paths:
+      - street: Slovianska Quay
+        line: olsv{Aihgoi@|Jre@fI`]rKvd@~K`e@xMfj@dTd~@
+        junctions: 0 1 2 3 4 5 6
+      - street: Ivana Firtsaka Street
+        line: uxpv{Akm_oi@zB_A
+        junctions: 0 1
+      - street: Slovianska Quay
+        line: ytpv{Ako_oi@jIje@
+        junctions: 0 1
+      - line: mjpv{A_i~ni@mAl@}C~A
+        junctions: 0 1 2
+      - street: Slovianska Quay
+        line: yqpv{Aqd~ni@mVueA_VsdAip@qcCgKa`@gAqEsAoG
+        junctions: 0 1 3 4 5
+  - route: uzhhorod-ferenc-kolcsey to uzhhorod-hasta-la-vista-lenin
+    paths:
+      - street: Mukachivska Street
+        line: idfv{Ak_dpi@tc@q[zv@kj@
+        junctions: 1 2
+      - street: Odeska Street
+        line: wgcv{Aigfpi@x\ts@jDpHTb@p@vAvLlW|BzEhTrd@zDjI
+        junctions: 0 1 2 3 4 5 6 7 8
+      - street: Frantisheka Tikhoho Street
+        line: mu`v{A{uapi@jj@qv@jOiS|IqL
+        junctions: 0 1 2 3
+      - street: Stantsiina Street
+        line: wn~u{Aiodpi@pt@t_@bCrBhEfHlN`XtD~LvTxl@
+        junctions: 0 3 4 6
+      - street: Heorhiia Kirpy Square
+        line: "{c{u{A{l`pi@lAjEtBxCvA|@zA`@`B@zAWxAw@"
+        junctions: 0 2 7
+      - street: Zaliznychna Street
+        line: kozu{Aca`pi@m@hG}A`X_@vE
+        junctions: 0 1 2 3
+  - route: uzhhorod-harry-houdini to uzhhorod-istvan-laudon
+    paths:
+      - street: Bohdana Khmelnytskoho Square
+        line: eqsv{Aokhoi@cIlCoD`C
+        junctions: 0 1
+      - street: Tomáš Masaryk Bridge
+        ground: bridge
+        line: y`tv{A_choi@sl@j`@kl@d`@
+      - street: Zakhysnykiv Ukrainy Sq
+        line: y{vv{Am`foi@aFdD
+        junctions: "1"
+      - street: Independence Quay
+        line: "{bwv{Ag{eoi@s@{FwCc]e@}C[wC"
+        junctions: 0 1 2 3 4
+      - street: Yuri Hoida Street
+        line: ikwv{A}jgoi@oAl@
+        junctions: 0 1
+      - street: Independence Quay
+        line: ymwv{Aoigoi@sDwYqC_R
+        junctions: 0 1 2
+      - street: Petra Skuntsia St
+        line: _xwv{Agwhoi@a|@?
+        junctions: 0 1
+      - street: Volodymyra Hoshovskoho Street
+        line: auyv{Agwhoi@C{C
+        junctions: 0 1
+      - street: Petra Skuntsia St
+        line: euyv{Ac|hoi@oF@
+        junctions: 0 1
+      - street: Narodna Square
+        line: u|yv{Aa|hoi@}@@Yye@
+        junctions: 0 1 2
+      - line: m_zv{Aybjoi@UgQK{H@yN
+        junctions: 0 2 3
+      - street: Narodna Square
+        line: m`zv{Awnkoi@sRCuME
+        junctions: 0 1 2
+      - line: wb{v{Aaokoi@@eE
+        junctions: 0 1
+      - street: Narodna Square
+        line: ub{v{Agukoi@oEBQgC
+        junctions: 0 1
+      - line: wi{v{Akykoi@eF}H
+      - street: Narodna Square
+        line: "}p{v{Aicloi@?qFiF@"
+        junctions: 1 2
+      - street: Ferentsa Rakotsi Street
+        line: gx{v{Ayjloi@QyMI_HRktA?gv@@mUB{Xz@gP
+        junctions: 0 1 2 3 4 5 6
+  - route: uzhhorod-harry-houdini to uzhhorod-hallom
+    paths:
+      - street: Yuri Hoida Street
+        line: mjwv{Aefgoi@j@S
+        junctions: 0 1
+      - street: Independence Quay
+        line: aiwv{Ayfgoi@_Fk^wE__@sDwc@kBu]McFk@aYWwq@Zsa@l@mNdEif@bF{c@tHuj@rDcU
+        junctions: 0 1 2 3 4 6 7 8 9 10 11 12 13
+      - line: mcwv{As}soi@]Q
+        junctions: 0 1
+      - street: Independence Quay
+        line: kdwv{Ae~soi@jHkb@vRsdAf@yC
+        junctions: 0 1 2 3
+      - street: Poshtova Square
+        ground: square
+        line: _fvv{A_lwoi@m@_@cTgM
+        junctions: 0 1 2
+      - street: Poshtova Square
+        line: q|vv{Ag{woi@uBiA
+        junctions: 0 1
+  - route: uzhhorod-istvan-laudon to uzhhorod-janos-arany
+    paths:
+      - street: Yuri Hoida Street
+        line: ox{v{A_xooi@kMb@sInA_LtDwHxEwN~LeH`K
+        junctions: 0 3 6
+      - street: Serhiia Kuznieva St
+        line: ea~v{Aymnoi@qZ_S
+        junctions: 0 1
+      - street: Sobranetska Street
+        line: w|~v{Ayaooi@dMkt@
+        junctions: 0 1
+      - street: Koshytska Street
+        line: qn~v{Aewpoi@{KmEgM}B
+        junctions: 0 1
+      - line: ui_w{Aqaqoi@QoI
+        junctions: "1"
+      - street: Koshytska Street
+        line: gj_w{Aalqoi@cR`@kTf@oKdA{FkAyROqDrA
+        junctions: 0 1 2 3 6
+      - street: Volodymyra Slyvky St
+        line: o`bw{Aygqoi@LfNeCnJqFnJsSdg@}DpB}Eh@gRF}D~BcKnX
+        junctions: 0 1 3 6 9
+      - line: srdw{Awvmoi@ca@iXsE_A}CDkUuH
+        junctions: 0 3 4
+      - street: Ptashynyi Ln
+        line: uvfw{Aq{noi@_GlJqS`KgOhD
+        junctions: 0 3
+      - street: Vasylia Khudanycha Street
+        line: ochw{Aw~moi@uMbd@
+        junctions: 0 1
+      - street: Volodymyra Slyvky St
+        line: erhw{Asyloi@ah@ce@kFkC
+        junctions: 0 2
+      - line: sbjw{Acdnoi@oX{Sy@mF
+        junctions: 0 1
+      - street: Teodora Romzhi St
+        line: "}}jw{Am`ooi@cHiByT{GoMsIia@iFGE"
+        junctions: 1 3
+  - route: uzhhorod-andy-warhol to uzhhorod-janos-arany
+    paths:
+      - street: Sobranetska Street
+        line: a}zv{Agwzoi@{AdIkJhWmI~WoKzb@qGhWyBvI_Ptm@c[`mAeLxi@
+        junctions: 0 4 5 6 7 9
+      - street: Koshytska Street
+        line: "}h~v{Agmqoi@i`@d@"
+        junctions: 0 1
+  - route: uzhhorod-kroton-knot to uzhhorod-swan-lake
+    paths:
+      - street: Kyivska Quay
+        line: "}}rv{Aeh|oi@u[t{A{QbmAuQvhBkInzAyBtgB`H~eAxMjqA"
+      - line: ovtv{Aavhoi@pk@|oCfd@rsA
+        junctions: "2"
+      - street: Slovianska Quay
+        line: udrv{Aopaoi@nSr^
+        junctions: "0"
+      - line: epqv{A{p`oi@xDrC
+        junctions: "1"
+      - street: Slovianska Quay
+        line: kjqv{Agl`oi@gUwaAm~@amD
+        junctions: 0 2
+  - route: uzhhorod-mykola-shuhai to uzhhorod-hasta-la-vista-lenin
+    paths:
+      - street: Ivana Olbrakhta Street
+        line: a`qv{Agripi@hRyk@|@{EJ{Kg@eRTwExAyCxPsP`a@ok@fEaJnS}m@zGkTbDgQf@_E
+        junctions: 0 10 11 13
+      - street: Pidhradska Street
+        line: ijmv{Aiwqpi@xYrG
+        junctions: "0"
+      - street: 2nd Transport Bridge
+        ground: bridge
+        line: oolv{Aunqpi@~iAxU
+      - street: Akademika Shpenyka Street
+        line: odjv{A{wppi@pJjC
+        junctions: "1"
+      - street: Pravoslavna Quay
+        line: "}xiv{Aosppi@oC~N_Hv]oH|q@a@xD"
+        junctions: 0 1 2 3 4
+      - line: _qjv{A_lmpi@zThHrKzI
+        junctions: 0 2
+      - street: Lesi Ukrainky Street
+        line: oniv{Aywlpi@rBfF`I~UjGzZpNvx@xDdVfJvk@
+        junctions: 0 1 3 4 5 6
+      - street: Ruska Street
+        line: ywgv{A_`gpi@v@]bmAqj@
+        junctions: 0 2
+      - line: "}gev{Aolhpi@r@hE"
+        junctions: 0 1
+      - street: Ruska Street
+        line: ifev{Aefhpi@dd@aTdIeJ
+        junctions: 0 2
+      - street: Akademika Shpenyka Street
+        line: "}vcv{Amfipi@rE`Hrd@ne@bDlGjBvH"
+        junctions: 0 1 4
+      - street: Stantsiina Street
+        line: ebbv{Audgpi@bB`H~@rBzHrH
+        junctions: 0 3
+      - line: esav{Aknfpi@fEsD
+        junctions: "0"
+      - street: Stantsiina Street
+        line: "}lav{A_tfpi@~BZfl@tYdE|B"
+        junctions: "3"
+      - line: ou_v{Aotepi@f@aB
+        junctions: "0"
+      - street: Stantsiina Street
+        line: gt_v{Aqwepi@rFzBnc@dT
+        junctions: "2"
+      - street: Frantisheka Tikhoho Street
+        line: ch~u{Ao~dpi@qA|FaCfF
+        junctions: 0 2
+  - route: uzhhorod-hasta-la-vista-lenin to uzhhorod-swan-lake
+    paths:
+      - street: Zaliznychna Street
+        line: wtzu{A_y~oi@eA`NxKbcAfPrx@
+        junctions: 0 1 3
+      - line: "{xyu{Aelzoi@kDdBmCjEqCdKiCtBsBk@iGqD{B|Mw]sPyBbMaJlAaMyF"
+        junctions: 0 6 7 9 10 11
+      - street: Danyla Bohuslavskoho Street
+        line: aw|u{Assyoi@kOh}@yAjIuAhIqHhd@q@bD{N~z@sRfiA_AzD
+        junctions: 0 1 2 3 4 5 6 7
+      - line: q}~u{Aajqoi@mAx@
+      - street: Mynaiska Street
+        line: _`_v{Aghqoi@y]cQ
+        junctions: "1"
+      - line: y~_v{Akzqoi@yQ`aAsBlKjCjB_TnJaElBcc@hScE}U}CfBs]bS
+        junctions: 0 1 2 3 4 5 6 8 9
+      - street: Vilmosha Kovacha Street
+        line: wycv{Aydnoi@cH~D
+        junctions: 0 1
+      - street: Marii Zankovetskoi Street
+        line: "{bdv{Ay~moi@p@nD"
+        junctions: 0 1
+      - street: Vilmosha Kovacha Street
+        line: iadv{Aiymoi@eSzLLbSqBtLo[nQcR~BsCImJ|Eso@~\
+        junctions: 0 1 3 6 7 8
+      - street: Oleksandra Popadyntsia Street
+        line: "}hhv{Aonjoi@gDoR"
+        junctions: 0 1
+      - street: Vilmosha Kovacha Street
+        line: enhv{A_bkoi@on@d]_[nOsUjL
+        junctions: 0 1 2 3
+      - street: Kapushanska Street
+        line: ipkv{A}eioi@dEpUjq@hxD
+        junctions: 0 1 2
+      - street: Laiosha Koshuta Street
+        line: wwiv{Aavboi@_gBpz@
+        junctions: 0 1
+      - street: Vasylia Svydy St
+        line: w_mv{Aoz`oi@qCs@eLqH
+        junctions: 0 2
+      - street: Ivana Firtsaka Street
+        line: oqmv{Aueaoi@ibBhu@
+        junctions: 0 1
+  - route: Holy Cross Cathedral to uzhhorod-eiffel-tower
+    paths:
+      - street: Andrii Bachynskyi Square
+        line: "}xuv{Aq{epi@lGpItCrD"
+        junctions: 1 2
+  - route: Uzhhorod Castle to uzhhorod-prince-laborets
+    paths:
+      - line: oesv{Ay|npi@pAeD
+      - ground: passage
+        line: "}bsv{A_bopi@hCoG"
+      - ground: bridge
+        line: s~rv{Aojopi@lEoHlAqB
+        junctions: "1"
+      - line: wurv{Aqwopi@xBuCrIfSMxMw@dHwDpSQrJR\Xh@
+        junctions: 1 2 4 6 7
+      - ground: passage
+        line: knrv{Aqmmpi@fCjE
+      - ground: bridge
+        line: cjrv{Aegmpi@PV|GtK
+        junctions: "1"
+      - line: s`rv{Awylpi@^b@
+        junctions: "1"
+  - route: Uzhhorod Station to uzhhorod-ferenc-kolcsey
+    paths:
+      - line: oyzu{Aq}dpi@_c@_ZsIeD_c@qKuf@iHsH_C_i@{\}HoHqFsE
+        junctions: 6 8
+      - street: Karpatskoi Ukrainy St
+        line: "}x`v{Asehpi@eLzH"
+        junctions: 0 1
+      - street: Mukachivska Street
+        line: cfav{Aw{gpi@a[`Vqd@j\
+        junctions: 0 1 2
+  - route: uzhhorod-statue-of-liberty to uzhhorod-rubiks-cube, without steps
+    paths:
+      - street: Sándor Petőfi Square
+        ground: square
+        line: sgrv{Asm}oi@tPfPxCvCjA|GeHqFuPqM
+        junctions: 0 1 3 4 5
+  - route: uzhhorod-franz-liszt to uzhhorod-andy-warhol, without steps
+    paths:
+      - street: Zhupanatska Square
+        line: _|wv{Aad|oi@uE^iB~@
+        junctions: 0 2
+  - route: uzhhorod-mykolaichyk to uzhhorod-jon-lord, without steps
+    paths:
+      - street: Korzo Street
+        line: omuv{A}z|oi@hCtFzIrRVj@
+        junctions: 0 1 2 3
+  - route: uzhhorod-mykola-shuhai to uzhhorod-prince-laborets, without steps
+    paths:
+      - street: Zamkova Street
+        line: qoqv{Acdhpi@eEwOiF}Y
+        junctions: 0 2
+  - route: uzhhorod-andy-warhol to uzhhorod-istvan-laudon, without steps
+    paths:
+      - street: Klary Labyk St
+        line: sn|v{Aytvoi@~\xXfLdMfBdD
+        junctions: 0 1 2 3
+  - route: uzhhorod-franz-liszt to uzhhorod-istvan-laudon, without steps
+    paths:
+      - street: Poshtova Square
+        line: o}wv{Ag~zoi@e@~EqBlKcGlR_Lv_@oMzd@
+        junctions: 0 3 4 5
+  - route: uzhhorod-statue-of-liberty to uzhhorod-meteorite, without steps
+    paths:
+      - street: Sándor Petőfi Square
+        ground: square
+        line: wnqv{Aun|oi@yK|@}L}C
+        junctions: 0 2
+  - route: uzhhorod-bela-bartok to uzhhorod-mykola-shuhai, without steps
+    paths:
+      - street: Pravoslavna Quay
+        line: wwpv{Ai~`pi@Du@rI_Oxp@gjAnGyKja@us@rIoSpB}EfYsr@vCoIdGaQzBqGbEoLrAoElEsOzIeb@|Jgr@
+        junctions: 2 3 4 6 7 8 9 10 11 12 13 14 16
+  - route: uzhhorod-kroton-knot to uzhhorod-harry-houdini, without steps
+    paths:
+      - line: kjqv{Agl`oi@b@^
+        junctions: 0 1

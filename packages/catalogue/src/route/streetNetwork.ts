@@ -1,0 +1,100 @@
+import { boxAround, boxHolds, growBox } from "@statue-hunt/core/geo/box";
+import { nearestOnSegment, partWay, planeAround } from "@statue-hunt/core/geo/plane";
+import { distanceMetres, toLonLat, toPoint } from "@statue-hunt/core/geo/sphere";
+import type { LonLat, Point } from "@statue-hunt/core/geo/types";
+import {
+  buildNetwork,
+  keyOf,
+  type Link,
+  type Network,
+  type Node,
+  type Segment,
+} from "@statue-hunt/core/routing/network";
+import type { Waypoint } from "../walks/waypoints";
+import type { Street } from "./streets";
+
+/** How far beyond its waypoints a route may go, to find a bridge for instance. */
+const DETOUR_METRES = 2000;
+/** Makes a pavement win over a road that is only a few metres nearer to a pin. */
+const KERB_METRES = 6;
+
+export interface NearSegment {
+  link: Link;
+  segment: Segment;
+  /** The point of the segment that is nearest. */
+  at: Point;
+  metres: number;
+}
+
+export const lowest = <T>(items: T[], score: (item: T) => number): T | undefined =>
+  items.toSorted((a, b) => score(a) - score(b))[0];
+
+export function segmentsNear(network: Network, point: Point, radius: number): NearSegment[] {
+  const toPlane = planeAround(point);
+  return network.linksNear(point, radius).flatMap((link) =>
+    link.segments.flatMap((segment) => {
+      const { from, to } = segment;
+      const { share, metres } = nearestOnSegment(toPlane(from), toPlane(to), toPlane(point));
+      return metres <= radius ? { link, segment, at: partWay(from, to, share), metres } : [];
+    }),
+  );
+}
+
+function largestComponent({ nodes }: Network): Set<Node> {
+  const seen = new Set<Node>();
+  let largest = new Set<Node>();
+  for (const node of nodes) {
+    if (seen.has(node)) continue;
+    const component = new Set([node]);
+    for (const member of component) {
+      seen.add(member);
+      for (const { from, to } of member.links) component.add(from).add(to);
+    }
+    if (component.size > largest.size) largest = component;
+  }
+  return largest;
+}
+
+const rounded = ({ lon, lat }: Point): LonLat => [Number(lon.toFixed(6)), Number(lat.toFixed(6))];
+
+/** The same in both directions. */
+export const segmentKey = ({ from, to }: Pick<Segment, "from" | "to">): string =>
+  [from, to].map(toLonLat).map(keyOf).sort().join(" ");
+
+/** Makes each spot a vertex of every street that runs through it. */
+function withVertices(streets: Street[], spots: NearSegment[]): Street[] {
+  const spotsBySegment: Record<string, NearSegment[]> = {};
+  for (const spot of spots) (spotsBySegment[segmentKey(spot.segment)] ??= []).push(spot);
+  return streets.map((street) => ({
+    ...street,
+    line: street.line.flatMap((vertex, index) => {
+      const [from, to] = [toPoint(vertex), toPoint(street.line[index + 1] ?? vertex)];
+      const away = ({ at }: NearSegment) => distanceMetres(from, at);
+      const onward = spotsBySegment[segmentKey({ from, to })] ?? [];
+      return [vertex, ...onward.toSorted((a, b) => away(a) - away(b)).map(({ at }) => rounded(at))];
+    }),
+  }));
+}
+
+/** The streets around some waypoints. Each that a street comes near is a stop, under its label. */
+export function streetNetwork(allStreets: Street[], waypoints: Waypoint[]): Network {
+  const area = growBox(boxAround(waypoints), DETOUR_METRES);
+  const streets = allStreets.filter(({ line }) => line.some((at) => boxHolds(area, toPoint(at))));
+  const plain = buildNetwork({ paths: streets, stops: {} });
+  // Courtyards and platforms are often mapped with no way in, so a stop must not land on one.
+  const connected = largestComponent(plain);
+
+  const spots = waypoints.flatMap((waypoint) => {
+    const near = segmentsNear(plain, waypoint, waypoint.reachMetres);
+    const spot = lowest(
+      near.filter(({ link }) => connected.has(link.from)),
+      ({ metres, segment }) =>
+        waypoint.isPin ? (metres + KERB_METRES) * (segment.path.effort ?? 1) : metres,
+    );
+    return spot ? { ...spot, label: waypoint.label } : [];
+  });
+  return buildNetwork({
+    paths: withVertices(streets, spots),
+    stops: Object.fromEntries(spots.map(({ label, at }) => [label, rounded(at)])),
+  });
+}
