@@ -38,6 +38,8 @@ export interface Flag extends Point {
 export interface RouteLines {
   done: LonLat[];
   remaining: LonLat[];
+  /** The legs after the one being followed, drawn paler. */
+  later?: LonLat[];
   /** Stretches that follow no known path, drawn dashed. */
   approaches?: LonLat[][];
 }
@@ -106,8 +108,10 @@ export interface MapViewProps {
   tilesReachable: boolean;
   /** False gives a still picture that takes no gestures. Read once, when the map appears. */
   interactive?: boolean;
-  /** Points covered by the screen's own controls; the scale and credits keep clear of them. */
+  /** Points covered by the screen's own controls, which the camera keeps clear of. */
   insets?: Insets;
+  /** How far up the scale and credits stand. The bottom inset unless given. */
+  footerBottom?: number;
   /** Controls that reach beyond the top and bottom insets. No name is written under either. */
   covered?: readonly CoveredArea[];
   /** False while another screen hides the map. The camera then jumps, as a flight may be cancelled. */
