@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Modal, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radii, size, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
@@ -27,7 +27,10 @@ export function ModalSheet({ title, children, footer, onClose }: ModalSheetProps
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View style={[styles.scrim, { backgroundColor: colors.scrim, paddingTop: insets.top }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { backgroundColor: colors.scrim, paddingTop: insets.top }]}
+      >
         <View
           style={styles.outside}
           onStartShouldSetResponder={() => true}
@@ -45,12 +48,16 @@ export function ModalSheet({ title, children, footer, onClose }: ModalSheetProps
             </Grow>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </Row>
-          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
         </View>
-      </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
