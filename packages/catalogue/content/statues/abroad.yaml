@@ -201,13 +201,11 @@
   looksLike: >-
     A small figure of the composer with a suitcase.
   description: >-
-    This Liszt has had an eventful life: he was lost in a storm in 2012, railing and all, and then
-    found again. He first stood opposite the Philharmonic, and was the model for the figure at
-    Budapest's airport.
+    The first Liszt stood opposite the Philharmonic, and was the model for the figure at Budapest's
+    airport. He was lost in a storm in 2012, railing and all, and found again, only to vanish in
+    January 2017. The one on this square is his replacement.
   visitorNote: >-
-    Moved here from its first site on the embankment.
-  editorNote: >-
-    Moved from its first site on the embankment.
+    Older guides send you to the embankment, where the original stood.
   sources:
     - github.com/gkp332/szobrok-, szobor.md
     - http://uzhgorod.in/en/ferents-list-s-sculpture-that-disappeared-during-a-hurricane-was-found/
@@ -241,6 +239,11 @@
   description: >-
     Hašek's good soldier reports for duty armed with a dumpling. He is a token of Czech-Ukrainian
     friendship, and was unveiled by the author's grandson.
+  visitorNote: >-
+    Stolen in March 2020, but guides of 2024 and 2026 list him again.
+  editorNote: >-
+    Stolen in the night before 24 March; the year is worked out from the theft of the Masaryk figure
+    that February. We found no report of his return.
   sources:
     - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
     - https://go-to.rest/place/en/mini_sculpture_brave_soldier_schweik_146
@@ -276,7 +279,11 @@
     Part of the railing.
   description: >-
     A knot in the railing honours the strongman Ivan Firtsak, who toured dozens of countries and was
-    known as Kroton. It was made with the help of the smith Vasyl Kryvanych.
+    known as Kroton. The smith Vasyl Kryvanych had a hand in it.
+  visitorNote: >-
+    It may not be by Kolodko: one catalogue credits the smith alone.
+  editorNote: >-
+    A catalogue of October 2026 credits Vasyl Kryvanych alone, and dates it to 2014.
   sources:
     - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
     - an Uzhhorod city guide app (repository not confirmed)
@@ -395,7 +402,8 @@
     On the railing at the start of the lime avenue.
   description: >-
     The keyboard player and co-founder of Deep Purple appears in flares and headphones. His fans
-    went round the bars collecting coins for the statue.
+    went round the bars collecting coins for the statue. The original was lost, and Roman Murnyk
+    made it again.
   sources:
     - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
     - an Uzhhorod city guide app (repository not confirmed)
@@ -507,6 +515,11 @@
   description: >-
     The composer, who collected Ukrainian folk songs, has a place on the railing opposite the
     Hungarian consulate. He was unveiled on 25 September 2015, to mark 70 years since his death.
+    That figure was lost, and Roman Murnyk made it again.
+  visitorNote: >-
+    If he is not at the pin, try 25 m further south.
+  editorNote: >-
+    Two catalogues put him near 48.62033, 22.29970.
   sources:
     - https://go-to.rest/place/de/bale_bartoks_miniskulptur_170
     - an Uzhhorod city guide app (repository not confirmed)
@@ -622,6 +635,8 @@
   description: >-
     The Hungarian painter, who went to school in this town, glides along the railing on skates. The
     pose is taken from his own memories.
+  editorNote: >-
+    Moved in 2023. A point of October 2026 is 7 m from this pin, so the pin stands.
   sources:
     - https://rferl.org/amp/budapest-ukrainian-guerrilla-artist-russia-war/32502127.html
     - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
@@ -747,7 +762,7 @@
   subject: poet
   category: culture
   district: uzhhorod
-  address: Uzhhorod National University, Hungarian philology department
+  address: Uzhhorod National University, Universytetska Street 14
   position: 48.635215, 22.290656
   accuracyMetres: 40
   access: indoors
@@ -757,14 +772,14 @@
   looksLike: >-
     A fist-sized figure of the poet.
   spot: >-
-    Indoors, in a corridor at about chest height.
+    In the main university building; we do not know where inside.
   description: >-
-    A poet no bigger than a fist lives in a corridor of the Hungarian philology department. He was
-    placed on 25 October 2018, for the department's 55th year.
+    A poet no bigger than a fist was placed on 25 October 2018, for the 55th year of the Hungarian
+    philology department. In 2025 he left its corridor for the university's main building.
   visitorNote: >-
     Indoors, in a university building.
   editorNote: >-
-    Indoors in a university building.
+    A catalogue of October 2026 reports the move, but not the place within the building.
   sources:
     - https://foter.ro/nagyitas/gerillaszobrok-amikor-nem-a-meret-szamit
     - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
@@ -789,10 +804,12 @@
   looksLike: >-
     A bronze crown on a cushion, on a rectangular pedestal inscribed in Hungarian.
   spot: >-
-    On the railing.
+    Probably on a pedestal of its own, in front of the Hungarian consulate's fence.
   description: >-
-    You do not often find a crown left out on a railing. This copy of St Stephen's has rested here
+    You do not often find a crown left out in the street. This copy of St Stephen's has rested here
     on its cushion since 19 March 2019.
+  editorNote: >-
+    Earlier sources put it on the railing.
   sources:
     - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
     - github.com/hullss/uzhhorod-app, backend/src/main/resources/mini-sculptures.json (at e799590)
@@ -823,9 +840,7 @@
     The twin of Budapest's cartoon bait worm was unveiled by the river in November 2016. Anglers rub
     his nose for luck.
   visitorNote: >-
-    Stolen in 2020 and since replaced.
-  editorNote: >-
-    Stolen in 2020 and since replaced.
+    Stolen in 2020. Roman Murnyk restored him, and the pin marks his new place.
   sources:
     - https://cbc-artspace.com/locations/az-ungvari-miniszobrok-mini-skulpturi-uzhgoroda/
     - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json
@@ -926,15 +941,21 @@
   subject: French emperor
   category: history
   district: uzhhorod
-  address: Southern edge of town
+  address: Korytnianska Street 6, on the southern edge of town
   position: 48.595023, 22.314556
   accuracyMetres: 20
   year: 2018
   status: active
   emblem: laurel-crown
+  spot: >-
+    By the car park entrance opposite the Dik bakery.
   description: >-
     Napoleon never came to Uzhhorod, but the film Waterloo was shot nearby. The emperor keeps his
     distance on the southern edge of town, far from the other miniatures.
+  visitorNote: >-
+    If he is not opposite the bakery, try its grounds.
+  editorNote: >-
+    The pin is midway between two catalogues' points, which are 9 m apart.
   sources:
     - https://foter.ro/nagyitas/gerillaszobrok-amikor-nem-a-meret-szamit
     - github.com/rect2m/A_journey_through_miniature_Uzhhorod, Database/Data/data.json

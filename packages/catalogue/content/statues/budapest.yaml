@@ -460,14 +460,18 @@
   looksLike: >-
     A bronze Queen in hat and coat, waving and holding a handbag, on a pale blue-green submarine
     above water.
+  spot: >-
+    In a pond in the park, on a submarine that a rod holds above the water.
   description: >-
-    Hat on and handbag at the ready, the Queen stands on top of a Yellow Submarine. Her unusual
-    transport is a reminder of the royal honours given to the Beatles.
+    Hat on and handbag at the ready, the Queen stands on the Beatles' Yellow Submarine, though this
+    one is pale blue-green. Her unusual transport is a reminder of the royal honours given to the
+    band.
   visitorNote: >-
-    The exact spot is unknown: the pin is the middle of the park.
+    The pin is the likeliest pond. If she is not there, try the water about 260 m to the south-east.
   editorNote: >-
-    Known from one fan app, which names only the park, so the pin is the middle of the park. That
-    app calls it Empire; the Hungarian title is our description.
+    The pin is inferred: a photograph shows her over a pond, and this is the pond nearest the park's
+    published point. The water at 47.510107, 19.026979 cannot be ruled out; confirm on site. One fan
+    app calls the piece Empire; the Hungarian title is our description.
   sources:
     - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
     - OpenStreetMap, August 2021 (streets and buildings, used to place the pin)
@@ -853,6 +857,7 @@
 
 - id: money-blower
   title: Money Blower
+  localTitle: Pénzseprő
   aliases:
     - Pénzseprő
     - leaf blower
@@ -869,16 +874,14 @@
   looksLike: >-
     A small bronze worker scattering banknotes with a leaf blower.
   spot: >-
-    On the fence at the bank's corner.
+    On the fence where Hold utca meets Bank utca, opposite the big plane tree.
   description: >-
     At the corner of the National Bank, a worker scatters pengő notes with a leaf blower. The scene
-    recalls the hyperinflation of 1946, and it appeared in July 2026 to mark the forint's
+    recalls the hyperinflation of 1946, and it appeared on 3 July 2026 to mark the forint's
     anniversary.
-  visitorNote: >-
-    The pin marks the street corner, not the figure.
   editorNote: >-
-    The pin marks the street corner, not the figure. Guides name the corner of Hold utca with Bank
-    utca or with Szabadság tér; on the map these are one junction.
+    A guide gives this point for the figure, and the tree. Some name the corner of Hold utca with
+    Szabadság tér, which on the map is the same junction.
   sources:
     - github.com/Enriquesilvac/kolodko, index.html
     - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
@@ -982,17 +985,16 @@
     A bronze man lounging on his back on greenish planks, his head inside a slatted crate tipped on
     its side.
   spot: >-
-    On a stone block by the Academy of Sciences.
+    On a pebbly concrete block on the lower quay, on the river side of the road, between the Academy
+    and the Chain Bridge.
   description: >-
     The rogue captain of Jenő Rejtő's novels has come ashore by the Academy of Sciences, bringing a
-    ship's crate with him. He turned up in the last days of the year, 85 years after the book of
-    1940.
+    ship's crate with him. He turned up on 26 December 2025, 85 years after the book of 1940.
   visitorNote: >-
-    The pin marks the stretch of quay by the Academy. The stone block may be on either side of the
-    road.
+    Take care crossing the quay road.
   editorNote: >-
-    The pin marks the stretch of quay by the Academy; we do not know which side of the road the
-    stone block is on. The year is worked out from a news item (85 years after 1940).
+    A guide gives 47.500199, 19.046162, which is on the carriageway. A photograph shows the road and
+    the tram between the figure and the Academy, so the pin is 14 m nearer the river.
   sources:
     - https://www.grantv.hu/index.php/hirek-3/128-dunakanyar/3387-piszkos-fred-a-kapitany-letelepedett-a-pesti-rakpart-egyik-kotoembjere
     - github.com/Enriquesilvac/kolodko, index.html
@@ -1023,21 +1025,21 @@
   looksLike: >-
     A small hanging bronze puppet with a very long nose.
   spot: >-
-    Hanging at the river-side tram stop.
+    Hanging at the tram stop: try both platforms.
   description: >-
     His nose grows with every lie, and here it is very long indeed. The puppet has been hanging
-    about at the tram stop since July 2026.
+    about at the tram stop since 26 July 2026.
   visitorNote: >-
-    The pin marks the river-side tram platform, not the figure.
+    Guides disagree on the platform. The pin marks the river-side one, not the figure.
   editorNote: >-
     The pin marks the river-side tram platform, not the figure. Two guides name this stop; one fan
-    app shows Vigadó tér, which we did not follow.
+    app shows Vigadó tér, which we did not follow. They disagree on which platform.
   sources:
     - github.com/Enriquesilvac/kolodko, index.html
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
     - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
     - OpenStreetMap, August 2021 (streets and buildings, used to place the pin)
-    - BKK (Budapest transport) stop list, in budaidev/RealEstate:data/bkk/stops.txt
+    - BKK (Budapest transport) stop list, in github.com/budaidev/RealEstate, data/bkk/stops.txt
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest-art.json (at 8e1527b)
     - github.com/RRolcsi/Kolodko-IKT, weboldal/szobrok-nevezetessegek.html
 
@@ -1129,15 +1131,15 @@
   looksLike: >-
     A diver in a round, grilled helmet and flippers, sitting on a pale stone post with a big key.
   spot: >-
-    On top of a hydrant beside the New York Café.
+    On top of a pale, carved stone post beside the New York Café.
   description: >-
     Legend has it that writers threw the key of the New York Café into the Danube so that it could
     never shut, and Ferenc Molnár usually gets the blame. Now a deep-sea diver has fished it out.
   visitorNote: >-
-    If it is not on the hydrant, look on the wall.
+    If he is not on the post, look on the wall.
   editorNote: >-
     A public-art register dates it to 28 August 2019; one student page says 2014. One guide says it
-    is on the wall rather than a hydrant.
+    is on the wall instead. What some sources call a hydrant is the stone post.
   sources:
     - github.com/Hunrise/Kolodko-project, szobrok.md
     - github.com/Enriquesilvac/kolodko, index.html
@@ -1346,10 +1348,11 @@
   looksLike: >-
     Just the cat's face, painted bright orange, with half-closed eyes and a smirk.
   spot: >-
-    A small relief on the Veterinary University's rear brick fence.
+    On a dark post in the Veterinary University's rear fence.
   description: >-
-    For his 45th birthday the comic-strip cat got a spot on the Veterinary University's fence.
-    Unusually for this sculptor, he is painted in colour. Noah's Ark lies across the campus.
+    For his 45th birthday the comic-strip cat got a spot on the Veterinary University's fence. Only
+    his face shows and, unusually for this sculptor, it is painted in colour. Noah's Ark lies across
+    the campus.
   sources:
     - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
@@ -1453,7 +1456,7 @@
   localTitle: Szurikáta
   aliases:
     - hátizsákos szurikáta
-  subject: meerkat with a backpack
+  subject: meerkat mascot
   category: culture
   district: budapest-8
   address: Bókay János utca 53, Semmelweis children's clinic
@@ -1466,11 +1469,14 @@
   looksLike: >-
     A dark bronze meerkat rising upright from a hole in the stone base of an iron fence.
   spot: >-
-    On the clinic's fence.
+    In the stone base of the clinic's fence.
   description: >-
-    This meerkat in a hoodie and sunglasses is the mascot of a foundation for children with
-    diabetes, and its backpack stands for their medical kit. It took up its post on 18 September
-    2022, to mark a century of insulin.
+    The meerkat is the mascot of a foundation for children with diabetes. This one popped up at the
+    clinic on 18 September 2022, to mark a century of insulin.
+  editorNote: >-
+    Texts mention a hoodie, sunglasses and a backpack that stands for the children's medical kit.
+    Two photographs show none of them from the front, so they may describe the mascot or a second
+    figure.
   sources:
     - https://turizmusonline.hu/cikkek/belfold/hatizsakos_szurikata_a_gyermekklinika_kis_lakoiert.html
     - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
@@ -1710,7 +1716,7 @@
     - github.com/krinyoo1/Kolodk-Mih-ly, Kolodk-Mih-ly-1.2/markdown/szobrok.md
     - github.com/daddycoolix/triparty, snapshot/triparty-Budapest.json
     - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
-    - BKK (Budapest transport) stop list, in budaidev/RealEstate:data/bkk/stops.txt
+    - BKK (Budapest transport) stop list, in github.com/budaidev/RealEstate, data/bkk/stops.txt
     - github.com/krinyoo1/Kolodk-Mih-ly, Kolodk-Mih-ly-1.2/Weboldal/images/statues/yoda.jpg
 
 - id: footprint
@@ -1732,15 +1738,13 @@
   looksLike: >-
     A bronze hunter with a deer on his shoulders, on a rocky base in the grass.
   spot: >-
-    On a rocky base, facing the MOL tower.
+    On a rocky base in the strip of grass by the Infopark building on Neumann János utca, towards
+    Pázmány Péter sétány.
   description: >-
     A Khanty hunter shoulders the deer he has killed, facing the MOL tower. Revealed at New Year
     2026, he has been read as a comment on our ecological footprint.
-  visitorNote: >-
-    The exact spot is unknown: the pin marks only the Buda end of the bridge.
   editorNote: >-
-    The exact spot is unknown; the pin marks only the Buda end of the bridge. Find it on site before
-    adding it to a walk.
+    The point and the spot are one guide's.
   sources:
     - https://funzine.hu/2026/01/05/goodapest/ujabb-kolodko-szobor-bukkant-fel-a-fovaros-legmagasabb-pontjanal/
     - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
@@ -1767,15 +1771,12 @@
   looksLike: >-
     A lion and his trainer resting beside a little bronze circus caravan.
   spot: >-
-    By the amphitheatre steps.
+    On the top concrete step of the amphitheatre, between the bay house and the beach bistro.
   description: >-
     Even a circus act needs time off. The cartoon lion and his trainer take a break beside their
     wagon, in a park by the river.
-  visitorNote: >-
-    The pin marks the curved terraces on the bay, which are probably the amphitheatre.
   editorNote: >-
-    Known from one fan app. The pin marks the curved terraces on the bay, which we take to be the
-    amphitheatre. Confirm on site.
+    The point and the spot are one guide's. The two venues' names are translated from its Hebrew.
   sources:
     - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
     - OpenStreetMap, August 2021 (streets and buildings, used to place the pin)
@@ -1886,10 +1887,12 @@
     When Stalin's statue fell here in 1956, only the boots were left. This pair has bones poking out
     and rides a skateboard, to tease the ramp-shaped museum.
   visitorNote: >-
-    May be gone: guides from 2026 leave it out. The pin marks the Heroes' Square end of the museum.
+    May be gone: photographs shared in early 2025 show it, but guides from 2026 leave it out. The
+    pin marks the Heroes' Square end of the museum.
   editorNote: >-
     May be gone: guides from 2026 leave it out, but we found no report of removal or theft. The pin
-    marks the Heroes' Square end of the museum. Check on site before adding it to a walk.
+    marks the Heroes' Square end of the museum. Check on site before adding it to a walk. Undated
+    visitors' photographs, published in February or March 2025, show it in place.
   sources:
     - https://ng.24.hu/foto/onok-kuldtek/2022/11/20/sztalin-csizmaja-miniszobor/
     - https://turizmusonline.hu/cikkek/belfold/ujabb_kolodko_miniszobor_a_fovarosban.html
@@ -1947,16 +1950,15 @@
   looksLike: >-
     A tiny bronze bather relaxing within one section of a metal railing.
   spot: >-
-    On a metal park railing facing the main entrance.
+    Inside one section of the metal railing in the garden that faces Széchenyi Baths, on the Kós
+    Károly sétány side.
   description: >-
     His borehole gave Széchenyi Baths their hot water, so he has earned a soak. The well-driller has
     been taking the waters himself since 14 September 2026.
   visitorNote: >-
-    The pin marks the garden outside the Kós Károly sétány entrance. An older Zsigmondy memorial
-    nearby is a different work.
+    An older Zsigmondy memorial nearby is a different work.
   editorNote: >-
-    The pin marks the garden outside the Kós Károly sétány entrance, which we take to be the main
-    one; the railing is not mapped. An older Zsigmondy memorial nearby is a different work.
+    The pin is one guide's point for the figure. The railing is not mapped.
   sources:
     - github.com/Enriquesilvac/kolodko, index.html
     - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
@@ -1965,7 +1967,7 @@
 
 - id: dr-bubo
   title: Dr. Bubó and the Nervous Rabbit
-  localTitle: Dr. Bubó
+  localTitle: Dr. Bubó és a gyógyuló nyúl
   aliases:
     - Dr. Bubó és a gyógyuló nyúl
     - owl doctor
@@ -1982,17 +1984,13 @@
   looksLike: >-
     A bronze owl doctor with his rabbit patient beside him, on a fence.
   spot: >-
-    On the hospital's fence.
+    On the hospital fence at Hermina út 55, on the corner of Bethesda utca.
   description: >-
-    The owl doctor of a Hungarian cartoon has opened a practice on the fence of a children's
-    hospital. His patient is an anxious rabbit.
-  visitorNote: >-
-    The hospital has more than one site. The pin is the main one, at Bethesda utca 3; the statue may
-    instead be near Ilka utca, about 830 m south-east.
+    On 10 August 2026 the owl doctor of a Hungarian cartoon opened a practice on the fence of a
+    children's hospital. His patient is an anxious rabbit.
   editorNote: >-
-    Known from one fan app, which does not say which hospital site is meant. The pin is the main
-    site at Bethesda utca 3; the app points about 830 m south-east, near Ilka utca. Find it on site
-    before adding it to a walk.
+    A public-art guide of 2026 gives this point and corner, which agree on the street map. That
+    rules out the hospital's site near Ilka utca, where one fan app points.
   sources:
     - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
     - OpenStreetMap, August 2021 (streets and buildings, used to place the pin)
