@@ -20,7 +20,7 @@
   access: street
   year: 2020
   status: active
-  emblem: laurels-trophy
+  emblem: figure
   spot: >-
     At the embassy fence, looking at Nobelparken.
   description: >-
@@ -48,7 +48,7 @@
   accuracyMetres: 150
   access: street
   status: active
-  emblem: grand-piano
+  emblem: musical-notes
   description: >-
     Liszt gets about: he is in Budapest, in Uzhhorod and here in Seoul too. Commissioned by the
     Hungarian cultural institute, this was the sculptor's first piece in Asia.
@@ -97,7 +97,7 @@
   access: street
   year: 2026
   status: removed
-  emblem: microphone
+  emblem: musical-notes
   spot: >-
     They were on a stairway leading to the fountain.
   description: >-
@@ -164,7 +164,7 @@
   access: street
   year: 2011
   status: active
-  emblem: lighthouse
+  emblem: liberty
   level: waist
   heightCm: 30
   looksLike: >-
@@ -197,7 +197,7 @@
   access: street
   year: 2012
   status: active
-  emblem: piano-keys
+  emblem: suitcase
   looksLike: >-
     A small figure of the composer with a suitcase.
   description: >-
@@ -230,7 +230,7 @@
   access: street
   year: 2012
   status: active
-  emblem: dumpling
+  emblem: seated-figure
   level: waist
   looksLike: >-
     A soldier sitting on the railing and watching the river, holding a dumpling and his cap.
@@ -394,7 +394,7 @@
   access: street
   year: 2014
   status: active
-  emblem: musical-keyboard
+  emblem: seated-figure
   level: waist
   looksLike: >-
     A seated, long-haired musician in flared trousers and headphones, with a cigarette in his hand.
@@ -425,7 +425,7 @@
   access: street
   year: 2014
   status: active
-  emblem: cube
+  emblem: puzzle-cube
   level: waist
   looksLike: >-
     A bronze puzzle cube on the stair railing.
@@ -455,7 +455,7 @@
   access: street
   year: 2015
   status: active
-  emblem: water-mill
+  emblem: double-fish
   looksLike: >-
     Two stainless-steel fish with shiny scales.
   description: >-
@@ -480,7 +480,7 @@
   access: street
   year: 2015
   status: active
-  emblem: flying-flag
+  emblem: figure
   spot: >-
     In front of a school entrance.
   description: >-
@@ -600,7 +600,7 @@
   access: street
   year: 2015
   status: active
-  emblem: robin-hood-hat
+  emblem: figure
   spot: >-
     On the railing at the Pid Zamkom café.
   description: >-
@@ -658,7 +658,7 @@
   access: street
   year: 2018
   status: active
-  emblem: ginkgo-leaf
+  emblem: three-leaves
   looksLike: >-
     A bronze man on a fence, holding three leaves of an exotic plant.
   spot: >-
@@ -741,7 +741,7 @@
   accuracyMetres: 20
   year: 2019
   status: active
-  emblem: quill-ink
+  emblem: seated-figure
   looksLike: >-
     A thoughtful bronze poet sitting on the railing.
   spot: >-
@@ -768,7 +768,7 @@
   access: indoors
   year: 2018
   status: active
-  emblem: scroll-quill
+  emblem: figure
   looksLike: >-
     A fist-sized figure of the poet.
   spot: >-
@@ -800,7 +800,7 @@
   access: street
   year: 2019
   status: active
-  emblem: crown
+  emblem: imperial-crown
   looksLike: >-
     A bronze crown on a cushion, on a rectangular pedestal inscribed in Hungarian.
   spot: >-
@@ -831,7 +831,7 @@
   access: street
   year: 2016
   status: active
-  emblem: earth-worm
+  emblem: plump-worm
   looksLike: >-
     A little bronze cartoon worm hiding behind a railing post.
   spot: >-
@@ -862,7 +862,7 @@
   access: street
   year: 2016
   status: active
-  emblem: candle-holder
+  emblem: hanukkiah
   level: waist
   looksLike: >-
     A small bronze Hanukkah candelabrum on the railing.
@@ -922,7 +922,7 @@
   access: street
   year: 2017
   status: active
-  emblem: steam-locomotive
+  emblem: railway-carriage
   looksLike: >-
     A small, closed bronze railway carriage, with a bust of Lenin visible through the gaps.
   description: >-
@@ -946,7 +946,7 @@
   accuracyMetres: 20
   year: 2018
   status: active
-  emblem: laurel-crown
+  emblem: figure
   spot: >-
     By the car park entrance opposite the Dik bakery.
   description: >-
@@ -996,7 +996,7 @@
   access: street
   year: 2015
   status: active
-  emblem: street-light
+  emblem: eiffel-tower
   looksLike: >-
     A tiny Eiffel Tower fixed to an old street lamp.
   spot: >-
@@ -1081,7 +1081,7 @@
   access: street
   year: 2015
   status: active
-  emblem: treasure-map
+  emblem: seated-figure
   looksLike: >-
     A mapmaker sitting at a little table.
   spot: >-
@@ -1110,7 +1110,7 @@
   access: street
   year: 2015
   status: active
-  emblem: water-fountain
+  emblem: figure
   looksLike: >-
     A small copy of the Manneken Pis on a drinking fountain.
   spot: >-
@@ -1218,7 +1218,7 @@
   accuracyMetres: 20
   year: 2022
   status: active
-  emblem: tv
+  emblem: figure
   description: >-
     The goblin comes from the television series Meister Eder und sein Pumuckl, whose animation was
     Hungarian. Hungarians call him Pumukli. The figure is unofficial, but the city lets it stay.

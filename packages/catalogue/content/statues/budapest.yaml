@@ -19,7 +19,7 @@
   access: street
   year: 2016
   status: active
-  emblem: earth-worm
+  emblem: plump-worm
   level: waist
   heightCm: 15
   looksLike: >-
@@ -63,7 +63,7 @@
   access: street
   year: 2017
   status: active
-  emblem: tank
+  emblem: drooping-tank
   level: waist
   heightCm: 5
   looksLike: >-
@@ -107,7 +107,7 @@
   access: street
   year: 2019
   status: active
-  emblem: cube
+  emblem: puzzle-cube
   level: waist
   looksLike: >-
     A small unpainted bronze puzzle cube with one layer twisted, tilted on the sloping stone wall of
@@ -306,7 +306,7 @@
   access: street
   year: 2022
   status: active
-  emblem: labrador-head
+  emblem: sitting-dog
   level: waist
   looksLike: >-
     Three shaggy bronze puppies sitting in a woven basket, with three more dog pieces along the same
@@ -326,6 +326,7 @@
     - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/dog-fair-in-buda/0.jpg
     - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-images/dog-fair-in-buda/1.jpg
     - github.com/zxbc/treasure-hunt, app/src/main/assets/kolodko-mini-statues.json
+    - https://welovebudapest.com/cikk/2025/01/29/budapest-kozmondasok-eredete-tortenete-egyszer-volt-budan-kutyavasar (the tale)
 
 - id: mekk-elek
   title: Mekk Elek the Handyman
@@ -384,7 +385,7 @@
   access: street
   year: 2024
   status: active
-  emblem: polar-bear
+  emblem: teddy-bear
   looksLike: >-
     Two bronze bears under a street tree, Paddington sitting on the other one's belly.
   spot: >-
@@ -416,7 +417,7 @@
   access: street
   year: 2022
   status: active
-  emblem: city-car
+  emblem: wind-up-car
   level: waist
   looksLike: >-
     A boxy little car carved from white stone, with a dark wind-up key in its side.
@@ -494,7 +495,7 @@
   access: street
   year: 2022
   status: active
-  emblem: flower-pot
+  emblem: seated-couple
   looksLike: >-
     An elderly couple in bronze, seated on a concrete flower.
   spot: >-
@@ -521,7 +522,7 @@
   accuracyMetres: 30
   access: street
   status: active
-  emblem: amphora
+  emblem: centurion-helmet
   looksLike: >-
     A Roman soldier in a tall crested helmet, sprawled on his back on the stone with a jug beside
     him.
@@ -551,7 +552,7 @@
   access: street
   year: 2024
   status: active
-  emblem: high-kick
+  emblem: roped-figure
   level: ground
   looksLike: >-
     A bronze man wound in rope from shoulders to ankles, lying down with his head raised.
@@ -904,7 +905,7 @@
   access: street
   year: 2020
   status: active
-  emblem: bear-face
+  emblem: teddy-bear
   level: overhead
   looksLike: >-
     A dark, button-eyed teddy fixed flat to a pale wall panel, above head height and below a lion's
@@ -980,7 +981,7 @@
   access: street
   year: 2025
   status: active
-  emblem: ship-wheel
+  emblem: figure-in-crate
   looksLike: >-
     A bronze man lounging on his back on greenish planks, his head inside a slatted crate tipped on
     its side.
@@ -1057,7 +1058,7 @@
   access: street
   year: 2022
   status: active
-  emblem: shopping-bag
+  emblem: lounger
   level: knee
   looksLike: >-
     A big-headed, thin-limbed bronze figure leaning back on a wavy lounger, with a heart on his
@@ -1202,7 +1203,7 @@
   access: street
   year: 2019
   status: active
-  emblem: peace-dove
+  emblem: ark
   looksLike: >-
     A deep-hulled, dark green boat with a roofed cabin and a lowered gangplank, on a speckled stone
     post.
@@ -1240,7 +1241,7 @@
   access: street
   year: 2020
   status: active
-  emblem: parachute
+  emblem: figure-in-dress
   looksLike: >-
     A small green-bronze woman in a close-fitting cap, knees bent, against a much larger white stone
     map of Hungary.
@@ -1274,7 +1275,7 @@
   access: street
   year: 2019
   status: active
-  emblem: pianist
+  emblem: smoking-pipe
   looksLike: >-
     A tiny pianist inside the bowl of a dark tobacco pipe, on a pale plaque under a carved Wi-Fi
     symbol.
@@ -1307,7 +1308,7 @@
   access: street
   year: 2023
   status: active
-  emblem: honey-jar
+  emblem: honeypot
   looksLike: >-
     A dark bronze bear dangling by his arms from an upturned honey pot, at the bottom edge of a
     memorial plaque.
@@ -1344,7 +1345,7 @@
   access: street
   year: 2023
   status: active
-  emblem: cat
+  emblem: cat-face
   looksLike: >-
     Just the cat's face, painted bright orange, with half-closed eyes and a smirk.
   spot: >-
@@ -1375,7 +1376,7 @@
   accuracyMetres: 25
   access: indoors
   status: active
-  emblem: window
+  emblem: wood-frame
   looksLike: >-
     A small figure of a man holding a frame.
   spot: >-
@@ -1406,7 +1407,7 @@
   accuracyMetres: 20
   access: indoors
   status: active
-  emblem: manacles
+  emblem: figure
   spot: >-
     Indoors, in the lobby.
   description: >-
@@ -1435,7 +1436,7 @@
   access: street
   year: 2023
   status: removed
-  emblem: backward-time
+  emblem: boxy-car
   looksLike: >-
     A miniature car shaped much like a Trabant.
   description: >-
@@ -1465,7 +1466,7 @@
   access: street
   year: 2022
   status: active
-  emblem: backpack
+  emblem: meerkat
   looksLike: >-
     A dark bronze meerkat rising upright from a hole in the stone base of an iron fence.
   spot: >-
@@ -1502,7 +1503,7 @@
   access: street
   year: 2021
   status: active
-  emblem: imperial-crown
+  emblem: hammock
   level: waist
   looksLike: >-
     A tiny dark figure reclining in a hammock, slung from two padlocks inside a ring of the green
@@ -1547,7 +1548,7 @@
   access: street
   year: 2024
   status: active
-  emblem: fleur-de-lys
+  emblem: figure-at-stake
   looksLike: >-
     A girl with a spiky, bright yellow head, her grey body roped to a post.
   spot: >-
@@ -1695,7 +1696,7 @@
   access: indoors
   year: 2024
   status: active
-  emblem: meditation
+  emblem: seated-figure
   level: waist
   looksLike: >-
     A pale green, robed figure with long pointed ears, perched on a steel rail.
@@ -1733,7 +1734,7 @@
   access: street
   year: 2026
   status: active
-  emblem: footprint
+  emblem: deer
   level: ground
   looksLike: >-
     A bronze hunter with a deer on his shoulders, on a rocky base in the grass.
@@ -1914,7 +1915,7 @@
   access: street
   status: active
   mayBeGone: yes
-  emblem: tap
+  emblem: urinal
   looksLike: >-
     A urinal in miniature.
   spot: >-
@@ -1946,7 +1947,7 @@
   access: street
   year: 2026
   status: active
-  emblem: bathtub
+  emblem: bather
   looksLike: >-
     A tiny bronze bather relaxing within one section of a metal railing.
   spot: >-
@@ -2011,7 +2012,7 @@
   accuracyMetres: 50
   access: indoors
   status: active
-  emblem: present
+  emblem: figure
   looksLike: >-
     A small figure of Saint Nicholas.
   spot: >-

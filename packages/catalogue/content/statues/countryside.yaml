@@ -18,7 +18,7 @@
   access: street
   year: 2020
   status: active
-  emblem: guards
+  emblem: sentry
   level: ground
   heightCm: 30
   looksLike: >-
@@ -55,7 +55,7 @@
   access: street
   year: 2020
   status: active
-  emblem: snail
+  emblem: seated-figure
   looksLike: >-
     A whistling bronze musician sitting on a big limestone suitcase, with a snail-shell instrument
     in his lap.
@@ -120,7 +120,7 @@
   access: street
   year: 2020
   status: active
-  emblem: finch
+  emblem: plump-bird
   looksLike: >-
     A plump cartoon bird clutching a Balaton wafer bar.
   spot: >-
@@ -188,7 +188,7 @@
   access: street
   year: 2021
   status: active
-  emblem: arc-triomphe
+  emblem: figure-in-dress
   looksLike: >-
     A swooning empress looking skywards, one hand on her forehead and the other on her heart.
   spot: >-

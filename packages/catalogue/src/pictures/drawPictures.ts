@@ -3,10 +3,10 @@ import type { DataFiles } from "../output/dataFolder";
 import { fingerprint } from "../output/fingerprint";
 import type { Picture } from "./choosePicture";
 
-const LEDGER = "pictures.lock";
+const LOCK_FILE = "pictures.lock";
 
 const ENCODINGS = {
-  emblem: { pixels: 480, quality: 58 },
+  emblem: { pixels: 360, quality: 62 },
   photo: { pixels: 600, quality: 75 },
 };
 
@@ -15,24 +15,24 @@ export const recipeOf = ({ kind, original }: Picture): string =>
   fingerprint(original, JSON.stringify(ENCODINGS[kind]));
 
 /**
- * The WebP files, their ledger and the module that bundles them. Encoders give different bytes on
+ * The WebP files, their lock file and the module that bundles them. Encoders give different bytes on
  * different processors, so a picture is drawn again only when its recipe or its file has changed.
  */
 export async function drawPictures(pictures: Picture[], present: DataFiles): Promise<DataFiles> {
-  const tracker = new Set(present.get(LEDGER)?.toString().split("\n"));
+  const locked = new Set(present.get(LOCK_FILE)?.toString().split("\n"));
   const drawn = await Promise.all(
     pictures.map(async (picture) => {
       const lineFor = (bytes: Buffer) =>
         `${picture.asset} ${recipeOf(picture)} ${fingerprint(bytes)}`;
       const kept = present.get(picture.asset);
-      const bytes = kept && tracker.has(lineFor(kept)) ? kept : await draw(picture);
+      const bytes = kept && locked.has(lineFor(kept)) ? kept : await draw(picture);
       return bytes ? [{ asset: picture.asset, bytes, line: lineFor(bytes) }] : [];
     }),
   ).then((results) => results.flat());
 
   return new Map([
     ...drawn.map(({ asset, bytes }) => [asset, bytes] as const),
-    [LEDGER, Buffer.from(drawn.map(({ line }) => `${line}\n`).join(""))],
+    [LOCK_FILE, Buffer.from(drawn.map(({ line }) => `${line}\n`).join(""))],
     ["pictures.js", Buffer.from(bundlerModule(pictures))],
     ["pictures.d.ts", Buffer.from("export const pictures: Record<string, number>;\n")],
   ]);
@@ -49,7 +49,8 @@ async function draw({ kind, original, complain }: Picture): Promise<Buffer | und
       .webp({ quality, effort: 6 })
       .toBuffer();
   } catch {
-    complain(`the ${kind} cannot be read as a picture; save it as JPEG or PNG`);
+    const formats = kind === "photo" ? "JPEG or PNG" : "plain SVG";
+    complain(`the ${kind} cannot be read as a picture; save it as ${formats}`);
     return undefined;
   }
 }

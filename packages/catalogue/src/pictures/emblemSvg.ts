@@ -10,10 +10,6 @@ const PAINTS = `
   <linearGradient id="metal" gradientUnits="userSpaceOnUse" x1="90" y1="0" x2="400" y2="512">
     <stop offset="0" stop-color="#f7d7a0"/><stop offset=".45" stop-color="#dda561"/>
     <stop offset="1" stop-color="#b87434"/>
-  </linearGradient>
-  <linearGradient id="rim" x2="1" y2="1">
-    <stop offset="0" stop-color="#e2b273"/><stop offset=".5" stop-color="#b07636"/>
-    <stop offset="1" stop-color="#875222"/>
   </linearGradient>`;
 
 // A blurred outline serves as a height map, which is shaded, given highlights and cast a shadow.
@@ -36,19 +32,23 @@ const RELIEF = `
     <feComposite in="lit" in2="shadow"/>
   </filter>`;
 
-/** An icon as a bronze plaque, lit from the upper left. Undefined when there is no such icon. */
-export function emblemSvg(name: string): string | undefined {
-  const shape = ICONS.get(name)?.body.replaceAll('fill="currentColor"', "");
-  if (!shape) return undefined;
-  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 1000 1000">
-  <defs>${PAINTS}${RELIEF}</defs>
+/** An icon of game-icons.net as a white drawing. Undefined when there is no such icon. */
+export function gameIcon(name: string): string | undefined {
+  const icon = ICONS.get(name);
+  return icon && `<svg viewBox="0 0 512 512" color="#fff">${icon.body}</svg>`;
+}
+
+/** The white of a drawing as a bronze relief. It fills the middle 70%, so a round crop keeps it. */
+export const emblemSvg = (drawing: string): string => `
+<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 1000 1000">
+  <defs>
+    ${PAINTS}${RELIEF}
+    <mask id="shape"><svg width="512" height="512">${drawing}</svg></mask>
+  </defs>
   <rect width="1000" height="1000" fill="url(#field)"/>
   <g filter="url(#relief)">
-    <rect x="62" y="62" width="876" height="876" rx="120" fill="none" stroke="url(#rim)"
-        stroke-width="20"/>
-    <g transform="translate(500 500) scale(1.32) translate(-256 -256)" fill="url(#metal)">
-      ${shape}
+    <g transform="translate(500 500) scale(1.36) translate(-256 -256)">
+      <rect width="512" height="512" fill="url(#metal)" mask="url(#shape)"/>
     </g>
   </g>
 </svg>`;
-}
