@@ -1,10 +1,12 @@
 # Places to steer by. Positions are © OpenStreetMap contributors (ODbL), and the metro's are from
 # BKK's open timetable data. English names and aliases are model-labelled.
+# A Budapest station needs its "bank", so that it is not offered for a statue across the Danube.
 
 - id: metro-arany-janos-utca
   name: Arany János utca
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M3
   position: 47.50306, 19.05453
@@ -14,6 +16,7 @@
   name: Astoria
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M2
   position: 47.49436, 19.06002
@@ -23,6 +26,7 @@
   name: Bajcsy-Zsilinszky út
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M1
   position: 47.49988, 19.05533
@@ -32,6 +36,7 @@
   name: Bajza utca
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M1
   position: 47.51132, 19.07249
@@ -41,6 +46,7 @@
   name: Batthyány tér
   kind: metro
   town: Budapest
+  bank: Buda
   lines:
     - M2
   position: 47.50636, 19.03911
@@ -50,6 +56,7 @@
   name: Bikás park
   kind: metro
   town: Budapest
+  bank: Buda
   lines:
     - M4
   position: 47.46500, 19.03338
@@ -59,6 +66,7 @@
   name: Blaha Lujza tér
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M2
   position: 47.49710, 19.07060
@@ -71,6 +79,7 @@
     - Ferenc körút
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M3
   position: 47.48587, 19.06998
@@ -83,6 +92,7 @@
     - Deák Square
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M1
     - M2
@@ -96,6 +106,7 @@
     - Déli
   kind: metro
   town: Budapest
+  bank: Buda
   lines:
     - M2
   position: 47.50037, 19.02480
@@ -105,6 +116,7 @@
   name: Dózsa György út
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M3
   position: 47.52459, 19.06332
@@ -114,6 +126,7 @@
   name: Ecseri út
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M3
   position: 47.47089, 19.11092
@@ -123,6 +136,7 @@
   name: Ferenciek tere
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M3
   position: 47.49314, 19.05589
@@ -132,6 +146,7 @@
   name: Forgách utca
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M3
   position: 47.53924, 19.06951
@@ -141,6 +156,7 @@
   name: Fővám tér
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M4
   position: 47.48640, 19.05732
@@ -152,6 +168,7 @@
     - Árpád híd
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M3
   position: 47.53272, 19.06680
@@ -161,6 +178,7 @@
   name: Gyöngyösi utca
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M3
   position: 47.54889, 19.07326
@@ -170,6 +188,7 @@
   name: Határ út
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M3
   position: 47.46539, 19.12667
@@ -181,6 +200,7 @@
     - Heroes' Square
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M1
   position: 47.51425, 19.07684
@@ -192,6 +212,7 @@
     - Pope John Paul II Square
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M4
   position: 47.49530, 19.07724
@@ -201,6 +222,7 @@
   name: Kálvin tér
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M3
     - M4
@@ -213,6 +235,7 @@
     - Kelenföld Station
   kind: metro
   town: Budapest
+  bank: Buda
   lines:
     - M4
   position: 47.46430, 19.01972
@@ -224,6 +247,7 @@
     - Keleti
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M2
     - M4
@@ -236,6 +260,7 @@
     - Köki
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M3
   position: 47.46344, 19.14862
@@ -245,6 +270,7 @@
   name: Kodály körönd
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M1
   position: 47.50923, 19.06934
@@ -257,6 +283,7 @@
     - Kossuth Square
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M2
   position: 47.50547, 19.04662
@@ -266,6 +293,7 @@
   name: Lehel tér
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M3
   position: 47.51812, 19.06055
@@ -275,6 +303,7 @@
   name: Mexikói út
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M1
   position: 47.51961, 19.09109
@@ -284,6 +313,7 @@
   name: Móricz Zsigmond körtér
   kind: metro
   town: Budapest
+  bank: Buda
   lines:
     - M4
   position: 47.47736, 19.04727
@@ -293,6 +323,7 @@
   name: Nagyvárad tér
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M3
   position: 47.47916, 19.08954
@@ -302,6 +333,7 @@
   name: Népliget
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M3
   position: 47.47552, 19.09869
@@ -313,6 +345,7 @@
     - Nyugati
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M3
   position: 47.51077, 19.05611
@@ -322,6 +355,7 @@
   name: Oktogon
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M1
   position: 47.50508, 19.06317
@@ -331,6 +365,7 @@
   name: Opera
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M1
   position: 47.50224, 19.05887
@@ -340,6 +375,7 @@
   name: Örs vezér tere
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M2
   position: 47.50319, 19.13631
@@ -349,6 +385,7 @@
   name: Pillangó utca
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M2
   position: 47.50131, 19.12006
@@ -358,6 +395,7 @@
   name: Pöttyös utca
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M3
   position: 47.46842, 19.11736
@@ -369,6 +407,7 @@
     - Stadionok
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M2
   position: 47.50027, 19.10599
@@ -378,6 +417,7 @@
   name: Rákóczi tér
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M4
   position: 47.49272, 19.07182
@@ -389,6 +429,7 @@
     - Klinikák
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M3
   position: 47.48283, 19.07918
@@ -400,6 +441,7 @@
     - Széchenyi Baths
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M1
   position: 47.51750, 19.08098
@@ -411,6 +453,7 @@
     - Moszkva tér
   kind: metro
   town: Budapest
+  bank: Buda
   lines:
     - M2
   position: 47.50698, 19.02483
@@ -424,6 +467,7 @@
     - Gellért Square
   kind: metro
   town: Budapest
+  bank: Buda
   lines:
     - M4
   position: 47.48324, 19.05425
@@ -433,6 +477,7 @@
   name: Újbuda-központ
   kind: metro
   town: Budapest
+  bank: Buda
   lines:
     - M4
   position: 47.47393, 19.04631
@@ -442,6 +487,7 @@
   name: Újpest-központ
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M3
   position: 47.56043, 19.08993
@@ -451,6 +497,7 @@
   name: Újpest-városkapu
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M3
   position: 47.55901, 19.07942
@@ -460,6 +507,7 @@
   name: Vörösmarty tér
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M1
   position: 47.49680, 19.05058
@@ -469,6 +517,7 @@
   name: Vörösmarty utca
   kind: metro
   town: Budapest
+  bank: Pest
   lines:
     - M1
   position: 47.50721, 19.06632
@@ -482,6 +531,7 @@
     - Eastern Railway Station
   kind: station
   town: Budapest
+  bank: Pest
   position: 47.50041, 19.08398
   source: OpenStreetMap, July 2026 (node/3141893115)
 
@@ -493,6 +543,7 @@
     - Western Railway Station
   kind: station
   town: Budapest
+  bank: Pest
   position: 47.51061, 19.05755
   source: OpenStreetMap, August 2021
 
@@ -504,6 +555,7 @@
     - Southern Railway Station
   kind: station
   town: Budapest
+  bank: Buda
   position: 47.50009, 19.02475
   source: OpenStreetMap, August 2021
 

@@ -1,4 +1,9 @@
-import statuesJson from "@statue-hunt/catalogue/data/statues.json";
+import { lazyData } from "./lazyData";
 
-/** Loads with the detail page. The map reads the same statues without these, which is half the size. */
-export const descriptionById = new Map(statuesJson.map(({ id, description }) => [id, description]));
+/** The statues' stories by id. The map reads a copy of the statues without them. */
+export const { load: loadDescriptions, useData: useDescriptions } = lazyData(
+  async (): Promise<ReadonlyMap<string, string>> => {
+    const { default: statues } = await import("@statue-hunt/catalogue/data/statues.json");
+    return new Map(statues.map(({ id, description }) => [id, description]));
+  },
+);

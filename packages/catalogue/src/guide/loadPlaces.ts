@@ -1,17 +1,19 @@
+import { BANKS } from "@statue-hunt/core/catalogue/kinds";
 import { type Place, PLACE_KINDS } from "@statue-hunt/core/catalogue/place";
 import { z } from "zod/v3";
 import { type ContentFolder, indexById } from "../content/ContentFolder";
-import { id, oneOf, optional, position, text } from "../content/fields";
+import { id, oneOf, optional, position, text, textList } from "../content/fields";
 
 const placeSchema = z
   .object({
     id,
     name: text,
     localName: optional(text),
-    aliases: z.array(text).default([]),
+    aliases: textList,
     kind: oneOf(PLACE_KINDS),
     town: text,
-    lines: z.array(text).default([]),
+    bank: optional(oneOf(BANKS)),
+    lines: textList,
     position,
     source: text,
   })

@@ -34,6 +34,7 @@ export function loadStatues(content: ContentFolder, districts: DistrictsById) {
       category: record.category,
       regionType: home.district.regionType,
       districtId: record.district,
+      bank: home.district.bank,
       ...record.position,
       addressHint: record.address,
       spot: record.spot,

@@ -22,6 +22,8 @@ export interface Statue extends Point {
   category: Category;
   regionType: RegionType;
   districtId: string;
+  /** Its district's. */
+  bank: Bank | null;
   addressHint: string;
   /** What it sits on, as a sentence. */
   spot: string | null;

@@ -1,6 +1,8 @@
 const ARRIVE_WITHIN_METRES = 15;
 /** Further than arriving, so that GPS jitter cannot make the prompt flicker. */
 const LEAVE_BEYOND_METRES = 25;
+const LOOK_WITHIN_METRES = 50;
+const KEEP_LOOKING_METRES = 20;
 const PULSE_WITHIN_METRES = 200;
 const SLOWEST_PULSE_MS = 2000;
 const QUICKEST_PULSE_MS = 250;
@@ -14,6 +16,11 @@ export const ringsWithin = (metres: number): number =>
 /** Judged on whole metres, so that the prompt agrees with the distance on the screen. */
 export const hasArrived = (metres: number, hadArrived: boolean): boolean =>
   Math.round(metres) <= (hadArrived ? LEAVE_BEYOND_METRES : ARRIVE_WITHIN_METRES);
+
+/** Whether it is time to look around: within 50 m, or inside the pin's own radius. */
+export const isInLookingRange = (metres: number, pinRadius: number, wasInRange: boolean): boolean =>
+  Math.round(metres) <=
+  Math.max(LOOK_WITHIN_METRES, pinRadius) + (wasInRange ? KEEP_LOOKING_METRES : 0);
 
 /** Each step closer quickens the beat by the same ratio, which is what a hand notices. */
 export function pulseIntervalMs(metres: number): number | null {

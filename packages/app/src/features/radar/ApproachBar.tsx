@@ -1,4 +1,4 @@
-import { isApproximate } from "@statue-hunt/core/catalogue/statue";
+import { isInPlace } from "@statue-hunt/core/catalogue/statue";
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import { pulseIntervalMs } from "@statue-hunt/core/radar/nearness";
 import { useEffect, useEffectEvent } from "react";
@@ -12,11 +12,10 @@ import { haptics } from "@/services/haptics";
 import { useRecords } from "@/stores/records";
 import { spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
-import { SpotHint } from "./SpotHint";
 import { useApproach } from "./useApproach";
 import { usePulses } from "./usePulses";
 
-/** The last stretch: pulses, then the spot hint and the prompt, pinned under the page. */
+/** Pulses on the way in, and the button to log the find, which lights up on arrival. */
 export function ApproachBar({ statue }: { statue: Statue }) {
   const { metres, arrived } = useApproach(statue);
   const found = useRecords(({ finds }) => statue.id in finds);
@@ -27,24 +26,22 @@ export function ApproachBar({ statue }: { statue: Statue }) {
 
   usePulses(inFront && !muted && !arrived && metres !== null ? pulseIntervalMs(metres) : null);
 
+  // Nobody is welcomed to a statue that has gone.
+  const welcome = arrived && isInPlace(statue);
   const greet = useEffectEvent(() => {
     if (!inFront) return;
     AccessibilityInfo.announceForAccessibility("You're here!");
     if (!muted) haptics.celebrate();
   });
   useEffect(() => {
-    if (arrived) greet();
-  }, [arrived]);
+    if (welcome) greet();
+  }, [welcome]);
 
-  const here = arrived && metres !== null;
-  const searching = isApproximate(statue) && metres !== null && metres <= statue.accuracyMetres;
+  const here = welcome && metres !== null;
   const action = found ? "Edit my find" : "Mark as found";
   return (
     <View style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.border }]}>
       <View role="status" style={[pageStyles.column, styles.content, { paddingBottom }]}>
-        {(here || searching) && (
-          <SpotHint statue={statue} title={here ? undefined : "You're in the search area"} />
-        )}
         <Button
           title={here ? `You're here! ${action}` : action}
           variant={here ? "primary" : "secondary"}
@@ -58,5 +55,5 @@ export function ApproachBar({ statue }: { statue: Statue }) {
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: StyleSheet.hairlineWidth },
-  content: { paddingTop: spacing.md, gap: spacing.sm },
+  content: { paddingTop: spacing.md },
 });

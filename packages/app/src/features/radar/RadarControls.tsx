@@ -4,7 +4,8 @@ import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Notice } from "@/components/ui/Notice";
 import { haptics } from "@/services/haptics";
 import { updateSettings, useRecords } from "@/stores/records";
-import type { CameraMode } from "./useCameraMode";
+
+export type CameraMode = "off" | "on" | "denied" | "missing";
 
 interface RadarControlsProps {
   cameraMode: CameraMode;

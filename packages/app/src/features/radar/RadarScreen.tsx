@@ -1,6 +1,6 @@
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import { useLocalSearchParams } from "expo-router";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { statueById } from "@/catalogue/statues";
 import { CompassWatch } from "@/components/position/CompassWatch";
@@ -8,21 +8,25 @@ import { PositionNotice } from "@/components/position/PositionNotice";
 import { PositionWatch } from "@/components/position/PositionWatch";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Screen } from "@/components/layout/Screen";
+import { CouldNotFindButton } from "@/components/marks/CouldNotFindButton";
+import { LookFor } from "@/components/statue/LookFor";
 import { Text, Heading } from "@/components/ui/Text";
 import { Page } from "@/components/ui/Page";
 import { useStayAwake } from "@/hooks/useStayAwake";
+import { camera } from "@/services/camera";
+import { goBack } from "@/services/navigation";
+import { useInFront } from "@/services/useInFront";
 import { askForCompass, useCompass } from "@/stores/compass";
 import { askForPosition, givesFixes, usePosition } from "@/stores/position";
+import { useRecords } from "@/stores/records";
 import { spacing } from "@/theme/tokens";
 import { ApproachBar } from "./ApproachBar";
 import { CameraScope } from "./CameraScope";
 import { CompassNotice } from "./CompassNotice";
 import { DialScope } from "./DialScope";
-import { PinNotices } from "./PinNotices";
-import { RadarControls } from "./RadarControls";
-import { SpotHint } from "./SpotHint";
-import { useCameraMode } from "./useCameraMode";
-import { useLeaveWhenFound } from "./useLeaveWhenFound";
+import { PinNotice } from "./PinNotice";
+import { type CameraMode, RadarControls } from "./RadarControls";
+import { useLookingRange } from "./useApproach";
 
 export function RadarScreen() {
   const statue = statueById.get(useLocalSearchParams<{ id: string }>().id);
@@ -49,36 +53,56 @@ function Hunt({ statue }: { statue: Statue }) {
         <Heading variant="title">{statue.title}</Heading>
         <Text color="textSecondary">{statue.addressHint}</Text>
       </View>
-      <PinNotices statue={statue} />
+      <PinNotice statue={statue} />
       {access &&
         (givesFixes(access) ? (
           <Instruments statue={statue} />
         ) : (
           <>
             <PositionNotice />
-            <SpotHint statue={statue} />
+            <LookFor statue={statue} />
           </>
         ))}
+      <CouldNotFindButton statue={statue} />
     </Page>
   );
+}
+
+/** A new find ends the hunt, so the radar gives way to the walk, map or page that opened it. */
+function useLeaveWhenFound(statueId: string): void {
+  const found = useRecords(({ finds }) => statueId in finds);
+  const [foundBefore] = useState(found);
+  const leaving = useInFront() && found && !foundBefore;
+  useEffect(() => {
+    if (leaving) goBack(`/statue/${statueId}`);
+  }, [leaving, statueId]);
 }
 
 function Instruments({ statue }: { statue: Statue }) {
   useStayAwake();
   const compassAccess = useCompass((state) => state.access);
   useEffect(() => void askForCompass(), []);
-  const { mode, toggle, fail } = useCameraMode();
+  const looking = useLookingRange(statue);
+  const [mode, setMode] = useState<CameraMode>("off");
+
+  async function toggleCamera() {
+    if (mode === "on") return setMode("off");
+    const access = await camera.ask();
+    setMode(access === "granted" ? "on" : access);
+  }
+
   return (
     <>
       {compassAccess && <CompassWatch />}
       {mode === "on" ? (
-        <CameraScope statue={statue} onError={fail} />
+        <CameraScope statue={statue} onError={() => setMode("missing")} />
       ) : (
         <DialScope statue={statue} />
       )}
+      {looking && <LookFor statue={statue} />}
       <PositionNotice />
       <CompassNotice upright={mode === "on"} />
-      <RadarControls cameraMode={mode} onToggleCamera={toggle} />
+      <RadarControls cameraMode={mode} onToggleCamera={toggleCamera} />
     </>
   );
 }

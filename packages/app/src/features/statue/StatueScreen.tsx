@@ -1,17 +1,23 @@
+import { isInPlace } from "@statue-hunt/core/catalogue/statue";
 import { useLocalSearchParams } from "expo-router";
-import { descriptionById } from "@/catalogue/descriptions";
+import { View } from "react-native";
+import { useDescriptions } from "@/catalogue/descriptions";
 import { statueById } from "@/catalogue/statues";
-import { PositionWatch } from "@/components/position/PositionWatch";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Screen } from "@/components/layout/Screen";
-import { Text } from "@/components/ui/Text";
+import { CouldNotFindButton } from "@/components/marks/CouldNotFindButton";
+import { PositionWatch } from "@/components/position/PositionWatch";
+import { HuntButtons } from "@/components/statue/HuntButtons";
+import { LookFor } from "@/components/statue/LookFor";
+import { MapsAppButton } from "@/components/statue/MapsAppButton";
+import { Button } from "@/components/ui/Button";
 import { Page } from "@/components/ui/Page";
 import { Section } from "@/components/ui/Section";
+import { Text } from "@/components/ui/Text";
 import { FindSummary } from "@/features/finds/FindSummary";
+import { openDirections } from "@/services/navigation";
 import { useRecords } from "@/stores/records";
-import { HuntButtons } from "@/components/statue/HuntButtons";
-import { MapsAppButton } from "@/components/statue/MapsAppButton";
-import { StatueHero } from "./StatueHero";
+import { StatueHeader } from "./StatueHeader";
 import { StatueLinks } from "./StatueLinks";
 import { StatuePlace } from "./StatuePlace";
 
@@ -19,19 +25,33 @@ export function StatueScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const statue = statueById.get(id);
   const find = useRecords((records) => statue && records.finds[statue.id]);
+  const description = useDescriptions()?.get(id);
   if (!statue) return <NotFoundScreen what="statue" />;
   return (
     <Screen title="Statue" parent="/">
       <PositionWatch />
       <Page>
-        <StatueHero statue={statue} find={find} />
-        <HuntButtons statueId={statue.id} found={!!find} />
-        <MapsAppButton statue={statue} />
+        <StatueHeader statue={statue} find={find} />
+        <LookFor statue={statue} withAddress />
+        {isInPlace(statue) && (
+          <Button
+            title="Take me there"
+            icon="navigate"
+            variant="primary"
+            onPress={() => openDirections(id)}
+          />
+        )}
+        <HuntButtons statueId={id} found={!!find} quiet />
+        <View>
+          <MapsAppButton statue={statue} />
+          <CouldNotFindButton statue={statue} />
+        </View>
         {find && <FindSummary find={find} />}
-        <Section title="The story">
-          <Text>{descriptionById.get(statue.id)}</Text>
-        </Section>
-
+        {description && (
+          <Section title="The story">
+            <Text>{description}</Text>
+          </Section>
+        )}
         <StatuePlace statue={statue} found={!!find} />
         <StatueLinks statue={statue} />
       </Page>
