@@ -16,5 +16,7 @@ export function showToast(text: string, icon: IconName = "information-circle"): 
   );
 }
 
+export const showFailure = (error: Error): void => showToast(error.message, "alert-circle");
+
 export const dismissToast = (): void =>
   useToasts.setState(({ toasts }) => ({ toasts: toasts.slice(1) }));
