@@ -27,7 +27,10 @@ const problems = (maxStops) =>
     }));
 
 const lengthOf = ({ distances, back }, stops) =>
-  [...stops, ...(back ? [0] : [])].reduce((sum, to, at) => sum + distances[stops[at - 1] ?? 0][to], 0);
+  [...stops, ...(back ? [0] : [])].reduce(
+    (sum, to, at) => sum + distances[stops[at - 1] ?? 0][to],
+    0,
+  );
 
 /** Tries every order of every choice of stops. */
 function bruteForce(problem, stops = []) {
@@ -71,7 +74,9 @@ describe("a link to the planner", () => {
   const defaults = { ...ALL_STATUES, minutes: 60, back: false, stepFree: false };
 
   test("sets the choices", () => {
-    expect(readLink({ minutes: "120", back: "1", nosteps: "1", from: "parliament" }, ALL_STATUES)).toEqual({
+    expect(
+      readLink({ minutes: "120", back: "1", nosteps: "1", from: "parliament" }, ALL_STATUES),
+    ).toEqual({
       choices: { ...ALL_STATUES, minutes: 120, back: true, stepFree: true },
       placeId: "parliament",
     });

@@ -1,5 +1,5 @@
 import { setMissed, setStarred, useRecords } from "./records";
-import { showToast } from "./toasts";
+import { showFailure } from "./toasts";
 
 export const useStarred = (statueId: string): boolean =>
   useRecords((records) => !!records.starred[statueId]);
@@ -7,8 +7,6 @@ export const useStarred = (statueId: string): boolean =>
 /** When the statue was marked "Couldn't find it", if it was. */
 export const useMissed = (statueId: string): string | undefined =>
   useRecords((records) => records.missed[statueId]?.missedAt);
-
-const showFailure = (error: Error) => showToast(error.message, "alert-circle");
 
 export const markStarred = (statueId: string, isStarred: boolean): Promise<void> =>
   setStarred(statueId, isStarred).catch(showFailure);

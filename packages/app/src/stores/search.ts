@@ -1,6 +1,7 @@
 import type { Point } from "@statue-hunt/core/geo/types";
 import type { Search, SearchResults } from "@statue-hunt/core/search/types";
 import { create } from "zustand";
+import { loadDescriptions } from "@/catalogue/descriptions";
 import { loadPlaces } from "@/catalogue/places";
 import { districts, statues } from "@/catalogue/statues";
 import { showToast } from "./toasts";
@@ -30,11 +31,11 @@ export async function prepareSearch(): Promise<void> {
   if (search || loading) return;
   useSearch.setState({ loading: true });
   try {
-    const [{ createSearch }, places] = await Promise.all([
+    const [{ createSearch }, places, descriptionById] = await Promise.all([
       import("@statue-hunt/core/search/createSearch"),
       loadPlaces(),
+      loadDescriptions(),
     ]);
-    const descriptionById = new Map<string, string>();
     useSearch.setState({
       search: await createSearch({ statues, districts, places, descriptionById }, nextTask),
     });

@@ -35,7 +35,12 @@ function adviseOnTime(metres: number, { minutes, back }: WalkChoices): Advice {
   const enough = WALK_MINUTES.find((limit) => minutesFor(back ? 2 * metres : metres, 1) <= limit);
   if (!enough) return { title, text: `${nearest}: start closer to it.`, ...OTHER_START };
   const time = formatMinutes(enough);
-  return { title, text: `${nearest}: try ${time}.`, action: `Try ${time}`, remedy: { minutes: enough } };
+  return {
+    title,
+    text: `${nearest}: try ${time}.`,
+    action: `Try ${time}`,
+    remedy: { minutes: enough },
+  };
 }
 
 /** Says why a plan has no stops, and what would give it some. */
@@ -48,7 +53,12 @@ export function adviseOn({ nearestMetres, leftOut }: Plan, choices: WalkChoices)
   }
   if (some("steps")) {
     const text = "Every way that we know from this start has steps.";
-    return { title: "No walk without steps", text, action: "Allow steps", remedy: { stepFree: false } };
+    return {
+      title: "No walk without steps",
+      text,
+      action: "Allow steps",
+      remedy: { stepFree: false },
+    };
   }
   if (choices.myList && leftOut.length === 0) {
     const text = "Tap the star on any statue to add it.";

@@ -30,7 +30,9 @@ export const withNewWalk = (
   walk: MadeWalk,
   activeId?: string,
 ): MadeWalksById => ({
-  ...Object.fromEntries(Object.entries(madeWalks).filter(([id, { kept }]) => kept || id === activeId)),
+  ...Object.fromEntries(
+    Object.entries(madeWalks).filter(([id, { kept }]) => kept || id === activeId),
+  ),
   [walk.id]: walk,
 });
 

@@ -83,7 +83,11 @@ function weigh(request: PlanRequest): Weighed[] {
     .map((statue, index): Weighed => {
       const metres = away[index] ?? Infinity;
       const noWay = awayWithSteps[index] === Infinity ? "no-way" : "steps";
-      return { statue, metres, why: omissionOf(statue, request) ?? (metres === Infinity ? noWay : null) };
+      return {
+        statue,
+        metres,
+        why: omissionOf(statue, request) ?? (metres === Infinity ? noWay : null),
+      };
     })
     .sort((a, b) => a.metres - b.metres || 0);
 }

@@ -128,7 +128,9 @@ export function searchedTour({ distances, back, fits }: TourProblem): Tour {
 
     const waiting = unvisited();
     const around = between[waiting[random(waiting.length || 1)] ?? 0]!;
-    const group = waiting.sort((a, b) => around[a]! - around[b]!).slice(0, 1 + random(LARGEST_GROUP));
+    const group = waiting
+      .sort((a, b) => around[a]! - around[b]!)
+      .slice(0, 1 + random(LARGEST_GROUP));
     spent += waiting.length * 6;
     for (const stop of group) insert(cheapestOf([stop]));
     untangle();
