@@ -44,6 +44,39 @@ test.each([
   expect((await draft.check()).lines).toEqual(["The catalogue is sound and up to date."]);
 });
 
+test("every way of writing that there is no value leaves the field out", async () => {
+  const draft = newDraft();
+  draft.edit(BUDAPEST, "localTitle: Főkukac", "localTitle: null\n  visitorNote: N/A");
+  draft.edit(BUDAPEST, "year: 2016", "year: unknown\n  photo: ~");
+  draft.edit(BUDAPEST, "level: waist", "level: None");
+  await draft.build();
+  expect(worm(draft)).toMatchObject({
+    localTitle: null,
+    visitorNote: null,
+    yearInstalled: null,
+    level: null,
+  });
+});
+
+test("quoted text is kept whole, and a comment may follow it or any fixed word", async () => {
+  const draft = newDraft();
+  draft.edit(BUDAPEST, "title: Chief Worm", 'title: "null"');
+  draft.edit(BUDAPEST, "address: Bem rakpart 15", 'address: "Vár utca # 2" # checked\n  # twice');
+  for (const line of ["id: chief-worm", "district: budapest-1", "year: 2016", "status: active"])
+    draft.edit(BUDAPEST, line, `${line} # checked`);
+  await draft.build();
+  expect(worm(draft)).toMatchObject({ title: "null", addressHint: "Vár utca # 2" });
+});
+
+test("an emblem of the editor's own is read as a drawing program saves it", async () => {
+  const draft = newDraft();
+  const file = "content/emblems/plump-worm.svg";
+  draft.write(file, `<?xml version="1.0"?>\n${draft.read(file)}`.replaceAll("\n", "\r\n"));
+  expect((await draft.check()).ok).toBe(true);
+  draft.write(file, "<svg><path></svg>");
+  expect((await draft.build()).lines[0]).toContain("the emblem cannot be read");
+});
+
 test("a damaged picture is drawn again and a stray one is removed", async () => {
   const draft = newDraft();
   draft.write(`data/${WORM_PICTURE}`, "damaged");
@@ -57,7 +90,7 @@ test("a damaged picture is drawn again and a stray one is removed", async () => 
 function draftWithPhoto(bytes) {
   const draft = newDraft();
   draft.write("content/photos/Worm 1.JPG", bytes);
-  draft.edit(BUDAPEST, "emblem: earth-worm", "photo: Worm 1.JPG\n  photoCredit: Own photo, CC0");
+  draft.edit(BUDAPEST, "emblem: plump-worm", "photo: Worm 1.JPG\n  photoCredit: Own photo, CC0");
   return draft;
 }
 

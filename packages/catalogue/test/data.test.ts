@@ -1,16 +1,44 @@
+import { nearestStation, stationName } from "@statue-hunt/core/catalogue/place";
 import { expect, test } from "bun:test";
 import { statSync } from "node:fs";
 import artist from "../data/artist.json";
 import badges from "../data/badges.json";
+import mapStatues from "../data/mapStatues.json";
+import places from "../data/places.json";
 import river from "../data/river.json";
 import statues from "../data/statues.json";
 import walks from "../data/walks.json";
 
-test("the emblems average under 5.7 kB, which keeps the app within its size budget", () => {
+test("the emblems average under 3.5 kB, which keeps the app within its size budget", () => {
   const sizes = statues
     .filter((statue) => !statue.photoCredit)
     .map((statue) => statSync(`${import.meta.dir}/../data/${statue.imageAsset}`).size);
-  expect(sizes.reduce((sum, size) => sum + size) / sizes.length).toBeLessThan(5700);
+  expect(sizes.reduce((sum, size) => sum + size) / sizes.length).toBeLessThan(3500);
+});
+
+test("the map's copy of the statues lacks only their descriptions", () => {
+  expect(mapStatues).toEqual(statues.map((statue) => ({ ...statue, description: undefined })));
+});
+
+test("a statue that may be gone says why, and is on no walk", () => {
+  const doubtful = statues.filter((statue) => statue.mayBeGone);
+  expect(doubtful).toEqual(statues.filter((s) => s.visitorNote?.startsWith("May be gone")));
+  const stops = walks.flatMap((walk) => walk.stopIds);
+  expect(doubtful.filter(({ id }) => stops.includes(id))).toEqual([]);
+});
+
+test.each([
+  ["chief-worm", "Batthyány tér (M2)"],
+  // Ferenciek tere is closer, but across the Danube.
+  ["swinging-vuk", "Szent Gellért tér (M4)"],
+  ["vac-slingshot", "Vác Station"],
+  ["tihany-gomboc-artur", undefined],
+])("the station for %s is %s", (id, name) => {
+  const nearest = nearestStation(
+    places,
+    statues.find((statue) => statue.id === id),
+  );
+  expect(nearest && stationName(nearest.station)).toBe(name);
 });
 
 test("badges mark each milestone of finds, photos and walks", () => {
@@ -21,15 +49,15 @@ test("badges mark each milestone of finds, photos and walks", () => {
   expect(thresholds("CATEGORY_COMPLETE")).toHaveLength(4);
 });
 
-test("the schematic Danube has Buda's statues to its west and Pest's to its east", () => {
+test("the schematic Danube has Buda's statues and stations to its west and Pest's to its east", () => {
   const riverLonAt = (lat) => {
     const south = river.findIndex(([, pointLat]) => pointLat <= lat);
     if (south < 1) return undefined;
     const [[lonA, latA], [lonB, latB]] = river.slice(south - 1);
     return lonA + ((lonB - lonA) * (lat - latA)) / (latB - latA);
   };
-  const alongside = statues.filter((s) => s.regionType === "CAPITAL" && riverLonAt(s.lat));
-  const isInBuda = (statue) => /^budapest-([123]|11|12|22)$/.test(statue.districtId);
+  const alongside = [...statues, ...places].filter((s) => s.bank && riverLonAt(s.lat));
+  const isInBuda = ({ bank }) => bank === "Buda";
   expect(alongside.length).toBeGreaterThan(40);
   expect(alongside.filter((s) => isInBuda(s) !== s.lon < riverLonAt(s.lat))).toEqual([]);
 });

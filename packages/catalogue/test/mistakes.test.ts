@@ -19,7 +19,7 @@ async function expectRefusal(file, from, to, record, cause) {
 }
 
 const POSITION = "47.502405, 19.03992";
-const EMBLEM = "emblem: earth-worm";
+const EMBLEM = "emblem: plump-worm";
 const TITLE = "title: Chief Worm";
 
 test.each([
@@ -38,7 +38,17 @@ test.each([
   ["title:", TITLE, "title is empty"],
   ["", TITLE, "title is missing"],
   ["title: Worm: the chief", TITLE, "needs double quotes"],
-  ["title: Worm #1", TITLE, "needs double quotes"],
+  ["title: Worm #1", TITLE, '"#1" would be dropped as a comment'],
+  ["address: Vár utca # 2", "address: Bem rakpart 15", '"# 2" would be dropped'],
+  ["title: 1956 # 2", TITLE, '"# 2" would be dropped'],
+  ["title: #1 worm", TITLE, '"#1 worm" would be dropped'],
+  ["localTitle: # 1 kukac", "localTitle: Főkukac", '"# 1 kukac" would be dropped'],
+  ["- worm # 1", "- maggot", '"# 1" would be dropped'],
+  ["address: Vár utca\n    # 2", "address: Bem rakpart 15", '"# 2" would be dropped'],
+  ["title: null", TITLE, 'title is empty, or a word such as "none"'],
+  ["- ~", "- maggot", "aliases 2 is empty"],
+  ["level: ankle", "level: waist", "not one of: ground, knee"],
+  ["title: ! Worm", TITLE, "needs double quotes"],
   ["title: !Worm wanted", TITLE, "needs double quotes"],
   ["title: *Worm", TITLE, "needs double quotes"],
   ["title: &Worm wanted", TITLE, "needs double quotes"],
@@ -85,7 +95,7 @@ test("a picture in the sculptor's text is refused, as it would need the network"
 test("mistakes are listed together, each at its own line", async () => {
   const draft = newDraft();
   draft.edit(BUDAPEST, "year: 2016", "year: soon");
-  draft.edit(BUDAPEST, "emblem: tank", "emblem: tnak");
+  draft.edit(BUDAPEST, "emblem: drooping-tank", "emblem: tnak");
   const source = draft.read(BUDAPEST).split("\n");
   const { lines } = await draft.build();
   const blamed = lines.slice(0, -1).map((line) => source[Number(line.split(":")[1]) - 1].trim());

@@ -1,6 +1,6 @@
 import { existsSync, readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
-import { isMap, isSeq } from "yaml";
+import { type Document, isMap, isSeq, type Scalar, visit, type YAMLMap } from "yaml";
 import type { z } from "zod/v3";
 import { explainIssue } from "./explainIssue";
 import { parseYaml, type YamlFile } from "./parseYaml";
@@ -72,6 +72,16 @@ export class ContentFolder {
     const node = yaml.document.getIn(at, true);
     if (!isMap(node)) return report('must be written as "name: value" lines', []);
     const result = schema.safeParse(node.toJS(yaml.document));
+    const cut = textCutByComment(node, yaml.document, schema);
+    if (cut) {
+      const cause = `"#${cut.comment}" would be dropped as a comment; put the whole text in double quotes, or the comment on a line of its own`;
+      return void this.problems.push({
+        file,
+        line: yaml.lineAt(cut.range?.[0] ?? 0),
+        record,
+        cause,
+      });
+    }
     if (result.success) {
       const complain = (cause: string, field?: string) => report(cause, field ? [field] : []);
       return { value: result.data, file, complain };
@@ -79,6 +89,26 @@ export class ContentFolder {
     for (const issue of result.error.issues) report(explainIssue(issue), issue.path);
     return undefined;
   }
+}
+
+/**
+ * YAML ends unquoted text at " #". After a number or an id that can only be a comment, but where the
+ * record would also be valid with it kept, as in "Vár utca # 2", there is no telling what was meant.
+ */
+function textCutByComment(record: YAMLMap, document: Document, schema: Schema<unknown>) {
+  const commented: Scalar[] = [];
+  visit(record, {
+    Scalar(_, scalar) {
+      if (scalar.type === "PLAIN" && scalar.comment) commented.push(scalar);
+    },
+  });
+  return commented.find((scalar) => {
+    const { value } = scalar;
+    scalar.value = `${value} #${scalar.comment}`;
+    const fits = schema.safeParse(record.toJS(document)).success;
+    scalar.value = value;
+    return fits;
+  });
 }
 
 /** Entries by id, reporting each id that is used again. */

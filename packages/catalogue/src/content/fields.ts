@@ -7,7 +7,10 @@ import { z } from "zod/v3";
 const tidy = (typed: string): string => typed.normalize("NFC").replace(/\s+/g, " ").trim();
 
 /** One paragraph, however it was wrapped in the file. */
-export const text = z.string().transform(tidy).pipe(z.string().min(1, "is empty"));
+export const text = z
+  .string()
+  .transform(tidy)
+  .pipe(z.string().min(1, 'is empty, or a word such as "none" without quotes'));
 
 export const id = text.pipe(
   z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, "may hold only small letters, digits and hyphens"),

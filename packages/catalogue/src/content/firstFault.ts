@@ -5,7 +5,7 @@ interface Fault {
   cause: string;
 }
 
-const NEEDS_QUOTES = 'text that holds " #" or begins with a symbol needs double quotes';
+const NEEDS_QUOTES = "text that begins with a symbol needs double quotes";
 
 const CAUSES: Partial<Record<YAMLError["code"], string>> = {
   BAD_INDENT: "this line is not indented like its neighbours",
@@ -36,8 +36,7 @@ export function firstFault(document: Document, source: string): Fault | undefine
 
 function misreadings(node: Node, source: string, fields: Set<string>): Fault[] {
   const [start = 0, end] = node.range ?? [];
-  const isCutOff = isScalar(node) && /^\S/.test(node.comment ?? "");
-  if (isCutOff || isAlias(node) || node.anchor) return [{ offset: start, cause: NEEDS_QUOTES }];
+  if (isAlias(node) || node.anchor || node.tag) return [{ offset: start, cause: NEEDS_QUOTES }];
   if (!isScalar(node)) return [];
   return [...source.slice(start, end).matchAll(/(?<=\n +)\w+(?=:\s)/g)]
     .filter(([word]) => fields.has(word))

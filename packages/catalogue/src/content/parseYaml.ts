@@ -1,15 +1,19 @@
-import { type Document, isNode, LineCounter, parseDocument } from "yaml";
+import { type Document, isNode, LineCounter, parseDocument, visit } from "yaml";
 import { firstFault } from "./firstFault";
 import type { Problem } from "./problem";
 
 export interface YamlFile {
   file: string;
   document: Document;
+  lineAt(offset: number): number;
   /** The line of the deepest part of `path` that the file has. */
   lineOf(path: unknown[]): number;
   /** A list's record by its index, or the only record of a file. */
   recordName(index?: number): string | undefined;
 }
+
+/** How people and programs write that there is no value. In quotes these are ordinary words. */
+const NO_VALUE = /^(~|null|nil|none|n\/a|nan|undefined|unknown)$/i;
 
 /** A content file's structure, or the first thing that makes it unreadable. */
 export function parseYaml(file: string, bytes: Uint8Array): YamlFile | Problem {
@@ -33,7 +37,14 @@ export function parseYaml(file: string, bytes: Uint8Array): YamlFile | Problem {
   };
 
   const fault = firstFault(document, source);
-  if (!fault) return { file, document, lineOf, recordName };
+  if (!fault) {
+    visit(document, {
+      Scalar(_, scalar) {
+        if (scalar.type === "PLAIN" && NO_VALUE.test(String(scalar.value))) scalar.value = "";
+      },
+    });
+    return { file, document, lineAt, lineOf, recordName };
+  }
   // The structure cannot be trusted here, so the record is named from the text above the fault.
   const line = lineAt(fault.offset);
   const above = source.split("\n", line).join("\n");
