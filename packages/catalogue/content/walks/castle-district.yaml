@@ -20,14 +20,15 @@ stops:
       the slogan of 1956 that told the Russians to go home.
   - statue: rubiks-cube
     story: >
-      A minute further south, a happier piece of Hungarian history. Ernő Rubik's puzzle seems to
-      have slipped from somebody's hand and is bouncing towards the river.
+      A minute's walk separates the tank from a happier piece of Hungarian history. Ernő Rubik's
+      puzzle seems to have slipped from somebody's hand in the middle of a twist. Nobody need feel
+      bad about it: with no colours, this is one cube that is always solved.
     lookFor: Check the side of the stairway that drops from the upper quay to the lower one.
   - statue: chief-worm
     story: >
-      Budapest's first miniature arrived here in 2016. He is the bait, and the sidekick, from the
-      cartoon A nagy ho-ho-horgász, the series from which the sculptor picked up Hungarian. An
-      older twin lives in Uzhhorod.
+      Every miniature that you find in Budapest came after this one, in 2016. It is a personal
+      choice: the sculptor picked up Hungarian from A nagy ho-ho-horgász, the cartoon in which this
+      worm is the angler's bait. Here he gets to watch the river from dry land.
     lookFor: >
       About 15 cm of worm on the river-side parapet, near the Halász utca tram stop. In winter he
       may be wearing a knitted scarf.
@@ -42,8 +43,9 @@ stops:
       - 47.500400, 19.034400 # Tárnok utca
       - 47.497600, 19.037150 # Szent György utca
     story: >
-      Your reward for the climb is the hero of a 1970s cartoon from the Pannónia studio. He has
-      been sweeping the city with his spyglass since November 2018.
+      Everybody comes up here for the view, and this 1970s cartoon hero has had a place at the wall
+      since November 2018. Crouch behind him and look where his spyglass points. He is the only one
+      on this walk who seems to be hunting too.
     lookFor: >
       He is on the stone wall beside the upper funicular station, facing the Chain Bridge. Few are
       easier to spot.
@@ -64,4 +66,5 @@ stops:
     story: >
       Pixar's cooking rat has swapped the kitchen for a spray can. What he writes, Lecsó, is both
       a pepper stew and the Hungarian title of his film.
-    lookFor: Look for the word first, on the riverside wall just north of Elisabeth Bridge.
+    lookFor: >
+      Look for the pink word LECSÓ first, on the riverside wall just north of Elisabeth Bridge.

@@ -21,7 +21,8 @@ stops:
       - 47.509900, 19.047400 # Markó utca
     story: >
       In 2019 a miniature fur hat was thrown in the Danube. On 9 May 2023 it climbed out again,
-      having grown a frog's legs. Keep it in mind: the tool that did the deed is two stops ahead.
+      having grown a frog's legs. This is the victim; the weapon lies at another stop, on Szabadság
+      tér.
     lookFor: >
       It is on the stone river steps behind the Parliament Visitor Centre, beyond the quay road; use
       the crossing just to the south. Take care by the water, and skip it if the river is high.
@@ -40,17 +41,20 @@ stops:
     lookFor: Follow the top of the park fence, opposite the gate of Szabadság tér 15.
   - statue: kermit
     story: >
-      The host of The Muppet Show has settled near the old state television building. People have
-      tried to steal him, and he has had to be fixed down again.
+      Szabadság tér is a risky address for a miniature. The fur hat lasted only a few days here, and
+      people have tried to make off with the frog as well. But the show must go on: the Muppets'
+      host was fixed down again, and still waits near the old state television building with his
+      chin up.
     lookFor: >
       Search at ankle height along the green iron fence, across from the Hütte café. He often has
       a scarf in winter.
   - statue: money-blower
     story: >
-      This worker clears pengő notes with a leaf blower, in memory of the hyperinflation of 1946.
-      He reported for duty in July 2026, on the forint's anniversary.
+      What do you do with money that is worth no more than dead leaves? That was the pengő in the
+      hyperinflation of 1946, and this worker has the tool for it. He does the job right outside the
+      National Bank, where he turned up for the anniversary of the pengő's successor, the forint.
     lookFor: >
-      Search the fence at the corner of the National Bank. The pin marks the corner, not the figure.
+      Search the National Bank's fence at Hold utca and Bank utca, opposite the big plane tree.
   - statue: pinocchio
     via:
       - 47.501200, 19.052880 # Towards the Basilica
@@ -60,15 +64,15 @@ stops:
     story: >
       Every lie makes the puppet's nose grow. To judge by this one, which appeared in July 2026,
       he has had a great deal to say.
-    lookFor: He hangs at the river-side stop of tram 2. The pin marks the platform, not the figure.
+    lookFor: >
+      He hangs at the stop of tram 2. Try both platforms.
   - statue: dirty-fred
     story: >
       The rogue captain of Jenő Rejtő's novels put in below the Academy of Sciences on 26 December
       2025, 85 years after his book. He has brought a ship's crate ashore, and is in no hurry to
       unload it.
     lookFor: >
-      He lies on a pebbly concrete block on the lower quay, on the river side of the road. Take care
-      crossing it.
+      He lies on a pebbly concrete block on the lower quay, on the river side of the road.
   - statue: balloon-dog
     via:
       - 47.500610, 19.047000 # Round the square, as the Chain Bridge's approach has no crossing
@@ -79,6 +83,9 @@ stops:
     lookFor: Look between the posts of the promenade railing, opposite the Corso restaurant.
   - statue: mr-beans-teddy
     story: >
-      The British Embassy left this building in 2017, after some 70 years. Mr. Bean's bear turned
-      up in November 2020, and is also known as the Brexit teddy.
-    lookFor: He is on the wall beside the entrance of Harmincad utca 6.
+      Anyone who has moved house knows that something gets left behind. The British Embassy packed
+      up here in 2017, and three years later there was a teddy on the wall. So a walk that has a
+      detective's case at one end has lost property at the other. His nickname, the Brexit teddy,
+      recalls a bigger departure.
+    lookFor: >
+      Beside the entrance of Harmincad utca 6, find the lion's head. He is below it.

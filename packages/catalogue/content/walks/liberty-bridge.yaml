@@ -20,9 +20,11 @@ stops:
       A spot of yellow tied to a railing post by the benches, where tram 2 leaves the underpass.
   - statue: franz-joseph
     story: >
-      The emperor opened this bridge in 1896, when it carried his name. Now he enjoys it from a
-      hammock, in a nod to the car-free Szabihíd summers.
-    lookFor: Keep to the right-hand pavement, and search the railing at the first tower.
+      In 1896 he opened this bridge, and it carried his name. The name has gone, and with it any
+      need to keep up appearances. He has joined the people who took over the bridge in its car-free
+      Szabihíd summers, and slung his hammock from two padlocks.
+    lookFor: >
+      On the upstream pavement, search the rings of the railing at the tower nearer Pest.
   - statue: yoda
     story: >
       The sage of Star Wars arrived next to the technical university in 2024, and the transport
@@ -40,6 +42,8 @@ stops:
   - statue: ratatouille-rat
     standAt: 47.490400, 19.046980 # On the quay, not on the bridge above it
     story: >
-      The last change of career belongs to Remy, the cook from Ratatouille, who took up the spray
-      can in August 2021. Hungarians know his film as Lecsó, after a pepper stew.
-    lookFor: Find that word on the riverside wall just north of Elisabeth Bridge, and he is close.
+      Another change of career: Remy, the cook from Ratatouille, took up the spray can in August
+      2021. He has not strayed far from the kitchen, though. His tag is Lecsó, a pepper stew and the
+      Hungarian name of his film.
+    lookFor: >
+      Find the pink word LECSÓ on the riverside wall just north of Elisabeth Bridge.

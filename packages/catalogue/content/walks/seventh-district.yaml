@@ -20,18 +20,21 @@ stops:
     via:
       - 47.499900, 19.062900 # Dob utca
     story: >
-      The man who wrote Gloomy Sunday spent years as the house pianist of the Kispipa restaurant.
-      He still keeps a place at its door.
+      This is the song in the walk's title. The world knows Gloomy Sunday, but the man who wrote it
+      spent years playing for the diners of the Kispipa. The name means Little Pipe: keep that in
+      mind when you find him.
     lookFor: Face the restaurant at Akácfa utca 38 and search the left side of its front.
   - statue: diver
     story: >
       Legend has it that writers threw the key of the New York Café in the Danube, so that it could
       never shut. Ferenc Molnár usually gets the blame. At last somebody has fished it out.
-    lookFor: Try the top of the hydrant on the corner of Osvát utca, then the wall beside it.
+    lookFor: >
+      Try the top of the carved stone post on the corner of Osvát utca.
   - statue: fourteen-carat-car
     story: >
-      The car from the title of a Jenő Rejtő novel is parked near the writer's birthplace. At over
-      half a metre long, it is a giant among these miniatures.
+      Jenő Rejtő was born near here, and has two miniatures to his name: the captain Dirty Fred lies
+      on the quay by the Academy, and this car drove out of another novel's title. Enjoy an easy
+      find. At over half a metre, it is more than three Chief Worms long.
     lookFor: >
       Look for gilded windows on the brick edge of a flower bed, in front of the Pesti Magyar
       Színház.
@@ -44,9 +47,10 @@ stops:
     lookFor: She leaps over a limestone map of Hungary, on the fence at a corner of the park.
   - statue: garfield
     story: >
-      For his 45th birthday, the comic-strip cat was given a place at the Veterinary University.
-      He is painted in colour, which is unusual for this sculptor.
-    lookFor: A small relief on the university's rear brick fence, opposite Dembinszky utca 2.
+      No cat goes to the vet willingly, least of all for his 45th birthday. This one has got as far
+      as the back fence of the Veterinary University, and will show only his face.
+    lookFor: >
+      Check the dark posts of the university's rear fence, opposite Dembinszky utca 2.
   - statue: noahs-ark
     story: >
       Across the campus from the cat are all the other animals. The ark has run aground in just
@@ -60,4 +64,5 @@ stops:
     story: >
       Hungarians know the bear as Micimackó, a name he owes to Frigyes Karinthy, who made the
       Hungarian version of the book. This is the house where Karinthy was born.
-    lookFor: Pooh is stretching upwards on the front of Damjanich utca 27.
+    lookFor: >
+      Find the memorial plaque on Damjanich utca 27. Pooh dangles from its bottom edge.

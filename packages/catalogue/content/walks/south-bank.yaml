@@ -19,13 +19,14 @@ stops:
       the front that faces the National Theatre.
   - statue: footprint
     story: >
-      You came over the river on foot, which suits this stop. A Khanty hunter carries home one deer
-      on his own shoulders, and people read him as a comment on the size of our ecological footprint.
+      You came on foot, which suits this stop. A Khanty hunter carries home one deer on his own
+      shoulders, and people read him as a comment on our ecological footprint. Could you carry
+      everything that you use?
     lookFor: >
       Look for a rocky base in the strip of grass by the Infopark building, towards Pázmány Péter
       sétány.
   - statue: leo-and-fred
     story: >
       The cartoon lion and his trainer have a whole amphitheatre to perform in, and have chosen to
-      rest by their wagon instead. At the end of a walk, you might do the same.
+      rest by their wagon instead. Take a seat and do the same.
     lookFor: Follow the top concrete step of the amphitheatre, and look for a little circus caravan.

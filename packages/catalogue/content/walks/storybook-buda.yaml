@@ -12,15 +12,19 @@ endsAt: The Buda foot of Margaret Bridge
 stops:
   - statue: mekk-elek
     story: >
-      Mekk Elek is the handyman goat of a Hungarian puppet series, and he bungles every job. The
-      first cast was stolen in 2018, so the one you see is nicknamed 2.0.
+      Would you let a goat mend your roof? Better not this one. Mekk Elek is the handyman of a
+      Hungarian puppet series, and he bungles every job. Even staying put was too much for him: the
+      first statue was stolen in 2018, so the one you see is nicknamed 2.0.
     lookFor: >
       Turn left from the metro exit, go over the crossing and search the foot of the stairs. His
       sign hints at the square's old name, Moscow Square.
   - statue: buda-dog-market
     story: >
-      There was a dog market in Buda only once, says the old tale of King Matthias. Here it is
-      open every day.
+      King Matthias, out in disguise, saw a rich farmer refuse to lend a poor one his oxen. So he
+      told the poor man to buy all the dogs he could and bring them to Buda. There the king paid
+      handsomely for one, his lords did the same, and the man went home wealthy. At once the rich
+      farmer spent everything he had on dogs. But nobody wanted them. "There was a dog market in
+      Buda only once," he was told, and Hungarians still say so of luck that will not come twice.
     lookFor: >
       Four pieces are spread along the stone parapet of the little park. Can you find the puli, the
       vizsla, the basket of puppies and the king's portrait?

@@ -49,8 +49,9 @@ stops:
     via:
       - 48.623275, 22.299600 # Voloshyna Street, past Mozart's courtyard
     story: >
-      After New York at the footbridge, Paris on the way to the castle. It went up for the French
-      culture days of 2015, with the French consul looking on.
+      With New York at the footbridge and Paris by the cathedral, you can see the world here in half
+      an hour. The tower went up for the French culture days of 2015, with the French consul looking
+      on.
     lookFor: Find an old street lamp near the cathedral. The tower is fixed to it.
   - statue: uzhhorod-prince-laborets
     story: >
@@ -59,8 +60,9 @@ stops:
     lookFor: Look for a sword stuck in the castle wall near the entrance. He is roped to its hilt.
   - statue: uzhhorod-mykola-shuhai
     story: >
-      Down from the prince to the outlaw. Was Shuhai a bandit, or the Robin Hood of the Carpathians?
-      Ivan Olbracht made him the hero of a novel in 1933, and you are in Olbracht's street.
+      The prince has the castle, and the outlaw has the street below it. Was Shuhai a bandit, or the
+      Robin Hood of the Carpathians? Ivan Olbracht made him the hero of a novel in 1933, and the
+      street is named after Olbracht.
     lookFor: Try the railing at the Pid Zamkom café.
   - statue: uzhhorod-chief-worm
     story: >

@@ -13,8 +13,9 @@ stops:
   - statue: vac-morzsa-and-hen
     standAt: 47.782305, 19.132780 # The station forecourt
     story: >
-      Petőfi wrote his poem Anyám tyúkja in Vác in February 1848, when his parents lived in the
-      town. Its hen and its dog, Morzsa, came to the station in 2021, as the railway turned 175.
+      Here is the poet's stop, though he has sent a hen and a dog in his place. They are from Anyám
+      tyúkja, My Mother's Hen, which Petőfi wrote in Vác in February 1848, when his parents lived
+      here. The pair have been meeting the trains since the railway turned 175.
     lookFor: They have a plinth of their own by the main station building.
   - statue: vac-slingshot
     story: >
@@ -25,6 +26,7 @@ stops:
       square. The pin marks the house.
   - statue: vac-maria-theresa
     story: >
-      The arch went up for Maria Theresa's visit in 1764, and legend says that she dared not drive
-      under it. Here the mere thought has her about to faint.
+      Imagine building a triumphal arch for an empress, only to have her refuse to drive under it.
+      Legend says that is what happened in 1764. She still cannot bear to look, so walk up to the
+      arch and judge for yourself how much she had to fear.
     lookFor: She is on a plinth next to the arch, with her back to it. The pin marks the arch.
