@@ -37,7 +37,8 @@ export type Omission =
 
 export interface Plan {
   stopIds: string[];
-  metres: number;
+  /** The way to each stop, and then the way back if there is one. */
+  legMetres: number[];
   /** The statues that were asked for and are not on the walk. */
   leftOut: { statue: Statue; why: Omission }[];
   /** To the nearest statue that could be a stop, given the time. */
@@ -110,14 +111,14 @@ function planWalk(request: PlanRequest, weighed: Weighed[], minutes: number | nu
     ]),
   ];
   const solve = ids.length <= EXACT_UP_TO ? exactTour : searchedTour;
-  const { stops, metres } = solve({ distances, back, fits });
+  const { stops } = solve({ distances, back, fits });
   // A loop is as long either way round, so it begins with the sooner find.
   if (back && (stops[0] ?? 0) > (stops.at(-1) ?? 0)) stops.reverse();
 
   const stopIds = stops.flatMap((stop) => ids[stop - 1] ?? []);
   return {
     stopIds,
-    metres,
+    legMetres: (back ? [...stops, 0] : stops).map((to, at) => distances[stops[at - 1] ?? 0]![to]!),
     leftOut: weighed
       .filter(({ statue }) => !stopIds.includes(statue.id))
       .map(({ statue, why }) => ({ statue, why: why ?? "no-time" })),
