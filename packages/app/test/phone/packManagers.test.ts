@@ -40,7 +40,7 @@ const holds = async (packs, region) => isFinished(await packOf(packs, region), r
 
 describe.each([
   ["Mapbox's", mapboxRig, ["unreachable", "refused"]],
-  ["the browser's", browserRig, ["unreachable", "refused", "no-space"]],
+  ["the browser's", browserRig, ["unreachable", "refused", "no-space", "not-a-map"]],
   ["the scripted", scriptedRig, ["unreachable", "refused", "no-space"]],
 ])("%s pack manager", (_name, rig, faults) => {
   let line, launch, packs;

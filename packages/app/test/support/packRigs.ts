@@ -23,14 +23,14 @@ export function scriptedRig() {
 export function browserRig() {
   const line = createLine();
   const stores = new Map();
-  const FULL = new Uint8Array(1).buffer;
+  const tileOf = (bytes) => new Uint8Array(bytes).fill(0x1a).buffer;
+  const FULL = tileOf(1);
 
   globalThis.Response = class {
     constructor(body, { status = 200 } = {}) {
       Object.assign(this, { body, status, ok: status < 300 });
     }
     json = async () => JSON.parse(this.body);
-    blob = async () => ({ size: this.body.byteLength });
     arrayBuffer = async () => this.body;
   };
   globalThis.navigator = { storage: { persist: async () => true } };
@@ -50,9 +50,10 @@ export function browserRig() {
   globalThis.fetch = async (_url, { signal }) => {
     const outcome = await line.take(1, signal).catch(({ fault }) => fault);
     if (outcome === "refused") return new Response(null, { status: 403 });
+    if (outcome === "not-a-map") return new Response(new TextEncoder().encode("<html>").buffer);
     if (outcome === "no-space") return new Response(FULL);
     if (outcome !== 1) throw new TypeError("Failed to fetch");
-    return new Response(new ArrayBuffer(1000));
+    return new Response(tileOf(1000));
   };
   return { line, launch: () => browserPacks("/tiles/{z}/{x}/{y}.pbf") };
 }

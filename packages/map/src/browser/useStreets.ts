@@ -27,8 +27,9 @@ export function useStreets(
   { scene, tiles, tilesReachable, dark }: RendererProps,
 ): Credit[] {
   const { reportBackground } = scene;
-  const urlTemplate = tilesReachable ? urlTemplateOf(tiles, dark) : null;
   const isVector = tiles.kind === "own";
+  // Own tiles are always asked for: a pack's wider zooms reach far beyond its boxes.
+  const urlTemplate = isVector || tilesReachable ? urlTemplateOf(tiles, dark) : null;
   const [attempt, setAttempt] = useState(0);
 
   useEffect(() => {

@@ -1,6 +1,6 @@
 import type { Region } from "@statue-hunt/core/catalogue/types";
-import { tilesCovering } from "@statue-hunt/core/geo/tiles";
-import { fetchTile, tileUrl } from "./tileCache";
+import { type Tile, tilesCovering } from "@statue-hunt/core/geo/tiles";
+import { fetchVectorTile, storedTile, tileUrl } from "./tileCache";
 import { type Pack, PackError, type PackManager } from "./types";
 
 const CACHE_PREFIX = "map-pack/";
@@ -19,23 +19,41 @@ async function readPack(region: Region): Promise<Pack | undefined> {
   return String(boxes) === String(region.boxes) ? pack : { ...pack, share: 0 };
 }
 
+async function savePack({ id, boxes }: Region, pack: Pack): Promise<Pack> {
+  const cache = await caches.open(CACHE_PREFIX + id);
+  await cache.put(SUMMARY_URL, new Response(JSON.stringify({ ...pack, boxes })));
+  return pack;
+}
+
 /** The tile's size once it is in the cache, or null when the server lacks it. */
 async function keepTile(cache: Cache, url: string, signal: AbortSignal): Promise<number | null> {
-  const kept = await cache.match(url);
-  if (kept) return (await kept.blob()).size;
-  const body = await fetchTile(url, signal);
+  const kept = await storedTile(await cache.match(url));
+  if (kept) return kept.byteLength;
+  const body = await fetchVectorTile(url, signal);
   if (body) await cache.put(url, new Response(body));
   return body && body.byteLength;
 }
 
 /** One cache of tiles for each region, filled from the user's own tile server. */
 export function browserPacks(urlTemplate: string): PackManager {
+  async function gapsIn({ id, boxes, zooms: [, closest] }: Region): Promise<Tile[]> {
+    const cache = await caches.open(CACHE_PREFIX + id);
+    const gaps: Tile[] = [];
+    for (const tile of tilesCovering(boxes, [closest, closest]))
+      if (!(await storedTile(await cache.match(tileUrl(urlTemplate, tile))))) gaps.push(tile);
+    return gaps;
+  }
+
+  /** The first release noted no gaps, so its finished packs are looked through once. */
+  async function withGaps(region: Region, pack: Pack): Promise<Pack> {
+    if (pack.share < 1 || pack.gaps) return pack;
+    return savePack(region, { ...pack, gaps: await gapsIn(region) });
+  }
+
   async function fill(region: Region, onProgress: (pack: Pack) => void, signal: AbortSignal) {
     // Otherwise the browser may clear the maps when its disk runs low.
     void navigator.storage.persist();
     const cache = await caches.open(CACHE_PREFIX + region.id);
-    const save = (pack: Pack) =>
-      cache.put(SUMMARY_URL, new Response(JSON.stringify({ ...pack, boxes: region.boxes })));
     const { share: shareBefore = 0, covers = [] } = (await readPack(region)) ?? {};
     const tiles = tilesCovering(region.boxes, region.zooms);
     let [bytes, hasStreets] = [0, false];
@@ -55,8 +73,7 @@ export function browserPacks(urlTemplate: string): PackManager {
       const pack = { share: done / tiles.length, bytes, covers };
       // A resumed download first counts what it has, which must not wind the meter back.
       if (pack.share <= shareBefore || done === tiles.length) continue;
-      await save(pack);
-      onProgress(pack);
+      onProgress(await savePack(region, pack));
     }
 
     if (!hasStreets) {
@@ -64,7 +81,7 @@ export function browserPacks(urlTemplate: string): PackManager {
       onProgress({ share: 0, bytes: 0, covers });
       throw new PackError("not-covered");
     }
-    await save({ share: 1, bytes, covers: region.boxes });
+    await savePack(region, { share: 1, bytes, covers: region.boxes, gaps: await gapsIn(region) });
   }
 
   return {
@@ -72,7 +89,7 @@ export function browserPacks(urlTemplate: string): PackManager {
       const packs = new Map<string, Pack>();
       for (const region of regions) {
         const pack = await readPack(region);
-        if (pack) packs.set(region.id, pack);
+        if (pack) packs.set(region.id, await withGaps(region, pack));
       }
       return packs;
     },

@@ -1,4 +1,5 @@
 import type { Region } from "@statue-hunt/core/catalogue/types";
+import type { Tile } from "@statue-hunt/core/geo/tiles";
 import type { Box } from "@statue-hunt/core/geo/types";
 
 /** How much of one region is on the device. */
@@ -8,9 +9,11 @@ export interface Pack {
   bytes: number;
   /** The boxes that work offline, which an older catalogue may have drawn differently. */
   covers: Box[];
+  /** The closest tiles that a finished download did not get, because its source lacks them. */
+  gaps?: Tile[];
 }
 
-export type PackFault = "unreachable" | "refused" | "no-space" | "not-covered";
+export type PackFault = "unreachable" | "refused" | "no-space" | "not-covered" | "not-a-map";
 
 export class PackError extends Error {
   constructor(readonly fault: PackFault) {

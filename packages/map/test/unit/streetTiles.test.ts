@@ -1,35 +1,56 @@
 import { expect, test } from "bun:test";
-import VectorTileLayer from "ol/layer/VectorTile";
-import RenderFeature from "ol/render/Feature";
-import { resolutionAt } from "../../src/browser/olCamera";
-import { joinLines } from "../../src/browser/tiles/joinLines";
-import { labelLayer } from "../../src/browser/tiles/labelLayer";
+import * as fc from "fast-check";
+import { paintNames, spotsAlong } from "../../src/browser/tiles/paintNames";
+import { joinLines } from "../../src/browser/tiles/readVectorTile";
 import { streetColors } from "../../src/browser/tiles/streetColors";
-import { streetStyle } from "../../src/browser/tiles/streetStyle";
 
-const lineOf = (properties) => new RenderFeature("LineString", [0, 0, 9, 9], [4], 2, properties);
-const street = lineOf({ layer: "transportation_name", class: "minor", name: "Fő utca" });
-const river = lineOf({ layer: "waterway", class: "river", name: "Duna" });
-const roadway = lineOf({ layer: "transportation", class: "minor" });
+const LETTER = 6;
 
-test("names follow the tiles and the zoom, and are left alone while the map moves", () => {
-  const ground = new VectorTileLayer();
-  const source = labelLayer(ground, streetStyle(streetColors(false), "serif").labels).getSource();
-  function namesAfterFrame(features, zoom, isMoving = false) {
-    ground.getFeaturesInExtent = () => features;
-    const viewState = { resolution: resolutionAt(zoom) };
-    const frameState = { extent: [0, 0, 9, 9], viewState, viewHints: [0, Number(isMoving)] };
-    ground.dispatchEvent({ type: "postrender", frameState });
-    return source.getFeatures().map((feature) => feature.get("name"));
-  }
+/** The names that would be written for `[layer, class, name, line]` rows, with their places. */
+function written(zoom, ...rows) {
+  const names = [];
+  let place;
+  const context = new Proxy(
+    {
+      measureText: (text) => ({ width: LETTER * text.length }),
+      translate: (x, y) => (place = { x, y }),
+      fillText: (name) => names.push({ name, ...place }),
+    },
+    { get: (known, key) => known[key] ?? (() => {}) },
+  );
+  const groups = rows.map(([layer, kind, name, line]) => ({ layer, kind, shapes: [{ name, lines: [line] }] }));
+  paintNames({ context, groups, zoom, project: (point) => point, colors: streetColors(false) });
+  return names;
+}
 
-  expect(namesAfterFrame([street, roadway], 16)).toEqual(["Fő utca"]);
-  const revision = source.getRevision();
-  namesAfterFrame([street, roadway], 16);
-  namesAfterFrame([river], 16, true);
-  expect(source.getRevision()).toBe(revision);
-  expect(namesAfterFrame([street, river], 12)).toEqual(["Duna"]);
-  expect(namesAfterFrame([], 12)).toEqual([]);
+const across = (y) => [0, 100].map((x) => [x, y]);
+const namesAt = (...setting) => written(...setting).map(({ name }) => name);
+
+test("names come in by zoom, and the wider road keeps its name where two meet", () => {
+  const street = ["transportation_name", "minor", "Fő utca", across(0)];
+  const river = ["waterway", "river", "Duna", across(100)];
+  expect(namesAt(12, street, river)).toEqual(["Duna"]);
+  expect(namesAt(16, street, river)).toEqual(["Duna", "Fő utca"]);
+  const quay = ["transportation_name", "primary", "Bem rakpart", across(5)];
+  expect(namesAt(16, street, quay)).toEqual(["Bem rakpart"]);
+});
+
+test("a name stands upright on a straight stretch that is long enough", () => {
+  const corner = [[100, 0], [0, 0], [0, 20]];
+  expect(spotsAlong(corner, 60)).toEqual([{ x: 40, y: 0, angle: -0 }]);
+  expect(spotsAlong(corner, 110)).toEqual([]);
+});
+
+test("no two names touch", async () => {
+  const place = fc.tuple(fc.nat(300), fc.nat(300));
+  const property = fc.asyncProperty(fc.array(place, { minLength: 1, maxLength: 40, size: "max" }), async (places) => {
+    const names = written(12, ...places.map((at, index) => ["place", "town", `Town ${index}`, [at]]));
+    expect(names).not.toBeEmpty();
+    const touch = (a, b) =>
+      Math.abs(a.x - b.x) < (LETTER * (a.name + b.name).length) / 2 && Math.abs(a.y - b.y) < 13;
+    expect(names.filter((a) => names.some((b) => a !== b && touch(a, b)))).toEqual([]);
+  });
+  await fc.assert(property, { seed: 1, numRuns: 50 });
 });
 
 test("the pieces of a street are joined whichever way each runs", () => {

@@ -21,7 +21,7 @@ async function afterLoading(bytes, decode = (tile) => tile) {
   const tracker = new TileTracker({ maxZoom: 14, ...events });
   tracker.watch(HERE);
   expect(events.onBackground).not.toHaveBeenCalled();
-  await tracker.load(TILE, decode);
+  await tracker.track(TILE, events.fetchTile().then((fetched) => fetched && decode(fetched)));
   return { tracker, ...events };
 }
 

@@ -6,7 +6,7 @@ const keyOf = ({ z, x, y }: Tile) => `${z}/${x}/${y}`;
 
 const FIRST_RETRY_MS = 2000;
 
-interface LedgerOptions {
+interface TrackerOptions {
   maxZoom: number;
   fetchTile(address: Tile): Promise<ArrayBuffer | null>;
   onBackground(background: Background): void;
@@ -16,23 +16,20 @@ interface LedgerOptions {
 
 /** Knows which tiles are missing, and keeps asking, ever less often, for those in view. */
 export class TileTracker {
-  private readonly options: LedgerOptions;
+  private readonly options: TrackerOptions;
   private readonly isMissing = new Map<string, boolean>();
   private viewport: Viewport | null = null;
   private retryMs = FIRST_RETRY_MS;
   private timer: ReturnType<typeof setTimeout> | undefined;
 
-  constructor(options: LedgerOptions) {
+  constructor(options: TrackerOptions) {
     this.options = options;
   }
 
-  /** A tile that cannot be decoded is as missing as one that never came. */
-  async load<Content>(address: Tile, decode: (bytes: ArrayBuffer) => Content | Promise<Content>) {
-    const tile = await this.options
-      .fetchTile(address)
-      .then((bytes) => bytes && decode(bytes))
-      .catch(() => null);
-    if (!tile && !this.isMissing.get(keyOf(address))) this.hurry();
+  /** Notes how a tile's loading ends. One that cannot be decoded is as missing as one that never came. */
+  async track<Content>(address: Tile, loading: Promise<Content | null>): Promise<Content | null> {
+    const tile = await loading.catch(() => null);
+    if (!tile && !this.isMissing.get(keyOf(address))) this.resetBackoff();
     this.isMissing.set(keyOf(address), !tile);
     this.watch(this.viewport);
     return tile;
@@ -42,7 +39,7 @@ export class TileTracker {
   watch(viewport: Viewport | null) {
     const wasHidden = !this.viewport;
     this.viewport = viewport;
-    if (!viewport) return this.hurry();
+    if (!viewport) return this.resetBackoff();
     const [centre] = this.tilesIn({ ...viewport, width: 0, height: 0 });
     const isMissing = centre && this.isMissing.get(keyOf(centre));
     if (isMissing !== undefined) this.options.onBackground(isMissing ? "grid" : "streets");
@@ -51,14 +48,14 @@ export class TileTracker {
   }
 
   /** Starts the waits again from the shortest. */
-  hurry() {
+  resetBackoff() {
     clearTimeout(this.timer);
     this.timer = undefined;
     this.retryMs = FIRST_RETRY_MS;
   }
 
   retry = async () => {
-    const tiles = await Promise.all(this.missingInView().map(this.options.fetchTile));
+    const tiles = await Promise.all(this.missingInView().map((address) => this.options.fetchTile(address).catch(() => null)));
     clearTimeout(this.timer);
     this.timer = undefined;
     this.retryMs *= 2;

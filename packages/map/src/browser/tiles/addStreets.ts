@@ -1,8 +1,8 @@
-import { LAST_VECTOR_ZOOM } from "../../ownTileServer";
 import type OlMap from "ol/Map";
 import { unByKey } from "ol/Observable";
 import { MAX_ZOOM } from "../../camera/projection";
-import { loadTile, tileUrl } from "../../packs/tileCache";
+import { LAST_VECTOR_ZOOM } from "../../ownTileServer";
+import { fetchTile, loadVectorTile, tileUrl } from "../../packs/tileCache";
 import type { Background } from "../../types";
 import { viewportOf } from "../olCamera";
 import type { StreetSource } from "../useStreets";
@@ -15,17 +15,16 @@ export function addStreets(
   source: StreetSource,
   onBackground: (background: Background) => void,
 ) {
-  const { isVector, urlTemplate, dark } = source;
-  const maxZoom = isVector ? LAST_VECTOR_ZOOM : MAX_ZOOM;
+  const { isVector, urlTemplate } = source;
   const tracker = new TileTracker({
-    maxZoom,
-    fetchTile: (tile) => loadTile(tileUrl(urlTemplate, tile)),
+    maxZoom: isVector ? LAST_VECTOR_ZOOM : MAX_ZOOM,
+    fetchTile: (tile) => (isVector ? loadVectorTile : fetchTile)(tileUrl(urlTemplate, tile)),
     onBackground,
-    onRecovery: () => tiles.source.refresh(),
+    onRecovery: () => tiles.refresh(),
   });
-  const tiles = isVector ? vectorLayers(tracker, maxZoom, dark) : rasterLayers(tracker, maxZoom);
+  const tiles = (isVector ? vectorLayers : rasterLayers)(tracker, source);
   const onOnline = () => {
-    tracker.hurry();
+    tracker.resetBackoff();
     void tracker.retry();
   };
   for (const layer of tiles.layers) {

@@ -1,69 +1,82 @@
+import type { Tile } from "@statue-hunt/core/geo/tiles";
 import type { Coordinate } from "ol/coordinate";
-import { buffer, type Extent, getWidth } from "ol/extent";
-import type { FeatureLike } from "ol/Feature";
+import { boundingExtent, type Extent } from "ol/extent";
 import MVT from "ol/format/MVT";
 import { inflateCoordinatesArray } from "ol/geom/flat/inflate";
-import { fromExtent } from "ol/geom/Polygon";
-import RenderFeature from "ol/render/Feature";
-import { joinLines } from "./joinLines";
+import { HALF_SIZE } from "ol/proj/epsg3857";
+
+/** Lines, the rings of an area, or a point as a line of one, in Web Mercator metres. */
+export interface Shape {
+  lines: Coordinate[][];
+  extent: Extent;
+  name?: string;
+}
+
+/** The shapes of one class in one layer, which share a look. */
+export interface ShapeGroup {
+  layer: string;
+  kind: string;
+  shapes: Shape[];
+}
 
 const format = new MVT({
   layers:
-    "boundary building landcover landuse park place poi transportation transportation_name water waterway".split(
+    "boundary building landcover landuse park place transportation transportation_name water waterway".split(
       " ",
     ),
 });
 
-export const nameOf = (feature: FeatureLike): string | undefined =>
-  feature.get("name:latin") ?? feature.get("name");
-
-/** The ground under a tile, which hides the grid exactly where there is a map. */
-function land(extent: Extent) {
-  const ring = fromExtent(buffer(extent, getWidth(extent) / 64)).getFlatCoordinates();
-  return new RenderFeature("Polygon", ring, [ring.length], 2, { layer: "land" }, undefined);
+export function extentOf({ z, x, y }: Tile): [number, number, number, number] {
+  const side = (2 * HALF_SIZE) / 2 ** z;
+  const [west, north] = [x * side - HALF_SIZE, HALF_SIZE - y * side];
+  return [west, north - side, west + side, north];
 }
 
-const isNamedLine = (feature: RenderFeature) =>
-  feature.getType().endsWith("LineString") && Boolean(nameOf(feature));
-
-function wholeLines(pieces: RenderFeature[]): RenderFeature[] {
-  const streets = new Map<string, { piece: RenderFeature; lines: Coordinate[][] }>();
-  for (const piece of pieces) {
-    const key = [
-      piece.get("layer"),
-      piece.get("class"),
-      piece.get("brunnel"),
-      nameOf(piece),
-    ].join();
-    const street = streets.get(key) ?? { piece, lines: [] };
-    street.lines.push(
-      ...inflateCoordinatesArray(piece.getFlatCoordinates(), 0, piece.getEnds() ?? [], 2),
-    );
-    streets.set(key, street);
+/** Joins lines that meet end to end, whichever way each runs. */
+export function joinLines(lines: Coordinate[][]): Coordinate[][] {
+  const meet = (a?: Coordinate, b?: Coordinate) => a?.[0] === b?.[0] && a?.[1] === b?.[1];
+  const waiting = [...lines];
+  const joined: Coordinate[][] = [];
+  for (let line = waiting.pop(); line; line = waiting.pop()) {
+    for (let ends = 0; ends < 2; ) {
+      const end = line.at(-1);
+      const index = waiting.findIndex((other) => meet(other[0], end) || meet(other.at(-1), end));
+      const [next] = index < 0 ? [] : waiting.splice(index, 1);
+      if (next) line = [...line, ...(meet(next[0], end) ? next : next.toReversed()).slice(1)];
+      else {
+        line = line.toReversed();
+        ends++;
+      }
+    }
+    joined.push(line);
   }
-  return [...streets.values()].flatMap(({ piece, lines }) =>
-    joinLines(lines).map(
-      (line) =>
-        new RenderFeature(
-          "LineString",
-          line.flat(),
-          [2 * line.length],
-          2,
-          piece.getProperties(),
-          undefined,
-        ),
-    ),
+  return joined;
+}
+
+/** Tiles cut a street into pieces too short to carry its name. */
+function wholeStreets(pieces: Shape[]): Shape[] {
+  const streets = new Map<string | undefined, Coordinate[][]>();
+  for (const { name, lines } of pieces) streets.set(name, [...(streets.get(name) ?? []), ...lines]);
+  return [...streets].flatMap(([name, lines]) =>
+    joinLines(lines).map((line) => ({ name, lines: [line], extent: boundingExtent(line) })),
   );
 }
 
-/** A tile's features, without what is underground. */
-export function readVectorTile(bytes: ArrayBuffer, extent: Extent): RenderFeature[] {
-  const features = format
-    .readFeatures(bytes, { extent, featureProjection: "EPSG:3857" })
-    .filter((feature) => feature.get("brunnel") !== "tunnel");
-  return [
-    land(extent),
-    ...features.filter((feature) => !isNamedLine(feature)),
-    ...wholeLines(features.filter(isNamedLine)),
-  ];
+/** A tile's shapes, without what is underground. */
+export function readVectorTile(bytes: ArrayBuffer, tile: Tile): ShapeGroup[] {
+  const groups = new Map<string, ShapeGroup>();
+  const options = { extent: extentOf(tile), featureProjection: "EPSG:3857" };
+  for (const feature of format.readFeatures(bytes, options)) {
+    const { layer, brunnel, ...tags } = feature.getProperties();
+    const name = tags["name:latin"] ?? tags.name;
+    if (brunnel === "tunnel" || (layer === "transportation_name" && !name)) continue;
+    const kind = `${tags.class ?? tags.admin_level}`;
+    const group: ShapeGroup = groups.get(`${layer} ${kind}`) ?? { layer, kind, shapes: [] };
+    groups.set(`${layer} ${kind}`, group);
+    const lines = inflateCoordinatesArray(feature.getFlatCoordinates(), 0, feature.getEnds() ?? [], 2);
+    group.shapes.push({ lines, name, extent: feature.getExtent() });
+  }
+  return [...groups.values()].map((group) =>
+    group.layer === "transportation_name" ? { ...group, shapes: wholeStreets(group.shapes) } : group,
+  );
 }
