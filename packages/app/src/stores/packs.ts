@@ -1,6 +1,8 @@
 import type { Region } from "@statue-hunt/core/catalogue/types";
-import { boxHolds } from "@statue-hunt/core/geo/box";
-import type { Point } from "@statue-hunt/core/geo/types";
+import { boxesOverlap, boxHolds } from "@statue-hunt/core/geo/box";
+import type { Box, Point } from "@statue-hunt/core/geo/types";
+import { countOf } from "@statue-hunt/core/wording";
+import { withoutStreets } from "@statue-hunt/map/packs/coverage";
 import {
   createDownloader,
   type Downloader,
@@ -11,9 +13,11 @@ import type { TileSource } from "@statue-hunt/map/types";
 import { create } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { regions } from "@/catalogue/regions";
+import { statues } from "@/catalogue/statues";
 import { tileService } from "@/services/tileSource";
 import { useConnection } from "./connection";
 import { updateSettings, useRecords } from "./records";
+import { showToast } from "./toasts";
 
 interface PacksState {
   downloader: Downloader | null;
@@ -72,8 +76,17 @@ export function startOfflineMaps(): () => void {
 
 export async function startDownload(region: Region): Promise<void> {
   await downloader()?.start(region);
+  const download = usePacks.getState().downloads[region.id];
   // A download that "Delete all my data" has stopped must not write the settings back.
-  if (usePacks.getState().downloads[region.id]?.phase === "done") reconcileSettings();
+  if (download?.phase !== "done") return;
+  reconcileSettings();
+  const leftOut = withoutStreets(statues, region, download.pack).length;
+  if (leftOut === 0) showToast(`The ${region.name} map is ready offline`, "checkmark-circle");
+  else
+    showToast(
+      `The ${region.name} map is saved, but has no streets around ${countOf(leftOut, "statue")}`,
+      "alert-circle",
+    );
 }
 
 export const pauseDownload = (region: Region) => downloader()?.pause(region);
@@ -91,6 +104,13 @@ const coveredBoxes = ({ downloads }: PacksState) =>
 
 export const useCanDownload = (): boolean =>
   usePacks(({ downloader, ownTilesServed }) => !!downloader && (ownTilesServed || !ownServer));
+
+/** The regions that can be downloaded, or that the device holds some of. */
+export function useOfferedRegions(): Region[] {
+  const canDownload = useCanDownload();
+  const downloads = usePacks((packs) => packs.downloads);
+  return regions.filter(({ id }) => canDownload || (downloads[id] ?? ABSENT).phase !== "absent");
+}
 
 export const useTileSource = (): TileSource =>
   usePacks(
@@ -111,4 +131,23 @@ export function useTilesReachable(centre: Point | null): boolean {
     if (online || !centre || !state.listed) return true;
     return packsServeSource && coveredBoxes(state).some((box) => boxHolds(box, centre));
   });
+}
+
+/** Whether tiles can be had anywhere in a view, and at its centre. Offline, that takes a finished pack. */
+export function useStoredStreets(view: { centre: Point; visible: Box } | null) {
+  const online = useConnection((connection) => connection.online);
+  const source = useTileSource().kind;
+  return usePacks(
+    useShallow((state) => {
+      // The browser's map finds out for itself which of the user's own tiles it can get.
+      if (online || !view || !state.listed || source === "own")
+        return { inView: true, atCentre: true };
+      // A browser's packs hold own tiles, which are no use to Mapbox.
+      const boxes = ownServer ? [] : coveredBoxes(state);
+      return {
+        inView: boxes.some((box) => boxesOverlap(box, view.visible)),
+        atCentre: boxes.some((box) => boxHolds(box, view.centre)),
+      };
+    }),
+  );
 }

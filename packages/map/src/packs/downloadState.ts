@@ -16,7 +16,7 @@ export type DownloadEvent =
 export const ABSENT: Download = { phase: "absent", pack: { share: 0, bytes: 0, covers: [] } };
 
 /** The phases in which each event counts. In any other it came too late, and changes nothing. */
-const HEARD_IN: Record<DownloadEvent["type"], readonly Phase[]> = {
+const COUNTS_IN: Record<DownloadEvent["type"], readonly Phase[]> = {
   start: ["absent", "stalled", "paused", "failed"],
   progress: ["running", "stalled"],
   stall: ["running"],
@@ -35,7 +35,9 @@ const LEADS_TO = {
 } as const;
 
 export function nextDownload(download: Download, event: DownloadEvent): Download {
-  if (!HEARD_IN[event.type].includes(download.phase)) return download;
+  const fillsGaps =
+    event.type === "start" && download.phase === "done" && download.pack.gaps?.length;
+  if (!fillsGaps && !COUNTS_IN[event.type].includes(download.phase)) return download;
   switch (event.type) {
     case "progress":
       return { phase: "running", pack: event.pack };

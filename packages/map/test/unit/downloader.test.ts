@@ -2,7 +2,7 @@ import { afterEach, beforeEach, expect, jest, test } from "bun:test";
 import * as fc from "fast-check";
 import { createDownloader, STALL_AFTER_MS } from "../../src/packs/downloader";
 import { percentOf } from "../../src/packs/downloadState";
-import { regionInView } from "../../src/packs/regionInView";
+import { regionInView } from "../../src/packs/coverage";
 import { createLine } from "../support/line";
 import { scriptedPacks } from "../support/scriptedPacks";
 

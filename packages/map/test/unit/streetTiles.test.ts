@@ -18,7 +18,11 @@ function written(zoom, ...rows) {
     },
     { get: (known, key) => known[key] ?? (() => {}) },
   );
-  const groups = rows.map(([layer, kind, name, line]) => ({ layer, kind, shapes: [{ name, lines: [line] }] }));
+  const groups = rows.map(([layer, kind, name, line]) => ({
+    layer,
+    kind,
+    shapes: [{ name, lines: [line] }],
+  }));
   paintNames({ context, groups, zoom, project: (point) => point, colors: streetColors(false) });
   return names;
 }
@@ -36,20 +40,30 @@ test("names come in by zoom, and the wider road keeps its name where two meet", 
 });
 
 test("a name stands upright on a straight stretch that is long enough", () => {
-  const corner = [[100, 0], [0, 0], [0, 20]];
+  const corner = [
+    [100, 0],
+    [0, 0],
+    [0, 20],
+  ];
   expect(spotsAlong(corner, 60)).toEqual([{ x: 40, y: 0, angle: -0 }]);
   expect(spotsAlong(corner, 110)).toEqual([]);
 });
 
 test("no two names touch", async () => {
   const place = fc.tuple(fc.nat(300), fc.nat(300));
-  const property = fc.asyncProperty(fc.array(place, { minLength: 1, maxLength: 40, size: "max" }), async (places) => {
-    const names = written(12, ...places.map((at, index) => ["place", "town", `Town ${index}`, [at]]));
-    expect(names).not.toBeEmpty();
-    const touch = (a, b) =>
-      Math.abs(a.x - b.x) < (LETTER * (a.name + b.name).length) / 2 && Math.abs(a.y - b.y) < 13;
-    expect(names.filter((a) => names.some((b) => a !== b && touch(a, b)))).toEqual([]);
-  });
+  const property = fc.asyncProperty(
+    fc.array(place, { minLength: 1, maxLength: 40, size: "max" }),
+    async (places) => {
+      const names = written(
+        12,
+        ...places.map((at, index) => ["place", "town", `Town ${index}`, [at]]),
+      );
+      expect(names).not.toBeEmpty();
+      const touch = (a, b) =>
+        Math.abs(a.x - b.x) < (LETTER * (a.name + b.name).length) / 2 && Math.abs(a.y - b.y) < 13;
+      expect(names.filter((a) => names.some((b) => a !== b && touch(a, b)))).toEqual([]);
+    },
+  );
   await fc.assert(property, { seed: 1, numRuns: 50 });
 });
 

@@ -21,7 +21,10 @@ async function afterLoading(bytes, decode = (tile) => tile) {
   const tracker = new TileTracker({ maxZoom: 14, ...events });
   tracker.watch(HERE);
   expect(events.onBackground).not.toHaveBeenCalled();
-  await tracker.track(TILE, events.fetchTile().then((fetched) => fetched && decode(fetched)));
+  await tracker.track(
+    TILE,
+    events.fetchTile().then((fetched) => fetched && decode(fetched)),
+  );
   return { tracker, ...events };
 }
 

@@ -1,20 +1,61 @@
+import type { Region } from "@statue-hunt/core/catalogue/types";
 import type { Box } from "@statue-hunt/core/geo/types";
-import { regionInView } from "@statue-hunt/map/packs/regionInView";
+import { regionInView } from "@statue-hunt/map/packs/coverage";
 import { StyleSheet } from "react-native";
 import { create } from "zustand";
 import { regions } from "@/catalogue/regions";
 import { Card } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
+import { Pressable } from "@/components/ui/Pressable";
+import { Grow } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
 import { useConnection } from "@/stores/connection";
 import { useCanDownload, usePacks } from "@/stores/packs";
-import { spacing } from "@/theme/tokens";
-import { DownloadRow } from "./DownloadRow";
+import { shadows, size, spacing } from "@/theme/tokens";
+import { LARGEST_IN_BAR } from "@/theme/typography";
+import { useDownloadStatus } from "./useDownloadStatus";
 
 /** By region id, until the next launch. */
 const useDeclined = create<Record<string, true>>(() => ({}));
 
+const decline = ({ id }: Region) => useDeclined.setState({ [id]: true });
+
+function Offer({ region, floating }: { region: Region; floating?: boolean }) {
+  const { download, text, color, action, disabled, act } = useDownloadStatus(region);
+  if (!action) return null;
+  const title = `${action} ${region.name} map`;
+  const largest = floating ? LARGEST_IN_BAR : undefined;
+  return (
+    <Card style={[styles.card, floating && styles.floating]}>
+      <Pressable
+        label={title}
+        accessibilityHint={text}
+        disabled={disabled}
+        onPress={act}
+        style={styles.action}
+      >
+        <Icon
+          name={download.phase === "running" ? "pause-circle-outline" : "cloud-download-outline"}
+          size={22}
+          color="primaryText"
+        />
+        <Grow style={styles.words}>
+          <Text variant="strong" maxFontSizeMultiplier={largest}>
+            {title}
+          </Text>
+          <Text variant="caption" color={color} maxFontSizeMultiplier={largest}>
+            {text}
+          </Text>
+        </Grow>
+      </Pressable>
+      <IconButton icon="close" label="Hide the offline map offer" onPress={() => decline(region)} />
+    </Card>
+  );
+}
+
 /** Offers the download for the region in an area, then follows it until it is done. */
-export function OfflineMapOffer({ area }: { area: Box }) {
+export function OfflineMapOffer({ area, floating }: { area: Box; floating?: boolean }) {
   const region = regionInView(regions, area);
   const phase = usePacks(({ downloads, listed }) =>
     region && listed ? (downloads[region.id]?.phase ?? "absent") : null,
@@ -23,25 +64,26 @@ export function OfflineMapOffer({ area }: { area: Box }) {
   const canDownload = useCanDownload();
   const declined = useDeclined();
 
-  const worthOffering = phase === "absent" ? online : phase && phase !== "done";
-  if (!region || !canDownload || !worthOffering || declined[region.id]) return null;
-  return (
-    <Card style={styles.card}>
-      <DownloadRow
-        region={region}
-        title={`${region.name} offline map`}
-        trailing={
-          <IconButton
-            icon="close"
-            label="Hide the offline map offer"
-            onPress={() => useDeclined.setState({ [region.id]: true })}
-          />
-        }
-      />
-    </Card>
-  );
+  if (!region || !phase || !canDownload || declined[region.id]) return null;
+  return (online || phase === "running") && <Offer region={region} floating={floating} />;
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.sm, paddingRight: spacing.xs },
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 0,
+    padding: 0,
+    minHeight: size.floating,
+  },
+  floating: { borderRadius: size.floating / 2, ...shadows.floating },
+  action: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  words: { gap: 0 },
 });

@@ -1,44 +1,67 @@
-import { regions } from "@/catalogue/regions";
 import { Screen } from "@/components/layout/Screen";
-import { Text } from "@/components/ui/Text";
+import { Card } from "@/components/ui/Card";
 import { Notice } from "@/components/ui/Notice";
 import { Page } from "@/components/ui/Page";
+import { Pill } from "@/components/ui/Pill";
+import { Grow, Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
-import { tileService } from "@/services/tileSource";
+import { Text } from "@/components/ui/Text";
 import { useConnection } from "@/stores/connection";
-import { useCanDownload, usePacks } from "@/stores/packs";
+import { useCanDownload, useOfferedRegions, usePacks, useTileSource } from "@/stores/packs";
 import { RegionCard } from "./RegionCard";
 import { StorageMeter } from "./StorageMeter";
 
-function Obstacle() {
+function GuideMapCard() {
+  return (
+    <Card>
+      <Row>
+        <Grow>
+          <Text variant="strong">Guide map</Text>
+        </Grow>
+        <Pill tone="success" icon="checkmark" text="Ready" />
+      </Row>
+      <Text color="textSecondary">
+        Main streets, walking paths, stations and landmarks of Budapest, Vác, Veszprém and Uzhhorod.
+        Like the statues, the walks and their directions, it needs no connection.
+      </Text>
+    </Card>
+  );
+}
+
+function Availability() {
   const online = useConnection((connection) => connection.online);
-  if (!useCanDownload())
-    return <Notice title="Downloads are unavailable" text={tileService.unavailable.explanation} />;
-  if (online) return null;
-  return <Notice tone="warning" icon="cloud-offline-outline" text="Connect to download a map." />;
+  const canDownload = useCanDownload();
+  const showsOnline = useTileSource().kind === "mapbox";
+  if (!canDownload)
+    return (
+      <Text color="textSecondary">
+        {showsOnline
+          ? "Full street maps show while you are online, but a browser cannot download them."
+          : "Full street maps are not part of this version, so there is nothing to download."}
+      </Text>
+    );
+  if (!online)
+    return <Notice tone="warning" icon="cloud-offline-outline" text="Connect to download a map." />;
+  return <Text color="textSecondary">Download a region to see all its streets offline.</Text>;
 }
 
 export function OfflineMapsScreen() {
   const listed = usePacks((packs) => packs.listed);
+  const regions = useOfferedRegions();
   return (
     <Screen title="Download offline map" parent="/more">
       <Page tabIndex={0}>
-        <Text color="textSecondary">
-          Statues, walks and the radar always work offline. Download a region to keep its streets
-          too.
-        </Text>
+        <Section title="Built in">
+          <GuideMapCard />
+        </Section>
         {listed && (
-          <>
-            <Obstacle />
-            <Section title="Storage">
-              <StorageMeter />
-            </Section>
-            <Section title="Regions" count={regions.length}>
-              {regions.map((region) => (
-                <RegionCard key={region.id} region={region} />
-              ))}
-            </Section>
-          </>
+          <Section title="Full street maps">
+            <Availability />
+            <StorageMeter />
+            {regions.map((region) => (
+              <RegionCard key={region.id} region={region} />
+            ))}
+          </Section>
         )}
       </Page>
     </Screen>

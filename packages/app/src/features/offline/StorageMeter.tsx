@@ -1,15 +1,15 @@
 import { countOf, formatBytes } from "@statue-hunt/core/wording";
 import { ABSENT } from "@statue-hunt/map/packs/downloadState";
 import { useEffect, useState } from "react";
-import { regions } from "@/catalogue/regions";
 import { Figure } from "@/components/ui/Figure";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Row } from "@/components/ui/Row";
 import { tileService } from "@/services/tileSource";
-import { usePacks } from "@/stores/packs";
+import { useOfferedRegions, usePacks } from "@/stores/packs";
 
 /** The space that maps take, against what all of them would take. */
 export function StorageMeter() {
+  const regions = useOfferedRegions();
   const downloads = usePacks((packs) => packs.downloads);
   const [freeBytes, setFreeBytes] = useState<number | null>(null);
 
@@ -23,6 +23,7 @@ export function StorageMeter() {
 
   useEffect(() => void tileService.freeBytes().then(setFreeBytes, () => {}), [done]);
 
+  if (regions.length === 0) return null;
   return (
     <>
       <ProgressBar

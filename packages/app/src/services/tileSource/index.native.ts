@@ -15,8 +15,4 @@ export const tileService: TileService = {
     if (source.kind === "mapbox") await clearViewedTiles(source.token);
   },
   freeBytes: async () => Paths.availableDiskSpace,
-  unavailable: {
-    reason: "no Mapbox token",
-    explanation: "This copy of the app was built without a Mapbox token, so it has no street map.",
-  },
 };

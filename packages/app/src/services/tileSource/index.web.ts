@@ -29,9 +29,4 @@ export const tileService: TileService = {
     const { quota, usage = 0 } = await navigator.storage.estimate();
     return quota === undefined ? null : quota - usage;
   },
-  unavailable: {
-    reason: "no tile server",
-    explanation:
-      "In a browser, maps download only from your own tile server. Start the app with “npm start -- --tiles <folder>” to serve one.",
-  },
 };

@@ -18,6 +18,4 @@ export interface TileService {
   clearViewedTiles?(): Promise<void>;
   /** Null when the device does not say. */
   freeBytes(): Promise<number | null>;
-  /** Why nothing can be downloaded, when that is so: in a few words, then in full. */
-  unavailable: { reason: string; explanation: string };
 }

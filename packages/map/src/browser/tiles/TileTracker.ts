@@ -55,7 +55,9 @@ export class TileTracker {
   }
 
   retry = async () => {
-    const tiles = await Promise.all(this.missingInView().map((address) => this.options.fetchTile(address).catch(() => null)));
+    const tiles = await Promise.all(
+      this.missingInView().map((address) => this.options.fetchTile(address).catch(() => null)),
+    );
     clearTimeout(this.timer);
     this.timer = undefined;
     this.retryMs *= 2;

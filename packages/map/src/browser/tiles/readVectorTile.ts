@@ -38,7 +38,7 @@ export function joinLines(lines: Coordinate[][]): Coordinate[][] {
   const waiting = [...lines];
   const joined: Coordinate[][] = [];
   for (let line = waiting.pop(); line; line = waiting.pop()) {
-    for (let ends = 0; ends < 2; ) {
+    for (let ends = 0; ends < 2;) {
       const end = line.at(-1);
       const index = waiting.findIndex((other) => meet(other[0], end) || meet(other.at(-1), end));
       const [next] = index < 0 ? [] : waiting.splice(index, 1);
@@ -73,10 +73,17 @@ export function readVectorTile(bytes: ArrayBuffer, tile: Tile): ShapeGroup[] {
     const kind = `${tags.class ?? tags.admin_level}`;
     const group: ShapeGroup = groups.get(`${layer} ${kind}`) ?? { layer, kind, shapes: [] };
     groups.set(`${layer} ${kind}`, group);
-    const lines = inflateCoordinatesArray(feature.getFlatCoordinates(), 0, feature.getEnds() ?? [], 2);
+    const lines = inflateCoordinatesArray(
+      feature.getFlatCoordinates(),
+      0,
+      feature.getEnds() ?? [],
+      2,
+    );
     group.shapes.push({ lines, name, extent: feature.getExtent() });
   }
   return [...groups.values()].map((group) =>
-    group.layer === "transportation_name" ? { ...group, shapes: wholeStreets(group.shapes) } : group,
+    group.layer === "transportation_name"
+      ? { ...group, shapes: wholeStreets(group.shapes) }
+      : group,
   );
 }
