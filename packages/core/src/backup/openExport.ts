@@ -1,14 +1,18 @@
+import { photoPath } from "../records/fields";
+import { pathsIn } from "../storage/looseFiles";
 import type { Bytes } from "../storage/ports";
 import { UserError } from "../storage/UserError";
-import { formatBytes } from "../wording";
-import { checkSize, LIMITS } from "./limits";
+import { checkArchiveSize, checkLimits, LIMITS } from "./limits";
 import { decodeManifest, type Manifest, MANIFEST_NAME, NOT_AN_EXPORT } from "./manifest";
 import { checkEntry, unpack } from "./unpack";
 import { type ByteSource, readZipDirectory, type ZipEntry } from "./zipDirectory";
 
 export interface OpenedExport {
   manifest: Manifest;
-  hasPhoto(path: string): boolean;
+  /** Every photo that the records name, with a find or without. */
+  photoPaths: string[];
+  /** Null when the file lacks it. */
+  sizeOfPhoto(path: string): number | null;
   readPhoto(path: string): Promise<Bytes>;
 }
 
@@ -27,9 +31,7 @@ function findManifest(entries: readonly ZipEntry[]): ZipEntry {
 
 /** Checks all that can be checked without reading the photos, and writes nothing. */
 export async function openExport(source: ByteSource): Promise<OpenedExport> {
-  if (source.size > LIMITS.archiveBytes) {
-    throw new UserError(`This file is over the limit of ${formatBytes(LIMITS.archiveBytes)}.`);
-  }
+  checkArchiveSize(source.size);
   const entries = await readZipDirectory(source);
   if (entries.some(({ path }) => LEAVES_ARCHIVE.test(path))) {
     throw new UserError("This ZIP names files outside its own folder, which an export never does.");
@@ -41,18 +43,20 @@ export async function openExport(source: ByteSource): Promise<OpenedExport> {
 
   const root = manifestEntry.path.slice(0, -MANIFEST_NAME.length);
   const byPath = new Map(entries.map((entry) => [entry.path, entry]));
-  const photos = manifest.finds.flatMap((find) => find.photos);
-  const photoEntries = photos.flatMap(({ fileUri }) => byPath.get(root + fileUri) ?? []);
+  // Format 1 listed whatever lay in the photo folder.
+  const unclaimed = manifest.unclaimedPhotos.filter((path) => photoPath.safeParse(path).success);
+  const photoPaths = [...new Set([...pathsIn(manifest.finds), ...unclaimed])];
+  const photoEntries = photoPaths.flatMap((path) => byPath.get(root + path) ?? []);
   for (const entry of photoEntries) checkEntry(entry, LIMITS.photoBytes);
-  checkSize({
-    finds: manifest.finds.length,
-    photos: photos.length,
+  checkLimits(manifest, {
+    photos: photoPaths.length,
     bytes: photoEntries.reduce((sum, { bytes }) => sum + bytes, 0),
   });
 
   return {
     manifest,
-    hasPhoto: (path) => byPath.has(root + path),
+    photoPaths,
+    sizeOfPhoto: (path) => byPath.get(root + path)?.bytes ?? null,
     async readPhoto(path) {
       const entry = byPath.get(root + path);
       if (!entry) throw new UserError(`${path} is missing from this file.`);

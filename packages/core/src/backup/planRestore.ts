@@ -1,84 +1,122 @@
-import { joinNotes, photosNotIn } from "../records/merge";
-import type { EarnedBadge, Find, Photo, Settings, WalkProgress } from "../records/schema";
-import { photosOnDevice } from "../storage/drafts";
+import { isTooLongToStore } from "../records/findRules";
+import { photosNotIn } from "../records/merge";
+import {
+  type EarnedBadge,
+  type Find,
+  MAX_STORED_NOTE_CHARACTERS,
+  type Miss,
+  type Settings,
+  type Star,
+} from "../records/schema";
 import type { Logbook } from "../storage/Logbook";
-import { activeProgress, stopWalk, wasBegun, wasCompleted } from "../walks/state";
+import { pathsIn } from "../storage/looseFiles";
+import { UserError } from "../storage/UserError";
+import { grouped } from "../wording";
 import type { Manifest } from "./manifest";
+import { mergeDays, mergeNotes } from "./mergeFind";
 import type { OpenedExport } from "./openExport";
+import { planWalks, type WalksPlan } from "./planWalks";
 
-/** What a restore would write. It only ever adds, so a second run finds nothing to do. */
-export interface RestorePlan {
-  finds: Find[];
-  walks: WalkProgress[];
+export interface FindChange {
+  /** Undefined for a find that is new to this device. */
+  local: Find | undefined;
+  incoming: Find;
+  merged: Find;
+}
+
+/** What a restore would write. A second run finds nothing to do. */
+export interface RestorePlan extends WalksPlan {
+  finds: FindChange[];
   badges: EarnedBadge[];
+  /** Of `badges`, those held here under a later date. */
+  redatedBadges: number;
+  starred: Star[];
+  missed: Miss[];
   /** For a device with no finds of its own yet. */
   preferences: Partial<Settings>;
-  photosToCopy: Photo[];
-  newFinds: number;
-  /** Finds on this device whose note gains words from the file. */
-  addedNotes: number;
+  /** Paths. */
+  photosToCopy: string[];
+  /** Those to copy, and those on this device that get their find back. */
+  newPhotos: number;
   /** Named by the file's records, but neither in it nor on this device. */
   missingPhotos: number;
 }
 
-function planWalks(book: Logbook, incoming: readonly WalkProgress[]): WalkProgress[] {
-  let mayBeActive = !activeProgress(book.walks.byId);
-  return incoming.flatMap((walk) => {
-    const local = book.walks.get(walk.walkId);
-    if (local) {
-      if (wasCompleted(local) || !wasCompleted(walk)) return [];
-      const state = local.state === "ACTIVE" ? "ACTIVE" : "COMPLETED";
-      const startedAt = local.startedAt ?? walk.startedAt;
-      return { ...local, state, startedAt, completedAt: walk.completedAt };
-    }
-    if (walk.state !== "ACTIVE" || !mayBeActive) return Object.values(stopWalk({ walk }));
-    mayBeActive = false;
-    return walk;
-  });
+async function planPhotos(book: Logbook, file: OpenedExport) {
+  const held = pathsIn(book.finds.rows);
+  const toCopy: string[] = [];
+  const missing = new Set<string>();
+  for (const path of file.photoPaths) {
+    const [here, there] = [await book.device.photos.sizeOf(path), file.sizeOfPhoto(path)];
+    // A file that no find holds may be the half-written one of an interrupted restore.
+    if (here !== null && (held.has(path) || here === there)) continue;
+    if (there === null) missing.add(path);
+    else toCopy.push(path);
+  }
+  return { toCopy, missing };
 }
 
-function planPreferences(book: Logbook, { settings }: Manifest): Partial<Settings> {
-  const { onboardingDone, downloadedRegions, catalogVersion, ...preferences } = settings;
-  const mapCamera = preferences.mapCamera ?? book.records.settings.mapCamera;
-  return book.finds.rows.length === 0 ? { ...preferences, mapCamera } : {};
+function planFinds(book: Logbook, manifest: Manifest, missing: ReadonlySet<string>): FindChange[] {
+  const changes = new Map<string, FindChange>();
+  for (const incoming of manifest.finds) {
+    const { statueId } = incoming;
+    const local = book.finds.get(statueId);
+    // A file that was edited by hand may list a statue twice.
+    const base = changes.get(statueId)?.merged ?? local;
+    const available = incoming.photos.filter(({ fileUri }) => !missing.has(fileUri));
+    if (!base) {
+      changes.set(statueId, { local, incoming, merged: { ...incoming, photos: available } });
+      continue;
+    }
+
+    const merged = {
+      ...base,
+      ...mergeNotes(base, incoming),
+      ...mergeDays(base, incoming, manifest.exportedAt),
+      photos: [...base.photos, ...photosNotIn(available, base.photos)],
+      updatedAt: book.nowIso(),
+    };
+    const hasNewNote = merged.note !== base.note;
+    if (hasNewNote && isTooLongToStore(merged.note)) {
+      throw new UserError(
+        `The two notes on ${base.statueTitle} come to over ${grouped(MAX_STORED_NOTE_CHARACTERS)} characters. Shorten the one on this device, then restore again.`,
+      );
+    }
+    if (hasNewNote || merged.foundAt !== base.foundAt || merged.photos.length > base.photos.length) {
+      changes.set(statueId, { local, incoming, merged });
+    }
+  }
+  return [...changes.values()];
 }
 
 export async function planRestore(book: Logbook, file: OpenedExport): Promise<RestorePlan> {
   const { manifest } = file;
-  const changed = new Map<string, Find>();
-  const photosToCopy: Photo[] = [];
-  const counts = { newFinds: 0, addedNotes: 0, missingPhotos: 0 };
-
-  for (const incoming of manifest.finds) {
-    const local = changed.get(incoming.statueId) ?? book.finds.get(incoming.statueId);
-    // A file that no find holds may be the half-written one of an interrupted restore.
-    const held = photosNotIn(incoming.photos, photosNotIn(incoming.photos, local?.photos));
-    const wanted = photosNotIn(incoming.photos, await photosOnDevice(book, held));
-    const available = wanted.filter(({ fileUri }) => file.hasPhoto(fileUri));
-    counts.missingPhotos += wanted.length - available.length;
-    photosToCopy.push(...available);
-
-    const added = photosNotIn(available, local?.photos);
-    const note = joinNotes(local?.note ?? "", incoming.note);
-    if (!local) {
-      counts.newFinds++;
-      changed.set(incoming.statueId, { ...incoming, photos: added });
-    } else if (added.length > 0 || note !== local.note) {
-      if (note !== local.note) counts.addedNotes++;
-      const photos = [...local.photos, ...added];
-      changed.set(incoming.statueId, { ...local, note, photos, updatedAt: book.nowIso() });
-    }
-  }
-
+  const { toCopy, missing } = await planPhotos(book, file);
+  const finds = planFinds(book, manifest, missing);
+  const gained = finds.map(({ local, merged }) => ({
+    photos: photosNotIn(merged.photos, local?.photos),
+  }));
+  const badges = manifest.badges.filter(({ badgeId, earnedAt }) => {
+    const local = book.badges.get(badgeId);
+    return !local || earnedAt < local.earnedAt;
+  });
+  const found = new Set([...book.finds.rows, ...manifest.finds].map(({ statueId }) => statueId));
   return {
-    finds: [...changed.values()],
-    walks: planWalks(book, manifest.walks),
-    badges: manifest.badges.filter(({ badgeId }) => !book.badges.get(badgeId)),
-    preferences: planPreferences(book, manifest),
-    photosToCopy,
-    ...counts,
+    ...planWalks(book, manifest),
+    finds,
+    badges,
+    redatedBadges: badges.filter(({ badgeId }) => book.badges.get(badgeId)).length,
+    starred: manifest.starred.filter(({ statueId }) => !book.starred.get(statueId)),
+    missed: manifest.missed.filter(
+      ({ statueId }) => !found.has(statueId) && !book.missed.get(statueId),
+    ),
+    preferences: book.finds.rows.length === 0 ? manifest.settings : {},
+    photosToCopy: toCopy,
+    newPhotos: new Set([...toCopy, ...pathsIn(gained)]).size,
+    missingPhotos: missing.size,
   };
 }
 
-export const changesNothing = ({ finds, walks, badges, photosToCopy }: RestorePlan): boolean =>
-  finds.length + walks.filter(wasBegun).length + badges.length + photosToCopy.length === 0;
+export const changesNothing = (plan: RestorePlan): boolean =>
+  plan.newWalks + plan.redatedWalks + plan.newPhotos === 0 &&
+  [plan.finds, plan.badges, plan.starred, plan.missed].every(({ length }) => length === 0);

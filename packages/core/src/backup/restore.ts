@@ -1,6 +1,6 @@
-import type { Photo } from "../records/schema";
 import type { Logbook } from "../storage/Logbook";
 import { deleteUnheld, markLoose } from "../storage/looseFiles";
+import { rememberExport } from "./lastExport";
 import type { OpenedExport } from "./openExport";
 import { planRestore } from "./planRestore";
 import type { OnProgress } from "./writeExport";
@@ -15,26 +15,35 @@ export async function restore(
   onProgress: OnProgress,
 ): Promise<void> {
   const plan = await planRestore(book, file);
-  const copied: string[] = [];
+  const copied = new Set<string>();
 
-  async function copy(photo: Photo) {
-    const bytes = await file.readPhoto(photo.fileUri);
-    await markLoose(book, photo);
-    copied.push(photo.fileUri);
-    await book.device.photos.write(photo.fileUri, bytes);
+  async function copy(fileUri: string) {
+    const bytes = await file.readPhoto(fileUri);
+    await markLoose(book, { fileUri, statueId: "" });
+    copied.add(fileUri);
+    await book.device.photos.write(fileUri, bytes);
   }
 
   try {
-    for (const [done, photo] of plan.photosToCopy.entries()) {
+    for (const [done, path] of plan.photosToCopy.entries()) {
       onProgress(done, plan.photosToCopy.length);
-      await copy(photo);
+      await copy(path);
     }
     await book.settings.put({ ...book.records.settings, ...plan.preferences });
+    for (const star of plan.starred) await book.starred.put(star);
+    for (const miss of plan.missed) await book.missed.put(miss);
+    for (const walk of plan.madeWalks) await book.madeWalks.put(walk);
     // Before the finds, or an interrupted restore would earn them again under today's date.
     for (const badge of plan.badges) await book.badges.put(badge);
     for (const walk of plan.walks) await book.walks.put(walk);
-    for (const find of plan.finds) await book.finds.put(find);
+    for (const { merged } of plan.finds) await book.finds.put(merged);
+
+    // With its mark gone, a photo that no find holds stays as a recovered one.
+    for (const path of file.manifest.unclaimedPhotos) copied.delete(path);
+    await book.looseFiles.remove(file.manifest.unclaimedPhotos);
   } finally {
-    await deleteUnheld(book, copied).catch(() => {});
+    await deleteUnheld(book, [...copied]).catch(() => {});
   }
+  // Without this, the worst that follows is a needless reminder.
+  await rememberExport(book, file.manifest).catch(() => {});
 }

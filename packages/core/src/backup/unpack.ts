@@ -1,10 +1,11 @@
-import { Inflate, ZipPassThrough } from "fflate";
+import { Inflate } from "fflate";
 import type { Bytes } from "../storage/ports";
 import { UserError } from "../storage/UserError";
 import { formatBytes } from "../wording";
+import { crc32 } from "./crc32";
 import { type ByteSource, readPacked, type ZipEntry } from "./zipDirectory";
 
-const STORED = 0;
+export const STORED = 0;
 const DEFLATED = 8;
 /** Deflate can expand a thousandfold, so it is fed a little at a time. */
 const FEED_BYTES = 16_384;
@@ -42,17 +43,9 @@ function inflate(packed: Bytes, declaredBytes: number): Bytes | null {
   }
 }
 
-/** fflate offers its CRC-32 only through its ZIP writer. */
-function crcOf(bytes: Bytes): number {
-  const file = new ZipPassThrough("");
-  file.ondata = () => {};
-  file.push(bytes, true);
-  return file.crc >>> 0;
-}
-
 export async function unpack(source: ByteSource, entry: ZipEntry): Promise<Bytes> {
   const packed = await readPacked(source, entry);
   const bytes = entry.method === STORED ? packed : inflate(packed, entry.bytes);
-  if (bytes && crcOf(bytes) === entry.crc) return bytes;
+  if (bytes && crc32(bytes) === entry.crc) return bytes;
   throw new UserError(`${entry.path} in this file is damaged. Copy or download the export again.`);
 }

@@ -5,17 +5,24 @@ const BETWEEN_NOTES = "\n\n";
 const paragraphsOf = (note: string): string[] =>
   note.split(BETWEEN_NOTES).flatMap((paragraph) => paragraph.trim() || []);
 
+const wordsOf = (text: string): string => ` ${text.trim().split(/\s+/).join(" ")} `;
+
 /** By paragraph, because two phones that swap exports join the same notes in opposite orders. */
-function holds(note: string, other: string): boolean {
-  const held = new Set(paragraphsOf(note));
-  return paragraphsOf(other).every((paragraph) => held.has(paragraph));
+function paragraphsNotIn(note: string, other: string): string[] {
+  const held = wordsOf(other);
+  return paragraphsOf(note).filter((paragraph) => !held.includes(wordsOf(paragraph)));
 }
 
-/** Keeps the words of both notes. Joining the same note again adds nothing. */
+/** Keeps the words of both notes, and what they share only once. */
 export function joinNotes(first: string, second: string): string {
-  if (holds(first, second)) return first;
-  return holds(second, first) ? second : first + BETWEEN_NOTES + second;
+  const added = paragraphsNotIn(second, first);
+  if (added.length === 0) return first;
+  return paragraphsNotIn(first, second).length === 0 ? second : [first, ...added].join(BETWEEN_NOTES);
 }
+
+/** Format 1 kept no edits, so the times of a find's first and last save stand in for them. */
+export const noteEditsOf = (find: Find): string[] =>
+  find.noteEdits ?? [...new Set([find.createdAt, find.updatedAt])];
 
 export const photosNotIn = (photos: readonly Photo[], others: readonly Photo[] = []): Photo[] =>
   photos.filter(({ fileUri }) => !others.some((other) => other.fileUri === fileUri));

@@ -1,9 +1,11 @@
 import { madeWalkSchema } from "../planner/madeWalkSchema";
 import {
   DEFAULT_SETTINGS,
+  draftId,
   draftSchema,
   earnedBadgeSchema,
   findSchema,
+  lastExportSchema,
   missSchema,
   type Records,
   type Settings,
@@ -14,6 +16,7 @@ import { walkProgressSchema } from "../walks/progressSchema";
 import {
   ERASING_KEY,
   KEY_PREFIX,
+  LOG_ID_KEY,
   looseFileSchema,
   SCHEMA_VERSION,
   setAsideSchema,
@@ -24,23 +27,25 @@ import { UserError } from "./UserError";
 import { type Damage, Table, type TableHost } from "./Table";
 
 export const SETTINGS_ID = "user";
+const LAST_EXPORT_ID = "last";
 
 const NEWER_DATA =
   "Your finds were saved by a newer version of this app. They have been left untouched. Update the app to open them.";
 
-/** Whoever has unreadable settings is no new user. */
+/** Damaged settings must not bring onboarding back. */
 const RECOVERED_SETTINGS = { ...DEFAULT_SETTINGS, onboardingDone: true };
 
 /** Everything a user has stored. It is read and written inside `transact` only. */
 export class Logbook implements TableHost {
   readonly finds = new Table(this, "find", findSchema, (find) => find.statueId);
-  readonly drafts = new Table(this, "draft", draftSchema, (draft) => draft.statueId);
+  readonly drafts = new Table(this, "draft", draftSchema, draftId);
   readonly walks = new Table(this, "walk", walkProgressSchema, (walk) => walk.walkId);
   readonly badges = new Table(this, "badge", earnedBadgeSchema, (badge) => badge.badgeId);
   readonly starred = new Table(this, "star", starSchema, (star) => star.statueId);
   readonly missed = new Table(this, "miss", missSchema, (miss) => miss.statueId);
   readonly madeWalks = new Table(this, "madeWalk", madeWalkSchema, (walk) => walk.id);
   readonly settings = new Table(this, "settings", settingsSchema, () => SETTINGS_ID);
+  readonly lastExport = new Table(this, "export", lastExportSchema, () => LAST_EXPORT_ID);
   readonly looseFiles = new Table(this, "loose", looseFileSchema, (file) => file.fileUri);
   readonly setAsides = new Table(this, "aside", setAsideSchema, (aside) => aside.id);
   readonly userTables = [
@@ -59,6 +64,8 @@ export class Logbook implements TableHost {
   /** Whether storage holds no key of ours at all. */
   isBlank = true;
   private isStamped = false;
+  /** Null until storage holds a log, and empty for one begun in format 1. */
+  private logId: string | null = null;
   /** Whether the tables hold all that storage does, but for what another tab has written. */
   private isInStep = false;
   private queue: Promise<unknown> = Promise.resolve();
@@ -78,6 +85,7 @@ export class Logbook implements TableHost {
       starred: this.starred.byId,
       missed: this.missed.byId,
       madeWalks: this.madeWalks.byId,
+      lastExport: this.lastExport.get(LAST_EXPORT_ID) ?? null,
       settings,
     };
   }
@@ -111,34 +119,58 @@ export class Logbook implements TableHost {
     this.isInStep = false;
   }
 
+  /** Call it before deleting everything, or it would look like another tab's doing. */
+  forgetLog(): void {
+    this.logId = null;
+    this.markStale();
+  }
+
   async storedKeys(): Promise<string[]> {
     return (await this.device.repository.keys()).filter((key) => key.startsWith(KEY_PREFIX));
   }
 
   async refresh(only?: readonly string[]): Promise<void> {
-    const keys = only ? [VERSION_KEY, ERASING_KEY, ...only] : await this.storedKeys();
+    const keys = only ? [VERSION_KEY, LOG_ID_KEY, ERASING_KEY, ...only] : await this.storedKeys();
     const texts = await this.device.repository.read(keys);
     const version = texts.get(VERSION_KEY);
     if (version === null) throw new Error("The schema version could not be read");
     if (Number(version) > SCHEMA_VERSION) throw new UserError(NEWER_DATA);
+    this.followLog(version === undefined ? null : (texts.get(LOG_ID_KEY) ?? ""));
     this.isStamped = Number(version) === SCHEMA_VERSION;
     this.isErasing = texts.has(ERASING_KEY);
     this.isBlank = texts.size === 0;
-    for (const table of [...this.userTables, this.looseFiles, this.setAsides]) {
+    for (const table of [...this.userTables, this.lastExport, this.looseFiles, this.setAsides]) {
       table.absorb(texts, only);
     }
     // A value that the device could not read may come through next time.
     if (!only) this.isInStep = ![...texts.values()].includes(null);
   }
 
+  /** A tab that still holds deleted data in memory runs no further task, so none can return. */
+  private followLog(storedId: string | null): void {
+    const { lock } = this.device;
+    if (!lock.isOnlyCopy && this.logId !== null && this.logId !== storedId) {
+      lock.startOver?.();
+      throw new UserError("Your data was deleted in another tab. Reload this page.");
+    }
+    this.logId = storedId;
+  }
+
+  private async stamp(): Promise<void> {
+    const { repository, newId } = this.device;
+    const logId = this.logId ?? newId();
+    if (this.logId === null) await repository.write(LOG_ID_KEY, logId);
+    await repository.write(VERSION_KEY, String(SCHEMA_VERSION));
+    this.logId = logId;
+    this.isStamped = true;
+  }
+
   async write(key: string, text: string): Promise<void> {
     if (this.isErasing) {
       throw new UserError("Deleting your data was interrupted. Restart the app to finish it.");
     }
-    const { repository } = this.device;
-    if (!this.isStamped) await repository.write(VERSION_KEY, String(SCHEMA_VERSION));
-    this.isStamped = true;
-    await repository.write(key, text).catch(this.fail);
+    if (!this.isStamped) await this.stamp();
+    await this.device.repository.write(key, text).catch(this.fail);
   }
 
   async remove(keys: readonly string[]): Promise<void> {

@@ -10,7 +10,7 @@ export async function eraseEverything(
   clearLeftovers: () => Promise<void>,
 ): Promise<void> {
   const { repository, photos } = book.device;
-  book.markStale();
+  book.forgetLog();
   // A full disk must not stop anyone from deleting.
   await repository.write(ERASING_KEY, "true").catch(() => {});
   const keys = await book.storedKeys();

@@ -2,8 +2,8 @@ import type { Statue } from "../catalogue/types";
 import { distanceMetres } from "../geo/sphere";
 import type { Fix } from "../geo/types";
 import { calendarDay, dayProblem, noteProblem, photoLimit } from "../records/findRules";
-import { type FindEdit, mergeEdit, photosNotIn } from "../records/merge";
-import type { Find, Photo } from "../records/schema";
+import { type FindEdit, mergeEdit, noteEditsOf, photosNotIn } from "../records/merge";
+import { type Find, MAX_NOTE_EDITS, type Photo } from "../records/schema";
 import { dropDraft, photosOnDevice } from "./drafts";
 import type { Logbook } from "./Logbook";
 import { deleteUnheld, markDropped } from "./looseFiles";
@@ -25,6 +25,17 @@ function problemWith({ foundAt, note, photos, opened }: FindInput, today: string
 const metresAway = ({ fix, foundAt }: FindInput, statue: Statue | undefined, today: string) =>
   statue && fix && foundAt === today ? Math.round(distanceMetres(fix, statue)) : null;
 
+/** What lets a restore tell a later version of this find from one that was written apart. */
+function historyAfter(book: Logbook, edit: FindEdit, stored: Find | undefined) {
+  const earlier = stored ? noteEditsOf(stored) : [];
+  const latest = edit.note === stored?.note ? [] : [book.device.newId().slice(-8)];
+  const isCorrected = stored && edit.foundAt !== stored.foundAt;
+  return {
+    noteEdits: [...earlier, ...latest].slice(-MAX_NOTE_EDITS),
+    dayCorrectedAt: isCorrected ? book.nowIso() : stored?.dayCorrectedAt,
+  };
+}
+
 /** The files are in place already, and one write commits the find with them. */
 export async function saveFind(book: Logbook, input: FindInput): Promise<void> {
   const { statueId, opened } = input;
@@ -45,6 +56,7 @@ export async function saveFind(book: Logbook, input: FindInput): Promise<void> {
   await markDropped(book, dropped);
   await book.finds.put({
     ...edit,
+    ...historyAfter(book, edit, stored),
     statueId,
     statueTitle: statue?.title ?? (stored ?? opened)?.statueTitle ?? statueId,
     createdAt: stored?.createdAt ?? now,

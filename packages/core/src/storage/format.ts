@@ -6,6 +6,8 @@ export const SCHEMA_VERSION = 2;
 
 export const KEY_PREFIX = "hunt/";
 export const VERSION_KEY = `${KEY_PREFIX}schemaVersion`;
+/** A random id, written when storage is blank. Another id, or none, means that all was deleted. */
+export const LOG_ID_KEY = `${KEY_PREFIX}logId`;
 /** Present from the start of "Delete all my data" to its end. */
 export const ERASING_KEY = `${KEY_PREFIX}erasing`;
 

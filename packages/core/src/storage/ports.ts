@@ -32,7 +32,11 @@ export interface StorageLock {
   isOnlyCopy?: boolean;
   /** Runs the task while no other copy runs one. */
   exclusively<Result>(task: () => Promise<Result>): Promise<Result>;
-  isAlone(): Promise<boolean>;
+  /** Tells this copy from the others, where there can be any. */
+  tabId?: string;
+  otherTabs(): Promise<string[]>;
+  /** Opens this copy anew, with nothing in memory, after another has deleted all the data. */
+  startOver?(): void;
 }
 
 export interface Device {

@@ -1,11 +1,13 @@
 import { describe, expect, test } from "bun:test";
 import { readFileSync } from "node:fs";
+import { crc32 as zlibCrc32 } from "node:zlib";
 import * as fc from "fast-check";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
+import { crc32 } from "../../src/backup/crc32";
 import { LIMITS } from "../../src/backup/limits";
 import { openExport } from "../../src/backup/openExport";
 import { UserError } from "../../src/storage/UserError";
-import { readFormatOne } from "../support/formatOne";
+import { readFormat } from "../support/formats";
 import { exportOf, restoreInto, sourceOf } from "../support/hunter";
 import { catalogueOf, deviceWith, launch, MemoryDevice } from "../support/memoryDevice";
 import { findOf, storedEntries } from "../support/records";
@@ -16,7 +18,7 @@ const {
   records: expected,
   photos,
   zip: original,
-} = readFormatOne(`${import.meta.dir}/../..`);
+} = readFormat(1, `${import.meta.dir}/../..`);
 const photoPaths = [...photos.keys()];
 const files = unzipSync(original);
 const json = strFromU8(files["records.json"]);
@@ -27,27 +29,38 @@ const noBadges = { ...catalogueOf(), badges: [] };
 const newPhone = async () =>
   (await launch(deviceWith(storedEntries({ settings: {} })), noBadges)).book;
 
-function expectFormatOne({ records, device }) {
-  expect(records).toEqual(expected);
-  expect(device.files).toEqual(photos);
+function expectRestored({ records, device }, from = { records: expected, photos }) {
+  const { finds, badges, starred, missed, walks, madeWalks, settings } = from.records;
+  expect(records.finds).toEqual(finds);
+  expect(records).toMatchObject({ badges, starred, missed });
+  for (const { order, bookmark, ...walk } of Object.values(walks))
+    expect(records.walks[walk.walkId]).toMatchObject(walk);
+  for (const walk of Object.values(madeWalks))
+    expect(records.madeWalks[walk.id]).toEqual({ ...walk, start: null });
+  expect(records.settings).toMatchObject({ ...settings, mapCamera: null });
+  expect(device.files).toEqual(from.photos);
 }
 
-test("data stored in format 1 opens unchanged", async () => {
-  const { book, report } = await launch(deviceWith(storedPairs), noBadges);
+test.each([1])("format %i opens whole, as stored and as exported", async (format) => {
+  const released = readFormat(format, `${import.meta.dir}/../..`);
+  const { book, report } = await launch(deviceWith(released.entries), noBadges);
   expect(report.damagedKeys).toEqual([]);
-  expect(book.records).toEqual(expected);
+  expect(book.records).toMatchObject(released.records);
+
+  const fresh = await newPhone();
+  await restoreInto(fresh, released.zip);
+  expectRestored(fresh, released);
 });
 
 test.each([
-  ["an export of format 1", original],
-  ["one zipped again as a Mac does", fixture("rezipped/mac-style.zip")],
-  ["one zipped again as Windows does", fixture("rezipped/windows-style.zip")],
-  ["one with a 64-bit directory", fixture("rezipped/zip64.zip")],
-  ["one whose JSON was saved by Notepad", withJson(`\uFEFF${json.replaceAll("\n", "\r\n")}`)],
+  ["an export zipped again as a Mac does", fixture("rezipped/mac-style.zip")],
+  ["an export zipped again as Windows does", fixture("rezipped/windows-style.zip")],
+  ["an export with a 64-bit directory", fixture("rezipped/zip64.zip")],
+  ["an export whose JSON was saved by Notepad", withJson(`\uFEFF${json.replaceAll("\n", "\r\n")}`)],
 ])("%s restores", async (_name, zip) => {
   const book = await newPhone();
   await restoreInto(book, zip);
-  expectFormatOne(book);
+  expectRestored(book);
 });
 
 function flipped(bytes, at) {
@@ -66,7 +79,11 @@ function understated(zip) {
 describe("a refusal names the cause and changes nothing", () => {
   const huge = new Uint8Array(LIMITS.photoBytes + 1);
   const lastPhotoAt = Buffer.from(original).lastIndexOf(Buffer.from([0xff, 0xd9]));
-  const manyFinds = Array.from({ length: LIMITS.finds + 1 }, (_, n) => findOf(`s${n}`));
+  const manyFinds = Array.from({ length: LIMITS.records + 1 }, (_, n) => findOf(`s${n}`));
+  const withFind = (fields) => withFields({ finds: [findOf({ statueId: "worm", ...fields })] });
+  // Windows-1250 has ő where Latin-1 has õ.
+  const savedAs = (encoding) =>
+    zipSync({ "records.json": Buffer.from(json.replace(/"Árv.*"/, '"Fõkukac"'), encoding) });
   const manyFiles = Array.from({ length: LIMITS.entries + 1 }, (_, n) => [
     `f${n}`,
     new Uint8Array(),
@@ -84,9 +101,13 @@ describe("a refusal names the cause and changes nothing", () => {
     ["a damaged photo", flipped(original, lastPhotoAt), `${photoPaths[2]} in this file is damaged`],
     ["a password", fixture("rezipped/password.zip"), "has a password"],
     ["bzip2", fixture("rezipped/bzip2.zip"), "unusual compression"],
-    ["a newer format", withFields({ format: 2, finds: "new" }), "newer version"],
+    ["a newer format", withFields({ format: 3, finds: "new" }), "newer version"],
     ["a format in quotes", withFields({ format: "1" }), "mistake at format"],
     ["broken JSON", withJson(json.slice(0, -5)), "not valid JSON"],
+    ["Windows-1250", savedAs("latin1"), "not saved as UTF-8"],
+    ["UTF-16", savedAs("utf16le"), "not saved as UTF-8"],
+    ["a huge note", withFind({ note: "x".repeat(2e6) }), "50,000 characters in a note"],
+    ["a huge title", withFind({ statueTitle: "x".repeat(2e6) }), "characters in each of its finds"],
     ["a mistyped date", withJson(json.replace("2024-05-03", "03/05/2024")), "finds.1.foundAt"],
     ["a record's path out of the archive", withJson(json.replace('"photos/', '"../')), "fileUri"],
     ...["../x", "a/../../x", "..\\x", "/etc/x", "C:\\x"].map((path) => [
@@ -151,3 +172,25 @@ test("whichever byte is wrong or last, nothing but true records and photos gets 
     { seed: 6, numRuns: 1500, unbiased: true },
   );
 });
+
+test.each(["1970-01-01", "2100-01-01"])("with the clock at %s, an export still restores", async (day) => {
+  const device = Object.assign(deviceWith(storedPairs), { files: photos, now: () => new Date(day) });
+  const book = await newPhone();
+  await restoreInto(book, await exportOf((await launch(device, noBadges)).book));
+  expectRestored(book);
+});
+
+test("a photo without a find is restored into the photo folder only", async () => {
+  const book = await newPhone();
+  const listed = JSON.stringify({ ...JSON.parse(json), unclaimedPhotos: ["notes.txt"] });
+  await restoreInto(book, zipSync({ ...files, "records.json": strToU8(listed), "notes.txt": strToU8("x") }));
+  expectRestored(book);
+});
+
+test("the checksum is zlib's, at any length and alignment", () =>
+  fc.assert(
+    fc.property(fc.uint8Array({ maxLength: 300, size: "max" }), fc.nat(7), (all, start) => {
+      expect(crc32(all.subarray(start))).toBe(zlibCrc32(all.subarray(start)));
+    }),
+    { seed: 6, numRuns: 500 },
+  ));

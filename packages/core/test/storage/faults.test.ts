@@ -2,12 +2,12 @@ import { expect, test } from "bun:test";
 import assert from "node:assert/strict";
 import * as fc from "fast-check";
 import { badgesDue } from "../../src/badges/progress";
-import { dropDraft } from "../../src/storage/drafts";
+import { dropDraft, keepDraft } from "../../src/storage/drafts";
 import { eraseEverything } from "../../src/storage/erase";
 import { deleteFind } from "../../src/storage/finds";
 import { catchUp } from "../../src/storage/launch";
 import { Logbook } from "../../src/storage/Logbook";
-import { putWalks } from "../../src/storage/progress";
+import { putMadeWalks, putWalks } from "../../src/storage/progress";
 import { startWalk } from "../../src/walks/state";
 import { exportOf, restoreInto, save, stage } from "../support/hunter";
 import {
@@ -19,7 +19,7 @@ import {
   MemoryDevice,
   STATUES,
 } from "../support/memoryDevice";
-import { findOf, photoOf, recordsIn, storedEntries } from "../support/records";
+import { findOf, madeWalkOf, photoOf, progressOf, recordsIn, storedEntries } from "../support/records";
 
 const HISTORIES = 1200;
 const same = Bun.deepEquals;
@@ -29,7 +29,14 @@ const oldFinds = [
   findOf({ statueId: "gone", note: "Archived", photos: [photoOf("gone", 3)] }),
 ];
 const pathsOf = (holders) => holders.flatMap(({ photos }) => photos.map(({ fileUri }) => fileUri));
-const oldPhone = deviceWith(storedEntries({ finds: oldFinds }), pathsOf(oldFinds));
+const RECOVERED = photoOf("lost", 4).fileUri;
+const oldPhone = deviceWith(storedEntries({
+  finds: oldFinds,
+  starred: ["cube"],
+  missed: ["tank"],
+  madeWalks: [madeWalkOf({ id: "made-old" })],
+  walks: [progressOf("made-old")],
+}), [...pathsOf(oldFinds), RECOVERED]);
 const oldExport = await exportOf((await launch(oldPhone)).book);
 
 /** Each version renames every statue, and every other one drops the cube. */
@@ -45,17 +52,13 @@ const catalogueAt = (version) =>
 async function edit(book, { statueId, note, keep, add }) {
   const photos = (book.finds.get(statueId)?.photos ?? []).slice(0, keep);
   for (let count = 0; count < add; count++) photos.push(await stage(book, statueId));
-  const draft = {
-    statueId,
-    foundAt: "2025-05-01",
-    note,
-    photos,
-    opened: null,
-    updatedAt: book.nowIso(),
-  };
-  await book.transact(() => book.drafts.put(draft), [book.drafts.keyOf(statueId)]);
+  const draft = { statueId, foundAt: "2025-05-01", note, photos, opened: null };
+  await book.transact(() => keepDraft(book, draft), [book.drafts.keyOf(statueId)]);
   return { note, photos };
 }
+
+const start = (book, id) =>
+  commit(book, () => putWalks(book, startWalk(book.walks.byId, id, book.nowIso())));
 
 const ACTS = {
   save: async (book, act) => save(book, act.statueId, await edit(book, act)),
@@ -63,10 +66,17 @@ const ACTS = {
   discard: (book, act) =>
     edit(book, act).then(() => book.transact(() => dropDraft(book, act.statueId))),
   delete: (book, { statueId }) => commit(book, () => deleteFind(book, statueId)),
-  startWalk: (book, { keep }) =>
-    commit(book, () =>
-      putWalks(book, startWalk(book.walks.byId, keep % 2 ? "quay" : "square", book.nowIso())),
-    ),
+  startWalk: (book, { keep }) => start(book, keep % 2 ? "quay" : "square"),
+  star: (book, { statueId, add }) =>
+    commit(book, () => add ? book.starred.put({ statueId, starredAt: book.nowIso() }) : book.starred.remove([statueId])),
+  miss: (book, { statueId, add }) =>
+    commit(book, () => add ? book.missed.put({ statueId, missedAt: book.nowIso() }) : book.missed.remove([statueId])),
+  /** In place of any other, active or not. */
+  async makeWalk(book, { keep }) {
+    const id = `made-${keep}`;
+    await commit(book, () => putMadeWalks(book, { [id]: madeWalkOf({ id }) }));
+    await start(book, id);
+  },
   restore: (book) => restoreInto(book, oldExport),
   migrate: (book) => commit(book, () => catchUp(book)),
   erase: (book) => book.transact(() => eraseEverything(book, async () => {})),
@@ -110,8 +120,8 @@ async function attempt(start, act, version, at) {
   );
   const left = recordsIn(device.texts);
   device.intercept = (_name, apply) => apply();
-  const { finds, walks, badges } = await book.transact(() => book.records);
-  assert(same({ ...left, finds, walks, badges }, left), "The app has lost track of its storage");
+  const { settings, lastExport, ...known } = await book.transact(() => book.records);
+  assert(same({ ...left, ...known }, left), "The app has lost track of its storage");
   const restarted = device.copy();
   return {
     ...(await launch(restarted, catalogueAt(version))),
@@ -132,12 +142,22 @@ function checkAfterRestart(act, before, after, run) {
       assert(same(find, before.finds[id]) || same(find, after.finds[id]), `${id} is a mixture`);
     }
   }
-  if (succeeded) assert(same(finds, after.finds), "A change that was confirmed is lost");
+  for (const kind of ["finds", "starred", "missed", "madeWalks"]) {
+    const now = book.records[kind];
+    if (succeeded) assert(same(now, after[kind]), `A confirmed change to ${kind} is lost`);
+    for (const id in before[kind]) assert(now[id] || !after[kind][id], `${id} is lost`);
+  }
+  for (const id in book.records.missed) assert(!finds[id], `${id} is both found and missed`);
+  for (const id in left.walks) {
+    const isWhole = !id.startsWith("made-") || left.madeWalks[id];
+    assert(isWhole || (act.name === "erase" && !walks[id]), `${id} has progress but no stops`);
+  }
   if (!succeeded && ["save", "delete"].includes(act.name)) {
     assert(same(finds, before.finds), "A change that was refused happened");
   }
 
   const kept = new Set(pathsOf([...book.finds.rows, ...book.drafts.rows]));
+  if (device.files.has(RECOVERED) || (succeeded && act.name === "restore")) kept.add(RECOVERED);
   for (const path of kept) assert(same(device.files.get(path), bytesFor(path)), `${path} is lost`);
   assert.deepEqual(report.damagedKeys, []);
   assert(Object.values(walks).filter(({ state }) => state === "ACTIVE").length <= 1);
@@ -147,7 +167,8 @@ function checkAfterRestart(act, before, after, run) {
   );
 
   if (act.name !== "erase") {
-    assert(same({ ...badges, ...before.badges }, badges), "A badge was revoked or earned twice");
+    for (const { badgeId, earnedAt } of Object.values(before.badges))
+      assert(badges[badgeId]?.earnedAt <= earnedAt, "A badge was revoked or earned twice");
   } else if (wasKilled) {
     assert(same(finds, before.finds) || book.finds.rows.length + device.files.size === 0);
   }

@@ -1,4 +1,5 @@
 import { expect, test } from "bun:test";
+import { SCHEMA_VERSION, VERSION_KEY } from "../../src/storage/format";
 import { save } from "../support/hunter";
 import { deviceWith, launch } from "../support/memoryDevice";
 import { photoOf, storedEntries } from "../support/records";
@@ -7,6 +8,7 @@ function deviceWithLog(isOnlyCopy) {
   const finds = [{ statueId: "worm", photos: [photoOf("worm", 1)] }, "tank"];
   const badges = [{ badgeId: "first-find", earnedAt: "2024-05-04T10:00:00.000Z" }];
   const device = deviceWith(storedEntries({ finds, badges, settings: { catalogVersion: 1 } }));
+  device.texts.set(VERSION_KEY, String(SCHEMA_VERSION));
   device.lock.isOnlyCopy = isOnlyCopy;
   return device;
 }

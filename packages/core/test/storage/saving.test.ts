@@ -1,17 +1,21 @@
 import { describe, expect, test } from "bun:test";
 import { offsetPoint } from "../../src/geo/sphere";
 import { calendarDay, dayProblem, noteLength, noteProblem } from "../../src/records/findRules";
-import { dropDraft } from "../../src/storage/drafts";
+import { dropDraft, keepDraft, resumeDraft } from "../../src/storage/drafts";
 import { eraseEverything } from "../../src/storage/erase";
 import { deleteFind } from "../../src/storage/finds";
 import { putWalks } from "../../src/storage/progress";
 import { explain } from "../../src/storage/UserError";
 import { startWalk } from "../../src/walks/state";
-import { save, stage } from "../support/hunter";
+import { phoneWith, save, stage } from "../support/hunter";
 import { commit, launch, MemoryDevice, STATUES } from "../support/memoryDevice";
+import { madeWalkOf, progressOf } from "../support/records";
 
 const newBook = async (device = new MemoryDevice()) => (await launch(device)).book;
 const pathsOf = (photos) => photos.map(({ fileUri }) => fileUri);
+const keep = (book, note, photos = []) =>
+  book.transact(() => keepDraft(book, { statueId: "frog", foundAt: "2025-05-01", note, photos, opened: null }));
+const resume = (book) => book.transact(() => resumeDraft(book, "frog"));
 
 function fillDisk(device) {
   device.intercept = (name, apply) => {
@@ -36,6 +40,7 @@ describe("the rules of a find", () => {
     for (const day of ["0024-05-04", "0202-05-04", "1925-05-04"])
       expect(dayProblem(day, "2025-05-04")).toContain("Check the year");
     expect(dayProblem("0024-05-04", "2025-05-04", { foundAt: "0024-05-04" })).toBeNull();
+    expect(dayProblem("2025-05-04", "1970-01-01")).toContain("clock says 1970");
     for (const day of ["", "2025-02-30", "4/5/2025"])
       expect(dayProblem(day, "2025-05-04")).toContain("Choose");
   });
@@ -115,12 +120,32 @@ test("a crash while going back to an earlier walk never leaves two active", asyn
   expect(book.walks.rows.map(({ state }) => state)).toEqual(["NOT_STARTED", "NOT_STARTED"]);
 });
 
+test("a draft may be too long to save, but not without limit", async () => {
+  const book = await newBook();
+  await keep(book, "🐸".repeat(50_000));
+  await expect(keep(book, "x".repeat(2e6))).rejects.toThrow("past 50,000 characters");
+  expect((await resume(book)).note).toHaveLength(100_000);
+});
+
+test("a find clears its statue's miss for good", async () => {
+  const book = await phoneWith({ missed: ["worm", "frog"] });
+  await save(book, "worm");
+  await commit(book, () => deleteFind(book, "worm"));
+  expect(Object.keys(book.records.missed)).toEqual(["frog"]);
+});
+
+test("a made walk counts to no badge", async () => {
+  const done = progressOf("made-1", { state: "COMPLETED", completedAt: "2025-01-01T00:00:00Z" });
+  const book = await phoneWith({ madeWalks: [madeWalkOf()], walks: [done] });
+  expect([book.walks.rows.length, book.badges.rows]).toEqual([1, []]);
+});
+
 describe("two tabs", () => {
   async function bothEditing() {
-    const device = Object.assign(new MemoryDevice(), { openTabs: 2 });
-    const first = await newBook(device);
+    const device = new MemoryDevice();
+    const first = await newBook(device.newTab());
     await save(first, "worm", { note: "Start", photos: [await stage(first, "worm")] });
-    return { device, first, second: await newBook(device), opened: first.finds.get("worm") };
+    return { device, first, second: await newBook(device.newTab()), opened: first.finds.get("worm") };
   }
 
   test("keep both edits of one find", async () => {
@@ -140,12 +165,29 @@ describe("two tabs", () => {
     expect(second.finds.get("worm")).toMatchObject({ note: "Mine", photos: [] });
   });
 
+  test("each keep a draft, which passes to another only when its own tab has closed", async () => {
+    const { device, first, second } = await bothEditing();
+    const photos = [await stage(second, "frog")];
+    await keep(second, "Two", photos);
+    expect(await resume(first)).toBeNull();
+    await keep(first, "One");
+    await save(first, "frog", { note: "One" });
+
+    device.openTabs = [];
+    const third = await newBook(device.newTab());
+    const resumed = await resume(third);
+    expect(resumed).toMatchObject({ note: "One\n\nTwo", photos });
+    expect(await resume(await newBook(device.newTab()))).toBeNull();
+    await save(third, "frog", { note: resumed.note, photos });
+    expect(third.drafts.rows).toEqual([]);
+  });
+
   test("leave each other's staged photos alone until one tab is left", async () => {
     const { device, first } = await bothEditing();
     const staged = await stage(first, "frog");
     await launch(device);
     expect(device.files.has(staged.fileUri)).toBe(true);
-    device.openTabs = 1;
+    device.openTabs = [];
     await launch(device);
     await expect(save(first, "frog", { photos: [staged] })).rejects.toThrow(
       "no longer on this device",

@@ -46,7 +46,7 @@ export class MemoryDevice {
   files = new Map();
   minutes = 0;
   ids = 0;
-  openTabs = 1;
+  openTabs = [];
   /** Wraps each storage call. `tear` does half of a write that is not atomic. */
   intercept = (_name, apply, _tear) => apply();
 
@@ -96,9 +96,28 @@ export class MemoryDevice {
     ),
   };
 
-  lock = { exclusively: (task) => task(), isAlone: async () => this.openTabs === 1 };
+  lock = this.#lockOf(undefined);
   now = () => new Date(Date.UTC(2025, 4, 4, 12, this.minutes));
   newId = () => `10000000-0000-4000-8000-${String(++this.ids).padStart(12, "0")}`;
+
+  #lockOf(tabId) {
+    return {
+      tabId,
+      hasStartedOver: false,
+      exclusively: (task) => task(),
+      otherTabs: async () => this.openTabs.filter((id) => id !== tabId),
+      startOver() {
+        this.hasStartedOver = true;
+      },
+    };
+  }
+
+  /** The same storage, as a browser tab sees it. It is open until it leaves `openTabs`. */
+  newTab() {
+    const lock = this.#lockOf(this.newId());
+    this.openTabs.push(lock.tabId);
+    return { ...this, lock };
+  }
 
   copy() {
     const { texts, files, minutes, ids } = this;

@@ -24,8 +24,40 @@ export function photoOf(statueId, serial) {
 
 export const SETTINGS_KEY = "hunt/settings/user";
 
-/** Stored `[key, text]` pairs. Each kind is a list, or an object by id; a find may be just its id. */
-export function storedEntries({ finds = [], walks = [], badges = [], settings = null }) {
+/** An active walk's progress, unless the fields say otherwise. */
+export const progressOf = (walkId, fields = {}) => ({
+  walkId,
+  state: "ACTIVE",
+  startedAt: SEEDED_AT,
+  completedAt: null,
+  skippedStopIds: [],
+  ...fields,
+});
+
+export const madeWalkOf = (fields = {}) => ({
+  id: "made-1",
+  title: "My walk",
+  stopIds: ["worm", "frog"],
+  choices: { minutes: 60, back: true, stepFree: false, myList: false, categories: [], districts: [] },
+  start: null,
+  kept: true,
+  createdAt: SEEDED_AT,
+  updatedAt: SEEDED_AT,
+  ...fields,
+});
+
+const markEntries = (name, dateField, marks) =>
+  Object.values(marks)
+    .map((mark) => (typeof mark === "string" ? { statueId: mark, [dateField]: SEEDED_AT } : mark))
+    .map((mark) => [`hunt/${name}/${mark.statueId}`, mark]);
+
+/**
+ * Stored `[key, text]` pairs. Each kind is a list, or an object by id. A find, star or miss may be
+ * just its statue's id.
+ */
+export function storedEntries(records) {
+  const { finds = [], drafts = [], walks = [], badges = [], settings = null } = records;
+  const { starred = [], missed = [], madeWalks = [] } = records;
   return [
     ["hunt/schemaVersion", 1],
     ...Object.values(finds)
@@ -33,11 +65,15 @@ export function storedEntries({ finds = [], walks = [], badges = [], settings = 
       .map((find) => [`hunt/find/${find.statueId}`, find]),
     ...Object.values(walks).map((walk) => [`hunt/walk/${walk.walkId}`, walk]),
     ...Object.values(badges).map((badge) => [`hunt/badge/${badge.badgeId}`, badge]),
+    ...Object.values(drafts).map((draft) => [`hunt/draft/${draft.statueId}`, draft]),
+    ...Object.values(madeWalks).map((walk) => [`hunt/madeWalk/${walk.id}`, walk]),
+    ...markEntries("star", "starredAt", starred),
+    ...markEntries("miss", "missedAt", missed),
     ...(settings ? [[SETTINGS_KEY, { onboardingDone: true, ...settings }]] : []),
   ].map(([key, value]) => [key, JSON.stringify(value)]);
 }
 
-/** The finds, walks and badges by id, and the settings, out of stored `[key, text]` pairs. */
+/** Each kind of record by id, and the settings, out of stored `[key, text]` pairs. */
 export function recordsIn(entries) {
   const kind = (name) =>
     Object.fromEntries(
@@ -49,6 +85,9 @@ export function recordsIn(entries) {
     finds: kind("find"),
     walks: kind("walk"),
     badges: kind("badge"),
+    starred: kind("star"),
+    missed: kind("miss"),
+    madeWalks: kind("madeWalk"),
     settings: kind("settings").user,
   };
 }
