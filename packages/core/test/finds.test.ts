@@ -50,7 +50,12 @@ test("finds are ordered by their day, then by when they were logged, newest firs
 });
 
 test("a thumbnail is the middle square, and is never enlarged", () => {
-  expect(thumbnailOf({ width: 1536, height: 2048 })).toEqual({ left: 0, top: 256, side: 1536, pixels: 352 });
+  expect(thumbnailOf({ width: 1536, height: 2048 })).toEqual({
+    left: 0,
+    top: 256,
+    side: 1536,
+    pixels: 352,
+  });
   expect(thumbnailOf({ width: 65, height: 48 })).toEqual({ left: 8, top: 0, side: 48, pixels: 48 });
 });
 
@@ -69,19 +74,25 @@ describe("a picture", () => {
     ["progressive JPEG", () => drawing().jpeg({ progressive: true }).toBuffer()],
     ["JPEG with a preview inside", withPreview],
     ["PNG", () => drawing().png().toBuffer()],
-  ])("in %s is refused wherever it is cut off, and may have data after its end", async (_name, draw) => {
-    const whole = await draw();
-    checkPictureIsWhole(whole);
-    checkPictureIsWhole(Buffer.concat([whole, pixels]));
-    // A PNG ends in a checksum of nothing.
-    for (let length = 4; length < whole.length - 4; length++)
-      expect(() => checkPictureIsWhole(whole.subarray(0, length))).toThrow("is missing");
-  });
+  ])(
+    "in %s is refused wherever it is cut off, and may have data after its end",
+    async (_name, draw) => {
+      const whole = await draw();
+      checkPictureIsWhole(whole);
+      checkPictureIsWhole(Buffer.concat([whole, pixels]));
+      // A PNG ends in a checksum of nothing.
+      for (let length = 4; length < whole.length - 4; length++)
+        expect(() => checkPictureIsWhole(whole.subarray(0, length))).toThrow("is missing");
+    },
+  );
 });
 
 test("finds are counted by town, over the statues still in place", () => {
   const districtById = new Map(
-    Object.entries({ i: "Budapest", v: "Budapest", vac: "Vác", eger: "Eger" }).map(([id, town]) => [id, { town }]),
+    Object.entries({ i: "Budapest", v: "Budapest", vac: "Vác", eger: "Eger" }).map(([id, town]) => [
+      id,
+      { town },
+    ]),
   );
   const statues = ["vac", "i", "v", "v", "eger", "i"].map((districtId, id) => ({
     id,

@@ -1,12 +1,18 @@
 import { readFileSync } from "node:fs";
-import { readFormatOne } from "../../../packages/core/test/support/formatOne";
+import { readFormat } from "../../../packages/core/test/support/formats";
 import { expectAccessible } from "../support/accessibility";
 import { button, open, openTab, tap, text } from "../support/app";
 import { choosePhotos, logFind, noteField, picture, saveFind } from "../support/finds";
-import { seedStorage, storedPhotos, storedRecords } from "../support/records";
+import {
+  seedRecords,
+  seedStorage,
+  storedFiles,
+  storedPhotos,
+  storedRecords,
+} from "../support/records";
 import { expect, test } from "../support/test";
 
-const formatOne = readFormatOne("packages/core");
+const formatOne = readFormat(1, "packages/core");
 const ONBOARDING = "Tiny statues, hidden in plain sight";
 
 const storedKeys = (page) =>
@@ -41,9 +47,11 @@ test("check 12: deleting all data leaves no record or photo, and shows onboardin
   expect(Object.keys(await storedPhotos(page))).toHaveLength(1);
 
   await deleteAll(page);
-  expect(await storedPhotos(page)).toEqual({});
+  expect(await storedFiles(page)).toEqual({});
   await expect(page).toHaveURL("/");
-  expect((await storedKeys(page)).filter((key) => !/settings|schemaVersion/.test(key))).toEqual([]);
+  expect(
+    (await storedKeys(page)).filter((key) => !/settings|schemaVersion|logId/.test(key)),
+  ).toEqual([]);
   await page.reload();
   await tap(page, "Skip");
   await openTab(page, "My Finds");
@@ -53,9 +61,10 @@ test("check 12: deleting all data leaves no record or photo, and shows onboardin
 test("export, delete all and restore give back identical records and photo bytes", async ({
   page,
 }) => {
+  await page.setViewportSize({ width: 375, height: 780 });
   await open(page, "/more");
   await pickExport(page, formatOne.zip.subarray(0, 4000));
-  await expect(text(page, /incomplete or damaged/)).toBeVisible();
+  await expect(text(page, /incomplete or damaged/)).toBeInViewport({ ratio: 1 });
   await restoreFrom(page, formatOne.zip);
   expect((await storedRecords(page)).finds).toEqual(formatOne.records.finds);
   await page.goto("/statue/kermit");
@@ -99,6 +108,8 @@ test("two tabs editing one find lose nothing, and each shows the other's save", 
   }
   await saveFind(page);
   await expect.poll(async () => (await storedRecords(other)).finds).toHaveProperty("chief-worm");
+  await other.reload();
+  await expect(noteField(other)).toHaveValue(/From tab 2/);
   await saveFind(other);
 
   for (const tab of [other, page]) {
@@ -106,6 +117,45 @@ test("two tabs editing one find lose nothing, and each shows the other's save", 
     await expect(button(tab, "View photo 2")).toBeVisible();
   }
   expect(Object.keys(await storedPhotos(page))).toHaveLength(2);
+});
+
+test("deleting all data empties the other tabs too", async ({ page, context }) => {
+  const mapCamera = { lat: 47.0912, lon: 17.9087, zoom: 15 };
+  await seedRecords(page, {
+    finds: [{ statueId: "kermit", note: "Private" }],
+    settings: { mapCamera },
+  });
+  await open(page, "/more");
+  const [map, form] = [await context.newPage(), await context.newPage()];
+  await map.goto("/");
+  await expect(button(map, "Zoom in")).toBeVisible();
+  await form.goto("/statue/kermit/log");
+  await noteField(form).fill("Private too");
+
+  await deleteAll(page);
+  for (const tab of [map, form]) await expect(text(tab, ONBOARDING)).toBeVisible();
+  await expect(form).toHaveURL("/");
+  await tap(map, "Skip");
+  await tap(map, "Zoom in");
+  await expect
+    .poll(async () => (await storedRecords(page)).settings.mapCamera?.lon)
+    .toBeGreaterThan(19);
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain("Private");
+});
+
+test("a browser that refuses to keep the finds is reported from the first one", async ({
+  page,
+}) => {
+  await page.addInitScript(() => (navigator.storage.persist = async () => false));
+  await seedRecords(page, { finds: ["kermit"] });
+  await open(page, "/finds");
+  await expect(text(page, /has not agreed to keep your finds/)).toBeVisible();
+  await expectAccessible(page);
+  await Promise.all([page.waitForEvent("download"), tap(page, "Export now")]);
+  await expect(text(page, /is saved somewhere other/)).toBeInViewport({ ratio: 1 });
+  await expect(text(page, /^Last export: .* No find is newer/)).toBeVisible();
+  await openTab(page, "My Finds");
+  await expect(button(page, "Export now")).toBeHidden();
 });
 
 test("a full store keeps the editor open, and a save asks for persistent storage", async ({

@@ -50,12 +50,12 @@ test("check 4: a camera photo shows on the statue's page, also with no network",
   await saveFind(page);
   const [photo] = (await storedRecords(page)).finds["chief-worm"].photos;
   expect(photo.source).toBe("CAMERA");
-  await expect.poll(() => drawnWidth(thumbnails(page))).toBe(photo.width);
+  await expect.poll(() => drawnWidth(thumbnails(page))).toBe(352);
 
   await context.setOffline(true);
   await tap(page, "Back");
   await tap(page, /^Chief Worm, \d/);
-  await expect.poll(() => drawnWidth(thumbnails(page))).toBe(photo.width);
+  await expect.poll(() => drawnWidth(thumbnails(page))).toBe(352);
 });
 
 test("check 5: at ten photos both add buttons are disabled", async ({ page }) => {
@@ -134,17 +134,23 @@ test("a photo is kept upright at 2,048 pixels, with no tags and no other copy", 
   expect([...top].map((channel) => channel > 127)).toEqual([true, false, false]);
 
   expect(others).toEqual([]);
-  const held = await page.evaluate(() => [...window.heldBlobs.values()]);
-  expect(held).toEqual([kept.length]);
+  await expect.poll(() => drawnWidth(thumbnails(page))).toBe(352);
+  const held = () => page.evaluate(() => [...window.heldBlobs.keys()]);
+  await expect.poll(held).toEqual([await thumbnails(page).locator("img").getAttribute("src")]);
   expect(await page.evaluate(() => caches.keys())).toEqual([]);
 });
 
-test("a file that is no picture costs only itself, and small ones stay small", async ({ page }) => {
+test("a cut-off or unreadable file costs only itself, and small ones stay small", async ({
+  page,
+}) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await openForm(page);
   const ticket = { name: "ticket.pdf", mimeType: "application/pdf", buffer: Buffer.from("%PDF") };
-  await choosePhotos(page, [picture(10), ticket, picture(30)]);
+  const whole = await taggedPhoto();
+  const half = { ...whole, buffer: whole.buffer.subarray(0, whole.buffer.length / 2) };
+  await choosePhotos(page, [picture(10), ticket, half, picture(30)]);
   await expect(text(page, "Couldn't save photo")).toBeInViewport();
+  await expect(text(page, /can't be opened here[^]*Part of the file is missing/)).toBeVisible();
   await saveFind(page);
   await page.reload();
   await expect(thumbnails(page)).toHaveCount(2);

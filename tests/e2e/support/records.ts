@@ -33,8 +33,8 @@ export const skipOnboarding = (page) =>
 export const storedRecords = async (page) =>
   recordsIn(await page.evaluate(() => Object.entries(localStorage)));
 
-/** Each stored photo's bytes, by path. */
-export const storedPhotos = (page) =>
+/** The bytes of each stored photo and thumbnail, by key. */
+export const storedFiles = (page) =>
   page.evaluate(async () => {
     const result = (request) =>
       new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
@@ -45,3 +45,8 @@ export const storedPhotos = (page) =>
     const bytes = await Promise.all(blobs.map((blob) => blob.arrayBuffer()));
     return Object.fromEntries(paths.map((path, at) => [path, [...new Uint8Array(bytes[at])]]));
   });
+
+export const storedPhotos = async (page) =>
+  Object.fromEntries(
+    Object.entries(await storedFiles(page)).filter(([key]) => key.startsWith("photos/")),
+  );

@@ -2,29 +2,33 @@ import type { Draft, Photo } from "@statue-hunt/core/records/schema";
 import * as drafts from "@statue-hunt/core/storage/drafts";
 import { logbook } from "@/storage/logbook";
 
-// A draft is a safety net under the editor, so trouble with one never gets in the user's way.
+// Trouble with a draft is not shown: the form still holds the edit, and Save reports its own faults.
 
-export const hasDraft = (statueId: string): boolean => !!logbook.drafts.get(statueId);
+/** Runs on each keystroke, so it reads only this tab's draft. */
+const changeDraft = (statueId: string, change: () => Promise<void>) =>
+  logbook
+    .transact(change, [logbook.drafts.keyOf(drafts.ownDraftId(logbook, statueId))])
+    .catch(() => {});
+
+export const keepDraft = (draft: drafts.NewDraft): Promise<void> =>
+  changeDraft(draft.statueId, () => drafts.keepDraft(logbook, draft));
+
+export const forgetDraft = (statueId: string): Promise<void> =>
+  changeDraft(statueId, () => drafts.forgetDraft(logbook, statueId));
+
+export const hasDraft = (statueId: string): boolean =>
+  logbook.drafts.rows.some((draft) => draft.statueId === statueId);
 
 export const loadDraft = (statueId: string): Promise<Draft | null> =>
-  logbook
-    .transact(
-      () => drafts.resumeDraft(logbook, statueId),
-      [logbook.drafts.keyOf(statueId), logbook.finds.keyOf(statueId)],
-    )
-    .catch(() => null);
+  logbook.transact(() => drafts.resumeDraft(logbook, statueId)).catch(() => null);
 
-/** The newest of the drafts that were there at launch or have been kept since. */
-export const latestDraft = (): Promise<Draft | null> =>
-  logbook.transact(() => drafts.newestDraft(logbook), []).catch(() => null);
-
-export const keepDraft = (draft: Omit<Draft, "updatedAt">): Promise<void> =>
-  logbook
-    .transact(
-      () => logbook.drafts.put({ ...draft, updatedAt: logbook.nowIso() }),
-      [logbook.drafts.keyOf(draft.statueId)],
-    )
-    .catch(() => {});
+/** The newest draft that no other open tab is working on. */
+export async function latestDraft(): Promise<Draft | undefined> {
+  const [newest] = await logbook
+    .transact(() => drafts.resumableDrafts(logbook), [])
+    .catch(() => []);
+  return newest;
+}
 
 export const discardDraft = (statueId: string): Promise<void> =>
   logbook.transact(() => drafts.dropDraft(logbook, statueId)).catch(() => {});

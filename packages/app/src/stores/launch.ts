@@ -6,11 +6,11 @@ import {
 } from "@statue-hunt/core/storage/launch";
 import { UserError } from "@statue-hunt/core/storage/UserError";
 import { create } from "zustand";
-import { photoFiles } from "@/services/photoFiles";
 import { share } from "@/services/share";
 import { storageLock } from "@/services/storageLock";
-import { clearLeftovers } from "./clearLeftovers";
 import { logbook } from "@/storage/logbook";
+import { clearLeftovers } from "./clearLeftovers";
+import { protectStorage } from "./photoStorage";
 import { commit, publishRecords } from "./records";
 
 export type Launch =
@@ -35,7 +35,7 @@ function openApp(): void {
   enter({ stage: "ready" });
   commit("Couldn't update your records", () => catchUp(logbook)).catch(() => {});
   share.clearCopies().catch(() => {});
-  if (logbook.finds.rows.length > 0) void photoFiles.protect();
+  if (logbook.finds.rows.length > 0) void protectStorage();
 }
 
 export async function loadRecords(): Promise<void> {

@@ -27,6 +27,7 @@ export const useRecords = create<RecordsState>(() => ({
   starred: {},
   missed: {},
   madeWalks: {},
+  lastExport: null,
   settings: DEFAULT_SETTINGS,
   unsavedSettings: null,
   damagedCount: 0,

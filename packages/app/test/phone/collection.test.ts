@@ -78,6 +78,12 @@ test("My Finds is newest first, with totals, and leads to each statue", async ()
   ]);
   for (const total of [`2/${inPlace.length}`, "3 photos", "plus 1 no longer in place"])
     expect(screen.getByText(total)).toBeVisible();
+  const inBudapest = inPlace.filter(({ regionType }) => regionType === "CAPITAL");
+  expect(screen.getByText(`2/${inBudapest.length} in Budapest`)).toBeVisible();
+  const gone = statues.length - inPlace.length;
+  expect(
+    screen.getByText(`${gone} removed or stolen, not counted`, { exact: false }),
+  ).toBeVisible();
   await tap(/^Ushanka, \d/);
   expect(app.getPathname()).toBe("/statue/ushanka");
 });

@@ -15,7 +15,13 @@ import { setAppState } from "../support/fakes/appState";
 import { failStorage } from "../support/fakes/asyncStorage";
 import { breakCamera, denyCamera, onShutter, runningCameras } from "../support/fakes/camera";
 import { pickDate } from "../support/fakes/datePicker";
-import { disk, documentUri, failDisk, storedPhotos } from "../support/fakes/fileSystem";
+import {
+  cachedFiles,
+  disk,
+  documentUri,
+  failDisk,
+  storedPhotos,
+} from "../support/fakes/fileSystem";
 import { putPicture, readPicture, unreleasedImages } from "../support/fakes/imageManipulator";
 import { dieBehindPicker, pickerOptions, refuseGallery } from "../support/fakes/imagePicker";
 import { moveTo } from "../support/fakes/location";
@@ -30,7 +36,6 @@ const FORM = `${DETAIL}/log`;
 
 const saved = () => storedRecords().finds[WORM.id];
 const savedPictures = () => saved().photos.map(({ fileUri }) => readPicture(documentUri(fileUri)));
-const cachedFiles = () => [...disk.keys()].filter((uri) => uri.startsWith("file:///cache"));
 const thumbnails = () => screen.queryAllByLabelText(/^View photo/);
 const note = () => screen.getByLabelText("Note");
 
@@ -184,6 +189,15 @@ describe("a restart", () => {
     expect((await launch()).getPathname()).toBe("/");
   });
 
+  test.each([
+    ["the gallery was cancelled", () => tap("Choose from gallery")],
+    ["a note was typed and cleared", () => type("Note", "x").then(() => type("Note", ""))],
+  ])("after %s does not reopen the untouched form", async (_case, touch) => {
+    await openForm();
+    await touch();
+    expect((await launch()).getPathname()).toBe("/");
+  });
+
   test("in the middle of adding a photo leaves no tagged copy behind", async () => {
     putPicture("file:///cache/Camera/picture.jpg", picture("interrupted"));
     await open();
@@ -224,17 +238,25 @@ describe("photos", () => {
   });
 
   test.each([
-    ["read", picture("second", 0, 0), () => false],
+    ["read", picture("second", 0, 0), () => false, /such as HEIC/],
+    [
+      "read to its end",
+      Uint8Array.of(0xff, 0xd8, 0xff, 0xda, 1, 2),
+      () => false,
+      /Part of the file is missing/,
+    ],
     [
       "copied",
       picture("second"),
       (step, uri) => step === "move" && readPicture(uri).name === "second",
+      /out of space/,
     ],
-  ])("one that cannot be %s costs only itself", async (_fault, second, diskFault) => {
+  ])("one that cannot be %s costs only itself", async (_fault, second, diskFault, cause) => {
     await openForm();
     failDisk(diskFault);
     await choosePhotos([picture("first"), second, picture("third")]);
     expect(screen.getByText("Couldn't save photo")).toBeVisible();
+    expect(screen.getByText(cause)).toBeVisible();
     expect([cachedFiles(), unreleasedImages()]).toEqual([[], 0]);
     await tap("Save");
     expect(savedPictures().map(({ name }) => name)).toEqual(["first", "third"]);
@@ -244,7 +266,7 @@ describe("photos", () => {
     await openForm();
     refuseGallery();
     await tap("Choose from gallery");
-    expect(screen.getByText("Couldn't read from the gallery")).toBeVisible();
+    expect(screen.getByText("Access to photos is off")).toBeVisible();
     expect(screen.getByLabelText("Settings")).toBeVisible();
     await takePhoto();
 
@@ -254,6 +276,28 @@ describe("photos", () => {
     expect(screen.getByLabelText("Settings")).toBeVisible();
     await choosePhotos([picture("chosen")]);
     expect(thumbnails()).toHaveLength(2);
+  });
+
+  test("one that fails the whole choice is named as the cause, with no way to Settings", async () => {
+    await openForm();
+    refuseGallery("Failed to read picked image");
+    await tap("Choose from gallery");
+    expect(screen.getByText(/^One picture could not be read/)).toBeVisible();
+    expect(screen.queryByLabelText("Settings")).toBeNull();
+  });
+
+  test("are shown small until opened, and their thumbnails go with them", async () => {
+    const shown = (scope) => readPicture(scope.findByType(Image).props.source.uri);
+    await open(DETAIL);
+    await logFind({ photos: [picture("tall")] });
+    expect(shown(thumbnails()[0])).toMatchObject({ name: "tall", width: 352, height: 352 });
+    await tap("View photo 1");
+    expect(shown(screen.getByLabelText("Photo 1 of 1")).height).toBe(2048);
+
+    await openForm("Edit my find");
+    await tap("Remove photo 1");
+    await tap("Save");
+    expect([disk.size, unreleasedImages()]).toEqual([0, 0]);
   });
 
   test("the camera rests in the background, and says when it fails", async () => {
@@ -311,6 +355,10 @@ describe("Save", () => {
     expect(lastAnnounced()).toBe("The note is 3 characters too long.");
     await tap("Save");
     expect(saved()).toBeUndefined();
+
+    await type("Note", "x".repeat(2e6));
+    expect(screen.getByText(/^That text was not added/)).toBeVisible();
+    expect(note()).toHaveDisplayValue("🐛".repeat(2003));
 
     await type("Note", "🐛".repeat(2000));
     expect(screen.queryByText(/too long/)).toBeNull();

@@ -1,12 +1,14 @@
-import { strFromU8, unzipSync } from "fflate";
+import { strFromU8, unzipSync, zipSync } from "fflate";
 import { Image, Platform } from "react-native";
-import { readFormatOne } from "../../../core/test/support/formatOne";
+import { readFormat } from "../../../core/test/support/formats";
+import { madeWalkOf } from "../../../core/test/support/records";
 import { launch, open, screen, tap, type, wait } from "../support/app";
 import { answerDialog } from "../support/fakes/alerts";
 import { failStorage, stored } from "../support/fakes/asyncStorage";
 import { excludedUris } from "../support/fakes/backupExclusion";
 import { pickDocument } from "../support/fakes/documentPicker";
 import {
+  cachedFiles,
   disk,
   documentUri,
   failDisk,
@@ -14,13 +16,14 @@ import {
   putFile,
   storedPhotos,
 } from "../support/fakes/fileSystem";
+import { isKeptAwake } from "../support/fakes/keepAwake";
 import { mapbox } from "../support/fakes/mapbox";
 import { failSharing, shared } from "../support/fakes/sharing";
 import { choosePhotos, logFind, picture } from "../support/finds";
-import { seedRecords, storedRecords } from "../support/records";
+import { photoOf, seedRecords, storedRecords } from "../support/records";
 import { lastAnnounced } from "../support/screenReader";
 
-const formatOne = readFormatOne(`${__dirname}/../../../core`);
+const formatOne = readFormat(1, `${__dirname}/../../../core`);
 const WORM_KEY = "hunt/find/chief-worm";
 const ONBOARDING = "Tiny statues, hidden in plain sight";
 
@@ -30,7 +33,6 @@ function installFormatOne() {
 }
 
 const photoBytes = () => new Map(storedPhotos().map((path) => [path, disk.get(documentUri(path))]));
-const cachedFiles = () => [...disk.keys()].filter((uri) => /^file:...(cache|tmp)\//.test(uri));
 
 async function exportData() {
   await tap("Export my data");
@@ -56,6 +58,7 @@ async function restoreFrom(bytes) {
 
 test("check 12: deleting all data leaves no record, photo or copy, and shows onboarding", async () => {
   installFormatOne();
+  seedRecords({ starred: ["diver"], missed: ["diver"], madeWalks: [madeWalkOf()] });
   await open("/statue/kermit/log");
   await choosePhotos([picture("left in a draft")]);
   const app = await open("/more");
@@ -69,7 +72,7 @@ test("check 12: deleting all data leaves no record, photo or copy, and shows onb
 
   await deleteAll();
   expect(await screen.findByText(ONBOARDING)).toBeVisible();
-  expect([...stored.keys()].filter((key) => !/settings|schemaVersion/.test(key))).toEqual([]);
+  expect([...stored.keys()].filter((key) => !/settings|schemaVersion|logId/.test(key))).toEqual([]);
   expect(storedRecords().settings).toMatchObject({ onboardingDone: false, filterCategories: [] });
   expect(disk.size).toBe(0);
   expect(mapbox.calls).toEqual([]);
@@ -177,7 +180,7 @@ test("a cut-off file, a full disk and a failed share each say so and change noth
   expect(
     await screen.findByText(/Couldn't export your data. This device is out of space/),
   ).toBeVisible();
-  expect([stored, disk.size, shared]).toEqual([before, 0, []]);
+  expect([stored, storedPhotos(), cachedFiles(), shared]).toEqual([before, [], [], []]);
 
   failDisk();
   failSharing();
@@ -191,7 +194,8 @@ test("photos show, export and delete after an update has moved the app's folder"
   const [path] = storedPhotos();
   moveDocuments("file:///moved/documents");
 
-  await open("/finds");
+  await open("/statue/kermit");
+  await tap("View photo 1");
   const shown = screen.UNSAFE_getAllByType(Image).map((image) => image.props.source.uri);
   expect(shown).toContain(`file:///moved/documents/${path}`);
   await open("/more");
@@ -205,7 +209,7 @@ test("photos show, export and delete after an update has moved the app's folder"
 
 test("a truncated find is reported, kept aside and exported, and the others open", async () => {
   installFormatOne();
-  const text = stored.get(WORM_KEY).slice(0, 120);
+  const text = stored.get(WORM_KEY).slice(0, 110);
   stored.set(WORM_KEY, text);
   await launch("/more");
   expect(screen.getByText(/1 record can't be read \(Chief Worm\)/)).toBeVisible();
@@ -216,6 +220,90 @@ test("a truncated find is reported, kept aside and exported, and the others open
   expect(manifest.damaged).toEqual([{ key: WORM_KEY, text }]);
   expect(manifest.finds).toHaveLength(2);
   expect(photos).toEqual(Object.fromEntries(formatOne.photos));
+});
+
+test("the photos of a damaged find are restored, seen and deleted", async () => {
+  installFormatOne();
+  stored.set(WORM_KEY, "{");
+  await launch("/more");
+  await tap("Continue");
+  const { bytes } = await exportData();
+  await deleteAll();
+
+  await open("/finds");
+  await tap(/^More/);
+  await restoreFrom(bytes);
+  await tap(/^My Finds/);
+  expect(screen.getByText("Recovered photos (2)")).toBeVisible();
+  await tap("Remove photo 1");
+  await answerDialog("Delete");
+  expect(await screen.findByText("Recovered photos (1)")).toBeVisible();
+  expect(storedPhotos()).toHaveLength(2);
+});
+
+test("a photo whose file is missing says so, until a restore brings it back", async () => {
+  installFormatOne();
+  disk.delete(documentUri(formatOne.records.finds["chief-worm"].photos[0].fileUri));
+  await launch("/finds");
+  expect(screen.getByText("Photo missing")).toBeVisible();
+  await tap(/^More/);
+  await restoreFrom(formatOne.zip);
+  await tap(/^My Finds/);
+  expect(screen.queryByText("Photo missing")).toBeNull();
+});
+
+test("Expo's own decoder refuses records that were not saved as UTF-8", async () => {
+  expect(() => new TextDecoder("windows-1250")).toThrow("Unknown encoding");
+  await open("/more");
+  pickDocument(
+    zipSync({ "records.json": Uint8Array.from(Buffer.from('["F\xF5kukac"]', "latin1")) }),
+  );
+  await tap("Restore from export");
+  expect(screen.getByText(/was not saved as UTF-8/)).toBeVisible();
+
+  const withMark = Uint8Array.of(0xef, 0xbb, 0xbf, ...unzipSync(formatOne.zip)["records.json"]);
+  await restoreFrom(zipSync({ "records.json": withMark }));
+  expect(storedRecords().finds["chief-worm"].note).toBe(formatOne.records.finds["chief-worm"].note);
+});
+
+if (Platform.OS === "android")
+  test("Android's oversized file is refused uncopied", async () => {
+    await open("/more");
+    failDisk((operation) => operation === "write");
+    pickDocument(formatOne.zip, 5e9);
+    await tap("Restore from export");
+    expect(screen.getByText(/over the limit of 4.0 GB/)).toBeVisible();
+    expect(cachedFiles()).toEqual([]);
+  });
+
+test("a reminder leads to an export, which keeps the screen awake and is remembered", async () => {
+  seedRecords({ finds: ["chief-worm", "diver", "sad-tank", "ushanka"] });
+  await open("/finds");
+  expect(screen.queryByText(/not exported/)).toBeNull();
+  seedRecords({ finds: [{ statueId: "rubiks-cube", photos: [photoOf("rubiks-cube", 1)] }] });
+  await open("/finds");
+  expect(screen.getByText("5 finds not exported")).toBeVisible();
+
+  const awakeAtWrites = new Set();
+  failDisk((operation) => void (operation === "write" && awakeAtWrites.add(isKeptAwake())));
+  await tap("Export now");
+  expect(await screen.findByText(/^Last export: .* No find is newer/)).toBeVisible();
+  expect([[...awakeAtWrites], isKeptAwake()]).toEqual([[true], false]);
+
+  await open("/statue/kermit");
+  await logFind();
+  await open("/more");
+  expect(screen.getByText(/^Last export: .* 1 find new or changed since/)).toBeVisible();
+});
+
+test("a reminder that was put off stays away", async () => {
+  seedRecords({ finds: ["chief-worm", "diver", "sad-tank", "ushanka", "kermit"] });
+  await open("/finds");
+  await tap("Not now");
+  await open("/finds");
+  expect(screen.queryByText(/not exported/)).toBeNull();
+  await tap(/^More/);
+  expect(screen.getByText("No export yet of your 5 finds.")).toBeVisible();
 });
 
 test("a failed read, or data from a newer version, gets a message and is left untouched", async () => {
@@ -232,7 +320,7 @@ test("a failed read, or data from a newer version, gets a message and is left un
   expect(stored.get(WORM_KEY)).toBe(new Map(formatOne.entries).get(WORM_KEY));
 
   failStorage();
-  stored.set("hunt/schemaVersion", "2");
+  stored.set("hunt/schemaVersion", "3");
   const before = new Map(stored);
   await launch("/finds");
   expect(screen.getByText(/saved by a newer version/)).toBeVisible();

@@ -44,8 +44,12 @@ export function describePlan(manifest: Manifest, plan: RestorePlan, exportDay: s
     star: plan.starred.length,
     "“Couldn't find it” mark": plan.missed.length,
   });
-  const reworded = plan.finds.filter(({ local, merged }) => local?.note && local.note !== merged.note);
-  const replaced = titlesOf(reworded.filter(({ incoming, merged }) => merged.note === incoming.note));
+  const reworded = plan.finds.filter(
+    ({ local, merged }) => local?.note && local.note !== merged.note,
+  );
+  const replaced = titlesOf(
+    reworded.filter(({ incoming, merged }) => merged.note === incoming.note),
+  );
   const joined = titlesOf(reworded.filter(({ incoming, merged }) => merged.note !== incoming.note));
   const redated = [
     titlesOf(plan.finds.filter(({ local, merged }) => local && local.foundAt !== merged.foundAt)),

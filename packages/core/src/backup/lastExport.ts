@@ -14,7 +14,8 @@ export async function rememberExport(book: Logbook, manifest: Manifest): Promise
   );
   const stamps = Object.fromEntries(held.map((find) => [find.statueId, find.updatedAt]));
   // A time in the future came from a wrong clock.
-  const isLastLater = last && last.exportedAt > manifest.exportedAt && last.exportedAt <= book.nowIso();
+  const isLastLater =
+    last && last.exportedAt > manifest.exportedAt && last.exportedAt <= book.nowIso();
   const { exportedAt } = isLastLater ? last : manifest;
   await book.lastExport.put({ exportedAt, finds: { ...last?.finds, ...stamps } });
 }

@@ -25,10 +25,7 @@ export function checkArchiveSize(bytes: number): void {
 }
 
 /** Export and restore share it, so that the app never writes a file that it would refuse. */
-export function checkLimits(
-  manifest: Manifest,
-  size: { photos: number; bytes: number },
-): void {
+export function checkLimits(manifest: Manifest, size: { photos: number; bytes: number }): void {
   const refuse = (limit: string) => new UserError(`An export can hold at most ${limit}.`);
   const { finds, walks, badges, starred, missed, madeWalks, settings } = manifest;
   const wordy = finds.find(({ note }) => isTooLongToStore(note));

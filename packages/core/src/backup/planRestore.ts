@@ -82,7 +82,11 @@ function planFinds(book: Logbook, manifest: Manifest, missing: ReadonlySet<strin
         `The two notes on ${base.statueTitle} come to over ${grouped(MAX_STORED_NOTE_CHARACTERS)} characters. Shorten the one on this device, then restore again.`,
       );
     }
-    if (hasNewNote || merged.foundAt !== base.foundAt || merged.photos.length > base.photos.length) {
+    if (
+      hasNewNote ||
+      merged.foundAt !== base.foundAt ||
+      merged.photos.length > base.photos.length
+    ) {
       changes.set(statueId, { local, incoming, merged });
     }
   }

@@ -41,7 +41,12 @@ export function planWalks(book: Logbook, manifest: Manifest): WalksPlan {
     return { ...walk, start: local?.start ?? null, kept: walk.kept || !!local?.kept };
   });
   const newIds = new Set(madeWalks.map(({ id }) => id));
-  const plan = { madeWalks, walks: [] as WalkProgress[], redatedWalks: 0, leavesWalkStopped: false };
+  const plan = {
+    madeWalks,
+    walks: [] as WalkProgress[],
+    redatedWalks: 0,
+    leavesWalkStopped: false,
+  };
   let activeId = activeProgress(book.walks.byId)?.walkId;
 
   for (const exported of manifest.walks) {

@@ -1,5 +1,11 @@
 import { countOf, grouped } from "../wording";
-import { type Find, findSchema, MAX_NOTE_CHARACTERS, MAX_PHOTOS_PER_FIND, MAX_STORED_NOTE_CHARACTERS } from "./schema";
+import {
+  type Find,
+  findSchema,
+  MAX_NOTE_CHARACTERS,
+  MAX_PHOTOS_PER_FIND,
+  MAX_STORED_NOTE_CHARACTERS,
+} from "./schema";
 
 /** Counts code points, so that an accented letter or a simple emoji is one character. */
 export const noteLength = (note: string): number => Array.from(note.normalize()).length;
@@ -44,7 +50,8 @@ const EARLIEST_DAY = "2000-01-01";
 /** A day that is saved already passes: a flight westward can put it in the future. */
 export function dayProblem(day: string, today: string, opened: Find | null = null): string | null {
   if (day === opened?.foundAt) return null;
-  if (today < EARLIEST_DAY) return `This device's clock says ${today.slice(0, 4)}. Set its date first.`;
+  if (today < EARLIEST_DAY)
+    return `This device's clock says ${today.slice(0, 4)}. Set its date first.`;
   if (!findSchema.shape.foundAt.safeParse(day).success) return "Choose the day you found it.";
   if (day < EARLIEST_DAY) return "The date is too long ago. Check the year.";
   return day > today ? "The date can't be in the future." : null;

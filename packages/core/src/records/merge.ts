@@ -17,7 +17,9 @@ function paragraphsNotIn(note: string, other: string): string[] {
 export function joinNotes(first: string, second: string): string {
   const added = paragraphsNotIn(second, first);
   if (added.length === 0) return first;
-  return paragraphsNotIn(first, second).length === 0 ? second : [first, ...added].join(BETWEEN_NOTES);
+  return paragraphsNotIn(first, second).length === 0
+    ? second
+    : [first, ...added].join(BETWEEN_NOTES);
 }
 
 /** Format 1 kept no edits, so the times of a find's first and last save stand in for them. */

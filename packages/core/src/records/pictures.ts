@@ -57,5 +57,6 @@ function isCutOff(bytes: Uint8Array): boolean {
 
 /** Decoders draw what there is of a half-downloaded picture, and leave the rest blank unsaid. */
 export function checkPictureIsWhole(bytes: Uint8Array): void {
-  if (isCutOff(bytes)) throw new UserError("Part of the file is missing. Download or copy it again.");
+  if (isCutOff(bytes))
+    throw new UserError("Part of the file is missing. Download or copy it again.");
 }

@@ -41,7 +41,9 @@ export const findSchema = z.object({
 /** What the editor holds. It may break the rules that Save checks. `opened` is the find it began from. */
 export const draftSchema = findSchema
   .pick({ statueId: true, note: true, photos: true, updatedAt: true })
-  .extend({ foundAt: z.string(), opened: findSchema.nullable(),
+  .extend({
+    foundAt: z.string(),
+    opened: findSchema.nullable(),
     id: z.string().optional(),
     /** The browser tab that is working on it. */
     tabId: z.string().optional(),

@@ -6,8 +6,11 @@ export const pathsIn = (holders: readonly { photos: readonly Photo[] }[]): Set<s
   new Set(holders.flatMap(({ photos }) => photos.map(({ fileUri }) => fileUri)));
 
 /** Call it before a file is written or a record lets go of it, so that a crash leaks nothing. */
-export const markLoose = (book: Logbook, { fileUri, statueId }: Pick<Photo, "fileUri" | "statueId">, staged = false) =>
-  book.looseFiles.put({ fileUri, statueId, staged });
+export const markLoose = (
+  book: Logbook,
+  { fileUri, statueId }: Pick<Photo, "fileUri" | "statueId">,
+  staged = false,
+) => book.looseFiles.put({ fileUri, statueId, staged });
 
 /** Marks photos that are about to be dropped. A full disk must not stop anyone from deleting. */
 export async function markDropped(book: Logbook, photos: readonly Photo[]): Promise<void> {
@@ -30,7 +33,8 @@ export async function deleteUnheld(book: Logbook, paths: readonly string[]): Pro
 export async function sweepLooseFiles(book: Logbook, statueId?: string): Promise<void> {
   const isInDoubt = (id: string) =>
     book.damage.some(
-      ({ key }) => key === book.finds.keyOf(id) || `${key}/`.startsWith(book.drafts.keyOf(`${id}/`)),
+      ({ key }) =>
+        key === book.finds.keyOf(id) || `${key}/`.startsWith(book.drafts.keyOf(`${id}/`)),
     );
   const marked = book.looseFiles.rows.filter(
     (file) => (statueId ?? file.statueId) === file.statueId && !isInDoubt(file.statueId),

@@ -173,17 +173,26 @@ test("whichever byte is wrong or last, nothing but true records and photos gets 
   );
 });
 
-test.each(["1970-01-01", "2100-01-01"])("with the clock at %s, an export still restores", async (day) => {
-  const device = Object.assign(deviceWith(storedPairs), { files: photos, now: () => new Date(day) });
-  const book = await newPhone();
-  await restoreInto(book, await exportOf((await launch(device, noBadges)).book));
-  expectRestored(book);
-});
+test.each(["1970-01-01", "2100-01-01"])(
+  "with the clock at %s, an export still restores",
+  async (day) => {
+    const device = Object.assign(deviceWith(storedPairs), {
+      files: photos,
+      now: () => new Date(day),
+    });
+    const book = await newPhone();
+    await restoreInto(book, await exportOf((await launch(device, noBadges)).book));
+    expectRestored(book);
+  },
+);
 
 test("a photo without a find is restored into the photo folder only", async () => {
   const book = await newPhone();
   const listed = JSON.stringify({ ...JSON.parse(json), unclaimedPhotos: ["notes.txt"] });
-  await restoreInto(book, zipSync({ ...files, "records.json": strToU8(listed), "notes.txt": strToU8("x") }));
+  await restoreInto(
+    book,
+    zipSync({ ...files, "records.json": strToU8(listed), "notes.txt": strToU8("x") }),
+  );
   expectRestored(book);
 });
 

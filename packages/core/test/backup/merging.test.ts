@@ -25,7 +25,8 @@ describe("a note", () => {
       fc.property(fc.array(wording, { minLength: 2 }), fc.boolean(), async (notes, backwards) => {
         const [book, fresh] = [await phoneWith({}), await phoneWith({})];
         const zips = [];
-        for (const note of notes) zips.push(await save(book, "worm", { note }).then(() => exportOf(book)));
+        for (const note of notes)
+          zips.push(await save(book, "worm", { note }).then(() => exportOf(book)));
         for (const zip of backwards ? zips.reverse() : zips) {
           expect(changesNothing((await preview(book, zip)).plan)).toBe(true);
           await restoreInto(fresh, zip);
@@ -73,7 +74,9 @@ describe("a note", () => {
   });
 
   test("of format 1 that is reworded after the update stays so", async () => {
-    const book = await phoneWith({ finds: [{ statueId: "worm", note: "Old", updatedAt: LAST_SUMMER }] });
+    const book = await phoneWith({
+      finds: [{ statueId: "worm", note: "Old", updatedAt: LAST_SUMMER }],
+    });
     const zip = await exportOf(book);
     await save(book, "worm", { note: "New" });
     await restoreInto(book, zip);
@@ -81,14 +84,16 @@ describe("a note", () => {
   });
 
   test("that a merge would take past the limit is refused by name", async () => {
-    const phone = (letter) => phoneWith({ finds: [{ statueId: "worm", note: letter.repeat(30_000) }] });
+    const phone = (letter) =>
+      phoneWith({ finds: [{ statueId: "worm", note: letter.repeat(30_000) }] });
     const restoring = restoreInto(await phone("a"), await exportOf(await phone("b")));
     await expect(restoring).rejects.toThrow("notes on The worm come to over 50,000");
   });
 });
 
 describe("dates", () => {
-  const completed = (at) => progressOf("square", { state: "COMPLETED", startedAt: at, completedAt: at });
+  const completed = (at) =>
+    progressOf("square", { state: "COMPLETED", startedAt: at, completedAt: at });
   const lastSummer = {
     finds: [{ statueId: "frog", foundAt: "2024-07-10" }],
     walks: [completed(LAST_SUMMER)],
@@ -96,12 +101,17 @@ describe("dates", () => {
   };
 
   test("on a new phone become last summer's, and never the other way round", async () => {
-    const [old, book] = [await phoneWith(lastSummer), await phoneWith({ walks: [completed(THIS_SPRING)] })];
+    const [old, book] = [
+      await phoneWith(lastSummer),
+      await phoneWith({ walks: [completed(THIS_SPRING)] }),
+    ];
     await save(book, "frog");
     expect(changesNothing((await preview(old, await exportOf(book))).plan)).toBe(true);
 
     const zip = await exportOf(old);
-    expect((await preview(book, zip)).text).toEndWith("taken for: The frog, 1 completed walk, 2 badges.");
+    expect((await preview(book, zip)).text).toEndWith(
+      "taken for: The frog, 1 completed walk, 2 badges.",
+    );
     await restoreInto(book, zip);
     expect(book.finds.get("frog").foundAt).toBe("2024-07-10");
     expect([book.walks.byId, book.badges.byId]).toEqual([old.walks.byId, old.badges.byId]);
@@ -141,7 +151,9 @@ describe("the export's active walk", () => {
   }
 
   test("is active again where it was once started and stopped", async () => {
-    const { text, quay } = await restoredOver([progressOf("quay", { state: "NOT_STARTED", startedAt: null })]);
+    const { text, quay } = await restoredOver([
+      progressOf("quay", { state: "NOT_STARTED", startedAt: null }),
+    ]);
     expect(text).toContain("New to this device: 1 walk.");
     expect(quay).toMatchObject(active);
   });
@@ -159,18 +171,30 @@ describe("the export's active walk", () => {
 });
 
 test("stars, marks and made walks are added, but a mark never outlasts a find", async () => {
-  const there = { finds: ["frog"], starred: ["cube"], missed: ["worm", "tank"], madeWalks: [madeWalkOf()] };
+  const there = {
+    finds: ["frog"],
+    starred: ["cube"],
+    missed: ["worm", "tank"],
+    madeWalks: [madeWalkOf()],
+  };
   const zip = await exportOf(await phoneWith(there));
   const book = await phoneWith({ finds: ["worm"], starred: ["tank"], missed: ["frog"] });
-  expect((await preview(book, zip)).text).toContain("1 find, 1 walk, 1 star, 1 “Couldn't find it” mark.");
+  expect((await preview(book, zip)).text).toContain(
+    "1 find, 1 walk, 1 star, 1 “Couldn't find it” mark.",
+  );
   await restoreInto(book, zip);
   const { starred, missed, madeWalks } = book.records;
-  expect([starred, missed, madeWalks].map(Object.keys)).toEqual([["tank", "cube"], ["tank"], ["made-1"]]);
+  expect([starred, missed, madeWalks].map(Object.keys)).toEqual([
+    ["tank", "cube"],
+    ["tank"],
+    ["made-1"],
+  ]);
 });
 
 test("the finds that no export holds are known, whatever the clock said", async () => {
   const book = await phoneWith({ finds: ["worm", "frog"] });
-  const unexported = () => unexportedFinds(book.finds.byId, book.records.lastExport).map((find) => find.statueId);
+  const unexported = () =>
+    unexportedFinds(book.finds.byId, book.records.lastExport).map((find) => find.statueId);
   expect(unexported()).toEqual(["worm", "frog"]);
 
   book.device.minutes = 40e6;

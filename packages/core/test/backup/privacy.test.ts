@@ -17,7 +17,10 @@ const atHome = {
   drafts: [{ ...worm, opened: worm }],
   madeWalks: [madeWalkOf({ start: { ...HOME, name: "Hotel Gellért" } })],
   walks: [
-    progressOf("made-1", { order: ["frog"], bookmark: { from: HOME, toId: "frog", atMetres: 987 } }),
+    progressOf("made-1", {
+      order: ["frog"],
+      bookmark: { from: HOME, toId: "frog", atMetres: 987 },
+    }),
   ],
   settings: { mapCamera: { ...HOME, zoom: 15 } },
 };
@@ -48,13 +51,19 @@ test("nor does a record that is damaged anywhere, before or after it is set asid
   const [, ...records] = storedEntries(atHome);
   const damage = fc.constantFrom("cut", "\0", '"', "}");
   return fc.assert(
-    fc.property(fc.constantFrom(...records), fc.nat(), damage, fc.boolean(), async ([key, text], place, how, isAside) => {
-      const at = place % text.length;
-      const damaged = text.slice(0, at) + (how === "cut" ? "" : how + text.slice(at + 1));
-      const { book } = await launch(deviceWith([...storedEntries(atHome), [key, damaged]]));
-      if (isAside) await book.transact(() => setDamageAside(book));
-      expect(await jsonOf(book)).not.toMatch(GIVEAWAYS);
-    }),
+    fc.property(
+      fc.constantFrom(...records),
+      fc.nat(),
+      damage,
+      fc.boolean(),
+      async ([key, text], place, how, isAside) => {
+        const at = place % text.length;
+        const damaged = text.slice(0, at) + (how === "cut" ? "" : how + text.slice(at + 1));
+        const { book } = await launch(deviceWith([...storedEntries(atHome), [key, damaged]]));
+        if (isAside) await book.transact(() => setDamageAside(book));
+        expect(await jsonOf(book)).not.toMatch(GIVEAWAYS);
+      },
+    ),
     { seed: 17, numRuns: 1500, unbiased: true },
   );
 });

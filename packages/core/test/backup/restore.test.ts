@@ -205,7 +205,8 @@ const cancel = (done) => {
   if (done === 4) throw new UserError("Cancelled");
 };
 const wormPaths = worm.photos.map(({ fileUri }) => fileUri);
-const damagedPhone = async (paths) => (await launch(deviceWith([["hunt/find/worm", "{"]], paths))).book;
+const damagedPhone = async (paths) =>
+  (await launch(deviceWith([["hunt/find/worm", "{"]], paths))).book;
 const damagedExport = await exportOf(await damagedPhone(wormPaths));
 
 test.each([

@@ -46,7 +46,9 @@ test("a damaged find is reported, kept with its photo and exported, whatever hap
       await next(book);
       const { damaged, paths } = await exported((await launch(device)).book);
       const words = (json) => json.replace(/null|[\d.\s]/g, "");
-      expect(damaged.map((each) => [each.key, words(each.text)])).toEqual([[WORM_KEY, words(text)]]);
+      expect(damaged.map((each) => [each.key, words(each.text)])).toEqual([
+        [WORM_KEY, words(text)],
+      ]);
       expect(paths).toContain(photo.fileUri);
     }),
     { seed: 6, numRuns: 200 },

@@ -19,7 +19,14 @@ import {
   MemoryDevice,
   STATUES,
 } from "../support/memoryDevice";
-import { findOf, madeWalkOf, photoOf, progressOf, recordsIn, storedEntries } from "../support/records";
+import {
+  findOf,
+  madeWalkOf,
+  photoOf,
+  progressOf,
+  recordsIn,
+  storedEntries,
+} from "../support/records";
 
 const HISTORIES = 1200;
 const same = Bun.deepEquals;
@@ -30,13 +37,16 @@ const oldFinds = [
 ];
 const pathsOf = (holders) => holders.flatMap(({ photos }) => photos.map(({ fileUri }) => fileUri));
 const RECOVERED = photoOf("lost", 4).fileUri;
-const oldPhone = deviceWith(storedEntries({
-  finds: oldFinds,
-  starred: ["cube"],
-  missed: ["tank"],
-  madeWalks: [madeWalkOf({ id: "made-old" })],
-  walks: [progressOf("made-old")],
-}), [...pathsOf(oldFinds), RECOVERED]);
+const oldPhone = deviceWith(
+  storedEntries({
+    finds: oldFinds,
+    starred: ["cube"],
+    missed: ["tank"],
+    madeWalks: [madeWalkOf({ id: "made-old" })],
+    walks: [progressOf("made-old")],
+  }),
+  [...pathsOf(oldFinds), RECOVERED],
+);
 const oldExport = await exportOf((await launch(oldPhone)).book);
 
 /** Each version renames every statue, and every other one drops the cube. */
@@ -68,9 +78,15 @@ const ACTS = {
   delete: (book, { statueId }) => commit(book, () => deleteFind(book, statueId)),
   startWalk: (book, { keep }) => start(book, keep % 2 ? "quay" : "square"),
   star: (book, { statueId, add }) =>
-    commit(book, () => add ? book.starred.put({ statueId, starredAt: book.nowIso() }) : book.starred.remove([statueId])),
+    commit(book, () =>
+      add
+        ? book.starred.put({ statueId, starredAt: book.nowIso() })
+        : book.starred.remove([statueId]),
+    ),
   miss: (book, { statueId, add }) =>
-    commit(book, () => add ? book.missed.put({ statueId, missedAt: book.nowIso() }) : book.missed.remove([statueId])),
+    commit(book, () =>
+      add ? book.missed.put({ statueId, missedAt: book.nowIso() }) : book.missed.remove([statueId]),
+    ),
   /** In place of any other, active or not. */
   async makeWalk(book, { keep }) {
     const id = `made-${keep}`;

@@ -14,7 +14,9 @@ import { madeWalkOf, progressOf } from "../support/records";
 const newBook = async (device = new MemoryDevice()) => (await launch(device)).book;
 const pathsOf = (photos) => photos.map(({ fileUri }) => fileUri);
 const keep = (book, note, photos = []) =>
-  book.transact(() => keepDraft(book, { statueId: "frog", foundAt: "2025-05-01", note, photos, opened: null }));
+  book.transact(() =>
+    keepDraft(book, { statueId: "frog", foundAt: "2025-05-01", note, photos, opened: null }),
+  );
 const resume = (book) => book.transact(() => resumeDraft(book, "frog"));
 
 function fillDisk(device) {
@@ -145,7 +147,12 @@ describe("two tabs", () => {
     const device = new MemoryDevice();
     const first = await newBook(device.newTab());
     await save(first, "worm", { note: "Start", photos: [await stage(first, "worm")] });
-    return { device, first, second: await newBook(device.newTab()), opened: first.finds.get("worm") };
+    return {
+      device,
+      first,
+      second: await newBook(device.newTab()),
+      opened: first.finds.get("worm"),
+    };
   }
 
   test("keep both edits of one find", async () => {

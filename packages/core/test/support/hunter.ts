@@ -13,7 +13,10 @@ let phones = 0;
 /** An open logbook with these records and their photos. No two phones make the same ids. */
 export async function phoneWith(records) {
   const photos = (records.finds ?? []).flatMap((find) => findOf(find).photos);
-  const device = deviceWith(storedEntries(records), photos.map(({ fileUri }) => fileUri));
+  const device = deviceWith(
+    storedEntries(records),
+    photos.map(({ fileUri }) => fileUri),
+  );
   device.ids = ++phones * 1000;
   return (await launch(device)).book;
 }

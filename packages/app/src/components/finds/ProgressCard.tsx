@@ -23,11 +23,7 @@ export function ProgressCard({ have, of, what, children }: ProgressCardProps) {
         <Text color="textSecondary">{what}</Text>
       </Row>
       <ProgressBar share={have / of} label={`Share of ${what}`} />
-      {children && (
-        <Row wrap gap="md">
-          {children}
-        </Row>
-      )}
+      {children}
     </Card>
   );
 }

@@ -12,13 +12,13 @@ import { useTheme } from "@/theme/useTheme";
 
 function describe({ damagedKeys, photosWithoutRecords }: DamageReport): string {
   if (photosWithoutRecords > 0) {
-    return `This device has lost its list of your finds, but still holds ${countOf(photosWithoutRecords, "photo")}. “Export my data” under More saves them, and “Restore from export” brings back an earlier export.`;
+    return `This device has lost its list of your finds, but still holds ${countOf(photosWithoutRecords, "photo")}. My Finds shows them, and “Restore from export” under More brings back an earlier export.`;
   }
   const titles = statues
     .filter(({ id }) => damagedKeys.includes(logbook.finds.keyOf(id)))
     .map(({ title }) => title);
   const which = titles.length > 0 ? ` (${titles.join(", ")})` : "";
-  return `${countOf(damagedKeys.length, "record")} can't be read${which}. Nothing has been deleted: what is left is kept aside with your photos, and “Export my data” under More includes it. Everything else is fine.`;
+  return `${countOf(damagedKeys.length, "record")} can't be read${which}. Nothing has been deleted: My Finds shows any photos, and “Export my data” under More includes what is left of any note. Everything else is fine.`;
 }
 
 function Message({ launch }: { launch: Launch }) {

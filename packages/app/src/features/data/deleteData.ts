@@ -2,12 +2,11 @@ import { eraseEverything } from "@statue-hunt/core/storage/erase";
 import { router } from "expo-router";
 import { dialogs } from "@/services/dialogs";
 import { clearLeftovers } from "@/stores/clearLeftovers";
+import { runJob } from "@/stores/dataJob";
 import { logbook } from "@/storage/logbook";
-import { useGuidance } from "@/stores/guidance";
 import { restartScreens } from "@/stores/launch";
 import { useMapTab } from "@/stores/mapTab";
 import { commit, useRecords } from "@/stores/records";
-import { runJob } from "./job";
 
 const FAILURE = "Couldn't delete all your data";
 
@@ -15,7 +14,7 @@ const isConfirmedTwice = async () =>
   (await dialogs.confirm({
     title: "Delete all your data?",
     message:
-      "This removes your finds, notes, photos, drafts, walks, badges and settings. It also removes offline maps and the app's own copies of photos and exports. Exports that you saved elsewhere stay.",
+      "This removes your finds, notes, photos, drafts, list, walks, badges and settings. It also removes offline maps and the app's own copies of photos and exports. Exports that you saved elsewhere stay.",
     yes: "Continue",
     destructive: true,
   })) &&
@@ -34,7 +33,6 @@ export const deleteData = (): Promise<void> =>
       useRecords.setState({ unsavedSettings: null });
     });
     useMapTab.setState(useMapTab.getInitialState());
-    useGuidance.setState(useGuidance.getInitialState());
     router.navigate("/");
     restartScreens();
     return null;

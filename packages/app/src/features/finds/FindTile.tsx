@@ -1,7 +1,6 @@
 import { GONE_LABEL, isInPlace } from "@statue-hunt/core/catalogue/statue";
 import type { Find } from "@statue-hunt/core/records/schema";
 import { countOf } from "@statue-hunt/core/wording";
-import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { statueById } from "@/catalogue/statues";
 import { GonePill } from "@/components/statue/GonePill";
@@ -22,7 +21,7 @@ interface FindTileProps {
   onOpen(find: Find): void;
 }
 
-export const FindTile = memo(function FindTile({ find, width, onOpen }: FindTileProps) {
+export function FindTile({ find, width, onOpen }: FindTileProps) {
   const backgroundColor = useTheme().colors.surfaceMuted;
   const statue = statueById.get(find.statueId);
   const title = statue?.title ?? find.statueTitle;
@@ -37,7 +36,7 @@ export const FindTile = memo(function FindTile({ find, width, onOpen }: FindTile
       style={[styles.tile, { width }]}
     >
       <View style={[styles.picture, { backgroundColor }]}>
-        {cover && <PhotoImage photo={cover} />}
+        {cover && <PhotoImage path={cover.fileUri} size="thumbnail" />}
         {!cover && statue && <StatuePicture statue={statue} size={width} />}
         {!cover && !statue && <Icon name="archive-outline" size={44} />}
       </View>
@@ -51,7 +50,7 @@ export const FindTile = memo(function FindTile({ find, width, onOpen }: FindTile
       {gone && <GonePill />}
     </Pressable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   // A desktop scroll bar takes its width from the tiles.

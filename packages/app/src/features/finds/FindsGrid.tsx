@@ -1,7 +1,7 @@
-import { newestFirst } from "@statue-hunt/core/records/findOrder";
+import { newestFirst } from "@statue-hunt/core/records/findRules";
 import type { Find, FindsByStatue } from "@statue-hunt/core/records/schema";
-import { useCallback, useMemo, useState } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { useState } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
 import { statueById } from "@/catalogue/statues";
 import { openStatue } from "@/services/navigation";
 import { Text } from "@/components/ui/Text";
@@ -10,8 +10,10 @@ import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
 import { TILE_GAP, useTileGrid } from "@/hooks/useTileGrid";
 import { ArchivedFindSheet } from "./ArchivedFindSheet";
+import { ExportReminder } from "./ExportReminder";
 import { FindTile } from "./FindTile";
 import { FindTotals } from "./FindTotals";
+import { RecoveredPhotos } from "./RecoveredPhotos";
 
 /** A row of tiles, or the heading over the archived ones. */
 type Line = { key: string; finds: Find[] } | { key: "archived" };
@@ -36,14 +38,14 @@ function linesOf(finds: FindsByStatue, columns: number): Line[] {
 /** Only the rows near the screen are mounted, each tile with one photo. */
 export function FindsGrid({ finds }: { finds: FindsByStatue }) {
   const { columns, tileWidth } = useTileGrid();
-  const lines = useMemo(() => linesOf(finds, columns), [finds, columns]);
+  const lines = linesOf(finds, columns);
   const [readingId, setReadingId] = useState<string | null>(null);
   const reading = readingId && finds[readingId];
 
-  const open = useCallback((find: Find) => {
+  function open(find: Find) {
     if (isArchived(find)) setReadingId(find.statueId);
     else openStatue(find.statueId);
-  }, []);
+  }
 
   const renderLine = ({ item }: { item: Line }) =>
     "finds" in item ? (
@@ -65,7 +67,13 @@ export function FindsGrid({ finds }: { finds: FindsByStatue }) {
       <FlatList
         data={lines}
         renderItem={renderLine}
-        ListHeaderComponent={<FindTotals finds={finds} />}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <FindTotals finds={finds} />
+            <ExportReminder />
+          </View>
+        }
+        ListFooterComponent={RecoveredPhotos}
         initialNumToRender={3}
         maxToRenderPerBatch={3}
         windowSize={3}
@@ -79,5 +87,6 @@ export function FindsGrid({ finds }: { finds: FindsByStatue }) {
 const styles = StyleSheet.create({
   // The list measures its rows without any gap between them, so each brings its own.
   list: { gap: 0 },
+  header: { gap: TILE_GAP },
   row: { alignItems: "stretch", columnGap: TILE_GAP, paddingTop: TILE_GAP },
 });

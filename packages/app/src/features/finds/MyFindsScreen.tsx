@@ -5,6 +5,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { Page } from "@/components/ui/Page";
 import { useRecords } from "@/stores/records";
 import { FindsGrid } from "./FindsGrid";
+import { RecoveredPhotos } from "./RecoveredPhotos";
 
 export function MyFindsScreen() {
   const finds = useRecords((records) => records.finds);
@@ -17,6 +18,7 @@ export function MyFindsScreen() {
           <EmptyState icon="footsteps-outline" text="No finds yet. Open the map and start hunting.">
             <Button title="Open the map" variant="primary" onPress={() => router.navigate("/")} />
           </EmptyState>
+          <RecoveredPhotos />
         </Page>
       )}
     </Screen>

@@ -8,27 +8,30 @@ import { useTheme } from "@/theme/useTheme";
 import { PhotoImage } from "./PhotoImage";
 import { PhotoViewer } from "./PhotoViewer";
 
-interface PhotoGridProps {
-  photos: Photo[];
+interface PhotoGridProps<Shown> {
+  photos: Shown[];
   /** Gives each photo a Remove button. */
-  onRemove?(photo: Photo): void;
+  onRemove?(photo: Shown): void;
 }
 
 /** Thumbnails that open full size. */
-export function PhotoGrid({ photos, onRemove }: PhotoGridProps) {
+export function PhotoGrid<Shown extends Pick<Photo, "fileUri">>({
+  photos,
+  onRemove,
+}: PhotoGridProps<Shown>) {
   const { colors } = useTheme();
   const [viewed, setViewed] = useState<number | null>(null);
   if (photos.length === 0) return null;
   return (
     <View style={styles.grid}>
       {photos.map((photo, index) => (
-        <View key={photo.id} style={styles.cell}>
+        <View key={photo.fileUri} style={styles.cell}>
           <Pressable
             label={`View photo ${index + 1}`}
             onPress={() => setViewed(index)}
             style={[styles.thumbnail, { backgroundColor: colors.surfaceMuted }]}
           >
-            <PhotoImage photo={photo} />
+            <PhotoImage path={photo.fileUri} size="thumbnail" />
           </Pressable>
           {onRemove && (
             <Pressable
@@ -44,7 +47,11 @@ export function PhotoGrid({ photos, onRemove }: PhotoGridProps) {
         </View>
       ))}
       {viewed !== null && (
-        <PhotoViewer photos={photos} startAt={viewed} onClose={() => setViewed(null)} />
+        <PhotoViewer
+          paths={photos.map(({ fileUri }) => fileUri)}
+          startAt={viewed}
+          onClose={() => setViewed(null)}
+        />
       )}
     </View>
   );

@@ -1,21 +1,63 @@
-import type { Photo } from "@statue-hunt/core/records/schema";
-import { Image, StyleSheet } from "react-native";
+import { useState } from "react";
+import { Image, StyleSheet, View } from "react-native";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
 import { usePhotoUri } from "@/hooks/usePhotoUri";
+import type { PhotoSize } from "@/services/photoFiles/types";
+import { usePhotoStorage } from "@/stores/photoStorage";
+import { spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
 
-/** Fills its parent, which carries the label. */
-export function PhotoImage({ photo, fit = "cover" }: { photo: Photo; fit?: "cover" | "contain" }) {
-  const uri = usePhotoUri(photo);
+interface PhotoImageProps {
+  path: string;
+  size: PhotoSize;
+}
+
+function Missing({ size }: { size: PhotoSize }) {
+  const backgroundColor = useTheme().colors.surfaceMuted;
+  const isFull = size === "full";
   return (
-    uri && (
-      <Image
-        aria-hidden
-        resizeMethod="resize"
-        source={{ uri }}
-        resizeMode={fit}
-        style={styles.fill}
-      />
-    )
+    <View style={[styles.fill, styles.missing, isFull && styles.roomy, { backgroundColor }]}>
+      <Icon name="alert-circle-outline" size={isFull ? 44 : 22} />
+      <Text
+        variant={isFull ? undefined : "caption"}
+        color="textSecondary"
+        maxFontSizeMultiplier={isFull ? undefined : 1.3}
+        style={styles.centred}
+      >
+        {isFull
+          ? "This photo's file is missing or damaged. “Restore from export” under More brings back a missing one."
+          : "Photo missing"}
+      </Text>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ fill: { position: "absolute", width: "100%", height: "100%" } });
+function StoredImage({ path, size }: PhotoImageProps) {
+  const uri = usePhotoUri(path, size);
+  const [isBroken, setBroken] = useState(false);
+  if (uri === undefined) return null;
+  if (uri === null || isBroken) return <Missing size={size} />;
+  return (
+    <Image
+      aria-hidden
+      source={{ uri }}
+      resizeMode={size === "full" ? "contain" : "cover"}
+      onError={() => setBroken(true)}
+      style={styles.fill}
+    />
+  );
+}
+
+/** Fills its parent, which carries the label. A thumbnail is square. */
+export function PhotoImage(props: PhotoImageProps) {
+  const revision = usePhotoStorage((storage) => storage.revision);
+  return <StoredImage key={`${props.path} ${revision}`} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  fill: { position: "absolute", width: "100%", height: "100%" },
+  missing: { alignItems: "center", justifyContent: "center", gap: spacing.xs, padding: spacing.xs },
+  roomy: { padding: spacing.xxl },
+  centred: { textAlign: "center" },
+});

@@ -1,10 +1,10 @@
-import { useCallback, useState } from "react";
+import { useState } from "react";
 
 /** Follows a save or a delete, which rejects with a message and changes nothing if it fails. */
 export function useWrite() {
   const [phase, setPhase] = useState<"ready" | "writing" | "written">("ready");
   const [failure, setFailure] = useState<string | null>(null);
-  const forgetFailure = useCallback(() => setFailure(null), []);
+  const forgetFailure = () => setFailure(null);
 
   function write(action: () => Promise<void>) {
     setPhase("writing");

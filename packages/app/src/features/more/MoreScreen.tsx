@@ -1,4 +1,5 @@
 import { type Href, router } from "expo-router";
+import { JobBar } from "@/features/data/JobBar";
 import { YourDataCard } from "@/features/data/YourDataCard";
 import { OfflineMapsCard } from "@/features/offline/OfflineMapsCard";
 import { Screen } from "@/components/layout/Screen";
@@ -31,6 +32,7 @@ export function MoreScreen() {
         </Card>
         <YourDataCard />
       </Page>
+      <JobBar />
     </Screen>
   );
 }

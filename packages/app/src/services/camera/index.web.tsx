@@ -23,11 +23,9 @@ function Preview({ ref, onReady, onError }: CameraPreviewProps) {
   useImperativeHandle(ref, () => ({
     async capture() {
       if (!video.current?.videoWidth) throw new Error("The camera is not ready");
-      const canvas = document.createElement("canvas");
-      canvas.width = video.current.videoWidth;
-      canvas.height = video.current.videoHeight;
+      const canvas = new OffscreenCanvas(video.current.videoWidth, video.current.videoHeight);
       canvas.getContext("2d")?.drawImage(video.current, 0, 0);
-      return { uri: canvas.toDataURL("image/jpeg") };
+      return { uri: URL.createObjectURL(await canvas.convertToBlob({ type: "image/jpeg" })) };
     },
   }));
 

@@ -7,5 +7,4 @@ export const gallery: Gallery = {
     const { assets } = await getDocumentAsync({ type: "image/*", multiple: true, base64: false });
     return assets?.map((asset) => asset.uri) ?? [];
   },
-  takeInterruptedChoice: async () => [],
 };

@@ -1,7 +1,11 @@
-import type { PixelSize } from "@statue-hunt/core/records/photoSize";
+import type { PixelSize } from "@statue-hunt/core/records/pictures";
 
-/**
- * Redraws a picture upright, at its stored size, as a temporary JPEG. Only the pixels are carried
- * over, which leaves location tags behind.
- */
-export type EncodePhoto = (uri: string) => Promise<PixelSize & { uri: string }>;
+export interface PhotoEncoder {
+  /**
+   * Redraws a picture upright, at its stored size, as a temporary JPEG. Only the pixels are carried
+   * over, which leaves location tags behind. A fault in the picture itself is a UserError.
+   */
+  photo(uri: string): Promise<PixelSize & { uri: string }>;
+  /** Draws a stored photo's thumbnail, as a temporary JPEG. */
+  thumbnail(uri: string): Promise<string>;
+}

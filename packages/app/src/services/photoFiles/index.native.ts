@@ -9,6 +9,9 @@ const CACHE_FOLDERS = ["ImagePicker", "Camera", "ImageManipulator", "DocumentPic
 
 const folder = () => new Directory(Paths.document, PHOTO_FOLDER);
 const fileAt = (path: string) => new File(Paths.document, path);
+/** In the cache, which is never backed up. One that the system clears is drawn again. */
+const thumbnails = () => new Directory(Paths.cache, PHOTO_FOLDER);
+const thumbnailAt = (path: string) => new File(Paths.cache, path);
 
 /** No photo enters the folder before it is left out of backups. */
 async function prepareFolder(): Promise<void> {
@@ -37,13 +40,30 @@ export const photoFiles: DevicePhotoFiles = {
     await prepareFolder();
     await new File(temporaryUri).move(fileAt(path));
   },
-  remove: async (path) => removeIfPresent(fileAt(path)),
-  removeAll: async () => removeIfPresent(folder()),
-  show(path, onUri) {
-    onUri(fileAt(path).uri);
-    return () => {};
+  async adoptThumbnail(path, temporaryUri) {
+    const drawn = new File(temporaryUri);
+    if (!fileAt(path).exists) return removeIfPresent(drawn);
+    thumbnails().create({ idempotent: true });
+    // At once, so that no deletion comes between the check and the move.
+    drawn.moveSync(thumbnailAt(path));
   },
-  protect: () => prepareFolder().catch(() => {}),
+  async remove(path) {
+    removeIfPresent(thumbnailAt(path));
+    removeIfPresent(fileAt(path));
+  },
+  async removeAll() {
+    removeIfPresent(thumbnails());
+    removeIfPresent(folder());
+  },
+  async uriOf(path, size) {
+    const file = size === "full" ? fileAt(path) : thumbnailAt(path);
+    return file.exists ? file.uri : null;
+  },
+  release() {},
+  async protect() {
+    await prepareFolder().catch(() => {});
+    return true;
+  },
 };
 
 export async function clearPhotoCaches(): Promise<void> {

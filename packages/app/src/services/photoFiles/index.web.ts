@@ -1,12 +1,19 @@
-import { clear, createStore, del, get, keys, set } from "idb-keyval";
+import { clear, createStore, delMany, get, keys, promisifyRequest, set } from "idb-keyval";
 import type { DevicePhotoFiles } from "./types";
 
 const store = createStore("hunt-photos", "photos");
 
-const blobAt = (path: string) => get<Blob>(path, store);
+const THUMBNAIL = "thumbnail/";
+
+const blobAt = (key: string) => get<Blob>(key, store);
+
+const takeBlob = (temporaryUri: string) =>
+  fetch(temporaryUri)
+    .then((response) => response.blob())
+    .finally(() => URL.revokeObjectURL(temporaryUri));
 
 export const photoFiles: DevicePhotoFiles = {
-  list: async () => keys<string>(store),
+  list: async () => (await keys<string>(store)).filter((key) => !key.startsWith(THUMBNAIL)),
   sizeOf: async (path) => (await blobAt(path))?.size ?? null,
   async read(path) {
     const blob = await blobAt(path);
@@ -14,30 +21,24 @@ export const photoFiles: DevicePhotoFiles = {
     return new Uint8Array(await blob.arrayBuffer());
   },
   write: (path, bytes) => set(path, new Blob([bytes], { type: "image/jpeg" }), store),
-  async adopt(path, temporaryUri) {
-    try {
-      await set(path, await (await fetch(temporaryUri)).blob(), store);
-    } finally {
-      URL.revokeObjectURL(temporaryUri);
-    }
+  adopt: async (path, temporaryUri) => set(path, await takeBlob(temporaryUri), store),
+  async adoptThumbnail(path, temporaryUri) {
+    const blob = await takeBlob(temporaryUri);
+    // One transaction, so that no deletion comes between the check and the write.
+    await store("readwrite", (files) => {
+      const photo = files.getKey(path);
+      photo.onsuccess = () => photo.result && files.put(blob, THUMBNAIL + path);
+      return promisifyRequest(files.transaction);
+    });
   },
-  remove: (path) => del(path, store),
+  remove: (path) => delMany([path, THUMBNAIL + path], store),
   removeAll: () => clear(store),
-  show(path, onUri) {
-    let isWanted = true;
-    let uri: string | undefined;
-    blobAt(path).then(
-      (blob) => blob && isWanted && onUri((uri = URL.createObjectURL(blob))),
-      () => {},
-    );
-    return () => {
-      isWanted = false;
-      if (uri) URL.revokeObjectURL(uri);
-    };
+  async uriOf(path, size) {
+    const blob = await blobAt(size === "full" ? path : THUMBNAIL + path);
+    return blob ? URL.createObjectURL(blob) : null;
   },
-  async protect() {
-    await navigator.storage.persist().catch(() => {});
-  },
+  release: (uri) => URL.revokeObjectURL(uri),
+  protect: async () => navigator.storage.persist().catch(() => false),
 };
 
 /** A browser keeps no copies of a picked photo. */

@@ -24,13 +24,14 @@ export const share: Share = {
   async stream({ name, mimeType }, fill) {
     const file = newFile(name);
     const handle = file.open(FileMode.WriteOnly);
-    try {
-      await fill((bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
-    } catch (error) {
-      removeIfPresent(file);
-      throw error;
-    }
+    const result = await fill((bytes) => handle.writeBytes(bytes))
+      .finally(() => handle.close())
+      .catch((error: unknown) => {
+        removeIfPresent(file);
+        throw error;
+      });
     await shareAsync(file.uri, { mimeType });
+    return result;
   },
 
   clearCopies: async () => removeIfPresent(outbox()),

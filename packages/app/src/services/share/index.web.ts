@@ -15,8 +15,9 @@ export const share: Share = {
   async stream(file, fill) {
     // The browser can move blobs to disk, which it can't do with byte arrays.
     const parts: Blob[] = [];
-    await fill((bytes) => parts.push(new Blob([bytes])));
+    const result = await fill((bytes) => parts.push(new Blob([bytes])));
     download(file, parts);
+    return result;
   },
 
   clearCopies: async () => URL.revokeObjectURL(lastUrl),

@@ -9,7 +9,10 @@ export interface FileLabel {
 export interface Share {
   text(file: FileLabel & { text: string }): Promise<void>;
   /** For a file too large to hold in memory. Nothing is shared or kept if `fill` rejects. */
-  stream(file: FileLabel, fill: (append: (bytes: Bytes) => void) => Promise<void>): Promise<void>;
+  stream<Result>(
+    file: FileLabel,
+    fill: (append: (bytes: Bytes) => void) => Promise<Result>,
+  ): Promise<Result>;
   /** Removes the app's own copies of what it shared. */
   clearCopies(): Promise<void>;
 }

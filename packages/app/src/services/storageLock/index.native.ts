@@ -3,6 +3,6 @@ import type { WatchedStorageLock } from "./types";
 export const storageLock: WatchedStorageLock = {
   isOnlyCopy: true,
   exclusively: (task) => task(),
-  isAlone: async () => true,
+  otherTabs: async () => [],
   join: () => () => {},
 };

@@ -16,6 +16,10 @@ export const documentUri = (path) => `${documents}/${path}`;
 export const storedPhotos = () =>
   urisUnder(documentUri("photos")).map((uri) => uri.slice(documents.length + 1));
 
+/** Copies of photos and exports outside the documents, other than thumbnails. */
+export const cachedFiles = () =>
+  [...disk.keys()].filter((uri) => /^file:...(cache|tmp)\/(?!photos)/.test(uri));
+
 /** Fails each "read", "write", "move" or "delete" of a uri for which `test` holds. */
 export function failDisk(test = (_operation, _uri) => false) {
   shouldFail = test;
@@ -90,7 +94,16 @@ class File extends Entry {
     check("read", this.uri);
     return disk.get(this.uri).slice();
   }
+  async copy(target) {
+    check("read", this.uri);
+    if (target.exists) throw new Error(`${target.uri} already exists`);
+    target.create();
+    target.write(disk.get(this.uri));
+  }
   async move(target) {
+    this.moveSync(target);
+  }
+  moveSync(target) {
     check("move", this.uri);
     if (target.exists) throw new Error(`${target.uri} already exists`);
     target.write(disk.get(this.uri));
@@ -103,6 +116,7 @@ class File extends Entry {
   open(mode) {
     check("read", this.uri);
     const { uri } = this;
+    if (uri.startsWith("content:")) throw new Error("Illegal seek");
     let openFor = mode;
     function need(access) {
       if (openFor !== access) throw new Error(`${uri} is not open for "${access}"`);

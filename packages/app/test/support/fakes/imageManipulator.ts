@@ -18,6 +18,7 @@ function mockShared(object) {
 function mockManipulate(uri) {
   let resized;
   const context = mockShared({
+    crop: ({ width, height }) => context.resize({ width, height }),
     resize(size) {
       resized = size;
       return context;

@@ -1,3 +1,4 @@
+import { putFile } from "./fileSystem";
 import { putPicture } from "./imageManipulator";
 
 let mockPicker;
@@ -22,7 +23,7 @@ beforeEach(() => {
 function resultOf(pictures) {
   const assets = pictures.map((picture) => {
     const uri = `file:///cache/ImagePicker/${++mockPicker.copies}.heic`;
-    putPicture(uri, picture);
+    (picture instanceof Uint8Array ? putFile : putPicture)(uri, picture);
     return { uri, width: 0, height: 0 };
   });
   return { canceled: false, assets };
@@ -32,8 +33,8 @@ export function willChoose(pictures) {
   mockPicker.answer = () => resultOf(pictures);
 }
 
-export function refuseGallery() {
-  mockPicker.answer = () => Promise.reject(new Error("Permission Denial"));
+export function refuseGallery(message = "Permission Denial") {
+  mockPicker.answer = () => Promise.reject(new Error(message));
 }
 
 /** The picker never answers, since Android closes the app. The next launch may find a result. */

@@ -28,7 +28,7 @@ export function CameraSheet({ onTaken, onTrouble, onClose }: CameraSheetProps) {
     setReady(false);
     await preview.current?.capture().then(
       ({ uri }) => void onTaken(uri),
-      () => onTrouble({ failed: 1 }),
+      () => onTrouble({ failures: ["The camera did not take it. Try again."] }),
     );
     onClose();
   }

@@ -39,7 +39,7 @@ export function Field({ label, tally, problem, children, onLayout }: FieldProps)
   );
 }
 
-/** The borderStrong and colours that every input shares. */
+/** The border and colours that every input shares. */
 export function useInputBox() {
   const { borderStrong, surface } = useTheme().colors;
   return {

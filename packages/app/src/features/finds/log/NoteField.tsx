@@ -1,7 +1,12 @@
-import { noteLength, noteLimit, noteProblem } from "@statue-hunt/core/records/findRules";
+import {
+  noteLength,
+  noteLimit,
+  noteProblem,
+  pasteProblem,
+} from "@statue-hunt/core/records/findRules";
 import type { Find } from "@statue-hunt/core/records/schema";
 import { grouped } from "@statue-hunt/core/wording";
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { StyleSheet, TextInput } from "react-native";
 import { spacing } from "@/theme/tokens";
 import { typography } from "@/theme/typography";
@@ -22,7 +27,15 @@ export function NoteField({ note, opened, onChange, onTypingAt }: NoteFieldProps
   const { colors } = useTheme();
   const box = useInputBox();
   const top = useRef(0);
-  const problem = noteProblem(note, opened);
+  const [refusal, setRefusal] = useState<string | null>(null);
+  const problem = refusal ?? noteProblem(note, opened);
+
+  function change(text: string) {
+    const reason = pasteProblem(text, opened);
+    setRefusal(reason);
+    if (!reason) onChange(text);
+  }
+
   return (
     <Field
       label="Note"
@@ -36,7 +49,7 @@ export function NoteField({ note, opened, onChange, onTypingAt }: NoteFieldProps
         placeholder="How did you spot it? Who came along?"
         placeholderTextColor={colors.textMuted}
         value={note}
-        onChangeText={onChange}
+        onChangeText={change}
         onFocus={() => onTypingAt(top.current)}
         onBlur={() => onTypingAt(null)}
         style={[

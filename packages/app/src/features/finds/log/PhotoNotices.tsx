@@ -9,16 +9,24 @@ interface PhotoNoticesProps {
   limit: number;
 }
 
+function describeFailures(failures: string[]): string {
+  const lines = [...new Set(failures)].map((reason) => {
+    const count = failures.filter((failure) => failure === reason).length;
+    return failures.length > 1 ? `${countOf(count, "picture")}: ${reason}` : reason;
+  });
+  return [...lines, "Everything else is kept."].join("\n");
+}
+
 export function PhotoNotices({ outcome, full, limit }: PhotoNoticesProps) {
-  const { failed, leftOut, obstacle } = outcome ?? {};
+  const { failures = [], leftOut, obstacle } = outcome ?? {};
   return (
     <>
-      {!!failed && (
+      {failures.length > 0 && (
         <Notice
           tone="danger"
           icon="alert-circle-outline"
           title="Couldn't save photo"
-          text={`${countOf(failed, "picture")} could not be read, or storage is full. Everything else is kept.`}
+          text={describeFailures(failures)}
         />
       )}
       {full && (
@@ -42,10 +50,18 @@ export function PhotoNotices({ outcome, full, limit }: PhotoNoticesProps) {
           text="There may be none, or another app may be using it. You can still choose from the gallery."
         />
       )}
-      {obstacle === "galleryRefused" && (
+      {obstacle === "galleryDenied" && (
         <PermissionNotice
+          title="Access to photos is off"
+          text="Choosing from the gallery needs it. Allow it in Settings, or take a photo."
+        />
+      )}
+      {obstacle === "galleryFailed" && (
+        <Notice
+          tone="danger"
+          icon="images-outline"
           title="Couldn't read from the gallery"
-          text="Access to photos may be off in Settings, or the picture may be only in the cloud. You can still take a photo."
+          text="One picture could not be read, so the gallery handed over none. It may be damaged, or only in the cloud. Choose them one at a time."
         />
       )}
     </>

@@ -3,7 +3,7 @@ import { calendarDay } from "@statue-hunt/core/records/findRules";
 import type { FindEdit } from "@statue-hunt/core/records/merge";
 import type { Draft, Find, Photo } from "@statue-hunt/core/records/schema";
 import { createStore, type StoreApi } from "zustand";
-import { discardDraft, keepDraft } from "@/stores/drafts";
+import { discardDraft, forgetDraft, keepDraft } from "@/stores/drafts";
 import { saveFind } from "@/stores/findActions";
 import { freshFix } from "@/stores/position";
 import { useRecords } from "@/stores/records";
@@ -17,8 +17,10 @@ export interface FindSession {
   resumed: boolean;
   entries: StoreApi<FindEdit>;
   isChanged(entries: FindEdit): boolean;
-  /** Shows a change at once, and keeps it as a draft that survives a restart. */
+  /** Shows a change at once. While the form is changed, it has a draft that survives a restart. */
   edit(change: Partial<FindEdit>): Promise<void>;
+  /** Keeps a draft even of an unchanged form. */
+  keep(): Promise<void>;
   save(): Promise<void>;
   discard(): Promise<void>;
 }
@@ -33,27 +35,25 @@ export function openFindSession(statue: Statue, draft: Draft | null): FindSessio
   const untouched: FindEdit = opened ?? { foundAt: calendarDay(new Date()), note: "", photos: [] };
   const { foundAt, note, photos } = draft ?? untouched;
   const entries = createStore(() => ({ foundAt, note, photos }));
-  let ownsDraft = draft !== null;
+  const isChanged = (now: FindEdit) =>
+    now.foundAt !== untouched.foundAt ||
+    now.note !== untouched.note ||
+    idsOf(now.photos) !== idsOf(untouched.photos);
+  const keep = () => keepDraft({ statueId, opened, ...entries.getState() });
 
   return {
     statue,
     opened,
     resumed: draft !== null,
     entries,
-    isChanged: (now) =>
-      now.foundAt !== untouched.foundAt ||
-      now.note !== untouched.note ||
-      idsOf(now.photos) !== idsOf(untouched.photos),
+    isChanged,
     edit(change) {
-      ownsDraft = true;
       entries.setState(change);
-      return keepDraft({ statueId, opened, ...entries.getState() });
+      return isChanged(entries.getState()) ? keep() : forgetDraft(statueId);
     },
+    keep,
     save: () =>
       saveFind({ statueId, ...entries.getState(), opened, fix: freshFix() ?? fixAtOpening }),
-    async discard() {
-      // A draft begun since in another browser tab is not this form's to drop.
-      if (ownsDraft) await discardDraft(statueId);
-    },
+    discard: () => discardDraft(statueId),
   };
 }

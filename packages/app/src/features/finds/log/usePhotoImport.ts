@@ -1,25 +1,32 @@
 import { photoLimit } from "@statue-hunt/core/records/findRules";
 import type { Photo } from "@statue-hunt/core/records/schema";
+import { explain } from "@statue-hunt/core/storage/UserError";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { gallery } from "@/services/gallery";
-import { encodePhoto } from "@/services/photoEncoder";
+import { photoEncoder } from "@/services/photoEncoder";
 import { clearPhotoCaches } from "@/services/photoFiles";
 import { discardDraft, latestDraft, stagePhoto } from "@/stores/drafts";
 import type { FindSession } from "./findSession";
 
 /** How the last attempt to add photos ended. */
 export interface ImportOutcome {
-  /** Pictures that could not be read or copied. */
-  failed?: number;
+  /** Why each picture failed that did. */
+  failures?: string[];
   /** Pictures past the limit. */
   leftOut?: number;
-  obstacle?: "galleryRefused" | "cameraDenied" | "cameraMissing";
+  obstacle?: "galleryDenied" | "galleryFailed" | "cameraDenied" | "cameraMissing";
 }
 
 export type PhotoImport = ReturnType<typeof usePhotoImport>;
 
+/** Settings can help only with a permission, which the system's picker seldom needs. */
+const galleryObstacle = (error: unknown): ImportOutcome => ({
+  obstacle: /permission/i.test(String(error)) ? "galleryDenied" : "galleryFailed",
+});
+
 /** Brings pictures into the form one at a time, so that a bad one costs only itself. */
-export function usePhotoImport({ statue, opened, entries, edit, resumed }: FindSession) {
+export function usePhotoImport(session: FindSession) {
+  const { statue, opened, entries, edit, resumed } = session;
   const [busy, setBusy] = useState(false);
   const [outcome, report] = useState<ImportOutcome | null>(null);
   const left = useRef(false);
@@ -27,16 +34,18 @@ export function usePhotoImport({ statue, opened, entries, edit, resumed }: FindS
   const room = () => limit - entries.getState().photos.length;
 
   async function addOne(source: Photo["source"], uri: string) {
-    const photo = await stagePhoto({ statueId: statue.id, source, ...(await encodePhoto(uri)) });
+    const encoded = await photoEncoder.photo(uri);
+    const photo = await stagePhoto({ statueId: statue.id, source, ...encoded });
     if (left.current) await discardDraft(statue.id);
     else await edit({ photos: [...entries.getState().photos, photo] });
   }
 
   async function addAll(source: Photo["source"], uris: string[]): Promise<ImportOutcome | null> {
-    const tally = { failed: 0, leftOut: 0 };
+    const tally = { failures: [] as string[], leftOut: 0 };
+    const fail = (error: unknown) => tally.failures.push(explain("The copy failed", error).message);
     for (const uri of uris) {
       if (left.current || room() <= 0) tally.leftOut++;
-      else await addOne(source, uri).catch(() => tally.failed++);
+      else await addOne(source, uri).catch(fail);
     }
     return uris.length > 0 ? tally : null;
   }
@@ -46,21 +55,25 @@ export function usePhotoImport({ statue, opened, entries, edit, resumed }: FindS
     setBusy(true);
     report(null);
     const result = await work();
+    // Drops a draft that was kept only for the picker.
+    if (!left.current && !session.isChanged(entries.getState())) await edit({});
     await clearPhotoCaches();
     setBusy(false);
     report(result);
   }
 
   const addChoice = (choose: () => Promise<string[]>) =>
-    run(() =>
-      choose().then(
-        (uris) => addAll("GALLERY", uris),
-        () => ({ obstacle: "galleryRefused" }),
-      ),
-    );
+    run(() => choose().then((uris) => addAll("GALLERY", uris), galleryObstacle));
+
+  async function openGallery() {
+    // Android may close the app behind the picker. The draft then says whose choice it was.
+    if (gallery.takeInterruptedChoice) await session.keep();
+    return gallery.choose(room());
+  }
 
   const finishInterruptedChoice = useEffectEvent((latestStatueId?: string) => {
-    if (resumed && latestStatueId === statue.id) void addChoice(gallery.takeInterruptedChoice);
+    const { takeInterruptedChoice = async () => [] } = gallery;
+    if (resumed && latestStatueId === statue.id) void addChoice(takeInterruptedChoice);
   });
   useEffect(() => {
     left.current = false;
@@ -74,7 +87,6 @@ export function usePhotoImport({ statue, opened, entries, edit, resumed }: FindS
     outcome,
     report,
     addShot: (uri: string) => run(() => addAll("CAMERA", [uri])),
-    // Android may close the app behind the picker. The draft then says whose choice it was.
-    chooseFromGallery: () => addChoice(() => edit({}).then(() => gallery.choose(room()))),
+    chooseFromGallery: () => addChoice(openGallery),
   };
 }

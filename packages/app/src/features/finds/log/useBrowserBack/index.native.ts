@@ -1,3 +1,0 @@
-import type { UseBrowserBack } from "./types";
-
-export const useBrowserBack: UseBrowserBack = () => {};
