@@ -11,5 +11,6 @@ export { MoreScreen } from "./more/MoreScreen";
 export { OfflineMapsScreen } from "./offline/OfflineMapsScreen";
 export { RadarScreen } from "./radar/RadarScreen";
 export { StatueScreen } from "./statue/StatueScreen";
+export { DirectionsScreen } from "./walks/DirectionsScreen";
 export { WalkScreen } from "./walks/WalkScreen";
 export { WalksScreen } from "./walks/WalksScreen";

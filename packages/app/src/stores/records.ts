@@ -1,6 +1,5 @@
 import {
   DEFAULT_SETTINGS,
-  type FindsByStatue,
   type MadeWalksById,
   type ProgressByWalk,
   type Records,
@@ -59,10 +58,10 @@ export async function commit(failure: string, change: () => Promise<void>): Prom
 }
 
 export const changeWalks = (
-  change: (walks: ProgressByWalk, finds: FindsByStatue, nowIso: string) => ProgressByWalk,
+  change: (records: Records, nowIso: string) => ProgressByWalk,
 ): Promise<void> =>
   commit("Couldn't save the walk", () =>
-    putWalks(logbook, change(logbook.walks.byId, logbook.finds.byId, logbook.nowIso())),
+    putWalks(logbook, change(logbook.records, logbook.nowIso())),
   );
 
 /** A walk that `change` leaves out is deleted with its progress. */

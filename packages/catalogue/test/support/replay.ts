@@ -1,109 +1,110 @@
-import type { Statue } from "@statue-hunt/core/catalogue/types";
-import type { Walk } from "@statue-hunt/core/catalogue/walk";
-import { type Advice, advise } from "@statue-hunt/core/guidance/advice";
-import { plotCourse } from "@statue-hunt/core/guidance/course";
-import { beginGuidance, type Guidance, takeFix } from "@statue-hunt/core/guidance/guidance";
-import { onwardStopId } from "@statue-hunt/core/guidance/itinerary";
-import { trackOf } from "@statue-hunt/core/guidance/track";
-import statueData from "../../data/statues.json";
-import walkData from "../../data/walks.json";
+import { distanceMetres } from "@statue-hunt/core/geo/sphere";
+import { type Advice, advise, eventBetween, isWarning } from "@statue-hunt/core/guidance/advice";
+import type { Guidance } from "@statue-hunt/core/guidance/guidance";
+import type { Destination } from "@statue-hunt/core/guidance/itinerary";
+import type { Leg } from "@statue-hunt/core/routing/leg";
+import { route } from "@statue-hunt/core/routing/route";
+import { plannedLegs, type RoutedWalk } from "@statue-hunt/core/walks/routedWalk";
+import { network, statues, Visitor } from "./visitor";
 import type { Moment, Reception, Walker } from "./walker";
 
-export const walks = walkData as Walk[];
-const statueById = new Map((statueData as Statue[]).map((statue) => [statue.id, statue]));
+const NOISY = { noiseMetres: 10, drift: 0, dropouts: 0.005, accuracyMetres: 15 };
 
 export const RECEPTIONS = {
-  scattered: { noiseMetres: 10, drift: 0, dropouts: 0.005, accuracyMetres: 15 },
-  drifting: { noiseMetres: 10, drift: 0.9, dropouts: 0.005, accuracyMetres: 15 },
-  overconfident: { noiseMetres: 10, drift: 0, dropouts: 0.005, accuracyMetres: 5 },
+  "scattered error": NOISY,
+  "drifting error": { ...NOISY, drift: 0.9 },
+  "an overconfident phone": { ...NOISY, accuracyMetres: 5 },
+  jumps: { ...NOISY, jumps: true },
+  "slow fixes and jumps": { ...NOISY, slow: true, jumps: true },
+  "a long rest in slow drift": { ...NOISY, drift: 0.99, rests: true },
+  "no signal at the stops": { ...NOISY, blindMetres: 60 },
 } satisfies Record<string, Reception>;
 
-function stopOf(walk: Walk, index: number) {
-  const stop = walk.stops[index];
-  const statue = statueById.get(stop?.statueId ?? "");
-  if (!stop || !statue) throw new Error(`${walk.id} has no stop ${index + 1}`);
-  return { atMetres: stop.atMetres, statue };
-}
-
-export const guideTo = (walk: Walk, index: number, earlier?: Guidance): Guidance =>
-  beginGuidance(
-    plotCourse(walk, trackOf(walk), stopOf(walk, index).statue),
-    earlier?.atMetres ?? 0,
-    earlier,
-  );
-
 interface Frame extends Moment {
-  stopIndex: number;
+  /** The stop that the walker is really on the way to, or at. */
+  stop: Destination;
+  leg: Leg;
+  before: Guidance;
   guidance: Guidance;
   advice: Advice;
 }
 
-/** Walks to the given stops in turn, and reports what guidance said at each fix. */
-export function* replay(
-  walk: Walk,
-  walker: Walker,
-  stopIndexes = walk.stops.map((_, index) => index),
-  fromMetres = 0,
-): Generator<Frame> {
-  let guidance: Guidance | undefined;
-  for (const stopIndex of stopIndexes) {
-    const { atMetres, statue } = stopOf(walk, stopIndex);
-    guidance = guideTo(walk, stopIndex, guidance);
+/** Walks a whole walk as planned, logging each stop unless it is a revisit, and reports each update. */
+export function* replay(walk: RoutedWalk, walker: Walker, isRevisit = false): Generator<Frame> {
+  const { rests, blindMetres = 0 } = walker.reception;
+  const visitor = new Visitor(walk, isRevisit ? walk.stopIds : []);
+  const legs = plannedLegs(walk, network, statues);
+  const stops = walk.stopIds.flatMap((id) => statues.get(id) ?? []);
+  const restsBefore = rests && stops[1 + Math.floor(walker.random() * (stops.length - 1))];
+
+  for (const [index, stop] of stops.entries()) {
+    const leg = legs.get(stop.id) ?? (route(network, stop.id, stop.id) as Leg);
+    const restAt = walker.random() * leg.lengthMetres;
+    // The first stop has a signal, since the walk would otherwise be joined somewhere after it.
+    const blindSpots = stops.slice(Math.max(1, index - 1), index + 1);
     for (const moment of [
-      ...walker.along(fromMetres, atMetres),
-      ...walker.search(atMetres, statue),
+      ...walker.along(leg, 0, restAt),
+      ...walker.rest(leg, restAt, stop === restsBefore ? 600 : 0),
+      ...walker.along(leg, restAt),
+      ...(isRevisit && index > 0 && walker.random() < 0.5 ? [] : walker.search(leg, stop)),
     ]) {
-      guidance = takeFix(guidance, moment.fix);
-      if (moment.fix) yield { ...moment, stopIndex, guidance, advice: advise(guidance) };
+      const isBlind = blindSpots.some((spot) => distanceMetres(spot, moment.at) < blindMetres);
+      const fix = isBlind ? null : moment.fix;
+      const before = visitor.guidance;
+      const { guidance } = visitor.see(fix);
+      if (before && guidance)
+        yield { ...moment, fix, stop, leg, before, guidance, advice: advise(guidance) };
     }
-    fromMetres = atMetres;
+    if (!isRevisit) visitor.find(stop.id);
   }
 }
 
-/** A second visit, on which guidance has to move on by itself. */
-export function* replayAllFound(walk: Walk, moments: Iterable<Moment>): Generator<Frame> {
-  const { stopIds: waitingIds } = walk;
-  const counts = { found: waitingIds.length, required: waitingIds.length, allFound: true };
-  let stopIndex = 0;
-  let guidance = guideTo(walk, stopIndex);
-  for (const moment of moments) {
-    guidance = takeFix(guidance, moment.fix);
-    const nextStopId = guidance.course.statue.id;
-    const onwardId = onwardStopId(walk, { ...counts, waitingIds, nextStopId }, guidance);
-    if (onwardId) {
-      stopIndex = waitingIds.indexOf(onwardId);
-      guidance = takeFix(guideTo(walk, stopIndex, guidance), moment.fix);
-    }
-    if (moment.fix) yield { ...moment, stopIndex, guidance, advice: advise(guidance) };
-  }
+/** Noise alone can put a fix this far beyond a stop's search circle. */
+const EXCUSABLE_METRES = 55;
+
+const isNear = (stop: Destination, { at }: Moment) =>
+  distanceMetres(at, stop) <= Math.max(20, stop.accuracyMetres) + EXCUSABLE_METRES;
+
+export interface Fault {
+  kind: "false arrival" | "dropped stop" | "never arrived" | "false alarm" | "step taken back";
+  where: string;
 }
 
 /** Everything that guidance got wrong for a walker who kept to the route. */
-export function faultsIn(frames: Iterable<Frame>): string[] {
-  const faults: string[] = [];
+export function faultsIn(frames: Iterable<Frame>): Fault[] {
+  const faults: Fault[] = [];
+  const reached = new Set<string>();
+  const blame = (kind: Fault["kind"], { stop, atMetres, advice }: Frame) =>
+    faults.push({ kind, where: `${advice.kind}, ${Math.round(atMetres)} m along to ${stop.id}` });
   let last: Frame | undefined;
-  const blame = ({ stopIndex, atMetres }: Frame, fault: string) =>
-    faults.push(`${fault} at ${Math.round(atMetres)} m, heading for stop ${stopIndex + 1}`);
-  const checkArrived = () => last && last.advice.kind !== "arrived" && blame(last, "never arrived");
 
   for (const frame of frames) {
-    const { advice, guidance, atMetres } = frame;
-    const { course, directions } = guidance;
-    if (advice.kind === "off-route" || advice.kind === "wrong-way") blame(frame, advice.kind);
-    if (advice.kind === "arrived" && Math.abs(course.goalMetres - atMetres) > 150)
-      blame(frame, "arrived early");
-    if (last?.stopIndex !== frame.stopIndex) checkArrived();
-    else if (advice.kind !== "arrived") {
-      const before = last.guidance.directions;
-      if (last.advice.kind === "arrived") blame(frame, "took back the arrival");
-      else if (
-        advice.kind === "step" &&
-        (directions.steps !== before.steps || directions.index < before.index)
-      )
-        blame(frame, "went back a step");
+    const { before, guidance, advice } = frame;
+    const { destination, itinerary } = guidance;
+    if (last && last.stop !== frame.stop) {
+      reached.add(last.stop.id);
+      if (last.fix && !itinerary.isRevisit && !last.guidance.arrived) blame("never arrived", last);
     }
+    if (isNear(before.destination, frame)) reached.add(before.destination.id);
+
+    if (destination !== before.destination) {
+      const left = before.itinerary.destinations.filter(
+        (each) => !itinerary.destinations.includes(each),
+      );
+      const isDropped = (stop: Destination) => !reached.has(stop.id) && !isNear(stop, frame);
+      if ([before.destination, ...left].some(isDropped)) blame("dropped stop", frame);
+    }
+    const isNewArrival =
+      guidance.arrived && (!before.arrived || destination !== before.destination);
+    if (isNewArrival && !isNear(destination, frame)) blame("false arrival", frame);
+    const startsWarning = isWarning(advice) && !(last && isWarning(last.advice));
+    if (startsWarning || eventBetween(before, guidance) === "astray") blame("false alarm", frame);
+    const [was, is] = [last?.advice, advice].map((each) =>
+      each?.kind === "step" ? each.step.atMetres : NaN,
+    );
+    if (guidance.leg === last?.guidance.leg && (is ?? NaN) < (was ?? NaN))
+      blame("step taken back", frame);
     last = frame;
   }
-  checkArrived();
   return faults;
 }

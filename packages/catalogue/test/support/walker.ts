@@ -1,8 +1,7 @@
-import type { Statue } from "@statue-hunt/core/catalogue/types";
-import type { Walk } from "@statue-hunt/core/catalogue/walk";
 import { distanceMetres, offsetPoint } from "@statue-hunt/core/geo/sphere";
 import type { Fix, Point } from "@statue-hunt/core/geo/types";
 import { markAt, trackOf } from "@statue-hunt/core/guidance/track";
+import type { Leg } from "@statue-hunt/core/routing/leg";
 
 export interface Reception {
   /** The standard deviation of the error, both northward and eastward. */
@@ -12,29 +11,40 @@ export interface Reception {
   /** The chance each second of losing the signal, for 5 to 60 seconds. */
   dropouts: number;
   accuracyMetres: number | null;
+  /** Every two minutes, one second's fix is 80 to 150 m out. */
+  jumps?: boolean;
+  /** A fix comes only every 5 to 8 seconds. */
+  slow?: boolean;
+  /** Once on the walk, the walker stands still for ten minutes. */
+  rests?: boolean;
+  /** There is no signal within this distance of a stop. */
+  blindMetres?: number;
 }
 
-/** One second of a walk. `atMetres` is the truth; `fix` is null during a dropout. */
+/** A report from the phone. `at` and `atMetres` are the truth; `fix` is null while the signal is lost. */
 export interface Moment {
+  at: Point;
   atMetres: number;
   fix: Fix | null;
 }
 
-/** A seeded pedestrian with a phone that reports once a second. */
+/** A seeded pedestrian with a phone. */
 export class Walker {
   readonly pace: number;
   private state: number;
   private seconds = 0;
   private silentUntil = 0;
+  private nextReport = 0;
+  private nextJump: number;
   private error = { east: 0, north: 0 };
 
   constructor(
-    private readonly walk: Walk,
-    private readonly reception: Reception,
+    readonly reception: Reception,
     seed: number,
   ) {
     this.state = Math.imul(seed + 1, 0x9e3779b1);
     this.pace = 0.8 + this.random();
+    this.nextJump = Math.ceil(120 * this.random());
   }
 
   /** Mulberry32. */
@@ -49,24 +59,34 @@ export class Walker {
     return Math.sqrt(-2 * Math.log(1 - this.random())) * Math.cos(2 * Math.PI * this.random());
   }
 
-  placeAt(atMetres: number): Point {
-    const mark = markAt(trackOf(this.walk), atMetres);
-    if (!mark) throw new Error(`${this.walk.id} has no route`);
-    return mark;
-  }
-
   /** The next second's fix for someone standing at a point. */
   fixAt(point: Point): Fix {
-    const { noiseMetres, drift, accuracyMetres } = this.reception;
+    const { noiseMetres, drift, accuracyMetres, jumps } = this.reception;
     const next = (was: number) =>
       was * drift + this.gaussian() * noiseMetres * Math.sqrt(1 - drift ** 2);
     this.error = { east: next(this.error.east), north: next(this.error.north) };
-    const takenAt = ++this.seconds * 1000;
-    return { ...offsetPoint(point, this.error.east, this.error.north), accuracyMetres, takenAt };
+    let { lat, lon } = offsetPoint(point, this.error.east, this.error.north);
+    if (++this.seconds >= this.nextJump && jumps) {
+      const [metres, angle] = [80 + 70 * this.random(), 2 * Math.PI * this.random()];
+      ({ lat, lon } = offsetPoint(
+        { lat, lon },
+        metres * Math.sin(angle),
+        metres * Math.cos(angle),
+      ));
+      this.nextJump += 120;
+    }
+    return { lat, lon, accuracyMetres, takenAt: this.seconds * 1000 };
   }
 
-  /** Follows the route either way, now and then waiting at a crossing. */
-  *along(fromMetres: number, toMetres: number): Generator<Moment> {
+  private *second(at: Point, atMetres: number): Generator<Moment> {
+    const fix = this.fixAt(at);
+    if (this.seconds < this.nextReport) return;
+    if (this.reception.slow) this.nextReport = this.seconds + 5 + Math.floor(4 * this.random());
+    yield { at, atMetres, fix: this.seconds < this.silentUntil ? null : fix };
+  }
+
+  /** Follows a leg either way, now and then waiting at a crossing. */
+  *along(leg: Leg, fromMetres = 0, toMetres = leg.lengthMetres): Generator<Moment> {
     const way = Math.sign(toMetres - fromMetres);
     let waiting = 0;
     for (let atMetres = fromMetres; (toMetres - atMetres) * way > 0;) {
@@ -74,22 +94,26 @@ export class Walker {
       if (this.random() < 0.004) waiting = 40 * this.random();
       if (this.random() < this.reception.dropouts)
         this.silentUntil = this.seconds + 5 + 55 * this.random();
-      const fix = this.fixAt(this.placeAt(atMetres));
-      yield { atMetres, fix: this.seconds < this.silentUntil ? null : fix };
+      yield* this.second(markAt(trackOf(leg), atMetres), atMetres);
     }
   }
 
-  /** Steps off the route to the statue, looks about, comes back, and spends a while on the note. */
-  *search(atMetres: number, statue: Statue): Generator<Moment> {
-    const from = this.placeAt(atMetres);
+  *rest(leg: Leg, atMetres: number, seconds: number): Generator<Moment> {
+    for (let left = seconds; left > 0; left--)
+      yield* this.second(markAt(trackOf(leg), atMetres), atMetres);
+  }
+
+  /** Steps off the leg's end to the statue, looks about for a while, and comes back. */
+  *search(leg: Leg, statue: Point): Generator<Moment> {
+    const from = markAt(trackOf(leg), leg.lengthMetres);
     const steps = Math.max(1, Math.ceil(distanceMetres(from, statue) / this.pace));
-    const total = 2 * steps + 20 + Math.floor(60 * this.random());
+    const total = 2 * steps + 30 + Math.floor(60 * this.random());
+    this.silentUntil = 0;
     for (let second = 0; second <= total; second++) {
       const share = Math.min(second, total - second, steps) / steps;
       const lat = from.lat + (statue.lat - from.lat) * share;
       const lon = from.lon + (statue.lon - from.lon) * share;
-      yield { atMetres, fix: this.fixAt({ lat, lon }) };
+      yield* this.second({ lat, lon }, leg.lengthMetres);
     }
-    this.seconds += Math.floor(120 * this.random());
   }
 }

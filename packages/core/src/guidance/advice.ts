@@ -1,90 +1,93 @@
-import type { WalkStep } from "../catalogue/walk";
 import { bearingDegrees, distanceMetres } from "../geo/sphere";
-import type { Point } from "../geo/types";
+import { withHeading } from "../routing/directions";
+import type { Leg, Step } from "../routing/leg";
+import { minutesFor } from "../walks/pace";
 import { ARRIVAL_METRES } from "./arrival";
-import { type Course, metresToGoal } from "./course";
 import type { Guidance } from "./guidance";
-import { markAt, marksNear, type NearMark } from "./track";
+import { metresLeftOn, onwardLegs, START_ID, totalMetres } from "./itinerary";
+import { isOffPath, stepIndexAt } from "./steps";
+import { bearingAlong, trackOf } from "./track";
 
-/** From further away than this, the stop itself is the thing to head for. */
-const REJOIN_WITHIN_METRES = 400;
-/** What a metre along the route costs, against a metre of finding one's own way. */
-const ROUTE_METRE_COST = 0.25;
-/** A longer short cut might lead through a wall or a river. */
-const LEAN_METRES = 20;
 const LOOK_AHEAD_METRES = 30;
 const SOON_METRES = 35;
 
-interface Pointer {
-  to: Point;
-  metres: number;
-  bearing: number;
-}
-
-/** The one thing to tell the walker now. */
+/** The one thing to tell the walker now. `inMetres` is null by hand. */
 export type Advice =
-  /** A step `inMetres` ahead, which is null by hand. `soonAfter` follows too closely to wait. */
-  | { kind: "step"; step: WalkStep; soonAfter: WalkStep | undefined; inMetres: number | null }
+  /** Nobody knows where the walker is. */
+  | { kind: "set-out" }
+  /** No path serves from where they are. */
+  | { kind: "no-route" }
+  /** `soonAfter` follows too closely to wait. */
+  | { kind: "step"; step: Step; soonAfter: Step | undefined; inMetres: number | null }
+  /** On a dashed stretch, of which `step` is what is left. */
+  | { kind: "off-path" | "off-route"; step: Step }
   /** The stop comes before any further turn. */
-  | { kind: "last-stretch"; street: string | null; inMetres: number }
-  | { kind: "arrived" }
-  | { kind: "wrong-way" | "off-route" | "join" | "approach"; pointer: Pointer };
+  | { kind: "last-stretch"; street: string | null; inMetres: number | null }
+  /** The path has run out short of the statue. */
+  | { kind: "approach"; metres: number; bearing: number }
+  | { kind: "wrong-way"; bearing: number }
+  /** On a revisit, `onward` is the turn to take for the stop after. */
+  | { kind: "arrived"; onward: Step | undefined };
 
-const pointerTo = (from: Point, to: Point): Pointer => ({
-  to,
-  metres: distanceMetres(from, to),
-  bearing: bearingDegrees(from, to),
-});
-
-/** The nearest part of the route, leaning a little towards the stop. */
-function wayBack(course: Course, user: Point): Point | null {
-  const near = marksNear(course.track, user, REJOIN_WITHIN_METRES);
-  const reach = Math.min(...near.map(({ awayMetres }) => awayMetres)) + LEAN_METRES;
-  const cost = ({ mark, awayMetres }: NearMark) =>
-    awayMetres + ROUTE_METRE_COST * metresToGoal(course, mark.atMetres);
-  const [best] = near
-    .filter(({ awayMetres }) => awayMetres <= reach)
-    .sort((a, b) => cost(a) - cost(b));
-  return best?.mark ?? null;
+function onwardStep({ itinerary, leg }: Guidance): Step | undefined {
+  const [onward] = itinerary.isRevisit ? onwardLegs(itinerary) : [];
+  const knowsHeading =
+    leg && leg.lengthMetres > ARRIVAL_METRES && !isOffPath(leg, leg.lengthMetres);
+  return (onward && knowsHeading ? withHeading(onward, leg.arrivalBearing) : onward)?.steps[0];
 }
 
-function adviseOffRoute({ course, following }: Guidance, user: Point): Advice {
-  const wasOnRoute = following.belief !== null;
-  const rejoinAt = wasOnRoute || course.goalMetres > 0 ? wayBack(course, user) : null;
-  return rejoinAt
-    ? { kind: wasOnRoute ? "off-route" : "join", pointer: pointerTo(user, rejoinAt) }
-    : { kind: "approach", pointer: pointerTo(user, course.statue) };
-}
+function adviseAlong(leg: Leg, guidance: Guidance): Advice {
+  const { fix, atMetres, destination } = guidance;
+  const index = stepIndexAt(leg, atMetres);
+  const step = leg.steps[index];
+  const left = metresLeftOn({ leg, atMetres });
 
-function adviseTurningRound({ course, atMetres }: Guidance, user: Point): Advice {
-  const ahead = atMetres + Math.sign(course.goalMetres - atMetres) * LOOK_AHEAD_METRES;
-  const from = markAt(course.track, atMetres) ?? user;
-  const to = markAt(course.track, ahead) ?? course.statue;
-  return { kind: "wrong-way", pointer: pointerTo(from, to) };
-}
-
-export function advise(guidance: Guidance): Advice {
-  const { course, following, fix, atMetres, directions } = guidance;
-  const step = directions.steps[directions.index];
-  const soonAfter =
-    step && step.lengthMetres < SOON_METRES ? directions.steps[directions.index + 1] : undefined;
-  if (!fix) return step ? { kind: "step", step, soonAfter, inMetres: null } : { kind: "arrived" };
-  if (following.arrived) return { kind: "arrived" };
-  if (!following.onRoute) return adviseOffRoute(guidance, fix);
-  if (following.wrongWay) return adviseTurningRound(guidance, fix);
-
-  const toGoal = metresToGoal(course, atMetres);
-  if (toGoal <= ARRIVAL_METRES) return { kind: "approach", pointer: pointerTo(fix, course.statue) };
+  if (step?.ground === "off-path" && atMetres >= step.atMetres) {
+    const kind = fix && guidance.rerouted === "strayed" && index === 0 ? "off-route" : "off-path";
+    return { kind, step: { ...step, lengthMetres: step.atMetres + step.lengthMetres - atMetres } };
+  }
+  if (fix && guidance.wrongWay) {
+    const bearing = bearingAlong(trackOf(leg), atMetres, atMetres + LOOK_AHEAD_METRES);
+    return { kind: "wrong-way", bearing };
+  }
+  if (fix && left <= ARRIVAL_METRES) {
+    const metres = distanceMetres(fix, destination);
+    return { kind: "approach", metres, bearing: bearingDegrees(fix, destination) };
+  }
   if (!step)
     return {
       kind: "last-stretch",
-      street: directions.steps.at(-1)?.street ?? null,
-      inMetres: toGoal,
+      street: leg.steps.at(-1)?.street ?? null,
+      inMetres: fix && left,
     };
-  return {
-    kind: "step",
-    step,
-    soonAfter,
-    inMetres: Math.max(0, toGoal - metresToGoal(course, step.atMetres)),
-  };
+  const soonAfter = step.lengthMetres < SOON_METRES ? leg.steps[index + 1] : undefined;
+  return { kind: "step", step, soonAfter, inMetres: fix && Math.max(0, step.atMetres - atMetres) };
+}
+
+export function advise(guidance: Guidance): Advice {
+  if (guidance.arrived) return { kind: "arrived", onward: onwardStep(guidance) };
+  if (guidance.leg) return adviseAlong(guidance.leg, guidance);
+  return { kind: guidance.from ? "no-route" : "set-out" };
+}
+
+/** Whether the advice tells the walker that they are not going where they should. */
+export const isWarning = (advice: Advice): boolean =>
+  advice.kind === "wrong-way" ||
+  advice.kind === "off-route" ||
+  (advice.kind === "step" && advice.step.turn === "turn-back" && advice.step.atMetres === 0);
+
+/** What one fix brought about that someone who is looking at the street should not miss. */
+export function eventBetween(before: Guidance, now: Guidance): "arrived" | "astray" | null {
+  if (!now.fix || now.destination !== before.destination) return null;
+  if (now.arrived) return before.arrived ? null : "arrived";
+  if (isWarning(advise(before))) return null;
+  const hasLeftLeg = now.rerouted === "strayed" && now.leg !== before.leg;
+  return hasLeftLeg || isWarning(advise(now)) ? "astray" : null;
+}
+
+/** The way to the next destination, where that is known, and on to all the others. */
+export function leftToWalk({ itinerary, leg, atMetres }: Guidance) {
+  const metres = (leg ? metresLeftOn({ leg, atMetres }) : 0) + totalMetres(onwardLegs(itinerary));
+  const stops = itinerary.destinations.filter(({ id }) => id !== START_ID).length;
+  return { metres, minutes: minutesFor(metres, itinerary.isWalk ? stops : 0) };
 }

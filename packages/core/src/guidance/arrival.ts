@@ -1,29 +1,35 @@
 import { distanceMetres } from "../geo/sphere";
 import type { Point } from "../geo/types";
-import { type Course, metresToGoal } from "./course";
+import type { Leg } from "../routing/leg";
+import type { Destination } from "./itinerary";
 import type { Mark } from "./track";
 
 export const ARRIVAL_METRES = 20;
+/** Nobody has arrived further off than this, however vague the pin. */
+const WIDEST_SEARCH_METRES = 100;
 /** Beside the statue, this much route is only a way round something that the walker can see. */
 const LAST_LOOP_METRES = 120;
-/** A fix this near the pin is believed at once. */
 const ON_THE_PIN_METRES = 5;
 /** Searching for a statue means wandering round it. */
 const SEARCH_MARGIN_METRES = 45;
 
 /** How far a point is outside the circle in which the statue is to be looked for. */
-const outsideSearch = ({ statue }: Course, point: Point): number =>
-  distanceMetres(point, statue) - Math.max(ARRIVAL_METRES, statue.accuracyMetres);
+const outsideSearch = (destination: Destination, point: Point): number =>
+  distanceMetres(point, destination) -
+  Math.min(WIDEST_SEARCH_METRES, Math.max(ARRIVAL_METRES, destination.accuracyMetres));
 
-/** `mark` is where the walker is believed to be, or null when they are not on the route. */
-export function arrives(course: Course, fix: Point, mark: Mark | null): boolean {
-  if (!mark) return outsideSearch(course, fix) <= 0;
-  const beside =
-    distanceMetres(mark, course.statue) <= ARRIVAL_METRES ||
-    distanceMetres(fix, course.statue) <= ON_THE_PIN_METRES;
-  const near = metresToGoal(course, mark.atMetres) <= (beside ? LAST_LOOP_METRES : ARRIVAL_METRES);
-  return near && outsideSearch(course, fix) <= ARRIVAL_METRES;
+/** With no path to follow, the whole search circle counts. */
+export const arrivesOffPath = (destination: Destination, fix: Point): boolean =>
+  outsideSearch(destination, fix) <= 0;
+
+/** `mark` is where on the leg the walker is believed to be. */
+export function arrivesAlong(leg: Leg, destination: Destination, fix: Point, mark: Mark): boolean {
+  const isBeside =
+    distanceMetres(mark, destination) <= ARRIVAL_METRES ||
+    distanceMetres(fix, destination) <= ON_THE_PIN_METRES;
+  const isNear = leg.lengthMetres - mark.atMetres <= (isBeside ? LAST_LOOP_METRES : ARRIVAL_METRES);
+  return isNear && outsideSearch(destination, fix) <= ARRIVAL_METRES;
 }
 
-export const staysSearching = (course: Course, fix: Point, mark: Mark | null): boolean =>
-  [fix, mark].some((place) => place && outsideSearch(course, place) <= SEARCH_MARGIN_METRES);
+export const isSearching = (destination: Destination, fix: Point): boolean =>
+  outsideSearch(destination, fix) <= SEARCH_MARGIN_METRES;

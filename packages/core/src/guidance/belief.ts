@@ -1,26 +1,27 @@
 import { distanceMetres } from "../geo/sphere";
 import type { Fix } from "../geo/types";
-import type { Course } from "./course";
+import { secondsBetween } from "./signal";
 import type { Mark, NearMark } from "./track";
 
-interface Place {
+interface WeightedMark {
   mark: Mark;
-  /** Against the best place, which has 1. */
+  /** Against the best mark, which has 1. */
   weight: number;
 }
 
 /**
- * Where on the route the walker may be: a Bayes filter over the track's marks. Keeping every
- * plausible place, and weighing each by how one could have walked there, is what tells apart two
- * passes along one street.
+ * Where on the leg the walker may be: a Bayes filter over the track's marks. Keeping every
+ * plausible mark, and weighing each by how one could have walked there, is what tells apart two
+ * passes along one street, or the two sides of a hairpin.
  */
 export interface Belief {
-  places: Place[];
+  /** In the order of the route. */
+  marks: WeightedMark[];
   likeliest: Mark;
   /** How far recent fixes fell from the route. Phones report their accuracy hopefully. */
   scatterMetres: number;
   fixCount: number;
-  takenAt: number;
+  fix: Fix;
 }
 
 const FIRST_SCATTER_METRES = 10;
@@ -36,29 +37,18 @@ const BACKWARD_EFFORT = 2.5;
 const RETRACTING_EFFORT = 5;
 /** The chance of turning up anywhere, as after a short cut. */
 const LEAP_WEIGHT = 1e-7;
-/** Other things being equal, the walker is on the leg that leads to the stop. */
-const OTHER_LEG_WEIGHT = 0.9;
 const NEGLIGIBLE_WEIGHT = 1e-6;
 const SAME_PASS_METRES = 20;
 
-/** The belief about someone who is known to be at a mark. */
-export const certainAt = (belief: Belief, mark: Mark): Belief => ({
-  ...belief,
-  places: [{ mark, weight: 1 }],
-  likeliest: mark,
-});
-
 /** Metres from one place to another, counting more when they lead away from the stop. */
-function effortMetres({ goalMetres }: Course, from: number, to: number, backward: number): number {
-  const onward = goalMetres >= from ? to - from : from - to;
-  return onward < 0 ? -onward * backward : onward;
-}
+const effortMetres = (from: number, to: number, backward: number): number =>
+  to < from ? (from - to) * backward : to - from;
 
 /** Stays near the place last shown to the walker, until another is far likelier. */
-function choose(course: Course, places: Place[], best: Mark, shownAt: number): Mark {
+function choose(marks: WeightedMark[], best: Mark, shownAt: number): Mark {
   let [chosen, mostAppeal] = [best, 0];
-  for (const { mark, weight } of places) {
-    const effort = effortMetres(course, shownAt, mark.atMetres, RETRACTING_EFFORT);
+  for (const { mark, weight } of marks) {
+    const effort = effortMetres(shownAt, mark.atMetres, RETRACTING_EFFORT);
     const appeal = weight / (1 + (effort / SAME_PASS_METRES) ** 2) ** 2;
     if (appeal > mostAppeal) [chosen, mostAppeal] = [mark, appeal];
   }
@@ -72,61 +62,84 @@ function spreadMetres(scatter: number, { accuracyMetres }: Fix): number {
 }
 
 /** The distance to a fix that is too far off to be noise, and 0 for any other. */
-function jumpMetres(before: Belief, fix: Fix, spread: number): number {
+function leapMetres(before: Belief, fix: Fix, spread: number): number {
   const metres = distanceMetres(before.likeliest, fix);
   return metres > 4 * spread ? metres : 0;
 }
 
-/** How far the walker may well have moved: by the clock, or by a jump. */
-function strideMetres(before: Belief, fix: Fix, jump: number): number {
-  const timed = Math.max(1, (fix.takenAt - before.takenAt) / 1000) * PACE_METRES_PER_SECOND;
-  return 1 + Math.max(timed, jump / 2);
+/** How far the walker may well have moved: by the clock, or by a leap. */
+function strideMetres(before: Belief, fix: Fix, leap: number): number {
+  const timed = Math.max(1, secondsBetween(before.fix, fix)) * PACE_METRES_PER_SECOND;
+  return 1 + Math.max(timed, leap / 2);
 }
 
-function chanceOfReaching(course: Course, mark: Mark, before: Belief, stride: number): number {
-  let chance = LEAP_WEIGHT;
-  for (const place of before.places) {
-    const effort = effortMetres(course, place.mark.atMetres, mark.atMetres, BACKWARD_EFFORT);
-    chance += place.weight * Math.exp(-effort / stride);
+/**
+ * For each mark, the earlier weights that lie before it, each fading with its distance. Both lists
+ * run the same way, so one pass does it.
+ */
+function fadedWeights(marks: Mark[], earlier: WeightedMark[], way: 1 | -1, fadeMetres: number) {
+  let [sum, summedAt, index] = [0, -Infinity, 0];
+  function fadeTo({ atMetres }: Mark) {
+    sum *= Math.exp((summedAt - way * atMetres) / fadeMetres);
+    summedAt = way * atMetres;
+    return sum;
   }
-  return chance;
+  return marks.map((mark) => {
+    // Standing still counts once, with the moves forward.
+    const isBefore = ({ atMetres }: Mark) =>
+      way === 1 ? atMetres <= mark.atMetres : atMetres > mark.atMetres;
+    for (let next = earlier[index]; next && isBefore(next.mark); next = earlier[++index])
+      sum = fadeTo(next.mark) + next.weight;
+    return fadeTo(mark);
+  });
+}
+
+function chancesOfReaching(marks: Mark[], before: Belief, stride: number): number[] {
+  const back = fadedWeights(
+    [...marks].reverse(),
+    [...before.marks].reverse(),
+    -1,
+    stride / BACKWARD_EFFORT,
+  );
+  return fadedWeights(marks, before.marks, 1, stride).map(
+    (forward, index) => LEAP_WEIGHT + forward + (back[marks.length - 1 - index] ?? 0),
+  );
 }
 
 /** Takes in a fix, given the marks near it. Null when there are none. */
 export function reviseBelief(
-  course: Course,
-  { belief: before, atMetres: shownAt }: { belief: Belief | null; atMetres: number | null },
+  before: Belief | null,
+  shownAt: number,
   fix: Fix,
   near: NearMark[],
 ): Belief | null {
+  if (near.length === 0) return null;
   const scatter = before?.scatterMetres ?? FIRST_SCATTER_METRES;
   const spread = spreadMetres(scatter, fix);
-  const jump = before ? jumpMetres(before, fix, spread) : 0;
-  const stride = before ? strideMetres(before, fix, jump) : 0;
-  const doubt = before && jump === 0 ? DRIFT_ALLOWANCE * spread : spread;
-  const weighed = near.map(({ mark, awayMetres }) => {
-    const onLeg = mark.atMetres >= course.legStartMetres && mark.atMetres <= course.goalMetres;
-    const prior = before ? chanceOfReaching(course, mark, before, stride) : 1;
-    const fit = Math.exp(-0.5 * (awayMetres / doubt) ** 2);
-    return { mark, weight: prior * fit * (onLeg ? 1 : OTHER_LEG_WEIGHT) };
-  });
-  const [best] = weighed.sort((a, b) => b.weight - a.weight);
-  if (!best) return null;
+  const leap = before ? leapMetres(before, fix, spread) : 0;
+  const stride = before ? strideMetres(before, fix, leap) : 0;
+  const doubt = before && leap === 0 ? DRIFT_ALLOWANCE * spread : spread;
+  const candidates = near.map(({ mark }) => mark);
+  const priors = before
+    ? chancesOfReaching(candidates, before, stride)
+    : candidates.map(({ atMetres }) => 1 / (SAME_PASS_METRES + Math.abs(atMetres - shownAt)) ** 2);
+  const weighed = near.map(({ mark, awayMetres }, index) => ({
+    mark,
+    weight: (priors[index] ?? 0) * Math.exp(-0.5 * (awayMetres / doubt) ** 2),
+  }));
+  const best = weighed.reduce((a, b) => (b.weight > a.weight ? b : a));
 
-  const places = weighed
+  const marks = weighed
     .map(({ mark, weight }) => ({ mark, weight: weight / best.weight }))
     .filter(({ weight }) => weight > NEGLIGIBLE_WEIGHT);
   const offLine = Math.min(...near.map(({ awayMetres }) => awayMetres));
-  const likeliest = before
-    ? choose(course, places, best.mark, shownAt ?? before.likeliest.atMetres)
-    : best.mark;
   const fixCount = (before?.fixCount ?? 0) + 1;
   const share = 1 / Math.min(fixCount + 1, SCATTER_FIXES);
   return {
-    places,
-    likeliest,
+    marks,
+    likeliest: choose(marks, best.mark, shownAt),
     scatterMetres: Math.sqrt((1 - share) * scatter ** 2 + share * offLine ** 2),
     fixCount,
-    takenAt: fix.takenAt,
+    fix,
   };
 }

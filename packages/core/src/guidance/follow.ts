@@ -1,93 +1,89 @@
 import type { Fix } from "../geo/types";
-import { arrives, staysSearching } from "./arrival";
 import { type Belief, reviseBelief } from "./belief";
-import { type Course, metresToGoal } from "./course";
-import { marksNear } from "./track";
+import { secondsBetween } from "./signal";
+import { marksNear, type Track } from "./track";
 
 /** Five times the noise that guidance is built for, and well short of the next street. */
-const OFF_ROUTE_METRES = 50;
+export const OFF_ROUTE_METRES = 50;
 /** Drift can hold a few fixes just outside the corridor, and hardly ever this much further. */
 const PLAINLY_OFF_METRES = 8;
-const BACK_ON_ROUTE_METRES = 30;
-/** Smaller setbacks are taken for noise, so an instruction that is done never comes back. */
-const SETBACK_METRES = 40;
-const RECOVERY_METRES = 15;
+
+const WRONG_WAY_METRES = 40;
+/** How far either side of that the count may go, so that the alarm neither flickers nor lingers. */
+const WRONG_WAY_MARGIN_METRES = 7;
+/** Faster than a fix drifts for long, and slower than anyone walks. */
+const DRIFT_METRES_PER_SECOND = 0.35;
+/** More than this in one fix is the belief correcting itself. */
+const LONGEST_STEP_METRES = 20;
+
+/** A smaller setback is taken for noise, so that an instruction that is done does not come back. */
+const SETBACK_METRES = 20;
+const SETBACK_SECONDS = 45;
+const PLAIN_SETBACK_METRES = 50;
 
 type Straying = "inside" | "outside" | "plainly outside";
 
-/** What is known of a walker after some fixes. */
+/** What is known of a walker's place on a leg. */
 export interface Following {
-  /** Null until the walker has been on the route. */
+  /** The place to show, which is steadier than the belief. */
+  atMetres: number;
+  /** Null until a fix has fallen on the leg. */
   belief: Belief | null;
-  /** The place along the route to show: steadier than the belief. */
-  atMetres: number | null;
   onRoute: boolean;
-  /** How each of the last two fixes lay to the corridor along the route. */
+  /** How each of the last two fixes lay to the corridor along the leg. */
   strays: [Straying, Straying];
-  arrived: boolean;
+  /** Ground lost lately, less what drift would explain. */
+  lostMetres: number;
   wrongWay: boolean;
+  /** How long the belief has been well behind the place shown. */
+  secondsBehind: number;
 }
 
-export const NOT_FOLLOWING: Following = {
+export const followingFrom = (atMetres: number): Following => ({
+  atMetres,
   belief: null,
-  atMetres: null,
-  onRoute: false,
+  onRoute: true,
   strays: ["inside", "inside"],
-  arrived: false,
+  lostMetres: 0,
   wrongWay: false,
-};
-
-/** Keeps what is known of the walker's place, and forgets how it stood to the stop. */
-export const loseHeadway = (following: Following): Following => ({
-  ...following,
-  atMetres: null,
-  arrived: false,
-  wrongWay: false,
+  secondsBehind: 0,
 });
 
-type Headway = Pick<Following, "atMetres" | "wrongWay">;
+/** Follows movement towards the stop at once, and away from it only when that is plain. */
+function headway(before: Following, belief: Belief): Partial<Following> {
+  const { atMetres } = belief.likeliest;
+  if (!before.belief) return { atMetres };
 
-/** Follows movement in the walker's direction at once, and against it only when it is plain. */
-function headway(course: Course, before: Following, atMetres: number): Headway {
-  if (before.atMetres === null || !before.onRoute) return { atMetres, wrongWay: false };
-  const gain = metresToGoal(course, before.atMetres) - metresToGoal(course, atMetres);
-  const { wrongWay } = before;
-  if (wrongWay ? gain <= 0 : gain >= 0) return { atMetres, wrongWay };
-  if (Math.abs(gain) < (wrongWay ? RECOVERY_METRES : SETBACK_METRES))
-    return { atMetres: before.atMetres, wrongWay };
-  // A leap is the belief correcting itself, not a walk the wrong way.
-  const leapt = Math.abs(atMetres - (before.belief?.likeliest.atMetres ?? 0)) >= SETBACK_METRES / 2;
-  return { atMetres, wrongWay: !wrongWay && !leapt };
+  const seconds = secondsBetween(before.belief.fix, belief.fix);
+  const back = Math.min(LONGEST_STEP_METRES, before.belief.likeliest.atMetres - atMetres);
+  const lost = before.lostMetres + back - DRIFT_METRES_PER_SECOND * seconds;
+  const lostMetres = Math.max(0, Math.min(WRONG_WAY_METRES + WRONG_WAY_MARGIN_METRES, lost));
+  const wrongWay = lostMetres >= WRONG_WAY_METRES - (before.wrongWay ? WRONG_WAY_MARGIN_METRES : 0);
+
+  const setback = before.atMetres - atMetres;
+  const secondsBehind = setback >= SETBACK_METRES ? before.secondsBehind + seconds : 0;
+  const goesBack =
+    wrongWay || setback >= PLAIN_SETBACK_METRES || before.secondsBehind >= SETBACK_SECONDS;
+  return {
+    atMetres: goesBack ? atMetres : Math.max(before.atMetres, atMetres),
+    lostMetres,
+    wrongWay,
+    secondsBehind,
+  };
 }
 
-/** One wild fix is a reflection off a wall. Two of the last three is a walker. */
 const hasLeft = (fixes: Straying[]): boolean =>
   fixes.filter((fix) => fix !== "inside").length >= 2 && fixes.includes("plainly outside");
 
-/** One guidance update. The fix must be usable: fresh, and good to 50 m. */
-export function follow(course: Course, before: Following, fix: Fix): Following {
-  const leftRoute = before.belief !== null && !before.onRoute;
-  const corridor = leftRoute ? BACK_ON_ROUTE_METRES : OFF_ROUTE_METRES;
-  const reach = Math.max(corridor, 1.5 * (fix.accuracyMetres ?? 0));
-  const around = marksNear(course.track, fix, reach + PLAINLY_OFF_METRES);
+/** Takes in a believed fix. */
+export function follow(track: Track, before: Following, fix: Fix): Following {
+  const reach = Math.max(OFF_ROUTE_METRES, 1.5 * (fix.accuracyMetres ?? 0));
+  const around = marksNear(track, fix, reach + PLAINLY_OFF_METRES);
   const near = around.filter(({ awayMetres }) => awayMetres <= reach);
-  const belief = reviseBelief(course, before, fix, near);
+  const belief = reviseBelief(before.belief, before.atMetres, fix, near);
   const straying = belief ? "inside" : around.length > 0 ? "outside" : "plainly outside";
-  const onRoute = belief !== null || (before.onRoute && !hasLeft([...before.strays, straying]));
-  const { atMetres, wrongWay } = belief
-    ? headway(course, before, belief.likeliest.atMetres)
-    : before;
-
-  const mark = onRoute ? ((belief ?? before.belief)?.likeliest ?? null) : null;
-  const arrived =
-    arrives(course, fix, mark) || (before.arrived && staysSearching(course, fix, mark));
-
-  return {
-    belief: belief ?? before.belief,
-    atMetres,
-    onRoute,
-    strays: [before.strays[1], onRoute ? straying : "inside"],
-    arrived,
-    wrongWay,
-  };
+  const strays: Following["strays"] = [before.strays[1], straying];
+  if (belief) return { ...before, ...headway(before, belief), belief, strays, onRoute: true };
+  const onRoute = before.belief !== null && !hasLeft([...before.strays, straying]);
+  return { ...before, strays, onRoute };
 }

@@ -1,94 +1,223 @@
 import { isPrecise } from "../geo/fix";
-import type { Fix } from "../geo/types";
-import { ARRIVAL_METRES } from "./arrival";
-import { certainAt } from "./belief";
-import { type Course, metresToGoal } from "./course";
-import { type Directions, directionsFrom } from "./directions";
-import { follow, type Following, NOT_FOLLOWING, loseHeadway } from "./follow";
-import { markAt } from "./track";
+import { bearingDegrees, distanceMetres } from "../geo/sphere";
+import type { Fix, Point } from "../geo/types";
+import { withHeading } from "../routing/directions";
+import type { Endpoint, Leg } from "../routing/leg";
+import { ARRIVAL_METRES, arrivesAlong, arrivesOffPath, isSearching } from "./arrival";
+import { follow, type Following, followingFrom } from "./follow";
+import { type Destination, type Itinerary, joinScenicLeg, legFrom } from "./itinerary";
+import { shorterOrder } from "./order";
+import { hasWalkedOn, headingBeyond, stopsBehind } from "./passing";
+import { NO_SIGNAL, receive, secondsBetween, type Signal } from "./signal";
+import { isOffPath, stepIndexAt } from "./steps";
+import { markAt, nearestMark, trackOf } from "./track";
 
-/** A stop this little way behind still counts as the one that the walker is at. */
-export const JUST_PASSED_METRES = 50;
-
-/** Leads to one stop: by location while there is one, and by hand from the same step when not. */
-export interface Guidance {
-  course: Course;
-  following: Following;
+/** Leads to one destination: by location while there is one, and by hand from the same step when not. */
+export interface Guidance extends Following {
+  itinerary: Itinerary;
+  /** The itinerary's first. */
+  destination: Destination;
+  /** Where the leg was worked out from. Null while nobody knows where the walker is. */
+  from: Endpoint | null;
+  /** Null also when no path serves. */
+  leg: Leg | null;
+  /** Why the leg replaced another: the walker was seen to leave that, or turned up elsewhere. */
+  rerouted: "strayed" | "moved" | null;
+  signal: Signal;
   /** Null while there is no usable fix. */
   fix: Fix | null;
-  /** The walker's place along the route, from the last fix or the last step by hand. */
-  atMetres: number;
-  directions: Directions;
-  /** The furthest that the walker is known to have got with this stop. */
-  visit: "unknown" | "coming" | "reached";
+  /** Only a good fix, or the walker's own tap, may arrive. */
+  arrived: "by-fix" | "by-hand" | null;
+  /** Where on the leg the walker turned up after a gap long enough to have been to the stop. */
+  reappearedAt: number | null;
+  /** On a revisit, the stops that are now behind the walker. */
+  passedIds: string[];
 }
 
-const isPast = ({ goalMetres }: Course, atMetres: number) =>
-  atMetres > goalMetres + JUST_PASSED_METRES;
+/** Beyond either of these between two fixes, the walker's way from one to the other is unknown. */
+const UNSEEN_SECONDS = 15;
+const UNSEEN_METRES = 120;
+const BRISK_METRES_PER_SECOND = 2;
+/** Having come this far towards the stop since a gap, the walker has plainly not been there yet. */
+const STILL_COMING_METRES = 50;
+/** Streets do not follow a dashed line, so it is drawn afresh from this far beside it. */
+const OFF_DASHES_METRES = 30;
 
-/** The walker has been at the stop and gone, or has passed it unseen. */
-export function hasLeftStop({ course, following, fix, atMetres, visit }: Guidance): boolean {
-  if (!fix || following.arrived || visit === "unknown") return false;
-  const walksOn = following.wrongWay && atMetres > course.goalMetres;
-  return visit === "reached" || walksOn || isPast(course, atMetres);
+export function beginGuidance(itinerary: Itinerary, destination: Destination): Guidance {
+  return {
+    ...followingFrom(0),
+    itinerary,
+    destination,
+    from: null,
+    leg: null,
+    rerouted: null,
+    signal: NO_SIGNAL,
+    fix: null,
+    arrived: null,
+    reappearedAt: null,
+    passedIds: [],
+  };
 }
 
-/** However a search wandered, the next leg starts from the stop. */
-function carriedOver(earlier: Guidance): Following {
-  const { course, following } = earlier;
-  // Where a route doubles back at the stop, the way on will have been taken for the way there.
-  if (hasLeftStop(earlier) && earlier.atMetres < course.goalMetres) return NOT_FOLLOWING;
-  const { belief, arrived } = following;
-  const stop = arrived ? markAt(course.track, course.goalMetres) : undefined;
-  return loseHeadway({ ...following, belief: belief && stop ? certainAt(belief, stop) : belief });
+/** Works out a new leg, after fitting the order of the stops to that place if that is still due. */
+export function leadFrom(guidance: Guidance, from: Endpoint): Guidance {
+  const before = guidance.itinerary;
+  const fitted = before.ordering === "settled" ? null : shorterOrder(before, from);
+  const destinations = fitted?.destinations ?? before.destinations;
+  const [destination = guidance.destination] = destinations;
+  const place = legFrom(before, from, destination);
+  const isNowFitted = place && before.ordering !== "settled";
+  return {
+    ...guidance,
+    ...followingFrom(place?.atMetres ?? 0),
+    itinerary: isNowFitted ? { ...before, destinations, ordering: "settled" } : before,
+    destination,
+    from,
+    leg: place?.leg ?? null,
+    arrived: null,
+    reappearedAt: null,
+  };
 }
 
-/** `atMetres` is the best guess until a fix arrives. `earlier` led to the same walk's last stop. */
-export const beginGuidance = (course: Course, atMetres: number, earlier?: Guidance): Guidance => ({
-  course,
-  following: earlier ? carriedOver(earlier) : NOT_FOLLOWING,
-  fix: null,
-  atMetres,
-  directions: directionsFrom(course, atMetres),
-  visit: earlier && earlier.course.goalMetres <= course.goalMetres ? "coming" : "unknown",
+/** Where the walker is, as far as anyone knows. */
+export function walkerOf({ fix, arrived, destination, leg, atMetres }: Guidance): Point | null {
+  if (fix) return fix;
+  if (leg) return markAt(trackOf(leg), atMetres);
+  return arrived ? destination : null;
+}
+
+/** A new leg from the fix. It opens with "Turn round" where it leads back the way the walker came. */
+function reroute(before: Guidance, fix: Fix, rerouted: Guidance["rerouted"]): Guidance {
+  const guidance = { ...leadFrom(before, fix), rerouted };
+  const { leg, destination } = guidance;
+  if (arrivesOffPath(destination, fix)) return arrive(guidance, "by-fix");
+  const heading =
+    rerouted === "strayed" && before.leg
+      ? bearingDegrees(markAt(trackOf(before.leg), before.atMetres), fix)
+      : headingBeyond(guidance.itinerary, fix);
+  const turned = leg && heading !== null ? withHeading(leg, heading) : null;
+  const turnsRound = guidance.atMetres === 0 && turned?.steps[0]?.turn === "turn-back";
+  return turnsRound ? { ...guidance, leg: turned } : guidance;
+}
+
+export const arrive = (guidance: Guidance, arrived: Guidance["arrived"]): Guidance => ({
+  ...guidance,
+  ...followingFrom(guidance.leg?.lengthMetres ?? 0),
+  arrived,
 });
 
-function visitAfter(
-  { course, visit }: Guidance,
-  { arrived, atMetres }: Following,
-): Guidance["visit"] {
-  if (arrived) return "reached";
-  return visit === "unknown" && atMetres !== null && !isPast(course, atMetres) ? "coming" : visit;
+/** One believed fix, and how it follows from the one before. */
+interface Move {
+  fix: Fix;
+  previous: Fix | null;
+  isUnseen: boolean;
 }
 
+function moveAtStop(guidance: Guidance, { fix, previous, isUnseen }: Move): Guidance {
+  const { itinerary, destination, leg } = guidance;
+  const fixes = previous && !isUnseen ? [previous, fix] : [fix];
+  const walksOn = itinerary.isRevisit && fixes.every((each) => hasWalkedOn(itinerary, leg, each));
+  if (!walksOn && fixes.some((each) => isSearching(destination, each))) return guidance;
+  if (!itinerary.isRevisit) return reroute(guidance, fix, isUnseen ? "moved" : "strayed");
+  const behind = isUnseen ? stopsBehind(itinerary, fix) : [];
+  return {
+    ...guidance,
+    passedIds: behind.length > 0 ? behind : [destination.id],
+    reappearedAt: isUnseen ? 0 : null,
+  };
+}
+
+function moveWithNoLeg(guidance: Guidance, { fix }: Move): Guidance {
+  const { from, destination } = guidance;
+  const isWhereTried =
+    from && typeof from !== "string" && distanceMetres(from, fix) < OFF_DASHES_METRES;
+  if (isWhereTried && !arrivesOffPath(destination, fix)) return guidance;
+  return reroute(guidance, fix, from ? "moved" : null);
+}
+
+/** Whether the walker could have been to the end of the leg since the fix before. */
+function couldHaveBeen(leg: Leg, atMetres: number, { fix, previous }: Move): boolean {
+  if (!previous) return true;
+  const timed = secondsBetween(previous, fix) * BRISK_METRES_PER_SECOND;
+  const metres = Math.max(timed, 2 * distanceMetres(previous, fix));
+  return atMetres + metres >= leg.lengthMetres - 2 * ARRIVAL_METRES;
+}
+
+function moveAlong(before: Guidance, leg: Leg, move: Move): Guidance {
+  const { itinerary, destination } = before;
+  const { fix, isUnseen } = move;
+  const track = trackOf(leg);
+  const guidance = { ...before, ...follow(track, before, fix) };
+  const { atMetres, belief, onRoute, wrongWay } = guidance;
+  if (isUnseen && couldHaveBeen(leg, before.atMetres, move)) guidance.reappearedAt = atMetres;
+  else if (atMetres > (before.reappearedAt ?? 0) + STILL_COMING_METRES)
+    guidance.reappearedAt = null;
+
+  const offPath = isOffPath(leg, before.atMetres);
+  const mark = onRoute && !offPath ? belief?.likeliest : undefined;
+  if (mark ? arrivesAlong(leg, destination, fix, mark) : arrivesOffPath(destination, fix))
+    return arrive(guidance, "by-fix");
+
+  if (itinerary.isRevisit) {
+    const mayHaveBeen =
+      guidance.reappearedAt !== null || atMetres >= leg.lengthMetres - ARRIVAL_METRES;
+    const hasGoneOn = mayHaveBeen && (wrongWay || !onRoute || hasWalkedOn(itinerary, leg, fix));
+    const passedIds = hasGoneOn ? stopsBehind(itinerary, fix) : [];
+    if (passedIds.length > 0) return { ...before, passedIds, reappearedAt: guidance.reappearedAt };
+  }
+
+  if (!offPath)
+    return onRoute
+      ? guidance
+      : reroute(before, fix, isUnseen || !before.belief ? "moved" : "strayed");
+  const keepsToDashes =
+    nearestMark(track, fix, OFF_DASHES_METRES) && !joinScenicLeg(itinerary, fix, destination);
+  return keepsToDashes
+    ? guidance
+    : { ...leadFrom(before, fix), rerouted: isUnseen ? "moved" : before.rerouted };
+}
+
+function believe(before: Guidance, signal: Signal, fix: Fix): Guidance {
+  const previous = before.signal.believed;
+  const isUnseen =
+    !previous ||
+    secondsBetween(previous, fix) > UNSEEN_SECONDS ||
+    distanceMetres(previous, fix) > UNSEEN_METRES;
+  const move = { fix, previous, isUnseen };
+  const guidance = { ...before, signal, fix };
+  if (guidance.arrived) return moveAtStop(guidance, move);
+  return guidance.leg ? moveAlong(guidance, guidance.leg, move) : moveWithNoLeg(guidance, move);
+}
+
+/** One guidance update. A missing or rough fix leaves everything as it was, to go on by hand. */
 export function takeFix(guidance: Guidance, fix: Fix | null): Guidance {
+  const before = guidance.signal;
+  if (!fix || !isPrecise(fix)) {
+    const isUnchanged = !guidance.fix && before.latest === before.believed;
+    return isUnchanged
+      ? guidance
+      : { ...guidance, fix: null, signal: { ...before, latest: before.believed } };
+  }
   if (fix === guidance.fix) return guidance;
-  if (!fix || !isPrecise(fix)) return guidance.fix ? { ...guidance, fix: null } : guidance;
-  const { course } = guidance;
-  const following = follow(course, guidance.following, fix);
-  const atMetres = following.arrived
-    ? course.goalMetres
-    : (following.atMetres ?? guidance.atMetres);
-  const directions = directionsFrom(course, atMetres);
-  return { course, following, fix, atMetres, directions, visit: visitAfter(guidance, following) };
+  const signal = fix === before.latest ? before : receive(before, fix);
+  return signal.believed === fix ? believe(guidance, signal, fix) : { ...guidance, signal };
 }
 
+/** For a doubted fix that no other has corrected in time. */
+export function trustLatestFix(guidance: Guidance): Guidance {
+  const { signal } = guidance;
+  const fix = signal.latest;
+  return fix && fix !== signal.believed
+    ? believe(guidance, { ...signal, believed: fix }, fix)
+    : guidance;
+}
+
+/** One step on or back. The step after the last is the arrival. */
 export function stepByHand(guidance: Guidance, by: 1 | -1): Guidance {
-  const { steps } = guidance.directions;
-  const index = Math.min(steps.length, Math.max(0, guidance.directions.index + by));
-  const atMetres = steps[index]?.atMetres ?? guidance.course.goalMetres;
-  // The walker has moved on unseen, so the next fix must not be read as a wrong turn.
-  const following = loseHeadway(guidance.following);
-  return { ...guidance, following, atMetres, directions: { steps, index } };
-}
-
-export const hasArrived = ({ fix, following, directions }: Guidance): boolean =>
-  fix ? following.arrived : directions.index === directions.steps.length;
-
-/** The distance along the route to the stop. Null once the route has run out, and off it. */
-export function metresAlongToStop(guidance: Guidance): number | null {
-  const { course, following, fix, atMetres } = guidance;
-  const metres = metresToGoal(course, atMetres);
-  const isOffRoute = fix && (!following.onRoute || metres <= ARRIVAL_METRES);
-  return hasArrived(guidance) || isOffRoute ? null : metres;
+  const { leg, atMetres, arrived } = guidance;
+  const steps = leg?.steps ?? [];
+  const index = leg && !arrived ? stepIndexAt(leg, atMetres) : steps.length;
+  const step = steps[Math.max(0, index + by)];
+  if (!step && by === 1) return arrive(guidance, "by-hand");
+  return { ...guidance, ...followingFrom(step?.atMetres ?? 0), arrived: null };
 }

@@ -1,89 +1,114 @@
-import type { Walk, WalkStop } from "../catalogue/walk";
-import { distanceMetres } from "../geo/sphere";
+import type { Statue } from "../catalogue/types";
+import type { Walk } from "../catalogue/walk";
 import type { Point } from "../geo/types";
-import type { FindsByStatue, WalkProgress } from "../records/schema";
-import { minutesFor } from "../walks/pace";
-import type { Standing } from "../walks/stops";
-import { ARRIVAL_METRES } from "./arrival";
-import { type Guidance, hasLeftStop, JUST_PASSED_METRES } from "./guidance";
+import type { Endpoint, Leg } from "../routing/leg";
+import type { Network } from "../routing/network";
+import { route, scenicLeg } from "../routing/route";
+import { nearestMark, trackOf } from "./track";
 
-/** Another stop is worth joining at when it is this near, and twice as near as the next one. */
-const JOIN_WITHIN_METRES = 1000;
+/** A statue, or the start that a walk leads back to. */
+export type Destination = Pick<Statue, "id" | "title" | "lat" | "lon" | "accuracyMetres">;
 
-const waitingStops = (walk: Walk, { waitingIds }: Standing): WalkStop[] =>
-  walk.stops.filter(({ statueId }) => waitingIds.includes(statueId));
+/** No statue's id has brackets. */
+export const START_ID = "(start)";
 
-/** The waiting stops in the order that guidance will take them: onward, then the skipped ones. */
-function stopsToCome(walk: Walk, standing: Standing): WalkStop[] {
-  const waiting = waitingStops(walk, standing);
-  const next = standing.waitingIds.indexOf(standing.nextStopId ?? "");
-  return [...waiting.slice(next), ...(standing.allFound ? [] : waiting.slice(0, next))];
+/** Where guidance is to lead: one statue, or what is left of a walk. */
+export interface Itinerary {
+  network: Network;
+  /** In order. */
+  destinations: Destination[];
+  /** The themed walk whose scenic legs are kept. */
+  theme: Pick<Walk, "id" | "stopIds" | "stops"> | null;
+  stepFree: boolean;
+  /** A walk's time includes searching at each stop. */
+  isWalk: boolean;
+  /** No find will move it on, so it has to notice when a stop has been passed. */
+  isRevisit: boolean;
+  /** Whether the order is yet to be fitted to the walker: on joining, or again after a change. */
+  ordering: "joining" | "changed" | "settled";
 }
 
-export function leftToWalk(walk: Walk, standing: Standing, fromMetres: number) {
-  const stops = stopsToCome(walk, standing);
-  const metres = stops.reduce(
-    (sum, stop, index) =>
-      sum + Math.abs(stop.atMetres - (stops[index - 1]?.atMetres ?? fromMetres)),
-    0,
-  );
-  return { stops: stops.length, metres, minutes: minutesFor(metres, stops.length) };
+export const itineraryTo = (
+  network: Network,
+  destinations: Destination[],
+  stepFree = false,
+): Itinerary => ({
+  network,
+  destinations,
+  theme: null,
+  stepFree,
+  isWalk: false,
+  isRevisit: false,
+  ordering: "settled",
+});
+
+/** A walker this near to a scenic leg is on it. */
+const ON_SCENIC_LEG_METRES = 30;
+
+const endpointOf = ({ id, lat, lon }: Destination): Endpoint =>
+  id === START_ID ? { lat, lon } : id;
+
+/** Where steps cannot be avoided it takes them, and the leg's `hasSteps` tells. */
+function shortestLeg(
+  { network, stepFree }: Itinerary,
+  from: Endpoint,
+  to: Destination,
+): Leg | null {
+  let leg = route(network, from, endpointOf(to), { stepFree });
+  if ("reason" in leg && leg.reason === "steps-only") leg = route(network, from, endpointOf(to));
+  return "reason" in leg ? null : leg;
 }
 
-/**
- * Where along the route the walker probably is as a new stop becomes the next one: where they were
- * after a skip, else at the stop they last found, else at the start of the stop's own leg.
- */
-export function likelyPlace(
-  walk: Walk,
-  standing: Standing,
-  { startedAt }: WalkProgress,
-  finds: FindsByStatue,
-  earlier?: Guidance,
-): number {
-  const { waitingIds, nextStopId, allFound } = standing;
-  const waitingBefore = waitingIds.at(waitingIds.indexOf(nextStopId ?? "") - 1);
-  if (earlier && !allFound && earlier.course.statue.id === waitingBefore) return earlier.atMetres;
+const legsFromStops = new WeakMap<Network, Map<string, Leg | null>>();
 
-  const next = walk.stops.findIndex(({ statueId }) => statueId === nextStopId);
-  const foundAt = ({ statueId }: WalkStop) => finds[statueId]?.createdAt ?? "";
-  const latest = walk.stops.reduce((a, b) => (foundAt(b) >= foundAt(a) ? b : a));
-  const passedOver = walk.stops
-    .slice(walk.stops.indexOf(latest) + 1, next)
-    .some(({ statueId }) => waitingIds.includes(statueId));
-  const foundOnTheWay = startedAt !== null && foundAt(latest) >= startedAt;
-  return (foundOnTheWay && !passedOver ? latest : walk.stops[next - 1])?.atMetres ?? 0;
-}
-
-/** With nothing left to find, no find moves a walk on. This is the stop that it goes to by itself. */
-export function onwardStopId(walk: Walk, standing: Standing, guidance: Guidance): string | null {
-  if (!standing.allFound || !hasLeftStop(guidance)) return null;
-  const waiting = waitingStops(walk, standing);
-  const later = waiting.slice(standing.waitingIds.indexOf(guidance.course.statue.id) + 1);
-  const ahead = later.find((stop) => stop.atMetres >= guidance.atMetres - ARRIVAL_METRES);
-  return (ahead ?? later.at(-1))?.statueId ?? null;
-}
-
-/** A stop that suits the walker's place better than the next one, to offer and never to impose. */
-export function handierStopId(
-  walk: Walk,
-  standing: Standing,
-  statues: ReadonlyMap<string, Point>,
-  { course, following, fix, atMetres }: Guidance,
-): string | null {
-  if (!fix || following.arrived) return null;
-  const others = waitingStops(walk, standing).filter((stop) => stop.statueId !== course.statue.id);
-  if (following.onRoute) {
-    if (atMetres <= course.goalMetres) return null;
-    const from = Math.max(course.goalMetres, atMetres - JUST_PASSED_METRES);
-    return others.find((stop) => stop.atMetres >= from)?.statueId ?? null;
+/** The editor's scenic leg where there is one, and the shortest way otherwise. */
+function legFromStop(itinerary: Itinerary, fromId: string, to: Destination): Leg | null {
+  const { network, theme, stepFree } = itinerary;
+  const known = legsFromStops.get(network) ?? new Map<string, Leg | null>();
+  legsFromStops.set(network, known);
+  const key = [theme?.id, stepFree, fromId, to.id, to.lat, to.lon].join();
+  if (!known.has(key)) {
+    const scenic = theme && scenicLeg(network, theme.id, fromId, to.id);
+    known.set(key, scenic ?? shortestLeg(itinerary, fromId, to));
   }
-  let nearestId: string | null = null;
-  let nearest = Math.min(JOIN_WITHIN_METRES, distanceMetres(fix, course.statue) / 2);
-  for (const { statueId } of others) {
-    const statue = statues.get(statueId);
-    const away = statue ? distanceMetres(fix, statue) : Infinity;
-    if (away < nearest) [nearestId, nearest] = [statueId, away];
-  }
-  return nearestId;
+  return known.get(key) ?? null;
 }
+
+/** The leg from each destination to the one after it. Null where no path joins them. */
+export const onwardLegs = (itinerary: Itinerary): (Leg | null)[] =>
+  itinerary.destinations.flatMap((to, index, all) => {
+    const from = all[index - 1];
+    return from ? [legFromStop(itinerary, from.id, to)] : [];
+  });
+
+export interface PlaceOnLeg {
+  leg: Leg;
+  atMetres: number;
+}
+
+/** For a walker who is already on the scenic leg from a neighbouring stop that needs no visit. */
+export function joinScenicLeg(itinerary: Itinerary, at: Point, to: Destination): PlaceOnLeg | null {
+  const stopIds = itinerary.theme?.stopIds ?? [];
+  const index = stopIds.indexOf(to.id);
+  if (index === -1) return null;
+  const places = [stopIds[index - 1], stopIds[index + 1]].flatMap((fromId) => {
+    if (!fromId || itinerary.destinations.some(({ id }) => id === fromId)) return [];
+    const leg = legFromStop(itinerary, fromId, to);
+    const mark = leg && nearestMark(trackOf(leg), at, ON_SCENIC_LEG_METRES);
+    return mark ? { leg, atMetres: mark.atMetres } : [];
+  });
+  return places.sort((a, b) => metresLeftOn(a) - metresLeftOn(b))[0] ?? null;
+}
+
+export const metresLeftOn = ({ leg, atMetres }: PlaceOnLeg): number =>
+  Math.max(0, leg.lengthMetres - atMetres);
+
+/** The leg to follow from a stop or a position. Null where no path serves. */
+export function legFrom(itinerary: Itinerary, from: Endpoint, to: Destination): PlaceOnLeg | null {
+  const fromStart = (leg: Leg | null) => leg && { leg, atMetres: 0 };
+  if (typeof from === "string") return fromStart(legFromStop(itinerary, from, to));
+  return joinScenicLeg(itinerary, from, to) ?? fromStart(shortestLeg(itinerary, from, to));
+}
+
+export const totalMetres = (legs: readonly (Leg | null)[]): number =>
+  legs.reduce((sum, leg) => sum + (leg?.lengthMetres ?? 0), 0);

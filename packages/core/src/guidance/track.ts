@@ -1,5 +1,5 @@
-import type { Walk } from "../catalogue/walk";
 import {
+  bearingDegrees,
   distanceMetres,
   METRES_PER_DEGREE,
   RADIANS_PER_DEGREE,
@@ -15,11 +15,8 @@ export interface Mark extends Point {
   atMetres: number;
 }
 
-/** A route as its own corners, for drawing, and as evenly spaced marks, for searching. */
-export interface Track {
-  corners: Mark[];
-  marks: Mark[];
-}
+/** A route as evenly spaced marks, for searching. */
+export type Track = Mark[];
 
 export interface NearMark {
   mark: Mark;
@@ -35,7 +32,7 @@ function between(from: Mark, to: Mark, atMetres: number): Mark {
   };
 }
 
-export function cornersOf(line: LonLat[]): Mark[] {
+function cornersOf(line: LonLat[]): Mark[] {
   const corners: Mark[] = [];
   for (const point of line.map(toPoint)) {
     const last = corners.at(-1);
@@ -51,19 +48,19 @@ function layTrack(line: LonLat[]): Track {
     while (marks.length * MARK_SPACING_METRES <= corner.atMetres)
       marks.push(between(corners[index - 1] ?? corner, corner, marks.length * MARK_SPACING_METRES));
   });
-  return { corners, marks };
+  return marks;
 }
 
 const laid = new WeakMap<LonLat[], Track>();
 
-export function trackOf({ routeGeoJson: { coordinates } }: Pick<Walk, "routeGeoJson">): Track {
-  const track = laid.get(coordinates) ?? layTrack(coordinates);
-  laid.set(coordinates, track);
+export function trackOf({ line }: { line: LonLat[] }): Track {
+  const track = laid.get(line) ?? layTrack(line);
+  laid.set(line, track);
   return track;
 }
 
 /** Every mark within a radius, in route order: one run for each time the route passes. */
-export function marksNear({ marks }: Track, point: Point, radiusMetres: number): NearMark[] {
+export function marksNear(marks: Track, point: Point, radiusMetres: number): NearMark[] {
   const metresPerLon = METRES_PER_DEGREE * Math.cos(point.lat * RADIANS_PER_DEGREE);
   const near: NearMark[] = [];
   let index = 0;
@@ -78,14 +75,34 @@ export function marksNear({ marks }: Track, point: Point, radiusMetres: number):
   return near;
 }
 
-export const markAt = ({ marks }: Track, atMetres: number): Mark | undefined =>
-  marks[Math.min(marks.length - 1, Math.max(0, Math.round(atMetres / MARK_SPACING_METRES)))];
+/** The nearest mark within a radius, and of two passes along one street the earlier. */
+export function nearestMark(track: Track, point: Point, radiusMetres: number): Mark | undefined {
+  const near = marksNear(track, point, radiusMetres);
+  const least = Math.min(...near.map(({ awayMetres }) => awayMetres));
+  return near.find(({ awayMetres }) => awayMetres <= least + MARK_SPACING_METRES / 2)?.mark;
+}
 
-/** The line before and after a distance along it. Each has two points or more, or none. */
-export function splitTrack({ corners }: Track, atMetres: number): [LonLat[], LonLat[]] {
-  const before = corners.filter((corner) => corner.atMetres < atMetres);
-  const after = corners.filter((corner) => corner.atMetres >= atMetres);
-  const [from, to] = [before.at(-1), after[0]];
-  const cut = from && to ? [between(from, to, atMetres)] : [];
-  return [[...before, ...cut].map(toLonLat), [...cut, ...after].map(toLonLat)];
+export function markAt(marks: Track, atMetres: number): Mark {
+  const index = Math.round(atMetres / MARK_SPACING_METRES);
+  const mark = marks[Math.min(marks.length - 1, Math.max(0, index))];
+  if (!mark) throw new Error("A route needs at least one point");
+  return mark;
+}
+
+/** The way that the route runs from one distance along it to another. */
+export const bearingAlong = (track: Track, fromMetres: number, toMetres: number): number =>
+  bearingDegrees(markAt(track, fromMetres), markAt(track, toMetres));
+
+/** The part of a line between two distances along it: two points or more, or none. */
+export function lineBetween(line: LonLat[], fromMetres: number, toMetres: number): LonLat[] {
+  const corners = cornersOf(line);
+  const part: Mark[] = [];
+  corners.forEach((to, index) => {
+    const from = corners[index - 1] ?? to;
+    const [start, end] = [Math.max(fromMetres, from.atMetres), Math.min(toMetres, to.atMetres)];
+    if (start >= end) return;
+    if (part.length === 0) part.push(between(from, to, start));
+    part.push(between(from, to, end));
+  });
+  return part.map(toLonLat);
 }

@@ -1,4 +1,5 @@
 import { compassPoint } from "../geo/wording";
+import { wordStep } from "../routing/wording";
 import { formatWalkingDistance } from "../walks/wording";
 import type { Advice } from "./advice";
 
@@ -11,61 +12,67 @@ interface AdviceWords {
   detail: string | null;
 }
 
-export interface Destination {
+export interface DestinationWords {
   title: string;
-  addressHint: string;
-  /** Where the walk starts, when the stop is its first. */
-  startsAt: string | null;
+  /** Where a statue stands. Null for the start that a walk leads back to. */
+  address: string | null;
+  /** The distance in a straight line, from any fix however rough: "About 2.9 km". */
+  distance: string | null;
+}
+
+function wordTurn({ step, soonAfter, inMetres }: Advice & { kind: "step" }): AdviceWords {
+  const length = formatWalkingDistance(step.lengthMetres);
+  // A leg's first turn rests on a guess at which way the walker faces. The compass does not.
+  const isGuessed = step.atMetres === 0 && step.turn !== "depart";
+  const onward = `${isGuessed ? `Head ${compassPoint(step.bearing)}` : "Then keep on"} for ${length}`;
+  return {
+    figure:
+      inMetres === null ? null : inMetres < NOW_METRES ? "Now" : formatWalkingDistance(inMetres),
+    text: wordStep(step),
+    detail: soonAfter && !isGuessed ? `After ${length}: ${wordStep(soonAfter)}` : onward,
+  };
 }
 
 export function wordAdvice(
   advice: Advice,
-  { title, addressHint, startsAt }: Destination,
+  { title, address, distance }: DestinationWords,
 ): AdviceWords {
+  const words = (text: string, detail: string | null, metres: number | null = null) => ({
+    figure: metres === null ? null : formatWalkingDistance(metres),
+    text,
+    detail,
+  });
   switch (advice.kind) {
-    case "step": {
-      const { step, soonAfter, inMetres } = advice;
-      const figure =
-        inMetres !== null && inMetres >= NOW_METRES ? formatWalkingDistance(inMetres) : "Now";
-      const length = formatWalkingDistance(step.lengthMetres);
-      const detail = soonAfter
-        ? `After ${length}: ${soonAfter.text}`
-        : `Then keep on for ${length}`;
-      return { figure: inMetres === null ? null : figure, text: step.text, detail };
-    }
-    case "last-stretch": {
-      const detail = advice.street && `Along ${advice.street}`;
-      return {
-        figure: formatWalkingDistance(advice.inMetres),
-        text: `Keep on to ${title}`,
-        detail,
-      };
-    }
-    case "arrived":
-      return { figure: null, text: `Look for ${title}`, detail: addressHint };
-    case "wrong-way":
-      return {
-        figure: null,
-        text: "Wrong way",
-        detail: `Turn round and head ${compassPoint(advice.pointer.bearing)} for ${title}`,
-      };
+    case "set-out":
+      return words(
+        `Make your way to ${title}`,
+        [address, distance && `${distance} away`].filter(Boolean).join(" · "),
+      );
+    case "no-route":
+      return distance
+        ? words(`${distance} away`, "The app knows no way on foot from here")
+        : words(`No known way to ${title}`, "The app's paths do not lead there from here");
+    case "step":
+      return wordTurn(advice);
+    case "off-path":
+      return words(wordStep(advice.step), "Take any street that leads that way");
     case "off-route":
-      return {
-        figure: formatWalkingDistance(advice.pointer.metres),
-        text: "Off route",
-        detail: `Head ${compassPoint(advice.pointer.bearing)} to rejoin it`,
-      };
-    case "join":
-      return {
-        figure: formatWalkingDistance(advice.pointer.metres),
-        text: `Head ${compassPoint(advice.pointer.bearing)} to the route`,
-        detail: null,
-      };
+      return words("Off route", wordStep(advice.step));
+    case "last-stretch":
+      return words(
+        `Keep on to ${title}`,
+        advice.street && `Along ${advice.street}`,
+        advice.inMetres,
+      );
     case "approach":
-      return {
-        figure: formatWalkingDistance(advice.pointer.metres),
-        text: `Head ${compassPoint(advice.pointer.bearing)} to ${startsAt ? "the start" : title}`,
-        detail: startsAt,
-      };
+      return words(`Head ${compassPoint(advice.bearing)} to ${title}`, null, advice.metres);
+    case "wrong-way":
+      return words("Wrong way", `Turn round and head ${compassPoint(advice.bearing)} for ${title}`);
+    case "arrived":
+      if (address === null) return words(`You're back at ${title}`, null);
+      return words(
+        `Look for ${title}`,
+        advice.onward ? `Then: ${wordStep(advice.onward)}` : address,
+      );
   }
 }

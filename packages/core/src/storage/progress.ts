@@ -35,7 +35,7 @@ export async function settleProgress(book: Logbook): Promise<Badge[]> {
     await book.walks.remove(
       Object.keys(book.walks.byId).filter((id) => isMadeWalkId(id) && !book.madeWalks.has(id)),
     );
-    await putWalks(book, settleWalks(book.walks.byId, finds, outlines, statueById, now));
+    await putWalks(book, settleWalks(book.records, outlines, statueById, now));
     const hunt = { ...book.catalogue, finds, walks: book.walks.byId };
     for (const badge of badgesDue(badges, book.badges.byId, hunt)) {
       await book.badges.put({ badgeId: badge.id, earnedAt: now });

@@ -6,6 +6,8 @@ const bookmarkSchema = z.object({
   from: z.object({ lat: z.number(), lon: z.number() }),
   toId: z.string(),
   atMetres: z.number().nonnegative(),
+  /** By the walker's own word. An arrival by location is not kept, since it goes out of date. */
+  arrived: z.boolean().default(false),
 });
 
 export const walkProgressSchema = z.object({

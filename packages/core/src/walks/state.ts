@@ -1,16 +1,22 @@
 import type { WalkOutline } from "../catalogue/walk";
-import type { FindsByStatue, ProgressByWalk, WalkProgress } from "../records/schema";
-import { isAvailable, requiredStopIds, standingOf, type StatusById } from "./stops";
+import type { ProgressByWalk, Records, WalkProgress } from "../records/schema";
+import { isAvailable, type StatusById, type WalkRecords, walkStatus } from "./stops";
 
 /** True from the first completion on, also while the walk is being followed again. */
 export const wasCompleted = (progress: WalkProgress | undefined): boolean =>
   progress?.completedAt != null;
 
-/** False for a walk that was left unfinished: its record says no more than having none. */
-export const wasBegun = ({ state }: WalkProgress): boolean => state !== "NOT_STARTED";
-
 export const activeProgress = (walks: ProgressByWalk): WalkProgress | undefined =>
   Object.values(walks).find(({ state }) => state === "ACTIVE");
+
+/** The walk under way, themed or made. */
+export function activeWalk(
+  { walks, madeWalks }: Pick<Records, "walks" | "madeWalks">,
+  outlines: readonly WalkOutline[],
+): WalkOutline | undefined {
+  const walkId = activeProgress(walks)?.walkId ?? "";
+  return outlines.find(({ id }) => id === walkId) ?? madeWalks[walkId];
+}
 
 /** Both sides of "2/7 walks". Hidden walks count in neither. */
 export function countWalks(
@@ -23,84 +29,110 @@ export function countWalks(
   return { completed: completed.length, available: available.length };
 }
 
+/** What only an outing under way has a use for. */
+const NO_OUTING = {
+  skippedStopIds: [],
+  firstStartedAt: null,
+  endedAt: null,
+  startedAllFound: null,
+  order: null,
+  bookmark: null,
+} satisfies Partial<WalkProgress>;
+
 function atRest(progress: WalkProgress): WalkProgress {
   if (progress.state !== "ACTIVE") return progress;
+  const startedAt = progress.firstStartedAt ?? progress.startedAt;
   return wasCompleted(progress)
-    ? { ...progress, state: "COMPLETED", skippedStopIds: [] }
-    : { ...progress, state: "NOT_STARTED", startedAt: null, skippedStopIds: [] };
+    ? { ...progress, ...NO_OUTING, state: "COMPLETED", startedAt }
+    : { ...progress, ...NO_OUTING, state: "NOT_STARTED", startedAt: null };
 }
 
-/** Leaves the active walk. One that was ever completed stays so. */
+/** Leaves the active walk. One that was ever completed stays so, with its first result. */
 export const stopWalk = (walks: ProgressByWalk): ProgressByWalk =>
   Object.fromEntries(Object.entries(walks).map(([id, progress]) => [id, atRest(progress)]));
 
-export function startWalk(walks: ProgressByWalk, walkId: string, now: string): ProgressByWalk {
-  if (walks[walkId]?.state === "ACTIVE") return walks;
-  const completedAt = walks[walkId]?.completedAt ?? null;
-  return {
-    ...stopWalk(walks),
-    [walkId]: {
-      walkId,
-      state: "ACTIVE",
-      startedAt: now,
-      completedAt,
-      skippedStopIds: [],
-      firstStartedAt: null,
-      endedAt: null,
-      startedAllFound: null,
-      order: null,
-      bookmark: null,
-    },
-  };
-}
-
-/** Makes a stop the next one, by skipping for now the waiting stops before it. */
-export function headForStop(
+export function startWalk(
   walks: ProgressByWalk,
-  walk: WalkOutline,
-  stopId: string,
-  finds: FindsByStatue,
-  statues: StatusById,
+  walkId: string,
+  now: string,
+  startedAllFound = false,
 ): ProgressByWalk {
-  const progress = walks[walk.id];
-  const { waitingIds } = standingOf(walk, progress, finds, statues);
-  if (progress?.state !== "ACTIVE" || !waitingIds.includes(stopId)) return walks;
-  const skippedStopIds = waitingIds.slice(0, waitingIds.indexOf(stopId));
-  return { ...walks, [walk.id]: { ...progress, skippedStopIds } };
+  const before = walks[walkId];
+  if (before?.state === "ACTIVE") return walks;
+  const started: WalkProgress = {
+    ...NO_OUTING,
+    walkId,
+    state: "ACTIVE",
+    startedAt: now,
+    completedAt: before?.completedAt ?? null,
+    firstStartedAt: before?.completedAt ? before.startedAt : null,
+    startedAllFound,
+  };
+  return { ...stopWalk(walks), [walkId]: started };
 }
 
-/** Completes an active walk whose stops are all found, and changes nothing otherwise. */
+export const skipStops = (progress: WalkProgress, stopIds: string[]): WalkProgress => ({
+  ...progress,
+  skippedStopIds: [...new Set([...progress.skippedStopIds, ...stopIds])],
+});
+
+/** Takes the stops in this order, skipped ones among them included. */
+export const orderStops = (progress: WalkProgress, order: string[]): WalkProgress => ({
+  ...progress,
+  order,
+  skippedStopIds: progress.skippedStopIds.filter((id) => !order.includes(id)),
+});
+
+/** Ends the outing with its summary. Only with every stop found does that complete the walk. */
 export function finishWalk(
-  walks: ProgressByWalk,
   walk: WalkOutline,
-  finds: FindsByStatue,
+  records: WalkRecords,
   statues: StatusById,
   now: string,
 ): ProgressByWalk {
-  const progress = walks[walk.id];
-  if (progress?.state !== "ACTIVE") return walks;
-  if (!standingOf(walk, progress, finds, statues).allFound) return walks;
-  return { ...walks, [walk.id]: atRest({ ...progress, completedAt: progress.completedAt ?? now }) };
+  const progress = records.walks[walk.id];
+  const { allFound, aheadIds } = walkStatus(walk, records, statues);
+  if (progress?.state !== "ACTIVE" || (!allFound && aheadIds.length > 0)) return records.walks;
+  const finished = allFound
+    ? atRest({ ...progress, completedAt: progress.completedAt ?? now })
+    : {
+        ...atRest(progress),
+        startedAt: progress.firstStartedAt ?? progress.startedAt,
+        endedAt: now,
+      };
+  return { ...records.walks, [walk.id]: finished };
 }
 
+/** Format 1 did not record it, so there the finds' times decide. */
+const beganAllFound = (progress: WalkProgress, walk: WalkOutline, { finds }: WalkRecords) =>
+  progress.startedAllFound ??
+  !walk.stopIds.some(
+    (id) => Date.parse(finds[id]?.createdAt ?? "") >= Date.parse(progress.startedAt ?? ""),
+  );
+
 /**
- * Completes the active walk once its last stop has been found on the way. A walk whose stops were
- * all found before it began waits for Finish. Returns `walks` itself when nothing changes.
+ * Finishes the active walk once its last stop has been found or given up. It waits for "Finish"
+ * if it began with nothing to find, has skipped stops to offer, or still leads back to its start.
+ * Returns `records.walks` itself when nothing changes.
  */
 export function settleWalks(
-  walks: ProgressByWalk,
-  finds: FindsByStatue,
+  records: WalkRecords & Pick<Records, "madeWalks">,
   outlines: readonly WalkOutline[],
   statues: StatusById,
   now: string,
 ): ProgressByWalk {
-  const progress = activeProgress(walks);
-  const walk = outlines.find(({ id }) => id === progress?.walkId);
-  if (!walk) return walks;
-  const startedAt = Date.parse(progress?.startedAt ?? now);
-  const foundOnTheWay = requiredStopIds(walk, statues).some((id) => {
-    const find = finds[id];
-    return find !== undefined && Date.parse(find.createdAt) >= startedAt;
-  });
-  return foundOnTheWay ? finishWalk(walks, walk, finds, statues, now) : walks;
+  const { walks, madeWalks } = records;
+  const walk = activeWalk(records, outlines);
+  const progress = walk && walks[walk.id];
+  if (!progress || !isAvailable(walk, statues)) return walks;
+
+  const { allFound, aheadIds, skippedIds } = walkStatus(walk, records, statues);
+  // A find was deleted on the way, so there is something to find after all.
+  if (progress.startedAllFound && !allFound)
+    return { ...walks, [walk.id]: { ...progress, startedAllFound: false } };
+  const isOver = allFound
+    ? !beganAllFound(progress, walk, records)
+    : aheadIds.length + skippedIds.length === 0;
+  const leadsBack = madeWalks[walk.id]?.choices.back;
+  return isOver && !leadsBack ? finishWalk(walk, records, statues, now) : walks;
 }

@@ -1,7 +1,7 @@
 import { isInPlace } from "../catalogue/statue";
 import type { Statue } from "../catalogue/types";
 import type { WalkOutline } from "../catalogue/walk";
-import type { FindsByStatue, WalkProgress } from "../records/schema";
+import type { Records } from "../records/schema";
 
 export type StatusById = ReadonlyMap<string, Pick<Statue, "status">>;
 
@@ -16,55 +16,60 @@ export const requiredStopIds = (walk: WalkOutline, statues: StatusById): string[
 export const isAvailable = (walk: WalkOutline, statues: StatusById): boolean =>
   requiredStopIds(walk, statues).length > 0;
 
+export type WalkRecords = Pick<Records, "walks" | "finds" | "missed">;
+
 /** How far the user has got with a walk. */
-export interface Standing {
+export interface WalkStatus {
   found: number;
   required: number;
   allFound: boolean;
-  /** The stops to guide to, in order: those with no find, or all of them on a second visit. */
-  waitingIds: string[];
+  /** With nothing to find, the walk leads past every stop. */
+  isRevisit: boolean;
+  /** The stops still to be led to, in order. */
+  aheadIds: string[];
+  /** Skipped and still not found, so they are offered again at the end. */
+  skippedIds: string[];
   /** Null unless the walk is active. */
   nextStopId: string | null;
 }
 
-export function standingOf(
+export function walkStatus(
   walk: WalkOutline,
-  progress: WalkProgress | undefined,
-  finds: FindsByStatue,
+  { walks, finds, missed }: WalkRecords,
   statues: StatusById,
-): Standing {
+): WalkStatus {
+  const progress = walks[walk.id];
   const required = requiredStopIds(walk, statues);
-  const missing = required.filter((id) => !finds[id]);
-  const allFound = required.length > 0 && missing.length === 0;
-  const waitingIds = allFound ? required : missing;
-  const next = waitingIds.find((id) => !progress?.skippedStopIds.includes(id)) ?? waitingIds[0];
+  const unfound = required.filter((id) => !finds[id]);
+  const allFound = required.length > 0 && unfound.length === 0;
+  const isRevisit = allFound && progress?.startedAllFound !== false;
+
+  const wanted = isRevisit ? required : unfound.filter((id) => !missed[id]);
+  const isSkipped = (id: string) => progress?.skippedStopIds.includes(id);
+  const aheadIds = [...new Set([...(progress?.order ?? []), ...wanted])].filter(
+    (id) => wanted.includes(id) && !isSkipped(id),
+  );
   return {
-    found: required.length - missing.length,
+    found: required.length - unfound.length,
     required: required.length,
     allFound,
-    waitingIds,
-    nextStopId: progress?.state === "ACTIVE" ? (next ?? null) : null,
+    isRevisit,
+    aheadIds,
+    skippedIds: isRevisit ? [] : wanted.filter(isSkipped),
+    nextStopId: progress?.state === "ACTIVE" ? (aheadIds[0] ?? null) : null,
   };
 }
 
-/** Where skipping leads: the next waiting stop, then round to the skipped ones. */
-export function stopAfterNext({ waitingIds, nextStopId, allFound }: Standing): string | null {
-  if (nextStopId === null || waitingIds.length < 2) return null;
-  const later = waitingIds[waitingIds.indexOf(nextStopId) + 1];
-  return later ?? (allFound ? null : (waitingIds[0] ?? null));
-}
-
-export type StopState = "next" | "gone" | "found" | "skipped" | "waiting";
+export type StopState = "next" | "gone" | "found" | "missed" | "skipped" | "waiting";
 
 export function stopStateOf(
   statue: Pick<Statue, "id" | "status">,
-  { waitingIds, nextStopId }: Standing,
-  finds: FindsByStatue,
+  { nextStopId, skippedIds }: WalkStatus,
+  { finds, missed }: Omit<WalkRecords, "walks">,
 ): StopState {
   if (statue.id === nextStopId) return "next";
   if (!isInPlace(statue)) return "gone";
   if (finds[statue.id]) return "found";
-  return waitingIds.indexOf(statue.id) < waitingIds.indexOf(nextStopId ?? "")
-    ? "skipped"
-    : "waiting";
+  if (missed[statue.id]) return "missed";
+  return skippedIds.includes(statue.id) ? "skipped" : "waiting";
 }

@@ -4,10 +4,11 @@ import type { EarnedByBadge, ProgressByWalk, WalkProgress } from "../records/sch
 /** Longer than this, and the walk was spread over days rather than walked. */
 const ONE_OUTING_MINUTES = 12 * 60;
 
-/** From Start to the first completion. Null where that says nothing about the walking. */
-export function minutesTaken({ startedAt, completedAt }: WalkProgress): number | null {
-  if (!startedAt || !completedAt) return null;
-  const minutes = Math.round((Date.parse(completedAt) - Date.parse(startedAt)) / 60_000);
+/** From Start to the first completion or the outing's end. Null where that says nothing. */
+export function minutesTaken({ startedAt, completedAt, endedAt }: WalkProgress): number | null {
+  const end = completedAt ?? endedAt;
+  if (!startedAt || !end) return null;
+  const minutes = Math.round((Date.parse(end) - Date.parse(startedAt)) / 60_000);
   return minutes >= 1 && minutes <= ONE_OUTING_MINUTES ? minutes : null;
 }
 

@@ -1,3 +1,3 @@
 import { lazyScreen } from "@/components/layout/lazyScreen";
 
-export default lazyScreen(async () => (await import("@/features/screens")).RadarScreen);
+export default lazyScreen(async () => (await import("@/features/screens")).DirectionsScreen);

@@ -1,28 +1,41 @@
-import { activeProgress } from "@statue-hunt/core/walks/state";
-import { isAvailable, standingOf } from "@statue-hunt/core/walks/stops";
+import type { Records } from "@statue-hunt/core/records/schema";
+import { activeWalk } from "@statue-hunt/core/walks/state";
+import { isAvailable, walkStatus } from "@statue-hunt/core/walks/stops";
 import { StyleSheet } from "react-native";
 import { walkOutlines } from "@/catalogue/outlines";
 import { statueById } from "@/catalogue/statues";
-import { openWalk } from "@/services/navigation";
-import { Text } from "@/components/ui/Text";
 import { Icon } from "@/components/ui/Icon";
-import { Grow } from "@/components/ui/Row";
 import { Pressable } from "@/components/ui/Pressable";
+import { Grow } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
+import { openWalk } from "@/services/navigation";
 import { useRecords } from "@/stores/records";
-import { radii, shadows, spacing } from "@/theme/tokens";
+import { radii, shadows, size, spacing } from "@/theme/tokens";
+import { LARGEST_IN_BAR } from "@/theme/typography";
 import { useTheme } from "@/theme/useTheme";
+
+function walkUnderWay(records: Records) {
+  const walk = activeWalk(records, walkOutlines);
+  return walk && isAvailable(walk, statueById) ? walk : undefined;
+}
+
+function describeProgress(records: Records): string | undefined {
+  const walk = walkUnderWay(records);
+  if (!walk) return undefined;
+  const { found, required, nextStopId } = walkStatus(walk, records, statueById);
+  const next = statueById.get(nextStopId ?? "");
+  const ending = records.madeWalks[walk.id]?.choices.back ? "Back to the start" : "Ready to finish";
+  return `${found}/${required} found · ${next ? `Next: ${next.title}` : ending}`;
+}
+
+export const useHasActiveWalk = (): boolean => useRecords((records) => !!walkUnderWay(records));
 
 /** Leads from the Map tab back to the walk under way. */
 export function ActiveWalkBar() {
   const { colors } = useTheme();
-  const progress = useRecords(({ walks }) => activeProgress(walks));
-  const finds = useRecords((records) => records.finds);
-  const walk = walkOutlines.find(({ id }) => id === progress?.walkId);
-  if (!walk || !isAvailable(walk, statueById)) return null;
-
-  const { found, required, allFound, nextStopId } = standingOf(walk, progress, finds, statueById);
-  const next = allFound ? undefined : statueById.get(nextStopId ?? "");
-  const detail = `${found}/${required} found · ${next ? `Next: ${next.title}` : "Ready to finish"}`;
+  const walk = useRecords(walkUnderWay);
+  const detail = useRecords(describeProgress);
+  if (!walk) return null;
   return (
     <Pressable
       label={`Return to walk: ${walk.title}, ${detail}`}
@@ -31,10 +44,10 @@ export function ActiveWalkBar() {
     >
       <Icon name="walk" size={22} color="onPrimary" />
       <Grow>
-        <Text variant="strong" color="onPrimary" numberOfLines={1}>
+        <Text variant="strong" {...ONE_LINE}>
           {walk.title}
         </Text>
-        <Text variant="caption" color="onPrimary" numberOfLines={1}>
+        <Text variant="caption" {...ONE_LINE}>
           {detail}
         </Text>
       </Grow>
@@ -43,14 +56,21 @@ export function ActiveWalkBar() {
   );
 }
 
+const ONE_LINE = {
+  color: "onPrimary",
+  numberOfLines: 1,
+  maxFontSizeMultiplier: LARGEST_IN_BAR,
+} as const;
+
 const styles = StyleSheet.create({
   bar: {
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.md,
+    gap: spacing.sm,
+    minHeight: size.floating,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.full,
     ...shadows.floating,
   },
 });

@@ -1,4 +1,4 @@
-import type { Manoeuvre } from "@statue-hunt/core/catalogue/walk";
+import type { Manoeuvre } from "@statue-hunt/core/routing/wording";
 import { Path, Svg } from "@/components/ui/svg";
 import type { ColorName } from "@/theme/colors";
 import { useTheme } from "@/theme/useTheme";

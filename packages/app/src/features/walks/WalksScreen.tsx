@@ -1,22 +1,27 @@
 import { listWalks } from "@statue-hunt/core/walks/listing";
+import { useShallow } from "zustand/react/shallow";
 import { statueById } from "@/catalogue/statues";
-import { walks as allWalks } from "@/catalogue/walks";
-import { PositionWatch } from "@/components/position/PositionWatch";
 import { Screen } from "@/components/layout/Screen";
+import { PositionWatch } from "@/components/position/PositionWatch";
 import { Page } from "@/components/ui/Page";
+import { usePosition } from "@/stores/position";
 import { useRecords } from "@/stores/records";
 import { WalkCard } from "./list/WalkCard";
+import { themedWalks } from "./useWalk";
 
 export function WalksScreen() {
-  const walks = useRecords((records) => records.walks);
-  const finds = useRecords((records) => records.finds);
-  const cards = listWalks(allWalks, walks, statueById).map((walk) => (
-    <WalkCard key={walk.id} walk={walk} progress={walks[walk.id]} finds={finds} />
-  ));
+  const progress = useRecords((records) => records.walks);
+  const walks = usePosition(
+    useShallow(({ fix }) => listWalks(themedWalks, progress, statueById, fix)),
+  );
   return (
     <Screen title="Walks">
       <PositionWatch />
-      <Page>{cards}</Page>
+      <Page>
+        {walks.map((walk) => (
+          <WalkCard key={walk.id} walk={walk} />
+        ))}
+      </Page>
     </Screen>
   );
 }

@@ -1,49 +1,95 @@
-import type { Walk } from "@statue-hunt/core/catalogue/walk";
+import type { WalkOutline } from "@statue-hunt/core/catalogue/walk";
+import { type Destination, START_ID } from "@statue-hunt/core/guidance/itinerary";
+import type { WalkProgress } from "@statue-hunt/core/records/schema";
 import { walkToGpx } from "@statue-hunt/core/walks/gpx";
+import type { RoutedWalk } from "@statue-hunt/core/walks/routedWalk";
 import {
-  activeProgress,
+  activeWalk,
   finishWalk,
-  headForStop,
+  orderStops,
+  skipStops,
   startWalk,
   stopWalk,
 } from "@statue-hunt/core/walks/state";
+import { walkStatus } from "@statue-hunt/core/walks/stops";
+import { walkOutlines } from "@/catalogue/outlines";
 import { statueById } from "@/catalogue/statues";
-import { walkById } from "@/catalogue/walks";
 import { dialogs } from "@/services/dialogs";
 import { share } from "@/services/share";
+import { markMissed } from "@/stores/marks";
 import { askForPosition, usePosition } from "@/stores/position";
 import { changeWalks, useRecords } from "@/stores/records";
-import { showToast } from "@/stores/toasts";
+import { showFailure, showToast } from "@/stores/toasts";
 
-const change: typeof changeWalks = (rule) =>
-  changeWalks(rule).catch((error: Error) => showToast(error.message, "alert-circle"));
+/** Resolves false, after saying why, if the change could not be saved. */
+async function change(rule: Parameters<typeof changeWalks>[0]): Promise<boolean> {
+  try {
+    await changeWalks(rule);
+    return true;
+  } catch (error) {
+    showFailure(error as Error);
+    return false;
+  }
+}
 
-const agreesToLeave = (left: Walk) =>
-  dialogs.confirm({
+const amend = ({ id }: WalkOutline, rule: (progress: WalkProgress) => WalkProgress) =>
+  change(({ walks }) => {
+    const progress = walks[id];
+    return progress?.state === "ACTIVE" ? { ...walks, [id]: rule(progress) } : walks;
+  });
+
+/** Asks before another walk is left for this one. */
+export async function confirmSwitch(walkId: string): Promise<boolean> {
+  const left = activeWalk(useRecords.getState(), walkOutlines);
+  if (!left || left.id === walkId) return true;
+  return dialogs.confirm({
     title: "Start another walk?",
     message: `You will leave “${left.title}”. Its finds are kept, and you can start it again at any time.`,
     yes: "Switch walks",
   });
-
-export async function start(walk: Walk): Promise<void> {
-  const left = walkById.get(activeProgress(useRecords.getState().walks)?.walkId ?? "");
-  if (left && left !== walk && !(await agreesToLeave(left))) return;
-  await change((walks, _finds, now) => startWalk(walks, walk.id, now));
-  if (usePosition.getState().access === "unasked") await askForPosition();
 }
 
-export const leave = (): Promise<void> => change(stopWalk);
+/** Starts without asking. If only stops that could not be found are left, it looks for them again. */
+export async function begin(walk: WalkOutline): Promise<boolean> {
+  const before = useRecords.getState();
+  if (walkStatus(walk, before, statueById).aheadIds.length === 0)
+    for (const id of walk.stopIds) if (before.missed[id]) await markMissed(id, false);
+  const started = await change((records, now) =>
+    startWalk(records.walks, walk.id, now, walkStatus(walk, records, statueById).allFound),
+  );
+  const { access } = usePosition.getState();
+  if (started && (access === "unasked" || access === "askAgain")) void askForPosition();
+  return started;
+}
 
-export const finish = (walk: Walk): Promise<void> =>
-  change((walks, finds, now) => finishWalk(walks, walk, finds, statueById, now));
+export const start = async (walk: WalkOutline): Promise<boolean> =>
+  (await confirmSwitch(walk.id)) && begin(walk);
 
-export const headFor = (walk: Walk, stopId: string): Promise<void> =>
-  change((walks, finds) => headForStop(walks, walk, stopId, finds, statueById));
+export async function stop(walk: WalkOutline): Promise<void> {
+  const agrees = await dialogs.confirm({
+    title: "Stop this walk?",
+    message: `Your finds are kept, and you can start “${walk.title}” again at any time.`,
+    yes: "Stop walk",
+    no: "Keep walking",
+  });
+  if (agrees) await change(({ walks }) => stopWalk(walks));
+}
 
-export const shareGpx = (walk: Walk): Promise<void> =>
+export const finish = (walk: WalkOutline) =>
+  change((records, now) => finishWalk(walk, records, statueById, now));
+
+export const skip = (walk: WalkOutline, stopId: string) =>
+  amend(walk, (progress) => skipStops(progress, [stopId]));
+
+export function reorder(walk: WalkOutline, destinations: readonly Destination[]) {
+  const order = destinations.flatMap(({ id }) => (id === START_ID ? [] : id));
+  return amend(walk, (progress) => orderStops(progress, order));
+}
+
+export const shareGpx = (walk: RoutedWalk): Promise<void> =>
   share
     .text({
-      name: `${walk.id}.gpx`,
+      name: `${walk.theme?.id ?? "my-walk"}.gpx`,
       mimeType: "application/gpx+xml",
       text: walkToGpx(walk, statueById),
     })

@@ -1,11 +1,13 @@
 import { GONE_LABEL } from "@statue-hunt/core/catalogue/statue";
 import type { Statue } from "@statue-hunt/core/catalogue/types";
-import type { Walk, WalkStop } from "@statue-hunt/core/catalogue/walk";
+import type { WalkStop } from "@statue-hunt/core/catalogue/walk";
 import type { StopState } from "@statue-hunt/core/walks/stops";
 import { CATEGORY_LOOK, GONE_LOOK } from "@statue-hunt/map/categoryLook";
-import { memo, useEffect, useRef } from "react";
+import { useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { openRadar, openStatue } from "@/services/navigation";
+import { CouldNotFindButton } from "@/components/marks/CouldNotFindButton";
+import { LookFor } from "@/components/statue/LookFor";
 import { StatuePicture } from "@/components/statue/StatuePicture";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
@@ -15,32 +17,31 @@ import { Icon } from "@/components/ui/Icon";
 import { Grow, Row } from "@/components/ui/Row";
 import { Pressable } from "@/components/ui/Pressable";
 import { radii, size, spacing } from "@/theme/tokens";
-import { SpotHint } from "../SpotHint";
-import { headFor } from "../walkActions";
 
 const LOOKS = {
   next: { text: "Next stop", color: "primaryText" },
   found: { text: "Found", color: "primaryText" },
   skipped: { text: "Skipped for now", color: "warningText" },
+  missed: { text: "Couldn't find it", color: "warningText" },
   gone: { text: GONE_LABEL, color: "textMuted" },
   waiting: { text: null, color: "textMuted" },
 } as const;
 
 interface StopRowProps {
-  walk: Walk;
-  stop: WalkStop;
+  /** A themed walk's words for it. */
+  stop: WalkStop | undefined;
   statue: Statue;
   number: number;
   state: StopState;
   selected: boolean;
-  canBeNext: boolean;
-  onToggle(statueId: string): void;
+  onSelect(statueId: string | null): void;
+  onGoNext?(statue: Statue): void;
   /** Called once the row has opened, to bring it into sight. */
   onShown?(row: View): void;
 }
 
-export const StopRow = memo(function StopRow(props: StopRowProps) {
-  const { walk, stop, statue, number, state, selected, canBeNext, onToggle, onShown } = props;
+export function StopRow(props: StopRowProps) {
+  const { stop, statue, number, state, selected, onSelect, onGoNext, onShown } = props;
 
   const row = useRef<View>(null);
   useEffect(() => void (row.current && onShown?.(row.current)), [onShown]);
@@ -55,7 +56,7 @@ export const StopRow = memo(function StopRow(props: StopRowProps) {
           <Pressable
             label={`${number}. ${statue.title}, ${status}`}
             aria-expanded={selected}
-            onPress={() => onToggle(statue.id)}
+            onPress={() => onSelect(selected ? null : statue.id)}
             style={styles.head}
           >
             <View style={[styles.disc, { backgroundColor: pinColor }]}>
@@ -85,16 +86,13 @@ export const StopRow = memo(function StopRow(props: StopRowProps) {
         </Row>
         {selected && (
           <View style={styles.body}>
-            <Text>{stop.story}</Text>
-            {state !== "gone" && <SpotHint stop={stop} statue={statue} />}
+            {stop && <Text>{stop.story}</Text>}
+            {state !== "gone" && <LookFor statue={statue} spot={stop?.lookFor} />}
+            {state === "missed" && <CouldNotFindButton statue={statue} />}
             <ButtonRow>
               <Button title="Details" onPress={() => openStatue(statue.id)} />
-              {canBeNext && (
-                <Button
-                  title="Go here next"
-                  icon="walk-outline"
-                  onPress={() => headFor(walk, statue.id)}
-                />
+              {onGoNext && (
+                <Button title="Go here next" icon="walk-outline" onPress={() => onGoNext(statue)} />
               )}
             </ButtonRow>
           </View>
@@ -102,7 +100,7 @@ export const StopRow = memo(function StopRow(props: StopRowProps) {
       </Card>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { padding: spacing.sm },

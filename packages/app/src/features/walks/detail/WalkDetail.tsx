@@ -1,27 +1,32 @@
-import type { Walk } from "@statue-hunt/core/catalogue/walk";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import type { RoutedWalk } from "@statue-hunt/core/walks/routedWalk";
+import { useRef, useState } from "react";
+import { type ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { AfterPaint } from "@/components/map/AfterPaint";
 import { Page } from "@/components/ui/Page";
 import { spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
-import { ActiveWalk } from "../active/ActiveWalk";
-import { useStanding } from "./useStanding";
+import { RouteMap } from "../RouteMap";
+import { AboutWalk, WalkFooter } from "./AboutWalk";
 import { StopList } from "./StopList";
-import { useStopSelection } from "./useStopSelection";
-import { WalkFooter } from "./WalkFooter";
-import { WalkMap } from "./WalkMap";
 import { WalkOverview } from "./WalkOverview";
-import { WalkTheme } from "./WalkTheme";
 
 const MAP_SHARE_OF_HEIGHT = 0.38;
 
-/** The map stays in place, so that it can answer whatever is picked in the page under it. */
-export function WalkDetail({ walk }: { walk: Walk }) {
+/** A walk that is not under way. Its map stays in place, to answer what is picked in the page. */
+export function WalkDetail({ walk }: { walk: RoutedWalk }) {
   const { colors } = useTheme();
   const height = Math.round(useWindowDimensions().height * MAP_SHARE_OF_HEIGHT);
-  const standing = useStanding(walk);
-  const { pageRef, contentRef, selection, actions } = useStopSelection(standing.nextStopId);
-  const active = standing.nextStopId !== null;
+  const page = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const [selection, select] = useState<{ id: string | null; onMap: boolean }>({
+    id: null,
+    onMap: false,
+  });
+
+  function reveal(row: View) {
+    if (content.current)
+      row.measureLayout(content.current, (_x, y) => page.current?.scrollTo({ y, animated: false }));
+  }
   return (
     <>
       <View
@@ -31,20 +36,24 @@ export function WalkDetail({ walk }: { walk: Walk }) {
         ]}
       >
         <AfterPaint>
-          <WalkMap walk={walk} selection={selection} actions={actions} />
+          <RouteMap
+            walk={walk}
+            selectedId={selection.id}
+            closeUpId={selection.onMap ? null : selection.id}
+            onPressStop={(id) => select({ id, onMap: true })}
+          />
         </AfterPaint>
       </View>
-      <Page ref={pageRef} contentContainerStyle={styles.page}>
-        <View ref={contentRef} collapsable={false} style={styles.content}>
-          {active ? (
-            <ActiveWalk walk={walk} standing={standing} onAlert={actions.revealTop} />
-          ) : (
-            <WalkOverview walk={walk} standing={standing} />
-          )}
-
-          {!active && <WalkTheme walk={walk} />}
-          <StopList walk={walk} standing={standing} selection={selection} actions={actions} />
-          {active && <WalkTheme walk={walk} />}
+      <Page ref={page} contentContainerStyle={styles.page}>
+        <View ref={content} collapsable={false} style={styles.content}>
+          <WalkOverview walk={walk} />
+          {walk.theme && <AboutWalk theme={walk.theme} />}
+          <StopList
+            walk={walk}
+            selectedId={selection.id}
+            onSelect={(id) => select({ id, onMap: false })}
+            onShown={selection.onMap ? reveal : undefined}
+          />
           <WalkFooter walk={walk} />
         </View>
       </Page>

@@ -1,5 +1,6 @@
-import type { Walk } from "@statue-hunt/core/catalogue/walk";
+import type { RoutedWalk } from "@statue-hunt/core/walks/routedWalk";
 import { sketchRoute } from "@statue-hunt/core/walks/sketch";
+import { statueById } from "@/catalogue/statues";
 import { Path, Svg } from "@/components/ui/svg";
 import { StyleSheet, View } from "react-native";
 import { radii } from "@/theme/tokens";
@@ -12,12 +13,15 @@ const PEN = { fill: "none", strokeLinecap: "round", strokeLinejoin: "round" } as
 /** A stroke of next to no length, with round caps, is a dot. */
 const dots = (points: string[]) => points.map((point) => `M${point}h0.01`).join("");
 
-function Drawing({ walk }: { walk: Walk }) {
+function Drawing({ walk }: { walk: RoutedWalk }) {
   const { colors } = useTheme();
-  const { line, stops } = sketchRoute(walk, SIDE - 2 * MARGIN);
+  const statues = walk.stopIds.flatMap((id) => statueById.get(id) ?? []);
+  const { line, stops } = sketchRoute(walk.line, statues, SIDE - 2 * MARGIN);
   return (
     <Svg width={SIDE} height={SIDE} viewBox={`${-MARGIN} ${-MARGIN} ${SIDE} ${SIDE}`}>
-      <Path {...PEN} d={`M${line.join("L")}`} stroke={colors.primary} strokeWidth={2.5} />
+      {line.length > 0 && (
+        <Path {...PEN} d={`M${line.join("L")}`} stroke={colors.primary} strokeWidth={2.5} />
+      )}
       <Path {...PEN} d={dots(stops)} stroke={colors.primaryText} strokeWidth={8} />
       <Path {...PEN} d={dots(stops.slice(1))} stroke={colors.surface} strokeWidth={4} />
     </Svg>
@@ -25,7 +29,7 @@ function Drawing({ walk }: { walk: Walk }) {
 }
 
 /** The route in miniature, north up, with a ring for each stop and a dot for the start. */
-export function RouteShape({ walk }: { walk: Walk }) {
+export function RouteShape({ walk }: { walk: RoutedWalk }) {
   const { colors } = useTheme();
   return (
     <View aria-hidden style={[styles.tile, { backgroundColor: colors.primaryMuted }]}>

@@ -1,0 +1,75 @@
+import type { Fix } from "../geo/types";
+import { bookmarkOf, guideFrom, isNewStep, redirect, reopen } from "../guidance/aim";
+import type { Guidance } from "../guidance/guidance";
+import { type Itinerary, START_ID } from "../guidance/itinerary";
+import type { WalkProgress } from "../records/schema";
+import type { Network } from "../routing/network";
+import { itineraryThrough, type RoutedWalk, type StopsById } from "./routedWalk";
+import { skipStops } from "./state";
+import { type WalkRecords, walkStatus } from "./stops";
+
+/** A walk, and all that it takes to say what is left of it. */
+export interface Outing {
+  walk: RoutedWalk;
+  records: WalkRecords;
+  network: Network;
+  statues: StopsById;
+}
+
+/** A made walk keeps its planned order. A themed one is fitted again after a find out of turn. */
+export function itineraryOf({ walk, records, network, statues }: Outing): Itinerary {
+  const { aheadIds, isRevisit } = walkStatus(walk, records, statues);
+  const order = records.walks[walk.id]?.order;
+  const isSettled =
+    !walk.theme || order?.slice(order.length - aheadIds.length).join() === aheadIds.join();
+  const ordering = isSettled ? "settled" : order ? "changed" : "joining";
+  return { ...itineraryThrough(walk, aheadIds, network, statues), isRevisit, ordering };
+}
+
+/** Of the stops that were still to come, the one logged last: the walker was there. */
+function lastFound({ walk, records, statues }: Outing, earlier: Guidance | null) {
+  const progress = records.walks[walk.id];
+  const known = earlier?.itinerary.destinations.map(({ id }) => id) ?? progress?.order;
+  const [latest] = (known ?? walk.stopIds)
+    .flatMap((id) => records.finds[id] ?? [])
+    .filter(({ createdAt }) => known || createdAt >= (progress?.startedAt ?? ""))
+    .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+  return statues.get(latest?.statueId ?? "");
+}
+
+/**
+ * Guidance for what is left of a walk, or null when nothing is. It goes on from `earlier`, or else
+ * from the stored bookmark, or else from the walk's start.
+ */
+export function guideOuting(
+  outing: Outing,
+  earlier: Guidance | null,
+  fix: Fix | null,
+): Guidance | null {
+  const { walk, records, statues } = outing;
+  const itinerary = itineraryOf(outing);
+  const bookmark = records.walks[walk.id]?.bookmark;
+  const ledTo =
+    bookmark &&
+    (statues.get(bookmark.toId) ?? itinerary.destinations.find(({ id }) => id === bookmark.toId));
+  const before =
+    earlier ?? (ledTo ? reopen(itinerary, ledTo, bookmark) : guideFrom(itinerary, walk.start));
+  const found = itinerary.isRevisit ? undefined : lastFound(outing, earlier);
+  return before && redirect(before, itinerary, fix, found);
+}
+
+/** What the walk's record should keep of a change in guidance. Null for most fixes. */
+export function progressChange(
+  before: Guidance | null,
+  now: Guidance,
+): ((progress: WalkProgress) => WalkProgress) | null {
+  const { itinerary, passedIds } = now;
+  const hasNewOrder = itinerary.ordering === "settled" && itinerary !== before?.itinerary;
+  if (!hasNewOrder && passedIds.length === 0 && !isNewStep(before, now)) return null;
+  const order = itinerary.destinations.flatMap(({ id }) => (id === START_ID ? [] : id));
+  return (progress) => ({
+    ...skipStops(progress, passedIds),
+    order: hasNewOrder ? order : progress.order,
+    bookmark: bookmarkOf(now),
+  });
+}
