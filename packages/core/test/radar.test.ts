@@ -3,7 +3,7 @@ import * as fc from "fast-check";
 import { normaliseAngle, signedAngle } from "../src/geo/sphere";
 import { arrowAngle, markerOffset, sideOf, turnTowards } from "../src/radar/aim";
 import { headingFromOrientation, headingFromSensors } from "../src/radar/attitude";
-import { hasArrived, pulseIntervalMs, ringsWithin } from "../src/radar/nearness";
+import { hasArrived, isInLookingRange, pulseIntervalMs, ringsWithin } from "../src/radar/nearness";
 import { orientationOf, sensorsOf } from "./support/heldPhone";
 
 const seeded = { seed: 1849, numRuns: 1000 };
@@ -97,6 +97,16 @@ test("arrival starts at 15 m, and holds until the user has clearly left", () => 
   const track = [40, 16, 15, 19, 12, 25, 26, 20, 15.4];
   const arrivedAt = track.filter((metres) => (arrived = hasArrived(metres, arrived)));
   expect(arrivedAt).toEqual([15, 19, 12, 25, 15.4]);
+});
+
+test.each([
+  [10, [80, 51, 50, 70, 71, 60], [50, 70]],
+  [120, [121, 120, 140, 141], [120, 140]],
+])("with a pin good to %p m, the clues come early and do not flicker", (radius, track, shownAt) => {
+  let shown = false;
+  expect(track.filter((metres) => (shown = isInLookingRange(metres, radius, shown)))).toEqual(
+    shownAt,
+  );
 });
 
 test("the dial lights a ring at 200, 100 and 50 m", () => {

@@ -49,7 +49,8 @@ test("check 8: at 10 m the prompt shows, and leads to a saved find", async ({ pa
   await expect(text(page, /^100 m/)).toBeVisible();
   await expect(button(page, PROMPT)).toBeHidden();
   await moveTo(page, north(10));
-  await expect(text(page, worm.spot)).toBeVisible();
+  await expect(text(page, worm.looksLike)).toBeInViewport();
+  await expect(text(page, worm.spot)).toBeInViewport();
   await expectAccessible(page);
   await tap(page, PROMPT);
   await tap(page, "Save");
@@ -82,6 +83,13 @@ test("check 10: denied, it explains and offers Settings, then recovers", async (
   await tap(page, "Not now");
   await moveTo(page, north(100));
   await expect(text(page, /^100 m/)).toBeVisible();
+});
+
+test("a position that is kilometres out points to precise location", async ({ page }) => {
+  await moveTo(page, north(8), 2000);
+  await open(page, RADAR);
+  await expect(text(page, /Check that precise location is on/)).toBeVisible();
+  await expect(button(page, PROMPT)).toBeHidden();
 });
 
 test("with no compass, the way is given from north", async ({ page }) => {

@@ -12,6 +12,7 @@ test.each([
   ["disclaimer", [/no tie to Mihály Kolodko or his representatives/, /describe and inform/]],
   ["privacy", [/never sent to a server/, /^a billing ping$/, /losing the phone/]],
   ["credits", [/© OpenStreetMap contributors/, /Lorc, Delapouite/, /^CC BY 3.0$/]],
+  ["credits", [/model-labelled: estimated by an AI model, not checked on site/, /^BKK/]],
 ])("the %s page says what it must", async (page, statements) => {
   await open(`/about/${page}`);
   for (const statement of statements) expect(screen.getByText(statement)).toBeVisible();

@@ -12,6 +12,7 @@ import {
   delaySystem,
   denyLocation,
   disturbCompass,
+  endOneTimePermission,
   face,
   locationUse,
   loseSignal,
@@ -182,9 +183,37 @@ describe("arriving", () => {
     expect(shows(PROMPT)).toBe(false);
   });
 
-  test("a stolen statue says so, and can still be marked", async () => {
-    await openRadar(5, statueById.get("dracula"));
-    expect([shows("Removed/Stolen"), shows(PROMPT)]).toEqual([true, true]);
+  test("what to look for shows from 50 m, and stays through jitter and a lost signal", async () => {
+    const clues = () => [worm.looksLike, worm.spot, "Look down: waist height"].filter(shows);
+    await openRadar(55);
+    expect(clues()).toHaveLength(0);
+    for (const [metres, accuracy] of [
+      [50, 5],
+      [60, 5],
+      [30, 80],
+    ]) {
+      await moveTo(north(metres), accuracy);
+      expect(clues()).toHaveLength(3);
+    }
+    loseSignal();
+    await wait(45_000);
+    expect([shows("Waiting for GPS"), clues().length]).toEqual([true, 3]);
+    await moveTo(north(90));
+    expect(clues()).toHaveLength(0);
+  });
+
+  test("a stolen statue says where it stood, welcomes nobody, and can still be marked", async () => {
+    const app = await openRadar(5, statueById.get("dracula"));
+    expect(["Removed/Stolen", "Where it stood", PROMPT].map(shows)).toEqual([true, true, false]);
+    expect(takeHaptics()).toEqual([]);
+    await tap("Mark as found");
+    expect(app.getPathname()).toBe("/statue/dracula/log");
+  });
+
+  test("a hunt can end without a find", async () => {
+    await openRadar(5);
+    await tap("Couldn't find it");
+    expect(screen.getByText(/^Couldn't find it on/)).toBeVisible();
   });
 });
 
@@ -266,6 +295,28 @@ describe("without a usable position", () => {
     expect(await asked).toBe("denied");
     expect(screen.getByText("Location permission is off")).toBeVisible();
     expect(locationUse()).toMatchObject({ prompts: 1, positionWatches: 0, headingWatches: 0 });
+  });
+
+  test('after "Only this time" has run out, location comes back without Settings', async () => {
+    await openRadar(100);
+    await visitSettings(endOneTimePermission);
+    // Android's answer looks the same as a refusal, so only a tap asks again.
+    if (onAndroid) {
+      expect([locationUse().prompts, shows("Settings")]).toEqual([0, true]);
+      await tap("Allow location");
+    }
+    expect(locationUse().prompts).toBe(1);
+    expect(screen.getByText("100 m")).toBeVisible();
+  });
+
+  test("a fix that is kilometres out points to precise location", async () => {
+    await moveTo(north(8), 2000);
+    await open(radarOf(worm));
+    expect([/precise location/, /Step into the open/, PROMPT].map(shows)).toEqual([
+      true,
+      false,
+      false,
+    ]);
   });
 
   test("location switched off has its own message, until it is switched on", async () => {

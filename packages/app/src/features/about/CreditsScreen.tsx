@@ -19,7 +19,11 @@ export function CreditsScreen() {
         <Text color="textSecondary">
           The statues are by Mihály Kolodko. The facts about them come from news reports, city
           guides and fans' maps; the app's source lists them for each statue. The wording is this
-          guide's own, and the categories and pin accuracies are model-labelled.
+          guide's own.
+        </Text>
+        <Text color="textSecondary">
+          Categories, pin accuracies, what each statue looks like, how high it sits and the English
+          names of places are model-labelled: estimated by an AI model, not checked on site.
         </Text>
       </Section>
       {Object.entries(CREDITS).map(([title, credits]) => (

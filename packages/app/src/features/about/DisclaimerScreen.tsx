@@ -21,9 +21,14 @@ export function DisclaimerScreen() {
       />
       <Passage
         heading="Look up from the screen"
-        body="The walks follow street data from 2021, which knows nothing of closures, roadworks or
+        body="Routes follow street data, most of it from 2021, which knows nothing of closures, roadworks or
           floods. Trust the signs before the app, take care by traffic and water, and keep off
           private ground."
+      />
+      <Passage
+        heading="Statues in Ukraine"
+        body="Many of the statues are in Uzhhorod. Check your government's travel advice for Ukraine
+          before you plan a visit."
       />
     </ReadingScreen>
   );

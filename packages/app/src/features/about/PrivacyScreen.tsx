@@ -8,14 +8,22 @@ export function PrivacyScreen() {
     <ReadingScreen title="Privacy statement">
       <Notice tone="success" icon="lock-closed-outline" text={PRIVACY_PROMISE} />
       <Passage
-        heading="Location, camera and photos"
-        body="Your position is used on this device, only while the app is in front. No track is
-          kept: a find records just how far from the statue you were. The camera view is not
-          recorded. A photo you add is saved as a fresh copy without its location tags."
+        heading="Your location"
+        body="Your position is used on this device, only while the app is in front. Search, routes
+          and the walks you make are all worked out here. No track is kept. The app remembers where
+          you left the map, where a walk that you made starts, how far you have come on a walk, and
+          how far from a statue you logged it. An export holds no position, and that distance only
+          up to 200 m."
+      />
+      <Passage
+        heading="Camera and photos"
+        body="The camera view is not recorded. A photo you add is saved as a fresh copy without its
+          location tags."
       />
       <Passage
         heading="What the map provider sees"
-        body="Street maps come from Mapbox, whose telemetry is switched off. Mapbox still receives
+        body="The built-in guide map asks nobody for anything. Full street maps, in a version that
+          has them, come from Mapbox, whose telemetry is switched off. Mapbox still receives
           **requests for map tiles, styles and fonts**, which show your internet address and the
           area you look at or download. On a phone it also receives **a billing ping** with an
           identifier, the phone's model and its system. If this copy of the app is set to use
@@ -24,9 +32,9 @@ export function PrivacyScreen() {
       <Passage
         heading="What you hand to other apps"
         body="Only when you ask. **Open in walking directions** gives the statue's position to a
-          maps app or site. **Export my data** gives your finds, notes and photos to the app or
-          folder that you choose, and exporting a walk gives its route. From there on, their privacy
-          terms apply."
+          maps app or site. **Export my data** gives your finds, notes, photos, list and walks to
+          the app or folder that you choose, and exporting a walk gives its route between the stops.
+          From there on, their privacy terms apply."
       />
       <Passage
         heading="Lose the phone, lose the finds"
@@ -37,7 +45,7 @@ export function PrivacyScreen() {
       />
       <Passage
         heading="Deleting everything"
-        body="**Delete all my data** removes your finds, photos, drafts, walk progress, badges and
+        body="**Delete all my data** removes your finds, photos, drafts, list, walks, badges and
           settings, along with cached copies and downloaded maps. It cannot reach an export that you
           have saved elsewhere."
       />

@@ -9,8 +9,19 @@ export const CREDITS: Record<string, Credit[]> = {
   Maps: [
     {
       name: "© OpenStreetMap contributors",
-      terms: "Walking routes, street names, the river and some pins. Open Database Licence 1.0.",
+      terms:
+        "Walking routes, street names, places, some pins, and the geography that the guide map is sketched from. Open Database Licence 1.0.",
       url: "https://www.openstreetmap.org/copyright",
+    },
+    {
+      name: "BKK, Centre for Budapest Transport",
+      terms: "Metro stations and their lines, from its open timetable data.",
+      url: "https://opendata.bkk.hu/",
+    },
+    {
+      name: "Natural Earth",
+      terms: "Countries and coasts. Public domain.",
+      url: "https://www.naturalearthdata.com/",
     },
     {
       name: "© Mapbox",
@@ -26,7 +37,8 @@ export const CREDITS: Record<string, Credit[]> = {
   Pictures: [
     {
       name: "Game-icons.net",
-      terms: "Icons made by Lorc, Delapouite and other artists, restyled here as bronze emblems.",
+      terms:
+        "Icons made by Lorc, Delapouite and other artists, restyled as bronze emblems. The other emblems are this guide's own.",
       url: "https://game-icons.net/",
     },
     {

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useState } from "react";
 import {
   AccessibilityInfo,
   BackHandler,
@@ -39,14 +39,10 @@ export function Onboarding() {
   const card = CARDS[index] ?? CARDS[0];
   const turn = (by: number) => setIndex((now) => Math.min(LAST, Math.max(0, now + by)));
 
-  const swipe = useMemo(
-    () =>
-      PanResponder.create({
-        onMoveShouldSetPanResponder: (_, { dx, dy }) => Math.abs(dx) > spacing.lg + Math.abs(dy),
-        onPanResponderRelease: (_, { dx }) => turn(-Math.sign(dx)),
-      }),
-    [],
-  );
+  const swipe = PanResponder.create({
+    onMoveShouldSetPanResponder: (_, { dx, dy }) => Math.abs(dx) > spacing.lg + Math.abs(dy),
+    onPanResponderRelease: (_, { dx }) => turn(-Math.sign(dx)),
+  });
 
   // Android's live regions and the browser's have no counterpart on iOS.
   useEffect(() => {

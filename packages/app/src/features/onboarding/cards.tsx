@@ -1,3 +1,4 @@
+import { isInPlace } from "@statue-hunt/core/catalogue/statue";
 import { statues } from "@/catalogue/statues";
 import { DISCLAIMER, PRIVACY_PROMISE } from "@/catalogue/statements";
 import { EmblemFan, Roundel } from "./pictures";
@@ -7,8 +8,8 @@ export const CARDS = [
     picture: <EmblemFan />,
     title: "Tiny statues, hidden in plain sight",
     text:
-      `Hunt for ${statues.length} of Mihály Kolodko's little bronzes in Budapest and beyond, ` +
-      "with a map, a radar and guided walks that work offline.",
+      `Hunt for ${statues.filter(isInPlace).length} of Mihály Kolodko's miniatures in Budapest and beyond, ` +
+      "with a map, directions, guided walks and a radar that all work offline.",
   },
   {
     picture: <Roundel icon="shield-checkmark-outline" />,

@@ -99,8 +99,8 @@ function Instruments({ statue }: { statue: Statue }) {
       ) : (
         <DialScope statue={statue} />
       )}
-      {looking && <LookFor statue={statue} />}
       <PositionNotice />
+      {looking && <LookFor statue={statue} />}
       <CompassNotice upright={mode === "on"} />
       <RadarControls cameraMode={mode} onToggleCamera={toggleCamera} />
     </>

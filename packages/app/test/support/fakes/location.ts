@@ -8,7 +8,8 @@ jest.mock("expo-location", () => ({
   hasServicesEnabledAsync: async () => mockPhone.switchedOn,
   getForegroundPermissionsAsync: async () => mockPermission(),
   async requestForegroundPermissionsAsync() {
-    if (mockPhone.status === "undetermined") {
+    if (mockPermission().canAskAgain && mockPhone.status !== "granted") {
+      mockPhone.lapsed = false;
       mockPhone.prompts++;
       await mockPhone.starting;
       mockPhone.status = mockPhone.answer;
@@ -35,15 +36,18 @@ async function mockWatchHeading(listener, onError) {
 }
 
 function mockPermission() {
-  const { status, coarse, switchedOn } = mockPhone;
+  const { status, coarse, switchedOn, lapsed } = mockPhone;
+  const canAskAgain = status !== "denied" || !!lapsed;
   if (Platform.OS === "android")
     return {
       status,
+      canAskAgain,
       granted: status === "granted",
       android: { accuracy: status !== "granted" ? "none" : coarse ? "coarse" : "fine" },
     };
   return {
     status: switchedOn ? status : "denied",
+    canAskAgain,
     granted: switchedOn && status === "granted",
     ios: { accuracy: coarse ? "reduced" : "full" },
   };
@@ -77,6 +81,12 @@ export function allowLocation({ coarse = false } = {}) {
 
 export function denyLocation() {
   mockPhone.status = "denied";
+}
+
+/** A permission for one visit has run out. Android then says "denied", and iOS "undetermined". */
+export function endOneTimePermission() {
+  const status = Platform.OS === "android" ? "denied" : "undetermined";
+  Object.assign(mockPhone, { status, lapsed: true });
 }
 
 /** The user has not been asked yet, and will refuse. */
