@@ -2,25 +2,23 @@ import { useEffect } from "react";
 import { create } from "zustand";
 
 /**
- * Catalogue data that the first map does not wait for. `fetch` must hold the only `import()` of its
+ * Catalogue data that the first map does not wait for. `importData` must hold the only `import()` of its
  * file, because Metro moves whatever two lazy files share into the first load.
  */
-export function lazyData<Data>(fetch: () => Promise<Data>) {
-  const useLoaded = create<{ data: Data | null }>(() => ({ data: null }));
-  let loading: Promise<Data> | undefined;
+export function lazyData<Data>(importData: () => Promise<Data>) {
+  const useLoaded = create<{ data: Data | null; loading?: Promise<Data> }>(() => ({ data: null }));
 
-  function load(): Promise<Data> {
-    loading ??= fetch().then(
-      (data) => {
-        useLoaded.setState({ data });
-        return data;
-      },
-      (error: unknown) => {
-        loading = undefined;
-        throw error;
-      },
-    );
-    return loading;
+  async function load(): Promise<Data> {
+    const { loading = importData() } = useLoaded.getState();
+    useLoaded.setState({ loading });
+    try {
+      const data = await loading;
+      useLoaded.setState({ data });
+      return data;
+    } catch (error) {
+      useLoaded.setState({ loading: undefined });
+      throw error;
+    }
   }
 
   /** Null until it has loaded. After a failure, the next screen that needs it tries again. */
