@@ -11,6 +11,8 @@ import { RenameSheet } from "./RenameSheet";
 
 export const showKept = (): void => showToast("Kept under My walks", "bookmark");
 
+export const keep = (id: string): Promise<void> => keepWalk(id).then(showKept, showFailure);
+
 async function confirmDelete({ id, title }: MadeWalk) {
   const agreed = await dialogs.confirm({
     title: "Delete this walk?",
@@ -36,7 +38,7 @@ export function MadeWalkActions({ id }: { id: string }) {
             icon="bookmark-outline"
             title="Keep"
             label="Keep under My walks"
-            onPress={() => keepWalk(id).then(showKept, showFailure)}
+            onPress={() => keep(id)}
           />
         )}
         <Button icon="create-outline" title="Rename" onPress={() => setRenaming(true)} />

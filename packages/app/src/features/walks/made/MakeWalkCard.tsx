@@ -1,0 +1,54 @@
+import { countOf } from "@statue-hunt/core/wording";
+import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/ui/Button";
+import { Icon } from "@/components/ui/Icon";
+import { Pressable } from "@/components/ui/Pressable";
+import { Grow } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
+import { router } from "expo-router";
+import { useRecords } from "@/stores/records";
+import { radii, spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
+
+/** The ways into the planner, at the top of Walks. */
+export function MakeWalkCard() {
+  const { colors } = useTheme();
+  const starredCount = useRecords((records) => Object.keys(records.starred).length);
+  return (
+    <View style={styles.stack}>
+      <Pressable
+        label="Make me a walk"
+        onPress={() => router.navigate("/plan")}
+        style={[styles.card, { backgroundColor: colors.primary }]}
+      >
+        <Icon name="color-wand" size={28} color="onPrimary" />
+        <Grow>
+          <Text variant="heading" color="onPrimary">
+            Make me a walk
+          </Text>
+          <Text color="onPrimary">The most statues in the time you have</Text>
+        </Grow>
+        <Icon name="chevron-forward" color="onPrimary" />
+      </Pressable>
+      {starredCount > 0 && (
+        <Button
+          icon="star"
+          title={`Walk my list (${starredCount})`}
+          label={`Walk my list, ${countOf(starredCount, "statue")}`}
+          onPress={() => router.navigate("/plan?list=1")}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: spacing.sm },
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.lg,
+  },
+});
