@@ -6,7 +6,7 @@ import type { Bookmark } from "../walks/progressSchema";
 import { isSearching } from "./arrival";
 import { arrive, beginGuidance, type Guidance, leadFrom, takeFix, walkerOf } from "./guidance";
 import type { Destination, Itinerary } from "./itinerary";
-import { stepIndexAt } from "./steps";
+import { isOffPath, stepIndexAt } from "./steps";
 import { bearingAlong, trackOf } from "./track";
 
 /** A heading is read from this much of the way just walked. */
@@ -54,12 +54,19 @@ export function reopen(
 }
 
 /** Where a new leg begins: at the stop that the walker is at, or else wherever they are. */
-function departureOf(earlier: Guidance, atStop: Destination | undefined): Endpoint | null {
-  const { fix, arrived, destination, passedIds, itinerary } = earlier;
-  const stop = atStop ?? (arrived ? destination : undefined);
+function departureOf(earlier: Guidance, found: Destination | undefined): Endpoint | null {
+  const { fix, arrived, destination, passing, itinerary } = earlier;
+  const stop = found ?? (arrived ? destination : undefined);
   const isAtStop = stop && (!fix || isSearching(stop, fix));
   if (isAtStop && itinerary.network.stops.has(stop.id)) return stop.id;
-  return passedIds.at(-1) ?? walkerOf(earlier) ?? earlier.from;
+  return passing.passedIds.at(-1) ?? walkerOf(earlier) ?? earlier.from;
+}
+
+/** Someone who changes course in mid-stride still faces the way that they were going. */
+function headingOf({ leg, atMetres, arrived, wrongWay, passing }: Guidance): number | null {
+  if (!leg || atMetres < HEADING_METRES || isOffPath(leg, atMetres)) return null;
+  if (wrongWay || passing.passedIds.length > 0) return null;
+  return arrived ? leg.arrivalBearing : bearingAlong(trackOf(leg), atMetres - HEADING_METRES, atMetres);
 }
 
 /**
@@ -72,32 +79,15 @@ export function redirect(
   latest: Fix | null,
   found?: Destination,
 ): Guidance | null {
-  const [destination] = itinerary.destinations;
-  if (!destination) return null;
   const now = takeFix(earlier, latest);
-  const { signal, fix } = now;
-  const from = departureOf(now, found);
-  const begun = { ...beginGuidance(itinerary, destination), signal };
-  const guidance = from ? leadFrom(begun, from) : begun;
+  const begun = guideFrom(itinerary, departureOf(now, found));
+  if (!begun) return null;
 
-  const staysOnLeg =
-    guidance.destination.id === now.destination.id && itinerary.stepFree === now.itinerary.stepFree;
-  if (staysOnLeg && (fix || !found)) return { ...now, itinerary: guidance.itinerary };
+  const isSameWay = begun.destination.id === now.destination.id && itinerary.stepFree === now.itinerary.stepFree;
+  if (isSameWay && (now.fix || !found)) return { ...now, itinerary: begun.itinerary };
 
-  // Someone who passes a stop, and does not search round it, still faces the way they came.
-  if (
-    guidance.leg &&
-    now.leg &&
-    !found &&
-    guidance.atMetres === 0 &&
-    now.atMetres >= HEADING_METRES
-  ) {
-    const heading = bearingAlong(trackOf(now.leg), now.atMetres - HEADING_METRES, now.atMetres);
-    const turns = now.passedIds.length === 0 && !now.wrongWay;
-    if (turns)
-      guidance.leg = withHeading(guidance.leg, now.arrived ? now.leg.arrivalBearing : heading);
-  }
-  if (now.passedIds.length > 0 && now.reappearedAt !== null) guidance.reappearedAt = Infinity;
-  const placed = takeFix(guidance, latest);
-  return guidance.reappearedAt === null ? placed : { ...placed, reappearedAt: placed.atMetres };
+  const heading = found || begun.atMetres > 0 ? null : headingOf(now);
+  const leg = begun.leg && heading !== null ? withHeading(begun.leg, heading) : begun.leg;
+  const passing = now.passing.passedIds.length > 0 ? { ...now.passing, passedIds: [] } : begun.passing;
+  return takeFix({ ...begun, leg, passing, signal: now.signal }, latest);
 }

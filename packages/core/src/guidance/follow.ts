@@ -75,15 +75,15 @@ function headway(before: Following, belief: Belief): Partial<Following> {
 const hasLeft = (fixes: Straying[]): boolean =>
   fixes.filter((fix) => fix !== "inside").length >= 2 && fixes.includes("plainly outside");
 
-/** Takes in a believed fix. */
-export function follow(track: Track, before: Following, fix: Fix): Following {
+/** What a believed fix changes. */
+export function follow(track: Track, before: Following, fix: Fix): Partial<Following> {
   const reach = Math.max(OFF_ROUTE_METRES, 1.5 * (fix.accuracyMetres ?? 0));
   const around = marksNear(track, fix, reach + PLAINLY_OFF_METRES);
   const near = around.filter(({ awayMetres }) => awayMetres <= reach);
   const belief = reviseBelief(before.belief, before.atMetres, fix, near);
   const straying = belief ? "inside" : around.length > 0 ? "outside" : "plainly outside";
   const strays: Following["strays"] = [before.strays[1], straying];
-  if (belief) return { ...before, ...headway(before, belief), belief, strays, onRoute: true };
+  if (belief) return { ...headway(before, belief), belief, strays, onRoute: true };
   const onRoute = before.belief !== null && !hasLeft([...before.strays, straying]);
-  return { ...before, strays, onRoute };
+  return { strays, onRoute };
 }

@@ -3,12 +3,12 @@ import { bearingDegrees, distanceMetres } from "../geo/sphere";
 import type { Fix, Point } from "../geo/types";
 import { withHeading } from "../routing/directions";
 import type { Endpoint, Leg } from "../routing/leg";
-import { ARRIVAL_METRES, arrivesAlong, arrivesOffPath, isSearching } from "./arrival";
+import { arrivesAlong, arrivesOffPath, isSearching } from "./arrival";
 import { follow, type Following, followingFrom } from "./follow";
 import { type Destination, type Itinerary, joinScenicLeg, legFrom } from "./itinerary";
 import { shorterOrder } from "./order";
-import { hasWalkedOn, headingBeyond, stopsBehind } from "./passing";
-import { NO_SIGNAL, receive, secondsBetween, type Signal } from "./signal";
+import { headingBeyond, NOTHING_PASSED, type Passing, watchPassing } from "./passing";
+import { type Move, moveBetween, NO_SIGNAL, receive, type Signal } from "./signal";
 import { isOffPath, stepIndexAt } from "./steps";
 import { markAt, nearestMark, trackOf } from "./track";
 
@@ -28,18 +28,9 @@ export interface Guidance extends Following {
   fix: Fix | null;
   /** Only a good fix, or the walker's own tap, may arrive. */
   arrived: "by-fix" | "by-hand" | null;
-  /** Where on the leg the walker turned up after a gap long enough to have been to the stop. */
-  reappearedAt: number | null;
-  /** On a revisit, the stops that are now behind the walker. */
-  passedIds: string[];
+  passing: Passing;
 }
 
-/** Beyond either of these between two fixes, the walker's way from one to the other is unknown. */
-const UNSEEN_SECONDS = 15;
-const UNSEEN_METRES = 120;
-const BRISK_METRES_PER_SECOND = 2;
-/** Having come this far towards the stop since a gap, the walker has plainly not been there yet. */
-const STILL_COMING_METRES = 50;
 /** Streets do not follow a dashed line, so it is drawn afresh from this far beside it. */
 const OFF_DASHES_METRES = 30;
 
@@ -54,8 +45,7 @@ export function beginGuidance(itinerary: Itinerary, destination: Destination): G
     signal: NO_SIGNAL,
     fix: null,
     arrived: null,
-    reappearedAt: null,
-    passedIds: [],
+    passing: NOTHING_PASSED,
   };
 }
 
@@ -75,7 +65,6 @@ export function leadFrom(guidance: Guidance, from: Endpoint): Guidance {
     from,
     leg: place?.leg ?? null,
     arrived: null,
-    reappearedAt: null,
   };
 }
 
@@ -106,25 +95,9 @@ export const arrive = (guidance: Guidance, arrived: Guidance["arrived"]): Guidan
   arrived,
 });
 
-/** One believed fix, and how it follows from the one before. */
-interface Move {
-  fix: Fix;
-  previous: Fix | null;
-  isUnseen: boolean;
-}
-
-function moveAtStop(guidance: Guidance, { fix, previous, isUnseen }: Move): Guidance {
-  const { itinerary, destination, leg } = guidance;
-  const fixes = previous && !isUnseen ? [previous, fix] : [fix];
-  const walksOn = itinerary.isRevisit && fixes.every((each) => hasWalkedOn(itinerary, leg, each));
-  if (!walksOn && fixes.some((each) => isSearching(destination, each))) return guidance;
-  if (!itinerary.isRevisit) return reroute(guidance, fix, isUnseen ? "moved" : "strayed");
-  const behind = isUnseen ? stopsBehind(itinerary, fix) : [];
-  return {
-    ...guidance,
-    passedIds: behind.length > 0 ? behind : [destination.id],
-    reappearedAt: isUnseen ? 0 : null,
-  };
+function moveAtStop(guidance: Guidance, { fix, witnesses, isUnseen }: Move): Guidance {
+  if (witnesses.some((each) => isSearching(guidance.destination, each))) return guidance;
+  return reroute(guidance, fix, isUnseen ? "moved" : "strayed");
 }
 
 function moveWithNoLeg(guidance: Guidance, { fix }: Move): Guidance {
@@ -135,58 +108,31 @@ function moveWithNoLeg(guidance: Guidance, { fix }: Move): Guidance {
   return reroute(guidance, fix, from ? "moved" : null);
 }
 
-/** Whether the walker could have been to the end of the leg since the fix before. */
-function couldHaveBeen(leg: Leg, atMetres: number, { fix, previous }: Move): boolean {
-  if (!previous) return true;
-  const timed = secondsBetween(previous, fix) * BRISK_METRES_PER_SECOND;
-  const metres = Math.max(timed, 2 * distanceMetres(previous, fix));
-  return atMetres + metres >= leg.lengthMetres - 2 * ARRIVAL_METRES;
-}
-
-function moveAlong(before: Guidance, leg: Leg, move: Move): Guidance {
-  const { itinerary, destination } = before;
-  const { fix, isUnseen } = move;
-  const track = trackOf(leg);
-  const guidance = { ...before, ...follow(track, before, fix) };
-  const { atMetres, belief, onRoute, wrongWay } = guidance;
-  if (isUnseen && couldHaveBeen(leg, before.atMetres, move)) guidance.reappearedAt = atMetres;
-  else if (atMetres > (before.reappearedAt ?? 0) + STILL_COMING_METRES)
-    guidance.reappearedAt = null;
-
-  const offPath = isOffPath(leg, before.atMetres);
+function moveAlong(guidance: Guidance, leg: Leg, { fix, isUnseen }: Move): Guidance {
+  const { itinerary, destination, atMetres, belief, onRoute } = guidance;
+  const offPath = isOffPath(leg, atMetres);
   const mark = onRoute && !offPath ? belief?.likeliest : undefined;
   if (mark ? arrivesAlong(leg, destination, fix, mark) : arrivesOffPath(destination, fix))
     return arrive(guidance, "by-fix");
+  if (!offPath) return onRoute ? guidance : reroute(guidance, fix, isUnseen || !belief ? "moved" : "strayed");
 
-  if (itinerary.isRevisit) {
-    const mayHaveBeen =
-      guidance.reappearedAt !== null || atMetres >= leg.lengthMetres - ARRIVAL_METRES;
-    const hasGoneOn = mayHaveBeen && (wrongWay || !onRoute || hasWalkedOn(itinerary, leg, fix));
-    const passedIds = hasGoneOn ? stopsBehind(itinerary, fix) : [];
-    if (passedIds.length > 0) return { ...before, passedIds, reappearedAt: guidance.reappearedAt };
-  }
-
-  if (!offPath)
-    return onRoute
-      ? guidance
-      : reroute(before, fix, isUnseen || !before.belief ? "moved" : "strayed");
   const keepsToDashes =
-    nearestMark(track, fix, OFF_DASHES_METRES) && !joinScenicLeg(itinerary, fix, destination);
-  return keepsToDashes
-    ? guidance
-    : { ...leadFrom(before, fix), rerouted: isUnseen ? "moved" : before.rerouted };
+    nearestMark(trackOf(leg), fix, OFF_DASHES_METRES) && !joinScenicLeg(itinerary, fix, destination);
+  if (keepsToDashes) return guidance;
+  return { ...leadFrom(guidance, fix), rerouted: isUnseen ? "moved" : guidance.rerouted };
 }
 
 function believe(before: Guidance, signal: Signal, fix: Fix): Guidance {
-  const previous = before.signal.believed;
-  const isUnseen =
-    !previous ||
-    secondsBetween(previous, fix) > UNSEEN_SECONDS ||
-    distanceMetres(previous, fix) > UNSEEN_METRES;
-  const move = { fix, previous, isUnseen };
-  const guidance = { ...before, signal, fix };
-  if (guidance.arrived) return moveAtStop(guidance, move);
-  return guidance.leg ? moveAlong(guidance, guidance.leg, move) : moveWithNoLeg(guidance, move);
+  const { leg, arrived, itinerary } = before;
+  const move = moveBetween(before.signal.believed, fix);
+  const following = leg && !arrived ? follow(trackOf(leg), before, fix) : null;
+  const guidance = { ...before, ...following, signal, fix };
+  if (itinerary.isRevisit) {
+    guidance.passing = watchPassing(before, guidance, move);
+    if (guidance.passing.passedIds.length > 0) return { ...before, signal, fix, passing: guidance.passing };
+  }
+  if (arrived) return moveAtStop(guidance, move);
+  return leg ? moveAlong(guidance, leg, move) : moveWithNoLeg(guidance, move);
 }
 
 /** One guidance update. A missing or rough fix leaves everything as it was, to go on by hand. */

@@ -74,12 +74,19 @@ function legFromStop(itinerary: Itinerary, fromId: string, to: Destination): Leg
   return known.get(key) ?? null;
 }
 
+const knownOnward = new WeakMap<Itinerary, (Leg | null)[]>();
+
 /** The leg from each destination to the one after it. Null where no path joins them. */
-export const onwardLegs = (itinerary: Itinerary): (Leg | null)[] =>
-  itinerary.destinations.flatMap((to, index, all) => {
-    const from = all[index - 1];
-    return from ? [legFromStop(itinerary, from.id, to)] : [];
-  });
+export function onwardLegs(itinerary: Itinerary): (Leg | null)[] {
+  const legs =
+    knownOnward.get(itinerary) ??
+    itinerary.destinations.flatMap((to, index, all) => {
+      const from = all[index - 1];
+      return from ? [legFromStop(itinerary, from.id, to)] : [];
+    });
+  knownOnward.set(itinerary, legs);
+  return legs;
+}
 
 export interface PlaceOnLeg {
   leg: Leg;

@@ -53,3 +53,30 @@ export function receive(signal: Signal, fix: Fix): Signal {
  */
 export const patienceMs = ({ latest, believed, intervalSeconds }: Signal): number | null =>
   latest === believed ? null : 1000 * Math.max(LEAST_PATIENCE_SECONDS, 2 * intervalSeconds);
+
+/** Beyond either of these between two fixes, the walker's way from one to the other is unknown. */
+const UNSEEN_SECONDS = 15;
+const UNSEEN_METRES = 120;
+const BRISK_METRES_PER_SECOND = 2;
+
+/** How one believed fix follows from the one before. */
+export interface Move {
+  fix: Fix;
+  isUnseen: boolean;
+  /** The fix, and the one before it if that is recent. Both should agree before much is changed. */
+  witnesses: Fix[];
+  /** The furthest that the walker can have come between them, along winding streets. */
+  mostMetres: number;
+}
+
+export function moveBetween(previous: Fix | null, fix: Fix): Move {
+  const seconds = previous ? secondsBetween(previous, fix) : Infinity;
+  const metres = previous ? distanceMetres(previous, fix) : Infinity;
+  const isUnseen = seconds > UNSEEN_SECONDS || metres > UNSEEN_METRES;
+  return {
+    fix,
+    isUnseen,
+    witnesses: previous && !isUnseen ? [previous, fix] : [fix],
+    mostMetres: Math.max(seconds * BRISK_METRES_PER_SECOND, 2 * metres),
+  };
+}

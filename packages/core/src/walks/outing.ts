@@ -63,7 +63,8 @@ export function progressChange(
   before: Guidance | null,
   now: Guidance,
 ): ((progress: WalkProgress) => WalkProgress) | null {
-  const { itinerary, passedIds } = now;
+  const { itinerary } = now;
+  const { passedIds } = now.passing;
   const hasNewOrder = itinerary.ordering === "settled" && itinerary !== before?.itinerary;
   if (!hasNewOrder && passedIds.length === 0 && !isNewStep(before, now)) return null;
   const order = itinerary.destinations.flatMap(({ id }) => (id === START_ID ? [] : id));
