@@ -9,6 +9,7 @@ export { MyFindsScreen } from "./finds/MyFindsScreen";
 export { LogFindScreen } from "./finds/log/LogFindScreen";
 export { MoreScreen } from "./more/MoreScreen";
 export { OfflineMapsScreen } from "./offline/OfflineMapsScreen";
+export { PlanScreen } from "./plan/PlanScreen";
 export { RadarScreen } from "./radar/RadarScreen";
 export { StatueScreen } from "./statue/StatueScreen";
 export { DirectionsScreen } from "./walks/DirectionsScreen";

@@ -1,3 +1,4 @@
+import type { PlannerLink } from "@statue-hunt/core/planner/choices";
 import { type Href, router } from "expo-router";
 
 /** A screen opened by a link has nothing behind it, so it names where to go instead. */
@@ -15,5 +16,8 @@ export const openRadar = (statueId: string): void => router.navigate(`/statue/${
 export const openLog = (statueId: string): void => router.navigate(`/statue/${statueId}/log`);
 
 export const openWalk = (walkId: string): void => router.navigate(`/walk/${walkId}`);
+
+export const openPlanner = (params?: PlannerLink): void =>
+  router.navigate({ pathname: "/plan", params });
 
 export const openOfflineMaps = (): void => router.navigate("/offline-maps");

@@ -66,7 +66,9 @@ function departureOf(earlier: Guidance, found: Destination | undefined): Endpoin
 function headingOf({ leg, atMetres, arrived, wrongWay, passing }: Guidance): number | null {
   if (!leg || atMetres < HEADING_METRES || isOffPath(leg, atMetres)) return null;
   if (wrongWay || passing.passedIds.length > 0) return null;
-  return arrived ? leg.arrivalBearing : bearingAlong(trackOf(leg), atMetres - HEADING_METRES, atMetres);
+  return arrived
+    ? leg.arrivalBearing
+    : bearingAlong(trackOf(leg), atMetres - HEADING_METRES, atMetres);
 }
 
 /**
@@ -83,11 +85,13 @@ export function redirect(
   const begun = guideFrom(itinerary, departureOf(now, found));
   if (!begun) return null;
 
-  const isSameWay = begun.destination.id === now.destination.id && itinerary.stepFree === now.itinerary.stepFree;
+  const isSameWay =
+    begun.destination.id === now.destination.id && itinerary.stepFree === now.itinerary.stepFree;
   if (isSameWay && (now.fix || !found)) return { ...now, itinerary: begun.itinerary };
 
   const heading = found || begun.atMetres > 0 ? null : headingOf(now);
   const leg = begun.leg && heading !== null ? withHeading(begun.leg, heading) : begun.leg;
-  const passing = now.passing.passedIds.length > 0 ? { ...now.passing, passedIds: [] } : begun.passing;
+  const passing =
+    now.passing.passedIds.length > 0 ? { ...now.passing, passedIds: [] } : begun.passing;
   return takeFix({ ...begun, leg, passing, signal: now.signal }, latest);
 }

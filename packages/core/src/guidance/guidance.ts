@@ -114,10 +114,12 @@ function moveAlong(guidance: Guidance, leg: Leg, { fix, isUnseen }: Move): Guida
   const mark = onRoute && !offPath ? belief?.likeliest : undefined;
   if (mark ? arrivesAlong(leg, destination, fix, mark) : arrivesOffPath(destination, fix))
     return arrive(guidance, "by-fix");
-  if (!offPath) return onRoute ? guidance : reroute(guidance, fix, isUnseen || !belief ? "moved" : "strayed");
+  if (!offPath)
+    return onRoute ? guidance : reroute(guidance, fix, isUnseen || !belief ? "moved" : "strayed");
 
   const keepsToDashes =
-    nearestMark(trackOf(leg), fix, OFF_DASHES_METRES) && !joinScenicLeg(itinerary, fix, destination);
+    nearestMark(trackOf(leg), fix, OFF_DASHES_METRES) &&
+    !joinScenicLeg(itinerary, fix, destination);
   if (keepsToDashes) return guidance;
   return { ...leadFrom(guidance, fix), rerouted: isUnseen ? "moved" : guidance.rerouted };
 }
@@ -129,7 +131,8 @@ function believe(before: Guidance, signal: Signal, fix: Fix): Guidance {
   const guidance = { ...before, ...following, signal, fix };
   if (itinerary.isRevisit) {
     guidance.passing = watchPassing(before, guidance, move);
-    if (guidance.passing.passedIds.length > 0) return { ...before, signal, fix, passing: guidance.passing };
+    if (guidance.passing.passedIds.length > 0)
+      return { ...before, signal, fix, passing: guidance.passing };
   }
   if (arrived) return moveAtStop(guidance, move);
   return leg ? moveAlong(guidance, leg, move) : moveWithNoLeg(guidance, move);

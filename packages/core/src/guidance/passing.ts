@@ -42,7 +42,12 @@ function stopsBehind(itinerary: Itinerary, fix: Point): string[] {
 }
 
 /** A stop is passed only if the walker may have been to it, and is now on the way on from it. */
-function passedStops(guidance: Guidance, move: Move, mayHaveBeen: boolean, leaves: boolean): string[] {
+function passedStops(
+  guidance: Guidance,
+  move: Move,
+  mayHaveBeen: boolean,
+  leaves: boolean,
+): string[] {
   const { itinerary, destination, leg, arrived } = guidance;
   if (!arrived && !mayHaveBeen) return [];
   const walksOn = move.witnesses.every((fix) => hasWalkedOn(itinerary, leg, fix));
@@ -61,7 +66,8 @@ export function watchPassing(before: Guidance, now: Guidance, move: Move): Passi
 
   let { reappearedAt } = before.passing;
   const metresLeft = (leg?.lengthMetres ?? Infinity) - before.atMetres;
-  if (leg && move.isUnseen && move.mostMetres + BEYOND_METRES >= metresLeft) reappearedAt = atMetres;
+  if (leg && move.isUnseen && move.mostMetres + BEYOND_METRES >= metresLeft)
+    reappearedAt = atMetres;
   else if (before.belief && atMetres > (reappearedAt ?? 0) + PLAIN_MOVE_METRES) reappearedAt = null;
   else if (!before.belief && reappearedAt !== null) reappearedAt = atMetres;
 
