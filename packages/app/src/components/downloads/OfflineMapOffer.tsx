@@ -1,7 +1,7 @@
 import type { Region } from "@statue-hunt/core/catalogue/types";
 import type { Box } from "@statue-hunt/core/geo/types";
 import { regionInView } from "@statue-hunt/map/packs/coverage";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { create } from "zustand";
 import { regions } from "@/catalogue/regions";
 import { Card } from "@/components/ui/Card";
@@ -23,6 +23,7 @@ const decline = ({ id }: Region) => useDeclined.setState({ [id]: true });
 
 function Offer({ region, floating }: { region: Region; floating?: boolean }) {
   const { download, text, color, action, disabled, act } = useDownloadStatus(region);
+  const isWide = useWindowDimensions().width >= 360;
   if (!action) return null;
   const title = `${action} ${region.name} map`;
   const largest = floating ? LARGEST_IN_BAR : undefined;
@@ -35,11 +36,11 @@ function Offer({ region, floating }: { region: Region; floating?: boolean }) {
         onPress={act}
         style={styles.action}
       >
-        <Icon
+        {isWide && <Icon
           name={download.phase === "running" ? "pause-circle-outline" : "cloud-download-outline"}
           size={22}
           color="primaryText"
-        />
+        />}
         <Grow style={styles.words}>
           <Text variant="strong" maxFontSizeMultiplier={largest}>
             {title}
@@ -76,7 +77,7 @@ const styles = StyleSheet.create({
     padding: 0,
     minHeight: size.floating,
   },
-  floating: { borderRadius: size.floating / 2, ...shadows.floating },
+  floating: { maxWidth: 320, marginBottom: spacing.sm, borderRadius: size.floating / 2, ...shadows.floating },
   action: {
     flex: 1,
     flexDirection: "row",

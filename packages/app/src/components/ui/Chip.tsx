@@ -1,41 +1,44 @@
 import { StyleSheet, View } from "react-native";
 import { radii, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
-import { Text } from "./Text";
 import { Icon, type IconName } from "./Icon";
 import { Pressable, type PressableProps } from "./Pressable";
+import { Text } from "./Text";
+
+/** Short enough not to be cut off by the scrolling row that a chip stands in. */
+export const CHIP_SHADOW = { boxShadow: "0 1px 3px rgba(15, 23, 42, 0.22)" };
 
 interface ChipProps extends Omit<PressableProps, "children"> {
   text: string;
-  count?: number;
   chosen: boolean;
   /** An icon on a disc of its own colour, as on the map's pins. */
   badge?: { symbol: IconName; color: string };
+  /** Its colour while chosen, such as a category's. */
+  fill?: string;
+  icon?: IconName;
   trailingIcon?: IconName;
+  /** Smaller and raised, for a row over the map, whose spare width it shares. */
+  floating?: boolean;
 }
 
-export function Chip({ text, count, chosen, badge, trailingIcon, ...rest }: ChipProps) {
+export function Chip({ text, chosen, badge, fill, icon, trailingIcon, floating, ...rest }: ChipProps) {
   const { colors } = useTheme();
-  const color = chosen ? "background" : "text";
+  const color = !chosen ? "text" : fill ? "onFill" : "background";
   const surface = chosen
-    ? { backgroundColor: colors.text, borderColor: colors.text }
+    ? { backgroundColor: fill ?? colors.text, borderColor: fill ?? colors.text }
     : { backgroundColor: colors.surface, borderColor: colors.border };
   return (
-    <Pressable {...rest} style={styles.target}>
-      <View style={[styles.chip, badge && styles.withBadge, surface]}>
+    <Pressable {...rest} style={[styles.target, floating && styles.sharing]}>
+      <View style={[styles.chip, floating && styles.floating, badge && styles.withBadge, surface]}>
         {badge && (
-          <View style={[styles.badge, { backgroundColor: badge.color }]}>
-            <Icon name={badge.symbol} size={13} color="onFill" />
+          <View style={[styles.badge, floating && styles.smallBadge, { backgroundColor: badge.color }]}>
+            <Icon name={badge.symbol} size={floating ? 11 : 13} color="onFill" />
           </View>
         )}
-        <Text variant="strong" color={color}>
+        {icon && <Icon name={icon} size={14} color={color} />}
+        <Text variant={floating ? "caption" : "strong"} color={color}>
           {text}
         </Text>
-        {count !== undefined && (
-          <Text variant="caption" color={chosen ? color : "textMuted"}>
-            {count}
-          </Text>
-        )}
         {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
       </View>
     </Pressable>
@@ -44,15 +47,18 @@ export function Chip({ text, count, chosen, badge, trailingIcon, ...rest }: Chip
 
 const styles = StyleSheet.create({
   target: { justifyContent: "center", paddingVertical: spacing.xs },
+  sharing: { flexGrow: 1 },
   chip: {
     flexDirection: "row",
     alignItems: "center",
+    justifyContent: "center",
     gap: spacing.xs + spacing.xxs,
     minHeight: 34,
     paddingHorizontal: spacing.md,
     borderWidth: 1,
     borderRadius: radii.full,
   },
+  floating: { gap: spacing.xs, paddingHorizontal: spacing.xs + spacing.xxs, ...CHIP_SHADOW },
   withBadge: { paddingLeft: spacing.xs },
   badge: {
     width: 24,
@@ -61,4 +67,5 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: radii.full,
   },
+  smallBadge: { width: 18, height: 18, marginLeft: -spacing.xxs },
 });

@@ -1,59 +1,82 @@
-import { useState } from "react";
-import { StyleSheet, TextInput, type TextInputProps } from "react-native";
-import { radii, size, spacing } from "@/theme/tokens";
-import { typography } from "@/theme/typography";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
+import { radii, shadows, size, spacing } from "@/theme/tokens";
+import { LARGEST_IN_BAR, typography } from "@/theme/typography";
 import { useTheme } from "@/theme/useTheme";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
-import { Row } from "./Row";
+import { Text } from "./Text";
 
 interface SearchFieldProps extends TextInputProps {
   label: string;
+  /** Raised, for use over a map. */
+  floating?: boolean;
+  /** A second line inside the field, which is read out when it changes. */
+  caption?: string;
+  /** Stands where the button that clears the text will be. */
+  whileEmpty?: ReactNode;
   onChangeText(text: string): void;
 }
 
-export function SearchField({ label, ...input }: SearchFieldProps) {
+export function SearchField({ label, floating, caption, whileEmpty, ...input }: SearchFieldProps) {
   const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
-  const borderColor = focused ? colors.primary : colors.surfaceMuted;
+  const backgroundColor = floating ? colors.surface : colors.surfaceMuted;
+  const borderColor = focused ? colors.primary : colors.border;
   return (
-    <Row style={[styles.field, { backgroundColor: colors.surfaceMuted, borderColor }]}>
-      <Icon name="search" />
-      <TextInput
-        role="searchbox"
-        aria-label={label}
-        enterKeyHint="search"
-        autoCorrect={false}
-        autoCapitalize="none"
-        placeholderTextColor={colors.textMuted}
-        {...input}
-        onFocus={(event) => {
-          setFocused(true);
-          input.onFocus?.(event);
-        }}
-        onBlur={() => setFocused(false)}
-        style={[styles.input, { color: colors.text }]}
-      />
-      {!!input.value && (
-        <IconButton
-          icon="close-circle"
-          label="Clear search"
-          onPress={() => input.onChangeText("")}
+    <View style={[styles.field, floating && shadows.floating, { backgroundColor, borderColor }]}>
+      <Icon name="search" size={20} />
+      <View style={styles.lines}>
+        <TextInput
+          role="searchbox"
+          aria-label={label}
+          enterKeyHint="search"
+          autoCorrect={false}
+          autoCapitalize="none"
+          placeholderTextColor={colors.textMuted}
+          {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={() => setFocused(false)}
+          style={[styles.input, !!caption && styles.overCaption, { color: colors.text }]}
         />
+        {!!caption && (
+          <View style={styles.caption}>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              aria-live="polite"
+              numberOfLines={1}
+              maxFontSizeMultiplier={LARGEST_IN_BAR}
+            >
+              {caption}
+            </Text>
+          </View>
+        )}
+      </View>
+      {input.value ? (
+        <IconButton icon="close-circle" label="Clear search" onPress={() => input.onChangeText("")} />
+      ) : (
+        whileEmpty
       )}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { paddingLeft: spacing.md, borderWidth: 1, borderRadius: radii.md },
-  // The whole field shows the focus, in place of the browser's ring.
-  input: {
-    outlineStyle: "solid",
-    outlineWidth: 0,
-    flex: 1,
-    minWidth: 0,
-    minHeight: size.touch,
-    ...typography.field,
+  field: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: spacing.md,
+    borderWidth: 1,
+    borderRadius: radii.full,
   },
+  lines: { flex: 1, marginLeft: spacing.sm },
+  // The whole field shows the focus, in place of the browser's ring.
+  input: { outlineStyle: "solid", outlineWidth: 0, minHeight: size.floating, padding: 0, ...typography.field },
+  // The caption lies on the input, so that a tap on either line starts typing.
+  overCaption: { paddingTop: spacing.xs, paddingBottom: 20 },
+  caption: { position: "absolute", left: 0, right: 0, bottom: spacing.xs, pointerEvents: "none" },
 });

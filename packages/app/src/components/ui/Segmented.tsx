@@ -1,8 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import { radii, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
-import { Text } from "./Text";
+import { CHIP_SHADOW } from "./Chip";
 import { Pressable } from "./Pressable";
+import { Text } from "./Text";
 
 interface SegmentedProps<Value> {
   label: string;
@@ -11,13 +12,16 @@ interface SegmentedProps<Value> {
   onChange(value: Value): void;
 }
 
+/** One choice among a few, shaped to stand in a row of floating chips. */
 export function Segmented<Value>({ label, options, value, onChange }: SegmentedProps<Value>) {
   const { colors } = useTheme();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      <View style={[styles.track, { backgroundColor: colors.surfaceMuted }]} />
-      {options.map((option) => {
+      <View style={[styles.track, { backgroundColor: colors.surface, borderColor: colors.border }]} />
+      {options.map((option, index) => {
         const chosen = option.value === value;
+        // The first option filters nothing out, so it is marked more quietly than a chosen chip.
+        const isLoud = chosen && index > 0;
         return (
           <Pressable
             key={option.text}
@@ -30,10 +34,11 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
             <View
               style={[
                 styles.segment,
-                chosen && { backgroundColor: colors.surface, borderColor: colors.borderStrong },
+                chosen && { backgroundColor: colors.surfaceMuted, borderColor: colors.borderStrong },
+                isLoud && { backgroundColor: colors.text, borderColor: colors.text },
               ]}
             >
-              <Text variant="caption" color={chosen ? "text" : "textMuted"}>
+              <Text variant="caption" color={isLoud ? "background" : "text"}>
                 {option.text}
               </Text>
             </View>
@@ -44,25 +49,24 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
   );
 }
 
-const INSET = 6;
+const INSET = 5;
 
 const styles = StyleSheet.create({
-  group: { flexDirection: "row", flexWrap: "wrap", flexShrink: 1 },
+  group: { flexDirection: "row", flexGrow: 1 },
   track: {
-    position: "absolute",
-    left: 0,
-    right: 0,
-    top: INSET,
-    bottom: INSET,
-    borderRadius: radii.md,
+    ...StyleSheet.absoluteFill,
+    marginVertical: INSET,
+    borderWidth: 1,
+    borderRadius: radii.full,
+    ...CHIP_SHADOW,
   },
-  target: { paddingVertical: INSET },
+  target: { flexGrow: 1, paddingVertical: INSET },
   segment: {
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: spacing.sm + spacing.xxs,
-    borderRadius: radii.md,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.full,
     borderWidth: 1,
     borderColor: "transparent",
   },

@@ -1,88 +1,63 @@
-import { nearestNotFound } from "@statue-hunt/core/filters/nearest";
-import type { Point } from "@statue-hunt/core/geo/types";
-import { StyleSheet, View } from "react-native";
-import { shownWith } from "./filters/useFilters";
-import { OfflineMapOffer } from "@/components/downloads/OfflineMapOffer";
-import { PositionNotice } from "@/components/position/PositionNotice";
+import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
-import { Row } from "@/components/ui/Row";
-import { ActiveWalkBar } from "@/features/walks/ActiveWalkBar";
-import { showOnMap } from "@/stores/mapTab";
-import { useRecords } from "@/stores/records";
-import { showToast } from "@/stores/toasts";
-import { radii, shadows, size, spacing } from "@/theme/tokens";
-import { type CameraMoves, mapCentre, useVisibleArea } from "./useMapCamera";
-import { useWithFix } from "./useWithFix";
+import { Grow, Row } from "@/components/ui/Row";
+import { ActiveWalkBar, useHasActiveWalk } from "@/features/walks/ActiveWalkBar";
+import { openPlanner } from "@/services/navigation";
+import { shadows, size, spacing } from "@/theme/tokens";
+import { useTheme } from "@/theme/useTheme";
+import { useIsWide } from "./layout";
 
-function showNearestNotFound(from: Point) {
-  const nearest = nearestNotFound(
-    shownWith({ filterFound: "ALL" }),
-    useRecords.getState().finds,
-    from,
-  );
-  if (nearest) showOnMap(nearest.id);
-  else showToast("Nothing is left to find among these statues");
-}
+const NEAREST = "Nearest not found";
 
-function showNearestToCentre() {
-  showToast("Location is off, so this is the nearest to the map's centre", "locate-outline");
-  showNearestNotFound(mapCentre());
-}
-
-function OfferForArea() {
-  const box = useVisibleArea((area) => area.box);
-  return box && <OfflineMapOffer area={box} />;
-}
-
-/** What sits at the foot of the map while no statue is picked. */
-export function MapDock({ moves }: { moves: CameraMoves }) {
-  const { withFix, waiting, stopWaiting } = useWithFix();
-  return (
-    <View style={styles.dock}>
-      {waiting && <PositionNotice />}
-      <Row style={styles.buttons}>
-        <Button
-          title="Nearest not found"
-          icon="footsteps"
-          variant="primary"
-          style={styles.nearest}
-          onPress={() => withFix(showNearestNotFound, showNearestToCentre)}
-        />
-        {waiting ? (
-          <IconButton
-            floating
-            icon="close"
-            label="Stop looking for my position"
-            onPress={stopWaiting}
-          />
-        ) : (
-          <IconButton
-            floating
-            icon="locate"
-            label="Show my position"
-            onPress={() => withFix(moves.closeInOn)}
-          />
-        )}
+/** The map's main actions: one floating row, above the line of credits. */
+export function MapDock({ onNearest }: { onNearest(): void }) {
+  const { colors } = useTheme();
+  const walking = useHasActiveWalk();
+  const isWide = useIsWide();
+  if (walking)
+    return (
+      <Row style={styles.dock}>
+        <Grow>
+          <ActiveWalkBar />
+        </Grow>
+        <IconButton floating icon="footsteps" label={NEAREST} onPress={onNearest} />
       </Row>
-      <OfferForArea />
-      <ActiveWalkBar />
-    </View>
+    );
+  return (
+    <Row style={styles.dock}>
+      <Button
+        title={NEAREST}
+        icon={isWide ? "footsteps" : undefined}
+        variant="primary"
+        style={[styles.button, { borderColor: colors.primary }]}
+        onPress={onNearest}
+      />
+      <Button
+        title="Make me a walk"
+        icon={isWide ? "walk" : undefined}
+        style={[styles.button, { backgroundColor: colors.surface, borderColor: colors.border }]}
+        onPress={() => openPlanner()}
+      />
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   dock: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingBottom: spacing.md,
+    alignItems: "stretch",
+    paddingHorizontal: spacing.sm,
+    paddingBottom: spacing.xl,
     pointerEvents: "box-none",
   },
-  buttons: { justifyContent: "space-between", pointerEvents: "box-none" },
-  nearest: {
+  button: {
+    flexGrow: 1,
     flexShrink: 1,
     minHeight: size.floating,
-    borderRadius: radii.full,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xxs,
+    borderWidth: 1,
+    borderRadius: size.floating / 2,
     ...shadows.floating,
   },
 });

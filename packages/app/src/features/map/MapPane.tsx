@@ -1,23 +1,23 @@
 import type { Statue } from "@statue-hunt/core/catalogue/types";
-import type { Camera, MapHandle } from "@statue-hunt/map/types";
-import { type Ref, useMemo, useState } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import type { MapHandle } from "@statue-hunt/map/types";
+import { useRef, useState } from "react";
+import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { statueById } from "@/catalogue/statues";
-import { useRecords } from "@/stores/records";
-import { clearPick, pickStatues, useMapTab } from "@/stores/mapTab";
-import { size } from "@/theme/tokens";
-import { MapControls } from "./MapControls";
-import { MapFoot } from "./MapFoot";
+import { OfflineMapOffer } from "@/components/downloads/OfflineMapOffer";
 import { StatueMap } from "@/components/map/StatueMap";
 import { toPin } from "@/components/map/toPin";
-import type { CameraMoves } from "./useMapCamera";
+import { PositionNotice } from "@/components/position/PositionNotice";
+import { clearPick, pickStatues, useHasSheet, useMapTab } from "@/stores/mapTab";
+import { useRecords } from "@/stores/records";
+import { size, spacing } from "@/theme/tokens";
+import { useHeight } from "./layout";
+import { MapControls } from "./MapControls";
+import { MapDock } from "./MapDock";
+import { MapSheet } from "./sheet/MapSheet";
+import { useLocating } from "./useLocating";
+import { mapCamera, rememberCamera, useMapCamera } from "./useMapCamera";
 
-interface MapPaneProps {
-  ref: Ref<MapHandle>;
-  start: Camera;
-  moves: CameraMoves;
-  shown: readonly Statue[];
-}
+const CONTROLS_WIDTH = size.floating + spacing.sm;
 
 function pressPins(ids: string[]) {
   Keyboard.dismiss();
@@ -29,41 +29,110 @@ function pressBackground() {
   clearPick();
 }
 
-/** The map with everything that floats over it. */
-export function MapPane({ ref, start, moves, shown }: MapPaneProps) {
-  const finds = useRecords((records) => records.finds);
-  const pickedIds = useMapTab((tab) => tab.pickedIds);
-  const [footHeight, setFootHeight] = useState(0);
-  const insets = useMemo(
-    () => ({ top: 0, right: size.floating, bottom: footHeight }),
-    [footHeight],
-  );
+function takeOver() {
+  Keyboard.dismiss();
+  useMapTab.setState({ framed: null, suggesting: false });
+}
 
-  const selected = pickedIds.length === 1 ? statueById.get(pickedIds[0] ?? "") : undefined;
+function usePins(shown: readonly Statue[], selected: Statue | undefined) {
+  const finds = useRecords((records) => records.finds);
+  const starred = useRecords((records) => records.starred);
   // "View on map" can select a statue that the filters hide.
   const extra = selected && !shown.includes(selected) ? selected : undefined;
-  const pins = useMemo(
-    () => (extra ? [...shown, extra] : shown).map((statue) => toPin(statue, !!finds[statue.id])),
-    [shown, extra, finds],
+  return (extra ? [...shown, extra] : shown).map((statue) =>
+    toPin(statue, !!finds[statue.id], !!starred[statue.id]),
   );
+}
+
+function OfferForView() {
+  const visible = useMapTab((tab) => tab.visible);
+  return visible && <OfflineMapOffer floating area={visible} />;
+}
+
+interface MapPaneProps {
+  shown: readonly Statue[];
+  /** Points covered by the status bar, the search and the filters. */
+  top: number;
+}
+
+/** The map, and what floats over it below the filters. */
+export function MapPane({ shown, top }: MapPaneProps) {
+  const map = useRef<MapHandle>(null);
+  const [start] = useState(mapCamera);
+  useMapCamera(map);
+  const locating = useLocating();
+  const hasSheet = useHasSheet();
+  const selected = useMapTab(({ pickedIds: [id = "", another] }) => another ? undefined : statueById.get(id));
+  const place = useMapTab(({ destination }) => (destination && "kind" in destination ? destination : null));
+  const pins = usePins(shown, selected);
+
+  const [foot, measureFoot] = useHeight(size.floating + spacing.xl);
+  const [room, measureRoom] = useHeight(Infinity);
+  const [notice, measureNotice] = useHeight(0);
+  const [controls, measureControls] = useHeight(0);
 
   return (
     <View style={styles.pane}>
       <StatueMap
-        ref={ref}
+        ref={map}
         label="Map of the statues"
         start={start}
         pins={pins}
         selectedId={selected?.id}
-        insets={insets}
+        flag={place}
+        insets={{ top, right: CONTROLS_WIDTH, bottom: foot + notice }}
+        covered={[{ right: 0, bottom: foot, width: CONTROLS_WIDTH, height: controls }]}
+        footerBottom={hasSheet ? foot + notice : 0}
         onPressPins={pressPins}
         onPressBackground={pressBackground}
-        onCameraRest={moves.onRest}
+        onUserMove={takeOver}
+        onCameraRest={rememberCamera}
       />
-      <MapControls moves={moves} />
-      <MapFoot moves={moves} onHeight={setFootHeight} />
+      <View style={[styles.overlay, { top }]}>
+        <View style={styles.middle} onLayout={measureRoom}>
+          <View style={styles.notice} onLayout={measureNotice}>
+            {locating.waiting ? (
+              <ScrollView contentContainerStyle={styles.spaced}>
+                <PositionNotice />
+              </ScrollView>
+            ) : (
+              !hasSheet && <OfferForView />
+            )}
+          </View>
+          <MapControls
+            // Beside a sheet, what is left of the map matters more than the buttons.
+            room={hasSheet ? room / 2 : room}
+            locating={locating}
+            onZoom={(steps) => map.current?.zoomBy(steps)}
+            onLayout={measureControls}
+          />
+        </View>
+        <View style={styles.foot} onLayout={measureFoot}>
+          {hasSheet ? <MapSheet shown={shown} /> : <MapDock onNearest={locating.showNearest} />}
+        </View>
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ pane: { flex: 1, overflow: "hidden" } });
+const styles = StyleSheet.create({
+  pane: { flex: 1, overflow: "hidden" },
+  overlay: { ...StyleSheet.absoluteFill, pointerEvents: "box-none" },
+  middle: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "flex-end",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    pointerEvents: "box-none",
+  },
+  notice: { flex: 1, maxHeight: "100%", pointerEvents: "box-none" },
+  spaced: { paddingBottom: spacing.sm },
+  foot: {
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: size.column,
+    maxHeight: "60%",
+    pointerEvents: "box-none",
+  },
+});

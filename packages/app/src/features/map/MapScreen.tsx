@@ -1,62 +1,77 @@
-import { useCallback } from "react";
 import { StyleSheet, View } from "react-native";
-import { FilterBar } from "./filters/FilterBar";
-import { changeFilters, shownWith, useFiltered, useFilters } from "./filters/useFilters";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ScreenRoot } from "@/components/layout/Screen";
 import { PositionWatch } from "@/components/position/PositionWatch";
-import { Screen } from "@/components/layout/Screen";
 import { Covered } from "@/components/ui/Covered";
-import { useMapTab } from "@/stores/mapTab";
+import { Heading } from "@/components/ui/Text";
+import { useHasSheet, useMapTab } from "@/stores/mapTab";
+import { useSearch } from "@/stores/search";
+import { size } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
+import { FILTER_BAR_HEIGHT, FilterBar } from "./filters/FilterBar";
+import { useFiltered } from "./filters/useFilters";
+import { useHeight, useIsTall } from "./layout";
 import { MapPane } from "./MapPane";
-import { SearchRow } from "./SearchRow";
+import { SEARCH_BAR_HEIGHT, SearchBar } from "./search/SearchBar";
+import { Suggestions } from "./search/Suggestions";
 import { StatueList } from "./StatueList";
-import { Suggestions } from "./Suggestions";
-import { useMapCamera } from "./useMapCamera";
-
-function Finder() {
-  const { colors } = useTheme();
-  const filters = useFilters();
-  const filtered = useFiltered(filters);
-  const listing = useMapTab((tab) => tab.view === "list");
-  const { map, start, moves } = useMapCamera();
-
-  const chooseDistricts = useCallback(
-    (filterDistricts: string[]) => {
-      changeFilters({ filterDistricts });
-      if (filterDistricts.length > 0) moves.reveal(shownWith());
-    },
-    [moves],
-  );
-
-  return (
-    <>
-      <View
-        style={[styles.finder, { backgroundColor: colors.surface, borderColor: colors.border }]}
-      >
-        <SearchRow />
-        <FilterBar filters={filters} filtered={filtered} onChooseDistricts={chooseDistricts} />
-      </View>
-      <View style={styles.body}>
-        <Covered covered={listing}>
-          <MapPane ref={map} start={start} moves={moves} shown={filtered.shown} />
-          <Suggestions shown={filtered.shown} />
-        </Covered>
-        {listing && <StatueList shown={filtered.shown} />}
-      </View>
-    </>
-  );
-}
 
 export function MapScreen() {
+  const { colors } = useTheme();
+  const statusBar = useSafeAreaInsets().top;
+  const isTall = useIsTall();
+  const [searchBar, measureSearchBar] = useHeight(SEARCH_BAR_HEIGHT);
+  const filtered = useFiltered();
+  const listing = useMapTab((tab) => tab.view === "list");
+  const hasSheet = useHasSheet() && !listing;
+  const hasResults = useSearch(({ results }) => results !== null);
+  const suggesting = useMapTab((tab) => tab.suggesting) && hasResults && !listing;
+  const roomForFilters = isTall || !hasSheet;
+  const isEmptyMap = filtered.shown.length === 0 && !listing && !hasSheet;
+
   return (
-    <Screen title="Map">
+    <ScreenRoot>
       <PositionWatch />
-      <Finder />
-    </Screen>
+      <Heading aria-level={1} style={styles.unseen}>
+        Map
+      </Heading>
+      <View style={[styles.top, { paddingTop: statusBar }, listing && { backgroundColor: colors.background }]}>
+        <View style={styles.column}>
+          <SearchBar shownCount={filtered.shown.length} onLayout={measureSearchBar} />
+          {roomForFilters && (
+            <View style={suggesting && styles.hidden}>
+              <FilterBar filtered={filtered} />
+            </View>
+          )}
+          {(suggesting || isEmptyMap) && <Suggestions shown={filtered.shown} />}
+        </View>
+      </View>
+      <View style={StyleSheet.absoluteFill}>
+        <Covered covered={listing}>
+          <MapPane
+            shown={filtered.shown}
+            top={statusBar + searchBar + (roomForFilters ? FILTER_BAR_HEIGHT : 0)}
+          />
+        </Covered>
+        {/* Keeps the clock and the battery legible over the map. */}
+        <View style={[styles.statusBar, { height: statusBar, backgroundColor: colors.background }]} />
+      </View>
+      {listing && <StatueList shown={filtered.shown} />}
+    </ScreenRoot>
   );
 }
 
 const styles = StyleSheet.create({
-  finder: { borderBottomWidth: StyleSheet.hairlineWidth },
-  body: { flex: 1 },
+  // The map is drawn over it; a screen reader would skip a view with no size or opacity.
+  unseen: { position: "absolute", top: 0, left: 0 },
+  top: { zIndex: 1, flexShrink: 1, pointerEvents: "box-none" },
+  column: {
+    flexShrink: 1,
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: size.column,
+    pointerEvents: "box-none",
+  },
+  hidden: { display: "none" },
+  statusBar: { position: "absolute", top: 0, left: 0, right: 0, opacity: 0.7 },
 });

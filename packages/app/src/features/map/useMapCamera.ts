@@ -1,55 +1,45 @@
-import { isApproximate } from "@statue-hunt/core/catalogue/statue";
-import { boxAround, boxHolds, circleBox } from "@statue-hunt/core/geo/box";
-import type { Box, Point } from "@statue-hunt/core/geo/types";
+import { statuesToOpenOn } from "@statue-hunt/core/filters/nearest";
+import { distanceMetres } from "@statue-hunt/core/geo/sphere";
+import type { Box } from "@statue-hunt/core/geo/types";
 import type { Camera, MapHandle } from "@statue-hunt/map/types";
-import { useEffect, useMemo, useRef, useState } from "react";
-import { create } from "zustand";
-import { statueById } from "@/catalogue/statues";
-import { useMapTab } from "@/stores/mapTab";
+import { type RefObject, useEffect } from "react";
+import { statues } from "@/catalogue/statues";
+import { frame, useMapTab } from "@/stores/mapTab";
+import { usePosition } from "@/stores/position";
 import { updateSettings, useRecords } from "@/stores/records";
 
-const CENTRAL_BUDAPEST: Camera = { lat: 47.5005, lon: 19.054, zoom: 12.3 };
+const CENTRAL_BUDAPEST: Camera = { lat: 47.5015, lon: 19.053, zoom: 12.6 };
+/** Close enough for a pin's emblem and name, with a few streets around it. */
 const STREET_ZOOM = 15.5;
 
-/** The area on screen, kept apart so that a pan redraws only what depends on it. */
-export const useVisibleArea = create<{ box: Box | null }>(() => ({ box: null }));
+const storedCamera = () => useRecords.getState().settings.mapCamera;
 
-export const mapCentre = (): Camera => useRecords.getState().settings.mapCamera ?? CENTRAL_BUDAPEST;
+export const mapCamera = (): Camera => storedCamera() ?? CENTRAL_BUDAPEST;
 
-const closeZoom = () => Math.max(mapCentre().zoom, STREET_ZOOM);
-
-/** Moves the Map tab's camera, and remembers where it was left. */
-export function useMapCamera() {
-  const map = useRef<MapHandle>(null);
-  const [start] = useState(mapCentre);
-  const flyingToId = useMapTab((tab) => tab.flyingToId);
-
-  useEffect(() => {
-    const statue = flyingToId && statueById.get(flyingToId);
-    if (!statue) return;
-    if (isApproximate(statue)) map.current?.fit(circleBox(statue, statue.accuracyMetres));
-    else map.current?.flyTo(statue, closeZoom());
-    useMapTab.setState({ flyingToId: null });
-  }, [flyingToId]);
-
-  const moves = useMemo(
-    () => ({
-      onRest(mapCamera: Camera, box: Box) {
-        useVisibleArea.setState({ box });
-        updateSettings({ mapCamera });
-      },
-      zoomBy: (steps: number) => map.current?.zoomBy(steps),
-      closeInOn: (point: Point) => map.current?.flyTo(point, closeZoom()),
-      /** Moves only when some of the points are off screen. */
-      reveal(points: readonly Point[]) {
-        const { box } = useVisibleArea.getState();
-        if (box && points.some((point) => !boxHolds(box, point)))
-          map.current?.fit(boxAround(points));
-      },
-    }),
-    [],
-  );
-  return { map, start, moves };
+/** The opening view is not stored, so that a later first fix can still improve on it. */
+export function rememberCamera(camera: Camera, visible: Box): void {
+  useMapTab.setState({ visible });
+  const last = mapCamera();
+  if (distanceMetres(last, camera) > 0.01 || Math.abs(last.zoom - camera.zoom) > 0.001)
+    updateSettings({ mapCamera: camera });
 }
 
-export type CameraMoves = ReturnType<typeof useMapCamera>["moves"];
+function openNearUser() {
+  const { fix } = usePosition.getState();
+  const { framed, pickedIds } = useMapTab.getState();
+  if (!fix || storedCamera() || framed || pickedIds.length > 0) return;
+  const around = statuesToOpenOn(statues, fix, CENTRAL_BUDAPEST);
+  if (around.length > 0) frame([fix, ...around]);
+}
+
+/** Moves the map to whatever the tab is asked to frame. */
+export function useMapCamera(map: RefObject<MapHandle | null>): void {
+  const framed = useMapTab((tab) => tab.framed);
+  const hasFix = usePosition(({ fix }) => fix !== null);
+  useEffect(() => {
+    if (framed) map.current?.fit(framed, { maxZoom: Math.max(STREET_ZOOM, mapCamera().zoom) });
+  }, [map, framed]);
+  useEffect(() => {
+    if (hasFix) openNearUser();
+  }, [hasFix]);
+}

@@ -1,67 +1,127 @@
-import {
-  type Filtered,
-  isFiltering,
-  NO_FILTERS,
-  type Filters,
-} from "@statue-hunt/core/filters/applyFilters";
-import { useCallback, useState } from "react";
-import { StyleSheet } from "react-native";
-import { statues } from "@/catalogue/statues";
-import { Text } from "@/components/ui/Text";
-import { IconButton } from "@/components/ui/IconButton";
-import { Row } from "@/components/ui/Row";
-import { spacing } from "@/theme/tokens";
+import { CATEGORIES, type Category, CATEGORY_NAMES } from "@statue-hunt/core/catalogue/kinds";
+import { type Filtered, toggled } from "@statue-hunt/core/filters/applyFilters";
+import { summariseDistricts } from "@statue-hunt/core/filters/districtGroups";
+import { countOf } from "@statue-hunt/core/wording";
+import { CATEGORY_LOOK } from "@statue-hunt/map/categoryLook";
+import { type ReactNode, useState } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { districts } from "@/catalogue/statues";
+import { Chip } from "@/components/ui/Chip";
+import { Segmented } from "@/components/ui/Segmented";
+import { frame } from "@/stores/mapTab";
+import { useRecords } from "@/stores/records";
+import { size, spacing } from "@/theme/tokens";
+import { useIsWide } from "../layout";
 import { DistrictPicker } from "./DistrictPicker";
-import { FilterChips } from "./FilterChips";
-import { FoundToggle } from "./FoundToggle";
-import { changeFilters } from "./useFilters";
+import { changeFiltersInView, currentFilters, shownNow, useFilters } from "./useFilters";
 
-interface FilterBarProps {
-  filters: Filters;
-  filtered: Filtered;
-  onChooseDistricts(ids: string[]): void;
+export const FILTER_BAR_HEIGHT = 2 * size.touch;
+
+const FOUND_OPTIONS = [
+  { value: "ALL", text: "All" },
+  { value: "FOUND", text: "Found" },
+  { value: "NOT_FOUND", text: "Not found" },
+] as const;
+
+/** Fills the width, and scrolls only when enlarged text outgrows it. */
+function ChipRow({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.chips}
+    >
+      {children}
+    </ScrollView>
+  );
 }
 
-export function FilterBar({ filters, filtered, onChooseDistricts }: FilterBarProps) {
-  const [picking, setPicking] = useState(false);
-  const openPicker = useCallback(() => setPicking(true), []);
-  const closePicker = useCallback(() => setPicking(false), []);
+interface CategoryChipProps {
+  category: Category;
+  count: number;
+  isWide: boolean;
+}
+
+function CategoryChip({ category, count, isWide }: CategoryChipProps) {
+  const chosen = useRecords(({ settings }) => settings.filterCategories.includes(category));
+  const name = CATEGORY_NAMES[category];
+  const look = CATEGORY_LOOK[category];
+  return (
+    <Chip
+      floating
+      role="checkbox"
+      aria-checked={chosen}
+      label={`${name}, ${countOf(count, "statue")}`}
+      text={name}
+      chosen={chosen}
+      fill={look.color}
+      badge={isWide ? look : undefined}
+      onPress={() =>
+        changeFiltersInView({ filterCategories: toggled(currentFilters().filterCategories, [category]) })
+      }
+    />
+  );
+}
+
+export function FilterBar({ filtered }: { filtered: Filtered }) {
+  const { filterDistricts, filterFound, filterStarred } = useFilters();
+  const isWide = useIsWide();
+  /** While the picker is open, the districts that it opened with. */
+  const [before, setBefore] = useState<string[] | null>(null);
+  const where = summariseDistricts(districts, filterDistricts);
+
+  function closePicker() {
+    setBefore(null);
+    if (where && String(before) !== String(filterDistricts)) frame(shownNow());
+  }
+
   return (
     <>
-      <FilterChips
-        districtIds={filters.filterDistricts}
-        counts={filtered.counts.byCategory}
-        onPickDistricts={openPicker}
-      />
-      <Row wrap gap="xs" style={styles.summary}>
-        <FoundToggle value={filters.filterFound} />
-        <Row gap="xxs">
-          <Text variant="caption" color="textSecondary" aria-live="polite">
-            {`${filtered.shown.length} of ${statues.length} shown`}
-          </Text>
-          {isFiltering(filters) && (
-            <IconButton
-              icon="close-circle-outline"
-              label="Clear filters"
-              style={styles.clear}
-              onPress={() => changeFilters(NO_FILTERS)}
-            />
-          )}
-        </Row>
-      </Row>
-      {picking && (
-        <DistrictPicker
-          filtered={filtered}
-          chosen={filters.filterDistricts}
-          onChange={onChooseDistricts}
-          onClose={closePicker}
+      <ChipRow>
+        {CATEGORIES.map((category) => (
+          <CategoryChip
+            key={category}
+            category={category}
+            count={filtered.counts.byCategory.get(category) ?? 0}
+            isWide={isWide}
+          />
+        ))}
+      </ChipRow>
+      <ChipRow>
+        <Chip
+          floating
+          text={where ?? "Districts"}
+          label={where ? `Districts: ${where}` : "Districts"}
+          chosen={!!where}
+          trailingIcon={isWide ? "chevron-down" : undefined}
+          onPress={() => setBefore(currentFilters().filterDistricts)}
         />
-      )}
+        <Segmented
+          label="Show"
+          options={FOUND_OPTIONS}
+          value={filterFound}
+          onChange={(filterFound) => changeFiltersInView({ filterFound })}
+        />
+        <Chip
+          floating
+          role="checkbox"
+          aria-checked={filterStarred}
+          label="My list"
+          text="My list"
+          icon={isWide ? "star" : undefined}
+          chosen={filterStarred}
+          onPress={() => changeFiltersInView({ filterStarred: !filterStarred })}
+        />
+      </ChipRow>
+      {before && <DistrictPicker filtered={filtered} chosen={filterDistricts} onClose={closePicker} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { justifyContent: "space-between", paddingHorizontal: spacing.md },
-  clear: { marginRight: -spacing.md, marginLeft: -spacing.xs },
+  row: { flexGrow: 0, flexShrink: 0 },
+  chips: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.sm },
 });

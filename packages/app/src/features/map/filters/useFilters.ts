@@ -1,14 +1,11 @@
+import type { Statue } from "@statue-hunt/core/catalogue/types";
 import { applyFilters, type Filtered, type Filters } from "@statue-hunt/core/filters/applyFilters";
-import { createSearch } from "@statue-hunt/core/search/searchIndex";
-import { useMemo } from "react";
+import { boxHolds } from "@statue-hunt/core/geo/box";
 import { useShallow } from "zustand/react/shallow";
 import { districtById, statues } from "@/catalogue/statues";
-import { clearPick, useMapTab } from "@/stores/mapTab";
+import { clearPick, frame, useMapTab } from "@/stores/mapTab";
 import { updateSettings, useRecords } from "@/stores/records";
-
-const { search, prepare } = createSearch(statues, districtById);
-
-export { prepare as prepareSearch };
+import { useSearch } from "@/stores/search";
 
 /** A district that has left the catalogue is dropped, since the picker could not undo it. */
 const withKnownDistricts = (filters: Filters): Filters => ({
@@ -18,35 +15,45 @@ const withKnownDistricts = (filters: Filters): Filters => ({
 
 export function useFilters(): Filters {
   const stored = useRecords(
-    useShallow(({ settings: { filterCategories, filterDistricts, filterFound } }) => ({
+    useShallow(({ settings: { filterCategories, filterDistricts, filterFound, filterStarred } }) => ({
       filterCategories,
       filterDistricts,
       filterFound,
+      filterStarred,
     })),
   );
-  return useMemo(() => withKnownDistricts(stored), [stored]);
+  return withKnownDistricts(stored);
 }
 
-export function useFiltered(filters: Filters): Filtered {
-  const query = useMapTab((tab) => tab.query);
+/** What the search and the filters leave. */
+export function useFiltered(): Filtered {
+  const filters = useFilters();
+  const matches = useSearch(({ results }) => results?.statues ?? statues);
   const finds = useRecords((records) => records.finds);
-  const matches = useMemo(() => search(query), [query]);
-  return useMemo(() => applyFilters(matches, filters, finds), [matches, filters, finds]);
-}
-
-/** What would show after a change to the filters. */
-export function shownWith(change: Partial<Filters> = {}) {
-  const { settings, finds } = useRecords.getState();
-  return applyFilters(
-    search(useMapTab.getState().query),
-    withKnownDistricts({ ...settings, ...change }),
-    finds,
-  ).shown;
+  const starred = useRecords((records) => records.starred);
+  return applyFilters(matches, filters, { finds, starred });
 }
 
 export const currentFilters = (): Filters => withKnownDistricts(useRecords.getState().settings);
 
+/** For event handlers, which may have changed the filters since the last render. */
+export const passingFilters = (among: readonly Statue[], change?: Partial<Filters>): Statue[] =>
+  applyFilters(among, { ...currentFilters(), ...change }, useRecords.getState()).shown;
+
+export const shownNow = (change?: Partial<Filters>): Statue[] =>
+  passingFilters(useSearch.getState().results?.statues ?? statues, change);
+
 export function changeFilters(change: Partial<Filters>): void {
   clearPick();
   updateSettings(change);
+}
+
+/** Districts and "My list" say where to look, so the map goes there rather than stand empty. */
+export function changeFiltersInView(change: Partial<Filters>): void {
+  changeFilters(change);
+  const { filterDistricts, filterStarred } = currentFilters();
+  const { visible } = useMapTab.getState();
+  if (!visible || (filterDistricts.length === 0 && !filterStarred)) return;
+  const shown = shownNow();
+  if (change.filterStarred || !shown.some((statue) => boxHolds(visible, statue))) frame(shown);
 }
