@@ -28,8 +28,12 @@ const worlds = fc
   )
   .map((rows) => {
     const statues = rows.map((row, index) => ({ ...row, id: `s${index}` }));
-    const byId = (flag) => Object.fromEntries(statues.filter((s) => s[flag]).map((s) => [s.id, {}]));
-    return { statues, records: { finds: byId("found"), starred: byId("starred"), missed: byId("missed") } };
+    const byId = (flag) =>
+      Object.fromEntries(statues.filter((s) => s[flag]).map((s) => [s.id, {}]));
+    return {
+      statues,
+      records: { finds: byId("found"), starred: byId("starred"), missed: byId("missed") },
+    };
   });
 
 const anyFilters = fc.record({
@@ -147,14 +151,31 @@ test.each([
   ["far from every statue", 200_000, []],
   ["where a statue once stood", 100_000, []],
 ])("a first start %s", (_where, north, ids) => {
-  const statues = [at("central", 0), at("town", 50_000), at("town too", 49_000), at("gone", 100_000, "STOLEN")];
-  expect(statuesToOpenOn(statues, offsetPoint(HERE, 0, north), HERE).map(({ id }) => id)).toEqual(ids);
+  const statues = [
+    at("central", 0),
+    at("town", 50_000),
+    at("town too", 49_000),
+    at("gone", 100_000, "STOLEN"),
+  ];
+  expect(statuesToOpenOn(statues, offsetPoint(HERE, 0, north), HERE).map(({ id }) => id)).toEqual(
+    ids,
+  );
 });
 
 test("a choice of districts is named by its one district, its bank or its count", () => {
-  const districts = DISTRICT_IDS.map((id, index) => ({ id, shortName: `District ${id}`, bank: index < 2 ? "Buda" : "Pest" }));
+  const districts = DISTRICT_IDS.map((id, index) => ({
+    id,
+    shortName: `District ${id}`,
+    bank: index < 2 ? "Buda" : "Pest",
+  }));
   const choices = [[], ["c"], ["b", "a"], ["a", "c"], ["a", "b", "c"]];
-  expect(choices.map((ids) => summariseDistricts(districts, ids))).toEqual([undefined, "District c", "Buda", "2 districts", "3 districts"]);
+  expect(choices.map((ids) => summariseDistricts(districts, ids))).toEqual([
+    undefined,
+    "District c",
+    "Buda",
+    "2 districts",
+    "3 districts",
+  ]);
 });
 
 test("a district goes by the name that visitors know, and keeps its official one", () => {
@@ -163,5 +184,8 @@ test("a district goes by the name that visitors know, and keeps its official one
     title: "District VII · Jewish Quarter",
     also: ["Pest", "Erzsébetváros"],
   });
-  expect(visitorNames({ ...seventh, knownAs: [] })).toEqual({ title: seventh.name, also: ["Pest"] });
+  expect(visitorNames({ ...seventh, knownAs: [] })).toEqual({
+    title: seventh.name,
+    also: ["Pest"],
+  });
 });

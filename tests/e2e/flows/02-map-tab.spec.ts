@@ -1,3 +1,4 @@
+import { expectAccessible, layoutFaults } from "../support/accessibility";
 import { button, open, openTab, tap, text } from "../support/app";
 import { statues } from "../support/catalogue";
 import { logFind } from "../support/finds";
@@ -17,6 +18,35 @@ const statuesOnMap = (page) =>
     .evaluateAll((markers) =>
       markers.reduce((sum, { ariaLabel }) => sum + (parseInt(ariaLabel) || 1), 0),
     );
+
+/** The labels of the controls that overlap one of the elements, or an edge that one of them crosses. */
+const obstaclesTo = (elements) =>
+  elements.evaluateAll((all) => {
+    const controls = [
+      ...document.querySelectorAll("button, input, [role=checkbox], [role=radio], [role=region]"),
+    ].filter((control) => !control.closest(".map-frame") && control.checkVisibility());
+    if (all.length === 0) return ["nothing to look at"];
+    return all.flatMap((element) => {
+      const a = element.getBoundingClientRect();
+      if (a.left < 0 || a.top < 0 || a.right > innerWidth || a.bottom > innerHeight) return "edge";
+      return controls
+        .filter((control) => !control.contains(element))
+        .filter((control) => {
+          const b = control.getBoundingClientRect();
+          return (
+            a.left < b.right - 1 &&
+            b.left < a.right - 1 &&
+            a.top < b.bottom - 1 &&
+            b.top < a.bottom - 1
+          );
+        })
+        .map((control) => `${control.ariaLabel} over ${element.ariaLabel}`);
+    });
+  });
+
+const expectInTheClear = (elements) => expect.poll(() => obstaclesTo(elements)).toEqual([]);
+
+const DEAK_TER = { lat: 47.4979, lon: 19.0547 };
 
 async function chooseDistrict(page, name) {
   await tap(page, /^Districts/);
@@ -127,7 +157,7 @@ test("the keyboard passes over the map while the list covers it", async ({ page 
   await tap(page, "Show as list");
   const list = page.getByRole("group", { name: "Statues", exact: true });
   await expect(list).toBeVisible();
-  await page.getByRole("radio", { name: "Not found" }).focus();
+  await page.getByRole("checkbox", { name: "My list" }).focus();
   await page.keyboard.press("Tab");
   await expect(list.getByRole("button").first()).toBeFocused();
 });
@@ -175,7 +205,6 @@ test("a new position redraws the dot and its circle, and nothing else", async ({
   await moveTo(page, { lat: 47.5, lon: 19.05 });
   await open(page);
   const dot = page.getByLabel("Your position");
-  await expect(text(page, "Map tiles unavailable offline")).toBeVisible();
   await expect(dot).toBeVisible();
   const { y } = await dot.boundingBox();
   const redrawn = await page.evaluateHandle(() => {
@@ -200,8 +229,105 @@ test("a new position redraws the dot and its circle, and nothing else", async ({
   expect(await redrawn.jsonValue()).toEqual([]);
 });
 
-test("the grid's banner leads to why there are no streets", async ({ page }) => {
-  await open(page);
+test("with no tile source the banner shows only offline, and leads to the guide map being ready", async ({
+  page,
+  context,
+}) => {
+  await open(page, "/more");
+  await expect(button(page, /^Download offline map/)).toBeVisible();
+  await openTab(page, "Map");
+  await expect(map(page).getByRole("button").first()).toBeAttached();
+  await expect(text(page, "Map tiles unavailable offline")).toBeHidden();
+  await context.setOffline(true);
   await tap(page, /^Map tiles unavailable offline/);
-  await expect(text(page, "Downloads are unavailable")).toBeVisible();
+  await expect(text(page, "Ready")).toBeVisible();
+  await expect(text(page, /^Full street maps are not part of this version/)).toBeVisible();
+});
+
+for (const [width, height] of [
+  [390, 844],
+  [360, 740],
+  [320, 568],
+])
+  test(`at ${width}x${height} the filters fit in 150 points, and no control overlaps another`, async ({
+    page,
+  }) => {
+    const controls = page.locator(
+      "main :is(button, input, [role=checkbox], [role=radio]):not(.map-frame *):visible",
+    );
+    await page.setViewportSize({ width, height });
+    await seedRecords(page, { settings: { filterDistricts: ["budapest-8"] } });
+    await open(page);
+    const last = await page.getByRole("checkbox", { name: "My list" }).boundingBox();
+    expect(last.y + last.height).toBeLessThanOrEqual(150);
+    await expectInTheClear(controls);
+
+    // It has an approximate pin, a caution and a long note.
+    await page.getByRole("searchbox").fill("susu");
+    await page.keyboard.press("Enter");
+    await expect(button(page, "Take me there")).toBeInViewport({ ratio: 1 });
+    await expect(button(page, "Details")).toBeInViewport({ ratio: 1 });
+    await expectInTheClear(controls);
+    await expectInTheClear(button(map(page), /^Süsü/));
+    expect(await layoutFaults(page)).toEqual([]);
+  });
+
+test("a district's matches are framed clear of every control", async ({ page }) => {
+  const wanted = statues.filter((s) => s.category === "CULTURE" && s.districtId === "budapest-8");
+  await open(page);
+  await check(page, /^Culture/);
+  await chooseDistrict(page, /^District VIII · /);
+  await expect.poll(() => statuesOnMap(page)).toBe(wanted.length);
+  await expectInTheClear(map(page).getByRole("button"));
+});
+
+test("Nearest not found and Show my position frame the user with the statue", async ({ page }) => {
+  const both = page.getByLabel("Your position").or(button(map(page), /^Garfield/));
+  await page.emulateMedia({ reducedMotion: "reduce" });
+  await seedRecords(page, { starred: ["garfield"], settings: { filterStarred: true } });
+  await moveTo(page, DEAK_TER);
+  await open(page);
+  await tap(page, "Nearest not found");
+  await expect(sheet(page, "Garfield")).toBeVisible();
+  await expect(both).toHaveCount(2);
+  await expectInTheClear(both);
+
+  await tap(page, "Zoom in");
+  await expect(button(map(page), /^Garfield/)).not.toBeInViewport();
+  await tap(page, "Show my position");
+  await expect(both).toHaveCount(2);
+  await expectInTheClear(both);
+
+  await tap(page, "Show my position");
+  await expect(button(map(page), /^Garfield/)).not.toBeInViewport();
+  await expectInTheClear(page.getByLabel("Your position"));
+});
+
+test("the list returns to its top when a filter changes, and puts gone statues last", async ({
+  page,
+}) => {
+  const list = page.getByRole("group", { name: "Statues", exact: true });
+  await seedRecords(page, { settings: { filterDistricts: ["budapest-5"] } });
+  await open(page);
+  await tap(page, "Show as list");
+  await expect(button(list, / · /).last()).toContainText("Removed/Stolen");
+  await button(list, / · /).last().scrollIntoViewIfNeeded();
+  expect(await list.evaluate(({ scrollTop }) => scrollTop)).toBeGreaterThan(0);
+  await page.getByRole("radio", { name: "Not found" }).click();
+  await expect.poll(() => list.evaluate(({ scrollTop }) => scrollTop)).toBe(0);
+});
+
+test("a place is offered before its statues, and lists them on an accessible sheet", async ({
+  page,
+}) => {
+  await page.emulateMedia({ reducedMotion: "reduce" });
+  await open(page);
+  await page.getByRole("searchbox").fill("Chain Bridge");
+  const first = page.getByRole("group", { name: "Search results" }).getByRole("button").first();
+  await expect(first).toContainText("Bridge · Budapest");
+  await expectAccessible(page);
+  await first.click();
+  await expect(sheet(page, "Chain Bridge")).toContainText(/\d+ statues near it/);
+  await expect(page.getByRole("searchbox")).toHaveValue("");
+  await expectAccessible(page);
 });

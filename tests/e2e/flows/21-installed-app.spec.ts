@@ -37,7 +37,7 @@ test.describe("with no tiles", () => {
     await installed(page);
     await site.stop();
     await page.reload();
-    await expect(text(page, "Map tiles unavailable offline")).toBeVisible();
+    await expect(text(page, /^\d+ of \d+ shown$/)).toBeVisible();
   });
 });
 

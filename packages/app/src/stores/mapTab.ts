@@ -59,7 +59,10 @@ export function showOnMap(statueId: string, ...others: Point[]): void {
   if (!statue) return;
   searchFor("");
   useMapTab.setState({ pickedIds: [statueId], suggesting: false, view: "map" });
-  const [west, south, east, north] = circleBox(statue, isApproximate(statue) ? statue.accuracyMetres : 0);
+  const [west, south, east, north] = circleBox(
+    statue,
+    isApproximate(statue) ? statue.accuracyMetres : 0,
+  );
   frame([{ lon: west, lat: south }, { lon: east, lat: north }, ...others]);
 }
 

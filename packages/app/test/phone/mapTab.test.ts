@@ -1,9 +1,10 @@
+import districts from "@statue-hunt/catalogue/data/districts.json";
 import statues from "@statue-hunt/catalogue/data/statues.json";
-import { offsetPoint } from "@statue-hunt/core/geo/sphere";
-import { act, within } from "@testing-library/react-native";
+import { distanceMetres, offsetPoint } from "@statue-hunt/core/geo/sphere";
+import { act, fireEvent, within } from "@testing-library/react-native";
 import { Linking, Platform } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
-import { launch, open, screen, tap, type, wait } from "../support/app";
+import { launch, open, screen, settle, tap, type, wait } from "../support/app";
 import { denyLocation, moveTo } from "../support/fakes/location";
 import { logFind } from "../support/finds";
 import { seedRecords, storedRecords } from "../support/records";
@@ -18,7 +19,9 @@ function markers() {
     screen
       .queryAllByLabelText(pattern)
       .map(({ props }) => props.accessibilityLabel ?? props["aria-label"]);
-  const titles = labels(/, (not )?found(, Removed\/Stolen)?$/).map((label) => label.split(",")[0]);
+  const titles = labels(/, (not )?found(, Removed\/Stolen|, on my list)*$/).map(
+    (label) => label.split(",")[0],
+  );
   const grouped = labels(/^\d+ statues(, zoom| on one)/).reduce(
     (sum, label) => sum + parseInt(label),
     0,
@@ -36,6 +39,13 @@ async function searchAndPick(query, title) {
   await type("Search statues", query);
   await tap(new RegExp(`^${title}, .* · `));
 }
+
+async function pressEnter() {
+  fireEvent(screen.getByLabelText("Search statues"), "submitEditing");
+  await settle();
+}
+
+const listRows = () => within(screen.getByLabelText("Statues")).getAllByLabelText(/ · /);
 
 test("check 2: a category and a district filter the pins, and outlast a restart", async () => {
   const wanted = statues.filter(
@@ -81,19 +91,129 @@ test("a stored district that has left the catalogue no longer filters", async ()
   expect(counter(statues.length)).toBeVisible();
 });
 
-test("the search says when the filters hide its match", async () => {
+test("the picker knows Buda from Pest, and the names that visitors use", async () => {
+  const inBuda = districts.filter(({ bank }) => bank === "Buda").map(({ id }) => id);
   await open();
-  await tap("Found");
-  await type("Search statues", "kermit");
-  expect(await screen.findByText("Your filters hide 1 statue matching “kermit”")).toBeVisible();
+  await tap("Districts");
+  expect(screen.getByLabelText(/^District VII · Jewish Quarter, Pest, /)).toBeVisible();
+  await tap("Buda, all");
+  expect(screen.getByLabelText(/^District I · Castle District, Buda, /)).toBeChecked();
+  await tap(/^Show \d+ statues/);
+  expect(screen.getByLabelText("Districts: Buda")).toBeVisible();
+  expect(counter(statues.filter((s) => inBuda.includes(s.districtId)).length)).toBeVisible();
+});
+
+test("Remove the filters goes on to the result that they hid, and Enter takes no worse one", async () => {
+  await open();
+  await tap(/^History, /);
+  await type("Search statues", "kermit the frog on liberty square");
+  expect(await screen.findByText("Your filters hide Kermit the Frog")).toBeVisible();
+  await pressEnter();
+  expect(sheet("Details")).toBeNull();
   await tap("Remove the filters");
-  expect(counter(1)).toBeVisible();
+  expect(sheet("Kermit the Frog")).toBeVisible();
+  expect(counter(statues.length)).toBeVisible();
+});
+
+test("choosing a result ends the search, so Nearest not found looks at every statue again", async () => {
+  seedRecords({ finds: ["chief-worm"] });
+  await moveTo(statue("chief-worm"));
+  await open();
+  await searchAndPick("worm", "Chief Worm");
+  expect(screen.getByLabelText("Search statues")).toHaveDisplayValue("");
+  await tap("Close");
+  await tap("Nearest not found");
+  expect(screen.getByText(/^2\d\d m$/)).toBeVisible();
+});
+
+test("a place brings the map there, and its list stays until it is closed", async () => {
+  seedRecords({ settings: { mapCamera: { lat: 48.62, lon: 22.3, zoom: 14 } } });
+  await open();
+  await type("Search statues", "liberty square");
+  await pressEnter();
+  const near = within(await screen.findByLabelText("Liberty Square", { exact: true }));
+  expect(distanceMetres(storedRecords().settings.mapCamera, statue("kermit"))).toBeLessThan(600);
+  expect(near.getAllByLabelText(/ m · /).at(-1)).toHaveTextContent(/Removed\/Stolen/);
+  await tap(/^Kermit the Frog, \d+ m · /);
+  expect(sheet("Take me there")).toBeVisible();
+  await tap("Close");
+  expect(sheet("Liberty Square")).toBeVisible();
+  await tap("Close");
+  expect(sheet("Make me a walk")).toBeVisible();
+});
+
+test("an area lists and frames its statues, and leaves the filters alone", async () => {
+  await open();
+  await type("Search statues", "veszprem");
+  await tap("Veszprém, 3 statues");
+  expect(markers().total).toBe(3);
+  expect(within(sheet("Veszprém")).getAllByLabelText(/ · Veszprém/)).toHaveLength(3);
+  expect(counter(statues.length)).toBeVisible();
+});
+
+test("during a search the list keeps the order of relevance, and its rows warn", async () => {
+  await moveTo(statue("chief-worm"));
+  await open();
+  await tap("Show as list");
+  await type("Search statues", "harry houdini worm");
+  expect(await screen.findByText("Best match first")).toBeVisible();
+  expect(listRows()[0]).toHaveTextContent(/^Harry Houdini.* km.*Indoors$/);
+  await type("Search statues", "susu");
+  expect(listRows()[0]).toHaveTextContent(/May be gone$/);
+});
+
+test("Take me there is the sheet's main action", async () => {
+  const app = await open();
+  await searchAndPick("garfield", "Garfield");
+  await tap("Take me there");
+  expect(app.getPathname()).toBe("/statue/garfield/go");
+});
+
+test("stars from the sheet and the list make My list, which the map can show alone", async () => {
+  await moveTo(statue("sad-tank"));
+  await open();
+  await tap("My list");
+  expect(screen.getByText("Your list is empty")).toBeVisible();
+  await tap("Show the other statues");
+  await searchAndPick("garfield", "Garfield");
+  await tap("Add Garfield to my list");
+  await tap("Close");
+  await tap("Show as list");
+  await tap("Add Sad Tank to my list");
+  await tap("Show as map");
+  await tap("My list");
+  await launch();
+  expect(counter(2)).toBeVisible();
+  expect(markers().titles.sort()).toEqual(["Garfield", "Sad Tank"]);
+});
+
+test("Nearest not found passes over a statue that the user could not find", async () => {
+  seedRecords({ missed: ["sad-tank"] });
+  await moveTo(statue("sad-tank"));
+  await open();
+  await tap("Nearest not found");
+  expect(sheet("Rubik's Cube")).toBeVisible();
+});
+
+test("a first start in another town opens there, even if location comes only at a later launch", async () => {
+  await open();
+  await moveTo(statue("veszprem-leonora"));
+  await launch();
+  expect(markers().total).toBe(3);
+});
+
+test("a map that the user has moved stays where it was left", async () => {
+  const mapCamera = { lat: 47.5, lon: 19.04, zoom: 14 };
+  seedRecords({ settings: { mapCamera } });
+  await moveTo(statue("veszprem-leonora"));
+  await open();
+  expect(storedRecords().settings.mapCamera).toEqual(mapCamera);
 });
 
 test("statues on one spot are offered together, and each opens its own details", async () => {
   const app = await open();
   await searchAndPick("axe", "The Axe");
-  await tap("Clear search");
+  await tap("Close");
   await tap("2 statues on one spot, choose one");
   await tap(/^Ushanka, .*Removed\/Stolen$/);
   await tap("Details");
@@ -123,7 +243,7 @@ test("the list and Nearest not found start from the user's position", async () =
   await tap("Nearest not found");
   expect(within(sheet("Rubik's Cube")).getByText(/^9\d m$/)).toBeVisible();
   await tap("Show as list");
-  const rows = within(screen.getByLabelText("Statues")).getAllByRole("button");
+  const rows = listRows();
   expect(rows[0]).toHaveTextContent(/Sad Tank20 m · History · District I · Found/);
   expect(rows[1]).toHaveTextContent(/Rubik's Cube/);
 });

@@ -54,10 +54,10 @@ test("check 11: offline, streets show inside a downloaded region and the grid ou
   expect(screen.queryByText(BANNER)).toBeNull();
 });
 
-test("the map offers the region in view, and the offer goes once it is downloaded", async () => {
+test("the map offers the region in view, and says when it is downloaded", async () => {
   await open("/");
   await tap("Hide the offline map offer");
-  expect(screen.queryByText("Budapest offline map")).toBeNull();
+  expect(screen.queryByText("Download Budapest map")).toBeNull();
   await panMapboxTo({ lat: 47.78, lon: 19.13, zoom: 14 });
   offline.line.allow(100);
   await press("Download Vác map");
@@ -66,7 +66,8 @@ test("the map offers the region in view, and the offer goes once it is downloade
   expect(screen.getByText("Paused at 50% · 1.0 MB")).toBeVisible();
   offline.line.allow();
   await press("Resume Vác map");
-  expect(screen.queryByText("Vác offline map")).toBeNull();
+  expect(screen.queryByLabelText("Hide the offline map offer")).toBeNull();
+  expect(screen.getByText("The Vác map is ready offline")).toBeVisible();
   expect(downloadedRegions()).toEqual(["vac"]);
 });
 
@@ -158,10 +159,11 @@ test("downloads wait for a connection, also one that changed while the app slept
   expect(screen.getByLabelText("Download Vác map")).toBeEnabled();
 });
 
-test("with no token the rows say why, and Mapbox is never called", async () => {
+test("with no token the guide map is ready, nothing is offered, and Mapbox is never called", async () => {
   process.env.EXPO_PUBLIC_MAPBOX_TOKEN = " ";
   await open("/offline-maps");
-  expect(screen.getAllByText("Unavailable: no Mapbox token")[0]).toBeVisible();
+  expect(screen.getByText("Ready")).toBeVisible();
+  expect(screen.getByText(/^Full street maps are not part of this version/)).toBeVisible();
   expect(screen.queryByLabelText("Download Budapest map")).toBeNull();
   expect(mapbox.calls).toEqual([]);
 });

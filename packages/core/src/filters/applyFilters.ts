@@ -2,7 +2,10 @@ import type { Category } from "../catalogue/kinds";
 import type { Statue } from "../catalogue/types";
 import type { Records, Settings } from "../records/schema";
 
-export type Filters = Pick<Settings, "filterCategories" | "filterDistricts" | "filterFound" | "filterStarred">;
+export type Filters = Pick<
+  Settings,
+  "filterCategories" | "filterDistricts" | "filterFound" | "filterStarred"
+>;
 export type FoundFilter = Filters["filterFound"];
 
 export const NO_FILTERS: Filters = {

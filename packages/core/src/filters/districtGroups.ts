@@ -41,9 +41,13 @@ export const districtsOnBank = (districts: readonly District[], bank: Bank): str
   districts.filter((district) => district.bank === bank).map(({ id }) => id);
 
 /** "District V", "Buda" or "3 districts". Undefined for none. */
-export function summariseDistricts(districts: readonly District[], ids: readonly string[]): string | undefined {
+export function summariseDistricts(
+  districts: readonly District[],
+  ids: readonly string[],
+): string | undefined {
   if (ids.length <= 1) return districts.find(({ id }) => id === ids[0])?.shortName;
-  const isWhole = (bank: Bank) => String(districtsOnBank(districts, bank).sort()) === String([...ids].sort());
+  const isWhole = (bank: Bank) =>
+    String(districtsOnBank(districts, bank).sort()) === String([...ids].sort());
   return BANKS.find(isWhole) ?? countOf(ids.length, "district");
 }
 

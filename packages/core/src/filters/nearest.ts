@@ -46,8 +46,11 @@ export function statuesToOpenOn(statues: readonly Statue[], user: Point, centre:
   const standing = statues.filter(isInPlace);
   const [nearest] = nearestFirst(standing, user);
   if (!nearest || nearest.metres > SAME_TOWN_METRES) return [];
-  if ([user, nearest.statue].some((point) => distanceMetres(point, centre) < CENTRE_METRES)) return [];
-  return standing.filter((statue) => distanceMetres(statue, nearest.statue) <= NEIGHBOURHOOD_METRES);
+  if ([user, nearest.statue].some((point) => distanceMetres(point, centre) < CENTRE_METRES))
+    return [];
+  return standing.filter(
+    (statue) => distanceMetres(statue, nearest.statue) <= NEIGHBOURHOOD_METRES,
+  );
 }
 
 /** The few other statues within a short stroll. */

@@ -36,11 +36,13 @@ function Offer({ region, floating }: { region: Region; floating?: boolean }) {
         onPress={act}
         style={styles.action}
       >
-        {isWide && <Icon
-          name={download.phase === "running" ? "pause-circle-outline" : "cloud-download-outline"}
-          size={22}
-          color="primaryText"
-        />}
+        {isWide && (
+          <Icon
+            name={download.phase === "running" ? "pause-circle-outline" : "cloud-download-outline"}
+            size={22}
+            color="primaryText"
+          />
+        )}
         <Grow style={styles.words}>
           <Text variant="strong" maxFontSizeMultiplier={largest}>
             {title}
@@ -77,7 +79,12 @@ const styles = StyleSheet.create({
     padding: 0,
     minHeight: size.floating,
   },
-  floating: { maxWidth: 320, marginBottom: spacing.sm, borderRadius: size.floating / 2, ...shadows.floating },
+  floating: {
+    maxWidth: 320,
+    marginBottom: spacing.sm,
+    borderRadius: size.floating / 2,
+    ...shadows.floating,
+  },
   action: {
     flex: 1,
     flexDirection: "row",

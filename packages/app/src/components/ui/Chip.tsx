@@ -21,7 +21,16 @@ interface ChipProps extends Omit<PressableProps, "children"> {
   floating?: boolean;
 }
 
-export function Chip({ text, chosen, badge, fill, icon, trailingIcon, floating, ...rest }: ChipProps) {
+export function Chip({
+  text,
+  chosen,
+  badge,
+  fill,
+  icon,
+  trailingIcon,
+  floating,
+  ...rest
+}: ChipProps) {
   const { colors } = useTheme();
   const color = !chosen ? "text" : fill ? "onFill" : "background";
   const surface = chosen
@@ -31,7 +40,9 @@ export function Chip({ text, chosen, badge, fill, icon, trailingIcon, floating, 
     <Pressable {...rest} style={[styles.target, floating && styles.sharing]}>
       <View style={[styles.chip, floating && styles.floating, badge && styles.withBadge, surface]}>
         {badge && (
-          <View style={[styles.badge, floating && styles.smallBadge, { backgroundColor: badge.color }]}>
+          <View
+            style={[styles.badge, floating && styles.smallBadge, { backgroundColor: badge.color }]}
+          >
             <Icon name={badge.symbol} size={floating ? 11 : 13} color="onFill" />
           </View>
         )}

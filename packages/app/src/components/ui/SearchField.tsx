@@ -57,7 +57,11 @@ export function SearchField({ label, floating, caption, whileEmpty, ...input }: 
         )}
       </View>
       {input.value ? (
-        <IconButton icon="close-circle" label="Clear search" onPress={() => input.onChangeText("")} />
+        <IconButton
+          icon="close-circle"
+          label="Clear search"
+          onPress={() => input.onChangeText("")}
+        />
       ) : (
         whileEmpty
       )}
@@ -75,7 +79,13 @@ const styles = StyleSheet.create({
   },
   lines: { flex: 1, marginLeft: spacing.sm },
   // The whole field shows the focus, in place of the browser's ring.
-  input: { outlineStyle: "solid", outlineWidth: 0, minHeight: size.floating, padding: 0, ...typography.field },
+  input: {
+    outlineStyle: "solid",
+    outlineWidth: 0,
+    minHeight: size.floating,
+    padding: 0,
+    ...typography.field,
+  },
   // The caption lies on the input, so that a tap on either line starts typing.
   overCaption: { paddingTop: spacing.xs, paddingBottom: 20 },
   caption: { position: "absolute", left: 0, right: 0, bottom: spacing.xs, pointerEvents: "none" },

@@ -17,7 +17,9 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
   const { colors } = useTheme();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      <View style={[styles.track, { backgroundColor: colors.surface, borderColor: colors.border }]} />
+      <View
+        style={[styles.track, { backgroundColor: colors.surface, borderColor: colors.border }]}
+      />
       {options.map((option, index) => {
         const chosen = option.value === value;
         // The first option filters nothing out, so it is marked more quietly than a chosen chip.
@@ -34,7 +36,10 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
             <View
               style={[
                 styles.segment,
-                chosen && { backgroundColor: colors.surfaceMuted, borderColor: colors.borderStrong },
+                chosen && {
+                  backgroundColor: colors.surfaceMuted,
+                  borderColor: colors.borderStrong,
+                },
                 isLoud && { backgroundColor: colors.text, borderColor: colors.text },
               ]}
             >

@@ -21,10 +21,17 @@ export function MapControls({ room, locating, onZoom, onLayout }: MapControlsPro
   return (
     <View style={styles.column} onLayout={onLayout}>
       {buttons >= 4 && (
-        <IconButton floating icon="information" label="Legend" onPress={() => setExplaining(true)} />
+        <IconButton
+          floating
+          icon="information"
+          label="Legend"
+          onPress={() => setExplaining(true)}
+        />
       )}
       {buttons >= 3 && (
-        <View style={[styles.pair, { backgroundColor: colors.surface, borderColor: colors.border }]}>
+        <View
+          style={[styles.pair, { backgroundColor: colors.surface, borderColor: colors.border }]}
+        >
           <IconButton repeatable icon="add" label="Zoom in" onPress={() => onZoom(1)} />
           <View style={[styles.divider, { backgroundColor: colors.border }]} />
           <IconButton repeatable icon="remove" label="Zoom out" onPress={() => onZoom(-1)} />

@@ -62,8 +62,12 @@ export function MapPane({ shown, top }: MapPaneProps) {
   useMapCamera(map);
   const locating = useLocating();
   const hasSheet = useHasSheet();
-  const selected = useMapTab(({ pickedIds: [id = "", another] }) => another ? undefined : statueById.get(id));
-  const place = useMapTab(({ destination }) => (destination && "kind" in destination ? destination : null));
+  const selected = useMapTab(({ pickedIds: [id = "", another] }) =>
+    another ? undefined : statueById.get(id),
+  );
+  const place = useMapTab(({ destination }) =>
+    destination && "kind" in destination ? destination : null,
+  );
   const pins = usePins(shown, selected);
 
   const [foot, measureFoot] = useHeight(size.floating + spacing.xl);

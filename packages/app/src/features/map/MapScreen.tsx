@@ -35,7 +35,13 @@ export function MapScreen() {
       <Heading aria-level={1} style={styles.unseen}>
         Map
       </Heading>
-      <View style={[styles.top, { paddingTop: statusBar }, listing && { backgroundColor: colors.background }]}>
+      <View
+        style={[
+          styles.top,
+          { paddingTop: statusBar },
+          listing && { backgroundColor: colors.background },
+        ]}
+      >
         <View style={styles.column}>
           <SearchBar shownCount={filtered.shown.length} onLayout={measureSearchBar} />
           {roomForFilters && (
@@ -54,7 +60,9 @@ export function MapScreen() {
           />
         </Covered>
         {/* Keeps the clock and the battery legible over the map. */}
-        <View style={[styles.statusBar, { height: statusBar, backgroundColor: colors.background }]} />
+        <View
+          style={[styles.statusBar, { height: statusBar, backgroundColor: colors.background }]}
+        />
       </View>
       {listing && <StatueList shown={filtered.shown} />}
     </ScreenRoot>

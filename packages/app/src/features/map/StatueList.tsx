@@ -29,7 +29,11 @@ export function StatueList({ shown }: { shown: readonly Statue[] }) {
   const ordered = results
     ? shown
     : goneLast(nearestFirst(shown, fix ?? centre)).map(({ statue }) => statue);
-  const order = results ? "Best match first" : fix ? "Nearest first" : "Nearest the map's centre first";
+  const order = results
+    ? "Best match first"
+    : fix
+      ? "Nearest first"
+      : "Nearest the map's centre first";
 
   return (
     <FlatList
@@ -38,7 +42,11 @@ export function StatueList({ shown }: { shown: readonly Statue[] }) {
       aria-label="Statues"
       data={ordered}
       renderItem={({ item }) => (
-        <StatueRow statue={item} metres={fix ? distanceMetres(fix, item) : undefined} onPress={openStatue} />
+        <StatueRow
+          statue={item}
+          metres={fix ? distanceMetres(fix, item) : undefined}
+          onPress={openStatue}
+        />
       )}
       ListHeaderComponent={
         <>

@@ -60,7 +60,9 @@ function CategoryChip({ category, count, isWide }: CategoryChipProps) {
       fill={look.color}
       badge={isWide ? look : undefined}
       onPress={() =>
-        changeFiltersInView({ filterCategories: toggled(currentFilters().filterCategories, [category]) })
+        changeFiltersInView({
+          filterCategories: toggled(currentFilters().filterCategories, [category]),
+        })
       }
     />
   );
@@ -116,7 +118,9 @@ export function FilterBar({ filtered }: { filtered: Filtered }) {
           onPress={() => changeFiltersInView({ filterStarred: !filterStarred })}
         />
       </ChipRow>
-      {before && <DistrictPicker filtered={filtered} chosen={filterDistricts} onClose={closePicker} />}
+      {before && (
+        <DistrictPicker filtered={filtered} chosen={filterDistricts} onClose={closePicker} />
+      )}
     </>
   );
 }

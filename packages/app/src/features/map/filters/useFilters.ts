@@ -15,12 +15,14 @@ const withKnownDistricts = (filters: Filters): Filters => ({
 
 export function useFilters(): Filters {
   const stored = useRecords(
-    useShallow(({ settings: { filterCategories, filterDistricts, filterFound, filterStarred } }) => ({
-      filterCategories,
-      filterDistricts,
-      filterFound,
-      filterStarred,
-    })),
+    useShallow(
+      ({ settings: { filterCategories, filterDistricts, filterFound, filterStarred } }) => ({
+        filterCategories,
+        filterDistricts,
+        filterFound,
+        filterStarred,
+      }),
+    ),
   );
   return withKnownDistricts(stored);
 }

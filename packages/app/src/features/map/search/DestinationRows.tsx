@@ -44,7 +44,11 @@ export function DestinationRows({ leading }: { leading?: boolean }) {
   const results = useSearch((search) => search.results);
   if (!results) return null;
   const best = bestDestination(results);
-  const destinations = leading ? (best ? [best] : []) : results.places.filter((place) => place !== best);
+  const destinations = leading
+    ? best
+      ? [best]
+      : []
+    : results.places.filter((place) => place !== best);
   return destinations.map((destination, index) => (
     <LinkRow
       key={index}

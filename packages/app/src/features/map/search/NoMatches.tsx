@@ -61,7 +61,10 @@ export function NoMatches({ shown }: { shown: readonly Statue[] }) {
     return <Explanation title={`Your filters hide ${best.title}`} {...byFilters} />;
   if (best && shown.length === 0)
     return (
-      <Explanation title={`Your filters hide ${countOf(results.statues.length, "statue")} there`} {...byFilters} />
+      <Explanation
+        title={`Your filters hide ${countOf(results.statues.length, "statue")} there`}
+        {...byFilters}
+      />
     );
   if (best || results.places.length > 0) return null;
   return (

@@ -39,7 +39,9 @@ export function chooseDestination(destination: Place | Area): void {
   searchFor("");
   useMapTab.setState({ destination, pickedIds: [], suggesting: false, view: "map" });
   const passing = statuesAt(destination, passingFilters(statues));
-  const there = (passing.length > 0 ? passing : statuesAt(destination, statues)).map(({ statue }) => statue);
+  const there = (passing.length > 0 ? passing : statuesAt(destination, statues)).map(
+    ({ statue }) => statue,
+  );
   frame("kind" in destination ? [destination, ...there.slice(0, FRAMED_WITH_A_PLACE)] : there);
 }
 

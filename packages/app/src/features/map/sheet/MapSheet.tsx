@@ -25,7 +25,8 @@ function DestinationSheet({ destination, shown }: Shown & { destination: Place |
   const place = "kind" in destination ? destination : null;
   const there = statuesAt(destination, shown);
   const hidden = statuesAt(destination, statues).length - there.length;
-  const rows = place && there.length === 0 ? nearestFirst(shown.filter(isInPlace), place).slice(0, 1) : there;
+  const rows =
+    place && there.length === 0 ? nearestFirst(shown.filter(isInPlace), place).slice(0, 1) : there;
   const show = (statueId: string) => (place ? showOnMap(statueId, place) : showOnMap(statueId));
   return (
     <SheetFrame

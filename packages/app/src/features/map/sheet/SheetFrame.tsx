@@ -41,14 +41,24 @@ interface SheetFrameProps {
   onExpand?(): void;
 }
 
-export function SheetFrame({ title, picture, subtitle, beforeClose, children, footer, onExpand }: SheetFrameProps) {
+export function SheetFrame({
+  title,
+  picture,
+  subtitle,
+  beforeClose,
+  children,
+  footer,
+  onExpand,
+}: SheetFrameProps) {
   useFocusEffect(closeOnHardwareBack);
   const textScale = useTextScale();
   const header = (
     <Row gap="md" style={styles.header}>
       {textScale <= LARGEST_IN_BAR && picture}
       <Grow>
-        <Heading numberOfLines={2} maxFontSizeMultiplier={LARGEST_TITLE}>{title}</Heading>
+        <Heading numberOfLines={2} maxFontSizeMultiplier={LARGEST_TITLE}>
+          {title}
+        </Heading>
         {subtitle}
       </Grow>
       <View style={styles.buttons}>
@@ -59,7 +69,12 @@ export function SheetFrame({ title, picture, subtitle, beforeClose, children, fo
   );
   return (
     <DragSheet label={title} header={header} onClose={closeSheet} onExpand={onExpand}>
-      <ScrollView key={title} tabIndex={0} style={styles.body} contentContainerStyle={styles.content}>
+      <ScrollView
+        key={title}
+        tabIndex={0}
+        style={styles.body}
+        contentContainerStyle={styles.content}
+      >
         {children}
       </ScrollView>
       {footer && <View style={styles.footer}>{footer}</View>}

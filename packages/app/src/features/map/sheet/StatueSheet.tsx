@@ -37,7 +37,9 @@ function Actions({ statue }: { statue: Statue }) {
         />
       )}
       <Button title="Details" style={styles.button} onPress={() => openStatue(statue.id)} />
-      {withRadar && <Button title="Radar" style={styles.button} onPress={() => openRadar(statue.id)} />}
+      {withRadar && (
+        <Button title="Radar" style={styles.button} onPress={() => openRadar(statue.id)} />
+      )}
     </ButtonRow>
   );
 }
@@ -65,7 +67,9 @@ export function StatueSheet({ statue }: { statue: Statue }) {
           <CautionPills statue={statue} />
         </Row>
         <Text color="textSecondary">{isInPlace(statue) ? spot : `Where it stood: ${spot}`}</Text>
-        {isApproximate(statue) && <Figure icon="scan-circle-outline" text={approximateHint(statue)} />}
+        {isApproximate(statue) && (
+          <Figure icon="scan-circle-outline" text={approximateHint(statue)} />
+        )}
         {!!statue.visitorNote && <Figure icon="alert-circle-outline" text={statue.visitorNote} />}
       </View>
     </SheetFrame>
