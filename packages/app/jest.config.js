@@ -31,7 +31,7 @@ const project = (platform) => ({
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: fakes,
   transformIgnorePatterns: [
-    "/node_modules/(?!(.*react-native|expo|@expo|@rnmapbox|standard-navigation|supercluster|kdbush))",
+    "/node_modules/(?!(.*react-native|expo|@expo|@rnmapbox|standard-navigation|supercluster|kdbush|flatbush|flatqueue))",
     "/node_modules/react-native-reanimated/plugin/",
     "/node_modules/@react-native/babel-preset/",
   ],
