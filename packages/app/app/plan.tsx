@@ -1,3 +1,3 @@
 import { lazyScreen } from "@/components/layout/lazyScreen";
 
-export default lazyScreen(async () => (await import("@/features/plan/PlanScreen")).PlanScreen);
+export default lazyScreen(async () => (await import("@/features/screens")).PlanScreen);

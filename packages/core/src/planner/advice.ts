@@ -37,7 +37,7 @@ function adviseOnTime(metres: number, { minutes, back }: WalkChoices): Advice {
   const time = formatMinutes(enough);
   return {
     title,
-    text: `${nearest}: try ${time}.`,
+    text: `${nearest}: try ${time}, to have time to look${back ? " and to walk back" : " for it"}.`,
     action: `Try ${time}`,
     remedy: { minutes: enough },
   };

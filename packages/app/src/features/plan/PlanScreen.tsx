@@ -97,30 +97,34 @@ function Planning({ link }: { link: ReturnType<typeof readLink> }) {
           offerAll={choices.myList}
           onChange={(minutes) => choose({ minutes })}
         />
-        <Row wrap style={styles.chips}>
-          <Chip
-            text={`From ${start?.name ?? "here"}`}
-            label={`From ${start?.name ?? "here"}: choose the start`}
-            chosen={false}
-            trailingIcon="chevron-down"
-            onPress={() => setPickingStart(true)}
-          />
-          <StatueChoice
-            choices={choices}
-            result={countOf(shown?.plan.stopIds.length ?? 0, "stop")}
-            onChange={choose}
-          />
-          <ToggleChip
-            text="End where I start"
-            chosen={choices.back}
-            onPress={() => choose({ back: !choices.back })}
-          />
-          <ToggleChip
-            text="No steps"
-            chosen={choices.stepFree}
-            onPress={() => choose({ stepFree: !choices.stepFree })}
-          />
-        </Row>
+        <View>
+          <Row wrap style={styles.chips}>
+            <Chip
+              text={`From ${start?.name ?? "here"}`}
+              label={`From ${start?.name ?? "here"}: choose the start`}
+              chosen={false}
+              trailingIcon="chevron-down"
+              onPress={() => setPickingStart(true)}
+            />
+            <StatueChoice
+              choices={choices}
+              result={countOf(shown?.plan.stopIds.length ?? 0, "stop")}
+              onChange={choose}
+            />
+          </Row>
+          <Row wrap style={styles.chips}>
+            <ToggleChip
+              text="End where I start"
+              chosen={choices.back}
+              onPress={() => choose({ back: !choices.back })}
+            />
+            <ToggleChip
+              text="No steps"
+              chosen={choices.stepFree}
+              onPress={() => choose({ stepFree: !choices.stepFree })}
+            />
+          </Row>
+        </View>
         {standsIn && <WhyNotHere isOutOfReach={isOutOfReach} />}
         {advice && (
           <Notice role="status" tone="warning" title={advice.title} text={advice.text}>
@@ -130,6 +134,7 @@ function Planning({ link }: { link: ReturnType<typeof readLink> }) {
         {shown && !advice && (
           <PlanStops
             plan={shown.plan}
+            hasSteps={shown.walk.hasSteps}
             backTo={shown.walk.back ? (shown.proposal.start.name ?? "the start") : null}
             onDrop={(id) => setDroppedIds((ids) => [...ids, id])}
           />

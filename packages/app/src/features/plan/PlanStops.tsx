@@ -65,12 +65,13 @@ function Stop({ statue, number, detail, children }: StopProps) {
 
 interface PlanStopsProps {
   plan: Plan;
+  hasSteps: boolean;
   /** Where a loop ends. */
   backTo: string | null;
   onDrop(statueId: string): void;
 }
 
-export function PlanStops({ plan, backTo, onDrop }: PlanStopsProps) {
+export function PlanStops({ plan, hasSteps, backTo, onDrop }: PlanStopsProps) {
   const { colors } = useTheme();
   const stops = plan.stopIds.flatMap((id) => statueById.get(id) ?? []);
   const minutes = minutesOfLegs(plan.legMetres);
@@ -108,6 +109,7 @@ export function PlanStops({ plan, backTo, onDrop }: PlanStopsProps) {
       </View>
       <Text variant="caption" color="textMuted">
         {`The time includes ${SEARCH_MINUTES_PER_STOP} min to look for each statue.`}
+        {hasSteps && " There are steps on the way."}
       </Text>
     </>
   );
@@ -141,7 +143,7 @@ export function LeftOut({ leftOut, onPutBack }: LeftOutProps) {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.md },
+  list: { gap: spacing.md, paddingTop: spacing.sm },
   stop: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.md },
   number: {
     position: "absolute",

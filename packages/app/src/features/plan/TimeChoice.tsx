@@ -7,6 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { Pressable } from "@/components/ui/Pressable";
 import { Text } from "@/components/ui/Text";
 import { radii, spacing } from "@/theme/tokens";
+import { LARGEST_IN_BAR, useTextScale } from "@/theme/typography";
 import { useTheme } from "@/theme/useTheme";
 
 /** The other times are planned one by one, so that the chosen walk and the user's taps come first. */
@@ -46,6 +47,7 @@ interface TimeTileProps extends Pick<TimeChoiceProps, "planner" | "minutes"> {
 
 function TimeTile({ planner, minutes, chosen, waitMs, onPress }: TimeTileProps) {
   const { colors } = useTheme();
+  const inPairs = useTextScale() > LARGEST_IN_BAR;
   const [count, setCount] = useState<number>();
   useEffect(() => {
     if (!planner) return;
@@ -61,7 +63,11 @@ function TimeTile({ planner, minutes, chosen, waitMs, onPress }: TimeTileProps) 
       aria-checked={chosen}
       label={stops ? `${time}, ${stops}` : time}
       onPress={onPress}
-      style={[styles.tile, { backgroundColor: chosen ? colors.text : colors.surfaceMuted }]}
+      style={[
+        styles.tile,
+        inPairs && styles.half,
+        { backgroundColor: chosen ? colors.text : colors.surfaceMuted },
+      ]}
     >
       <Text variant="heading" color={chosen ? "background" : "text"}>
         {time}
@@ -75,9 +81,10 @@ function TimeTile({ planner, minutes, chosen, waitMs, onPress }: TimeTileProps) 
 
 const styles = StyleSheet.create({
   group: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs + spacing.xxs },
+  half: { flexBasis: "40%" },
   tile: {
     flexGrow: 1,
-    minWidth: 64,
+    minWidth: 52,
     alignItems: "center",
     paddingHorizontal: spacing.xxs,
     paddingVertical: spacing.sm,

@@ -5,7 +5,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Pressable } from "@/components/ui/Pressable";
 import { Grow } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
-import { router } from "expo-router";
+import { openPlanner } from "@/services/navigation";
 import { useRecords } from "@/stores/records";
 import { radii, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
@@ -18,7 +18,7 @@ export function MakeWalkCard() {
     <View style={styles.stack}>
       <Pressable
         label="Make me a walk"
-        onPress={() => router.navigate("/plan")}
+        onPress={() => openPlanner()}
         style={[styles.card, { backgroundColor: colors.primary }]}
       >
         <Icon name="color-wand" size={28} color="onPrimary" />
@@ -35,7 +35,7 @@ export function MakeWalkCard() {
           icon="star"
           title={`Walk my list (${starredCount})`}
           label={`Walk my list, ${countOf(starredCount, "statue")}`}
-          onPress={() => router.navigate("/plan?list=1")}
+          onPress={() => openPlanner({ list: "1" })}
         />
       )}
     </View>
