@@ -1,5 +1,5 @@
 import SearchableMap from "minisearch/SearchableMap";
-import { FILLER_WORDS, singular, spellingsOf, synonymsOf } from "./words";
+import { FILLER_WORDS, singular, spellingsOf, synonymsOf } from "./vocabulary";
 
 /** The least weight of a word that stands in a name. */
 export const NAME_WEIGHT = 0.95;

@@ -6,8 +6,9 @@ import type { Point } from "../geo/types";
 import { type Catalogue, type Entry, indexCatalogue } from "./indexCatalogue";
 import { statuesNear } from "./statuesNear";
 import { type Area, MAX_QUERY_CHARACTERS, type Search, type SearchResults } from "./types";
+import { FILLER_WORDS, takeDistrict } from "./vocabulary";
 import type { WordIndex } from "./WordIndex";
-import { FILLER_WORDS, takeDistrict, wordsOf } from "./words";
+import { wordsOf } from "./words";
 
 /** What a score is multiplied by. */
 const FACTORS = {
