@@ -70,6 +70,15 @@ test("an id used in two files is refused", () =>
     "duplicate id, already used in statues/budapest.yaml",
   ));
 
+test("a Budapest station with no bank is refused", () =>
+  expectRefusal(
+    "content/places.yaml",
+    "  bank: Pest\n",
+    "",
+    "metro-arany-janos-utca",
+    "needs a bank",
+  ));
+
 test("a walk with an unknown stop is refused", () =>
   expectRefusal(
     "content/walks/vac.yaml",
@@ -106,6 +115,12 @@ test.each(["latin1", "utf16le"])("a file saved as %s is refused, not misread", a
   const draft = newDraft();
   draft.write(BUDAPEST, Buffer.from(draft.read(BUDAPEST), encoding));
   expect((await draft.build()).lines[0]).toBe(`${BUDAPEST}: is not UTF-8; save it again as UTF-8`);
+});
+
+test("text pasted with its Markdown fence is refused for that", async () => {
+  const draft = newDraft();
+  draft.write(BUDAPEST, ["```yaml", draft.read(BUDAPEST), "```"].join("\n"));
+  expect((await draft.build()).lines[0]).toContain(':1: remove the "```" lines');
 });
 
 test("a file that gained .txt on saving is not silently skipped", async () => {

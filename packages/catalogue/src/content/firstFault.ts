@@ -21,6 +21,8 @@ const CAUSES: Partial<Record<YAMLError["code"], string>> = {
 export function firstFault(document: Document, source: string): Fault | undefined {
   const tab = /^ *\t/m.exec(source);
   if (tab) return { offset: tab.index, cause: "indent with spaces, not tabs" };
+  const fence = /^```/m.exec(source);
+  if (fence) return { offset: fence.index, cause: 'remove the "```" lines around the text' };
 
   const [error] = [...document.errors, ...document.warnings];
   if (error) {

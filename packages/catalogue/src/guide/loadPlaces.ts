@@ -1,5 +1,5 @@
 import { BANKS } from "@statue-hunt/core/catalogue/kinds";
-import { type Place, PLACE_KINDS } from "@statue-hunt/core/catalogue/place";
+import { isStation, type Place, PLACE_KINDS } from "@statue-hunt/core/catalogue/place";
 import { z } from "zod/v3";
 import { type ContentFolder, indexById } from "../content/ContentFolder";
 import { id, oneOf, optional, position, text, textList } from "../content/fields";
@@ -19,7 +19,13 @@ const placeSchema = z
   })
   .strict();
 
-export const loadPlaces = (content: ContentFolder): Place[] =>
-  [...indexById(content.readList("places.yaml", placeSchema)).values()].map(
-    ({ value: { position, source, ...place } }) => ({ ...place, ...position }),
-  );
+export function loadPlaces(content: ContentFolder): Place[] {
+  const entries = [...indexById(content.readList("places.yaml", placeSchema)).values()];
+  const townsWithBanks = new Set(entries.flatMap(({ value }) => (value.bank ? value.town : [])));
+  return entries.map(({ value: { position, source, ...fields }, complain }) => {
+    const place = { ...fields, ...position };
+    if (isStation(place) && !place.bank && townsWithBanks.has(place.town))
+      complain(`a station in ${place.town} needs a bank: Buda or Pest`);
+    return place;
+  });
+}

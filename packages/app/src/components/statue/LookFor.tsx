@@ -26,18 +26,16 @@ interface LookForProps {
   spot?: string | null;
   /** For a screen that does not show the address already. */
   withAddress?: boolean;
-  /** Leaves out the search radius and the visitor's note. */
-  brief?: boolean;
 }
 
 /** What it takes to see a hand-sized statue from a few metres away. Unknowns are left out. */
-export function LookFor({ statue, spot, withAddress, brief }: LookForProps) {
-  const { looksLike, heightCm, level } = statue;
+export function LookFor({ statue, spot, withAddress }: LookForProps) {
+  const { looksLike, heightCm, level, visitorNote } = statue;
   const inPlace = isInPlace(statue);
   const where = spot ?? statue.spot;
-  const radius = !brief && isApproximate(statue);
-  const note = !brief && statue.visitorNote;
-  if (!looksLike && !where && !withAddress && !radius && !note) return null;
+  const glance = inPlace && level && GLANCES[level];
+  const knowsWhere = where || withAddress || glance;
+  if (!looksLike && !knowsWhere && !isApproximate(statue) && !visitorNote) return null;
   return (
     <Card style={styles.card}>
       {looksLike && (
@@ -48,17 +46,19 @@ export function LookFor({ statue, spot, withAddress, brief }: LookForProps) {
           <Text>{looksLike}</Text>
         </Clue>
       )}
-      {(where || withAddress || (inPlace && level)) && (
+      {knowsWhere && (
         <Clue
           title={inPlace ? "Where to look" : "Where it stood"}
-          pill={inPlace && level && <Pill tone="success" {...GLANCES[level]} />}
+          pill={glance && <Pill tone="success" {...glance} />}
         >
           {withAddress && <Text variant="strong">{statue.addressHint}</Text>}
           {!!where && <Text>{where}</Text>}
         </Clue>
       )}
-      {radius && <Figure icon="scan-circle-outline" text={approximateHint(statue)} />}
-      {!!note && <Figure icon="information-circle-outline" text={note} />}
+      {isApproximate(statue) && (
+        <Figure icon="scan-circle-outline" text={approximateHint(statue)} />
+      )}
+      {visitorNote && <Figure icon="information-circle-outline" text={visitorNote} />}
     </Card>
   );
 }

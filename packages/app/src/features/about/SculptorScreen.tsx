@@ -1,5 +1,5 @@
+import artistSections from "@statue-hunt/catalogue/data/artist.json";
 import { StyleSheet, View } from "react-native";
-import { artistSections } from "@/catalogue/artist";
 import { statues } from "@/catalogue/statues";
 import { StatuePicture } from "@/components/statue/StatuePicture";
 import { Text, Heading } from "@/components/ui/Text";

@@ -12,13 +12,11 @@ import { CouldNotFindButton } from "@/components/marks/CouldNotFindButton";
 import { LookFor } from "@/components/statue/LookFor";
 import { Text, Heading } from "@/components/ui/Text";
 import { Page } from "@/components/ui/Page";
+import { useLeaveWhenFound } from "@/hooks/useLeaveWhenFound";
 import { useStayAwake } from "@/hooks/useStayAwake";
 import { camera } from "@/services/camera";
-import { goBack } from "@/services/navigation";
-import { useInFront } from "@/services/useInFront";
 import { askForCompass, useCompass } from "@/stores/compass";
 import { askForPosition, givesFixes, usePosition } from "@/stores/position";
-import { useRecords } from "@/stores/records";
 import { spacing } from "@/theme/tokens";
 import { ApproachBar } from "./ApproachBar";
 import { CameraScope } from "./CameraScope";
@@ -66,16 +64,6 @@ function Hunt({ statue }: { statue: Statue }) {
       <CouldNotFindButton statue={statue} />
     </Page>
   );
-}
-
-/** A new find ends the hunt, so the radar gives way to the walk, map or page that opened it. */
-function useLeaveWhenFound(statueId: string): void {
-  const found = useRecords(({ finds }) => statueId in finds);
-  const [foundBefore] = useState(found);
-  const leaving = useInFront() && found && !foundBefore;
-  useEffect(() => {
-    if (leaving) goBack(`/statue/${statueId}`);
-  }, [leaving, statueId]);
 }
 
 function Instruments({ statue }: { statue: Statue }) {
