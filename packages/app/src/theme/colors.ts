@@ -5,6 +5,9 @@ export const lightColors = {
   border: "#e2e8f0",
   /** Outlines of fields, at 3:1. */
   borderStrong: "#64748b",
+  /** Controls over the map, whose dark ground is as dark as `surface`. */
+  floating: "#ffffff",
+  floatingBorder: "#e2e8f0",
   text: "#0f172a",
   textSecondary: "#334155",
   textMuted: "#556377",
@@ -32,6 +35,8 @@ export const darkColors: Colors = {
   surfaceMuted: "#262626",
   border: "#303036",
   borderStrong: "#7c8799",
+  floating: "#2a2d33",
+  floatingBorder: "#474c56",
   text: "#f5f5f5",
   textSecondary: "#cbd5e1",
   textMuted: "#94a3b8",

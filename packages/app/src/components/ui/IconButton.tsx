@@ -20,7 +20,7 @@ export function IconButton({
   ...rest
 }: IconButtonProps) {
   const { colors } = useTheme();
-  const disc = { backgroundColor: colors.surface, borderColor: colors.border };
+  const disc = { backgroundColor: colors.floating, borderColor: colors.floatingBorder };
   return (
     <Pressable {...rest} style={[styles.button, floating && [styles.floating, disc], style]}>
       <Icon name={icon} size={22} color={color} />
