@@ -58,7 +58,7 @@ legs:
         line: czdqyAar|ic@wAKuA^mBjA}AtBiC~DkBvCoM`PmDtDgAtCiAj@
         junctions: 0 1 5 6 8 10
       - street: Szent Gellért rakpart
-        line: cffqyAyc{ic@}A~@yB~@y@TaM`G_KtCcE^q@HiCjBcCtCySnWiJjJoc@fg@aiAbnAoAtBql@loAePz[eI|PaHzNaA`DaAjE_A~DG^eBjJ
+        line: cffqyAyc{ic@}A~@yB~@y@TaM`G_KtCcE^q@HiCjBcCtCySnWiJjJoc@fg@aiAbnAoAtBql@loAePz[gRx`@aA`DaAjE_A~DG^eBjJ
         junctions: 0 2 9
   - paths:
       - street: Szent Gellért rakpart

@@ -23,7 +23,7 @@ legs:
         junctions: 0 2
       - street: Rákóczi híd
         ground: bridge
-        line: csgpyAks~jc@GjJqEruI?jBUlTUdXMvM
+        line: csgpyAks~jc@GjJ{BphEuA`lC?jBUlTUdXMvM
         junctions: "1"
       - line: w{gpyAspqjc@MtG
         junctions: "1"

@@ -23,17 +23,23 @@ legs:
         line: "{jsryAi_hhc@tAaFx@_C"
         junctions: 0 1
       - street: Vérmező út
-        line: kfsryAkjhhc@sBuB
-        junctions: "1"
+        line: kfsryAkjhhc@sBuBoCwC
+        junctions: 1 2
       - street: Széna tér
-        line: _jsryAanhhc@bCwD
-        junctions: "0"
-      - street: Ostrom utca
-        line: "{esryAyshhc@|AuBjSwUlDaE|Y{]"
-        junctions: 1 4
+        line: onsryAyrhhc@nA_DjBkEoMmUiEaK
+        junctions: 0 3
+      - street: Hattyú utca
+        line: m}sryAu`jhc@bGq_@|AkKbCcQRuC
+        junctions: "3"
+      - street: Fiáth János utca
+        line: smsryAmdlhc@}A_@
+        junctions: "1"
+      - street: Hattyú utca
+        line: qpsryAmelhc@bLipBjLk~@r@kE
+        junctions: 0 1 2 3
       - street: Batthyány utca
-        line: enqryAesjhc@uRufAmD{\kEoa@vAg~AFsM
-        junctions: 0 1 4
+        line: mtrryAo|qhc@nAkBtA_@nA~@x@jCFsM
+        junctions: 0 4
   - paths:
       - street: Batthyány utca
         line: ujrryAcirhc@DeG
@@ -64,19 +70,31 @@ legs:
         line: ydvryAui_ic@?uCB{Af@ub@
         junctions: 0 3
       - street: Bem rakpart
-        line: mcvryA}t`ic@uA?cfAiAk@?
-        junctions: 0 2 3
-      - street: Kacsa utca
-        line: snxryAgw`ic@GaE?uB?_A?_B?aC
-        junctions: 0 1 2 5
-      - line: "{nxryAajaic@?iA"
-        junctions: 0 1
+        line: mcvryA}t`ic@nA?zUJjB?~C?|j@u@`A?
+        junctions: 0 3 5 6
+      - street: Csalogány utca
+        line: ussryAgv`ic@?uDRkA?iA?uC?uA
+        junctions: 0 1 3
+      - line: assryA_haic@?aB
+        junctions: "1"
       - street: Bem rakpart
-        line: "{nxryAklaic@}dA_@kSUcEIeSu@y@?{Fk@{BIuM_Bum@aI{PkAeBIuF_@sI_@{NUsGh@mAS"
-        junctions: 0 2 5 13 16
+        line: assryAakaic@dBIj@?`pA_@dIu@vCI
+        junctions: 0 1 3 5
+      - line: onpryAknaic@?kA
+        junctions: "0"
+      - street: Batthyány téri aluljáró
+        ground: steps
+        line: onpryAwpaic@lD?
+      - street: Bem rakpart
+        line: aipryAwpaic@F?
+      - line: yhpryAwpaic@?kE
+        junctions: "1"
+      - street: Sztehlo Gábor rakpart
+        line: yhpryAcwaic@_Rj@{GH
+        junctions: "0"
       - street: Angelo Rotta rakpart
-        line: wp`syAocbic@Ut@
-        junctions: 0 1
+        line: udqryAmuaic@ugAHyEJaVTiJ?{a@KquAjA__@Gqt@M_Uu@cL_@oT_CyQkEkLuCwE^wCKeNs@uDU{UkAwO_@eDJkB~Ay@tAUt@
+        junctions: 13 22 23
       - street: Bem rakpart
         line: mq`syAyabic@sBa@
         junctions: "0"

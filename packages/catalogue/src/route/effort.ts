@@ -9,13 +9,13 @@ const EFFORT: Record<string, number> = {
   unclassified: 1.2,
   path: 1.25,
   cycleway: 1.3,
-  tertiary: 1.3,
+  tertiary: 1.2,
+  secondary: 1.35,
   service: 1.4,
   track: 1.5,
   steps: 1.6,
   platform: 1.6,
-  secondary: 2,
-  primary: 2.5,
+  primary: 1.75,
   corridor: 6,
   trunk: 8,
 };
@@ -53,7 +53,7 @@ export function effortOf(tags: Tags): number | null {
   if (effort === undefined || CLOSED.has(tags.foot ?? tags.access ?? "")) return null;
   if (isSet(tags.tunnel)) return isForWalkers(tags) ? effort * 1.5 : null;
   if (isForWalkers(tags)) return effort;
-  // Slip roads, car parks and drives seldom have a pavement.
-  const isForCars = tags.highway.endsWith("_link") || tags.service != null;
-  return effort * (isForCars ? 1.5 : 1) * (isLowerQuay(tags.name) ? 3 : 1);
+  // Slip roads, flyovers, car parks and drives seldom have a pavement.
+  const isForCars = tags.highway.endsWith("_link") || isSet(tags.bridge) || tags.service != null;
+  return effort * (isForCars ? 2.5 : 1) * (isLowerQuay(tags.name) ? 3 : 1);
 }

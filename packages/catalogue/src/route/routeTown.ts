@@ -10,9 +10,9 @@ import { segmentKey } from "./streetNetwork";
 /** A route is added only when the routes so far make the way this much longer. */
 const WORTH_ADDING = { ratio: 1.15, metres: 30 };
 /** Nobody sets out on foot from a place further than this from a statue, but for a railway station. */
-const CENTRAL_METRES = 1500;
+const CENTRAL_METRES = 2000;
 /** A station leads to its few nearest statues, so that a walker can leave it in any direction. */
-const STATUES_PER_STATION = 6;
+const STATUES_PER_STATION = 8;
 
 /** The best way between two waypoints over all of a town's streets. */
 export interface Trip {

@@ -275,35 +275,6 @@ routes:
       - street: Dembinszky utca
         line: krlryAmxgkc@uA_EiAwC_AiCmAkD
         junctions: "0"
-  - route: balloon-dog to pinocchio
-    paths:
-      - street: Belgrád rakpart
-        line: wh_ryAaaqic@eGxCuHtC
-        junctions: "1"
-      - street: Eötvös tér
-        ground: square
-        line: sz_ryAqwpic@cJtD{IIoHK
-        junctions: 1 3
-      - street: Széchenyi István tér
-        line: cz`ryAqrpic@qCkN
-        junctions: 0 1
-      - street: Eötvös tér
-        line: u~`ryA}aqic@uAt@
-        junctions: 0 1
-      - street: Széchenyi István tér
-        line: kaaryAg`qic@c@uB
-        junctions: 0 1
-      - street: Eötvös tér
-        line: obaryA}cqic@s@^sD~C
-        junctions: 0 1 2
-      - street: Széchenyi István tér
-        line: wiaryA}}pic@cJ`I_KjAu\jKkItAsQ`GuKjGoOjFiCjCcE~B}FtB
-        junctions: 0 1 2 7 10
-      - line: ckeryAq~nic@NtA
-        junctions: 0 1
-      - street: Széchenyi István tér
-        line: sjeryA{{nic@eMnE
-        junctions: "0"
   - route: franz-joseph to lisa-simpson
     paths:
       - street: Szabadság híd
@@ -503,6 +474,35 @@ routes:
       - street: Kopaszi gát
         line: klapyA}sojc@nFtBb@Hp@TbC^XJ
         junctions: 1 3
+  - route: balloon-dog to pinocchio
+    paths:
+      - street: Belgrád rakpart
+        line: wh_ryAaaqic@eGxCuHtC
+        junctions: "1"
+      - street: Eötvös tér
+        ground: square
+        line: sz_ryAqwpic@cJtD{IIoHK
+        junctions: 1 3
+      - street: Széchenyi István tér
+        line: cz`ryAqrpic@qCkN
+        junctions: 0 1
+      - street: Eötvös tér
+        line: u~`ryA}aqic@uAt@
+        junctions: 0 1
+      - street: Széchenyi István tér
+        line: kaaryAg`qic@c@uBy@aH}DcQ{DcT}AuF
+        junctions: 0 1 2 3 4 5
+      - street: Dorottya utca
+        line: asaryA}{ric@mDhC
+        junctions: 0 1
+      - street: Széchenyi István tér
+        line: oxaryAswric@[iBiAwK?vKMtBUhBq@tAsBjBoHtDkGtCgF`DiChBkGvEaHtEkGtCg@TQHaFjBqGhBeNjCeG~@sD`AcC^_F~@\~Ck@jEI|DClAb@vGnAvJtA~CfA`I
+        junctions: 0 2 8 11 19 21 23 31
+      - line: ckeryAq~nic@NtA
+        junctions: 0 1
+      - street: Széchenyi István tér
+        line: sjeryA{{nic@eMnE
+        junctions: "0"
   - route: winnie-the-pooh to garfield
     paths:
       - street: Damjanich utca
@@ -520,17 +520,28 @@ routes:
   - route: buda-dog-market to mekk-elek
     paths:
       - street: Batthyány utca
-        line: ujrryAcirhc@GrMwAf~AjEna@lDz\tRtfA
-        junctions: 1 4 5
-      - street: Ostrom utca
-        line: enqryAesjhc@}Yz]mD`EkSvU}AtB
-        junctions: 0 3
+        line: ujrryAcirhc@GrMy@kCoA_AuA^oAjB
+        junctions: 1 5
+      - street: Hattyú utca
+        line: mtrryAo|qhc@s@jEkLj~@cLhpB
+        junctions: 0 1 2 3
+      - street: Fiáth János utca
+        line: qpsryAmelhc@|A^
+        junctions: "0"
+      - street: Hattyú utca
+        line: smsryAmdlhc@StCcCbQ}AjKcGp_@
+        junctions: "1"
       - street: Széna tér
-        line: "{esryAyshhc@cCvD"
+        line: m}sryAu`jhc@hE`KnMlU
+        junctions: "1"
+      - street: Ostrom utca
+        line: shsryAe~hhc@kBjE
+      - street: Széna tér
+        line: _lsryAywhhc@oA~C
         junctions: "1"
       - street: Vérmező út
-        line: _jsryAanhhc@rBtB
-        junctions: "0"
+        line: onsryAyrhhc@nCvCrBtB
+        junctions: 0 1
       - street: Széna tér
         line: kfsryAkjhhc@y@~BuA`F
         junctions: 1 2
@@ -640,6 +651,30 @@ routes:
       - street: Wesselényi utca
         line: khiryA{bakc@uWgj@eNo]uA_D
         junctions: 0 1 3
+  - route: mr-beans-teddy to harry-houdini
+    paths:
+      - street: Harmincad utca
+        line: cj_ryAy}xic@k@uIMiB
+        junctions: "2"
+      - street: Erzsébet tér
+        line: "}k_ryAykyic@oAwNsD~@kEoYoC{c@c@aHeBwRk@yPk@kLq@yPc@kN"
+        junctions: 0 1 2 4 5 6 7 10
+      - street: Deák Ferenc tér
+        ground: square
+        line: uh`ryAcv~ic@jB_@
+        junctions: 0 1
+      - street: Erzsébet tér
+        line: ie`ryAcw~ic@k@cQ
+        junctions: 0 1
+      - street: Deák Ferenc tér
+        line: uf`ryAgi_jc@SwFRuDnA_D\u@|HaM
+        junctions: 0 3 4 5
+      - street: Király utca
+        line: iy_ryAmk`jc@y@wFgTqj@eSge@wCuGiCaG}AkDae@keA
+        junctions: 0 1 2 3 4 6 7
+      - street: Gozsdu udvar
+        line: svbryAoafjc@j@_BpEwJxEmI
+        junctions: 0 3
   - route: sad-tank to paddington-and-bear
     paths:
       - street: Bem rakpart
@@ -662,39 +697,11 @@ routes:
       - street: Vitéz utca
         line: "}gvryAev|hc@?j@q@lfA"
         junctions: 0 1
-  - route: mr-beans-teddy to harry-houdini
+  - route: mr-beans-teddy to theodor-herzl
     paths:
-      - street: Harmincad utca
-        line: cj_ryAy}xic@k@uIMiB
-        junctions: "2"
-      - street: Erzsébet tér
-        line: "}k_ryAykyic@oAwNsD~@kEoYoC{c@c@aHeBwRk@yPk@kLq@yPc@kN"
-        junctions: 0 1 2 4 5 6 7 10
-      - street: Deák Ferenc tér
-        ground: square
-        line: uh`ryAcv~ic@jB_@
-        junctions: 0 1
-      - street: Erzsébet tér
-        line: ie`ryAcw~ic@k@cQ
-        junctions: 0 1
-      - street: Deák Ferenc tér
-        line: uf`ryAgi_jc@SwFRuDnA_D\u@
-        junctions: 0 3 4
-      - street: Király utca
-        line: gc`ryAk}_jc@wAuB
-        junctions: "0"
-      - ground: steps
-        line: _f`ryAaa`jc@rBkEzBaE
-        junctions: "1"
-      - street: Deák Ferenc tér
-        line: o~_ryAom`jc@jBuD
-        junctions: "1"
-      - street: Király utca
-        line: c{_ryAes`jc@gTqj@eSge@wCuGiCaG}AkDae@keA
-        junctions: 0 1 2 3 5 6
-      - street: Gozsdu udvar
-        line: svbryAoafjc@j@_BpEwJxEmI
-        junctions: 0 3
+      - street: Károly körút
+        line: c{_ryAes`jc@pJyVvHwRfAaDvHwR\_A|CwIhAuC|AuEZu@|FcQ`l@{bB
+        junctions: 0 5 6 7 11
   - route: hanna-szenes to winnie-the-pooh
     paths:
       - street: Rózsa utca
@@ -706,35 +713,70 @@ routes:
       - street: Rottenbiller utca
         line: ceqryAmqbkc@zDaGh[ge@tIwMh@_AfDuF
         junctions: 0 5
-      - line: uqoryAexdkc@aAaDgFaO
-        junctions: 0 2
+      - line: uqoryAexdkc@?kADuBLkCNiBD_A}Cu@uDuB
+        junctions: 0 5 7
       - street: Damjanich utca
         line: _{oryAimekc@sBaGoM{^a[_}@aMe^}HyT
         junctions: 0 3 4 5
-  - route: mr-beans-teddy to theodor-herzl
+  - route: dead-squirrel to skala-kope
     paths:
-      - street: Erzsébet tér
-        ground: square
-        line: sd`ryAqg}ic@zBSD?hAU
-        junctions: 0 3
-      - street: Deák Ferenc tér
-        ground: square
-        line: g~_ryA{h}ic@~@KlB_@hJqh@jBuGjGcVk@mI
-        junctions: 0 2 3 4 5 6
-      - street: Károly körút
-        line: cc_ryAa~_jc@nAkDjEkM`HmSjLq]tFaMlUsp@xBuGxVip@xQqe@x@uC
-        junctions: 0 4 5 6 7 8 10
-      - line: mu{qyAwigjc@wAkCq@iB]kA
+      - street: Szent István körút
+        line: ii}ryAmysic@q@hC
         junctions: 0 1
-      - street: Károly körút
-        line: uz{qyAysgjc@MiA
-      - line: c{{qyAcvgjc@Uu@
-      - street: Herzl Tivadar tér
-        line: y{{qyAywgjc@c@uB[aB
+      - street: Falk Miksa utca
+        line: "{j}ryAcusic@kB_B"
+        junctions: 0 1
+      - street: Szent István körút
+        line: gn}ryAcxsic@fAuE`Jqb@tIe]tKec@bBaHvYajAx@wCjBuH|Riw@b@aBnAkFrBkIbQst@
+        junctions: 0 5 7 10 11 12 13
+      - street: Bihari János utca
+        line: eyyryAaj~ic@hEtD
+        junctions: 0 1
+      - street: Szent István körút
+        line: "{ryryAkd~ic@jLec@tFmJx@kH"
+        junctions: 0 2
+      - ground: steps
+        line: _|xryAk}_jc@lBuC
+      - street: Nyugati aluljáró
+        ground: passage
+        line: qxxryAab`jc@rBkADiBy@uByBaGs@mQn^aM
+        junctions: 2 5 6
+      - ground: steps
+        line: o|wryA_tajc@j@aB
+        junctions: "0"
+      - street: Teréz körút
+        line: c{wryAawajc@ZiA
+  - route: stalins-boots to urinal
+    paths:
+      - street: Dózsa György út
+        line: ix|ryA}xokc@ySbV
         junctions: "1"
-      - street: Wesselényi utca
-        line: y}{qyAq~gjc@wAsAaAa@uAi@YC
-        junctions: "2"
+      - line: cm}ryAyaokc@tAvD
+        junctions: 0 1
+      - street: Dózsa György út
+        line: mj}ryAa|nkc@}CtDmSlTmc@|h@
+        junctions: 0 1 3
+      - street: Hősök tere
+        line: gh_syA_wlkc@gK~CkGI_AuBaYqg@
+        junctions: 0 2 3 4
+      - street: Olof Palme sétány
+        line: "}x`syAq~mkc@_DtF"
+        junctions: 0 1
+      - street: Hősök tere
+        line: "}}`syA{vmkc@eIkLgHmHgFiBoFU{D~A{D`D{B~@sBHkBSgAkA"
+        junctions: 0 2 6 8 10
+      - street: Kós Károly sétány
+        line: _ybsyAijnkc@]kA
+        junctions: "0"
+      - street: Zielinski híd
+        ground: bridge
+        line: "}ybsyAulnkc@}[u}@"
+      - street: Kós Károly sétány
+        line: "{vcsyAkkpkc@y@uB"
+        junctions: "1"
+      - street: Vázsonyi Vilmos sétány
+        line: uxcsyAaopkc@bB_B`FkFrDkE~CkExBkEhAuDh@uE?kDSkDoAaHiCkIeDaKyCwHsDuHsBuBcDyB
+        junctions: 0 1 14
   - route: fourteen-carat-car to winnie-the-pooh
     paths:
       - street: Dob utca
@@ -747,8 +789,8 @@ routes:
         junctions: "0"
       - street: Rottenbiller utca
         line: aloryAulekc@uA`@k@~@
-      - line: cporyAsiekc@Gt@}Cu@uDuB
-        junctions: 1 3
+      - line: cporyAsiekc@Gt@
+        junctions: "1"
   - route: checkered-eared-rabbit to no-compote
     paths:
       - street: Szent György tér
@@ -824,6 +866,61 @@ routes:
       - street: Batthyány utca
         line: q{qryAw}vhc@qGboAcCzf@
         junctions: 0 1 2
+  - route: lunar-rover to skala-kope
+    paths:
+      - street: Hold utca
+        line: utoryAunzic@mR~BqEt@
+        junctions: 0 1 2
+      - street: Báthory utca
+        line: unpryA_izic@M_DOkAuFckA
+        junctions: 0 3
+      - street: Vadász utca
+        line: iwpryAo||ic@_h@jEck@`Fy@H
+        junctions: 0 1 3
+      - street: Alkotmány utca
+        line: gnsryAwn|ic@wHq_B]uI
+        junctions: 0 1 2
+      - street: Bajcsy-Zsilinszky út
+        line: "}xsryA_z_jc@yB?cQKoHkDaF_@oMS{\\aBuWiAoHkA"
+        junctions: 0 1 2 8
+      - street: Stollár Béla utca
+        line: _nwryAci`jc@x@kC
+        junctions: 0 1
+      - street: Bajcsy-Zsilinszky út
+        line: elwryAom`jc@aAiByBKmD_F
+        junctions: "0"
+      - street: Nyugati tér
+        line: owwryAex`jc@DwF
+        junctions: "1"
+      - line: iwwryA}_ajc@hCuBEiE
+        junctions: 0 2
+      - street: Nyugati aluljáró
+        ground: passage
+        line: eswryA}iajc@GmHeBkEUIkBtEMJk@_@
+        junctions: 0 6
+  - route: mr-beans-teddy to pinocchio
+    paths:
+      - street: Harmincad utca
+        line: ce_ryA{uwic@ZlH
+        junctions: "0"
+      - street: József nádor tér
+        line: gd_ryAmlwic@}TjFs_@tFmZjEwEh@wAT
+        junctions: 1 2 3 5
+      - street: József Attila utca
+        line: w_bryA_uvic@F~BnAnU?t@LtBFhB
+        junctions: 0 1 2 3 4 5
+      - street: József nádor tér
+        line: i|aryAyquic@}D`A
+        junctions: 0 1
+      - street: Nádor utca
+        line: gbbryAwouic@mD^ae@~FiJ`Bii@jI
+        junctions: 0 2 4
+      - street: Zrínyi utca
+        line: kceryAiytic@RtEbCpe@p@bNZ~GhCpf@N`C
+        junctions: 0 4 6
+      - street: Széchenyi István tér
+        line: kwdryAihqic@mI~C{P`GZjD
+        junctions: 0 2 3
   - route: mekk-elek to queen-elizabeth
     paths:
       - street: Vérmező út
@@ -962,60 +1059,6 @@ routes:
       - street: Wesselényi utca
         line: "}h|qyAk|hjc@aHaJmQaT_VeYk@mLyVk~@uYajAaAwD_Ke^aTsu@aOee@uKoW_ImSwb@iu@"
         junctions: 0 3 5 7 9 10 11 12 13
-  - route: stalins-boots to urinal
-    paths:
-      - street: Dózsa György út
-        line: ix|ryA}xokc@ySbV
-        junctions: "1"
-      - line: cm}ryAyaokc@tAvD
-        junctions: 0 1
-      - street: Benczúr utca
-        line: mj}ryAa|nkc@vC~GrBvE
-        junctions: 0 1 2
-      - street: Dózsa György út
-        line: ab}ryAilnkc@mDjEmDjEuYd^qJtLcEvEcSbV
-        junctions: 0 1 3 4 5 6
-      - street: Hősök tere
-        line: mm_syAytkkc@qCaHoCaHmBkE
-        junctions: 0 1 2 3
-      - street: Dózsa György út
-        line: "}y_syAimlkc@_A~@iCvD"
-        junctions: 0 1 2
-      - street: Hősök tere
-        ground: square
-        line: g``syAqelkc@k@h@y@jA
-        junctions: 0 1
-      - street: Hősök tere
-        line: mc`syA{alkc@}CU
-        junctions: "1"
-      - street: Hősök tere
-        ground: square
-        line: kh`syAqblkc@aAuAgYgf@oKmQq@iA
-        junctions: 0 1 2 3
-      - street: Olof Palme sétány
-        line: wrasyAgankc@oAtB
-        junctions: "1"
-      - street: Hősök tere
-        ground: square
-        line: guasyAq}mkc@}AuBc@Uc@UaASy@?kB~@y@hAsB`Dq@tAeBtC
-        junctions: 0 7 8 9 10
-      - line: "{kbsyAormkc@uFwJ"
-        junctions: 0 1
-      - street: Hősök tere
-        line: qsbsyAg~mkc@s@kCsBi@EkE
-        junctions: 0 1 2 3
-      - street: Kós Károly sétány
-        line: _ybsyAijnkc@]kA
-        junctions: "0"
-      - street: Zielinski híd
-        ground: bridge
-        line: "}ybsyAulnkc@}[u}@"
-      - street: Kós Károly sétány
-        line: "{vcsyAkkpkc@y@uB"
-        junctions: "1"
-      - street: Vázsonyi Vilmos sétány
-        line: uxcsyAaopkc@bB_B`FkFrDkE~CkExBkEhAuDh@uE?kDSkDoAaHiCkIeDaKyCwHsDuHsBuBcDyB
-        junctions: 0 1 14
   - route: diver to noahs-ark
     paths:
       - street: Dohány utca
@@ -1030,35 +1073,6 @@ routes:
       - street: István utca
         line: _siryA}njkc@aAkCs_@kgAuM{_@_DwJ
         junctions: 0 2 4
-  - route: lunar-rover to skala-kope
-    paths:
-      - street: Hold utca
-        line: utoryAunzic@mR~BqEt@
-        junctions: 0 1 2
-      - street: Báthory utca
-        line: unpryA_izic@M_DOkAuFckA
-        junctions: 0 3
-      - street: Vadász utca
-        line: iwpryAo||ic@_h@jEck@`Fy@H
-        junctions: 0 1 3
-      - street: Bihari János utca
-        line: gnsryAwn|ic@_lAmTo\aG}TuD
-        junctions: 0 1 2 3
-      - street: Stollár Béla utca
-        line: unwryA}q}ic@dIaaA
-        junctions: 0 1
-      - street: Bajcsy-Zsilinszky út
-        line: odwryA_t_jc@uWJaCaBwMkI
-        junctions: 0 1
-      - street: Nyugati aluljáró
-        ground: passage
-        line: _pxryAaa`jc@mA_BiAuBy@uByBaGs@mQn^aM
-        junctions: 2 5 6
-      - ground: steps
-        line: o|wryA_tajc@j@aB
-        junctions: "0"
-      - street: Teréz körút
-        line: c{wryAawajc@ZiA
   - route: fourteen-carat-car to rezso-seress
     paths:
       - street: Almássy tér
@@ -1093,8 +1107,8 @@ routes:
   - route: swinging-vuk to yoda
     paths:
       - street: Szent Gellért rakpart
-        line: seoqyAc}oic@dBkJF_@~@_E`AkE`AaD`H{NdI}PdP{[pl@moAnAuB`iAcnAnc@gg@hJkJxSoWbCuChCkBp@IbE_@~JuC`MaGx@U
-        junctions: 14 21
+        line: seoqyAc}oic@dBkJF_@~@_E`AkE`AaDfRy`@dP{[pl@moAnAuB`iAcnAnc@gg@hJkJxSoWbCuChCkBp@IbE_@~JuC`MaGx@U
+        junctions: 13 20
   - route: winnie-the-pooh to stalins-boots
     paths:
       - street: Damjanich utca
@@ -1103,6 +1117,9 @@ routes:
       - street: Dózsa György út
         line: e`wryA}gukc@{DjEuF`H{G`I}RbVuAjB}RbUuRlUoFvG_AhAmDtD_D`DqC~CmA~Agc@|g@wBfCgi@`o@
         junctions: 0 1 2 3 9 10 11 12 16
+      - street: Benczúr utca
+        line: ab}ryAilnkc@sBwEwC_H
+        junctions: 0 1 2
   - route: headphones to footprint
     paths:
       - line: qyipyAkc_kc@`Lla@dGtBhEKtIS
@@ -1118,7 +1135,7 @@ routes:
         junctions: 0 2
       - street: Rákóczi híd
         ground: bridge
-        line: csgpyAks~jc@GjJqEruI?jBUlTUdXMvM
+        line: csgpyAks~jc@GjJ{BphEuA`lC?jBUlTUdXMvM
         junctions: "1"
       - line: w{gpyAspqjc@MtG
         junctions: "1"
@@ -1133,29 +1150,6 @@ routes:
         line: g~gpyA_uqjc@?kA
       - line: g~gpyAkwqjc@?uF
         junctions: "1"
-  - route: dead-squirrel to skala-kope
-    paths:
-      - street: Balaton utca
-        line: _xzryA_~ric@nAkNfKymAxByWj@uGfKolAtKmpA
-        junctions: 0 3 5 6
-      - street: Nagy Ignác utca
-        line: ckyryAs|{ic@oYaH{G_CMK
-        junctions: 0 3
-      - street: Szent István körút
-        line: "}nzryAaj|ic@rBkIbQst@"
-        junctions: 0 1 2
-      - street: Bihari János utca
-        line: eyyryAaj~ic@hEtD
-        junctions: 0 1
-      - street: Szent István körút
-        line: "{ryryAkd~ic@jLec@tFmJx@kH"
-        junctions: 0 2
-      - ground: steps
-        line: _|xryAk}_jc@lBuC
-      - street: Nyugati aluljáró
-        ground: passage
-        line: qxxryAab`jc@rBkADiB
-        junctions: "2"
   - route: chief-worm to checkered-eared-rabbit
     paths:
       - street: Bem rakpart
@@ -1302,14 +1296,16 @@ routes:
       - street: Árpád fejedelem útja
         line: qmasyAebbic@i@?EA
         junctions: "0"
+  - route: susu-dragon to balloon-dog
+    paths:
+      - street: Nádor utca
+        line: wwfryA}mtic@js@kJ
+        junctions: 0 1
+      - street: József Attila utca
+        line: gbbryAwouic@pE`gA
+        junctions: 0 1
   - route: buda-dog-market to queen-elizabeth
     paths:
-      - street: Batthyány utca
-        line: "}jrryAozqhc@y@kCoA_AuA^oAjB"
-        junctions: 0 4
-      - street: Hattyú utca
-        line: mtrryAo|qhc@s@jEkLj~@
-        junctions: 0 1 2
       - street: Vándor utca
         line: mcsryAwvohc@mWwE
         junctions: 0 1
@@ -1455,6 +1451,34 @@ routes:
       - street: Id. Antall József rakpart
         line: oafryAsmmic@vC_E`JuB
         junctions: "2"
+  - route: ushanka-returns to skala-kope
+    paths:
+      - street: Markó utca
+        line: acxryAcpnic@xEsi@Di@Fk@~Cw^RcCbCcYlPuqBZkF
+        junctions: 0 2 5 6 8
+      - street: Honvéd utca
+        line: w_wryAouuic@_WuF
+        junctions: 0 1
+      - line: wwwryAe}uic@LuBj@aI
+        junctions: 0 2
+      - street: Honvéd utca
+        line: "}uwryA}jvic@oC_@"
+        junctions: "0"
+      - line: mzwryA}kvic@`Eqi@gOkCmD_A
+        junctions: 1 3
+      - street: Honvéd tér
+        line: ajxryA{|wic@nCo\
+        junctions: 0 1
+      - street: Stollár Béla utca
+        line: qexryAkzxic@lKopAlIaeAdIaaA
+        junctions: 0 1 2 3
+      - street: Bajcsy-Zsilinszky út
+        line: odwryA_t_jc@uWJaCaBwMkI
+        junctions: 0 1
+      - street: Nyugati aluljáró
+        ground: passage
+        line: _pxryAaa`jc@mA_BiAuB
+        junctions: "2"
   - route: sad-tank to wind-up-trabant
     paths:
       - street: Bem rakpart
@@ -1462,11 +1486,12 @@ routes:
         junctions: 0 1 4 6
   - route: dead-squirrel to lunar-rover
     paths:
+      - street: Balaton utca
+        line: _xzryA_~ric@nAkNfKymAxByW
+        junctions: 0 3
       - street: Honvéd utca
         line: mezryA_uvic@~q@lNtYjG
         junctions: 0 1 2
-      - line: wwwryAe}uic@LuBj@aI
-        junctions: 0 2
       - street: Honvéd utca
         line: "}uwryA}jvic@hCj@"
         junctions: "0"
@@ -1527,13 +1552,60 @@ routes:
         line: us}ryAocric@oF_C
         junctions: 0 1
       - street: Szent István körút
-        line: e{}ryAogric@hOsl@p@iC
-        junctions: 0 1 2
+        line: e{}ryAogric@hOsl@
+        junctions: 0 1
   - route: no-compote to dirty-fred
     paths:
       - street: Clark Ádám tér
-        line: qwaryA_|bic@TuDLkCy@uBgAuB
-        junctions: 0 1 3 4
+        line: "}v`ryAaccic@oAiCc@~C"
+        junctions: 0 1
+      - street: Lánchíd utca
+        line: qz`ryAkbcic@aAtC
+      - street: Clark Ádám tér
+        line: s|`ryAu}bic@_@d@}@dAqCtA}CH{B_AkBuB
+        junctions: 2 4 6
+      - street: Fő utca
+        line: iparyA_}bic@qEuC
+        junctions: 0 1
+      - street: Clark Ádám tér
+        line: "{varyAuacic@LkCy@uBgAuB"
+        junctions: 0 2 3
+  - route: money-blower to theodor-herzl
+    paths:
+      - street: Erzsébet tér
+        ground: square
+        line: imbryAyy|ic@tMuAnMuAxJiAdWkCtDi@x@K
+        junctions: 0 1 2 3 4 5 6
+  - route: checkered-eared-rabbit to pinocchio
+    paths:
+      - line: g|_ryA_eaic@vHaGbJwNzFcRhAmP
+        junctions: 0 3
+      - street: Sikló utca
+        line: e}~qyAkacic@b@_@
+      - ground: steps
+        line: a|~qyAkbcic@ZjAx@k@c@uA
+      - ground: passage
+        line: oz~qyAadcic@U_A
+        junctions: "1"
+      - street: Sikló utca
+        line: e{~qyAafcic@qd@xW
+        junctions: 0 1
+      - street: Clark Ádám tér
+        ground: square
+        line: w``ryAgmbic@eGJoAkAc@_B[Hy@_@s@_A[kBeBkF
+        junctions: 0 1 8
+      - street: Clark Ádám tér
+        line: "}t`ryAu_cic@_AkB"
+        junctions: 0 1
+      - street: Széchenyi lánchíd
+        ground: bridge
+        line: yxcryAikoic@s@_@kBuA
+        junctions: "0"
+      - ground: bridge
+        line: y}cryA_ooic@iCT_AT
+      - street: Széchenyi István tér
+        line: cddryAsmoic@s@RiOjFqSvH
+        junctions: "3"
   - route: no-compote to balloon-dog
     paths:
       - street: Clark Ádám tér
@@ -1572,87 +1644,37 @@ routes:
         line: yhwryA}uwhc@LvETjEvCph@
         junctions: 0 1 3
       - street: Varsányi Irén utca
-        line: "}bwryAg_vhc@~H~w@"
-        junctions: 0 1
-      - street: Szász Károly utca
-        line: "}xvryAgfthc@}AR"
-        junctions: 0 1
-      - street: Varsányi Irén utca
-        line: "{{vryAsethc@TvC"
-        junctions: 0 1
-      - street: Szász Károly utca
-        line: e{vryA{`thc@gt@jJ
-        junctions: "0"
-      - line: mpxryAoushc@Mt@
-      - street: Szász Károly utca
-        line: "{pxryAysshc@sN~BcLHwH`CqCtBy@h@q@j@q@t@aAr@"
-        junctions: 3 4 6 8
-      - street: Keleti Károly utca
-        line: "}bzryAwashc@aCtBy@jBcE`IGtAmDbTeFxYeGx[}Ffb@[tE"
-        junctions: 0 1 7 9
-      - street: Fényes Elek utca
-        line: yl{ryAgwnhc@oAkA
-        junctions: 0 1
-      - street: Keleti Károly utca
-        line: io{ryAsynhc@oAlKiJrp@eDxUs@jFUhA}CnUgFx_@?Tc@tC{I|q@}F~n@
-        junctions: 0 4 5 10 11
-      - street: Tizedes utca
-        line: wd}ryAm{fhc@pb@zb@
+        line: "}bwryAg_vhc@~H~w@bG|q@vAbQbLdvA"
+        junctions: 0 1 2 3 4
+      - street: Jurányi utca
+        line: "}`vryA_johc@aAKuA^o`@`I}FjAiV~EiCj@"
+        junctions: 0 1 3 4 5 6
+      - street: Margit körút
+        line: wjxryAqtnhc@rIbZ
         junctions: 0 1
       - street: Kis Rókus utca
-        line: ea|ryAqwehc@ZaA
+        line: c`xryAmymhc@q@jAk@~@y@tAsB`F
+        junctions: 0 3 4
+      - street: Margit körút
+        line: ohxryAikmhc@nA~E
         junctions: 0 1
+      - street: Kis Rókus utca
+        line: _fxryAidmhc@y@tBeBjEoOda@qHxPyB~FeB`EuAtCyCjHiE`KoA`Dc@t@Ut@
+        junctions: 0 2 4 5 6 9 10 12
+      - street: Fény utca
+        line: e~yryAsuihc@_AaA
+        junctions: "0"
+      - line: e`zryAuwihc@UJ
+        junctions: "1"
+      - street: Fény utca
+        line: "{`zryAiwihc@]_@"
+        junctions: 0 1
+      - street: Kis Rókus utca
+        line: yazryAixihc@mRdg@oW~o@qQnd@
+        junctions: 0 2 3
       - street: Millenáris park
         line: i`|ryAsyehc@rBjBjQlQfM`L
         junctions: 0 2 3
-  - route: pinocchio to harry-houdini
-    paths:
-      - street: Széchenyi István tér
-        line: ckeryAq~nic@gAaIuA_DoAwJc@wGBmAH}Dj@kE]_D[kDzPaGlI_D
-        junctions: 0 8 9 11
-      - street: Zrínyi utca
-        line: kwdryAihqic@OaCaAaRgAoS[_Hq@cNcCqe@SuEUaGGu@}Ac^yA{[iBea@{Bk_A
-        junctions: 0 3 7 9 12 13
-      - street: Szent István tér
-        ground: square
-        line: gqeryAsazic@kCqk@}@cS
-        junctions: 0 2
-      - street: Szent István tér
-        line: o}dryA_h|ic@}Cat@wAm\OkEy@aN
-        junctions: 0 3 4
-      - street: Révay utca
-        line: ogeryA}o_jc@q@mIi`@is@
-        junctions: 0 2
-  - route: checkered-eared-rabbit to balloon-dog
-    paths:
-      - line: g|_ryA_eaic@vHaGbJwNzFcRhAmP
-        junctions: 0 3
-      - street: Sikló utca
-        line: e}~qyAkacic@b@_@
-      - ground: steps
-        line: a|~qyAkbcic@ZjAx@k@c@uA
-      - ground: passage
-        line: oz~qyAadcic@U_A
-        junctions: "1"
-      - street: Sikló utca
-        line: e{~qyAafcic@qd@xW
-        junctions: 0 1
-      - street: Clark Ádám tér
-        ground: square
-        line: w``ryAgmbic@eGJ
-        junctions: 0 1
-      - ground: steps
-        line: "}h`ryA{lbic@FaB"
-        junctions: 0 1
-      - street: Clark Ádám tér
-        ground: square
-        line: uh`ryA}obic@s@Sq@uB\KG_DLaB\uAk@iE
-        junctions: 0 6
-      - ground: steps
-        line: ek`ryAuecic@q@kC
-      - street: Clark Ádám tér
-        line: wl`ryAajcic@k@uB
-        junctions: "1"
   - route: hanna-szenes to stalins-boots
     paths:
       - street: Rottenbiller utca
@@ -1665,11 +1687,16 @@ routes:
         line: y_sryAcrbkc@kB_@k|@yiC[uDb@wD
         junctions: "4"
       - street: Bajza utca
-        line: i`uryAkigkc@yETkBtB}DvH
-        junctions: 0 1 2 3
+        line: i`uryAkigkc@yETkBtB
+        junctions: 0 1 2
       - street: Városligeti fasor
-        line: mpuryAg{fkc@uAaHwVst@uIeWuo@inByk@{~AuRgj@aA_D
-        junctions: 0 2 3 4 7
+        line: ojuryA_egkc@}A_Ek@aB]_AwT}m@
+        junctions: 0 4
+      - line: oevryA__ikc@kD`D
+        junctions: 0 1
+      - street: Városligeti fasor
+        line: "{jvryA}yhkc@uIeWuo@inByk@{~AuRgj@aA_D"
+        junctions: 0 1 2 5
   - route: swinging-vuk to balloon-dog
     paths:
       - street: Szent Gellért rakpart
@@ -1727,23 +1754,34 @@ routes:
         line: y_uqyAui|ic@k@uAk@u@sBkA
         junctions: "2"
       - street: Szabad sajtó út
-        line: efuqyAmp|ic@eB_F
-        junctions: "1"
+        line: efuqyAmp|ic@eB_Fy@kC
+        junctions: 1 2
       - street: Váci utca
-        line: kiuqyAmw|ic@uF~BmDjCiCjBoTjN
-        junctions: 0 1 2 3 4
-      - street: Kígyó utca
-        line: ipvqyAi|{ic@oAuE
+        line: ekuqyAy{|ic@mF~C
+        junctions: 0 1
+      - street: Szabad sajtó út
+        line: sruqyAyv|ic@s@uB
         junctions: 0 1
       - street: Váci utca
-        line: yrvqyA_c|ic@_RvIU?gF~BoKjEoY`LaE~AmZbOeZxS_UvPkIjHmB~A}CtCuZnX
-        junctions: 0 1 3 4 5 7 11 12 13
+        line: gtuqyAoz|ic@uFvD{UvP_RvIU?gF~BoKjEoY`LaE~AmZbOeZxS_UvPkIjHmB~A}CtCuZnX
+        junctions: 0 2 3 5 6 7 9 13 14 15
       - street: Vörösmarty tér
         ground: square
         line: "{u|qyAq|wic@}AtAqEaOo^tIsPjE_K^"
         junctions: 0 1 2 3 4 5
   - route: theodor-herzl to franz-joseph
     paths:
+      - street: Wesselényi utca
+        line: cf|qyAuchjc@XBtAh@`A`@vArA
+        junctions: "2"
+      - street: Herzl Tivadar tér
+        line: y}{qyAq~gjc@Z`Bb@tB
+        junctions: "1"
+      - line: y{{qyAywgjc@Tt@
+      - street: Károly körút
+        line: c{{qyAcvgjc@LhA
+      - line: uz{qyAysgjc@\jAp@hBvAjC
+        junctions: 2 3
       - street: Károly körút
         line: mu{qyAwigjc@tFwH|MaJhC_Brf@mV
         junctions: 0 3 4
@@ -1893,6 +1931,9 @@ routes:
         junctions: 0 2 3
       - line: en{qyA_`ejc@oRmT{DkEoAuA
         junctions: "3"
+      - street: Károly körút
+        line: aj|qyAo~ejc@xQqe@x@uC
+        junctions: 0 2
   - route: lunar-rover to rezso-seress
     paths:
       - street: Báthory utca
@@ -1913,40 +1954,14 @@ routes:
   - route: mr-beans-teddy to franz-joseph
     paths:
       - street: Váci utca
-        line: yrvqyA_c|ic@zUwPtFwD
-        junctions: 0 2
-      - street: Szabad sajtó út
-        line: gtuqyAoz|ic@r@tB
-        junctions: 0 1
-      - street: Váci utca
-        line: sruqyAyv|ic@lF_DrGaEjE_BrBJ
-        junctions: 0 1
+        line: ekuqyAy{|ic@rGaEjE_BrBJ
+        junctions: "0"
       - street: Duna utca
         line: qxtqyAod}ic@|A~@
         junctions: "1"
       - street: Váci utca
         line: sutqyAob}ic@ZwFrBiBrLaIvOmKxVaRv`@{]v[cYlNyOzc@ed@x[e[
         junctions: 0 1 4 6 8 9 10
-  - route: balloon-dog to franz-joseph
-    paths:
-      - street: Belgrád rakpart
-        line: gzsqyAw{xic@`A_@rBItFuDjGaF
-        junctions: 0 1 2 3 4
-      - street: Március 15. tér
-        line: odsqyAyiyic@r@`G
-        junctions: 0 1
-      - street: Belgrád rakpart
-        line: "{bsqyAwayic@|HaG`C_BbEaD|A_BrBuExCaBfA_ApXyTbCiBrBuBtMmRny@ykApEaInJaOpe@sn@dDkG"
-        junctions: 0 1 3 5 6 7 8 12 13 16
-      - street: Havas utca
-        line: yxlqyAyo`jc@zB~A~@TlB?
-        junctions: 0 3
-      - street: Belgrád rakpart
-        line: oolqyAcl`jc@fA_BhOySfRyYbQyV
-        junctions: 0 1
-      - street: Fővám tér
-        line: qwjqyAqvbjc@xEaL
-        junctions: "1"
   - route: skala-kope to rezso-seress
     paths:
       - ground: steps
@@ -2040,6 +2055,20 @@ routes:
       - street: Hermina út
         line: sdesyAm_alc@sd@hv@
         junctions: "0"
+  - route: skala-kope to harry-houdini
+    paths:
+      - street: Bajcsy-Zsilinszky út
+        line: "}xsryA_z_jc@xb@UdB?|C?nA?x@?tPTfA?|A?"
+        junctions: 0 1 5 7 8
+      - street: Bajcsy-Zsilinszky út
+        line: "}_qryAky_jc@pE?fWT"
+        junctions: 0 2
+      - street: Hajós utca
+        line: capryAux_jc@pCkDbcAypAz_@qf@d\eb@rQoWjBiCzr@waA
+        junctions: 0 2 3 4 6 7
+      - street: Andrássy út
+        line: opiryAezgjc@rNxVpJlPhx@nqAv[ph@
+        junctions: 0 1 2 3 4
   - route: wind-up-trabant to queen-elizabeth
     paths:
       - street: Árpád fejedelem útja
@@ -2099,6 +2128,21 @@ routes:
       - street: Margit körút
         line: ikzryAcishc@TjBj@~AfAtC
         junctions: 1 2 3
+      - street: Keleti Károly utca
+        line: _gzryAa~rhc@y@jBcE`IGtAmDbTeFxYeGx[}Ffb@[tE
+        junctions: 0 6 8
+      - street: Fényes Elek utca
+        line: yl{ryAgwnhc@oAkA
+        junctions: 0 1
+      - street: Keleti Károly utca
+        line: io{ryAsynhc@oAlKiJrp@eDxUs@jFUhA}CnUgFx_@?Tc@tC{I|q@}F~n@
+        junctions: 0 4 5 10 11
+      - street: Tizedes utca
+        line: wd}ryAm{fhc@pb@zb@
+        junctions: 0 1
+      - street: Kis Rókus utca
+        line: ea|ryAqwehc@ZaA
+        junctions: 0 1
   - route: skala-kope to hanna-szenes
     paths:
       - street: Teréz körút
@@ -2143,8 +2187,8 @@ routes:
   - route: mekk-elek to wind-up-trabant
     paths:
       - street: Vérmező út
-        line: _jsryAanhhc@oCwC_KuJ
-        junctions: 0 1
+        line: onsryAyrhhc@_KuJ
+        junctions: "0"
       - street: Széna tér
         line: ozsryAo~hhc@wAmL
         junctions: "1"
@@ -2198,6 +2242,46 @@ routes:
       - street: Szabó Ilonka utca
         line: "{ohryAkizhc@sBR_Ds@gAU"
         junctions: 0 3
+  - route: meerkat to lisa-simpson
+    paths:
+      - street: Bókay János utca
+        line: yjeqyAc}mkc@|JfH`H`Fjd@d\
+        junctions: 1 2 3
+      - street: Üllői út
+        line: mpcqyAsolkc@y@jE_U~{@[~AaA`EmUj}@[tAe@tBkU~~@e@`Cq@tC}Knd@yGdWMh@sBjIk]dqAaAtCcBtFqJz[oHl[
+        junctions: 0 3 6 9 11 13 16 18 19
+      - line: gohqyAmt~jc@fFvD
+        junctions: 0 1
+      - street: Üllői út
+        line: _hhqyAun~jc@aFlTU~@gA`FoAjF_A~DOt@Mj@EPe@vBgAjDMt@gAjEmB`IM^_DvJaOzd@eNpb@yV|q@Uh@_FbN_F`N]~@
+        junctions: 0 1 2 4 9 10 11 13 14 15 16 17 18 19 22
+      - street: Köztelek utca
+        line: imkqyAiyvjc@\jARt@nF`NdGxPbSpi@vAtD|c@xlA
+        junctions: 0 3 4 5 6 7
+      - street: Ráday utca
+        line: g`iqyAivqjc@aRtL
+        junctions: 0 1
+      - street: Mátyás utca
+        line: isiqyAshqjc@x[l~BxXj}@rGlUvC`KtFbRx@tCZ`C
+        junctions: 0 1 2 3 4 6 7
+      - street: Fővám tér
+        line: "}dgqyAmlijc@fDHzD~@pCjAfAhA"
+        junctions: 0 3
+      - street: Közraktár utca
+        line: _sfqyAmeijc@LjBGjE
+      - street: Salkaházi Sára rakpart
+        line: yrfqyAu{hjc@MtCU~BMjA
+      - street: Fővám tér
+        line: ktfqyAsphjc@b@T
+        junctions: "1"
+      - street: Közraktár utca
+        line: gsfqyA}ohjc@x@rAb@`A
+        junctions: 0 1
+      - line: ipfqyAgkhjc@x@^\RZJhAH
+        junctions: 2 4
+      - street: Salkaházi Sára rakpart
+        line: kjfqyA}hhjc@D`DUtC_AzA
+        junctions: "0"
   - route: yoda to footprint
     paths:
       - street: Szent Gellért tér
@@ -2241,98 +2325,14 @@ routes:
         line: cuwpyAm|ljc@dIwH
         junctions: "1"
       - street: Goldmann György tér
-        line: "}jwpyAefmjc@`AjD~@tDnAtD"
-        junctions: 0 1 2 3
+        line: "}jwpyAefmjc@`AjD"
+        junctions: 0 1
       - street: Pázmány Péter sétány
-        line: kdwpyAmuljc@fAi@lBi@
-        junctions: 0 1 2
-      - street: Goldmann György tér
-        line: u~vpyAaxljc@TaAT_@
-        junctions: "0"
-      - street: Pázmány Péter sétány
-        line: i}vpyAc{ljc@|AiBnCkB~JaFr@i@|h@yZ`CuA`CkA~VaKxVkJ|MwFna@wMjN_EbOwDpGiBvFuAtMuCfhAcSnCI`A?~@HvAi@vCk@dDUr@ItA?d]aDhEi@|Ai@bCa@fC_@nKi@`Hk@`OuB
-        junctions: 3 4 5 6 7 10 13 14 15 16 21 22 23
+        line: "{hwpyAy`mjc@dDkDf^yXjEkCfKuFhJkE~H_@|YwLdSaI|TkIhRkGjXaItRkFbQkE~TuEfRkDvWkE~b@wF|P`@n[kCpJkAfWiBtNkB"
+        junctions: 0 6 12 17 22
       - street: Neumann János utca
-        line: e~ipyAkwqjc@vAIp@?x@T~C_@j@~@
-        junctions: 4 5
-  - route: meerkat to lisa-simpson
-    paths:
-      - street: Bókay János utca
-        line: yjeqyAc}mkc@|JfH`H`Fjd@d\
-        junctions: 1 2 3
-      - street: Üllői út
-        line: mpcqyAsolkc@y@jE_U~{@[~AaA`EmUj}@[tAe@tBkU~~@e@`Cq@tC}Knd@yGdWMh@sBjIk]dqAaAtCcBtFqJz[oHl[
-        junctions: 0 3 6 9 11 13 16 18 19
-      - line: gohqyAmt~jc@s@i@kB_BwA_AwEwDaAs@
-        junctions: 0 5
-      - street: Corvin köz
-        line: y_iqyAcb_kc@UhAgA~BoAtAwA`AMHuATmBHy@x\
-        junctions: 0 5 7 8
-      - street: József körút
-        line: kpiqyA}w}jc@lD`A
-        junctions: 0 1
-      - street: Corvin köz
-        line: "}jiqyA{u}jc@[tDMjCGr@M`AG~@UtA"
-        junctions: 0 1 5 6
-      - street: József körút
-        line: "{miqyAmc}jc@?~CfDtElAlGpCjK"
-        junctions: 0 1 2 3 4
-      - street: Üllői út
-        line: saiqyA}b|jc@_DvJ
-        junctions: 0 1
-      - street: Hőgyes Endre utca
-        line: sfiqyAew{jc@lyApwC
-        junctions: 0 1
-      - street: Knézich utca
-        line: elfqyAs~vjc@}FjFqg@ze@}FjF
-        junctions: 0 3
-      - street: Kinizsi utca
-        line: sdhqyA_iujc@p@jBvCjHjX|s@hAtCx@jCtRfk@rNpa@nHbT
-        junctions: 0 1 2 4 6 8
-      - street: Lónyay utca
-        line: _teqyAizojc@y@~@
-        junctions: "0"
-      - street: Kinizsi utca
-        line: yueqyAixojc@Th@
-      - line: cueqyA_wojc@Et@
-      - street: Kinizsi utca
-        line: iueqyAiuojc@p@tB
-        junctions: "1"
-      - street: Lónyay utca
-        line: wseqyAsqojc@q@t@o\d]qEjEcEtDgCtBuKtE
-        junctions: 0 6
-      - street: Czuczor utca
-        line: mpgqyAi{mjc@|^``A
-        junctions: 0 1
-      - line: opfqyAgzkjc@y@tA}FjJs@`B{DjFdBjFZhAbEvL
-        junctions: 0 4
-      - street: Közraktár utca
-        line: qwfqyAijjjc@NtFh@`B
-        junctions: "2"
-      - street: Mátyás utca
-        line: wufqyAq_jjc@r@~A
-        junctions: "0"
-      - street: Közraktár utca
-        line: ctfqyAq|ijc@?tD?`EU~EM`A
-        junctions: 1 2 3 4
-      - street: Fővám tér
-        line: gufqyAwgijc@fAhA
-        junctions: "0"
-      - street: Közraktár utca
-        line: _sfqyAmeijc@LjBGjE
-      - street: Salkaházi Sára rakpart
-        line: yrfqyAu{hjc@MtCU~BMjA
-      - street: Fővám tér
-        line: ktfqyAsphjc@b@T
-        junctions: "1"
-      - street: Közraktár utca
-        line: gsfqyA}ohjc@x@rAb@`A
-        junctions: 0 1
-      - line: ipfqyAgkhjc@x@^\RZJhAH
-        junctions: 2 4
-      - street: Salkaházi Sára rakpart
-        line: kjfqyA}hhjc@D`DUtC_AzA
-        junctions: "0"
+        line: _}ipyAk|qjc@|C^nAj@nA~@j@~@
+        junctions: 0 3 4
   - route: money-blower to hanna-szenes
     paths:
       - street: Bank utca
@@ -2347,9 +2347,6 @@ routes:
       - street: Dessewffy utca
         line: "{ykryA_u_jc@eIwMwT{^s]gk@"
         junctions: 0 2 3
-      - street: Hajós utca
-        line: mxmryA{objc@z_@qf@d\eb@rQoWjBiCzr@waA
-        junctions: 0 1 2 4 5
       - street: Andrássy út
         line: opiryAezgjc@wq@wmAyfAihB{IaOqQe\
         junctions: 0 1 2 3
@@ -2359,6 +2356,73 @@ routes:
       - street: Andrássy út
         line: eforyAgeqjc@{Uo_@_e@iw@
         junctions: 0 1 2
+  - route: diver to meerkat
+    paths:
+      - street: Erzsébet körút
+        line: e`bryAeq}jc@bEu@
+        junctions: "0"
+      - street: Dohány utca
+        line: azaryA{r}jc@p@~C
+        junctions: "1"
+      - street: Erzsébet körút
+        line: oxaryA{m}jc@rZuHjn@wOnMaC
+        junctions: 0 2 3
+      - street: József körút
+        line: ___ryAkl~jc@nEu@hMuBpg@kG
+        junctions: 0 2 3
+      - street: Népszínház utca
+        line: sa}qyAcz~jc@tAkG
+        junctions: 0 1
+      - street: József körút
+        line: "}~|qyAob_kc@`A^dBSnAK"
+        junctions: 0 1
+      - street: Népszínház utca
+        line: ew|qyAob_kc@h@kEfFo]hA^
+        junctions: "2"
+      - street: Bacsó Béla utca
+        line: il|qyAkf`kc@|cCgl@x@Ux[aJp@S
+        junctions: 1 4
+      - street: Rákóczi tér
+        ground: square
+        line: egwqyA_`bkc@|MwFzIuDdUwJ
+        junctions: 0 1 2 3
+      - street: Német utca
+        line: ewuqyAeybkc@ztAgk@vgAo_@tAk@zIkD
+        junctions: 0 1 3 4
+      - street: Horváth Mihály tér
+        line: _kpqyAulekc@zB_@
+        junctions: 0 1
+      - street: Horváth Mihály tér
+        ground: square
+        line: cgpqyAumekc@GuB
+        junctions: "0"
+      - street: Horváth Mihály tér
+        line: kgpqyAkqekc@nA_@
+        junctions: "1"
+      - street: Horváth Mihály tér
+        ground: square
+        line: "{dpqyAkrekc@~EiBpOuBfAHb@?\\sl@FuALwRT_Bb@_Ap@k@TUx@t@"
+        junctions: 0 3 4 5 11 12
+      - street: Hock János utca
+        line: mboqyAobhkc@nHaH`{@_w@
+        junctions: 0 1 2
+      - street: Nap utca
+        line: "{|lqyAqcjkc@c@iB"
+        junctions: 0 1
+      - line: _~lqyA{fjkc@nMeX
+        junctions: 0 1
+      - street: Nap utca
+        line: oolqyAa`kkc@DcU
+        junctions: 0 1
+      - street: Leonardo da Vinci utca
+        line: iolqyAevkkc@`TJdNHrXJ`o@r@x@?dKThC?`q@tAzI~A
+        junctions: 0 1 2 3 4 5 6 9
+      - street: Tömő utca
+        line: crfqyAcmkkc@aJmrA
+        junctions: 0 1
+      - street: Bókay János utca
+        line: e}fqyAq`nkc@t\^lAkA~AaFfNzJ
+        junctions: 0 3
   - route: lisa-simpson to headphones
     paths:
       - street: Salkaházi Sára rakpart
@@ -2420,81 +2484,6 @@ routes:
         junctions: 3 4 5 6 7 8 10 11 12 17
       - line: _njpyAc{`kc@pGlWnFxRjCnJ
         junctions: 0 1
-  - route: diver to meerkat
-    paths:
-      - street: Osvát utca
-        line: _sbryAws~jc@ljA{`BfA_A
-        junctions: 0 2
-      - street: Rákóczi út
-        line: ie`ryAswakc@|A~G
-        junctions: "0"
-      - street: Osvát utca
-        line: kb`ryAsnakc@|DiBxGkD
-        junctions: "1"
-      - street: Rákóczi út
-        line: ss_ryAiwakc@vJ|h@
-        junctions: "1"
-      - street: Csokonai utca
-        line: "{g_ryAkm`kc@``A}e@tRaJrB?|Aj@vAh@"
-        junctions: 0 1 4 5
-      - street: Népszínház utca
-        line: yi|qyAu|akc@jDcVlBkGj@_C|H}g@
-        junctions: 0 3 4
-      - street: Tolnai Lajos utca
-        line: uu{qyAcidkc@j@UlIiDfCkAngAqe@viAgf@x[aNfe@cRlDuA
-        junctions: 0 4 5 8
-      - street: József utca
-        line: "{itqyAedhkc@j@`D"
-        junctions: 0 1
-      - street: Tolnai Lajos utca
-        line: ohtqyAc_hkc@`C_A
-        junctions: "0"
-      - line: mdtqyAcahkc@dBhA
-      - street: Tolnai Lajos utca
-        line: gatqyAy~gkc@lDiA
-        junctions: "1"
-      - street: József utca
-        line: y{sqyAcahkc@nAtIx@vG
-        junctions: 0 2
-      - street: Őr utca
-        line: owsqyAumgkc@rmAsn@
-        junctions: 0 1
-      - street: Tavaszmező utca
-        line: "{hqqyAi}hkc@x@~B"
-        junctions: 0 1
-      - street: Horváth Mihály tér
-        line: agqqyAiyhkc@v[iDp@K
-        junctions: 0 2
-      - street: Baross utca
-        line: whpqyA__ikc@MkDr@_B
-        junctions: "0"
-      - street: Horváth Mihály tér
-        line: qgpqyAkgikc@nC^bEjA
-        junctions: 1 2
-      - street: Horváth Mihály tér
-        ground: square
-        line: "}|oqyA_dikc@vJhCnRvFvCjK"
-        junctions: 0 3
-      - street: Hock János utca
-        line: "}xnqyAqkhkc@`{@_w@"
-        junctions: 0 1
-      - street: Nap utca
-        line: "{|lqyAqcjkc@c@iB"
-        junctions: 0 1
-      - line: _~lqyA{fjkc@nMeX
-        junctions: 0 1
-      - street: Nap utca
-        line: oolqyAa`kkc@DcU
-        junctions: 0 1
-      - street: Leonardo da Vinci utca
-        line: iolqyAevkkc@`TJdNHrXJ`o@r@x@?dKThC?`q@tAzI~A
-        junctions: 0 1 2 3 4 5 6 9
-      - street: Tömő utca
-        line: crfqyAcmkkc@aJmrA
-        junctions: 0 1
-      - street: Bókay János utca
-        line: e}fqyAq`nkc@t\^lAkA~AaFfNzJ
-        junctions: 0 3
   - route: wind-up-trabant to in-vino-veritas
     paths:
       - street: Árpád fejedelem útja
@@ -2583,105 +2572,6 @@ routes:
       - street: Pacsirtamező utca
         line: cdctyAmwaic@aAu@gAUy@?U?kB?_Pi@eB_@oCu@cEUkGG
         junctions: 2 4 7
-  - route: in-vino-veritas to russian-warship
-    paths:
-      - street: Pacsirtamező utca
-        line: oudtyAw~aic@_MM_Pj@qEHoiAT
-        junctions: 3 4
-      - street: Tímár utca
-        line: qehtyAy|aic@?aF?_H
-        junctions: 0 1
-      - street: Pacsirtamező utca
-        line: qehtyA{lbic@uA?
-        junctions: "1"
-      - street: Tímár utca
-        line: ghhtyA{lbic@j@}~AZ_AFuADuA
-        junctions: 0 1 3
-      - street: Fényes Adolf utca
-        line: qehtyAeteic@i@_@
-      - street: Tímár utca
-        line: "{fhtyAeueic@rIsu@j@kB"
-      - line: "{zgtyAeogic@UiB"
-      - street: Lajos utca
-        line: q{gtyAorgic@iAkBgCaD
-        junctions: 1 2
-      - street: Tímár utca
-        line: cbhtyA}zgic@?_G
-        junctions: 0 1
-      - street: Lajos utca
-        line: cbhtyA}bhic@aFmHeDuEgF_A_o@{_@oJuF_DkBkB_A
-        junctions: 0 1 2 4 5 7
-      - street: Perc utca
-        line: oyjtyA_cjic@xBaM
-        junctions: 0 1
-      - street: Lajos utca
-        line: uujtyAaqjic@uYwOcLkFe\oS}YwO~@aJMuE{BaDaJuBkL_C_AIaOuAqCUwJk@cE_E
-        junctions: 0 1 2 3 4 6 8 9 11 12 13
-      - street: Árpád-házi Szent Erzsébet tér
-        ground: square
-        line: "{xotyA_xmic@oCuCcEkE"
-      - line: ocptyAacnic@{DaEiAuAeDuGq@_AoAuA
-        junctions: 2 3 4
-      - street: Serfőző utca
-        line: "}tptyAeynic@Gh@"
-      - ground: steps
-        line: euptyA{wnic@M~@
-      - street: Serfőző utca
-        line: suptyA{unic@?T
-      - line: suptyAeunic@q@U
-        junctions: "1"
-      - street: Serfőző utca
-        line: ewptyA{unic@gAbK
-        junctions: "0"
-      - line: myptyAwinic@oAk@
-        junctions: "1"
-      - ground: steps
-        line: "}{ptyAcknic@tAmT"
-        junctions: "0"
-      - line: gyptyAq`oic@y@U
-        junctions: "1"
-      - street: Árpád híd
-        ground: bridge
-        line: a{ptyAgaoic@b@_CnMk{@vOacAdZ_oBvi@uqDjBmPj@uA
-        junctions: "0"
-      - street: Schulek Frigyes sétány
-        ground: bridge
-        line: _pmtyAo||ic@`Au@fA_@
-      - street: Árpád híd
-        ground: bridge
-        line: ukmtyAe_}ic@p@uC
-        junctions: "1"
-      - street: Schulek Frigyes sétány
-        ground: bridge
-        line: cjmtyA{c}ic@wC_F?kF
-        junctions: 0 2
-      - street: Árpád híd
-        ground: bridge
-        line: "{nmtyAgr}ic@tKut@lc@ezC`H{b@"
-        junctions: "0"
-      - street: Árpád híd
-        line: utktyA_gejc@zIsj@b@iB
-        junctions: "2"
-      - street: Róbert Károly körút
-        line: uhktyA}ufjc@lDwE]tD
-        junctions: 0 1
-      - street: Árpád híd
-        line: edktyA_wfjc@y@jB
-        junctions: "1"
-      - street: Róbert Károly körút
-        line: _fktyAssfjc@Fj@
-        junctions: "0"
-      - ground: steps
-        line: wektyAgrfjc@lDhD
-      - street: Árpád híd
-        line: i`ktyA}lfjc@Ut@
-      - ground: steps
-        line: _aktyAgkfjc@jB~A
-      - street: Moszkva sétány
-        line: s}jtyAghfjc@fF`F
-        junctions: "1"
-      - line: kvjtyAeafjc@MTL~AfD_BlD`GJuA
-        junctions: 0 1 2 3 4
   - route: diver to lisa-simpson
     paths:
       - street: Dohány utca
@@ -2744,9 +2634,6 @@ routes:
       - street: Közraktár utca
         line: orgqyAmcijc@pL_H
         junctions: 0 1
-      - street: Fővám tér
-        line: "}dgqyAmlijc@fDHzD~@pCjA"
-        junctions: 0 3
   - route: queen-elizabeth to dead-squirrel
     paths:
       - street: Margit utca
@@ -2792,6 +2679,36 @@ routes:
       - street: Benczúr utca
         line: uevryAar~jc@_lAshD}q@unBg^acAmSgj@yd@owAqEwMy@_C
         junctions: 0 1 2 3 4 5 7
+      - street: Dózsa György út
+        line: og}ryA}enkc@lDkE
+        junctions: 0 1
+  - route: theodor-herzl to meerkat
+    paths:
+      - street: Magyar utca
+        line: yhvqyAyoijc@j_@cPtPuGd\aL~JkDfRaCnPs@pLu@lIHtF`Fb@Tx@r@
+        junctions: 0 2 3 7 10 11
+      - street: Kecskeméti utca
+        line: efqqyAwyjjc@lDkNvCcL`A_Ep@aDb@_BbEwH
+        junctions: 0 1 5 6
+      - street: Kálvin tér
+        line: cqpqyAanljc@rB_ElD_BfBQZCpEhA
+        junctions: 0 1 5
+      - street: Kálvin tér
+        ground: square
+        line: k}oqyAmuljc@|A_F
+        junctions: 0 1
+      - street: Kálvin tér
+        ground: square
+        line: a|oqyAccmjc@fFmP~CmI
+        junctions: 0 1
+      - street: Üllői út
+        line: yooqyA__njc@xJmXb]w~@
+      - street: Szabó Ervin tér
+        line: "{enqyAexpjc@_DiD"
+        junctions: "1"
+      - street: Üllői út
+        line: "{jnqyAo}pjc@tFyNx@_CtIyTtFkNpu@ikBxEwLhCwG"
+        junctions: 0 4 5 7
   - route: buda-dog-market to ushanka-returns
     paths:
       - street: Kapás utca
@@ -2836,6 +2753,104 @@ routes:
       - street: Széchenyi rakpart
         line: czyryAwfnic@hs@`J
         junctions: 0 1
+  - route: in-vino-veritas to russian-warship
+    paths:
+      - street: Pacsirtamező utca
+        line: oudtyAw~aic@_MM_Pj@qEHoiAT
+        junctions: 3 4
+      - street: Tímár utca
+        line: qehtyAy|aic@?aF?_H
+        junctions: 0 1
+      - street: Pacsirtamező utca
+        line: qehtyA{lbic@uA?
+        junctions: "1"
+      - street: Tímár utca
+        line: ghhtyA{lbic@j@}~AZ_AFuADuA
+        junctions: 0 1 3
+      - street: Fényes Adolf utca
+        line: qehtyAeteic@i@_@
+      - street: Tímár utca
+        line: "{fhtyAeueic@rIsu@j@kB"
+      - line: "{zgtyAeogic@UiB"
+      - street: Lajos utca
+        line: q{gtyAorgic@iAkBgCaD
+        junctions: 1 2
+      - street: Tímár utca
+        line: cbhtyA}zgic@?_G
+        junctions: 0 1
+      - street: Lajos utca
+        line: cbhtyA}bhic@aFmHeDuEgF_A_o@{_@oJuF_DkBkB_A
+        junctions: 0 1 2 4 5 7
+      - street: Perc utca
+        line: oyjtyA_cjic@xBaM
+        junctions: 0 1
+      - street: Lajos utca
+        line: uujtyAaqjic@uYwOcLkFe\oS}YwO~@aJMuE{BaDaJuBkL_C_AIaOuAqCUwJk@cE_E
+        junctions: 0 1 2 3 4 6 8 9 11 12 13
+      - street: Árpád-házi Szent Erzsébet tér
+        ground: square
+        line: "{xotyA_xmic@oCuCcEkE"
+      - line: ocptyAacnic@{DaEiAuAeDuGq@_AoAuA
+        junctions: 2 3 4
+      - street: Serfőző utca
+        line: "}tptyAeynic@Gh@"
+      - ground: steps
+        line: euptyA{wnic@M~@
+      - street: Serfőző utca
+        line: suptyA{unic@?T
+      - line: suptyAeunic@q@U
+        junctions: "1"
+      - street: Serfőző utca
+        line: ewptyA{unic@gAbK
+        junctions: "0"
+      - line: myptyAwinic@oAk@]I
+        junctions: "1"
+      - ground: passage
+        line: "{|ptyAmknic@uFuBy@UE?oAu@mIkF"
+        junctions: 1 3 4
+      - line: osqtyA{xnic@UU
+        junctions: "1"
+      - street: Tavasz utca
+        line: etqtyAqynic@r@iB
+        junctions: "0"
+      - ground: steps
+        line: qrqtyA{|nic@rBwM
+      - street: Árpád fejedelem útja
+        line: "}nqtyAskoic@lAh@"
+        junctions: "1"
+      - street: Árpád híd
+        ground: bridge
+        line: olqtyAijoic@b@uBdLiu@dW{aBpVgaB~QcnAxBwNvTg}A_Ai@yC_C}AuBmAwDk@uD]kENuEh@kEhA_D|AaCxB_CvC_AhCUjB^rBh@\iBj@uD~w@anFr@uD
+        junctions: 0 7 8
+      - street: Árpád híd
+        line: oxktyAsyfjc@LaCDkF
+      - line: "{wktyAaegjc@cBwI"
+        junctions: "1"
+      - street: Róbert Károly körút
+        line: _{ktyAyogjc@x@uBdDuKfFoZ
+        junctions: 0 1 2 3
+      - ground: steps
+        line: wlktyAu{hjc@c@u@TcQ
+        junctions: "0"
+      - street: Róbert Károly körút
+        line: emktyAooijc@LkH
+        junctions: "1"
+      - line: wlktyA{xijc@vHkC
+        junctions: 0 1
+      - street: Népfürdő utca
+        line: _cktyAg}ijc@D?bJ`DvJjCbG~A
+        junctions: 0 2 3 4
+      - street: Róbert Károly körút
+        line: ycjtyAypijc@`AwF
+        junctions: 0 1
+      - street: Népfürdő utca
+        line: wajtyAqxijc@rBj@
+        junctions: 0 1
+      - street: Róbert Károly körút
+        line: c~ityAewijc@{NjdAgCbU?`JcClN
+        junctions: 0 3 4
+      - line: kvjtyAeafjc@MTL~AfD_BlD`GJuA
+        junctions: 0 1 2 3 4
   - route: skala-kope to vilmos-zsigmondy
     paths:
       - street: Szondi utca
@@ -2857,187 +2872,11 @@ routes:
         junctions: 1 3
       - line: uwesyAw|nkc@uKcTqEcS[iAaAaJ}A{XuAy]EcCOsKDyOSaKe@kES_CiAkIgAkEoAkDuAuDk@kEsBkE~C?j@K
         junctions: 0 2 3 6 10 11 12 18
-  - route: theodor-herzl to meerkat
-    paths:
-      - street: Herzl Tivadar tér
-        line: sb|qyAgbhjc@`AkOnAmJ
-        junctions: 0 1
-      - street: Dohány utca
-        line: a~{qyAa~hjc@LiB`AaJb@wDj@_HdD{a@LkB|A}i@TuH\o]M{[UmN
-        junctions: 1 4 6 11
-      - street: Síp utca
-        line: _p{qyA{`ojc@~L_G
-        junctions: 0 1
-      - street: Pollack Mihály tér
-        ground: square
-        line: "}vqqyA_wqjc@]aG"
-        junctions: 0 1
-      - street: Múzeum utca
-        line: "{wqqyAa_rjc@eDux@k@kIoCed@"
-        junctions: 0 3
-      - street: Szentkirályi utca
-        line: "}brqyAihujc@|^aI~CaB"
-        junctions: 0 2
-      - street: Mikszáth Kálmán tér
-        ground: square
-        line: _~pqyAmuujc@]_FiCe\
-        junctions: 0 1 2
-      - street: Krúdy Gyula utca
-        line: gcqqyAsyvjc@uFu_AaAyR[kGGi@gAcUuFgdB
-        junctions: 0 1 4 5 6
-      - street: József körút
-        line: axqqyAes}jc@|^aDrIu@hOuB
-        junctions: 0 1 3
-      - street: Baross utca
-        line: e}oqyAs}}jc@?_E?kB?u@?_C?u@E_C?wD
-        junctions: 0 1 2 5 6
-      - street: József körút
-        line: k}oqyAcx~jc@lDJ
-        junctions: "1"
-      - street: Baross utca
-        line: "}woqyAww~jc@OkCi@cQ"
-        junctions: 0 2
-      - street: Harminckettesek tere
-        line: wyoqyAgn_kc@ZSfA_ATUhAkBfAuFp@oVL_Gd@aE
-        junctions: 0 3 8
-      - street: Kisfaludy utca
-        line: enoqyAebakc@ziBuEzp@tEnYtBlN~@nHj@|e@tD
-        junctions: 0 1 2 3 4 5 6
-  - route: miksa-roth to meerkat
-    paths:
-      - street: Nefelejcs utca
-        line: _jkryAoeskc@|`@q`@
-        junctions: "1"
-      - street: Péterfy Sándor utca
-        line: ahjryAagtkc@ve@xsA
-        junctions: 0 1
-      - street: Bethlen Gábor utca
-        line: iairyAgrqkc@xr@}m@xg@qc@LiBvCkC
-        junctions: 0 1 2 4
-      - street: Baross tér
-        ground: square
-        line: o_fryAmmtkc@|Ak@nA_@bEkEnAuAfA_BvHaJzDiAbVkC`C_AnFuBtFuAhEH
-        junctions: 0 2 3 4 5 6 7 9 10 11 12
-      - street: Festetics György utca
-        line: "{ncryAuuukc@zBInA?jB~@tW?l\\IvC?bl@?dI~@nA^h@t@TtAT~Aj@tBhEIfD?"
-        junctions: 0 1 5 13 15
-      - street: Fiumei út
-        line: y`_ryAqfukc@jBU|A~@lB~C
-        junctions: 0 1 3
-      - street: Gázláng utca
-        line: aw~qyAg`ukc@`Hff@vTdyA
-        junctions: 0 1 2
-      - street: II. János Pál pápa tér
-        line: gx}qyAy~pkc@xXaMhCuAhOaHxB_A
-        junctions: 0 1 4
-      - street: Kun utca
-        line: _f|qyAszqkc@vCuAbg@cV|TmKdB_AjB_Bbs@in@tDuDbBTd@T
-        junctions: 0 2 4 6 9
-      - street: Bauer Sándor utca
-        line: o~wqyAoytkc@h@HbE~Ajd@dvAlUhw@
-        junctions: 0 2 3 4
-      - line: g{uqyAufpkc@jL`FlItDnH`D|H~CfDtA
-        junctions: 0 2 3 4 5
-      - street: Tavaszmező utca
-        line: wjtqyAemokc@`CjATHnAtB
-        junctions: 0 2 3
-      - street: Mátyás tér
-        line: octqyAyfokc@Tu@
-        junctions: 0 1
-      - street: Tavaszmező utca
-        line: ybtqyAohokc@|CtBvAjBvCjH
-        junctions: 0 3
-      - street: Koszorú utca
-        line: kvsqyAaxnkc@vx@iu@xJaJzNwMdK_@hl@uB
-        junctions: 0 3 4 5
-      - street: Baross utca
-        line: mgoqyA{lqkc@EhA]vFy@`O
-        junctions: 0 2 3
-      - street: Szigony utca
-        line: kjoqyAwrpkc@fDJvV?p[U|RUzZ_@~EHbg@J
-        junctions: 0 2 3 4 5 6 7
-      - street: Práter utca
-        line: "{qjqyAatpkc@?kA"
-        junctions: 0 1
-      - street: Szigony utca
-        line: "{qjqyAmvpkc@x]_BzDHxQ?nAJzP?f^h@"
-        junctions: 0 1 2 4 5 6
-      - street: Tömő utca
-        line: wfgqyAmwpkc@pHzuA
-        junctions: 0 1
   - route: money-blower to stalins-boots
     paths:
       - street: Andrássy út
-        line: acqryAa~sjc@ac@_v@qEwHyBuDa`@go@_a@iq@oe@kz@
-        junctions: 0 1 3 4 5 6
-  - route: mr-beans-teddy to stalins-boots
-    paths:
-      - street: József Attila utca
-        line: imbryAyy|ic@c@kFwAmQ{ByVmAaNiAkAuAiA
-        junctions: 0 1 3 4 6
-      - street: Bajcsy-Zsilinszky út
-        line: o|bryAe__jc@}AU
-        junctions: 0 1
-      - street: József Attila utca
-        line: m_cryA{__jc@iHmM
-        junctions: 0 1
-      - street: Andrássy út
-        line: whcryAin_jc@qEaJcJaP_HmLyCkF}j@acAgv@orAc]qi@mIaO}OeWgt@mkAkfA}iBgHmNwTo`@
-        junctions: 0 1 2 3 5 6 7 8 9 10 11 12 13
-      - street: Oktogon
-        line: q`nryA}qojc@TcSLwMc@_Ak@uAq@uAk@kAaAuBq@iAc@u@wTkB
-        junctions: 0 1 4 7
-      - street: Andrássy út
-        line: k_oryAsiqjc@aC?
-        junctions: "1"
-      - street: Oktogon
-        line: mcoryAsiqjc@wAjC
-        junctions: 0 1
-  - route: lunar-rover to urinal
-    paths:
-      - street: Weiner Leó utca
-        line: u_qryAauajc@y|@cxAkb@_r@
-        junctions: 0 1 2
-      - street: Szondi utca
-        line: yfsryAabgjc@}R{c@yB_EuDwIcSed@mUgh@oAaD_\}v@
-        junctions: 0 2 3 4 5 7
-      - street: Dózsa György út
-        line: m`dsyAeqfkc@bCkCZ_@
-        junctions: 0 2
-      - street: Szondi utca
-        line: m{csyAqvfkc@cEkJ
-        junctions: 0 1
-      - street: Gundel Károly út
-        line: qadsyA}agkc@}AkE
-        junctions: 0 1
-      - street: Dózsa György út
-        line: oddsyAihgkc@~EaDdZe]|A_C`AkDlIwJ
-        junctions: 0 5
-      - street: Lendvay utca
-        line: "{rbsyAu`ikc@iAkH"
-        junctions: "0"
-      - street: Hősök tere
-        line: eubsyAajikc@sBaP
-      - line: yxbsyAc{ikc@q@aH
-      - street: Hősök tere
-        line: kzbsyAedjkc@q@wI{BkG
-      - line: y_csyAiwjkc@dGwH
-        junctions: "1"
-      - street: Hősök tere
-        line: swbsyAaakkc@iCuGsBkD
-        junctions: 0 1
-      - street: Állatkerti körút
-        line: q_csyAcokkc@{B_BiC_@
-        junctions: "2"
-      - street: Hősök tere
-        line: wgcsyAcskkc@?wH?uC}AkCyB_E
-        junctions: 0 1 3 4
-      - street: Állatkerti körút
-        line: oncsyA}klkc@bBkEnAwG
-        junctions: 0 2
-      - street: Hősök tere
-        line: "{hcsyAa{lkc@`AkKx@kE|AuErBaFb@uCF_CfCH"
-        junctions: 0 6 7
+        line: acqryAa~sjc@ac@_v@kImNa`@go@_a@iq@oe@kz@
+        junctions: 0 1 2 3 4 5
   - route: dead-squirrel to russian-warship
     paths:
       - street: Jászai Mari tér
@@ -3084,11 +2923,11 @@ routes:
         line: qixsyAch`jc@cLcS
         junctions: "0"
       - street: Népfürdő utca
-        line: uvxsyAg|`jc@iEuI{GaI}AuAgHaDsNuDcVkHoH_CoAaC_AuBmIwMeNuGaOkGuRwHws@yW
-        junctions: 1 8 11 12 13 14
+        line: uvxsyAg|`jc@iEuIsBjCoHcK}FkEoYkI}TuGcC_AgAaBaCuGgFwGqL_FsBk@gKuE}RkHos@oX
+        junctions: 1 2 5 6 7 11 12 13 14 15
       - street: Viza utca
-        line: "}x~syA}udjc@?_@"
-        junctions: 0 1
+        line: az~syAqpdjc@b@kD?_@
+        junctions: 0 1 2
       - street: Népfürdő utca
         line: "}x~syA}vdjc@}FkB{FuB"
         junctions: "0"
@@ -3176,9 +3015,6 @@ routes:
         junctions: 0 1
   - route: russian-warship to dr-bubo
     paths:
-      - street: Róbert Károly körút
-        line: kvjtyAeafjc@bCmN?aJfCcUzNkdA
-        junctions: 0 1 4
       - street: Népfürdő utca
         line: c~ityAewijc@r\`JbEhA
         junctions: 0 2
@@ -3280,6 +3116,72 @@ routes:
       - street: Kacsóh Pongrác út
         line: athsyAed|kc@nAjE
         junctions: 0 1
+  - route: mr-beans-teddy to vilmos-zsigmondy
+    paths:
+      - street: József Attila utca
+        line: imbryAyy|ic@c@kFwAmQ{ByVmAaNiAkAuAiA
+        junctions: 0 1 3 4 6
+      - street: Bajcsy-Zsilinszky út
+        line: o|bryAe__jc@}AU
+        junctions: 0 1
+      - street: József Attila utca
+        line: m_cryA{__jc@iHmM
+        junctions: 0 1
+      - street: Andrássy út
+        line: whcryAin_jc@qEaJcJaP_HmLyCkF}j@acAgv@orAc]qi@mIaO}OeWgt@mkAkfA}iBgHmNwTo`@
+        junctions: 0 1 2 3 5 6 7 8 9 10 11 12 13
+      - street: Oktogon
+        line: q`nryA}qojc@TcSLwMc@_Ak@uAq@uAk@kAaAuBq@iAc@u@wTkB
+        junctions: 0 1 4 7
+      - street: Andrássy út
+        line: k_oryAsiqjc@aC?
+        junctions: "1"
+      - street: Oktogon
+        line: mcoryAsiqjc@wAjC
+        junctions: 0 1
+      - street: Andrássy út
+        line: yrvryA}g|jc@wO{YsBiEiCwEkLwReBkDcBkCqdAgdBgA_C}AkCgFaJmt@cnAgbAgcBuy@oxA}AkC
+        junctions: 0 1 2 3 5 6 7 8 9 10 11 12 13 14
+      - street: Dózsa György út
+        line: og`syAiwjkc@tDuEx@k@
+        junctions: 0 2
+      - line: _``syAk_kkc@TuD
+        junctions: 0 1
+      - street: Dózsa György út
+        line: i_`syAaekkc@fCmV
+        junctions: 0 1
+      - street: Hősök tere
+        line: a{_syAo|kkc@eDaH
+        junctions: 0 1
+      - street: Hősök tere
+        ground: square
+        line: g``syAqelkc@k@h@y@jA
+        junctions: 0 1
+      - street: Hősök tere
+        line: mc`syA{alkc@}CU
+        junctions: "1"
+      - street: Hősök tere
+        ground: square
+        line: kh`syAqblkc@aAuAgYgf@oKmQq@iA
+        junctions: 0 1 2 3
+      - street: Olof Palme sétány
+        line: wrasyAgankc@oAtB
+        junctions: "1"
+      - street: Hősök tere
+        ground: square
+        line: guasyAq}mkc@}AuBc@Uc@UaASy@?kB~@y@hAsB`Dq@tAeBtC
+        junctions: 0 7 8 9 10
+      - line: "{kbsyAormkc@uFwJ"
+        junctions: 0 1
+      - street: Hősök tere
+        line: qsbsyAg~mkc@s@kCsBi@EkE
+        junctions: 0 1 2 3
+      - street: Vázsonyi Vilmos sétány
+        line: uxcsyAaopkc@aFtD
+        junctions: 0 1
+      - street: Kós Károly sétány
+        line: w_dsyAkipkc@qVsv@i@_CaFcO_FmOcGcRuDuK[aBuDkK_KyYaAaDy@_C
+        junctions: 0 1 2 3 4 5 6 8 11
   - route: russian-warship to stalins-boots
     paths:
       - street: Népfürdő utca
@@ -3329,17 +3231,17 @@ routes:
         line: _ktsyAgjqjc@bGaE~OaMnA_AbVyR|CuD
         junctions: 0 1 2 3 4 5
       - street: Angyalföldi út
-        line: isrsyA{yrjc@~ChAfiAhp@|At@
-        junctions: 0 1 3
-      - street: Taksony utca
-        line: capsyAqdqjc@j@uAla@miAxBkG~Vir@|FaPd~@euA
-        junctions: 0 2 3 4 5 6
-      - street: Lehel utca
-        line: kzksyAstxjc@}j@mlA
+        line: isrsyA{yrjc@~ChA
         junctions: 0 1
       - street: Dózsa György út
-        line: ifmsyAab{jc@x@uAp@_A\k@b@u@|AiDxQo[jNcUxi@w_Ax@u@bB_CvAkB
-        junctions: 0 4 5 8 10
+        line: inrsyAqwrjc@`s@ovAhOyZnYsm@|Te`@vOcXzNcYhJoS
+        junctions: 0 1 3 4 7
+      - street: Lehel utca
+        line: qmmsyAmb{jc@rBvD
+        junctions: "0"
+      - street: Dózsa György út
+        line: "}imsyAu|zjc@rBkDx@uAp@_A\\k@b@u@|AiDxQo[jNcUxi@w_Ax@u@bB_CvAkB"
+        junctions: 1 5 6 9 11
       - line: gijsyAqk_kc@LuA
         junctions: "1"
       - street: Dózsa György út
@@ -3357,11 +3259,11 @@ routes:
         junctions: 1 2
       - line: uofsyAusckc@N_C
       - street: Dózsa György út
-        line: eofsyAuwckc@ZuA|MwOpEaFj@u@nAuA`TmWpJwKZUvHuIxEkFlAuA
-        junctions: 3 4 5 7 9 11
+        line: eofsyAuwckc@ZuA|MwOpEaFj@u@nAuA`TmWpJwKZUvHuIxEkFlAuAbCkCZ_@zNmPzDuFbEkEzKcMhTcWvEkF`WoZbBUtDiEbEkF`CwC`C_D
+        junctions: 3 4 5 7 9 11 13 18 19 20 22 23 24 25
       - street: Dózsa György út
-        line: m{csyAqvfkc@zNmPzDuFbEkEzKcMhTcWvEkF`WoZbBUtDiEbEkF`CwC`C_DtDuEx@k@|A_BrNmQ
-        junctions: 0 5 6 7 9 10 11 12 14 16
+        line: _``syAk_kkc@|A_BrNmQbScVbEwEpJuLtYe^lDkE
+        junctions: 0 2 3 4 5 7
   - route: diver to footprint
     paths:
       - street: Erzsébet körút
@@ -3372,50 +3274,50 @@ routes:
         junctions: 1 2
       - street: Blaha Lujza tér
         ground: square
-        line: ap~qyAs~}jc@nHI`FKxGiA|HkClD~@zB`DM~Es@jEElKc@lODlT
-        junctions: 0 1 4 6 7 11
+        line: ap~qyAs~}jc@nHI`FKxGiA|HkClD~@zB`DM~E
+        junctions: 0 1 4 6 7
       - street: Blaha Lujza tér
-        line: sf}qyAg_|jc@F_DLwF
+        line: "{c}qyA}w}jc@GjDy@pe@"
         junctions: 0 2
       - street: Somogyi Béla utca
         line: "}e}qyA_l|jc@zSU`HIlRUty@_BdP_@~x@_B"
         junctions: 0 2 3 6
       - street: Gutenberg tér
-        line: unwqyAut|jc@hCKlBI?`EvE~B
-        junctions: 0 1 2
-      - line: e`wqyAik|jc@`A~B
-      - street: Gutenberg tér
-        line: c~vqyAig|jc@j@lKOtC
-        junctions: "2"
-      - street: Gutenberg tér
-        ground: square
-        line: g}vqyAev{jc@r@H|AtA
-        junctions: 0 2
-      - street: Mária utca
-        line: uxvqyAes{jc@xjBxUdGjBhs@`J
-        junctions: 0 3
-      - street: Lőrinc pap tér
-        line: kpqqyA}mzjc@xLu@
-        junctions: 0 1
-      - street: Mária utca
-        line: qbqqyAsozjc@xg@kBp@IzBH|C^f`A`Kd_@vE|ARpQjBjJjAvCR`CTfP~A`Ej@`FjD
-        junctions: 0 2 3 4 5 6 10 14
-      - street: Kinizsi utca
-        line: "{ejqyAwmyjc@tc@viAbQzc@lIbT"
+        line: unwqyAut|jc@hCKlBIhVkAdB?
+        junctions: 0 1 2 3 4
+      - street: Rökk Szilárd utca
+        line: mlvqyAww|jc@bBSv`AmJnnAkN
         junctions: 0 2 3
-      - street: Ráday utca
-        line: sbgqyAsbsjc@vCsAb@a@tDuBtWkNbGaG|PwKr_@yVnH_F
-        junctions: "0"
-      - street: Bakáts tér
-        ground: square
-        line: ezcqyA_mujc@lPcKtPwL
+      - street: József körút
+        line: axqqyAes}jc@|^aDrIu@hOuBjEJzD?
+        junctions: 0 1 3 4
+      - street: Baross utca
+        line: "}poqyAg}}jc@GaE"
         junctions: "1"
-      - street: Ráday utca
-        line: awbqyA{fvjc@nYkOhs@eYfK_DnA_@
-        junctions: "4"
+      - street: József körút
+        line: eqoqyAic~jc@zw@`Hhj@tDhETvCTbE^bVhBhVtB|R`DpJtA?~CfDtE|C?dGjBnCtA
+        junctions: 0 1 4 5 6 9 10 11 12 13
+      - street: Ferenc körút
+        line: _whqyAuq|jc@nAjB
+        junctions: "1"
+      - street: József körút
+        line: othqyAin|jc@`AhC
+        junctions: 0 1
+      - line: mrhqyA_j|jc@Zt@
+        junctions: "0"
+      - street: Üllői út
+        line: qqhqyAih|jc@~C_BlDkBbE_B
+        junctions: 1 2 3
+      - street: Ferenc körút
+        line: _ahqyAuq|jc@rp@vQnzAff@r@T|Ah@xLjGbi@xOrBh@
+        junctions: 0 1 4 5 7
+      - line: wsaqyAe{yjc@Mh@
+        junctions: "0"
+      - street: Ferenc körút
+        line: etaqyA{yyjc@xL`FrGjDp`@nW
       - street: Boráros tér
-        line: oy_qyAmwwjc@rGbUlDjK
-        junctions: 0 1 2
+        line: e|_qyA}txjc@~@~DElQZ`DrGbUlDjK
+        junctions: 3 4 5
       - street: Lónyay utca
         line: mk_qyA}tvjc@x@_A`AkA
         junctions: 0 1
@@ -3457,6 +3359,12 @@ routes:
       - street: Pázmány Péter sétány
         line: mhwpyAkqljc@`CaC
         junctions: 0 1
+      - street: Goldmann György tér
+        line: kdwpyAmuljc@oAuD
+        junctions: 0 1
+      - street: Pázmány Péter sétány
+        line: "{fwpyAc{ljc@fF_C|c@o[vTaNlGwG"
+        junctions: 0 1 4
   - route: pasaret-florists to in-vino-veritas
     paths:
       - street: Pasaréti tér
@@ -3511,71 +3419,33 @@ routes:
         line: ut}syAswzfc@M_AUu@]iAk@uAx@kDc@aDi@uB
         junctions: 0 4 6
       - street: Csatárka út
-        line: wx}syAmn{fc@sBkL
-        junctions: "1"
-      - street: Verecke lépcső
-        line: k|}syAy{{fc@b@k@
-        junctions: "0"
-      - street: Törökvész út
-        line: g{}syAe}{fc@fAuAtAiCd@u@b@u@
-        junctions: 1 2 4
+        line: wx}syAmn{fc@sBkLoe@{tCc@uE]kDkBcpA]eYSiA
+        junctions: 1 3
+      - line: "{i_tyAkkdgc@k@kA"
       - street: Csatárka út
-        line: _t}syAqg|fc@k@kA}K{l@i@aDGkEk@kDuAkIUkB
-        junctions: 0 2 5 6 7
-      - street: Felső Zöldmáli út
-        line: sh~syAkv~fc@`Cs@dBwFpJ_w@rIiv@dI}l@MuC~@uGb@uD
-        junctions: 0 6 7 8
-      - street: Pitypang utca
-        line: i~|syAapdgc@lBh@
-        junctions: 0 1
-      - street: Felső Zöldmáli út
-        line: "{z|syAwndgc@fAyX|Aux@zBkaAxBu~@dG_u@p@y^fFqvCTcNDuBvA{j@b@wLrBsk@TkNwCodCqEiv@cCaJ}AkG\\kGMkJsByYgFiq@aAyTUwSM{`@"
-        junctions: 0 3 8 13 17 24
-      - street: Barlang utca
-        line: "{s|syAuwbhc@nAT"
-        junctions: 0 1
-      - street: Felső Zöldmáli út
-        line: kq|syA_wbhc@?oU?cUGmL
-        junctions: 0 3
-      - street: Lívia utca
-        line: sq|syAaqdhc@gA?
-        junctions: 0 1
-      - street: Felső Zöldmáli út
-        line: "{s|syAaqdhc@?wSZip@`Ac]"
-        junctions: 0 1 2 3
-      - street: Pusztaszeri út
-        line: "}p|syAgughc@|A{XvAwW"
-        junctions: 0 1 2
-      - street: Alsó Zöldmáli út
-        line: gk|syA{gihc@RaCNkBx@uKtTesAxJmhAjBwUdDe^TaChAaO
-        junctions: 0 2 5 6 7 9
-      - street: Pusztaszeri út
-        line: g{zsyAucqhc@yC?
-        junctions: 0 1
-      - street: Alsó Zöldmáli út
-        line: a`{syAucqhc@FkBFkD
-        junctions: 0 2
-      - street: Pusztaszeri út
-        line: q_{syAmlqhc@T?
-        junctions: 0 1
-      - street: Alsó Zöldmáli út
-        line: "{~zsyAmlqhc@DkHj@kGpEmSdDmOzBaMTcQ]mPi@kJ_DmK"
-        junctions: 0 9
-      - street: Ürömi utca
-        line: gtzsyAoluhc@`HaK
-        junctions: 0 1
-      - street: Ürömi köz
-        line: ekzsyAqxuhc@mWmR
-        junctions: 0 1
-      - street: Szépvölgyi út
-        line: sc{syA_lvhc@nCmT
-        junctions: 0 1
-      - street: Montevideo utca
-        line: c_{syAmawhc@sBu@
-        junctions: 0 1
-      - street: Szépvölgyi út
-        line: wb{syAccwhc@ZaC
+        line: gk_tyAwmdgc@?iA
+        junctions: "1"
+      - street: Zöldlomb utca
+        line: gk_tyAapdgc@DkB
         junctions: "0"
+      - line: ak_tyAmsdgc@x@_A
+      - street: Zöldlomb utca
+        line: gi_tyAmudgc@T_ATuAr@aHk@kD
+        junctions: 2 3 4
+      - street: Csatárka út
+        line: sg_tyAqhegc@MaMs@{]c@mQiCk|@oTgdDiCabA?uAaEesAyCioBuF_`AcLccCeDgo@
+        junctions: 0 1 2 3 4 8 9 10 11 12
+      - street: Virág Benedek utca
+        line: ymatyAej~gc@`AeYLyWgAoY_Dsy@MuB?wJZaKx@wJhCmUZwChOyuApJ{f@
+        junctions: 0 2 4 9 10 12
+      - street: Szépvölgyi út
+        line: go`tyAmshhc@lKq^aCsAx@wG`JyYnKyVxBkF\u@jNoa@j@kCzDcS~EkI`HySpEmRpJo`@zUsq@rDcLlBuFpX}r@dDcP\kB
+        junctions: 0 1 2 5 6 9 12 13 14 15 17 18 20
+      - line: ip{syAaythc@iCu@
+        junctions: 0 1
+      - street: Szépvölgyi út
+        line: st{syAwzthc@rBaLT_EjBmMnAuElDoVfAuGZaC
+        junctions: 0 5 6
       - street: Montevideo utca
         line: "{a{syAegwhc@mA_A"
       - street: Szépvölgyi út
@@ -3616,11 +3486,6 @@ routes:
     paths:
       - street: Vérmező út
         line: sdrryAklfhc@hHvI
-        junctions: "1"
-  - route: New York Café to diver
-    paths:
-      - street: Erzsébet körút
-        line: azaryA{r}jc@cEt@
         junctions: "1"
   - route: Vajdahunyad Castle to urinal
     paths:
@@ -3683,6 +3548,19 @@ routes:
         junctions: "0"
       - line: apzqyAeugic@UaB
         junctions: "1"
+  - route: Astoria to theodor-herzl
+    paths:
+      - street: Múzeum körút
+        line: gmyqyAutijc@i@Z
+        junctions: "1"
+      - street: Károly körút
+        line: qnyqyAysijc@wHjFy@h@cLtGmWbPwA~@aTvNmD`C
+        junctions: 0 1 2 4 5 7
+  - route: Rudas Baths to ratatouille-rat
+    paths:
+      - street: Szent Gellért rakpart
+        line: igoqyAahric@ub@xf@}A~A
+        junctions: 1 2
   - route: Erzsébet Square to mr-beans-teddy
     paths:
       - line: iaaryAgq{ic@qFt@
@@ -3701,11 +3579,6 @@ routes:
       - street: Komor Marcell utca
         line: ghhpyAye`kc@NzQh@~q@
         junctions: 1 2
-  - route: Széchenyi István Square to pinocchio
-    paths:
-      - street: Széchenyi István tér
-        line: ozcryAihqic@QHaFjBqGhBeNjCeG~@sD`AcC^_F~@
-        junctions: 4 6 8
   - route: Semmelweis Klinikák to meerkat
     paths:
       - street: Üllői út
@@ -3717,20 +3590,6 @@ routes:
         ground: square
         line: aljryA_e_jc@mV]yB?
         junctions: 1 2
-  - route: Astoria to theodor-herzl
-    paths:
-      - street: Múzeum körút
-        line: gmyqyAutijc@i@Z
-        junctions: "1"
-      - street: Károly körút
-        line: qnyqyAysijc@wHjFy@h@
-        junctions: 0 1 2
-      - street: Rákóczi út
-        line: czyqyAckijc@j@tBFHTjA
-        junctions: "0"
-      - street: Kossuth Lajos utca
-        line: ywyqyAwdijc@RtAx@~BnA`D
-        junctions: 1 2 3
   - route: Deák Ferenc tér to mr-beans-teddy
     paths:
       - street: Deák Ferenc tér
@@ -3758,9 +3617,6 @@ routes:
       - ground: steps
         line: acesyAcrrkc@jB_B
         junctions: 0 1
-      - street: Kós Károly sétány
-        line: u_esyAcurkc@`FbO
-        junctions: 0 1
       - line: sxdsyA_erkc@nCwC|AiCnAmLMy\{BcP
         junctions: 0 1 2 5
   - route: City Park to urinal
@@ -3774,9 +3630,9 @@ routes:
     paths:
       - street: Szabadság híd
         ground: bridge
-        line: wnhqyA_t_jc@sx@ioB
+        line: amhqyA{u_jc@kw@mlB
       - street: Fővám tér
-        line: khjqyAidcjc@uA_E
+        line: mejqyAiccjc@k@uA
         junctions: "1"
   - route: Vigadó to balloon-dog
     paths:
@@ -3845,6 +3701,12 @@ routes:
       - street: Andrássy út
         line: _h`syA}ljkc@uA_C[k@
         junctions: "2"
+  - route: St Stephen's Square to money-blower
+    paths:
+      - street: Szent István tér
+        ground: square
+        line: sueryAen{ic@}@cS
+        junctions: "1"
   - route: Buda Castle to checkered-eared-rabbit
     paths:
       - street: Oroszlános udvar
@@ -3877,8 +3739,12 @@ routes:
         line: qj_ryAgd_jc@q@tD
       - street: Deák Ferenc tér
         ground: square
-        line: cl_ryAq~~ic@~@`A
-        junctions: "1"
+        line: cl_ryAq~~ic@~@`AkBtGiJph@mB^_AJ
+        junctions: 1 2 3 5
+      - street: Erzsébet tér
+        ground: square
+        line: g~_ryA{h}ic@iATE?{BR
+        junctions: 0 3
   - route: Blaha Lujza Square to diver
     paths:
       - street: Blaha Lujza tér
@@ -3901,6 +3767,11 @@ routes:
         junctions: 0 1
       - line: gabsyAclmkc@mFaJ
         junctions: 0 1
+  - route: St Stephen's Basilica to money-blower
+    paths:
+      - street: Szent István tér
+        line: mberyAa}}ic@|C`t@
+        junctions: "1"
   - route: Keleti Station to miksa-roth
     paths:
       - line: mleryAokxkc@qC?wC?wH?uFK
@@ -3912,7 +3783,7 @@ routes:
         line: umgryAkswkc@hElL
         junctions: 0 1
       - street: Nefelejcs utca
-        line: kggryA}ewkc@}l@pl@wq@hp@
+        line: kggryA}ewkc@}l@pl@wq@hp@}`@p`@
         junctions: 0 1 2
   - route: Szimpla Kert to theodor-herzl
     paths:
@@ -3938,11 +3809,6 @@ routes:
         junctions: "1"
       - line: aopqyA_ooic@tAuAfFUfD?
         junctions: 0 1 2 3
-  - route: Deák Ferenc tér to theodor-herzl
-    paths:
-      - street: Károly körút
-        line: c{_ryAes`jc@pJyVvHwRfAaDvHwR\_A|CwIhAuC|AuEZu@|FcQ`l@{bB
-        junctions: 0 5 6 7 11
   - route: Budapest Zoo to vilmos-zsigmondy
     paths:
       - line: "{eisyA{xlkc@pBnAFuE"
@@ -3969,15 +3835,6 @@ routes:
         junctions: "3"
       - line: "}~cryAwc`jc@nCuE"
         junctions: 0 1
-  - route: Clark Ádám Square to no-compote
-    paths:
-      - street: Clark Ádám tér
-        line: s}`ryAo|bic@^e@
-      - street: Lánchíd utca
-        line: s|`ryAu}bic@`AuC
-      - street: Clark Ádám tér
-        line: qz`ryAkbcic@b@_DnAhC
-        junctions: 1 2
   - route: Kossuth Lajos tér to lunar-rover
     paths:
       - street: Vértanúk tere
@@ -4016,8 +3873,14 @@ routes:
     paths:
       - street: Baross tér
         ground: square
-        line: otdryAaatkc@qB_GkL{\
-        junctions: 1 2
+        line: otdryAaatkc@qB_GkL{\wH`JgA~AoAtAcEjEoA^}Aj@
+        junctions: 1 2 3 4 5 6 8
+      - street: Bethlen Gábor utca
+        line: o_fryAmmtkc@wCjCMhByg@pc@yr@|m@
+        junctions: 0 2 3 4
+      - street: Péterfy Sándor utca
+        line: iairyAgrqkc@we@ysA
+        junctions: 0 1
   - route: Ferenciek tere to theodor-herzl
     paths:
       - street: Ferenciek tere
@@ -4051,6 +3914,23 @@ routes:
       - street: Dalszínház utca
         line: inhryAuzfjc@vCuE
         junctions: 0 1
+  - route: Blaha Lujza tér to rezso-seress
+    paths:
+      - street: Rákóczi út
+        line: ___ryAkl~jc@TjDLtAT`E
+        junctions: 0 3
+      - street: Rákóczi út
+        line: cj_ryA}}}jc@`C`G
+        junctions: 0 1
+      - street: Erzsébet körút
+        line: af_ryA{u}jc@j@^zD~A
+        junctions: 0 2
+      - street: Rákóczi út
+        line: y~~qyA{q}jc@dBjJb@`DlBvKp@jE
+        junctions: 0 2 4
+      - street: Akácfa utca
+        line: ou~qyAin|jc@ef@hv@k@~@oAjB
+        junctions: 0 3
   - route: Kodály körönd to hanna-szenes
     paths:
       - street: Rózsa utca
@@ -4150,9 +4030,6 @@ routes:
       - street: Dalszínház utca
         line: msiryAujejc@rNcSnMcQ
         junctions: 1 2
-      - street: Andrássy út
-        line: iuhryA}pfjc@hx@nqAv[ph@
-        junctions: 0 1 2
   - route: Fisherman's Bastion to chief-worm
     paths:
       - line: q|hryAakxhc@DTnA_AfA_@gCmP
@@ -4188,6 +4065,14 @@ routes:
       - street: Halász utca
         line: mhhryAgt`ic@mFed@
         junctions: 0 1
+  - route: Vörösmarty utca to hanna-szenes
+    paths:
+      - street: Andrássy út
+        line: _prryAm{ujc@m`@io@sBuD
+        junctions: "2"
+      - street: Izabella utca
+        line: ausryAmqwjc@nAiB
+        junctions: 0 1
   - route: Ferenciek tere to mr-beans-teddy
     paths:
       - street: Ferenciek tere
@@ -4210,15 +4095,6 @@ routes:
       - street: Bécsi utca
         line: ar{qyAej{ic@}MbPUR]^STsB~AiA`Cqi@lTew@lM
         junctions: 4 6 7 8
-  - route: Kálvin tér to franz-joseph
-    paths:
-      - street: Kálvin tér
-        line: ydpqyAswljc@ZCpEhA
-        junctions: "2"
-      - street: Kálvin tér
-        ground: square
-        line: k}oqyAmuljc@|A_F
-        junctions: 0 1
   - route: Bajcsy-Zsilinszky út to theodor-herzl
     paths:
       - street: Andrássy út
@@ -4323,22 +4199,18 @@ routes:
       - street: Donáti utca
         line: orfryAec{hc@k@aB
         junctions: 0 1
-  - route: Rákóczi Bridge to footprint
+  - route: Arany János utca to harry-houdini
     paths:
-      - street: Rákóczi híd
-        ground: bridge
-        line: qsgpyAg~wjc@yC|lE
-      - line: kxgpyAipqjc@oAlfAaCz`@_A`Ky@jFiA~CoAjBcBhBoA`AwA^kB^wAHsBU
-        junctions: "1"
-      - street: Neumann János utca
-        line: uyhpyAedmjc@}As@eBuAoAaBgA_C_A_De@kCMkDEaFDaM`Asr@j@{b@LkIGaB
-        junctions: 12 13
-  - route: Deák Ferenc tér to money-blower
-    paths:
-      - street: Erzsébet tér
+      - street: Podmaniczky Frigyes tér
         ground: square
-        line: sd`ryAqg}ic@y@JuDh@eWjCyJhAoMtAuMtA
-        junctions: 0 1 2 3 4 5 6
+        line: aljryA_e_jc@zYb@T?xBH|DH
+        junctions: 1 3 4
+      - street: Podmaniczky Frigyes tér
+        line: wfiryAgc_jc@DaO
+        junctions: 0 1
+      - street: Bajcsy-Zsilinszky út
+        line: qfiryAis_jc@xJHxu@j@
+        junctions: 0 1 2
   - route: Matthias Church to chief-worm
     paths:
       - line: yyhryAs}vhc@nEhS
@@ -4358,49 +4230,24 @@ routes:
   - route: Bajza utca to stalins-boots
     paths:
       - street: Andrássy út
-        line: _nzryAeabkc@eB{Cmt@cnA
-        junctions: 1 2
+        line: oqzryAc|akc@tBnD
+        junctions: "1"
+      - street: Bajza utca
+        line: ymzryAsvakc@zBkC
+        junctions: 0 1
       - street: Munkácsy Mihály utca
         line: sf|ryAeudkc@bBkCbb@qm@vYgb@
         junctions: 0 1 2 3
-  - route: Hősök tere to vilmos-zsigmondy
-    paths:
-      - line: _``syAk_kkc@TuD
-        junctions: 0 1
-      - street: Dózsa György út
-        line: i_`syAaekkc@fCmV
-        junctions: 0 1
-      - street: Hősök tere
-        line: a{_syAo|kkc@eDaH
-        junctions: 0 1
-      - street: Vázsonyi Vilmos sétány
-        line: uxcsyAaopkc@aFtD
-        junctions: 0 1
-      - street: Kós Károly sétány
-        line: w_dsyAkipkc@qVsv@i@_C
-        junctions: 0 1 2
-      - street: Kós Károly sétány
-        line: u_esyAcurkc@_FmOcGcRuDuK[aBuDkK_KyYaAaDy@_C
-        junctions: 0 1 2 3 5 8
-  - route: Arany János utca to harry-houdini
-    paths:
-      - street: Podmaniczky Frigyes tér
-        ground: square
-        line: aljryA_e_jc@zYb@T?xBH|DH
-        junctions: 1 3 4
-      - street: Bajcsy-Zsilinszky út
-        line: wfiryAgc_jc@l`AtAlDJ
-        junctions: 0 2
   - route: Vörösmarty utca to fourteen-carat-car
     paths:
+      - street: Andrássy út
+        line: _prryAm{ujc@fBtCrBjD
+        junctions: "2"
       - street: Vörösmarty utca
-        line: cgrryAauujc@hAkBbB_Cd@u@b_@{f@pi@kw@ve@qo@xp@a}@hq@uaA
-        junctions: 0 1 4 5 6 7 8
+        line: cirryAkqujc@~@uBhAkBbB_Cd@u@b_@{f@pi@kw@ve@qo@xp@a}@hq@uaA
+        junctions: 0 1 2 5 6 7 8 9
   - route: Bajza utca to winnie-the-pooh
     paths:
-      - street: Andrássy út
-        line: _nzryAeabkc@`CdE
-        junctions: "1"
       - street: Bajza utca
         line: "}izryA_{akc@jBkCjB_C"
         junctions: 0 1
@@ -4408,8 +4255,8 @@ routes:
         line: eczryAkcbkc@nA~B
         junctions: "1"
       - street: Bajza utca
-        line: u`zryAk_bkc@T_@hOyUzIwMbQwTl}A{zAxBuB
-        junctions: 0 3 4 6
+        line: u`zryAk_bkc@T_@hOyUzIwMbQwTl}A{zAxBuB|DwH
+        junctions: 0 3 4 6 7
       - street: Bajza utca
         line: cguryAuhgkc@zD_F`AaAjXcWrIaIrNkMxb@qb@pEkA
         junctions: 0 3 5 7
@@ -4465,13 +4312,6 @@ routes:
       - street: Oktogon
         line: ednryA}kojc@rB_E
         junctions: 0 1
-  - route: Corvin-negyed to meerkat
-    paths:
-      - street: Üllői út
-        line: swhqyAe_}jc@DQLk@Nu@~@_EnAkFfAaFT_A`FmT
-        junctions: 4 6 7 8
-      - line: _hhqyAun~jc@gFwD
-        junctions: 0 1
   - route: Kodály körönd to garfield
     paths:
       - street: Szív utca
@@ -4480,22 +4320,38 @@ routes:
       - street: Rottenbiller utca
         line: ekrryAy}`kc@nAkB~JaN
         junctions: 0 2
-      - line: uqoryAexdkc@?kADuBLkCNiBD_A
-        junctions: 0 5
       - street: Rottenbiller utca
         line: "{|nryAupekc@zBuBn[o[df@{c@|AuA"
         junctions: 0 4
-  - route: Kálvin tér to theodor-herzl
+  - route: Rákóczi tér to diver
     paths:
-      - street: Kálvin tér
-        line: ydpqyAswljc@gBPmD~AsB~D
-        junctions: 2 3
-      - street: Kecskeméti utca
-        line: cqpqyAanljc@cEvHc@~Aq@`DaA~DwCbLmDjN
-        junctions: 0 1 5 6
-      - street: Magyar utca
-        line: efqqyAwyjjc@y@s@c@UuFaFmIIqLt@oPr@gR`C_KjDe\`LuPtGk_@bP
-        junctions: 0 1 4 8 9 11
+      - street: Rákóczi tér
+        line: "{evqyAcs`kc@Z`D"
+        junctions: "1"
+      - street: József körút
+        line: _evqyAan`kc@aCh@sBj@
+        junctions: 0 1 2
+      - line: ulvqyAkk`kc@aCvT
+        junctions: 0 1
+      - street: József körút
+        line: wpvqyAsu_kc@}FTqb@~A_DT
+        junctions: 0 1 2
+      - street: Bérkocsis utca
+        line: gaxqyAgq_kc@\jC
+        junctions: "1"
+      - street: József körút
+        line: i`xqyA{l_kc@{{BvMkUhA_DJiCT
+        junctions: 0 4
+      - street: Népszínház utca
+        line: "{||qyAwz~jc@?~B?t@"
+        junctions: 0 1
+      - line: "{||qyAau~jc@F~A"
+      - street: Népszínház utca
+        line: s||qyAar~jc@?t@DjC
+        junctions: 1 2
+      - street: József körút
+        line: m||qyA_l~jc@}A^kL~C
+        junctions: 0 1 2
   - route: Déli pályaudvar to mekk-elek
     paths:
       - line: uaeryAgzdhc@kAqI
@@ -4592,6 +4448,9 @@ routes:
       - street: Rákóczi út
         line: gy`ryAk`dkc@pQjcAj@jC
         junctions: 0 2
+      - street: Osvát utca
+        line: ie`ryAswakc@gA~@mjAz`B
+        junctions: 0 2
   - route: Liberty Statue to swinging-vuk
     paths:
       - line: uqjqyAc_ric@sBi@sB?}A^
@@ -4603,6 +4462,14 @@ routes:
       - street: Citadella sétány
         line: elkqyAsgqic@wOb\oA`Fk@jDUhCSvKUxO
         junctions: "6"
+  - route: Arany János utca to pinocchio
+    paths:
+      - street: Podmaniczky Frigyes tér
+        line: uliryAqc_jc@x@lQN`DR~E
+        junctions: 0 3
+      - street: Arany János utca
+        line: wiiryAae~ic@TjFN`CzFlnAx@`Or@xNdBn\pEj`AjG|gB
+        junctions: 0 3 5 6 7 8
   - route: Déli Station to mekk-elek
     paths:
       - line: cudryAusdhc@s@aCeFwQ
@@ -4618,46 +4485,26 @@ routes:
       - street: Hajós utca
         line: wiiryAgchjc@wE`H
         junctions: 0 1
-      - street: Hajós utca
-        line: mxmryA{objc@ccAxpAqCjD
-        junctions: 0 2
-      - street: Bajcsy-Zsilinszky út
-        line: capryAux_jc@gWUqE?
-        junctions: 0 2
-  - route: Rákóczi tér to diver
+  - route: Bajcsy-Zsilinszky út to pinocchio
     paths:
-      - street: Rákóczi tér
-        line: "{evqyAcs`kc@Z`D"
-        junctions: "1"
-      - street: József körút
-        line: _evqyAan`kc@aCh@sBj@
-        junctions: 0 1 2
-      - street: Rákóczi tér
-        line: ulvqyAkk`kc@}Fgh@
+      - line: "}~cryAwc`jc@yEvH"
         junctions: 0 1
-      - street: Rákóczi tér
+      - street: Andrássy út
+        line: wedryA_z_jc@fD`J
+        junctions: 0 1
+      - street: Bajcsy-Zsilinszky út
+        line: o`dryA}n_jc@c[U{II
+        junctions: 0 2
+      - street: Szent István tér
+        line: ogeryA}o_jc@x@`NNjEvAl\
+        junctions: 0 1
+      - street: Szent István tér
         ground: square
-        line: stvqyAstakc@yGjBqErAeBkP
-        junctions: 0 2 3
-      - street: Bacsó Béla utca
-        line: egwqyA_`bkc@q@Ry[`Jy@T}cCfl@
-        junctions: 0 3
-      - street: Népszínház utca
-        line: il|qyAkf`kc@iA_@gFn]i@jE
+        line: sueryAen{ic@jCpk@
         junctions: "1"
-      - street: József körút
-        line: ew|qyAob_kc@oAJeBR
-        junctions: "2"
-      - street: Népszínház utca
-        line: "{||qyAoa_kc@?vE?~B?t@"
-        junctions: 0 1 2
-      - line: "{||qyAau~jc@F~A"
-      - street: Népszínház utca
-        line: s||qyAar~jc@?t@DjC
-        junctions: 1 2
-      - street: József körút
-        line: m||qyA_l~jc@}A^kL~C
-        junctions: 0 1 2
+      - street: Zrínyi utca
+        line: gqeryAsazic@zBj_AhBda@xAz[|Ab^Ft@T`G
+        junctions: 0 1 4 6
   - route: National Museum to franz-joseph
     paths:
       - line: ourqyAknnjc@lAkA`KuAtATp@TTaDMaEpCS~@K`CT~AtAx@?
@@ -4688,36 +4535,6 @@ routes:
         line: "}{|pyAelyic@er@o[sBs@sIkDaAk@sBi@wTkH{UwGcL_DuIuBk@_@mAa@aASq@KsB_@i{@cViCiAi@_@]U"
         junctions: 0 1 3 4 5 8 9 11 13 14 15 17 18
       - line: mucqyAkl|ic@j@e]
-        junctions: 0 1
-  - route: Árpád Bridge to russian-warship
-    paths:
-      - street: Árpád híd
-        ground: bridge
-        line: m{ntyAqxyic@xBwNvTg}A_Ai@yC_C}AuBmAwDk@uD]kENuEh@kEhA_D|AaCxB_CvC_AhCUjB^rBh@\iBj@uD~w@anFr@uD
-        junctions: 2 3
-      - street: Árpád híd
-        line: oxktyAsyfjc@LaCDkF
-      - line: "{wktyAaegjc@cBwI"
-        junctions: "1"
-      - street: Róbert Károly körút
-        line: _{ktyAyogjc@x@uBdDuKfFoZ
-        junctions: 0 1 2 3
-      - ground: steps
-        line: wlktyAu{hjc@c@u@TcQ
-        junctions: "0"
-      - street: Róbert Károly körút
-        line: emktyAooijc@LkH
-        junctions: "1"
-      - line: wlktyA{xijc@vHkC
-        junctions: 0 1
-      - street: Népfürdő utca
-        line: _cktyAg}ijc@D?bJ`DvJjCbG~A
-        junctions: 0 2 3 4
-      - street: Róbert Károly körút
-        line: ycjtyAypijc@`AwF
-        junctions: 0 1
-      - street: Népfürdő utca
-        line: wajtyAqxijc@rBj@
         junctions: 0 1
   - route: Gellért Hill to swinging-vuk
     paths:
@@ -4795,34 +4612,6 @@ routes:
       - street: Rákóczi út
         line: axyqyAq_jjc@yLss@oFg`@mKgq@mDyT
         junctions: 0 4
-  - route: Bajza utca to urinal
-    paths:
-      - street: Andrássy út
-        line: sf|ryAeudkc@gbAgcBuy@oxA}AkC
-        junctions: 0 1 2 3
-  - route: Nyugati pályaudvar to ushanka-returns
-    paths:
-      - street: Nyugati aluljáró
-        ground: passage
-        line: c}xryAkuajc@TjGL`F
-        junctions: 0 1 2
-      - street: Stollár Béla utca
-        line: unwryA}q}ic@mI`eAmKnpA
-        junctions: 0 1 2
-      - street: Honvéd tér
-        line: qexryAkzxic@oCn\
-        junctions: 0 1
-      - line: ajxryA{|wic@lD~@fOjCaEpi@
-        junctions: 0 2
-      - street: Honvéd utca
-        line: mzwryA}kvic@nC^
-        junctions: "1"
-      - street: Honvéd utca
-        line: wwwryAe}uic@~VtF
-        junctions: 0 1
-      - street: Markó utca
-        line: w_wryAouuic@[jFmPtqBcCbYSbC_Dv^Gj@Eh@yEri@
-        junctions: 0 2 3 6 8
   - route: Oktogon to diver
     paths:
       - street: Liszt Ferenc tér
@@ -4843,11 +4632,6 @@ routes:
       - street: Szövetség utca
         line: emaryAkogkc@i@lOy@tCaAjCcaAt`A}o@pj@sB`@e|@tHyyAvN
         junctions: 0 2 4 6 7 8
-  - route: Corvin-negyed to lisa-simpson
-    paths:
-      - street: Üllői út
-        line: swhqyAe_}jc@e@vBgAjDMt@gAjEmB`IM^
-        junctions: 1 2 3 5 6
   - route: Vörösmarty utca to diver
     paths:
       - street: Hunyadi tér
@@ -4868,6 +4652,56 @@ routes:
         ground: square
         line: kqfryAmp`kc@bEkEhJaM
         junctions: 0 1 2
+  - route: Lehel tér to skala-kope
+    paths:
+      - street: Váci út
+        line: kygsyActjjc@rGlBb]lKUtBjEtA
+        junctions: 1 3 4
+      - street: Victor Hugo utca
+        line: "}lfsyA{}ijc@oA`J"
+        junctions: 0 1
+      - street: Váci út
+        line: mofsyAyrijc@fKtD
+        junctions: "0"
+      - ground: steps
+        line: ecfsyAcmijc@pE~A
+        junctions: "1"
+      - street: Váci út
+        line: s|esyAcjijc@fx@nU`ChCbCjAzDKpJ`F
+        junctions: 0 1 4 5
+      - street: Csanády utca
+        line: wicsyAgfhjc@xBmO
+        junctions: 0 1
+      - street: Váci út
+        line: "}ecsyAuvhjc@vM`DlRjM|FvE|KjHzIjG|CtB"
+        junctions: 0 1 2 3 6
+      - street: Balzac utca
+        line: a_asyAaggjc@tDwO
+        junctions: 0 1
+      - street: Váci út
+        line: ky`syAywgjc@d`Ars@dNvJ|bA~w@
+        junctions: 0 1 2 3
+      - line: ae|ryAm~cjc@c@hB
+        junctions: 0 1
+      - street: Váci út
+        line: ef|ryAc{cjc@pXlR
+        junctions: 0 1
+      - street: Puczi Béla tér
+        line: sl{ryAugcjc@dBkMtDaFjGuHdDaE|F?`HH|FbLz\rr@
+        junctions: 0 2 3 5 7 8
+      - street: Teréz körút
+        line: k_yryAykbjc@tAkD
+        junctions: "0"
+      - street: Puczi Béla tér
+        line: u|xryAeqbjc@vAI
+        junctions: "1"
+      - ground: steps
+        line: "}yxryAoqbjc@eB~D"
+        junctions: 0 1
+      - street: Nyugati aluljáró
+        ground: passage
+        line: c}xryAokbjc@T^q@tAlF`LzDtD
+        junctions: 0 3 4
   - route: Petőfi Bridge to yoda
     paths:
       - street: Petőfi híd
@@ -4890,72 +4724,45 @@ routes:
       - street: Műegyetem rakpart
         line: ihzpyAooijc@kBtBsBtCeD`EcCt@gFjF
         junctions: 0 1 2 3 5
-  - route: Lehel tér to skala-kope
+  - route: Nagyvárad tér to meerkat
     paths:
-      - street: Váci út
-        line: kygsyActjjc@rGlBb]lKUtBjEtA
-        junctions: 1 3 4
-      - street: Victor Hugo utca
-        line: "}lfsyA{}ijc@oA`J"
-        junctions: 0 1
-      - street: Váci út
-        line: mofsyAyrijc@fKtD
-        junctions: "0"
+      - street: Orczy út
+        line: ss{pyAyiclc@Nf@
+        junctions: "1"
+      - street: Üllői út
+        line: cs{pyAqhclc@oAlFc@tBy@~C{DbRmDvPaFbXcGz\yJ|m@oHnXyGvVmStv@[hAy@`D{Nfi@sB`I
+        junctions: 0 3 4 5 6 8 9 10 11 12 13 14 15
+      - line: y{~pyA_iykc@kXyWeS~w@sIbWoHvOoF^qEtB
+        junctions: 0 1 2 3
       - ground: steps
-        line: ecfsyAcmijc@pE~A
+        line: qkaqyAg{vkc@qEvH
         junctions: "1"
-      - street: Váci út
-        line: s|esyAcjijc@fx@nU`ChCbCjAzDKpJ`F
-        junctions: 0 1 4 5
-      - street: Csanády utca
-        line: wicsyAgfhjc@xBmO
+      - street: Korányi Sándor utca
+        line: craqyAoqvkc@p@~A
         junctions: 0 1
-      - street: Ferdinánd híd
-        line: "}ecsyAuvhjc@jLmNdI_HbGuB|RwMvCwE"
-        junctions: 0 1 2 5
-      - line: qmasyAihjjc@tIbRrDnYpJtHjGkJp_Arn@ndAxwA
-        junctions: 0 3 4 5
-      - street: Millenniumi sétány
-        line: gc|ryA}sdjc@nRvJ
-        junctions: "1"
-      - street: Váci út
-        line: wo{ryAehdjc@h@T
+      - street: Üllői út
+        line: qpaqyAonvkc@EvIaAt_A
+        junctions: 0 2
+      - line: yraqyAactkc@y@?
+        junctions: 0 1
+      - street: Üllői út
+        line: staqyAactkc@?vIUd\Mn\_\bwAc@`Bk@hCYnA
+        junctions: 0 5
+  - route: Astoria to franz-joseph
+    paths:
+      - street: Múzeum körút
+        line: gmyqyAutijc@rL{GnKkFhQwGpCiA
+        junctions: 3 4
+      - line: g|wqyA_pjjc@ZjCNh@Dj@T~@b@tB
+        junctions: 0 1 5
+      - street: Múzeum körút
+        line: "{xwqyAgcjjc@vCaB"
+        junctions: 0 1
+      - line: ctwqyAifjjc@x@`FdBvJx@`F
         junctions: "0"
-      - street: Millenniumi sétány
-        line: mn{ryAogdjc@r@^
-        junctions: "1"
-      - street: Nyugati aluljáró
-        ground: passage
-        line: yl{ryAofdjc@tAtDvCkD
-        junctions: 0 1
-      - ground: steps
-        line: ke{ryAefdjc@hA_B
-        junctions: "1"
-      - street: Millenniumi sétány
-        line: ac{ryAeidjc@~@~A
-        junctions: "0"
-      - street: Puczi Béla tér
-        line: aa{ryAefdjc@rBuC
-        junctions: "1"
-      - street: Millenniumi sétány
-        line: m}zryA{jdjc@`A`C
-        junctions: 0 1
-      - street: Puczi Béla tér
-        line: k{zryAyfdjc@dDaE|F?`HH|FbLz\rr@
-        junctions: 0 2 4 5
-      - street: Teréz körút
-        line: k_yryAykbjc@tAkD
-        junctions: "0"
-      - street: Puczi Béla tér
-        line: u|xryAeqbjc@vAI
-        junctions: "1"
-      - ground: steps
-        line: "}yxryAoqbjc@eB~D"
-        junctions: 0 1
-      - street: Nyugati aluljáró
-        ground: passage
-        line: c}xryAokbjc@T^q@tAlF`LzDtD
-        junctions: 0 3 4
+      - street: Reáltanoda utca
+        line: imwqyAmlijc@dB`KLtA
+        junctions: "2"
   - route: Kálvin tér to mr-beans-teddy
     paths:
       - street: Kecskeméti utca
@@ -4979,29 +4786,29 @@ routes:
       - street: II. János Pál pápa tér
         line: af{qyAwckkc@nFkJ
         junctions: 0 1
-      - line: q~zqyAcokkc@kGuDmIaFoRkL_PmJ}MuH_DaC[`Ac@r@oA`AwA^uAKoAu@gAsAq@aC_DjAiJ~DaA_GaOjGeXvL
-        junctions: 0 1 2 3 4 5 6 8 12 14 15 16 18 19
-      - street: Kenyérmező utca
-        line: uu_ryA}mlkc@c@RqEtB
+      - line: q~zqyAcokkc@kGuDmIaFoRkL_PmJ}MuH_DaC[`Ac@r@oA`AwA^uAKoAu@gAsAq@aCOiA?uATuCaCuAqVmMgMaHyQaKsSaLqJaH
+        junctions: 0 1 2 3 4 5 6 8 12 14 17 18 19 20 21 22 23
+      - street: Berzsenyi utca
+        line: wv`ryAojokc@}bApf@eGtC
         junctions: 0 2
-      - street: II. János Pál pápa tér
-        line: k}_ryAsilkc@j@jD
-        junctions: 0 1
-      - street: Kenyérmező utca
-        line: _|_ryAgdlkc@ykA|i@
-        junctions: 0 1
       - street: Rákóczi út
-        line: yhbryAiyjkc@aCmOqCmP
+        line: "{bcryAg~mkc@kBaLqEyQ"
         junctions: 0 1 2
-      - street: Huszár utca
-        line: mqbryAe{kkc@u}@n_@
+      - street: Baross tér
+        line: ylcryAc~nkc@{DmS
         junctions: 0 1
-      - street: Rózsák tere
-        line: wueryA{fjkc@_KyW
+      - street: Rottenbiller utca
+        line: urcryAqrokc@sBjE
         junctions: 0 1
+      - street: Baross tér
+        line: ivcryAelokc@wAuD
+        junctions: 0 1
+      - street: Rottenbiller utca
+        line: ejeryA}bnkc@sd@z_@aJhBaAt@
+        junctions: 0 2 3
       - street: Péterfy Sándor utca
-        line: wafryAu_kkc@sX_y@q@kBaAkCiaAyoC
-        junctions: 0 2 4
+        line: "}|fryAa}lkc@aAkCiaAyoC"
+        junctions: 0 2
   - route: Forgách utca to russian-warship
     paths:
       - street: Váci út
@@ -5047,56 +4854,23 @@ routes:
       - ground: steps
         line: c{jtyAczejc@vCkB
         junctions: 0 1
-  - route: Nagyvárad tér to meerkat
-    paths:
-      - street: Orczy út
-        line: ss{pyAyiclc@Nf@
-        junctions: "1"
-      - street: Üllői út
-        line: cs{pyAqhclc@oAlFc@tBy@~C{DbRmDvP
-        junctions: 0 3 4 5
-      - line: "{c|pyAqsalc@cEkFgAcZ"
-        junctions: 0 1
-      - street: Üllői út
-        line: gl|pyAavblc@fAaB
-      - street: Orczy út
-        line: _j|pyAcyblc@UuA
-        junctions: "1"
-      - line: uj|pyAy{blc@sSvNq@j@cVjDuFt@qHvQwHlUyS``AsB`GmKn^eBjDeBtC`AbOnChz@nAnYeS~w@sIbWoHvOoF^qEtB
-        junctions: 0 1 3 4 6 7 9 11 13 14 15 16
-      - ground: steps
-        line: qkaqyAg{vkc@qEvH
-        junctions: "1"
-      - street: Korányi Sándor utca
-        line: craqyAoqvkc@p@~A
-        junctions: 0 1
-      - street: Üllői út
-        line: qpaqyAonvkc@EvIaAt_A
-        junctions: 0 2
-      - line: yraqyAactkc@y@?
-        junctions: 0 1
-      - street: Üllői út
-        line: staqyAactkc@?vIUd\Mn\_\bwAc@`Bk@hCYnA
-        junctions: 0 5
   - route: Rákóczi tér to theodor-herzl
     paths:
-      - line: ulvqyAkk`kc@aCvT
-        junctions: 0 1
-      - street: József körút
-        line: wpvqyAsu_kc@}FT
-        junctions: 0 1
       - street: Rákóczi tér
-        line: uxvqyA}t_kc@TtBj@lK
+        line: wpvqyAsu_kc@G`CEhB
         junctions: 0 1 2
+      - street: Kölcsey utca
+        line: eqvqyAgn_kc@OjFM`B
+        junctions: 0 1 2
+      - street: József körút
+        line: crvqyAyc_kc@oC_@
+        junctions: 0 1
       - street: Kölcsey utca
         line: svvqyAyd_kc@Dr@TjBnHj_A
         junctions: 0 3
       - street: Békési utca
         line: glvqyAm_}jc@EtF
         junctions: 0 1
-      - street: Gutenberg tér
-        line: mlvqyAww|jc@eB?iVjA
-        junctions: 0 1 2
       - street: Gutenberg tér
         line: kjwqyAau|jc@yBzY
         junctions: 0 1
@@ -5113,8 +4887,11 @@ routes:
         line: aq|qyAc~ujc@{ZnW
         junctions: 0 1
       - street: Dohány utca
-        line: sq{qyAqeojc@r@tC
-        junctions: 0 1
+        line: sq{qyAqeojc@r@tCTlNLz[]n]UtH}A|i@MjBeDza@k@~Gc@vDaA`JMhB
+        junctions: 0 1 6 8 11
+      - street: Herzl Tivadar tér
+        line: a~{qyAa~hjc@oAlJaAjO
+        junctions: 1 2
   - route: Újbuda-központ to yoda
     paths:
       - street: Október huszonharmadika utca
@@ -5232,26 +5009,36 @@ routes:
         ground: square
         line: oivqyA_yakc@vJuD`F_AOoW
         junctions: 0 2 3
-      - street: Német utca
-        line: ewuqyAeybkc@ztAgk@vgAo_@tAk@zIkD
-        junctions: 0 1 3 4
-      - street: Horváth Mihály tér
-        line: _kpqyAulekc@zB_@
+  - route: Göncz Árpád városközpont to russian-warship
+    paths:
+      - street: Váci út
+        line: "}idtyAezvjc@mpBko@gq@mTiXmIcu@wT"
+        junctions: 3 4
+      - street: Dagály utca
+        line: a}ktyAe`zjc@aAjIsDxZoMveAk@tEqLv_Ay@~FiCbUiL``AsL`eA
+        junctions: 0 1 2 3 4 5 6 7 8 9
+      - line: gcntyAqfojc@lBj@bGxXnHd\uFpf@
+        junctions: 0 1 2 3
+      - ground: steps
+        line: "{umtyAsfljc@[hB"
+      - line: wvmtyAicljc@aA`JaA`K
+        junctions: 1 2
+      - street: Népfürdő utca
+        line: "{zmtyAelkjc@lU`Jf^lL"
+        junctions: 0 2
+      - street: Róbert Károly körút
+        line: eeltyAusjjc@y@jF
         junctions: 0 1
-      - street: Horváth Mihály tér
-        ground: square
-        line: cgpqyAumekc@GuB
-        junctions: "0"
-      - street: Horváth Mihály tér
-        line: kgpqyAkqekc@nA_@
-        junctions: "1"
-      - street: Horváth Mihály tér
-        ground: square
-        line: "{dpqyAkrekc@~EiBpOuBfAHb@?\\sl@FuALwRT_Bb@_Ap@k@TUx@t@"
-        junctions: 0 3 4 5 11 12
-      - street: Hock János utca
-        line: mboqyAobhkc@nHaH
+      - street: Népfürdő utca
+        line: _gltyAiljjc@`JjE
         junctions: 0 1
+      - line: "}{ktyA}ejjc@qGfj@"
+        junctions: 0 1
+      - street: Róbert Károly körút
+        line: odltyAuzhjc@s@zf@y@vJ
+        junctions: 0 1
+      - line: "}gltyAaggjc@_AvO]jD"
+        junctions: "2"
   - route: Lehel tér to dead-squirrel
     paths:
       - street: Victor Hugo utca
@@ -5284,8 +5071,336 @@ routes:
       - street: Hollán Ernő utca
         line: ev}ryAo}sic@jBtAnAj@`Ah@
         junctions: 0 1 3
-      - street: Falk Miksa utca
-        line: gn}ryAcxsic@jB~A
+  - route: II. János Pál pápa tér to meerkat
+    paths:
+      - line: q~zqyAcokkc@rGtD
+        junctions: 0 1
+      - street: II. János Pál pápa tér
+        line: "}uzqyAmikkc@p@j@ZhBlBs@vCHlDjBb@R"
+        junctions: 0 2 3 4 6
+      - street: Nagy Fuvaros utca
+        line: wdzqyAabkkc@b@T`CtAlI`FnbAit@vTmPfAu@rB_Bxi@ga@dBiA`CkB
+        junctions: 0 2 3 4 5 7 8 9 10
+      - street: Mátyás tér
+        line: "}cuqyA_knkc@l_@yZTu@"
+        junctions: 0 1 2
+      - street: Tavaszmező utca
+        line: ybtqyAohokc@|CtBvAjBvCjH
+        junctions: 0 3
+      - street: Koszorú utca
+        line: kvsqyAaxnkc@vx@iu@xJaJzNwMdK_@hl@uB
+        junctions: 0 3 4 5
+      - street: Baross utca
+        line: mgoqyA{lqkc@EhA]vFy@`O
+        junctions: 0 2 3
+      - street: Szigony utca
+        line: kjoqyAwrpkc@fDJvV?p[U|RUzZ_@~EHbg@J
+        junctions: 0 2 3 4 5 6 7
+      - street: Práter utca
+        line: "{qjqyAatpkc@?kA"
+        junctions: 0 1
+      - street: Szigony utca
+        line: "{qjqyAmvpkc@x]_BzDHxQ?nAJzP?f^h@"
+        junctions: 0 1 2 4 5 6
+      - street: Tömő utca
+        line: wfgqyAmwpkc@pHzuA
+        junctions: 0 1
+  - route: Déli pályaudvar to chief-worm
+    paths:
+      - line: c_eryA_|ghc@mD_~@uAkEeBgk@
+        junctions: 0 3
+      - ground: steps
+        line: mjeryAsmkhc@oAkB
+        junctions: "0"
+      - line: "}leryA_qkhc@q@iAwHwKiEaHaAkB"
+        junctions: 1 2 3
+      - street: Bugát utca
+        line: s`fryAollhc@oAiBeBwC
+        junctions: 1 2
+      - street: Attila út
+        line: iffryAqtlhc@NS|CaF
+        junctions: 0 2
+      - street: Bugát utca
+        line: "{`fryAg|lhc@gCaF"
+        junctions: "0"
+      - street: Bugát utca
+        ground: steps
+        line: cefryAicmhc@mGaMmF_@kEaI
+        junctions: "3"
+      - street: Logodi utca
+        line: k{fryAm|mhc@zBkD
+        junctions: 0 1
+      - street: Bugát utca
+        ground: steps
+        line: owfryAyanhc@yQo\
+        junctions: 0 1
+      - street: Lovas út
+        line: ijgryAi_ohc@j@_At^so@|AkDvAkDnAuDlUiw@jBkFzBaFh@iA
+        junctions: 0 9
+      - line: aberyAmkshc@MK
+        junctions: "0"
+      - street: Tóth Árpád sétány
+        line: oberyAykshc@k@s@
+        junctions: "1"
+      - street: Lovas út
+        line: "{ceryAmmshc@iEtI}AvE"
+        junctions: 0 2
+      - street: Tóth Árpád sétány
+        line: cmeryA_|rhc@iCaC]Sq@aAL_@Tu@
+        junctions: 0 2 3 5
+      - street: Szentháromság utca
+        line: yreryAmeshc@G?aC_DiOyW
+        junctions: 0 3
+      - street: Úri utca
+        line: mgfryAgcthc@b@u@
+        junctions: 0 1
+      - street: Szentháromság utca
+        line: iffryA}dthc@q@iAU_@M?c@U]_@}AkC
+        junctions: 0 1 2 3 5
+      - line: _nfryAinthc@UkC
+        junctions: "1"
+      - street: Szentháromság utca
+        line: unfryAurthc@mW{c@MUGSGU
+        junctions: 0 2
+      - street: Szentháromság tér
+        line: ahgryAqyuhc@FUjB_C
+        junctions: "2"
+      - street: Szentháromság utca
+        line: mdgryAg~uhc@yBkG
+        junctions: 0 1
+  - route: Újbuda-központ to footprint
+    paths:
+      - street: Október huszonharmadika utca
+        line: ylqpyA{}nic@LaBNiB
+        junctions: 0 2
+      - street: Fehérvári út
+        line: "{kqpyAgdoic@bz@lRnAH"
+        junctions: 0 1 2
+      - street: Baranyai utca
+        line: gnopyAopnic@x@aHlI}u@b@kEb@wE`AkH|AwNjBwOlBwOfAmJZ_DTuBvHsq@nFea@TuA~@aJdBcN|AaNdBcNfAaKnAuJMkFGwDjJ_|@s@iA
+        junctions: 0 1 2 3 4 5 6 7 8 9 10 12 13 14 15 16 17 18 19 20 21 24
+      - street: Budafoki út
+        line: aempyAm`{ic@vCk@
+        junctions: 0 1
+      - street: Baranyai utca
+        line: i`mpyAya{ic@NkD
+        junctions: 0 1
+      - street: Budafoki út
+        line: y_mpyAeg{ic@p@S
+        junctions: 0 1
+      - street: Baranyai utca
+        line: g~lpyAyg{ic@GwC
+        junctions: 0 1
+      - street: Budafoki út
+        line: o~lpyAql{ic@j]_HnKuBdIuBp@U\u@L_AnAK~@?d@i@ZUTiA\kB~@aG
+        junctions: 0 1 2 6 7 9 10 12 13
+      - street: Neumann János utca
+        line: i|jpyAmq|ic@r@_Ek@kCc@_Bp@u@x@_C\u@h@kBb@_CxJgk@vTylArBaNnAmLx@aHb@aGtDalAjB}l@`C_w@xCu_AnAq]GiCUaE[_Ey@wDkEkKiCaFyEaJ}A_EoAwEgA_Gq@aHGkEGkE?_ATwJ?aD
+        junctions: 0 1 2 3 9 12 13 14 16 17 18 19 32 34 35
+      - street: Magyar Nobel-díjasok útja
+        line: quipyAoynjc@bCi@
+        junctions: 0 1
+      - street: Neumann János utca
+        line: mqipyAyznjc@RwOlAmy@
+        junctions: "0"
+  - route: Dózsa György út to russian-warship
+    paths:
+      - street: Váci út
+        line: cntsyAg_pjc@~@Z
+        junctions: "1"
+      - street: Dráva utca
+        line: cltsyAk~ojc@aHpd@
+        junctions: 0 1
+      - line: eutsyAyxnjc@eB_@
+        junctions: "0"
+      - ground: steps
+        line: kxtsyAyynjc@uAi@
+        junctions: "1"
+      - street: Dráva utca
+        line: a{tsyAc{njc@aC`JqOlkA
+        junctions: 0 1 2
+      - street: Visegrádi utca
+        line: uousyAscljc@uAk@
+        junctions: 0 1
+      - street: Dráva utca
+        line: krusyA_eljc@k@`E
+        junctions: "0"
+      - line: wsusyA}~kjc@mRxVeG`JmKvNaA`G
+        junctions: 1 2 4
+      - street: Hegedűs Gyula utca
+        line: "{}vsyAgdjjc@_AUkk@yS"
+        junctions: 0 2
+      - line: glxsyAwyjjc@_DxVcE`JwE~@
+        junctions: 0 2
+      - street: Pannónia utca
+        line: c~xsyA{tijc@wMuE
+        junctions: "1"
+  - route: Móricz Zsigmond körtér to footprint
+    paths:
+      - street: Móricz Zsigmond körtér
+        line: "{{xpyAaqqic@pEmVx@aEp@uD"
+        junctions: 0 1 2 3
+      - street: Karinthy Frigyes út
+        line: iixpyAqoric@|K}n@b@kB|AuC`FyV~QkdAvAkFnM}p@pG{\nKql@x@aEnCwO`AaEp@uDhAkFzPu}@\_Ch@aCpH{`@~@_FhAkFb@_AdDyP
+        junctions: 0 1 2 5 6 10 11 12 13 16 17 18 19 22
+      - line: kctpyAg~`jc@p@i@
+        junctions: 0 1
+      - street: Karinthy Frigyes út
+        line: yatpyAq_ajc@`AuCfAkC
+        junctions: 0 1
+      - line: o}spyAshajc@r@kAZ_@j@u@
+      - street: Bogdánfy Ödön utca
+        line: syspyAumajc@|A_BlBiB
+        junctions: 1 2
+      - street: Karinthy Frigyes út
+        line: gsspyA_tajc@ZaB
+        junctions: 0 1
+      - street: Irinyi József utca
+        line: krspyAawajc@aAuEq@uDk@kC
+        junctions: 0 1 3
+      - street: Feketeházy János út
+        line: kwspyAygbjc@c@_E
+        junctions: 0 1
+      - street: Bogdánfy Ödön utca
+        line: oxspyAymbjc@j@Hb@?b@UvCiAdIwClGuBzKiEfFaBjJuDdDuAhH_BvCk@
+        junctions: 0 1 6 7 12
+      - street: Warga László út
+        line: wjqpyAaocjc@?s@Du@?_A~Ck~@j@cPLaGlBmZ
+        junctions: 0 2 4 6 7
+      - street: Magyar tudósok körútja
+        line: i`qpyAkhgjc@tF~@bJRtHSfIu@lDu@p@IfAUjEkAp@SzBaAj@SdDkApEuC|Au@tKaIdB_BrBuBjEuEtA_B`CaDbCkDxGkL~CwHj@kG|CmKnAuElBuItAmGzBkNfAmLb@kFr@wLTwKDwOMkI
+        junctions: 0 6 7 11 13 15 16 18 20 21 23 24 31 35
+      - street: Magyar Nobel-díjasok útja
+        line: silpyAs}mjc@Z?d@KbQuEjSuE
+        junctions: 0 3 4
+      - street: Gábor Dénes utca
+        line: aakpyAkknjc@T~B
+        junctions: 0 1
+      - street: Magyar Nobel-díjasok útja
+        line: k`kpyAkgnjc@lZkHjLuCZ?
+        junctions: "0"
+      - line: uvipyAmunjc@LHTT
+        junctions: "2"
+  - route: Dózsa György út to stalins-boots
+    paths:
+      - street: Dózsa György út
+        line: cltsyAk~ojc@bQmYxGmIzIaM~Vge@
+        junctions: 0 1 4
+  - route: Lehel tér to hanna-szenes
+    paths:
+      - street: Ferdinánd híd
+        line: "}ecsyAuvhjc@jLmNuDuCr_@qh@nAiBnAaDp@i@nWe^"
+        junctions: 0 1 2 4 5
+      - street: Ferdinánd híd
+        ground: bridge
+        line: q~`syAg}kjc@Zk@`Yoa@r\{d@v[qe@fU{]
+        junctions: "1"
+      - street: Ferdinánd híd
+        line: _s}ryAmlpjc@tAuBUi@
+      - ground: steps
+        line: _q}ryAmqpjc@fAkD
+      - ground: passage
+        line: wn}ryAyvpjc@jJ_A
+        junctions: "1"
+      - street: Ferdinánd híd
+        line: kc}ryAyxpjc@hJmM
+        junctions: 0 1
+      - street: Podmaniczky utca
+        line: ax|ryAggqjc@fAjB
+        junctions: 0 1
+      - street: Szív utca
+        line: yu|ryA{cqjc@v[gg@hl@u~@
+        junctions: 0 2
+      - street: Andrássy út
+        line: ibvryAitzjc@xd@rw@
+        junctions: 0 1
+      - street: Rózsa utca
+        line: o|tryAu{xjc@tDkGfA_B
+        junctions: 0 1 2
+  - route: Margaret Island to wind-up-trabant
+    paths:
+      - line: o`xsyAi}qic@|KpC|MjC`Ch@fH`CdNjFb@HbL`FpJtCrZ`L`HtB~Et@pLtC|K~@jL~@fMtAvH~@|A^lKtAjGjAjZtIj@JzUjHl\vPdI`ElIvI
+        junctions: 2 3 4 5 7 9 16 17 20
+      - street: Schulek Frigyes sétány
+        line: iensyAu~mic@tMjN
+      - line: svmsyAiomic@pJlO
+        junctions: "1"
+      - street: Schulek Frigyes sétány
+        line: akmsyA{~lic@bLtCnx@nYjBj@jLtEvH`Jb@h@
+        junctions: 0 1 2 4 5 6
+      - line: yhjsyAgkkic@\vHh@`HvA`Mx@jF
+        junctions: 0 3 4
+      - street: Schulek Frigyes sétány
+        line: _bjsyA_cjic@|MjBbE^`CTzDHtDUlD_@nCu@jBi@fFkBvHuD|KkGlFuB`HuAbEUbEJdDh@rB^~z@bQ
+        junctions: 0 9 18
+      - ground: steps
+        line: opdsyA_fjic@TkD
+        junctions: 0 1
+      - street: Schulek Frigyes sétány
+        line: yodsyAkkjic@pJjC
+        junctions: 0 1
+      - street: Margitsziget
+        line: gddsyA_gjic@xBtA
+        junctions: "0"
+      - street: Schulek Frigyes sétány
+        line: m`dsyAidjic@j@Rp@^vAj@dDt@xL~BvA^tATpC?nCUnFjA
+        junctions: "9"
+      - street: Schulek Frigyes sétány
+        ground: bridge
+        line: wqbsyAgxiic@ja@jI
+        junctions: "1"
+      - street: Margit híd
+        ground: bridge
+        line: koasyA{miic@E~AGt@
+        junctions: 0 2
+      - street: Schulek Frigyes sétány
+        ground: bridge
+        line: yoasyAeiiic@nAtA
+        junctions: 0 1
+      - street: Margit híd
+        ground: bridge
+        line: imasyAofiic@Ft@`EpqEFjFGhC[`C?~DMxP?tBc@jHObQ
+        junctions: 0 4 10
+      - ground: bridge
+        line: "}iasyAok`ic@y@K"
+        junctions: "0"
+      - line: wkasyA{k`ic@[?
+      - ground: steps
+        line: slasyA{k`ic@?_Ck@?
+      - line: _nasyA{o`ic@kB?yGkE
+        junctions: 1 2
+      - street: Árpád fejedelem útja
+        line: ezasyAgv`ic@k@Uk@IoAUgAj@
+        junctions: 0 3 4
+  - route: Dózsa György út to skala-kope
+    paths:
+      - street: Váci út
+        line: cltsyAk~ojc@rUvHz\vK`q@bTjr@vT~CjAxEtAbXvI`OtEf^jLzBt@fM`Efv@nZ
+        junctions: 0 1 2 3 5 7 8 9 10 11 12
+      - street: Bulcsú utca
+        line: qtjsyA{ukjc@`CmN
+        junctions: 0 1
+      - street: Váci út
+        line: opjsyAieljc@zPjH
+        junctions: 0 1
+      - street: Bulcsú utca
+        line: s~isyA}{kjc@b@uA
+        junctions: "0"
+      - street: Váci út
+        line: o}isyAs~kjc@rItC
+      - line: "{risyA}ykjc@rB`E"
+        junctions: "1"
+      - street: Váci út
+        line: goisyA{skjc@~l@lNp]lO
+        junctions: "0"
+      - ground: steps
+        line: ubgsyA_tjjc@dBr@
+        junctions: "1"
+      - ground: passage
+        line: o_gsyAkrjjc@vO`GxBt@
+        junctions: 0 2
+      - street: Váci út
+        line: "}jfsyAshjjc@_AvI"
         junctions: 0 1
   - route: chief-worm to rubiks-cube, without steps
     paths:
@@ -5299,24 +5414,6 @@ routes:
         junctions: 0 5 6 8
       - line: "}umryAo_bic@HfD"
         junctions: "0"
-  - route: mr-beans-teddy to harry-houdini, without steps
-    paths:
-      - line: wa_ryAss_jc@oAH
-        junctions: 0 1
-      - street: Bárczy István utca
-        line: gd_ryAis_jc@wCkCgAiAiCkC
-        junctions: 0 2 3
-      - street: Deák Ferenc tér
-        ground: square
-        line: qo_ryAk~_jc@k@kC
-        junctions: "0"
-      - street: Bárczy István utca
-        line: "}p_ryAwb`jc@q@u@"
-      - line: or_ryAmd`jc@oAiA
-        junctions: "1"
-      - street: Király utca
-        line: _u_ryAwf`jc@iCuCy@wF
-        junctions: 0 1 2
   - route: paddington-and-bear to wind-up-trabant, without steps
     paths:
       - street: Bem rakpart
@@ -5349,17 +5446,6 @@ routes:
       - street: Lánchíd utca
         line: ks_ryA{bdic@pGuEfPcMfHkFhH_GlDkDnCaD`A_A|YyW
         junctions: 0 1 8
-  - route: chief-worm to pinocchio, without steps
-    paths:
-      - street: Széchenyi lánchíd
-        ground: bridge
-        line: yxcryAikoic@s@_@kBuA
-        junctions: "0"
-      - ground: bridge
-        line: y}cryA_ooic@iCT_AT
-      - street: Széchenyi István tér
-        line: cddryAsmoic@s@RiOjFqSvH
-        junctions: "3"
   - route: axe to dirty-fred, without steps
     paths:
       - street: Nádor utca
@@ -5391,37 +5477,6 @@ routes:
       - street: Széchenyi rakpart
         line: exmryAyqlic@x@`AlD~@tAHpOuAtPuB`n@uIlk@wJnx@wNbi@mKvA_A|AuBfAuBr@kB
         junctions: 0 5 6 7 8 12 13
-  - route: theodor-herzl to franz-joseph, without steps
-    paths:
-      - line: eixqyAy_fjc@r@u@x_@cSvMaHfAi@nAaA
-        junctions: 0 5
-      - street: Reáltanoda utca
-        line: gsvqyAabgjc@nCvKtIn[dDbM~CjLdP|l@zBtE
-        junctions: 0 2 3 4 6
-      - street: Irányi utca
-        line: yduqyAuhcjc@rBtBj@^zDlI
-        junctions: 0 3
-      - street: Cukor utca
-        line: "}ytqyAqybjc@nCuA|DUpVi@r\\k@zGi@"
-        junctions: 0 3 5
-      - street: Papnövelde utca
-        line: mqrqyA}`cjc@`ClP
-        junctions: 0 1
-      - street: Veres Pálné utca
-        line: kmrqyAoobjc@fPmNb_@yTdIkF`HuFpCaCfMaL
-        junctions: 0 5 6
-      - street: Fővám tér
-        ground: square
-        line: "{_lqyAoedjc@nHkH\\k@lA`D"
-        junctions: 0 2
-      - line: _skqyAekdjc@d@H
-      - street: Fővám tér
-        ground: square
-        line: yqkqyA{jdjc@xB_B
-        junctions: "1"
-      - street: Fővám tér
-        line: _nkqyA{mdjc@hCfG
-        junctions: "0"
   - route: headphones to footprint, without steps
     paths:
       - line: mejpyAub`kc@pJiBhAaIlFqb@[kA
@@ -5448,6 +5503,40 @@ routes:
       - street: Neumann János utca
         line: "{whpyAqlmjc@_Ai@iA_Ai@kAk@uAU_BMkB?iB|AmaAx@{g@?_D]wH"
         junctions: "11"
+  - route: balloon-dog to franz-joseph, without steps
+    paths:
+      - street: Belgrád rakpart
+        line: gzsqyAw{xic@`A_@rBItFuDjGaF
+        junctions: 0 1 2 3 4
+      - street: Március 15. tér
+        line: odsqyAyiyic@r@`G
+        junctions: 0 1
+      - street: Belgrád rakpart
+        line: "{bsqyAwayic@|HaG`C_BbEaD|A_BrBuExCaBfA_ApXyTbCiBrBuBtMmRny@ykApEaInJaOpe@sn@dDkG"
+        junctions: 0 1 3 5 6 7 8 12 13 16
+      - street: Havas utca
+        line: yxlqyAyo`jc@zB~A~@TlB?
+        junctions: 0 3
+      - street: Belgrád rakpart
+        line: oolqyAcl`jc@fA_BhOySfRyYbQyV
+        junctions: 0 1
+      - street: Fővám tér
+        line: qwjqyAqvbjc@xEaL
+        junctions: "1"
+  - route: mr-beans-teddy to franz-joseph, without steps
+    paths:
+      - street: Fővám tér
+        ground: square
+        line: "{_lqyAoedjc@nHkH\\k@lA`D"
+        junctions: 0 2
+      - line: _skqyAekdjc@d@H
+      - street: Fővám tér
+        ground: square
+        line: yqkqyA{jdjc@xB_B
+        junctions: "1"
+      - street: Fővám tér
+        line: _nkqyA{mdjc@hCfG
+        junctions: "0"
   - route: wind-up-trabant to ushanka-returns, without steps
     paths:
       - street: Bem rakpart
@@ -5474,13 +5563,6 @@ routes:
         junctions: 0 4 6
   - route: chief-worm to checkered-eared-rabbit, without steps
     paths:
-      - street: Clark Ádám tér
-        line: "}v`ryAaccic@~@jB"
-        junctions: 0 1
-      - street: Clark Ádám tér
-        ground: square
-        line: "}t`ryAu_cic@dBjFZjBr@~@x@^ZIb@~AnAjA"
-        junctions: 0 7
       - street: Sikló utca
         line: e{~qyAafcic@`RaOxBaCdBiClBuB~LaJhCaAnFs@fHa@xEs@jEkCbi@yW
         junctions: 0 11
@@ -5529,6 +5611,26 @@ routes:
       - street: Fiáth János utca
         line: g`oryAo_phc@yE^qJlL}HtH}FvGaMlMaChCq@t@e@j@oOvQqC~CuH`JwHbJ
         junctions: 0 6 7 8 12
+      - street: Batthyány utca
+        line: "{arryA{zlhc@mD{\\kEoa@vAg~A"
+        junctions: 0 3
+  - route: checkered-eared-rabbit to mekk-elek, without steps
+    paths:
+      - street: Fiáth János utca
+        line: q}nryAc_phc@eDtC
+        junctions: "0"
+      - street: Ostrom utca
+        line: wboryAmzohc@gD~D}CjFeBjEwCjHqClI_Mzc@c@~Ay@jD
+        junctions: 6 7 8
+      - street: Szabó Ilonka utca
+        line: kjpryAsemhc@h@~A
+        junctions: 0 1
+      - street: Ostrom utca
+        line: aipryAsbmhc@iCjIsDbKuFvNcJxVkGjP}Yz]mD`EkSvU}AtB
+        junctions: 0 2 5 8
+      - street: Széna tér
+        line: "{esryAyshhc@cCvD"
+        junctions: "1"
   - route: lisa-simpson to headphones, without steps
     paths:
       - line: gs}pyAazsjc@_DoX
@@ -5547,90 +5649,133 @@ routes:
       - street: Lechner Ödön fasor
         line: mdupyAmg{jc@`HuE
         junctions: 0 1
-  - route: no-compote to mekk-elek, without steps
+  - route: dead-squirrel to rezso-seress, without steps
     paths:
-      - street: Hunyadi János út
-        line: m{hryAafzhc@y@?aCTs@HsDtAwAt@y@~@k@t@U^S^Oj@Mh@Gt@?h@?`@
-        junctions: 0 6 14
-      - street: Gimnázium utca
-        line: _qiryAgtyhc@aCR[J
-        junctions: 0 2
-      - street: Hunyadi János út
-        line: "}uiryAgsyhc@?kA"
-        junctions: 0 1
-      - street: Gimnázium utca
-        line: "}uiryAsuyhc@aA^[J]HmFtC_D~BgDtC}A`BmAtAy@tCUtA?tBD~A\\tBj@tBLh@hElP?tBMtB]`B[hAuA`CqC~BoC~B_BtAi@~@OTMt@UtAEjAk@hD}A`K"
-        junctions: 0 14 29 30 31
-      - street: Boldog XI. Ince pápa utca
-        line: qbkryAibvhc@tA`HFT
+      - street: Nyugati tér
+        line: y}xryA_t_jc@dGiB
         junctions: "0"
-      - street: Gimnázium utca
-        line: s_kryAqxuhc@ZI
-        junctions: "1"
-      - street: Boldog XI. Ince pápa utca
-        line: w~jryA{xuhc@zGd`@j@hC
-        junctions: 0 2
-      - street: Fiáth János utca
-        line: q}nryAc_phc@eDtC
-        junctions: "0"
-      - street: Ostrom utca
-        line: wboryAmzohc@gD~D}CjFeBjEwCjHqClI_Mzc@c@~Ay@jD
-        junctions: 6 7 8
-      - street: Szabó Ilonka utca
-        line: kjpryAsemhc@h@~A
+      - street: Bajcsy-Zsilinszky út
+        line: suxryAiw_jc@dKhAfKj@
+        junctions: "2"
+      - street: Stollár Béla utca
+        line: odwryA_t_jc@T_E
         junctions: 0 1
-      - street: Ostrom utca
-        line: aipryAsbmhc@iCjIsDbKuFvNcJxVkGjP
-        junctions: 0 2 5
+      - street: Bajcsy-Zsilinszky út
+        line: ycwryA_z_jc@jr@~A|WIrGaB
+        junctions: 0 1 3
+      - street: Nagymező utca
+        line: uhrryAuz_jc@jGwIhHkK
+        junctions: 0 1 2
   - route: dead-squirrel to hanna-szenes, without steps
     paths:
-      - street: Katona József utca
-        line: ym`syA}ivic@b@kBT_AfM{i@tRkz@fAkEnWmhAh@iCdGyWrN}m@j@uBtFoV~Lqi@dUkaA`AkE?kEq@uDc@kA
-        junctions: 0 3 4 6 9 11 12 13 17
-      - street: Váci út
-        line: qi|ryAkncjc@eB_DsGmKdNtCpXlR
-        junctions: 0 2 3 4
-      - street: Puczi Béla tér
-        line: sl{ryAugcjc@dBkMtDaFjGuH
-        junctions: 0 2 3
-      - street: Puczi Béla tér
-        line: m}zryA{jdjc@tD_F
+      - street: Nagy Ignác utca
+        line: ikzryAmt|ic@uA_As@k@
         junctions: "0"
-      - street: Millenniumi sétány
-        line: wwzryA{qdjc@aCaF
-      - street: Puczi Béla tér
-        line: y{zryA}xdjc@|CaE
-      - line: "{vzryA__ejc@`AtBx@`B"
+      - street: Visegrádi utca
+        line: sozryAyw|ic@y@s@
         junctions: "1"
+      - street: Szent István körút
+        line: mqzryAmy|ic@j@aCpJ{`@|CwLhTiz@
+        junctions: 0 4
+      - street: Nyugati tér
+        line: gjyryAmh`jc@zBwKjBkItAaHx@uDx@kD~AwH
+        junctions: 0 1 2 3 6
       - street: Puczi Béla tér
-        line: _szryAgxdjc@xBuC
-      - line: eozryA}|djc@oHmOzGaJU_@bBaC
-        junctions: "3"
-      - ground: bridge
-        line: kmzryAo}ejc@lBkC
-      - line: "}izryA{afjc@~@sAhAaB"
-        junctions: "1"
-      - ground: bridge
-        line: sezryAqgfjc@xBuC
-      - line: yazryAglfjc@dBkCfAtBFItAkBhCuD|AiBb@r@fDkEbNwQj@u@zD_D
-        junctions: 1 3 4 5 6 7 8 9 11
+        line: uyxryAm}ajc@sBuFmB_C
+        junctions: 0 2
+      - street: Teréz körút
+        line: w`yryAcibjc@j@uA
+        junctions: 0 1
+      - street: Teréz körút
+        line: "}yxryAoqbjc@vHwL~OoV"
+        junctions: 0 1 2
+  - route: swinging-vuk to mekk-elek, without steps
+    paths:
+      - street: Szent Gellért rakpart
+        line: "{kpqyAa`nic@qJvHcEtGsBjF"
+        junctions: "0"
+      - street: Hegyalja út
+        line: eaqqyAgfmic@gA`Gs@`K
+        junctions: "2"
+      - line: aeqqyAcrlic@iC?}A?
+        junctions: 0 1
+      - street: Krisztina körút
+        line: ilqqyAcrlic@eDtCwC`EoAtBoH`H_IvNwOn\]t@q@rAgAjC_DvHyEjMgFxPmDvM[hAuRrp@Ut@mB`HoAjFoJn^}FnUgFvP{B`HoFlSoMfe@
+        junctions: 1 2 6 7 8 13 14 15 16 17 18 24
+      - line: _jvqyAmzaic@}AkA_A_A]Ui@_@k@_@sScP
+        junctions: 0 1 5 6
+      - street: Attila út
+        line: egwqyAsrbic@c@tA
+        junctions: 0 1
+      - line: ihwqyA}obic@gA_AmB_B
+        junctions: 0 1 2
+      - street: Attila út
+        line: _nwqyA}tbic@gKna@oJnTeNx[
+        junctions: 0 2 3
+      - street: Dózsa György tér
+        line: "}txqyAc``ic@oFjKeB`EqLlUuDvHyNnYoAtC"
+        junctions: 0 1 5 6
+      - street: Attila út
+        line: eezqyAin}hc@iAtBaQd[eNvWgFvIoRd\iVd_@my@vlAmBjBsB~A
+        junctions: 0 1 2 5 6 7 8 9
+      - street: Alagút utca
+        line: i|~qyAmyvhc@?tA
+        junctions: "0"
+      - street: Attila út
+        line: i|~qyAwvvhc@[jA}AtBc`@pk@uHlLcEtGaCvDo`AbwAgAt@iC`E
+        junctions: 2 5 6 7 8 9
+      - street: Attila út
+        line: c`cryAadqhc@wA`Cck@j|@yQxXeDtF{Xzc@
+        junctions: 0 1 5
+      - street: Attila út
+        line: iffryAqtlhc@is@veAuFvIcEtGsD`GuKxPsQ`Qge@zc@cb@z]o`@d\oAhAcEtDeUxT
+        junctions: 0 4 7 10 12
+  - route: mekk-elek to mr-beans-teddy, without steps
+    paths:
+      - street: Boldog XI. Ince pápa utca
+        line: otjryAksthc@k@iC{Ge`@
+        junctions: 0 2
+      - street: Gimnázium utca
+        line: w~jryA{xuhc@[H
+        junctions: "0"
+      - street: Boldog XI. Ince pápa utca
+        line: s_kryAqxuhc@GUuAaH
+        junctions: "2"
+      - street: Gimnázium utca
+        line: qbkryAibvhc@|AaKj@iDDkATuALu@NUh@_A~AuAnC_CpC_CtAaCZiA\aBLuB?uBiEmPMi@k@uB]uBE_B?uBTuAx@uClAuA|AaBfDuC~C_ClFuC\IZK`A_@
+        junctions: 0 1 2 17 31
+      - street: Hunyadi János út
+        line: "}uiryAsuyhc@?jA"
+        junctions: 0 1
+      - street: Gimnázium utca
+        line: "}uiryAgsyhc@ZK`CS"
+        junctions: 0 2
+      - street: Hunyadi János út
+        line: _qiryAgtyhc@?a@?i@Fu@Li@Nk@R_@T_@j@u@x@_AvAu@rDuAr@I`CUx@?
+        junctions: 0 8 14
+      - street: Eötvös tér
+        line: uearyA}{pic@hCiC
+        junctions: 0 1
+      - street: Dorottya utca
+        line: asaryA}{ric@th@e_@dBkA|`@o\
+        junctions: 0 1 3
+      - street: Wekerle Sándor utca
+        line: gd_ryA_|tic@cBuAkEwKwHmR
+        junctions: 0 3
+      - street: József nádor tér
+        line: ow_ryA{~uic@TkDkBy_@
+        junctions: 0 2
   - route: dead-squirrel to russian-warship, without steps
     paths:
       - street: Jászai Mari tér
-        line: qo~ryA{qric@sZmNyE^
-        junctions: 0 2
-      - street: Pozsonyi út
-        line: _r_syAi`sic@cQmKa`@wU
+        line: qo~ryA{qric@sZmNyE^oAjFkStz@aCtCoC~A
+        junctions: 0 2 3 4 6
+      - street: Újpesti rakpart
+        line: mq`syAqupic@qn@oYk@S
         junctions: 0 1 2
       - street: Katona József utca
-        line: eeasyAoctic@uA~FwHz\aJz_@c@tB
-        junctions: 0 4
-      - street: Újpesti rakpart
-        line: y}asyAayqic@s@a@
-        junctions: 0 1
-      - street: Katona József utca
-        line: m_bsyAczqic@}AlHU~@k@~A
-        junctions: 0 1 2 3
+        line: kbbsyAupqic@U~@k@~A
+        junctions: 0 1 2
   - route: in-vino-veritas to russian-warship, without steps
     paths:
       - line: qehtyAy|aic@c@h@
@@ -5638,34 +5783,30 @@ routes:
       - street: Pacsirtamező utca
         line: ufhtyAo{aic@gAIoC?cCIsrBkA
         junctions: 1 3 4
-      - street: Dévai Bíró Mátyás tér
-        line: eeltyAo~aic@aAkDq@iD?aBD_C
-        junctions: 0 1 3 4
       - street: Perc utca
-        line: shltyAgpbic@E_C
+        line: eeltyAo~aic@k@tA
         junctions: "0"
       - street: Pacsirtamező utca
-        line: yhltyAgtbic@mBkBkBkB
-        junctions: "1"
-      - street: Perc utca
-        line: soltyA_{bic@eBjB
+        line: qfltyAy{aic@gA^}ATmB_BuHu@iJuAcQaEaHuA_Di@}TaEcE_AkB_@cXaG}KuCqB^{B_@
+        junctions: 1 6 7 9 11 12 13 15
+      - street: Kiscelli utca
+        line: iqptyAkacic@b@_Gc@wHoCkC
+        junctions: 0 1 3
       - street: Pacsirtamező utca
-        line: yrltyAswbic@mFIuYwF_m@wLya@kJ}FuAgFuAyLkDc@`Fk_@kHqEaAuWkEuH_C{D_B
-        junctions: 2 4 5 6 7 8 10 13
+        line: yuptyAowcic@aM_Dk_@kHqEaAuWkEuH_C{D_B
+        junctions: 0 1 3 6
       - street: Szentendrei út
         line: asstyAiudic@cC_AgCkAaA_@{B_A}CuAaF_C
         junctions: 0 1 2 5 6
       - street: Flórián tér
         line: kmttyAkceic@vAmFnA_E`CkHxEcQ
         junctions: 0 4
-      - line: g}styAilfic@mD_B
-        junctions: 0 1
       - street: Tavasz utca
-        line: ubttyAiofic@ZmItKgt@Zu@`AkBZkCrB_D
-        junctions: 0 3 4 6
+        line: g}styAilfic@~Geb@`H{a@fAkH
+        junctions: 0 2 3
       - street: Polgár utca
-        line: umstyAm}hic@vCt@zBhA
-        junctions: 0 1 2
+        line: "}hstyAw{hic@zBhA"
+        junctions: 0 1
       - street: Tavasz utca
         line: aestyAmyhic@jBaKrG{`@jUggBvAaKzBwK
         junctions: 0 5
@@ -5674,7 +5815,7 @@ routes:
         junctions: "0"
       - street: Árpád híd
         ground: bridge
-        line: wpqtyA{|nic@fAwE~@uEb@uBdLiu@dW{aBpVgaB~QcnA
+        line: wpqtyA{|nic@fAwE~@uE
         junctions: "2"
       - line: _{ktyAyogjc@gD_H
         junctions: "0"
@@ -5683,8 +5824,11 @@ routes:
       - line: soltyAqdhjc@_iAux@wC_D}AuDaAaE[kG?kEx@wHb@kJUkCU_A
         junctions: "10"
       - street: Népfürdő utca
-        line: ubotyAgykjc@~EtCtDjBnA?`OjHdc@lOpJjDtKtD`JjEpCtAxBk@nFjB`H~B
-        junctions: 0 1 4 7 8 11 12
+        line: ubotyAgykjc@~EtCtDjBnA?`OjHdc@lOpJjDtKtD
+        junctions: 0 1 4 7
+      - street: Népfürdő utca
+        line: "}{ktyA}ejjc@pCtAxBk@nFjB`H~B"
+        junctions: 0 3 4
   - route: mekk-elek to pasaret-florists, without steps
     paths:
       - line: mgpryAatdhc@_\rm@wHlNsB~CuRp`@iCtG
@@ -5718,17 +5862,6 @@ routes:
         junctions: 0 1
       - line: uzdsyAs}qkc@jBkB
         junctions: 0 1
-  - route: Deák Ferenc tér to harry-houdini, without steps
-    paths:
-      - street: Erzsébet tér
-        line: ie`ryAcw~ic@_AmF_BuDcBkE
-        junctions: 0 2 3
-      - street: Deák Ferenc tér
-        line: mm`ryAsj_jc@aASeIaB
-        junctions: 0 1 2
-      - street: Anker köz
-        line: uy`ryAin_jc@GkG_Agk@?kDp@uEzBaEfAuBzB_E
-        junctions: 0 1 7
   - route: Fisherman's Bastion to chief-worm, without steps
     paths:
       - line: q|hryAakxhc@cCaP
@@ -5747,20 +5880,20 @@ routes:
       - street: Szalag utca
         line: _jeryAqa}hc@_RkE_F_AeZwE
         junctions: 0 1 3
-  - route: Kálvin tér to theodor-herzl, without steps
+  - route: Nyugati Station to lunar-rover, without steps
     paths:
-      - street: Múzeum körút
-        line: eayqyAk~hjc@j@UlDuA
-        junctions: "0"
-      - street: Kossuth Lajos utca
-        line: kzxqyAwaijc@k@_DGk@i@uD
-        junctions: 2 3
-      - street: Múzeum körút
-        line: i}xqyAymijc@eLjG
+      - street: Teréz körút
+        line: mbwryAgydjc@bNoSpHkK
+        junctions: 0 2
+      - street: Podmaniczky utca
+        line: wivryAczejc@x@~AlDvHvCjG
+        junctions: 0 1 2 3
+      - street: Teréz körút
+        line: w}uryA_eejc@vHmL
         junctions: 0 1
-      - street: Károly körút
-        line: ojyqyAmeijc@{IjF
-        junctions: 0 1
+      - street: Podmaniczky utca
+        line: _turyAmrejc@zPd[dh@~{@fRx[tUp`@pE`HjB~CvCjFhCtDfFvD
+        junctions: 0 1 4 6 7 9
   - route: Déli pályaudvar to mekk-elek, without steps
     paths:
       - line: uaeryAgzdhc@VdByBbQ?tAGtJ
@@ -5784,6 +5917,12 @@ routes:
       - street: Szabad sajtó út
         line: ujuqyA}x{ic@gFcPqC_D
         junctions: 0 2
+      - street: Váci utca
+        line: ovuqyAao|ic@iCjBoTjN
+        junctions: 0 1 2
+      - street: Kígyó utca
+        line: ipvqyAi|{ic@oAuE
+        junctions: 0 1
   - route: Mexikói út to dr-bubo, without steps
     paths:
       - street: Horvát Boldizsár utca
@@ -5821,22 +5960,13 @@ routes:
       - street: Hermina út
         line: "{wbsyAwqdlc@_IjMuA`CcSd^oRx[mWzb@"
         junctions: 0 2 3 4 5
-  - route: Nyugati Station to dead-squirrel, without steps
+  - route: Nagyvárad tér to meerkat, without steps
     paths:
-      - street: Teréz körút
-        line: e_xryAwvcjc@_PnVwHvL
-        junctions: 0 1 2
-      - street: Teréz körút
-        line: k_yryAykbjc@k@tA
-        junctions: 0 1
-      - street: Puczi Béla tér
-        line: w`yryAcibjc@lB~BrBtF
-        junctions: 0 2
-      - street: Nyugati tér
-        line: uyxryAm}ajc@aAvHUtE
-        junctions: 0 1 2
-      - street: Honvéd tér
-        line: ajxryA{|wic@kGhv@
+      - street: Üllői út
+        line: y{~pyA_iykc@{Phr@gKdb@yJda@y@`EwEvRcC`J}FbUgYveAc[lmA
+        junctions: 0 1 2 4 5 7 8 9
+      - street: Szigony utca
+        line: wpbqyAc`okc@cBiA
         junctions: 0 1
   - route: Petőfi Bridge to lisa-simpson, without steps
     paths:
@@ -5887,16 +6017,255 @@ routes:
       - street: Dagály utca
         line: s~ntyAujljc@_AvGaAtG
         junctions: 0 1 2
-  - route: Nagyvárad tér to meerkat, without steps
+  - route: Göncz Árpád városközpont to russian-warship, without steps
     paths:
-      - line: _t`qyAupwkc@hE`_A
-        junctions: "0"
-      - street: Korányi Sándor utca
-        line: um`qyAspukc@bEjE
-        junctions: "1"
-      - street: Üllői út
-        line: qg`qyAgjukc@wEvR
+      - street: Váci út
+        line: "}idtyAezvjc@|Af@lbAx[|{@dYx_@vMh[`LrDtA"
+        junctions: 5 6
+      - street: Süllő utca
+        line: "{c~syAmctjc@gA`Ik@jEuR|fB{I~x@y@tF}AlOoAlN"
+        junctions: 0 3 4 5 6 7
+      - line: im_tyAoimjc@{Db[k@`F
         junctions: 0 1
-      - street: Korányi Sándor utca
-        line: in`qyAovtkc@iCaFwCuFeXgh@
+      - street: Párkány utca
+        line: qt_tyAifljc@_K_B
+        junctions: "1"
+      - line: q``tyAiiljc@Er@GjAc@`F
         junctions: 0 3
+      - street: Párkány utca
+        line: cb`tyAg~kjc@iQkF
+        junctions: 0 1
+      - street: Vizafogó sétány
+        line: mt`tyAseljc@wAjM
+        junctions: 0 1
+      - street: Párkány utca
+        line: ew`tyAgwkjc@yBi@gDkA
+        junctions: 0 2
+      - street: Vizafogó sétány
+        line: g`atyA}zkjc@gFfb@wCvW{Dz]eB`M
+        junctions: 0 1 3 4
+  - route: Déli pályaudvar to checkered-eared-rabbit, without steps
+    paths:
+      - street: Palota út
+        line: glaryAqqwhc@kEjDiE`FuFjJkQx\{DlIwHlPk@r@i@`@e@K[_@Uu@?i@Fk@h@s@lBuBdBwCfA_D`CwGtAkFjd@qeB
+        junctions: 0 20
+  - route: Dózsa György út to russian-warship, without steps
+    paths:
+      - street: Dráva utca
+        line: eutsyAyxnjc@c@tC
+        junctions: 0 1
+      - line: ivtsyActnjc@yG`C
+        junctions: 0 1
+  - route: Lehel tér to dead-squirrel, without steps
+    paths:
+      - street: Lehel tér
+        ground: square
+        line: o_gsyAkrjjc@L_AjLtD
+        junctions: "0"
+      - street: Váci út
+        line: uqfsyAunjjc@fATj@UL_@
+      - street: Lehel tér
+        ground: square
+        line: smfsyAuojjc@?iA
+      - line: smfsyA_rjjc@Uu@[u@
+      - street: Lehel tér
+        ground: square
+        line: eofsyAkujjc@e@_AuAtB{B_AlDmJyBi@x@aGdDuHtFcLrB_ErB~@vA~@vEvG
+        junctions: 1 4 7 8 12
+      - street: Lehel tér
+        line: "{uesyAqzkjc@y@~BkB`GiCjIuA`IoAjI"
+        junctions: 0 5
+      - street: Váci út
+        line: qdfsyAuojjc@gAvJUtE
+        junctions: 0 2
+      - street: Victor Hugo utca
+        line: ogfsyAg}ijc@h@lJ\jG
+        junctions: 0 2
+  - route: Déli pályaudvar to no-compote, without steps
+    paths:
+      - line: gpbryAkkohc@]gf@
+        junctions: 0 1
+      - street: Mikó utca
+        line: eqbryAsrphc@mDuG
+        junctions: 0 1
+      - street: Attila út
+        line: svbryAi{phc@|AkBvCkEnKaNbQcX
+        junctions: 0 1 2
+      - line: iparyAgmrhc@ZkG
+      - street: Attila út
+        line: moaryAsurhc@n^}h@dDuE`e@_s@xGaH
+        junctions: 1 2 4
+      - street: Alagút utca
+        line: "{{~qyAicvhc@gA_F_AkE"
+        junctions: 0 1 2
+      - street: Alagút utca
+        line: ux~qyAm|vhc@eIgo@
+        junctions: 0 1
+      - street: Váralja utca
+        line: "{b_ryAulxhc@p@aA"
+        junctions: 0 1
+      - street: Alagút utca
+        line: ia_ryAwnxhc@cBkM
+        junctions: "0"
+      - ground: passage
+        line: md_ryAc}xhc@su@}uG
+        junctions: "1"
+      - street: Clark Ádám tér
+        line: a{`ryAataic@EaB
+        junctions: "0"
+      - line: g{`ryAcwaic@h@kFx@kD
+        junctions: "2"
+      - street: Clark Ádám tér
+        line: cx`ryA{cbic@uAaL?iB
+        junctions: 0 2
+  - route: Gellért Hill to yoda, without steps
+    paths:
+      - street: Citadella sétány
+        line: aijqyAyaiic@oAtAy@j@oAh@oAH}ASyB_@Gr@
+        junctions: 0 6
+      - line: kyjqyAc|hic@GTc@jAc@~@MtAG~A
+        junctions: "5"
+      - street: Szirtes út
+        line: q|jqyAkqhic@Nt@x@tBRtA\hAb@jALhBEvC
+        junctions: 0 2 5
+      - line: iwjqyAq|gic@GhAU^UTMh@[`@
+        junctions: "5"
+      - street: Szirtes út
+        line: gzjqyAevgic@x@hC~@jBdB~BhE`DjJjGbGtDpHtEhEtC|At@rBjBzBtBrB~CjB`E
+        junctions: 0 9 13
+      - street: Papp László sétány
+        line: cxhqyAexeic@x@_@dXaMhLaIpJcKrBuDrBuI|AaJtDyS
+        junctions: 0 6 7
+      - line: ktfqyAumhic@j@kHDuENwELo\]aMc@aFq@kCaAuB_A_B}DkD{D_DkB_A}FuAyEUsG^kI~AeIj@gI_@iEkBeIuCmBHyBtAiHbM
+        junctions: 2 3 7 8 11 19 23
+      - street: Citadella sétány
+        line: _`jqyAodkic@rBoSTaIFaN]ix@
+        junctions: 0 4
+      - line: k|iqyAmknic@pEcTbCaJhJyZhEcMnKcY
+        junctions: 0 1 4
+      - street: Szabó Dezső sétány
+        line: qshqyAuoqic@bBmInAkM\aGp@`H?jHTjH`AbLhE{X
+        junctions: 1 3 7 8
+      - street: Verejték utca
+        line: kbhqyAoaric@zGea@hEo\
+        junctions: 0 2
+      - line: esgqyAeatic@p@t@TtANt@Dh@
+        junctions: "0"
+      - street: Verejték utca
+        line: gpgqyAyysic@c@nULtC
+      - street: Minerva utca
+        line: "}pgqyAs~ric@`AhCp@`B"
+        junctions: 1 2
+      - street: Verejték utca
+        line: imgqyAgwric@`Hqf@hCmQ`CwNbCcPtFoZ~EmW
+        junctions: 0 2 3 4 5 6
+      - line: aifqyAafwic@}AwLMwCZuE`AaJtFo\r@uD
+        junctions: 0 5
+      - street: Kelenhegyi út
+        line: e`fqyAomyic@_K}k@UkD
+        junctions: "2"
+  - route: Népliget to meerkat, without steps
+    paths:
+      - street: Üllői út
+        line: wrtpyA}bulc@yVnaAkz@dzC{Ifh@eBjGmf@|eB[jAqV~|@oAjE}Rhs@qClKyShv@eGlUaAjEi@tBy@~CeB`HiCvJ{BvIyN|k@sQfm@
+        junctions: 2 3 7 8 11 12 15 17 18 19 20
+  - route: Margaret Island to dead-squirrel, without steps
+    paths:
+      - street: Schulek Frigyes sétány
+        line: yhjsyAgkkic@lI`FfH~A`OtBxQ^xEIdD?
+        junctions: 0 3 5 6
+      - street: Margitsziget
+        line: gfhsyAy|jic@?~AMtCoAvF
+        junctions: 0 3
+      - street: Schulek Frigyes sétány
+        line: eihsyAkmjic@dDkAjG_DlGuCpEaCxGiB~E_@dB?vHr@pw@lQnFjA
+        junctions: 0 2 4 7 10
+      - street: Margit híd
+        ground: bridge
+        line: koasyA{miic@N_B
+        junctions: 0 1
+      - street: Schulek Frigyes sétány
+        ground: bridge
+        line: "{nasyA{piic@tAUTIrBhBx@j@x@t@"
+        junctions: 0 1 2 3 5
+      - street: Margit híd
+        ground: bridge
+        line: gdasyAokiic@c@tC
+        junctions: 0 1
+      - street: Schulek Frigyes sétány
+        ground: bridge
+        line: keasyAyfiic@~@H~A?
+        junctions: 0 2
+      - ground: bridge
+        line: k`asyAofiic@|AH
+        junctions: 0 1
+  - route: Citadella to swinging-vuk, without steps
+    paths:
+      - street: Citadella sétány
+        line: owkqyAwcnic@y@pf@wAtu@FtFL~D\vDb@~C`CvM
+        junctions: 0 1 7
+      - street: Citadella sétány
+        line: q{kqyAs}iic@O_BmAaC_B_C[_BUuAc@kFc@mMy@mMk@uF[kB
+        junctions: 0 2
+      - line: kilqyAu}kic@s@iBkBwDs@jCy@jImAbOsB`J_BtEuAjC
+        junctions: 2 8
+      - line: qanqyAefkic@cCjDgAjFUlXc@jC
+        junctions: 0 3 4
+      - street: Bérc utca
+        line: winqyAs{iic@y@kCeDkG
+        junctions: "0"
+      - line: wpnqyAkhjic@gDuCaEUcC`AgFjGeIvK
+      - street: Orom utca
+        line: sqoqyAqviic@dBj`Ax@zb@`Ab\aKy]yGe[
+        junctions: 1 3 5
+      - line: m_pqyAeogic@oFza@[wLnAcRc@uHUKUTmI|i@q@TUkAsBed@uFdg@oA?
+        junctions: 0 1 10 12
+      - street: Antal lépcső
+        line: ibqqyAijfic@k@vNk@`D
+        junctions: 0 1
+      - street: Hegyalja út
+        line: aeqqyAoueic@sI~w@cEpm@
+        junctions: "2"
+      - line: yuqqyA}mbic@gA`C
+        junctions: "0"
+      - street: Hegyalja út
+        line: axqqyA{ibic@y@jFZ`K
+        junctions: "2"
+      - line: _yqqyAmvaic@wEk@k@I
+        junctions: 0 2
+      - street: Hegyalja út
+        line: carqyAcxaic@L{c@jBqh@~AcVjByUnHu`AzB{YT_HTaGLmIZkMNaJLcQTmNDaL?o\
+        junctions: 0 11 12 15
+  - route: Mexikói út to stalins-boots, without steps
+    paths:
+      - street: Erzsébet királyné útja
+        line: ovbsyAo_elc@jBjE
+        junctions: 0 1
+      - street: Zichy Mihály út
+        line: csbsyAcydlc@hChBdD`B
+        junctions: 0 1 2
+      - street: Hermina út
+        line: sibsyAwrdlc@`AkB
+        junctions: "0"
+      - street: Zichy Mihály út
+        line: qgbsyAcvdlc@nAI
+      - street: Ferencsik János út
+        line: aebsyAmvdlc@~@U
+        junctions: "1"
+      - street: Zichy Mihály út
+        line: acbsyAcwdlc@`ChBdB`B`CtA`MjKfYxZvj@fa@~Q`SfF`HjGvK
+        junctions: 0 1 2 3 4 6 9
+      - street: Lev Tolsztoj sétány
+        line: aa~ryAwy`lc@dDjI
+        junctions: "0"
+      - street: Zichy Mihály út
+        line: "{{}ryAko`lc@xExOlDlSjBlNnFn_@`Hfi@xGpg@\\jAp@hBx@~AbE`DhE~C"
+        junctions: 3 4 6 10 11
+      - street: Olof Palme sétány
+        line: cb|ryAstzkc@_AjF
+        junctions: 0 1
+      - street: Olof Palme sétány
+        line: ae|ryA{hzkc@q@`EiCnYcEb\kGn[aClKuD`O}Hfd@oHzc@y@~CaAjEk@~BaCbKmDjLaYtu@_AhB
+        junctions: 0 1 4 5 9 10 11 14 15
+      - line: ma_syAeeqkc@pJbNzKlPj@u@dD~FzBvFLtAtAjDnAtCpHlR
+        junctions: 0 1 2 3 9
