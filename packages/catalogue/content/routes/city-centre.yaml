@@ -195,14 +195,14 @@ legs:
       - line: sjeryA{{nic@OuA
         junctions: 0 1
       - street: Széchenyi István tér
-        line: ckeryAq~nic@gAaIuA_DoAwJc@wGBmAH}Dj@kE]_D~E_AbC_@rDaAdG_AdNkCpGiB`FkBPIf@UjGuC`HuEjGwEhCiBfFaDjGuCnHuDrBkBp@uATiBLuB?wKhAvKZhB
-        junctions: 0 8 10 12 20 23 29 31
-      - street: Dorottya utca
-        line: oxaryAswric@lDiC
-        junctions: 0 1
+        line: ckeryAq~nic@gAaIuA_DoAwJc@wGBmAH}Dj@kE]_D~E_AbC_@rDaAdG_AdNkCpGiB`FkBPIf@UjGuC`HuEjGwEhCiBfFaDjGuC~EIpC^dDjCvCjG|AjDvCtK
+        junctions: 0 8 10 12 20 23 27 29
+      - street: Eötvös tér
+        line: inaryAuhqic@hCtBdBt@tAJr@_@
+        junctions: 0 3 4
       - street: Széchenyi István tér
-        line: asaryA}{ric@|AtFzDbT|DbQx@`Hb@tB
-        junctions: 0 1 2 3 4 5
+        line: obaryA}cqic@b@tB
+        junctions: 0 1
       - street: Eötvös tér
         line: kaaryAg`qic@tAu@
         junctions: 0 1

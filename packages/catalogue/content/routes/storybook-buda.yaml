@@ -70,34 +70,21 @@ legs:
         line: ydvryAui_ic@?uCB{Af@ub@
         junctions: 0 3
       - street: Bem rakpart
-        line: mcvryA}t`ic@nA?zUJjB?~C?|j@u@`A?
-        junctions: 0 3 5 6
-      - street: Csalogány utca
-        line: ussryAgv`ic@?uDRkA?iA?uC?uA
-        junctions: 0 1 3
-      - line: assryA_haic@?aB
-        junctions: "1"
+        line: mcvryA}t`ic@uA?cfAiAk@?
+        junctions: 0 2 3
+      - street: Kacsa utca
+        line: snxryAgw`ic@GaE?uB?_A?_B?aC
+        junctions: 0 1 2 5
+      - line: "{nxryAajaic@?iA"
+        junctions: 0 1
       - street: Bem rakpart
-        line: assryAakaic@dBIj@?`pA_@dIu@vCI
-        junctions: 0 1 3 5
-      - line: onpryAknaic@?kA
-        junctions: "0"
-      - street: Batthyány téri aluljáró
-        ground: steps
-        line: onpryAwpaic@lD?
+        line: "{nxryAklaic@e`@Owc@OkSUcEIeSu@y@?{Fk@{BIuM_Bum@aI{PkAeBIuF_@sI_@U^"
+        junctions: 0 3 6 14
+      - line: ov_syAobbic@?^?H
+        junctions: 1 2
       - street: Bem rakpart
-        line: aipryAwpaic@F?
-      - line: yhpryAwpaic@?kE
-        junctions: "1"
-      - street: Sztehlo Gábor rakpart
-        line: yhpryAcwaic@_Rj@{GH
-        junctions: "0"
-      - street: Angelo Rotta rakpart
-        line: udqryAmuaic@ugAHyEJaVTiJ?{a@KquAjA__@Gqt@M_Uu@cL_@oT_CyQkEkLuCwE^wCKeNs@uDU{UkAwO_@eDJkB~Ay@tAUt@
-        junctions: 13 22 23
-      - street: Bem rakpart
-        line: mq`syAyabic@sBa@
-        junctions: "0"
+        line: ov_syAeabic@eBJyBH{BHeBJiEUqEi@sBa@
+        junctions: 0 4 6
       - street: Árpád fejedelem útja
         line: au`syA{bbic@wA?
       - ground: passage

@@ -3,11 +3,12 @@ import { join } from "node:path";
 import type { Place } from "@statue-hunt/core/catalogue/place";
 import { distanceMetres, toLonLat } from "@statue-hunt/core/geo/sphere";
 import type { LonLat } from "@statue-hunt/core/geo/types";
-import type { Path } from "@statue-hunt/core/routing/network";
+import { buildNetwork, type Path } from "@statue-hunt/core/routing/network";
 import { type NetworkFile, writeNetwork } from "@statue-hunt/core/routing/networkFile";
 import type { ContentFolder, Entry } from "../content/ContentFolder";
 import type { WalkPlan } from "../walks/readWalkPlans";
 import { waypointsOf } from "../walks/waypoints";
+import { landmarksBeside, withBridgeNames } from "./landmarks";
 import { mergePaths } from "./mergePaths";
 import {
   routeFileOf,
@@ -94,22 +95,18 @@ export function loadNetwork(
   }));
 
   const bridges = places.filter(({ kind }) => kind === "bridge");
-  const asOnTheMap = (path: Path): Path => ({
-    ...path,
-    street:
-      path.street && (bridges.find((it) => it.localName === path.street)?.name ?? path.street),
-  });
   const scenicLegs = ofWalks
     .flatMap(({ legs }) => legs)
-    .map((leg) => ({ ...leg, paths: leg.paths.map(asOnTheMap) }));
-  const paths = [...scenicLegs, ...ofTowns].flatMap((routes) => routes.paths).map(asOnTheMap);
-  const landmarks = places
-    .filter(({ kind }) => kind === "landmark")
-    .map(({ name, lat, lon }) => ({ name, lat, lon }));
-
-  const parts = { paths: [...paths, ...joins], stops, rivers, landmarks, scenicLegs };
+    .map((leg) => ({ ...leg, paths: withBridgeNames(leg.paths, bridges) }));
+  const paths = [
+    ...scenicLegs.flatMap((leg) => leg.paths),
+    ...ofTowns.flatMap((town) => withBridgeNames(town.paths, bridges)),
+    ...joins,
+  ];
+  const routes = buildNetwork({ paths, stops, scenicLegs });
+  const landmarks = landmarksBeside(routes, places);
   return {
-    network: writeNetwork(mergePaths(parts)),
+    network: writeNetwork({ ...mergePaths(routes), stops, rivers, landmarks }),
     notices: ofTowns.flatMap(({ notices }) => notices),
   };
 }

@@ -2,9 +2,8 @@ import { planeAround } from "@statue-hunt/core/geo/plane";
 import { toLonLat, toPoint } from "@statue-hunt/core/geo/sphere";
 import type { LonLat } from "@statue-hunt/core/geo/types";
 import {
-  buildNetwork,
   keyOf,
-  type NetworkParts,
+  type Network,
   type Path,
   type Segment,
 } from "@statue-hunt/core/routing/network";
@@ -36,8 +35,8 @@ function bendsOf(line: LonLat[]): LonLat[] {
 }
 
 /** Joins routes where they meet, keeps what they share once, and drops needless vertices. */
-export function mergePaths(parts: Required<NetworkParts>): Required<NetworkParts> {
-  const merged = buildNetwork(parts).links.flatMap(({ segments }) => pathsAlong(segments));
+export function mergePaths({ links, scenicLegs }: Network) {
+  const merged = links.flatMap(({ segments }) => pathsAlong(segments));
   const kept = new Set(merged.flatMap(({ line }) => bendsOf(line)).map(keyOf));
 
   // A scenic leg keeps the same vertices as the network, so that both measure it alike.
@@ -48,12 +47,11 @@ export function mergePaths(parts: Required<NetworkParts>): Required<NetworkParts
     );
     return { ...path, line, junctions };
   }
-  for (const { line } of parts.scenicLegs.flatMap(({ paths }) => paths))
+  for (const { line } of scenicLegs.flatMap(({ paths }) => paths))
     for (const end of [...line.slice(0, 1), ...line.slice(-1)]) kept.add(keyOf(end));
 
   return {
-    ...parts,
     paths: merged.map(thinned),
-    scenicLegs: parts.scenicLegs.map((leg) => ({ ...leg, paths: leg.paths.map(thinned) })),
+    scenicLegs: scenicLegs.map((leg) => ({ ...leg, paths: leg.paths.map(thinned) })),
   };
 }

@@ -16,7 +16,7 @@ export function checkDetours(shipped: Network, streets: Network, statues: Waypoi
         const [metres = Infinity] = distancesFrom(shipped, from.name, [to.name], { stepFree });
         const words = `${from.name} to ${to.name}, ${Math.round(metres)} m for ${Math.round(best)} m`;
         const shareOfLimit = metres / (best * LIMIT.ratio + LIMIT.metres);
-        return { words, shareOfLimit, percent: best ? (metres / best - 1) * 100 : 0 };
+        return { words, shareOfLimit, percent: metres > best ? (metres / best - 1) * 100 : 0 };
       })
       .sort((a, b) => b.shareOfLimit - a.shareOfLimit);
     const [worst] = detours;

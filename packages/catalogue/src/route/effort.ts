@@ -55,5 +55,5 @@ export function effortOf(tags: Tags): number | null {
   if (isForWalkers(tags)) return effort;
   // Slip roads, flyovers, car parks and drives seldom have a pavement.
   const isForCars = tags.highway.endsWith("_link") || isSet(tags.bridge) || tags.service != null;
-  return effort * (isForCars ? 2.5 : 1) * (isLowerQuay(tags.name) ? 3 : 1);
+  return effort * (isForCars ? 1.6 : 1) * (isLowerQuay(tags.name) ? 5 : 1);
 }

@@ -11,6 +11,7 @@ import {
   type Segment,
 } from "@statue-hunt/core/routing/network";
 import type { Waypoint } from "../walks/waypoints";
+import { isLowerQuay } from "./effort";
 import type { Street } from "./streets";
 
 /** How far beyond its waypoints a route may go, to find a bridge for instance. */
@@ -88,8 +89,11 @@ export function streetNetwork(allStreets: Street[], waypoints: Waypoint[]): Netw
     const near = segmentsNear(plain, waypoint, waypoint.reachMetres);
     const spot = lowest(
       near.filter(({ link }) => connected.has(link.from)),
-      ({ metres, segment }) =>
-        waypoint.isPin ? (metres + KERB_METRES) * (segment.path.effort ?? 1) : metres,
+      ({ metres, segment: { path } }) => {
+        // An editor's point beside a lower quay means the promenade above it.
+        if (!waypoint.isPin) return metres + (isLowerQuay(path.street) ? waypoint.reachMetres : 0);
+        return (metres + KERB_METRES) * (path.effort ?? 1);
+      },
     );
     return spot ? { ...spot, label: waypoint.label } : [];
   });

@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import type { Ground } from "@statue-hunt/core/routing/leg";
 import type { Path } from "@statue-hunt/core/routing/network";
+import { isSquareName } from "@statue-hunt/core/routing/stretches";
 import { z } from "zod/v3";
 import { effortOf, isForWalkers, isSet } from "./effort";
 
@@ -40,7 +41,7 @@ function groundOf(tags: Tags): Ground {
   if (tags.highway === "steps") return "steps";
   if (isSet(tags.tunnel)) return "passage";
   if (isSet(tags.bridge)) return "bridge";
-  return isForWalkers(tags) && /(tér|tere| square| sq)$/i.test(nameOf(tags) ?? "")
+  return isForWalkers(tags) && isSquareName(nameOf(tags))
     ? "square"
     : "street";
 }

@@ -1,34 +1,31 @@
-import simplify from "simplify-js";
-import { gap, headingOf, nearestOnSegment } from "../geo/plane";
+import { headingOf } from "../geo/plane";
 import { signedAngle } from "../geo/sphere";
 import type { XY } from "../geo/types";
-import type { Ground, Side, Turn } from "./leg";
+import type { Side, Turn } from "./leg";
 
 /** Smaller changes of direction go without saying. */
 const SLIGHT_DEGREES = 35;
+/** With no other way to go, or in the open, it takes more of a bend to need a word. */
+const BEND_DEGREES = 50;
 const CORNER_DEGREES = 60;
 const SHARP_DEGREES = 125;
-const TURN_BACK_DEGREES = 160;
 
-/** Pavements wander by this much round kerbs and crossings. */
-const WOBBLE_METRES = 4;
-/** A shorter sidestep is only a change of pavement. */
-const SIDESTEP_METRES = 11;
-/** Corners nearer to each other than this are one manoeuvre to a walker. */
-export const MANOEUVRE_METRES = 32;
-/** In the open, a walker sees past a bend that strays no further than this from the straight. */
-const SQUARE_WOBBLE_METRES = 12;
+/** Directions are judged over this distance, which evens out kerbs and changes of pavement. */
+const LOOK_METRES = 25;
+/** Corners nearer than this to each other, or to an end of the line, are not told apart. */
+export const PACES_METRES = 12;
+/** Things this near to each other are at one street corner. */
+const KERB_METRES = 8;
 
 /** A vertex of a leg, on the plane. */
 export interface Mark extends XY {
   atMetres: number;
   isJunction: boolean;
-  /** The ground on both sides of it, if that is the same. */
-  ground: Ground | null;
+  isOnSquare: boolean;
 }
 
 export interface Corner {
-  mark: Mark;
+  atMetres: number;
   /** Positive to the right. */
   degrees: number;
   /** The way on from it. */
@@ -41,59 +38,115 @@ export function turnOf(degrees: number): Turn {
   const size = Math.abs(degrees);
   if (size < SLIGHT_DEGREES) return "straight";
   if (size < CORNER_DEGREES) return `slight-${sideOf(degrees)}`;
-  if (size < SHARP_DEGREES) return sideOf(degrees);
-  return size < TURN_BACK_DEGREES ? `sharp-${sideOf(degrees)}` : "turn-back";
+  return size < SHARP_DEGREES ? sideOf(degrees) : `sharp-${sideOf(degrees)}`;
 }
 
-/** A gentle bend needs a word only where there is another way to go. */
-export const needsSaying = ({ mark, degrees }: Corner): boolean =>
-  Math.abs(degrees) >= (mark.isJunction ? SLIGHT_DEGREES : CORNER_DEGREES);
+/** Whether a bare "left" or "right" describes it. */
+export const isPlainTurn = ({ degrees }: Corner): boolean =>
+  Math.abs(degrees) >= BEND_DEGREES && Math.abs(degrees) < SHARP_DEGREES;
 
-export const isFullTurn = ({ degrees }: Corner): boolean => Math.abs(degrees) >= CORNER_DEGREES;
+const isFullTurn = ({ degrees }: Corner): boolean => Math.abs(degrees) >= CORNER_DEGREES;
 
-interface Bend extends Corner {
-  /** How far the line would move without it. */
-  depthMetres: number;
-}
-
-function bendAt(before: Mark | undefined, mark: Mark, after: Mark | undefined): Bend {
-  if (!before || !after) {
-    const bearing = headingOf(before ?? mark, after ?? mark);
-    return { mark, degrees: 0, bearing, depthMetres: Infinity };
+/** The index of the first mark at or beyond a distance along the line. */
+export function indexAt(marks: Mark[], atMetres: number): number {
+  let low = 0;
+  let high = marks.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((marks[middle]?.atMetres ?? Infinity) < atMetres) low = middle + 1;
+    else high = middle;
   }
-  const bearing = headingOf(mark, after);
-  const degrees = signedAngle(bearing - headingOf(before, mark));
-  return { mark, degrees, bearing, depthMetres: nearestOnSegment(before, after, mark).metres };
+  return low;
 }
 
-function isKink(before: Bend, bend: Bend, after: Bend): boolean {
-  const room = Math.min(gap(before.mark, bend.mark), gap(bend.mark, after.mark));
-  if (room < SIDESTEP_METRES || bend.depthMetres < WOBBLE_METRES) return true;
-  if (bend.mark.ground === "square" && bend.depthMetres < SQUARE_WOBBLE_METRES) return true;
-  return room < MANOEUVRE_METRES && !isFullTurn(bend) && bend.depthMetres < SIDESTEP_METRES;
+function pointAt(marks: Mark[], atMetres: number): XY {
+  const index = indexAt(marks, atMetres);
+  const from = marks[index - 1];
+  const to = marks[index];
+  if (!from || !to) return from ?? to ?? { x: 0, y: 0 };
+  const share = (atMetres - from.atMetres) / (to.atMetres - from.atMetres);
+  return { x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share };
 }
 
-/** The line as a walker sees it: its two ends and its corners, the shallowest kinks dropped first. */
+/** The way the line runs between two distances along it. */
+export const headingAlong = (marks: Mark[], fromMetres: number, toMetres: number): number =>
+  headingOf(pointAt(marks, fromMetres), pointAt(marks, toMetres));
+
+function bendAt(marks: Mark[], atMetres: number, behind: number, ahead = behind): Corner {
+  const here = pointAt(marks, atMetres);
+  const bearing = headingOf(here, pointAt(marks, atMetres + ahead));
+  const degrees = signedAngle(bearing - headingOf(pointAt(marks, atMetres - behind), here));
+  return { atMetres, degrees, bearing };
+}
+
+/** How the line turns at a point, looking no further than the corners on either side of it. */
+export function cornerAt(marks: Mark[], atMetres: number, corners: Corner[]): Corner {
+  let behind = LOOK_METRES;
+  let ahead = LOOK_METRES;
+  corners.forEach((corner) => {
+    const away = corner.atMetres - atMetres;
+    if (away > 0 && away < ahead) ahead = away;
+    if (away < 0 && -away < behind) behind = -away;
+  });
+  const wide = bendAt(marks, atMetres, behind, ahead);
+  const close = bendAt(marks, atMetres, PACES_METRES);
+  // A square corner is a turn, even if the way bends back soon after it.
+  const isUnderstated = turnOf(wide.degrees) === `slight-${turnOf(close.degrees)}`;
+  return isUnderstated ? { ...wide, degrees: (wide.degrees + close.degrees) / 2 } : wide;
+}
+
+const isAtAnEnd = (marks: Mark[], atMetres: number): boolean =>
+  atMetres < (marks[0]?.atMetres ?? 0) + PACES_METRES ||
+  atMetres > (marks.at(-1)?.atMetres ?? 0) - PACES_METRES;
+
+const isAtJunction = (marks: Mark[], atMetres: number): boolean =>
+  marks
+    .slice(indexAt(marks, atMetres - KERB_METRES), indexAt(marks, atMetres + KERB_METRES))
+    .some(({ isJunction }) => isJunction);
+
+/** The other half of a sidestep, before or after a corner. One half alone would mislead. */
+function counterpartOf(corner: Corner, direction: number, marks: Mark[], corners: Corner[]) {
+  const startMetres = corner.atMetres - (direction < 0 ? LOOK_METRES : 0);
+  const isFree = ({ atMetres }: Mark) =>
+    !isAtAnEnd(marks, atMetres) &&
+    corners.every((other) => Math.abs(other.atMetres - atMetres) >= KERB_METRES) &&
+    isFullTurn(bendAt(marks, atMetres, PACES_METRES));
+  return marks
+    .slice(indexAt(marks, startMetres), indexAt(marks, startMetres + LOOK_METRES))
+    .filter(isFree)
+    .map(({ atMetres }) => cornerAt(marks, atMetres, corners))
+    .filter(({ degrees }) => -degrees * Math.sign(corner.degrees) >= BEND_DEGREES)
+    .sort((a, b) => Math.abs(b.degrees) - Math.abs(a.degrees))[0];
+}
+
+/** The corners that a walker must be told about, in order. A rounded one counts at its sharpest. */
 export function cornersOf(marks: Mark[]): Corner[] {
-  const kept = simplify(marks, WOBBLE_METRES / 2, true) as Mark[];
-  const bends = kept.map((mark, index) => bendAt(kept[index - 1], mark, kept[index + 1]));
-  const kinks = new Set<Bend>();
-  function review(index: number) {
-    const [before, bend, after] = [bends[index - 1], bends[index], bends[index + 1]];
-    if (!bend) return;
-    Object.assign(bend, bendAt(before?.mark, bend.mark, after?.mark));
-    if (before && after && isKink(before, bend, after)) kinks.add(bend);
-    else kinks.delete(bend);
-  }
+  const candidates = marks.flatMap(({ atMetres, isOnSquare }) => {
+    if (isAtAnEnd(marks, atMetres)) return [];
+    const { degrees } = bendAt(marks, atMetres, LOOK_METRES);
+    const size = Math.abs(degrees);
+    if (size < SLIGHT_DEGREES) return [];
+    if (size < BEND_DEGREES && (isOnSquare || !isAtJunction(marks, atMetres))) return [];
+    const close = bendAt(marks, atMetres, PACES_METRES);
+    return { close, sharpness: Math.abs(degrees + close.degrees) };
+  });
 
-  bends.forEach((_, index) => review(index));
-  while (kinks.size > 0) {
-    const least = [...kinks].reduce((a, b) => (b.depthMetres < a.depthMetres ? b : a));
-    const index = bends.indexOf(least);
-    kinks.delete(least);
-    bends.splice(index, 1);
-    review(index - 1);
-    review(index);
+  const picked: Corner[] = [];
+  for (const { close } of candidates.sort((a, b) => b.sharpness - a.sharpness)) {
+    const isPartOf = (other: Corner) => {
+      const isDistinct =
+        close.degrees * other.degrees < 0 || (isFullTurn(close) && isFullTurn(other));
+      return Math.abs(other.atMetres - close.atMetres) < (isDistinct ? PACES_METRES : LOOK_METRES);
+    };
+    if (!picked.some(isPartOf)) picked.push(close);
   }
-  return bends;
+  for (const corner of [...picked])
+    for (const direction of [-1, 1]) {
+      const counterpart = counterpartOf(corner, direction, marks, picked);
+      if (counterpart) picked.push(counterpart);
+    }
+  return picked
+    .map(({ atMetres }) => cornerAt(marks, atMetres, picked))
+    .filter(({ degrees }) => Math.abs(degrees) >= SLIGHT_DEGREES)
+    .sort((a, b) => a.atMetres - b.atMetres);
 }

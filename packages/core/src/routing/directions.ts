@@ -1,104 +1,109 @@
 import { planeAround } from "../geo/plane";
-import { bearingDegrees, distanceMetres, signedAngle, toLonLat } from "../geo/sphere";
-import type { Point, XY } from "../geo/types";
 import {
-  type Corner,
-  cornersOf,
-  isFullTurn,
-  MANOEUVRE_METRES,
-  type Mark,
-  needsSaying,
-  sideOf,
-  turnOf,
-} from "./corners";
+  bearingDegrees,
+  distanceMetres,
+  normaliseAngle,
+  signedAngle,
+  toLonLat,
+} from "../geo/sphere";
+import type { Point, XY } from "../geo/types";
+import { type Corner, cornerAt, cornersOf, isPlainTurn, type Mark, PACES_METRES, sideOf, turnOf } from "./corners";
 import type { Leg, Step } from "./leg";
 import { hasSteps, type Landmark, type Segment, type Vertex } from "./network";
-import { sightsAlong } from "./sights";
-import { isLevel, lengthOf, mainStretch, type Stretch, stretchesOf } from "./stretches";
+import { APPROACH_METRES, sightOf } from "./sights";
+import { isLevel, isSameWay, lengthOf, mainStretch, type Stretch, stretchesOf } from "./stretches";
 
 /** A walker this near to a path is as good as on it, and needs no step to get there. */
 const ON_PATH_METRES = 20;
+/** Corners nearer to each other than this are one manoeuvre to a walker. */
+const MANOEUVRE_METRES = 32;
 /** A new name for the way straight ahead matters only if it lasts. */
 const STRAIGHT_ON_METRES = 70;
 /** A stretch that begins this near to a turn is announced with it. */
-const WITH_TURN_METRES = 20;
+const WITH_TURN_METRES = 25;
+const TURN_BACK_DEGREES = 160;
 
 /** Where a step begins, and how. */
 type Opening = Pick<Step, "turn" | "secondTurn" | "bearing" | "atMetres"> & { isOffPath?: true };
 
+const departure = (atMetres: number, bearing: number): Opening => ({
+  turn: "depart",
+  secondTurn: null,
+  bearing,
+  atMetres,
+});
+
+const openingAt = ({ atMetres, bearing, degrees }: Corner): Opening => ({
+  turn: turnOf(degrees),
+  secondTurn: null,
+  bearing,
+  atMetres,
+});
+
+const lastCornerOf = ({ atMetres, secondTurn }: Opening): number =>
+  atMetres + (secondTurn?.afterMetres ?? 0);
+
 function marksOf(segments: Segment[], startMetres: number, toPlane: (point: Point) => XY): Mark[] {
   const marks: Mark[] = [];
-  function mark(vertex: Vertex, atMetres: number, ground: Mark["ground"]) {
-    const { x, y } = toPlane(vertex);
-    marks.push({ x, y, atMetres, isJunction: vertex.isJunction ?? false, ground });
-  }
   let atMetres = startMetres;
-  segments.forEach(({ from, to, metres, path: { ground } }, index) => {
-    if (index === 0) mark(from, atMetres, null);
-    mark(to, (atMetres += metres), segments[index + 1]?.path.ground === ground ? ground : null);
+  function mark(vertex: Vertex, isOnSquare: boolean) {
+    const { x, y } = toPlane(vertex);
+    marks.push({ x, y, atMetres, isJunction: vertex.isJunction ?? false, isOnSquare });
+  }
+  segments.forEach(({ from, to, metres, path }, index) => {
+    if (index === 0) mark(from, false);
+    atMetres += metres;
+    mark(to, path.ground === "square" && segments[index + 1]?.path.ground === "square");
   });
   return marks;
 }
 
 function turnsAt(corners: Corner[]): Opening[] {
   const turns: Opening[] = [];
-  let unpaired: Corner | null = null;
-  for (const corner of corners.filter(needsSaying)) {
-    const { mark, degrees, bearing } = corner;
+  for (const corner of corners) {
     const last = turns.at(-1);
-    const afterMetres = mark.atMetres - (last?.atMetres ?? 0);
-    if (last && unpaired && afterMetres < MANOEUVRE_METRES && isFullTurn(corner)) {
-      Object.assign(last, { bearing, secondTurn: { side: sideOf(degrees), afterMetres } });
-      unpaired = null;
-    } else {
-      // On the way, even a hairpin is a turn to one side.
-      const turn =
-        turnOf(degrees) === "turn-back" ? (`sharp-${sideOf(degrees)}` as const) : turnOf(degrees);
-      turns.push({ turn, secondTurn: null, bearing, atMetres: mark.atMetres });
-      unpaired = corner;
-    }
+    const afterMetres = corner.atMetres - (last?.atMetres ?? 0);
+    if (last && !last.secondTurn && afterMetres < MANOEUVRE_METRES && isPlainTurn(corner)) {
+      last.secondTurn = { side: sideOf(corner.degrees), afterMetres };
+      last.bearing = corner.bearing;
+    } else turns.push(openingAt(corner));
   }
   return turns;
 }
 
-/** A step for each stretch that begins without a turn. */
-function changesAlong(stretches: Stretch[], corners: Corner[], turns: Opening[]): Opening[] {
-  return stretches.flatMap((stretch, index) => {
-    const before = stretches[index - 1];
-    const atMetres = stretch.startMetres;
-    const comesWithTurn = turns.some(
-      (turn) =>
-        atMetres > turn.atMetres - Math.min(WITH_TURN_METRES, lengthOf(stretch) / 2) &&
-        atMetres < turn.atMetres + (turn.secondTurn?.afterMetres ?? 0) + WITH_TURN_METRES,
-    );
-    if (comesWithTurn) return [];
-    if (isLevel(stretch) && (!before || isLevel(before))) {
-      const nextTurn = turns.find((turn) => turn.atMetres > atMetres)?.atMetres ?? Infinity;
-      const lasts = Math.min(stretch.endMetres, nextTurn) - atMetres >= STRAIGHT_ON_METRES;
-      // The street that a statue is in matters even for a short way.
-      const isLast = index === stretches.length - 1 && nextTurn === Infinity;
-      if (stretch.street === null || !(lasts || isLast)) return [];
-    }
-    const bearing = corners.findLast(({ mark }) => mark.atMetres <= atMetres + 1)?.bearing ?? 0;
-    return { turn: "straight", secondTurn: null, bearing, atMetres };
-  });
+/** Whether a stretch needs a step of its own, because no turn will announce it. */
+function beginsUnsaid(stretch: Stretch, stretches: Stretch[], turns: Opening[]): boolean {
+  const { startMetres, endMetres, street } = stretch;
+  const latestTurn = startMetres + Math.min(WITH_TURN_METRES, Math.max(PACES_METRES, lengthOf(stretch) / 2));
+  const next = turns.find((turn) => lastCornerOf(turn) > startMetres - WITH_TURN_METRES);
+  const nextMetres = next?.atMetres ?? Infinity;
+  if (nextMetres < latestTurn) return false;
+  if (!isLevel(stretch)) return true;
+  if (nextMetres - startMetres < MANOEUVRE_METRES) return false;
+
+  const before = stretches[stretches.indexOf(stretch) - 1];
+  if (before && !isLevel(before)) return true;
+  const lasts = Math.min(endMetres, nextMetres) - startMetres >= STRAIGHT_ON_METRES;
+  // The street that a statue is in matters even for a short way.
+  return street !== null && (lasts || (!next && stretch === stretches.at(-1)));
 }
 
 function stepsFrom(openings: Opening[], stretches: Stretch[], legMetres: number): Step[] {
   const steps: Step[] = [];
-  openings.forEach(({ isOffPath, ...opening }, index) => {
+  openings.forEach(({ turn, secondTurn, bearing, atMetres, isOffPath }, index) => {
     const endMetres = openings[index + 1]?.atMetres ?? legMetres;
-    const lengthMetres = endMetres - opening.atMetres;
-    const main = mainStretch(stretches, opening.atMetres, endMetres);
-    const afterTurns = opening.atMetres + (opening.secondTurn?.afterMetres ?? 0);
-    const stretch = main && isLevel(main) ? mainStretch(stretches, afterTurns, endMetres) : main;
+    const lengthMetres = endMetres - atMetres;
+    let stretch = isOffPath ? undefined : mainStretch(stretches, atMetres, endMetres);
+    if (secondTurn && stretch && isLevel(stretch))
+      stretch = mainStretch(stretches, atMetres + secondTurn.afterMetres, endMetres);
     const ground = isOffPath ? "off-path" : (stretch?.ground ?? "street");
-    const street = isOffPath ? null : (stretch?.street ?? null);
+    const street = stretch?.street ?? null;
     const last = steps.at(-1);
-    const staysOn = last?.street === street && last.ground === ground;
-    if (staysOn && opening.turn === "straight") last.lengthMetres += lengthMetres;
-    else steps.push({ ...opening, ground, street, staysOn, sight: null, lengthMetres });
-    if (last?.ground === "off-path") last.street = street;
+    const staysOn = last !== undefined && !isOffPath && isSameWay(last, { street, ground });
+    if (last && staysOn && turn === "straight") return void (last.lengthMetres += lengthMetres);
+    if (last) last.leadsTo = street;
+    const way = { ground, street, staysOn, leadsTo: null, sight: null } as const;
+    steps.push({ turn, secondTurn, bearing, atMetres, lengthMetres, ...way });
   });
   return steps;
 }
@@ -112,57 +117,58 @@ export function describeLeg(
 ): Leg {
   const joins = segments[0]?.from ?? end;
   const leaves = segments.at(-1)?.to ?? end;
-  const offPath = {
-    startMetres: distanceMetres(start, joins),
-    endMetres: distanceMetres(leaves, end),
-  };
+  const startMetres = distanceMetres(start, joins);
+  const endMetres = distanceMetres(leaves, end);
   const toPlane = planeAround(joins);
-  const corners = cornersOf(marksOf(segments, offPath.startMetres, toPlane));
-  const { all, notable } = stretchesOf(segments, offPath.startMetres);
-  const leavesAtMetres = corners.at(-1)?.mark.atMetres ?? offPath.startMetres;
-  const lengthMetres = leavesAtMetres + offPath.endMetres;
+  const marks = marksOf(segments, startMetres, toPlane);
+  const leavesAtMetres = marks.at(-1)?.atMetres ?? startMetres;
+  const lengthMetres = leavesAtMetres + endMetres;
+  const corners = cornersOf(marks);
+  const { all, notable } = stretchesOf(segments, startMetres, corners);
 
-  const depart = (bearing: number, atMetres: number) =>
-    ({ turn: "depart", secondTurn: null, bearing, atMetres }) as const;
-  const onPathMetres = leavesAtMetres - offPath.startMetres;
   const openings: Opening[] = [];
-  const [first] = corners;
-  if (first && offPath.startMetres <= Math.min(ON_PATH_METRES, onPathMetres))
-    openings.push(depart(first.bearing, 0));
-  else {
-    const bearing = bearingDegrees(start, joins);
-    openings.push({ ...depart(bearing, 0), isOffPath: true });
-    // The real way to the path may meet it from any side, so the way along it goes by the compass.
-    if (first && onPathMetres > ON_PATH_METRES / 2)
-      openings.push(depart(first.bearing, offPath.startMetres));
+  const onPathMetres = leavesAtMetres - startMetres;
+  const startsOnPath = startMetres < Math.min(ON_PATH_METRES, onPathMetres);
+  const approach = bearingDegrees(start, joins);
+  if (!startsOnPath) openings.push({ ...departure(0, approach), isOffPath: true });
+  // The real way to the path may meet it from any side, so the way along it goes by the compass.
+  const { bearing } = cornerAt(marks, startMetres, corners);
+  if (startsOnPath || onPathMetres > ON_PATH_METRES / 2)
+    openings.push(departure(startsOnPath ? 0 : startMetres, bearing));
+  const turns = turnsAt(corners);
+  const said = [departure(startMetres, bearing), ...turns];
+  const changes = notable
+    .filter((stretch) => beginsUnsaid(stretch, notable, said))
+    .map((stretch) => openingAt(cornerAt(marks, stretch.startMetres, corners)));
+  openings.push(...[...turns, ...changes].sort((a, b) => a.atMetres - b.atMetres));
+
+  const last = cornerAt(marks, leavesAtMetres, corners);
+  let arrivalBearing = onPathMetres > 0 ? normaliseAngle(last.bearing - last.degrees) : approach;
+  if (endMetres > ON_PATH_METRES) {
+    arrivalBearing = bearingDegrees(leaves, end);
+    openings.push({ ...departure(leavesAtMetres, arrivalBearing), isOffPath: true });
   }
-  openings.push(...turnsAt(corners));
-  openings.push(...changesAlong(notable, corners, openings));
-  const endsOffPath = offPath.endMetres > ON_PATH_METRES;
-  const lastBearing = endsOffPath ? bearingDegrees(leaves, end) : corners.at(-1)?.bearing;
-  const arrivalBearing = lastBearing ?? bearingDegrees(start, end);
-  if (endsOffPath) openings.push({ ...depart(arrivalBearing, leavesAtMetres), isOffPath: true });
-  openings.sort((a, b) => a.atMetres - b.atMetres);
 
   const steps = stepsFrom(openings, all, lengthMetres);
-  const onPlane = landmarks.map((landmark) => ({ name: landmark.name, at: toPlane(landmark) }));
-  const sights = sightsAlong(corners, all, onPlane);
+  const sights = landmarks
+    .flatMap((landmark) => sightOf(landmark, toPlane(landmark), marks) ?? [])
+    .sort((a, b) => a.atMetres - b.atMetres);
   for (const sight of sights) {
-    const step = steps.findLast(({ atMetres }) => atMetres < sight.atMetres);
+    const step = steps.findLast(({ atMetres }) => atMetres < sight.atMetres - APPROACH_METRES / 2);
     if (step) step.sight ??= sight;
   }
 
   const line = [
-    ...(offPath.startMetres > 0 || !first ? [start] : []),
+    ...(startMetres > 0 || segments.length === 0 ? [start] : []),
     joins,
     ...segments.map(({ to }) => to),
-    ...(offPath.endMetres > 0 ? [end] : []),
+    ...(endMetres > 0 ? [end] : []),
   ].map(toLonLat);
   return {
     line,
     lengthMetres,
     steps,
-    offPath,
+    offPath: { startMetres, endMetres },
     hasSteps: hasSteps(segments),
     sights,
     arrivalBearing,
@@ -173,6 +179,7 @@ export function describeLeg(
 export function withHeading(leg: Leg, heading: number): Leg {
   const [first, ...rest] = leg.steps;
   if (!first || first.ground === "off-path") return leg;
-  const turn = turnOf(signedAngle(first.bearing - heading));
+  const degrees = signedAngle(first.bearing - heading);
+  const turn = Math.abs(degrees) < TURN_BACK_DEGREES ? turnOf(degrees) : "turn-back";
   return { ...leg, steps: [{ ...first, turn }, ...rest] };
 }

@@ -9,7 +9,8 @@ export type Ground = (typeof GROUNDS)[number];
 /** A landmark that a leg passes. */
 export interface Sight {
   name: string;
-  side: Side;
+  /** Null where the line leads up to it, or through it. */
+  side: Side | null;
   atMetres: number;
 }
 
@@ -21,8 +22,9 @@ export interface Step {
   secondTurn: { side: Side; afterMetres: number } | null;
   /** "off-path" is a straight line to or from the network, where the way is not known. */
   ground: Ground | "off-path";
-  /** Off the path, the street that the line leads to. */
   street: string | null;
+  /** The next step's street. */
+  leadsTo: string | null;
   /** The way to go once round the corner, or both corners, clockwise from north. */
   bearing: number;
   /** Whether the step before it was on the same street. */

@@ -17,6 +17,8 @@ export interface Path {
 
 export interface Landmark extends Point {
   name: string;
+  /** A walker further than this from its middle is behind other buildings. */
+  viewMetres: number;
 }
 
 /** The way that a themed walk takes between two consecutive stops. */

@@ -51,7 +51,7 @@ function shortCuts(network: Network, from: Point, to: Point, entry: Entry, exit:
 }
 
 /** Searches once, and then answers for any destination. */
-function waysFrom(network: Network, from: Endpoint, stepFree: boolean): (to: Endpoint) => Way {
+function waysFrom(network: Network, from: Endpoint, stepFree: boolean) {
   const entries = entriesOf(network, from, stepFree);
   const tree =
     typeof from === "string"
@@ -59,7 +59,7 @@ function waysFrom(network: Network, from: Endpoint, stepFree: boolean): (to: End
       : search(network, entries, stepFree);
   const better = (best: Way, way: Way) => (way.cost < best.cost ? way : best);
 
-  return (to) =>
+  const wayTo = (to: Endpoint): Way =>
     entriesOf(network, to, stepFree).reduce((best, exit) => {
       const way = better(best, wayThrough(tree, entries, exit));
       if (typeof from === "string" || typeof to === "string") return way;
@@ -67,6 +67,7 @@ function waysFrom(network: Network, from: Endpoint, stepFree: boolean): (to: End
         .flatMap((entry) => shortCuts(network, from, to, entry, exit))
         .reduce(better, way);
     }, NO_WAY);
+  return { tree, wayTo };
 }
 
 /** The part of the best route that lies on the network, or null if there is no route. */
@@ -76,9 +77,9 @@ export function findSegments(
   to: Endpoint,
   { stepFree = false }: RouteOptions = {},
 ): Segment[] | null {
-  if (typeof from === "string") return waysFrom(network, from, stepFree)(to).trace();
+  if (typeof from === "string") return waysFrom(network, from, stepFree).wayTo(to).trace();
   // The search from a statue is remembered, so it is quicker to start at that end.
-  const segments = waysFrom(network, to, stepFree)(from).trace();
+  const segments = waysFrom(network, to, stepFree).wayTo(from).trace();
   return segments && reversed(segments);
 }
 
@@ -102,8 +103,11 @@ export function distancesFrom(
   targets: readonly Endpoint[],
   { stepFree = false }: RouteOptions = {},
 ): number[] {
-  const wayTo = waysFrom(network, from, stepFree);
-  return targets.map((target) => wayTo(target).cost);
+  const { tree, wayTo } = waysFrom(network, from, stepFree);
+  return targets.map((target) => {
+    const stop = typeof target === "string" && network.stops.get(target);
+    return stop ? costTo(tree, stop) : wayTo(target).cost;
+  });
 }
 
 /** A themed walk's own way between two stops, in either direction, if they are consecutive. */

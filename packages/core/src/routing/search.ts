@@ -1,5 +1,10 @@
-import FlatQueue from "flatqueue";
 import { type Link, type Network, type Node, reversed, type Segment } from "./network";
+
+/**
+ * Nodes queue in buckets of this much cost, which takes half the time of a heap without a JIT.
+ * One that is improved within its bucket is visited again, so the result is still exact.
+ */
+const BUCKET_METRES = 120;
 
 /** A node to search from, and what it has cost to get there. */
 export interface Source {
@@ -25,26 +30,32 @@ export function search(
 ): Tree {
   const costs = new Float64Array(nodes.length).fill(Infinity);
   const arrivals = new Array<Link | undefined>(nodes.length);
-  const queue = new FlatQueue<Node>();
+  const isWaiting = new Uint8Array(nodes.length);
+  const buckets: Node[][] = [];
   for (const { node, cost } of sources) {
     costs[node.index] = Math.min(cost, costs[node.index] ?? cost);
-    queue.push(node, cost);
+    isWaiting[node.index] = 1;
+    (buckets[0] ??= []).push(node);
   }
 
-  for (
-    let cost = queue.peekValue();
-    cost !== undefined && cost <= limit;
-    cost = queue.peekValue()
-  ) {
-    const node = queue.pop();
-    if (!node || cost !== costs[node.index]) continue;
-    for (let turn = 0, link = node.links[0]; link; link = node.links[++turn]) {
-      const next = link.from === node ? link.to : link.from;
-      const onward = cost + link.cost;
-      if (onward >= (costs[next.index] ?? 0) || (stepFree && link.hasSteps)) continue;
-      costs[next.index] = onward;
-      arrivals[next.index] = link;
-      if (next.links.length > 1) queue.push(next, onward);
+  // Counted loops and no calls: without a JIT, either costs more than the work itself.
+  for (let rank = 0; rank < buckets.length && rank * BUCKET_METRES <= limit; rank++) {
+    const bucket = buckets[rank];
+    if (!bucket) continue;
+    for (let place = 0, node; (node = bucket[place]); place++) {
+      const { index, links } = node;
+      if (!isWaiting[index]) continue;
+      isWaiting[index] = 0;
+      const cost = costs[index] ?? Infinity;
+      for (let exit = links.length, link; exit > 0 && (link = links[--exit]); ) {
+        const next = link.from === node ? link.to : link.from;
+        const onward = cost + link.cost;
+        if (onward >= (costs[next.index] ?? 0) || (stepFree && link.hasSteps)) continue;
+        costs[next.index] = onward;
+        arrivals[next.index] = link;
+        isWaiting[next.index] = 1;
+        (buckets[(onward / BUCKET_METRES) | 0] ??= []).push(next);
+      }
     }
   }
   return { costs, arrivals };

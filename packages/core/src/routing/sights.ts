@@ -1,45 +1,38 @@
-import { headingOf, nearestOnSegment } from "../geo/plane";
+import { gap, headingOf, nearestOnSegment } from "../geo/plane";
 import { signedAngle } from "../geo/sphere";
 import type { XY } from "../geo/types";
-import { type Corner, sideOf } from "./corners";
+import { headingAlong, indexAt, type Mark, sideOf } from "./corners";
 import type { Sight } from "./leg";
-import type { Stretch } from "./stretches";
+import type { Landmark } from "./network";
 
-/** To the middle of a landmark. In a street, one further off is behind the houses. */
-const STREET_VIEW_METRES = 55;
-const SQUARE_VIEW_METRES = 130;
+/** A line this near to a landmark's middle goes through it, as through a gate. */
+const THROUGH_METRES = 8;
+/** A landmark's side is judged over this much of the way up to it. */
+export const APPROACH_METRES = 20;
+const AHEAD_DEGREES = 45;
 
-/** The landmarks that a line passes, in order, each where it comes nearest. */
-export function sightsAlong(
-  corners: Corner[],
-  stretches: Stretch[],
-  landmarks: { name: string; at: XY }[],
-): Sight[] {
-  const squares = stretches.filter(({ ground }) => ground === "square");
-  const viewAt = (metres: number) =>
-    squares.some(({ startMetres, endMetres }) => startMetres <= metres && metres <= endMetres)
-      ? SQUARE_VIEW_METRES
-      : STREET_VIEW_METRES;
+/** Where a line comes nearest to a landmark, unless that is out of view or as it sets out. */
+export function sightOf({ name, viewMetres }: Landmark, at: XY, marks: Mark[]): Sight | null {
+  let nearest = viewMetres;
+  let passing: (XY & { atMetres: number }) | undefined;
+  for (let index = 1; ; ) {
+    const from = marks[index - 1];
+    const to = marks[index];
+    if (!from || !to) break;
+    const { share, metres } = nearestOnSegment(from, to, at);
+    if (metres < nearest) {
+      const between = (key: "x" | "y" | "atMetres") => from[key] + share * (to[key] - from[key]);
+      nearest = metres;
+      passing = { x: between("x"), y: between("y"), atMetres: between("atMetres") };
+    }
+    // The line cannot close the gap faster than it runs.
+    index = Math.max(index + 1, indexAt(marks, to.atMetres + gap(to, at) - nearest));
+  }
+  if (!passing || passing.atMetres < (marks[0]?.atMetres ?? 0) + APPROACH_METRES) return null;
 
-  return landmarks
-    .flatMap(({ name, at }) => {
-      let nearest = SQUARE_VIEW_METRES;
-      let sight: Sight | undefined;
-      let nextChanceMetres = 0;
-      corners.forEach(({ mark: from, bearing }, index) => {
-        const to = corners[index + 1]?.mark;
-        if (!to || to.atMetres < nextChanceMetres) return;
-        const { share, metres } = nearestOnSegment(from, to, at);
-        // The line cannot close the gap faster than it runs.
-        nextChanceMetres = to.atMetres + metres - nearest;
-        const atMetres = from.atMetres + share * (to.atMetres - from.atMetres);
-        if (metres >= nearest || metres > viewAt(atMetres)) return;
-        nearest = metres;
-        const isPassed = index + share > 0 && index + share < corners.length - 1;
-        const side = sideOf(signedAngle(headingOf(from, at) - bearing));
-        sight = isPassed ? { name, side, atMetres } : undefined;
-      });
-      return sight ?? [];
-    })
-    .sort((a, b) => a.atMetres - b.atMetres);
+  const { atMetres } = passing;
+  const heading = headingAlong(marks, atMetres - APPROACH_METRES, atMetres);
+  const degrees = signedAngle(headingOf(passing, at) - heading);
+  const isAhead = nearest < THROUGH_METRES || Math.abs(degrees) < AHEAD_DEGREES;
+  return { name, side: isAhead ? null : sideOf(degrees), atMetres };
 }

@@ -1,4 +1,5 @@
-import type { Ground } from "./leg";
+import type { Corner } from "./corners";
+import type { Ground, Step } from "./leg";
 import type { Segment } from "./network";
 
 /** A part of a leg with one name and one kind of ground. */
@@ -16,16 +17,26 @@ const WORTH_SAYING_METRES: Record<Ground, number> = {
   bridge: 15,
   passage: 15,
 };
+/** Shorter steps go without saying when they lie straight ahead. */
+const FLIGHT_METRES = 16;
 /** A crossing, or a landing between two flights, does not end a stretch. */
 const INTERRUPTION_METRES = 20;
 
 export const lengthOf = ({ startMetres, endMetres }: Stretch): number => endMetres - startMetres;
 
-export const isLevel = ({ ground }: Pick<Stretch, "ground">): boolean =>
+export const isLevel = ({ ground }: Pick<Step, "ground">): boolean =>
   ground === "street" || ground === "square";
 
-const isAlike = (a: Stretch, b: Stretch): boolean =>
-  a.ground === b.ground && (a.street === b.street || !isLevel(a));
+export const isSquareName = (name: string | null): boolean =>
+  /(tér|tere| square| sq)$/i.test(name ?? "");
+
+type Way = Pick<Step, "street" | "ground">;
+
+/** A street goes by its name. Stairs, a bridge or a passage may change theirs unnoticed. */
+export const isSameWay = (a: Way, b: Way): boolean =>
+  isLevel(a) ? isLevel(b) && a.street === b.street : a.ground === b.ground;
+
+const isAlike = (a: Stretch, b: Stretch): boolean => a.ground === b.ground && isSameWay(a, b);
 
 const isWorthSaying = (stretch: Stretch): boolean =>
   lengthOf(stretch) >= WORTH_SAYING_METRES[stretch.ground];
@@ -50,7 +61,7 @@ function joinAlike(stretches: Stretch[], withinMetres: number): Stretch[] {
 }
 
 /** Every stretch of a leg, and those that are long enough to be announced. */
-export function stretchesOf(segments: Segment[], startMetres: number) {
+export function stretchesOf(segments: Segment[], startMetres: number, corners: Corner[]) {
   const pieces: Stretch[] = [];
   let endMetres = startMetres;
   for (const { path, metres } of segments) {
@@ -60,7 +71,12 @@ export function stretchesOf(segments: Segment[], startMetres: number) {
     else pieces.push({ street, ground, startMetres: endMetres, endMetres: endMetres + metres });
     endMetres += metres;
   }
-  const all = joinAlike(pieces, INTERRUPTION_METRES);
+  const all = joinAlike(pieces, INTERRUPTION_METRES).filter(
+    (stretch) =>
+      stretch.ground !== "steps" ||
+      lengthOf(stretch) >= FLIGHT_METRES ||
+      corners.some(({ atMetres }) => Math.abs(atMetres - stretch.startMetres) < FLIGHT_METRES / 2),
+  );
   return { all, notable: joinAlike(all.filter(isWorthSaying), 2 * INTERRUPTION_METRES) };
 }
 

@@ -1,8 +1,12 @@
 import { compassPoint, formatDistance } from "../geo/wording";
 import type { Leg, Step, Turn } from "./leg";
+import { isSquareName } from "./stretches";
 
 /** What the sign beside a step shows. */
 export type Manoeuvre = Step["turn"] | "steps" | "bridge";
+
+/** Any less is a few paces on a square, and not a crossing of it. */
+const CROSSING_METRES = 70;
 
 const TURN_WORDS: Record<Turn, string> = {
   straight: "Continue",
@@ -25,39 +29,54 @@ function wordMove({ turn, secondTurn, bearing }: Step): string {
   return `${first}, then ${secondTurn.side}${turn.endsWith(secondTurn.side) ? " again" : ""}`;
 }
 
-function wordWay(step: Step): string {
-  const { turn, ground, street, staysOn } = step;
+/** The rest of a step that keeps to the way before it, which needs no second introduction. */
+function wordSameWay(step: Step): string {
+  const { ground, street, lengthMetres } = step;
   const move = wordMove(step);
-  /** "Take the steps", or "Turn left and take the steps". */
-  const moveAnd = (verb: string, what: string) =>
-    `${turn === "straight" ? verb : `${move} and ${verb.toLowerCase()}`} ${what}`;
-  const named = (what: string) => (street === null ? what : `${what} (${street})`);
+  if (ground === "steps" || ground === "bridge") return `${move} on the ${ground}`;
+  if (ground === "passage") return `${move} in the passage`;
+  if (!isSquareName(street)) return `${move} to stay on ${street ?? "the path"}`;
+  if (lengthMetres < CROSSING_METRES) return `${move} on the square`;
+  return `${move} ${ground === "square" ? "and cross" : "along"} the square`;
+}
+
+function wordNewWay(step: Step): string {
+  const { turn, ground, street, leadsTo } = step;
+  const move = wordMove(step);
+  const onward = street === null && leadsTo !== null ? ` to ${leadsTo}` : "";
+  const named = (what: string) => (street === null ? what + onward : `${what} (${street})`);
+  const entersStreet = step.atMetres === 0 ? /left|right/.test(turn) : turn !== "depart";
+  const cross = (what: string) => {
+    if (turn === "straight") return `Cross ${what}`;
+    return `${move} ${turn === "depart" ? "across" : "and cross"} ${what}`;
+  };
 
   switch (ground) {
     case "off-path": {
-      const distance = formatDistance(Math.max(10, Math.round(step.lengthMetres / 10) * 10));
-      return `${move} for ${distance}${street === null ? "" : ` to ${street}`}`;
+      const metres = Math.max(10, Math.round(step.lengthMetres / 10) * 10);
+      return `${move} for ${formatDistance(metres)}${onward}`;
     }
     case "steps":
-      return staysOn ? `${move} with the steps` : moveAnd("Take", named("the steps"));
+      return `${turn === "straight" ? "Take" : `${move} and take`} ${named("the steps")}`;
     case "bridge":
-      if (staysOn) return `${move} on the bridge`;
-      return moveAnd("Cross", street?.match(/bridge|viaduct|híd/i) ? street : named("the bridge"));
+      return cross(street?.match(/bridge|viaduct|híd/i) ? street : named("the bridge"));
     case "passage":
-      return `${move} ${staysOn ? "in" : "through"} the passage`;
+      return `${move} through the passage${onward}`;
     case "square":
-      return staysOn ? `${move} across the square` : moveAnd("Cross", street ?? "the square");
+      return cross(street ?? "the square");
     case "street":
-      if (street === null) return `${move} along the path`;
-      if (turn === "depart" || turn === "turn-back") return `${move} along ${street}`;
-      return `${move} ${staysOn ? "to stay on" : "onto"} ${street}`;
+      if (street === null) return `${move} along the path${onward}`;
+      return `${move} ${entersStreet ? "onto" : "along"} ${street}`;
   }
 }
 
 /** "Turn left onto Tárnok utca". It holds a distance only where there is no path to follow. */
 export function wordStep(step: Step): string {
-  const { sight } = step;
-  return sight ? `${wordWay(step)}, with ${sight.name} on your ${sight.side}` : wordWay(step);
+  const { sight, ground, staysOn } = step;
+  const way = staysOn ? wordSameWay(step) : wordNewWay(step);
+  if (!sight) return way;
+  if (!sight.side) return `${way}, towards ${sight.name}`;
+  return `${way}, ${ground === "square" ? "with" : "passing"} ${sight.name} on your ${sight.side}`;
 }
 
 /** "Past Fisherman's Bastion and Matthias Church", or null for a leg that passes no landmark. */

@@ -275,6 +275,29 @@ routes:
       - street: Dembinszky utca
         line: krlryAmxgkc@uA_EiAwC_AiCmAkD
         junctions: "0"
+  - route: balloon-dog to pinocchio
+    paths:
+      - street: Belgrád rakpart
+        line: wh_ryAaaqic@eGxCuHtC
+        junctions: "1"
+      - street: Eötvös tér
+        ground: square
+        line: sz_ryAqwpic@cJtD{IIoHKeGt@
+        junctions: 1 3
+      - street: Széchenyi István tér
+        line: ibaryA{ppic@Ui@uAwH
+        junctions: "2"
+      - street: Eötvös tér
+        line: uearyA}{pic@aAT
+        junctions: 0 1
+      - street: Széchenyi István tér
+        line: wgaryAg{pic@uAtAc@jCk@KeBIwC^_KjAu\jKkItAsQ`GuKjGoOjFiCjCcE~B}FtB
+        junctions: 0 2 5 6 11 14
+      - line: ckeryAq~nic@NtA
+        junctions: 0 1
+      - street: Széchenyi István tér
+        line: sjeryA{{nic@eMnE
+        junctions: "0"
   - route: franz-joseph to lisa-simpson
     paths:
       - street: Szabadság híd
@@ -474,35 +497,6 @@ routes:
       - street: Kopaszi gát
         line: klapyA}sojc@nFtBb@Hp@TbC^XJ
         junctions: 1 3
-  - route: balloon-dog to pinocchio
-    paths:
-      - street: Belgrád rakpart
-        line: wh_ryAaaqic@eGxCuHtC
-        junctions: "1"
-      - street: Eötvös tér
-        ground: square
-        line: sz_ryAqwpic@cJtD{IIoHK
-        junctions: 1 3
-      - street: Széchenyi István tér
-        line: cz`ryAqrpic@qCkN
-        junctions: 0 1
-      - street: Eötvös tér
-        line: u~`ryA}aqic@uAt@
-        junctions: 0 1
-      - street: Széchenyi István tér
-        line: kaaryAg`qic@c@uBy@aH}DcQ{DcT}AuF
-        junctions: 0 1 2 3 4 5
-      - street: Dorottya utca
-        line: asaryA}{ric@mDhC
-        junctions: 0 1
-      - street: Széchenyi István tér
-        line: oxaryAswric@[iBiAwK?vKMtBUhBq@tAsBjBoHtDkGtCgF`DiChBkGvEaHtEkGtCg@TQHaFjBqGhBeNjCeG~@sD`AcC^_F~@\~Ck@jEI|DClAb@vGnAvJtA~CfA`I
-        junctions: 0 2 8 11 19 21 23 31
-      - line: ckeryAq~nic@NtA
-        junctions: 0 1
-      - street: Széchenyi István tér
-        line: sjeryA{{nic@eMnE
-        junctions: "0"
   - route: winnie-the-pooh to garfield
     paths:
       - street: Damjanich utca
@@ -553,40 +547,6 @@ routes:
       - street: Nefelejcs utca
         line: "{wrryAezkkc@xn@gn@pn@}m@bn@sm@rm@gm@"
         junctions: 0 1 2 3 4
-  - route: dead-squirrel to ushanka-returns
-    paths:
-      - street: Szent István körút
-        line: qf}ryA{`tic@wAlF
-        junctions: "1"
-      - street: Falk Miksa utca
-        line: ii}ryAmysic@pEhAviAbXdr@lP
-        junctions: 0 2 3
-      - street: Stollár Béla utca
-        line: ydyryAqlric@sGtw@[`EGh@
-        junctions: 0 3
-      - street: Olimpia park
-        line: qnyryAolpic@E^{BnY}AbSG^
-        junctions: 0 4
-      - street: Széchenyi rakpart
-        line: yuyryA{{nic@vq@vJ
-        junctions: 0 1
-      - street: Markó utca
-        line: acxryAcpnic@gAhDOtBy@tA
-        junctions: 0 1 3
-      - street: Id. Antall József rakpart
-        line: sgxryAmdnic@x@tC?`C
-        junctions: 0 2
-      - street: Széchenyi rakpart
-        line: yexryAu{mic@hAT
-        junctions: 0 1
-      - street: Id. Antall József rakpart
-        line: ocxryA_{mic@b@tC
-        junctions: "0"
-      - street: Széchenyi rakpart
-        line: kbxryAivmic@~@^xg@jH
-      - street: Kossuth Lajos tér
-        ground: square
-        line: qwvryA}kmic@rB`@
   - route: susu-dragon to pinocchio
     paths:
       - street: Szabadság tér
@@ -609,6 +569,31 @@ routes:
       - street: Széchenyi István tér
         line: k`fryAcqnic@fAk@
         junctions: "1"
+  - route: dead-squirrel to ushanka-returns
+    paths:
+      - street: Szent István körút
+        line: qf}ryA{`tic@wAlF
+        junctions: "1"
+      - street: Falk Miksa utca
+        line: ii}ryAmysic@pEhAviAbXdr@lP
+        junctions: 0 2 3
+      - street: Stollár Béla utca
+        line: ydyryAqlric@sGtw@[`EGh@
+        junctions: 0 3
+      - street: Olimpia park
+        line: qnyryAolpic@E^{BnY}AbSG^\t@]~E}ASU~EU`E
+        junctions: 0 4 8 9
+      - street: Széchenyi rakpart
+        line: czyryAwfnic@hs@`JhAT
+        junctions: 0 1 2
+      - street: Id. Antall József rakpart
+        line: ocxryA_{mic@b@tC
+        junctions: "0"
+      - street: Széchenyi rakpart
+        line: kbxryAivmic@~@^xg@jH
+      - street: Kossuth Lajos tér
+        ground: square
+        line: qwvryA}kmic@rB`@
   - route: no-compote to ratatouille-rat
     paths:
       - street: Ybl Miklós tér
@@ -697,11 +682,6 @@ routes:
       - street: Vitéz utca
         line: "}gvryAev|hc@?j@q@lfA"
         junctions: 0 1
-  - route: mr-beans-teddy to theodor-herzl
-    paths:
-      - street: Károly körút
-        line: c{_ryAes`jc@pJyVvHwRfAaDvHwR\_A|CwIhAuC|AuEZu@|FcQ`l@{bB
-        junctions: 0 5 6 7 11
   - route: hanna-szenes to winnie-the-pooh
     paths:
       - street: Rózsa utca
@@ -713,11 +693,16 @@ routes:
       - street: Rottenbiller utca
         line: ceqryAmqbkc@zDaGh[ge@tIwMh@_AfDuF
         junctions: 0 5
-      - line: uqoryAexdkc@?kADuBLkCNiBD_A}Cu@uDuB
-        junctions: 0 5 7
+      - line: uqoryAexdkc@aAaDgFaO
+        junctions: 0 2
       - street: Damjanich utca
         line: _{oryAimekc@sBaGoM{^a[_}@aMe^}HyT
         junctions: 0 3 4 5
+  - route: mr-beans-teddy to theodor-herzl
+    paths:
+      - street: Károly körút
+        line: c{_ryAes`jc@pJyVvHwRfAaDvHwR\_A|CwIhAuC|AuEZu@|FcQ`l@{bB
+        junctions: 0 5 6 7 11
   - route: dead-squirrel to skala-kope
     paths:
       - street: Szent István körút
@@ -789,8 +774,8 @@ routes:
         junctions: "0"
       - street: Rottenbiller utca
         line: aloryAulekc@uA`@k@~@
-      - line: cporyAsiekc@Gt@
-        junctions: "1"
+      - line: cporyAsiekc@Gt@}Cu@uDuB
+        junctions: 1 3
   - route: checkered-eared-rabbit to no-compote
     paths:
       - street: Szent György tér
@@ -898,29 +883,6 @@ routes:
         ground: passage
         line: eswryA}iajc@GmHeBkEUIkBtEMJk@_@
         junctions: 0 6
-  - route: mr-beans-teddy to pinocchio
-    paths:
-      - street: Harmincad utca
-        line: ce_ryA{uwic@ZlH
-        junctions: "0"
-      - street: József nádor tér
-        line: gd_ryAmlwic@}TjFs_@tFmZjEwEh@wAT
-        junctions: 1 2 3 5
-      - street: József Attila utca
-        line: w_bryA_uvic@F~BnAnU?t@LtBFhB
-        junctions: 0 1 2 3 4 5
-      - street: József nádor tér
-        line: i|aryAyquic@}D`A
-        junctions: 0 1
-      - street: Nádor utca
-        line: gbbryAwouic@mD^ae@~FiJ`Bii@jI
-        junctions: 0 2 4
-      - street: Zrínyi utca
-        line: kceryAiytic@RtEbCpe@p@bNZ~GhCpf@N`C
-        junctions: 0 4 6
-      - street: Széchenyi István tér
-        line: kwdryAihqic@mI~C{P`GZjD
-        junctions: 0 2 3
   - route: mekk-elek to queen-elizabeth
     paths:
       - street: Vérmező út
@@ -1296,14 +1258,6 @@ routes:
       - street: Árpád fejedelem útja
         line: qmasyAebbic@i@?EA
         junctions: "0"
-  - route: susu-dragon to balloon-dog
-    paths:
-      - street: Nádor utca
-        line: wwfryA}mtic@js@kJ
-        junctions: 0 1
-      - street: József Attila utca
-        line: gbbryAwouic@pE`gA
-        junctions: 0 1
   - route: buda-dog-market to queen-elizabeth
     paths:
       - street: Vándor utca
@@ -1453,9 +1407,12 @@ routes:
         junctions: "2"
   - route: ushanka-returns to skala-kope
     paths:
+      - street: Id. Antall József rakpart
+        line: yexryAu{mic@?aCy@uC
+        junctions: 0 2
       - street: Markó utca
-        line: acxryAcpnic@xEsi@Di@Fk@~Cw^RcCbCcYlPuqBZkF
-        junctions: 0 2 5 6 8
+        line: sgxryAmdnic@x@uANuBfAiDxEsi@Di@Fk@~Cw^RcCbCcYlPuqBZkF
+        junctions: 0 2 3 5 8 9 11
       - street: Honvéd utca
         line: w_wryAouuic@_WuF
         junctions: 0 1
@@ -1482,8 +1439,8 @@ routes:
   - route: sad-tank to wind-up-trabant
     paths:
       - street: Bem rakpart
-        line: assryAakaic@{h@?oASem@Kg`AI}dA_@kSU
-        junctions: 0 1 4 6
+        line: assryAakaic@{h@?oASem@Kg`AIe`@Owc@OkSU
+        junctions: 0 1 4 7
   - route: dead-squirrel to lunar-rover
     paths:
       - street: Balaton utca
@@ -1623,18 +1580,8 @@ routes:
       - ground: bridge
         line: ofcryAazoic@vAu@dBi@
       - street: Széchenyi István tér
-        line: q`cryAa}oic@dIuBn^aLdIuAb@uBb@kCtAuA
-        junctions: 4 6
-      - street: Eötvös tér
-        line: wgaryAg{pic@`AU
-        junctions: 0 1
-      - street: Széchenyi István tér
-        line: uearyA}{pic@tAvHTh@
-        junctions: "0"
-      - street: Eötvös tér
-        ground: square
-        line: ibaryA{ppic@dGu@
-        junctions: "1"
+        line: q`cryAa}oic@dIuBn^aLdIuAb@uB
+        junctions: "4"
   - route: paddington-and-bear to queen-elizabeth
     paths:
       - street: Fazekas utca
@@ -1675,6 +1622,24 @@ routes:
       - street: Millenáris park
         line: i`|ryAsyehc@rBjBjQlQfM`L
         junctions: 0 2 3
+  - route: pinocchio to harry-houdini
+    paths:
+      - street: Széchenyi István tér
+        line: ckeryAq~nic@gAaIuA_DoAwJc@wGBmAH}Dj@kE]_D[kDzPaGlI_D
+        junctions: 0 8 9 11
+      - street: Zrínyi utca
+        line: kwdryAihqic@OaCiCqf@[_Hq@cNcCqe@SuEUaGGu@}Ac^yA{[iBea@{Bk_A
+        junctions: 0 2 6 8 11 12
+      - street: Szent István tér
+        ground: square
+        line: gqeryAsazic@kCqk@}@cS
+        junctions: 0 2
+      - street: Szent István tér
+        line: o}dryA_h|ic@}Cat@wAm\OkEy@aN
+        junctions: 0 3 4
+      - street: Révay utca
+        line: ogeryA}o_jc@q@mIi`@is@
+        junctions: 0 2
   - route: hanna-szenes to stalins-boots
     paths:
       - street: Rottenbiller utca
@@ -2572,6 +2537,105 @@ routes:
       - street: Pacsirtamező utca
         line: cdctyAmwaic@aAu@gAUy@?U?kB?_Pi@eB_@oCu@cEUkGG
         junctions: 2 4 7
+  - route: in-vino-veritas to russian-warship
+    paths:
+      - street: Pacsirtamező utca
+        line: oudtyAw~aic@_MM_Pj@qEHoiAT
+        junctions: 3 4
+      - street: Tímár utca
+        line: qehtyAy|aic@?aF?_H
+        junctions: 0 1
+      - street: Pacsirtamező utca
+        line: qehtyA{lbic@uA?
+        junctions: "1"
+      - street: Tímár utca
+        line: ghhtyA{lbic@j@}~AZ_AFuADuA
+        junctions: 0 1 3
+      - street: Fényes Adolf utca
+        line: qehtyAeteic@i@_@
+      - street: Tímár utca
+        line: "{fhtyAeueic@rIsu@j@kB"
+      - line: "{zgtyAeogic@UiB"
+      - street: Lajos utca
+        line: q{gtyAorgic@iAkBgCaD
+        junctions: 1 2
+      - street: Tímár utca
+        line: cbhtyA}zgic@?_G
+        junctions: 0 1
+      - street: Lajos utca
+        line: cbhtyA}bhic@aFmHeDuEgF_A_o@{_@oJuF_DkBkB_A
+        junctions: 0 1 2 4 5 7
+      - street: Perc utca
+        line: oyjtyA_cjic@xBaM
+        junctions: 0 1
+      - street: Lajos utca
+        line: uujtyAaqjic@uYwOcLkFe\oS}YwO~@aJMuE{BaDaJuBkL_C_AIaOuAqCUwJk@cE_E
+        junctions: 0 1 2 3 4 6 8 9 11 12 13
+      - street: Árpád-házi Szent Erzsébet tér
+        ground: square
+        line: "{xotyA_xmic@oCuCcEkE"
+      - line: ocptyAacnic@{DaEiAuAeDuGq@_AoAuA
+        junctions: 2 3 4
+      - street: Serfőző utca
+        line: "}tptyAeynic@Gh@"
+      - ground: steps
+        line: euptyA{wnic@M~@
+      - street: Serfőző utca
+        line: suptyA{unic@?T
+      - line: suptyAeunic@q@U
+        junctions: "1"
+      - street: Serfőző utca
+        line: ewptyA{unic@gAbK
+        junctions: "0"
+      - line: myptyAwinic@oAk@
+        junctions: "1"
+      - ground: steps
+        line: "}{ptyAcknic@tAmT"
+        junctions: "0"
+      - line: gyptyAq`oic@y@U
+        junctions: "1"
+      - street: Árpád híd
+        ground: bridge
+        line: a{ptyAgaoic@b@_CnMk{@vOacAdZ_oBvi@uqDjBmPj@uA
+        junctions: "0"
+      - street: Schulek Frigyes sétány
+        ground: bridge
+        line: _pmtyAo||ic@`Au@fA_@
+      - street: Árpád híd
+        ground: bridge
+        line: ukmtyAe_}ic@p@uC
+        junctions: "1"
+      - street: Schulek Frigyes sétány
+        ground: bridge
+        line: cjmtyA{c}ic@wC_F?kF
+        junctions: 0 2
+      - street: Árpád híd
+        ground: bridge
+        line: "{nmtyAgr}ic@tKut@lc@ezC`H{b@"
+        junctions: "0"
+      - street: Árpád híd
+        line: utktyA_gejc@zIsj@b@iB
+        junctions: "2"
+      - street: Róbert Károly körút
+        line: uhktyA}ufjc@lDwE]tD
+        junctions: 0 1
+      - street: Árpád híd
+        line: edktyA_wfjc@y@jB
+        junctions: "1"
+      - street: Róbert Károly körút
+        line: _fktyAssfjc@Fj@
+        junctions: "0"
+      - ground: steps
+        line: wektyAgrfjc@lDhD
+      - street: Árpád híd
+        line: i`ktyA}lfjc@Ut@
+      - ground: steps
+        line: _aktyAgkfjc@jB~A
+      - street: Moszkva sétány
+        line: s}jtyAghfjc@fF`F
+        junctions: "1"
+      - line: kvjtyAeafjc@MTL~AfD_BlD`GJuA
+        junctions: 0 1 2 3 4
   - route: diver to lisa-simpson
     paths:
       - street: Dohány utca
@@ -2747,110 +2811,6 @@ routes:
       - street: Széchenyi rakpart
         line: me}ryAsfoic@dw@vL~@Jxp@tJ
         junctions: 0 2 3
-      - street: Olimpia park
-        line: myyryAylnic@U`E
-        junctions: 0 1
-      - street: Széchenyi rakpart
-        line: czyryAwfnic@hs@`J
-        junctions: 0 1
-  - route: in-vino-veritas to russian-warship
-    paths:
-      - street: Pacsirtamező utca
-        line: oudtyAw~aic@_MM_Pj@qEHoiAT
-        junctions: 3 4
-      - street: Tímár utca
-        line: qehtyAy|aic@?aF?_H
-        junctions: 0 1
-      - street: Pacsirtamező utca
-        line: qehtyA{lbic@uA?
-        junctions: "1"
-      - street: Tímár utca
-        line: ghhtyA{lbic@j@}~AZ_AFuADuA
-        junctions: 0 1 3
-      - street: Fényes Adolf utca
-        line: qehtyAeteic@i@_@
-      - street: Tímár utca
-        line: "{fhtyAeueic@rIsu@j@kB"
-      - line: "{zgtyAeogic@UiB"
-      - street: Lajos utca
-        line: q{gtyAorgic@iAkBgCaD
-        junctions: 1 2
-      - street: Tímár utca
-        line: cbhtyA}zgic@?_G
-        junctions: 0 1
-      - street: Lajos utca
-        line: cbhtyA}bhic@aFmHeDuEgF_A_o@{_@oJuF_DkBkB_A
-        junctions: 0 1 2 4 5 7
-      - street: Perc utca
-        line: oyjtyA_cjic@xBaM
-        junctions: 0 1
-      - street: Lajos utca
-        line: uujtyAaqjic@uYwOcLkFe\oS}YwO~@aJMuE{BaDaJuBkL_C_AIaOuAqCUwJk@cE_E
-        junctions: 0 1 2 3 4 6 8 9 11 12 13
-      - street: Árpád-házi Szent Erzsébet tér
-        ground: square
-        line: "{xotyA_xmic@oCuCcEkE"
-      - line: ocptyAacnic@{DaEiAuAeDuGq@_AoAuA
-        junctions: 2 3 4
-      - street: Serfőző utca
-        line: "}tptyAeynic@Gh@"
-      - ground: steps
-        line: euptyA{wnic@M~@
-      - street: Serfőző utca
-        line: suptyA{unic@?T
-      - line: suptyAeunic@q@U
-        junctions: "1"
-      - street: Serfőző utca
-        line: ewptyA{unic@gAbK
-        junctions: "0"
-      - line: myptyAwinic@oAk@]I
-        junctions: "1"
-      - ground: passage
-        line: "{|ptyAmknic@uFuBy@UE?oAu@mIkF"
-        junctions: 1 3 4
-      - line: osqtyA{xnic@UU
-        junctions: "1"
-      - street: Tavasz utca
-        line: etqtyAqynic@r@iB
-        junctions: "0"
-      - ground: steps
-        line: qrqtyA{|nic@rBwM
-      - street: Árpád fejedelem útja
-        line: "}nqtyAskoic@lAh@"
-        junctions: "1"
-      - street: Árpád híd
-        ground: bridge
-        line: olqtyAijoic@b@uBdLiu@dW{aBpVgaB~QcnAxBwNvTg}A_Ai@yC_C}AuBmAwDk@uD]kENuEh@kEhA_D|AaCxB_CvC_AhCUjB^rBh@\iBj@uD~w@anFr@uD
-        junctions: 0 7 8
-      - street: Árpád híd
-        line: oxktyAsyfjc@LaCDkF
-      - line: "{wktyAaegjc@cBwI"
-        junctions: "1"
-      - street: Róbert Károly körút
-        line: _{ktyAyogjc@x@uBdDuKfFoZ
-        junctions: 0 1 2 3
-      - ground: steps
-        line: wlktyAu{hjc@c@u@TcQ
-        junctions: "0"
-      - street: Róbert Károly körút
-        line: emktyAooijc@LkH
-        junctions: "1"
-      - line: wlktyA{xijc@vHkC
-        junctions: 0 1
-      - street: Népfürdő utca
-        line: _cktyAg}ijc@D?bJ`DvJjCbG~A
-        junctions: 0 2 3 4
-      - street: Róbert Károly körút
-        line: ycjtyAypijc@`AwF
-        junctions: 0 1
-      - street: Népfürdő utca
-        line: wajtyAqxijc@rBj@
-        junctions: 0 1
-      - street: Róbert Károly körút
-        line: c~ityAewijc@{NjdAgCbU?`JcClN
-        junctions: 0 3 4
-      - line: kvjtyAeafjc@MTL~AfD_BlD`GJuA
-        junctions: 0 1 2 3 4
   - route: skala-kope to vilmos-zsigmondy
     paths:
       - street: Szondi utca
@@ -2877,6 +2837,51 @@ routes:
       - street: Andrássy út
         line: acqryAa~sjc@ac@_v@kImNa`@go@_a@iq@oe@kz@
         junctions: 0 1 2 3 4 5
+  - route: lunar-rover to urinal
+    paths:
+      - street: Weiner Leó utca
+        line: u_qryAauajc@y|@cxAkb@_r@
+        junctions: 0 1 2
+      - street: Szondi utca
+        line: yfsryAabgjc@}R{c@yB_EuDwIcSed@mUgh@oAaD_\}v@
+        junctions: 0 2 3 4 5 7
+      - street: Dózsa György út
+        line: m`dsyAeqfkc@bCkCZ_@
+        junctions: 0 2
+      - street: Szondi utca
+        line: m{csyAqvfkc@cEkJ
+        junctions: 0 1
+      - street: Gundel Károly út
+        line: qadsyA}agkc@}AkE
+        junctions: 0 1
+      - street: Dózsa György út
+        line: oddsyAihgkc@~EaDdZe]|A_C`AkDlIwJ
+        junctions: 0 5
+      - street: Lendvay utca
+        line: "{rbsyAu`ikc@iAkH"
+        junctions: "0"
+      - street: Hősök tere
+        line: eubsyAajikc@sBaP
+      - line: yxbsyAc{ikc@q@aH
+      - street: Hősök tere
+        line: kzbsyAedjkc@q@wI{BkG
+      - line: y_csyAiwjkc@dGwH
+        junctions: "1"
+      - street: Hősök tere
+        line: swbsyAaakkc@iCuGsBkD
+        junctions: 0 1
+      - street: Állatkerti körút
+        line: q_csyAcokkc@{B_BiC_@
+        junctions: "2"
+      - street: Hősök tere
+        line: wgcsyAcskkc@?wH?uC}AkCyB_E
+        junctions: 0 1 3 4
+      - street: Állatkerti körút
+        line: oncsyA}klkc@bBkEnAwG
+        junctions: 0 2
+      - street: Hősök tere
+        line: "{hcsyAa{lkc@`AkKx@kE|AuErBaFb@uCF_CfCHEkE"
+        junctions: 0 6 7 8
   - route: dead-squirrel to russian-warship
     paths:
       - street: Jászai Mari tér
@@ -3015,6 +3020,9 @@ routes:
         junctions: 0 1
   - route: russian-warship to dr-bubo
     paths:
+      - street: Róbert Károly körút
+        line: kvjtyAeafjc@bCmN?aJfCcUzNkdA
+        junctions: 0 1 4
       - street: Népfürdő utca
         line: c~ityAewijc@r\`JbEhA
         junctions: 0 2
@@ -3116,72 +3124,6 @@ routes:
       - street: Kacsóh Pongrác út
         line: athsyAed|kc@nAjE
         junctions: 0 1
-  - route: mr-beans-teddy to vilmos-zsigmondy
-    paths:
-      - street: József Attila utca
-        line: imbryAyy|ic@c@kFwAmQ{ByVmAaNiAkAuAiA
-        junctions: 0 1 3 4 6
-      - street: Bajcsy-Zsilinszky út
-        line: o|bryAe__jc@}AU
-        junctions: 0 1
-      - street: József Attila utca
-        line: m_cryA{__jc@iHmM
-        junctions: 0 1
-      - street: Andrássy út
-        line: whcryAin_jc@qEaJcJaP_HmLyCkF}j@acAgv@orAc]qi@mIaO}OeWgt@mkAkfA}iBgHmNwTo`@
-        junctions: 0 1 2 3 5 6 7 8 9 10 11 12 13
-      - street: Oktogon
-        line: q`nryA}qojc@TcSLwMc@_Ak@uAq@uAk@kAaAuBq@iAc@u@wTkB
-        junctions: 0 1 4 7
-      - street: Andrássy út
-        line: k_oryAsiqjc@aC?
-        junctions: "1"
-      - street: Oktogon
-        line: mcoryAsiqjc@wAjC
-        junctions: 0 1
-      - street: Andrássy út
-        line: yrvryA}g|jc@wO{YsBiEiCwEkLwReBkDcBkCqdAgdBgA_C}AkCgFaJmt@cnAgbAgcBuy@oxA}AkC
-        junctions: 0 1 2 3 5 6 7 8 9 10 11 12 13 14
-      - street: Dózsa György út
-        line: og`syAiwjkc@tDuEx@k@
-        junctions: 0 2
-      - line: _``syAk_kkc@TuD
-        junctions: 0 1
-      - street: Dózsa György út
-        line: i_`syAaekkc@fCmV
-        junctions: 0 1
-      - street: Hősök tere
-        line: a{_syAo|kkc@eDaH
-        junctions: 0 1
-      - street: Hősök tere
-        ground: square
-        line: g``syAqelkc@k@h@y@jA
-        junctions: 0 1
-      - street: Hősök tere
-        line: mc`syA{alkc@}CU
-        junctions: "1"
-      - street: Hősök tere
-        ground: square
-        line: kh`syAqblkc@aAuAgYgf@oKmQq@iA
-        junctions: 0 1 2 3
-      - street: Olof Palme sétány
-        line: wrasyAgankc@oAtB
-        junctions: "1"
-      - street: Hősök tere
-        ground: square
-        line: guasyAq}mkc@}AuBc@Uc@UaASy@?kB~@y@hAsB`Dq@tAeBtC
-        junctions: 0 7 8 9 10
-      - line: "{kbsyAormkc@uFwJ"
-        junctions: 0 1
-      - street: Hősök tere
-        line: qsbsyAg~mkc@s@kCsBi@EkE
-        junctions: 0 1 2 3
-      - street: Vázsonyi Vilmos sétány
-        line: uxcsyAaopkc@aFtD
-        junctions: 0 1
-      - street: Kós Károly sétány
-        line: w_dsyAkipkc@qVsv@i@_CaFcO_FmOcGcRuDuK[aBuDkK_KyYaAaDy@_C
-        junctions: 0 1 2 3 4 5 6 8 11
   - route: russian-warship to stalins-boots
     paths:
       - street: Népfürdő utca
@@ -3259,11 +3201,11 @@ routes:
         junctions: 1 2
       - line: uofsyAusckc@N_C
       - street: Dózsa György út
-        line: eofsyAuwckc@ZuA|MwOpEaFj@u@nAuA`TmWpJwKZUvHuIxEkFlAuAbCkCZ_@zNmPzDuFbEkEzKcMhTcWvEkF`WoZbBUtDiEbEkF`CwC`C_D
-        junctions: 3 4 5 7 9 11 13 18 19 20 22 23 24 25
+        line: eofsyAuwckc@ZuA|MwOpEaFj@u@nAuA`TmWpJwKZUvHuIxEkFlAuA
+        junctions: 3 4 5 7 9 11
       - street: Dózsa György út
-        line: _``syAk_kkc@|A_BrNmQbScVbEwEpJuLtYe^lDkE
-        junctions: 0 2 3 4 5 7
+        line: m{csyAqvfkc@zNmPzDuFbEkEzKcMhTcWvEkF`WoZbBUtDiEbEkF`CwC`C_DtDuEx@k@|A_BrNmQbScVbEwEpJuLtYe^lDkE
+        junctions: 0 5 6 7 9 10 11 12 14 16 17 18 19 21
   - route: diver to footprint
     paths:
       - street: Erzsébet körút
@@ -3579,6 +3521,15 @@ routes:
       - street: Komor Marcell utca
         line: ghhpyAye`kc@NzQh@~q@
         junctions: 1 2
+  - route: Széchenyi István Square to pinocchio
+    paths:
+      - street: Széchenyi István tér
+        line: ozcryAihqic@QHaFjBqGhBeNjCeG~@sD`AcC^_F~@
+        junctions: 4 6 8
+  - route: Gresham Palace to pinocchio
+    paths:
+      - street: Széchenyi István tér
+        line: gycryA_iqic@g@T
   - route: Semmelweis Klinikák to meerkat
     paths:
       - street: Üllői út
@@ -3616,6 +3567,9 @@ routes:
         junctions: 0 1 2 4 7
       - ground: steps
         line: acesyAcrrkc@jB_B
+        junctions: 0 1
+      - street: Kós Károly sétány
+        line: u_esyAcurkc@`FbO
         junctions: 0 1
       - line: sxdsyA_erkc@nCwC|AiCnAmLMy\{BcP
         junctions: 0 1 2 5
@@ -3701,12 +3655,6 @@ routes:
       - street: Andrássy út
         line: _h`syA}ljkc@uA_C[k@
         junctions: "2"
-  - route: St Stephen's Square to money-blower
-    paths:
-      - street: Szent István tér
-        ground: square
-        line: sueryAen{ic@}@cS
-        junctions: "1"
   - route: Buda Castle to checkered-eared-rabbit
     paths:
       - street: Oroszlános udvar
@@ -3767,11 +3715,15 @@ routes:
         junctions: 0 1
       - line: gabsyAclmkc@mFaJ
         junctions: 0 1
-  - route: St Stephen's Basilica to money-blower
-    paths:
-      - street: Szent István tér
-        line: mberyAa}}ic@|C`t@
-        junctions: "1"
+      - street: Hősök tere
+        ground: square
+        line: uhbsyAewmkc@eBtC
+        junctions: 0 1
+      - line: "{kbsyAormkc@uFwJ"
+        junctions: 0 1
+      - street: Hősök tere
+        line: qsbsyAg~mkc@s@kCsBi@
+        junctions: 0 1 2
   - route: Keleti Station to miksa-roth
     paths:
       - line: mleryAokxkc@qC?wC?wH?uFK
@@ -3835,6 +3787,23 @@ routes:
         junctions: "3"
       - line: "}~cryAwc`jc@nCuE"
         junctions: 0 1
+      - street: Andrássy út
+        line: mzcryAmj`jc@bJ`PpE`J
+        junctions: 0 1 2
+      - street: József Attila utca
+        line: whcryAin_jc@hHlM
+        junctions: 0 1
+      - street: Bajcsy-Zsilinszky út
+        line: m_cryA{__jc@|AT
+        junctions: 0 1
+      - street: József Attila utca
+        line: o|bryAe__jc@tAhAhAjAlA`NzBxVvAlQb@jF
+        junctions: 0 2 3 5 6
+  - route: Bajcsy-Zsilinszky út to harry-houdini
+    paths:
+      - street: Andrássy út
+        line: mzcryAmj`jc@_HmLyCkF}j@acA
+        junctions: 0 1 3
   - route: Kossuth Lajos tér to lunar-rover
     paths:
       - street: Vértanúk tere
@@ -3914,6 +3883,9 @@ routes:
       - street: Dalszínház utca
         line: inhryAuzfjc@vCuE
         junctions: 0 1
+      - street: Andrássy út
+        line: qihryAkagjc@b]pi@fv@nrA
+        junctions: 0 1 2
   - route: Blaha Lujza tér to rezso-seress
     paths:
       - street: Rákóczi út
@@ -3965,6 +3937,34 @@ routes:
       - street: Fővám tér
         line: ickqyAuiejc@Lh@hJnVhHvRrBvFZhC?jD
         junctions: 0 1 3 6
+  - route: Hősök tere to urinal
+    paths:
+      - line: _``syAk_kkc@TuD
+        junctions: 0 1
+      - street: Dózsa György út
+        line: i_`syAaekkc@fCmV
+        junctions: 0 1
+      - street: Hősök tere
+        line: a{_syAo|kkc@eDaH
+        junctions: 0 1
+      - street: Hősök tere
+        ground: square
+        line: g``syAqelkc@k@h@y@jA
+        junctions: 0 1
+      - street: Hősök tere
+        line: mc`syA{alkc@}CU
+        junctions: "1"
+      - street: Hősök tere
+        ground: square
+        line: kh`syAqblkc@aAuAgYgf@oKmQq@iA
+        junctions: 0 1 2 3
+      - street: Olof Palme sétány
+        line: wrasyAgankc@oAtB
+        junctions: "1"
+      - street: Hősök tere
+        ground: square
+        line: guasyAq}mkc@}AuBc@Uc@UaASy@?kB~@y@hAsB`Dq@tA
+        junctions: 0 7 8 9
   - route: Gül Baba's Tomb to wind-up-trabant
     paths:
       - line: "{scsyAi}xhc@_GD"
@@ -4235,9 +4235,22 @@ routes:
       - street: Bajza utca
         line: ymzryAsvakc@zBkC
         junctions: 0 1
+      - street: Andrássy út
+        line: "}izryA_{akc@gFaJmt@cnA"
+        junctions: 0 1 2
       - street: Munkácsy Mihály utca
         line: sf|ryAeudkc@bBkCbb@qm@vYgb@
         junctions: 0 1 2 3
+  - route: Széchenyi fürdő to stalins-boots
+    paths:
+      - line: qdfsyAwkrkc@rGlIvE`IfFjIjGvJlD~C~E`DlN~FnCjA
+        junctions: 0 3 4 8
+      - street: Kós Károly sétány
+        line: eedsyAulpkc@nAtD
+        junctions: 0 1
+      - street: Vázsonyi Vilmos sétány
+        line: ubdsyA_gpkc@|AkA`FuD
+        junctions: 0 1 2
   - route: Vörösmarty utca to fourteen-carat-car
     paths:
       - street: Andrássy út
@@ -4312,6 +4325,20 @@ routes:
       - street: Oktogon
         line: ednryA}kojc@rB_E
         junctions: 0 1
+      - street: Andrássy út
+        line: q`nryA}qojc@vTn`@
+        junctions: 0 1
+  - route: Opera to rezso-seress
+    paths:
+      - street: Andrássy út
+        line: "}xhryAmjgjc@yLmS_BkC"
+        junctions: "2"
+      - street: Hajós utca
+        line: wiiryAgchjc@xCkE
+        junctions: 0 1
+      - street: Andrássy út
+        line: "}diryAsihjc@gt@mkA"
+        junctions: 0 1
   - route: Kodály körönd to garfield
     paths:
       - street: Szív utca
@@ -4320,6 +4347,8 @@ routes:
       - street: Rottenbiller utca
         line: ekrryAy}`kc@nAkB~JaN
         junctions: 0 2
+      - line: uqoryAexdkc@?kADuBLkCNiBD_A
+        junctions: 0 5
       - street: Rottenbiller utca
         line: "{|nryAupekc@zBuBn[o[df@{c@|AuA"
         junctions: 0 4
@@ -4462,14 +4491,6 @@ routes:
       - street: Citadella sétány
         line: elkqyAsgqic@wOb\oA`Fk@jDUhCSvKUxO
         junctions: "6"
-  - route: Arany János utca to pinocchio
-    paths:
-      - street: Podmaniczky Frigyes tér
-        line: uliryAqc_jc@x@lQN`DR~E
-        junctions: 0 3
-      - street: Arany János utca
-        line: wiiryAae~ic@TjFN`CzFlnAx@`Or@xNdBn\pEj`AjG|gB
-        junctions: 0 3 5 6 7 8
   - route: Déli Station to mekk-elek
     paths:
       - line: cudryAusdhc@s@aCeFwQ
@@ -4479,32 +4500,14 @@ routes:
         junctions: 0 1
   - route: Opera to lunar-rover
     paths:
-      - street: Andrássy út
-        line: "}xhryAmjgjc@yLmS_BkC"
-        junctions: "2"
       - street: Hajós utca
         line: wiiryAgchjc@wE`H
         junctions: 0 1
-  - route: Bajcsy-Zsilinszky út to pinocchio
+  - route: Oktogon to hanna-szenes
     paths:
-      - line: "}~cryAwc`jc@yEvH"
-        junctions: 0 1
       - street: Andrássy út
-        line: wedryA_z_jc@fD`J
-        junctions: 0 1
-      - street: Bajcsy-Zsilinszky út
-        line: o`dryA}n_jc@c[U{II
-        junctions: 0 2
-      - street: Szent István tér
-        line: ogeryA}o_jc@x@`NNjEvAl\
-        junctions: 0 1
-      - street: Szent István tér
-        ground: square
-        line: sueryAen{ic@jCpk@
-        junctions: "1"
-      - street: Zrínyi utca
-        line: gqeryAsazic@zBj_AhBda@xAz[|Ab^Ft@T`G
-        junctions: 0 1 4 6
+        line: cknryAgvojc@qFmJaAaBq@iAgAkByJmQkBkD
+        junctions: 1 4 5 6
   - route: National Museum to franz-joseph
     paths:
       - line: ourqyAknnjc@lAkA`KuAtATp@TTaDMaEpCS~@K`CT~AtAx@?
@@ -4535,6 +4538,36 @@ routes:
         line: "}{|pyAelyic@er@o[sBs@sIkDaAk@sBi@wTkH{UwGcL_DuIuBk@_@mAa@aASq@KsB_@i{@cViCiAi@_@]U"
         junctions: 0 1 3 4 5 8 9 11 13 14 15 17 18
       - line: mucqyAkl|ic@j@e]
+        junctions: 0 1
+  - route: Árpád Bridge to russian-warship
+    paths:
+      - street: Árpád híd
+        ground: bridge
+        line: m{ntyAqxyic@xBwNvTg}A_Ai@yC_C}AuBmAwDk@uD]kENuEh@kEhA_D|AaCxB_CvC_AhCUjB^rBh@\iBj@uD~w@anFr@uD
+        junctions: 2 3
+      - street: Árpád híd
+        line: oxktyAsyfjc@LaCDkF
+      - line: "{wktyAaegjc@cBwI"
+        junctions: "1"
+      - street: Róbert Károly körút
+        line: _{ktyAyogjc@x@uBdDuKfFoZ
+        junctions: 0 1 2 3
+      - ground: steps
+        line: wlktyAu{hjc@c@u@TcQ
+        junctions: "0"
+      - street: Róbert Károly körút
+        line: emktyAooijc@LkH
+        junctions: "1"
+      - line: wlktyA{xijc@vHkC
+        junctions: 0 1
+      - street: Népfürdő utca
+        line: _cktyAg}ijc@D?bJ`DvJjCbG~A
+        junctions: 0 2 3 4
+      - street: Róbert Károly körút
+        line: ycjtyAypijc@`AwF
+        junctions: 0 1
+      - street: Népfürdő utca
+        line: wajtyAqxijc@rBj@
         junctions: 0 1
   - route: Gellért Hill to swinging-vuk
     paths:
@@ -4612,6 +4645,11 @@ routes:
       - street: Rákóczi út
         line: axyqyAq_jjc@yLss@oFg`@mKgq@mDyT
         junctions: 0 4
+  - route: Bajza utca to urinal
+    paths:
+      - street: Andrássy út
+        line: sf|ryAeudkc@gbAgcBuy@oxA}AkC
+        junctions: 0 1 2 3
   - route: Oktogon to diver
     paths:
       - street: Liszt Ferenc tér
@@ -4792,17 +4830,11 @@ routes:
         line: wv`ryAojokc@}bApf@eGtC
         junctions: 0 2
       - street: Rákóczi út
-        line: "{bcryAg~mkc@kBaLqEyQ"
+        line: "{bcryAg~mkc@kBaLqEyQeGiD"
+        junctions: 0 1 2 3
+      - street: Baross tér
+        line: _ucryAmcokc@i@wGwAuD
         junctions: 0 1 2
-      - street: Baross tér
-        line: ylcryAc~nkc@{DmS
-        junctions: 0 1
-      - street: Rottenbiller utca
-        line: urcryAqrokc@sBjE
-        junctions: 0 1
-      - street: Baross tér
-        line: ivcryAelokc@wAuD
-        junctions: 0 1
       - street: Rottenbiller utca
         line: ejeryA}bnkc@sd@z_@aJhBaAt@
         junctions: 0 2 3
@@ -5286,6 +5318,31 @@ routes:
       - street: Dózsa György út
         line: cltsyAk~ojc@bQmYxGmIzIaM~Vge@
         junctions: 0 1 4
+  - route: Margaret Island to russian-warship
+    paths:
+      - line: o`xsyAi}qic@aVeGaMkDiQkF}PuFeRkGuIrp@
+        junctions: 1 4 5 6
+      - street: Schulek Frigyes sétány
+        line: wg{syAupqic@{IaF{DuB}[mM_a@kMmh@cQo[wK{a@yTq_@yY_c@cUeG_FsImNaJcQuFkG}DkDqE_D}CuBqC_AyBkAqCi@cBa@mD_B
+        junctions: 0 3 5 7 13 21
+      - line: iqetyAsfxic@}AuD
+        junctions: "0"
+      - street: Schulek Frigyes sétány
+        line: gtetyAilxic@sBuA
+        junctions: "1"
+      - line: "{wetyA_oxic@{\\aOiAaAsIaI}A_BaHuEyEkBkDu@oFi@oAIq@KeDiA}DaCgHaIiJkLsImKaAiAuFkH_FwGk@_A{BuBkBHUjCaAtB_A~@"
+        junctions: 0 1 3 4 6 8 9 10 13 14 15 16 17 19 20 21
+      - street: Schulek Frigyes sétány
+        line: "{njtyA}u{ic@wCt@"
+      - line: ssjtyAgt{ic@kB~AiC`C
+        junctions: "2"
+      - street: Schulek Frigyes sétány
+        line: i{jtyAem{ic@iA^kBuAsBuAas@gh@
+        junctions: "0"
+      - street: Schulek Frigyes sétány
+        ground: bridge
+        line: uxltyAyz|ic@iOkLc@hC
+        junctions: 1 2
   - route: Lehel tér to hanna-szenes
     paths:
       - street: Ferdinánd híd
@@ -5317,61 +5374,6 @@ routes:
       - street: Rózsa utca
         line: o|tryAu{xjc@tDkGfA_B
         junctions: 0 1 2
-  - route: Margaret Island to wind-up-trabant
-    paths:
-      - line: o`xsyAi}qic@|KpC|MjC`Ch@fH`CdNjFb@HbL`FpJtCrZ`L`HtB~Et@pLtC|K~@jL~@fMtAvH~@|A^lKtAjGjAjZtIj@JzUjHl\vPdI`ElIvI
-        junctions: 2 3 4 5 7 9 16 17 20
-      - street: Schulek Frigyes sétány
-        line: iensyAu~mic@tMjN
-      - line: svmsyAiomic@pJlO
-        junctions: "1"
-      - street: Schulek Frigyes sétány
-        line: akmsyA{~lic@bLtCnx@nYjBj@jLtEvH`Jb@h@
-        junctions: 0 1 2 4 5 6
-      - line: yhjsyAgkkic@\vHh@`HvA`Mx@jF
-        junctions: 0 3 4
-      - street: Schulek Frigyes sétány
-        line: _bjsyA_cjic@|MjBbE^`CTzDHtDUlD_@nCu@jBi@fFkBvHuD|KkGlFuB`HuAbEUbEJdDh@rB^~z@bQ
-        junctions: 0 9 18
-      - ground: steps
-        line: opdsyA_fjic@TkD
-        junctions: 0 1
-      - street: Schulek Frigyes sétány
-        line: yodsyAkkjic@pJjC
-        junctions: 0 1
-      - street: Margitsziget
-        line: gddsyA_gjic@xBtA
-        junctions: "0"
-      - street: Schulek Frigyes sétány
-        line: m`dsyAidjic@j@Rp@^vAj@dDt@xL~BvA^tATpC?nCUnFjA
-        junctions: "9"
-      - street: Schulek Frigyes sétány
-        ground: bridge
-        line: wqbsyAgxiic@ja@jI
-        junctions: "1"
-      - street: Margit híd
-        ground: bridge
-        line: koasyA{miic@E~AGt@
-        junctions: 0 2
-      - street: Schulek Frigyes sétány
-        ground: bridge
-        line: yoasyAeiiic@nAtA
-        junctions: 0 1
-      - street: Margit híd
-        ground: bridge
-        line: imasyAofiic@Ft@`EpqEFjFGhC[`C?~DMxP?tBc@jHObQ
-        junctions: 0 4 10
-      - ground: bridge
-        line: "}iasyAok`ic@y@K"
-        junctions: "0"
-      - line: wkasyA{k`ic@[?
-      - ground: steps
-        line: slasyA{k`ic@?_Ck@?
-      - line: _nasyA{o`ic@kB?yGkE
-        junctions: 1 2
-      - street: Árpád fejedelem útja
-        line: ezasyAgv`ic@k@Uk@IoAUgAj@
-        junctions: 0 3 4
   - route: Dózsa György út to skala-kope
     paths:
       - street: Váci út
@@ -5402,6 +5404,11 @@ routes:
       - street: Váci út
         line: "}jfsyAshjjc@_AvI"
         junctions: 0 1
+  - route: urinal to vilmos-zsigmondy, without steps
+    paths:
+      - street: Kós Károly sétány
+        line: u_esyAcurkc@_FmOcGcRuDuK[aBuDkK_KyYaAaDy@_C
+        junctions: 0 1 2 3 5 8
   - route: chief-worm to rubiks-cube, without steps
     paths:
       - street: Bem rakpart
@@ -5537,6 +5544,11 @@ routes:
       - street: Fővám tér
         line: _nkqyA{mdjc@hCfG
         junctions: "0"
+  - route: chief-worm to checkered-eared-rabbit, without steps
+    paths:
+      - street: Sikló utca
+        line: e{~qyAafcic@`RaOxBaCdBiClBuB~LaJhCaAnFs@fHa@xEs@jEkCbi@yW
+        junctions: 0 11
   - route: wind-up-trabant to ushanka-returns, without steps
     paths:
       - street: Bem rakpart
@@ -5561,11 +5573,6 @@ routes:
       - street: Balassi Bálint utca
         line: kz|ryA_kqic@~Ct@|h@vKpEK|AInCt@zm@`N
         junctions: 0 4 6
-  - route: chief-worm to checkered-eared-rabbit, without steps
-    paths:
-      - street: Sikló utca
-        line: e{~qyAafcic@`RaOxBaCdBiClBuB~LaJhCaAnFs@fHa@xEs@jEkCbi@yW
-        junctions: 0 11
   - route: winnie-the-pooh to dr-bubo, without steps
     paths:
       - street: Liezen-Mayer sétány
@@ -5756,6 +5763,9 @@ routes:
       - street: Eötvös tér
         line: uearyA}{pic@hCiC
         junctions: 0 1
+      - street: Széchenyi István tér
+        line: kaaryAg`qic@c@uBy@aH}DcQ{DcT}AuF
+        junctions: 0 1 2 3 4 5
       - street: Dorottya utca
         line: asaryA}{ric@th@e_@dBkA|`@o\
         junctions: 0 1 3
@@ -5763,8 +5773,11 @@ routes:
         line: gd_ryA_|tic@cBuAkEwKwHmR
         junctions: 0 3
       - street: József nádor tér
-        line: ow_ryA{~uic@TkDkBy_@
+        line: ow_ryA{~uic@TkDkBy_@|TkF
         junctions: 0 2
+      - street: Harmincad utca
+        line: gd_ryAmlwic@[mH
+        junctions: "1"
   - route: dead-squirrel to russian-warship, without steps
     paths:
       - street: Jászai Mari tér
@@ -5815,7 +5828,7 @@ routes:
         junctions: "0"
       - street: Árpád híd
         ground: bridge
-        line: wpqtyA{|nic@fAwE~@uE
+        line: wpqtyA{|nic@fAwE~@uEb@uBdLiu@dW{aBpVgaB~QcnA
         junctions: "2"
       - line: _{ktyAyogjc@gD_H
         junctions: "0"
@@ -5861,6 +5874,9 @@ routes:
         line: acesyAcrrkc@jGnS
         junctions: 0 1
       - line: uzdsyAs}qkc@jBkB
+        junctions: 0 1
+      - street: Kós Károly sétány
+        line: iwdsyA_arkc@i@_C
         junctions: 0 1
   - route: Fisherman's Bastion to chief-worm, without steps
     paths:
@@ -6171,15 +6187,31 @@ routes:
         junctions: 2 3 7 8 11 12 15 17 18 19 20
   - route: Margaret Island to dead-squirrel, without steps
     paths:
+      - line: o`xsyAi}qic@|KpC|MjC`Ch@fH`CdNjFb@HbL`FpJtCrZ`L`HtB~Et@pLtC|K~@jL~@fMtAvH~@|A^lKtAjGjAjZtIj@JzUjHl\vPdI`ElIvI
+        junctions: 2 3 4 5 7 9 16 17 20
       - street: Schulek Frigyes sétány
-        line: yhjsyAgkkic@lI`FfH~A`OtBxQ^xEIdD?
-        junctions: 0 3 5 6
+        line: iensyAu~mic@tMjN
+      - line: svmsyAiomic@pJlO
+        junctions: "1"
+      - street: Schulek Frigyes sétány
+        line: akmsyA{~lic@bLtCnx@nYjBj@jLtEvH`Jb@h@lI`FfH~A`OtBxQ^xEIdD?
+        junctions: 0 1 2 4 5 6 9 11 12
       - street: Margitsziget
         line: gfhsyAy|jic@?~AMtCoAvF
         junctions: 0 3
       - street: Schulek Frigyes sétány
-        line: eihsyAkmjic@dDkAjG_DlGuCpEaCxGiB~E_@dB?vHr@pw@lQnFjA
-        junctions: 0 2 4 7 10
+        line: eihsyAkmjic@dDkAjG_DlGuCpEaCxGiB~E_@dB?vHr@pw@lQnFjApJjC
+        junctions: 0 2 4 7 10 11
+      - street: Margitsziget
+        line: gddsyA_gjic@xBtA
+        junctions: "0"
+      - street: Schulek Frigyes sétány
+        line: m`dsyAidjic@j@Rp@^vAj@dDt@xL~BvA^tATpC?nCUnFjA
+        junctions: "9"
+      - street: Schulek Frigyes sétány
+        ground: bridge
+        line: wqbsyAgxiic@ja@jI
+        junctions: "1"
       - street: Margit híd
         ground: bridge
         line: koasyA{miic@N_B

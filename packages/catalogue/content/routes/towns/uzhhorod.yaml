@@ -423,6 +423,14 @@ routes:
       - street: Koriatovycha Square
         line: gkxv{Aioapi@gQfOrLfj@tQdw@Nz@
         junctions: 0 1 2
+  - route: uzhhorod-michael-strank to uzhhorod-istvan-laudon
+    paths:
+      - street: Sobranetska Street
+        line: a}zv{Agwzoi@{AdIkJhWmI~WoKzb@qGhWyBvI
+        junctions: 0 4 5 6
+      - street: Klary Labyk St
+        line: sn|v{Aytvoi@~\xXfLdMfBdD
+        junctions: 0 1 2 3
   - route: uzhhorod-svejk to uzhhorod-meteorite
     paths:
       - street: Eduarda Mykhailiantsa Ln
@@ -540,6 +548,30 @@ routes:
         ground: square
         line: "{ruv{Ayh}oi@~A}@nGyKjAsBrEiHbQaY"
         junctions: 0 2 3 4 5
+  - route: uzhhorod-havrylo-hliuk to uzhhorod-michael-strank
+    paths:
+      - street: Pidhirna Street
+        line: oh{v{Asegpi@a@oF
+      - street: Volodymyra Hnatyuka Street
+        line: qi{v{Acmgpi@r@D
+        junctions: "1"
+      - line: "}g{v{A}lgpi@j@aA"
+        junctions: 0 1
+      - street: Volodymyra Hnatyuka Street
+        line: qf{v{A_ogpi@{@_AmHwC
+        junctions: 0 2
+      - street: Pidhirna Street
+        line: "{q{v{Awugpi@v@pPj@j`@WzSaCdq@{@|[yAln@PxJl@`I"
+        junctions: 0 1 4 5 8
+      - street: Mykoly Hoholia St
+        line: gv{v{Aoy`pi@eDxKuCnUsFrr@wDjw@qAjV
+        junctions: 0 4 5
+      - street: Daibozka Street
+        line: ap|v{Ayr{oi@xPjd@
+        junctions: 0 1
+      - street: Zhupanatska Square
+        line: g~{v{Ammzoi@nPeC
+        junctions: 0 1
   - route: uzhhorod-jihlava-hedgehogs to uzhhorod-harry-houdini
     paths:
       - street: Kyivska Quay
@@ -558,6 +590,20 @@ routes:
       - street: Mukachivska Street
         line: c~lv{Aii~oi@jD}FhFuI~LoMjGoFfe@w]zMqKtn@qb@jr@ye@p]wV
         junctions: 0 1 3 4 5 6 7 8
+  - route: uzhhorod-harry-houdini to uzhhorod-meteorite
+    paths:
+      - street: Bohdana Khmelnytskoho Square
+        line: worv{Am{goi@xQcLrN}E
+        junctions: 0 2
+      - street: Yuriia Stanyntsia Street
+        line: imqv{Aoohoi@qFcW
+        junctions: 0 1
+      - street: Bohdana Khmelnytskoho Square
+        line: "{tqv{Asgioi@nAcF^_GI}Fw@sFcAsC_@aAcCaDwAeA"
+        junctions: 0 1 7 8
+      - street: Ivana Chendeia St
+        line: m}qv{Agtjoi@{Ge_@gBqJwBiSe@_KIiSXuC\eDdGyd@bKcu@dO_iAtCkSnAcJ|VegB
+        junctions: 0 1 2 5 6 7 8 9 10 11 12 13
   - route: uzhhorod-ferenc-kolcsey to uzhhorod-holy-crown
     paths:
       - street: Robocha Street
@@ -590,70 +636,30 @@ routes:
       - street: Zamkovi Skhody Street
         line: mzvv{Au{hpi@|Vd\bQrRnGjF
         junctions: "3"
-  - route: uzhhorod-harry-houdini to uzhhorod-meteorite
-    paths:
-      - street: Bohdana Khmelnytskoho Square
-        line: worv{Am{goi@xQcLrN}E
-        junctions: 0 2
-      - street: Yuriia Stanyntsia Street
-        line: imqv{Aoohoi@qFcW
-        junctions: 0 1
-      - street: Bohdana Khmelnytskoho Square
-        line: "{tqv{Asgioi@nAcF"
-        junctions: 0 1
-      - street: Svobody Avenue
-        line: krqv{Awnioi@nGyMfHkJdSkJ
-        junctions: 0 2 3
-      - line: mlpv{Aitjoi@cFa\pEeC{BkMnN}HgA_GtCiB~HmQe@eCeLin@}BeAv@{HdDo\bFma@
-        junctions: 0 1 2 3 5 8 10 11 12 13
-      - street: Andriia Novaka Street
-        line: eyov{Ackqoi@rAuKJ{@b@cErCyU|Fsj@nDaXbKm[
-        junctions: 0 2 3 4 5 7
-      - street: Kapushanska Street
-        line: "{vnv{Awwuoi@]w@KcA?eAPaA^w@"
-        junctions: "0"
-      - street: Andriia Novaka Street
-        line: svnv{Asavoi@f@_@h@K
-        junctions: "2"
-      - street: Kapushanska Street
-        line: atnv{A_cvoi@ZiEGcDoBwJgEoI{_@_l@
-        junctions: 0 5
-  - route: uzhhorod-harry-houdini to uzhhorod-swan-lake
-    paths:
-      - street: Slovianska Quay
-        line: olsv{Aihgoi@|Jre@fI`]rKvd@~K`e@xMfj@dTd~@
-        junctions: 0 1 2 3 4 5 6
-      - street: Ivana Firtsaka Street
-        line: uxpv{Akm_oi@zB_A
-        junctions: 0 1
-      - street: Slovianska Quay
-        line: ytpv{Ako_oi@jIje@
-        junctions: 0 1
-      - line: mjpv{A_i~ni@mAl@}C~A
-        junctions: 0 1 2
-      - street: Slovianska Quay
-        line: yqpv{Aqd~ni@mVueA_VsdAip@qcCgKa`@gAqEsAoG
-        junctions: 0 1 3 4 5
   - route: uzhhorod-ferenc-kolcsey to uzhhorod-hasta-la-vista-lenin
     paths:
       - street: Mukachivska Street
-        line: idfv{Ak_dpi@tc@q[zv@kj@
-        junctions: 1 2
-      - street: Odeska Street
-        line: wgcv{Aigfpi@x\ts@jDpHTb@p@vAvLlW|BzEhTrd@zDjI
-        junctions: 0 1 2 3 4 5 6 7 8
-      - street: Frantisheka Tikhoho Street
-        line: mu`v{A{uapi@jj@qv@jOiS|IqL
-        junctions: 0 1 2 3
+        line: idfv{Ak_dpi@tc@q[zv@kj@pd@k\
+        junctions: 1 2 3
       - street: Stantsiina Street
-        line: wn~u{Aiodpi@pt@t_@bCrBhEfHlN`XtD~LvTxl@
-        junctions: 0 3 4 6
+        line: ebbv{Audgpi@bB`H~@rBzHrHfVjNbc@hU`h@jXpt@t_@bCrBhEfHlN`XtD~LvTxl@
+        junctions: 0 3 5 6 9 10 12
       - street: Heorhiia Kirpy Square
         line: "{c{u{A{l`pi@lAjEtBxCvA|@zA`@`B@zAWxAw@"
         junctions: 0 2 7
       - street: Zaliznychna Street
         line: kozu{Aca`pi@m@hG}A`X_@vE
         junctions: 0 1 2 3
+  - route: uzhhorod-harry-houdini to uzhhorod-swan-lake
+    paths:
+      - street: Slovianska Quay
+        line: olsv{Aihgoi@|Jre@fI`]rKvd@~K`e@xMfj@dTd~@xJxd@
+        junctions: 0 1 2 3 4 5 6 7
+      - line: "{lpv{Aqg~ni@}C~A"
+        junctions: 0 1
+      - street: Slovianska Quay
+        line: yqpv{Aqd~ni@mVueA_VsdAip@qcCgKa`@gAqEsAoG
+        junctions: 0 1 3 4 5
   - route: uzhhorod-harry-houdini to uzhhorod-istvan-laudon
     paths:
       - street: Bohdana Khmelnytskoho Square
@@ -764,8 +770,8 @@ routes:
   - route: uzhhorod-andy-warhol to uzhhorod-janos-arany
     paths:
       - street: Sobranetska Street
-        line: a}zv{Agwzoi@{AdIkJhWmI~WoKzb@qGhWyBvI_Ptm@c[`mAeLxi@
-        junctions: 0 4 5 6 7 9
+        line: sn|v{Aytvoi@_Ptm@c[`mAeLxi@
+        junctions: 0 1 3
       - street: Koshytska Street
         line: "}h~v{Agmqoi@i`@d@"
         junctions: 0 1
@@ -783,6 +789,16 @@ routes:
       - street: Slovianska Quay
         line: kjqv{Agl`oi@gUwaAm~@amD
         junctions: 0 2
+  - route: uzhhorod-harry-houdini to uzhhorod-hasta-la-vista-lenin
+    paths:
+      - street: Svobody Avenue
+        line: krqv{Awnioi@nGyMfHkJdSkJvf@mWhSmKpFwCvJgFhNkHfTeLbEoGd}@ed@|fDsfBvE_EhFi@f`@i_@r`@ke@~NyQdJeLtWq[pPiSzMeUluBywE~HsOfIiL
+        junctions: 0 2 3 4 5 6 8 9 10 13 14 16 17 21 24
+      - line: i|{u{A{|~oi@pFjDnJnF|IpElBR|Bc@
+        junctions: 0 1 2 4 5
+      - street: Zaliznychna Street
+        line: "}vzu{A}i~oi@dAaN"
+        junctions: 0 1
   - route: uzhhorod-mykola-shuhai to uzhhorod-hasta-la-vista-lenin
     paths:
       - street: Ivana Olbrakhta Street
@@ -795,86 +811,8 @@ routes:
         ground: bridge
         line: oolv{Aunqpi@~iAxU
       - street: Akademika Shpenyka Street
-        line: odjv{A{wppi@pJjC
-        junctions: "1"
-      - street: Pravoslavna Quay
-        line: "}xiv{Aosppi@oC~N_Hv]oH|q@a@xD"
-        junctions: 0 1 2 3 4
-      - line: _qjv{A_lmpi@zThHrKzI
-        junctions: 0 2
-      - street: Lesi Ukrainky Street
-        line: oniv{Aywlpi@rBfF`I~UjGzZpNvx@xDdVfJvk@
-        junctions: 0 1 3 4 5 6
-      - street: Ruska Street
-        line: ywgv{A_`gpi@v@]bmAqj@
-        junctions: 0 2
-      - line: "}gev{Aolhpi@r@hE"
-        junctions: 0 1
-      - street: Ruska Street
-        line: ifev{Aefhpi@dd@aTdIeJ
-        junctions: 0 2
-      - street: Akademika Shpenyka Street
-        line: "}vcv{Amfipi@rE`Hrd@ne@bDlGjBvH"
-        junctions: 0 1 4
-      - street: Stantsiina Street
-        line: ebbv{Audgpi@bB`H~@rBzHrH
-        junctions: 0 3
-      - line: esav{Aknfpi@fEsD
-        junctions: "0"
-      - street: Stantsiina Street
-        line: "}lav{A_tfpi@~BZfl@tYdE|B"
-        junctions: "3"
-      - line: ou_v{Aotepi@f@aB
-        junctions: "0"
-      - street: Stantsiina Street
-        line: gt_v{Aqwepi@rFzBnc@dT
-        junctions: "2"
-      - street: Frantisheka Tikhoho Street
-        line: ch~u{Ao~dpi@qA|FaCfF
-        junctions: 0 2
-  - route: uzhhorod-hasta-la-vista-lenin to uzhhorod-swan-lake
-    paths:
-      - street: Zaliznychna Street
-        line: wtzu{A_y~oi@eA`NxKbcAfPrx@
-        junctions: 0 1 3
-      - line: "{xyu{Aelzoi@kDdBmCjEqCdKiCtBsBk@iGqD{B|Mw]sPyBbMaJlAaMyF"
-        junctions: 0 6 7 9 10 11
-      - street: Danyla Bohuslavskoho Street
-        line: aw|u{Assyoi@kOh}@yAjIuAhIqHhd@q@bD{N~z@sRfiA_AzD
-        junctions: 0 1 2 3 4 5 6 7
-      - line: q}~u{Aajqoi@mAx@
-      - street: Mynaiska Street
-        line: _`_v{Aghqoi@y]cQ
-        junctions: "1"
-      - line: y~_v{Akzqoi@yQ`aAsBlKjCjB_TnJaElBcc@hScE}U}CfBs]bS
-        junctions: 0 1 2 3 4 5 6 8 9
-      - street: Vilmosha Kovacha Street
-        line: wycv{Aydnoi@cH~D
-        junctions: 0 1
-      - street: Marii Zankovetskoi Street
-        line: "{bdv{Ay~moi@p@nD"
-        junctions: 0 1
-      - street: Vilmosha Kovacha Street
-        line: iadv{Aiymoi@eSzLLbSqBtLo[nQcR~BsCImJ|Eso@~\
-        junctions: 0 1 3 6 7 8
-      - street: Oleksandra Popadyntsia Street
-        line: "}hhv{Aonjoi@gDoR"
-        junctions: 0 1
-      - street: Vilmosha Kovacha Street
-        line: enhv{A_bkoi@on@d]_[nOsUjL
-        junctions: 0 1 2 3
-      - street: Kapushanska Street
-        line: ipkv{A}eioi@dEpUjq@hxD
-        junctions: 0 1 2
-      - street: Laiosha Koshuta Street
-        line: wwiv{Aavboi@_gBpz@
-        junctions: 0 1
-      - street: Vasylia Svydy St
-        line: w_mv{Aoz`oi@qCs@eLqH
-        junctions: 0 2
-      - street: Ivana Firtsaka Street
-        line: oqmv{Aueaoi@ibBhu@
-        junctions: 0 1
+        line: odjv{A{wppi@pJjC`RzGbThM`KrIjIpJnVnZtHvJrZdj@jSt^vh@v`AlGxJrE`Hrd@ne@bDlGjBvH
+        junctions: 1 2 5 6 8 9 11 12 15
   - route: Holy Cross Cathedral to uzhhorod-eiffel-tower
     paths:
       - street: Andrii Bachynskyi Square
@@ -905,8 +843,8 @@ routes:
         line: "}x`v{Asehpi@eLzH"
         junctions: 0 1
       - street: Mukachivska Street
-        line: cfav{Aw{gpi@a[`Vqd@j\
-        junctions: 0 1 2
+        line: cfav{Aw{gpi@a[`V
+        junctions: 0 1
   - route: uzhhorod-statue-of-liberty to uzhhorod-rubiks-cube, without steps
     paths:
       - street: Sándor Petőfi Square
@@ -928,11 +866,6 @@ routes:
       - street: Zamkova Street
         line: qoqv{Acdhpi@eEwOiF}Y
         junctions: 0 2
-  - route: uzhhorod-andy-warhol to uzhhorod-istvan-laudon, without steps
-    paths:
-      - street: Klary Labyk St
-        line: sn|v{Aytvoi@~\xXfLdMfBdD
-        junctions: 0 1 2 3
   - route: uzhhorod-franz-liszt to uzhhorod-istvan-laudon, without steps
     paths:
       - street: Poshtova Square
@@ -947,8 +880,8 @@ routes:
   - route: uzhhorod-bela-bartok to uzhhorod-mykola-shuhai, without steps
     paths:
       - street: Pravoslavna Quay
-        line: wwpv{Ai~`pi@Du@rI_Oxp@gjAnGyKja@us@rIoSpB}EfYsr@vCoIdGaQzBqGbEoLrAoElEsOzIeb@|Jgr@
-        junctions: 2 3 4 6 7 8 9 10 11 12 13 14 16
+        line: wwpv{Ai~`pi@Du@rI_Oxp@gjAnGyKja@us@rIoSpB}EfYsr@vCoIdGaQzBqGbEoLrAoElEsOzIeb@|Jgr@`@yDnH}q@~Gw]nC_O
+        junctions: 2 3 4 6 7 8 9 10 11 12 13 14 16 17 18 19 20
   - route: uzhhorod-kroton-knot to uzhhorod-harry-houdini, without steps
     paths:
       - line: kjqv{Agl`oi@b@^

@@ -179,3 +179,42 @@ routes:
         ground: square
         line: ogdczAcpnnc@k@~AtAjGgAtD`AjI
         junctions: 0 2 4
+  - route: Gombás Stream Bridge to vac-slingshot
+    paths:
+      - street: Gombás-patak hídja
+        ground: bridge
+        line: uerbzAcdeoc@iFb@
+      - street: Dr. Csányi László körút
+        line: _mrbzA_ceoc@aCkAwETqGIoL_@wJkAuCU
+        junctions: 1 6
+      - street: Zöldfa utca
+        line: i~sbzAaieoc@eBbL
+        junctions: 0 1
+      - street: Diadal tér
+        line: oatbzA}{doc@kKd_@mD`N
+        junctions: 0 1 2
+      - street: Földváry tér
+        line: istbzAulcoc@qB_BoAu@
+        junctions: 0 2
+      - street: Budapesti főút
+        line: kytbzAkqcoc@]hBk[ztA}Lzg@oJfe@gOh|@cI|d@gOhv@aLn\mQx^sPf`@wNdb@[h@sBtBqg@nX[Ts@RuXxNkIhEaNlGy@?
+        junctions: 0 3 6 10 12 15 17 18
+      - street: Múzeum utca
+        line: c`}bzAknsnc@UhC
+        junctions: "1"
+      - street: Budapesti főút
+        line: y`}bzAajsnc@aCtAeDjC
+        junctions: 0 1 2
+      - street: Konstantin tér
+        line: aj}bzA_csnc@_AuA
+        junctions: 0 1
+      - street: Köztársaság út
+        line: al}bzAuesnc@}AjCsFvJ{K`RiE`Hq@~Ak@jAi@jAal@jaAU^mDTmV`RoNvHkWvM
+        junctions: 0 1 2 3 4 5 6 7 8 9 10 13
+      - street: Rév köz
+        line: q`bczAabnnc@\tB
+        junctions: 0 1
+      - street: Március 15. tér
+        ground: square
+        line: s_bczAk~mnc@y@^}JjF
+        junctions: 0 2

@@ -112,6 +112,31 @@ routes:
         junctions: "1"
       - line: "}iuyxAa|qca@FkC?kA"
         junctions: "0"
+  - route: Veszprém Zoo to veszprem-leonora
+    paths:
+      - line: s~hyxA_{cca@yMpDiNjFb@jLFvCnD~@nIhAlDS`DaApCuBhCuBxCkD`CuDjCiAtD_@zB^jCRrG_AjHuC~AkDhCuBk@kG
+        junctions: 2 4 20
+      - ground: passage
+        line: "{dgyxAqfdca@cCaJ"
+      - line: _igyxAsqdca@c@uFUaIGkEj@uC?aDc@_CnDkD|LkHrBuBxCkClBaNb@aFuBiAcEKmGuAsZlLcK?eBkBoATqF`NoIlKmG~DuLvEk@^aIjFiHtG
+        junctions: 6 7 8 10 11 12 13 15 18 19 24
+      - ground: steps
+        line: _gjyxAweeca@mBaL
+        junctions: "1"
+      - line: mjjyxAyreca@kHjEq@j@uBr@yCt@oAIuITeR^}GR{GJqCaBwA?k@IiC~@eBjB
+        junctions: 0 4 7 9 11 14
+      - street: Kittenberger Kálmán utca
+        line: g`myxAkceca@aITqS~C{Gj@eMkFqHaC{J_DeTcRuBkBaAiAeB_AwFoYeBmQk@wEUkGs@aQ_AeV
+        junctions: 0 7 10 13 14 15 16
+      - ground: bridge
+        line: czpyxA{lica@uGt@
+        junctions: "0"
+      - street: Kittenberger Kálmán utca
+        line: ybqyxAekica@vAc\j@is@nA}o@yK}i@}Nip@mJcW
+        junctions: "6"
+      - street: Eszterházy Antal utca
+        line: kdryxA}aqca@wNnZ
+        junctions: 0 1
   - route: veszprem-erno-guard to veszprem-leonora, without steps
     paths:
       - street: Vas Gereben utca
@@ -144,3 +169,7 @@ routes:
       - street: Eszterházy Antal utca
         line: o|tyxAmggca@TuFj@aFlg@_tB~K}e@TiAj@uB
         junctions: 0 3 6
+  - route: Veszprém Zoo to veszprem-leonora, without steps
+    paths:
+      - line: ajhyxAa_gca@cXvOyPvK\uGoA~@{JjDwAhAeOvKiF~Be@`G
+        junctions: 0 2 6 9
