@@ -95,6 +95,30 @@ describe("the catalogue check", () => {
   });
 });
 
+describe("a statue that is on no walk", () => {
+  const TOWN = "content/routes/towns/budapest.yaml";
+  beforeEach(() => void (draft = newDraft()));
+  const pretendPinWasAt = (lat) => edit(TOWN, /(- meerkat at) [\d.]+/, `$1 ${lat}`);
+
+  test("keeps its route when its pin moves a little, and the check says so", async () => {
+    pretendPinWasAt(47.4841);
+    const { ok, lines } = await draft.build();
+    expect(ok).toBe(true);
+    expect(lines.at(-1)).toMatch(/budapest.yaml is out of date: .* meerkat at .* near enough/);
+    expect(draft.json("network").stops).toHaveProperty("meerkat");
+  });
+
+  test("has no route to its old spot when its pin moves far", async () => {
+    pretendPinWasAt(47.486);
+    edit(TOWN, /^( +meerkat:) [\d.]+/m, "$1 47.486");
+    const { lines } = await draft.build();
+    expect(lines.at(-1)).toMatch(
+      /meerkat at .* has no route to it. Run: npm run catalogue -- route/,
+    );
+    expect(draft.json("network").stops).not.toHaveProperty("meerkat");
+  });
+});
+
 describe("the route command", () => {
   const streets = JSON.stringify(STREETS);
 
@@ -102,10 +126,29 @@ describe("the route command", () => {
     const { ok, lines } = await route(streets);
     expect(lines.filter((line) => line.startsWith("Wrote"))).toEqual([
       "Wrote content/routes/veszprem.yaml",
+      "Wrote content/routes/towns/veszprem.yaml",
     ]);
+    expect(lines.join("\n")).toMatch(/joined 3 of 3 statues.\s+Of 3 routes .*, 0 exceed 1.2 times/);
     expect(ok).toBe(true);
-    expect(draft.read("data/walks.json")).toMatch(/along (Row|Column) \d/);
+    expect(draft.read("data/network.json")).toMatch(/"(Row|Column) \d/);
     expect((await draft.check()).ok).toBe(true);
+  });
+
+  test("given a walk, leaves its town's routes alone unless a pin has changed", async () => {
+    const written = async () =>
+      (await route(streets, "veszprem")).lines.filter((line) => line.startsWith("Wrote"));
+    expect(await written()).toHaveLength(2);
+    expect(await written()).toEqual(["Wrote content/routes/veszprem.yaml"]);
+  });
+
+  test("keeps a town's routes when the street file covers only a part of it", async () => {
+    edit(WALK, / {2}- statue: veszprem-leonora[^]*/, "");
+    const before = draft.read("content/routes/towns/veszprem.yaml");
+    const features = grid(25, 20, { lat: 47.092, lon: 17.904 });
+    const { ok, lines } = await route(JSON.stringify({ features }));
+    expect(lines.at(-1)).toMatch(/kept the routes .* does not reach veszprem-leonora/);
+    expect(ok).toBe(true);
+    expect(draft.read("content/routes/towns/veszprem.yaml")).toBe(before);
   });
 
   test("gives the same route from an export with a byte order mark, points and heights", async () => {

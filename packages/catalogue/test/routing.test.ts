@@ -1,20 +1,24 @@
 import { describe, expect, test } from "bun:test";
-import { distanceMetres } from "@statue-hunt/core/geo/sphere";
+import { distanceMetres, toLonLat, toPoint } from "@statue-hunt/core/geo/sphere";
+import { buildNetwork } from "@statue-hunt/core/routing/network";
 import * as fc from "fast-check";
-import { cornerAt, expectSoundDistances } from "./support/measuredWalk";
+import { checkDetours } from "../src/route/checkDetours";
+import { routeTown } from "../src/route/routeTown";
+import { placeWaypoint, waypointsOf } from "../src/walks/waypoints";
+import { expectSoundLeg } from "./support/measuredLeg";
 import {
   at,
   directions,
   footway,
   grid,
+  legsOn,
   line,
-  plan,
   stopAt,
   street,
-  walkOn,
+  streetsFor,
 } from "./support/streets";
 
-const metresOf = (walk) => Math.round(walk.stops.at(-1).atMetres);
+const metresOf = ([leg]) => Math.round(leg.lengthMetres);
 const [west, east] = [stopAt([0, 0]), stopAt([200, 0])];
 
 describe("choosing the way", () => {
@@ -29,24 +33,25 @@ describe("choosing the way", () => {
     ["a motorway", { highway: "motorway" }, 300],
     ["a private drive", { highway: "residential", access: "private" }, 300],
     ["a lower quay", { highway: "tertiary", name: "Jane Haining rakpart" }, 300],
+    ["a flyover", { highway: "secondary", bridge: "yes" }, 300],
     ["a corridor", { highway: "corridor" }, 300],
   ])("200 m by %s, or 300 m round it", (_, tags, metres) => {
-    expect(metresOf(walkOn([line(tags, "0,0 200,0"), detour], west, east))).toBe(metres);
+    expect(metresOf(legsOn([line(tags, "0,0 200,0"), detour], west, east))).toBe(metres);
   });
 
   test("a one-way street is walked either way", () => {
     const oneWay = line({ highway: "residential", oneway: "yes" }, "200,0 0,0");
-    expect(metresOf(walkOn([oneWay, detour], west, east))).toBe(200);
+    expect(metresOf(legsOn([oneWay, detour], west, east))).toBe(200);
   });
 
   test("a via point is passed", () => {
     const ways = [street("Short Street", "0,0 200,0"), detour];
-    expect(metresOf(walkOn(ways, west, stopAt([200, 0], { via: [[100, 50]] })))).toBe(300);
+    expect(metresOf(legsOn(ways, west, stopAt([200, 0], { via: [[100, 50]] })))).toBe(300);
   });
 
   test("a via point up a side street is not visited there and back", () => {
     const ways = [street("High Street", "0,0 100,0 200,0"), street("Dead End", "100,0 100,60")];
-    expect(metresOf(walkOn(ways, west, stopAt([200, 0], { via: [[100, 40]] })))).toBe(200);
+    expect(metresOf(legsOn(ways, west, stopAt([200, 0], { via: [[100, 40]] })))).toBe(200);
   });
 });
 
@@ -54,36 +59,36 @@ describe("reaching a stop", () => {
   const long = street("Long Street", "0,0 1000,0");
 
   test("stops land between vertices, even two on one segment", () => {
-    expect(metresOf(walkOn([long], stopAt([400, 10]), stopAt([450, -10])))).toBe(50);
+    expect(metresOf(legsOn([long], stopAt([400, 10]), stopAt([450, -10])))).toBe(50);
   });
 
   test("a courtyard with no way in is passed over", () => {
     const ways = [street("High Street", "0,0 100,0 200,0"), footway("140,20 160,20")];
-    expect(metresOf(walkOn(ways, west, stopAt([150, 20])))).toBe(150);
+    expect(metresOf(legsOn(ways, west, stopAt([150, 20])))).toBe(150);
   });
 
   test("a pin in a main road is reached from the pavement", () => {
     const ways = [line({ highway: "primary" }, "0,0 200,0"), footway("0,0 0,7 200,7")];
-    expect(metresOf(walkOn(ways, west, stopAt([150, 1])))).toBe(157);
+    expect(metresOf(legsOn(ways, west, stopAt([150, 1])))).toBe(157);
   });
 
   test("standAt puts a stop on the quay under a bridge", () => {
     const ways = [footway("0,0 200,0"), footway("0,0 0,90 100,90 100,-90", { bridge: "yes" })];
-    expect(metresOf(walkOn(ways, west, stopAt([100, 3])))).toBe(277);
-    expect(metresOf(walkOn(ways, west, stopAt([100, 3], { standAt: [90, 0] })))).toBe(90);
+    expect(metresOf(legsOn(ways, west, stopAt([100, 3])))).toBe(277);
+    expect(metresOf(legsOn(ways, west, stopAt([100, 3], { standAt: [90, 0] })))).toBe(90);
   });
 
   test("two statues on one spot have an empty leg between them", () => {
-    const walk = walkOn([long], west, stopAt([0, 5]), east);
-    expect(walk.legs[0]).toMatchObject({ lengthMetres: 0, steps: [] });
-    expectSoundDistances(walk);
+    const [empty] = legsOn([long], west, stopAt([0, 5]), east);
+    expect(empty.lengthMetres).toBe(0);
+    expectSoundLeg(empty);
   });
 
   test("a stop is out of reach beyond 30 m, or beyond its pin's radius", () => {
-    expect(plan([long], [west, stopAt([200, 35])]).outOfReach).toMatchObject([at([200, 35])]);
+    expect(streetsFor([long], waypointsOf([stopAt([200, 35])])).stops.size).toBe(0);
     const vague = stopAt([200, 35], { accuracyMetres: 40 });
     expect(directions([long], west, vague)).toEqual(["Head east along Long Street, 200 m"]);
-    expect(plan([], [west, east]).outOfReach).toHaveLength(2);
+    expect(streetsFor([], waypointsOf([west, east])).stops.size).toBe(0);
   });
 });
 
@@ -97,16 +102,69 @@ test("on a grid, any stops are joined by the shortest way, with sound distances"
   });
   await fc.assert(
     fc.property(corners, (points) => {
-      const walk = walkOn(ways, ...points.map((point) => stopAt(point)));
-      expectSoundDistances(walk);
-      points.forEach(([x, y], index) => {
-        const [fromX, fromY] = points[index - 1] ?? [x, y];
-        const shortest = Math.abs(x - fromX) + Math.abs(y - fromY);
-        expect(walk.legs[index - 1]?.lengthMetres ?? 0).toBeCloseTo(shortest, 0);
-        const passed = cornerAt(walk, walk.stops[index].atMetres);
-        expect(distanceMetres(passed, at([x, y]))).toBeLessThan(0.5);
+      legsOn(ways, ...points.map((point) => stopAt(point))).forEach((leg, index) => {
+        const [[fromX, fromY], [x, y]] = points.slice(index);
+        expectSoundLeg(leg);
+        expect(leg.lengthMetres).toBeCloseTo(Math.abs(x - fromX) + Math.abs(y - fromY), 0);
+        expect(distanceMetres(toPoint(leg.line.at(-1)), at([x, y]))).toBeLessThan(0.5);
       });
     }),
     { seed: 7, numRuns: 60 },
   );
+});
+
+describe("joining a town's statues", () => {
+  function join(ways, corners, places = []) {
+    const statues = waypointsOf(corners.map((corner) => stopAt(corner)));
+    const streets = streetsFor(ways, [...statues, ...places.map(placeWaypoint)]);
+    const { routes, stops } = routeTown(streets, statues, places);
+    const spots = Object.fromEntries(Object.entries(stops).map(([id, to]) => [id, toLonLat(to)]));
+    const check = (some) =>
+      checkDetours(
+        buildNetwork({ paths: some.flatMap(({ paths }) => paths), stops: spots }),
+        streets,
+        statues,
+      );
+    return { routes, names: routes.map(({ route }) => route), check };
+  }
+  const inRow = (...easts) => easts.map((metres) => [metres, 0]);
+
+  test("statues in a row need no route past their neighbour", () => {
+    expect(join(grid(4, 100), inRow(0, 100, 400)).names).toEqual([
+      "statue-0-0 to statue-100-0",
+      "statue-100-0 to statue-400-0",
+    ]);
+  });
+
+  test("stairs get a way round them", () => {
+    const ways = [line({ highway: "steps" }, "0,0 100,0"), footway("0,0 0,90 100,90 100,0")];
+    expect(join(ways, inRow(0, 100)).names).toEqual([
+      "statue-0-0 to statue-100-0",
+      "statue-0-0 to statue-100-0, without steps",
+    ]);
+  });
+
+  test.each([
+    ["metro", 1000, true],
+    ["metro", 3000, false],
+    ["station", 3000, true],
+  ])("a %s %i m away gets a route: %p", (kind, north, isJoined) => {
+    const { names } = join(grid(3, 1000), inRow(0, 100), [
+      { name: "Stop", kind, ...at([0, north]) },
+    ]);
+    expect(names.includes("Stop to statue-0-0")).toBe(isJoined);
+  });
+
+  test("any statues are joined within the limit, and the check notices a missing route", async () => {
+    const block = fc.integer({ min: 0, max: 6 }).map((index) => index * 150);
+    const options = { minLength: 2, maxLength: 9, selector: String };
+    await fc.assert(
+      fc.property(fc.uniqueArray(fc.tuple(block, block), options), (corners) => {
+        const { routes, check } = join(grid(6, 150), corners);
+        expect(check(routes).ok).toBe(true);
+        expect(check([]).ok).toBe(false);
+      }),
+      { seed: 7, numRuns: 30 },
+    );
+  });
 });

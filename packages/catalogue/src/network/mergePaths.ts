@@ -1,12 +1,7 @@
 import { planeAround } from "@statue-hunt/core/geo/plane";
 import { toLonLat, toPoint } from "@statue-hunt/core/geo/sphere";
 import type { LonLat } from "@statue-hunt/core/geo/types";
-import {
-  keyOf,
-  type Network,
-  type Path,
-  type Segment,
-} from "@statue-hunt/core/routing/network";
+import { keyOf, type Network, type Path, type Segment } from "@statue-hunt/core/routing/network";
 import simplify from "simplify-js";
 
 const LINE_TOLERANCE_METRES = 0.7;

@@ -41,9 +41,7 @@ function groundOf(tags: Tags): Ground {
   if (tags.highway === "steps") return "steps";
   if (isSet(tags.tunnel)) return "passage";
   if (isSet(tags.bridge)) return "bridge";
-  return isForWalkers(tags) && isSquareName(nameOf(tags))
-    ? "square"
-    : "street";
+  return isForWalkers(tags) && isSquareName(nameOf(tags)) ? "square" : "street";
 }
 
 export const toStreets = (ways: Way[]): Street[] =>

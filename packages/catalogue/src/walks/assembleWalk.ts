@@ -2,7 +2,6 @@ import type { Walk } from "@statue-hunt/core/catalogue/walk";
 import type { Leg } from "@statue-hunt/core/routing/leg";
 import type { Network } from "@statue-hunt/core/routing/network";
 import { scenicLeg } from "@statue-hunt/core/routing/route";
-import { manoeuvreOf, wordStep } from "@statue-hunt/core/routing/wording";
 import { minutesFor } from "@statue-hunt/core/walks/pace";
 import type { WalkPlan } from "./readWalkPlans";
 
@@ -16,14 +15,6 @@ export function assembleWalk({ order: _order, stops, ...about }: WalkPlan, netwo
     (id, index) => scenicLeg(network, about.id, id, stopIds[index + 1] ?? id) ?? [],
   );
   const metres = metresOf(legs);
-  const worded = (leg: Leg | null, from: number, sign: number) =>
-    (leg?.steps ?? []).map((step) => ({
-      manoeuvre: manoeuvreOf(step),
-      text: wordStep(step),
-      street: step.street,
-      atMetres: Math.round((from + sign * step.atMetres) * 10) / 10,
-      lengthMetres: Math.round(step.lengthMetres * 10) / 10,
-    }));
   return {
     ...about,
     stopIds,
@@ -40,16 +31,6 @@ export function assembleWalk({ order: _order, stops, ...about }: WalkPlan, netwo
       atMetres: metresOf(legs.slice(0, index)),
       story,
       lookFor,
-    })),
-    legs: legs.map((leg, index) => ({
-      lengthMetres: metresOf([leg]),
-      minutes: minutesFor(leg.lengthMetres, 0),
-      steps: worded(leg, metresOf(legs.slice(0, index)), 1),
-      stepsBack: worded(
-        scenicLeg(network, about.id, stopIds[index + 1] ?? "", stopIds[index] ?? ""),
-        metresOf(legs.slice(0, index + 1)),
-        -1,
-      ),
     })),
   };
 }

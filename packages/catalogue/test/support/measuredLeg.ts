@@ -1,10 +1,6 @@
+import { expect } from "bun:test";
 import { partWay } from "@statue-hunt/core/geo/plane";
-import {
-  bearingDegrees,
-  distanceMetres,
-  signedAngle,
-  toPoint,
-} from "@statue-hunt/core/geo/sphere";
+import { bearingDegrees, distanceMetres, signedAngle, toPoint } from "@statue-hunt/core/geo/sphere";
 
 /** A line's length, and the point at any distance along it. */
 export function measure(line) {
@@ -70,4 +66,16 @@ export function disagreements({ line, steps, offPath }) {
     if (turnsAt(at).every((degrees) => Math.abs(degrees) > 60)) fault(at, "unsaid", turnsAt(at));
   }
   return faults;
+}
+
+/** The steps cover the line from end to end, and agree with it. */
+export function expectSoundLeg(leg) {
+  let reached = 0;
+  for (const step of leg.steps) {
+    expect(step.atMetres).toBeCloseTo(reached);
+    reached += step.lengthMetres;
+  }
+  expect(reached).toBeCloseTo(leg.lengthMetres);
+  expect(measure(leg.line).metres).toBeCloseTo(leg.lengthMetres, 1);
+  expect(disagreements(leg)).toEqual([]);
 }

@@ -1,6 +1,10 @@
 import { offsetPoint, toLonLat } from "@statue-hunt/core/geo/sphere";
-import { planRoute } from "../../src/route/planRoute";
-import { assembleWalk } from "../../src/walks/assembleWalk";
+import { buildNetwork } from "@statue-hunt/core/routing/network";
+import { scenicLeg } from "@statue-hunt/core/routing/route";
+import { wordStep } from "@statue-hunt/core/routing/wording";
+import { routeWalk } from "../../src/route/routeWalk";
+import { streetNetwork } from "../../src/route/streetNetwork";
+import { toStreets } from "../../src/route/streets";
 import { waypointsOf } from "../../src/walks/waypoints";
 
 // Made-up streets, drawn in metres east and north of one point.
@@ -40,10 +44,28 @@ export const stopAt = (xy, { via = [], standAt, accuracyMetres = 10 } = {}) => (
   standAt: standAt ? at(standAt) : null,
 });
 
-export const plan = (ways, stops) => planRoute(ways, waypointsOf(stops));
-export const walkOn = (ways, ...stops) => assembleWalk({ stops }, plan(ways, stops).route);
+export const streetsFor = (ways, waypoints) => streetNetwork(toStreets(ways), waypoints);
 
-export const read = (steps) =>
-  steps.map(({ text, lengthMetres }) => `${text}, ${Math.round(lengthMetres)} m`);
+/** The legs of a walk through some stops, as the app would be given them. */
+export function legsOn(ways, ...stops) {
+  const waypoints = waypointsOf(stops);
+  const route = routeWalk(streetsFor(ways, waypoints), waypoints);
+  const ids = stops.map(({ statue }) => statue.id);
+  const scenicLegs = route.legs.map((leg, index) => ({
+    ...leg,
+    walkId: "walk",
+    fromId: ids[index],
+    toId: ids[index + 1],
+  }));
+  const network = buildNetwork({
+    paths: route.legs.flatMap(({ paths }) => paths),
+    stops: Object.fromEntries(ids.map((id) => [id, toLonLat(route.stops[id])])),
+    scenicLegs,
+  });
+  return scenicLegs.map(({ fromId, toId }) => scenicLeg(network, "walk", fromId, toId));
+}
+
 export const directions = (ways, ...stops) =>
-  read(walkOn(ways, ...stops).legs.flatMap((leg) => leg.steps));
+  legsOn(ways, ...stops)
+    .flatMap(({ steps }) => steps)
+    .map((step) => `${wordStep(step)}, ${Math.round(step.lengthMetres)} m`);

@@ -1,39 +1,5 @@
 import type { LonLat } from "../geo/types";
 
-export const MANOEUVRES = [
-  "depart",
-  "straight",
-  "slight-left",
-  "left",
-  "sharp-left",
-  "slight-right",
-  "right",
-  "sharp-right",
-  "turn-back",
-  "steps",
-  "bridge",
-] as const;
-export type Manoeuvre = (typeof MANOEUVRES)[number];
-
-export interface WalkStep {
-  manoeuvre: Manoeuvre;
-  /** Without the distance: "Turn left onto Tárnok utca". */
-  text: string;
-  street: string | null;
-  /** Where the step begins, measured along the whole route. */
-  atMetres: number;
-  lengthMetres: number;
-}
-
-/** Leg i leads from stop i to stop i + 1. */
-export interface WalkLeg {
-  lengthMetres: number;
-  minutes: number;
-  steps: WalkStep[];
-  /** From stop i + 1 back to stop i, in walking order, so `atMetres` falls. */
-  stepsBack: WalkStep[];
-}
-
 export interface WalkStop {
   statueId: string;
   /** Where the route passes the statue, measured along the whole route. */
@@ -49,6 +15,7 @@ export interface WalkOutline {
   stopIds: string[];
 }
 
+/** A themed walk. Its legs are in the network: see `scenicLeg`. */
 export interface Walk extends WalkOutline {
   region: string;
   summary: string;
@@ -61,5 +28,4 @@ export interface Walk extends WalkOutline {
   hasSteps: boolean;
   hasIndoorStop: boolean;
   stops: WalkStop[];
-  legs: WalkLeg[];
 }

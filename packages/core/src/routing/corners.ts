@@ -8,10 +8,12 @@ const SLIGHT_DEGREES = 35;
 /** With no other way to go, or in the open, it takes more of a bend to need a word. */
 const BEND_DEGREES = 50;
 const CORNER_DEGREES = 60;
+const CLEAR_TURN_DEGREES = 70;
 const SHARP_DEGREES = 125;
 
 /** Directions are judged over this distance, which evens out kerbs and changes of pavement. */
 const LOOK_METRES = 25;
+const CURVE_METRES = 45;
 /** Corners nearer than this to each other, or to an end of the line, are not told apart. */
 export const PACES_METRES = 12;
 /** Things this near to each other are at one street corner. */
@@ -81,18 +83,24 @@ function bendAt(marks: Mark[], atMetres: number, behind: number, ahead = behind)
 
 /** How the line turns at a point, looking no further than the corners on either side of it. */
 export function cornerAt(marks: Mark[], atMetres: number, corners: Corner[]): Corner {
-  let behind = LOOK_METRES;
-  let ahead = LOOK_METRES;
+  let behind = Infinity;
+  let ahead = Infinity;
   corners.forEach((corner) => {
     const away = corner.atMetres - atMetres;
     if (away > 0 && away < ahead) ahead = away;
     if (away < 0 && -away < behind) behind = -away;
   });
-  const wide = bendAt(marks, atMetres, behind, ahead);
-  const close = bendAt(marks, atMetres, PACES_METRES);
-  // A square corner is a turn, even if the way bends back soon after it.
-  const isUnderstated = turnOf(wide.degrees) === `slight-${turnOf(close.degrees)}`;
-  return isUnderstated ? { ...wide, degrees: (wide.degrees + close.degrees) / 2 } : wide;
+  const over = (look: number) =>
+    bendAt(marks, atMetres, Math.min(look, behind), Math.min(look, ahead));
+  const corner = over(LOOK_METRES);
+  const word = turnOf(corner.degrees);
+  if (!word.startsWith("slight")) return corner;
+
+  // It is a full turn if it is one on the spot, or by the end of a rounded corner.
+  const full = [PACES_METRES, CURVE_METRES]
+    .map(over)
+    .find(({ degrees }) => degrees * Math.sign(corner.degrees) >= CLEAR_TURN_DEGREES);
+  return full ? { ...corner, degrees: Math.sign(corner.degrees) * CLEAR_TURN_DEGREES } : corner;
 }
 
 const isAtAnEnd = (marks: Mark[], atMetres: number): boolean =>
@@ -149,4 +157,12 @@ export function cornersOf(marks: Mark[]): Corner[] {
     .map(({ atMetres }) => cornerAt(marks, atMetres, picked))
     .filter(({ degrees }) => Math.abs(degrees) >= SLIGHT_DEGREES)
     .sort((a, b) => a.atMetres - b.atMetres);
+}
+
+/** A corner in the last few paces goes unsaid, so it is left for the next leg's opening turn. */
+export function finalHeading(marks: Mark[], corners: Corner[]): number {
+  const sinceMetres = (corners.at(-1) ?? marks[0])?.atMetres ?? 0;
+  const endMetres = marks.at(-1)?.atMetres ?? 0;
+  const toMetres = Math.max(endMetres - PACES_METRES, sinceMetres + PACES_METRES);
+  return headingAlong(marks, Math.max(sinceMetres, toMetres - LOOK_METRES), toMetres);
 }

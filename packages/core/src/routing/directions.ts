@@ -1,13 +1,17 @@
 import { planeAround } from "../geo/plane";
-import {
-  bearingDegrees,
-  distanceMetres,
-  normaliseAngle,
-  signedAngle,
-  toLonLat,
-} from "../geo/sphere";
+import { bearingDegrees, distanceMetres, signedAngle, toLonLat } from "../geo/sphere";
 import type { Point, XY } from "../geo/types";
-import { type Corner, cornerAt, cornersOf, isPlainTurn, type Mark, PACES_METRES, sideOf, turnOf } from "./corners";
+import {
+  type Corner,
+  cornerAt,
+  cornersOf,
+  finalHeading,
+  isPlainTurn,
+  type Mark,
+  PACES_METRES,
+  sideOf,
+  turnOf,
+} from "./corners";
 import type { Leg, Step } from "./leg";
 import { hasSteps, type Landmark, type Segment, type Vertex } from "./network";
 import { APPROACH_METRES, sightOf } from "./sights";
@@ -74,7 +78,8 @@ function turnsAt(corners: Corner[]): Opening[] {
 /** Whether a stretch needs a step of its own, because no turn will announce it. */
 function beginsUnsaid(stretch: Stretch, stretches: Stretch[], turns: Opening[]): boolean {
   const { startMetres, endMetres, street } = stretch;
-  const latestTurn = startMetres + Math.min(WITH_TURN_METRES, Math.max(PACES_METRES, lengthOf(stretch) / 2));
+  const latestTurn =
+    startMetres + Math.min(WITH_TURN_METRES, Math.max(PACES_METRES, lengthOf(stretch) / 2));
   const next = turns.find((turn) => lastCornerOf(turn) > startMetres - WITH_TURN_METRES);
   const nextMetres = next?.atMetres ?? Infinity;
   if (nextMetres < latestTurn) return false;
@@ -142,8 +147,7 @@ export function describeLeg(
     .map((stretch) => openingAt(cornerAt(marks, stretch.startMetres, corners)));
   openings.push(...[...turns, ...changes].sort((a, b) => a.atMetres - b.atMetres));
 
-  const last = cornerAt(marks, leavesAtMetres, corners);
-  let arrivalBearing = onPathMetres > 0 ? normaliseAngle(last.bearing - last.degrees) : approach;
+  let arrivalBearing = onPathMetres > 0 ? finalHeading(marks, corners) : approach;
   if (endMetres > ON_PATH_METRES) {
     arrivalBearing = bearingDegrees(leaves, end);
     openings.push({ ...departure(leavesAtMetres, arrivalBearing), isOffPath: true });

@@ -16,6 +16,8 @@ const REACH_BY_GROUND: Record<Ground, number> = {
   bridge: 40,
   passage: 10,
 };
+/** On a bridge or beside a stream, an ordinary error in the fix may put a walker over the middle. */
+const RIVER_SLACK_METRES = 12;
 /** Most positions are this near to a path, which spares them a wide search. */
 const FIRST_LOOK_METRES = 120;
 /** A walker would rather go this many metres along a known path than one across unknown ground. */
@@ -40,6 +42,7 @@ export interface Entry extends Source {
 }
 
 export const crossesRiver = ({ rivers }: Network, from: Point, to: Point): boolean =>
+  distanceMetres(from, to) > RIVER_SLACK_METRES &&
   rivers.some((river) => crossesLine(from, to, river));
 
 /** The part of a link between two values of `along`, in either direction. */

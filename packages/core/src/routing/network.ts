@@ -50,7 +50,7 @@ export interface Segment {
   path: Path;
 }
 
-/** A fork, a dead end or a stop. Searches visit only these, and not the bends between them. */
+/** A fork, a stop, or the end of a path or of stairs. Searches skip the bends between them. */
 export interface Node {
   index: number;
   at: Vertex;
@@ -136,8 +136,8 @@ function followLink(start: Joint, first: Joint["neighbours"][number]): Link | nu
     const { joint, path }: typeof first = next;
     segments.push({ from: here.at, to: joint.at, metres: distanceMetres(here.at, joint.at), path });
     if (start.node && joint.node) {
-      const ends = { from: start.node, to: joint.node };
-      return { ...ends, segments, cost: costOf(segments), hasSteps: hasSteps(segments) };
+      const cost = costOf(segments);
+      return { from: start.node, to: joint.node, segments, cost, hasSteps: hasSteps(segments) };
     }
     joint.isLinked = true;
     next = joint.neighbours[joint.neighbours[0]?.joint === here ? 1 : 0];
@@ -175,12 +175,17 @@ export function buildNetwork(parts: NetworkParts): Network {
     if (joint) stops.set(id, nodeAt(joint));
   }
   joints.forEach((joint) => {
-    if (joint.neighbours.length !== 2) nodeAt(joint);
-    if (joint.neighbours.length > 2) joint.at.isJunction = true;
+    const { neighbours } = joint;
+    const endsSteps =
+      (neighbours[0]?.path.ground === "steps") !== (neighbours[1]?.path.ground === "steps");
+    if (neighbours.length !== 2 || endsSteps) nodeAt(joint);
+    if (neighbours.length > 2) joint.at.isJunction = true;
   });
 
   const links: Link[] = [];
-  for (const joint of nodeJoints) {
+  function addLinksFrom(joint: Joint) {
+    if (joint.isLinked) return;
+    nodeAt(joint);
     for (const neighbour of joint.neighbours) {
       const link = followLink(joint, neighbour);
       if (!link) continue;
@@ -190,6 +195,9 @@ export function buildNetwork(parts: NetworkParts): Network {
     }
     joint.isLinked = true;
   }
+  nodeJoints.forEach(addLinksFrom);
+  // What is left are rings with no fork.
+  joints.forEach(addLinksFrom);
 
   return {
     paths,

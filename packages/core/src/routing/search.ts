@@ -47,7 +47,7 @@ export function search(
       if (!isWaiting[index]) continue;
       isWaiting[index] = 0;
       const cost = costs[index] ?? Infinity;
-      for (let exit = links.length, link; exit > 0 && (link = links[--exit]); ) {
+      for (let exit = links.length, link; exit > 0 && (link = links[--exit]);) {
         const next = link.from === node ? link.to : link.from;
         const onward = cost + link.cost;
         if (onward >= (costs[next.index] ?? 0) || (stepFree && link.hasSteps)) continue;

@@ -15,7 +15,7 @@ const AHEAD_DEGREES = 45;
 export function sightOf({ name, viewMetres }: Landmark, at: XY, marks: Mark[]): Sight | null {
   let nearest = viewMetres;
   let passing: (XY & { atMetres: number }) | undefined;
-  for (let index = 1; ; ) {
+  for (let index = 1; ;) {
     const from = marks[index - 1];
     const to = marks[index];
     if (!from || !to) break;

@@ -16,7 +16,7 @@ const TURN_WORDS: Record<Turn, string> = {
   "slight-right": "Bear right",
   right: "Turn right",
   "sharp-right": "Turn sharp right",
-  "turn-back": "Turn round",
+  "turn-back": "Turn round and go back",
 };
 
 /** A turn matters more than what is underfoot. */
@@ -48,7 +48,7 @@ function wordNewWay(step: Step): string {
   const entersStreet = step.atMetres === 0 ? /left|right/.test(turn) : turn !== "depart";
   const cross = (what: string) => {
     if (turn === "straight") return `Cross ${what}`;
-    return `${move} ${turn === "depart" ? "across" : "and cross"} ${what}`;
+    return `${move} ${turn === "depart" || turn === "turn-back" ? "across" : "and cross"} ${what}`;
   };
 
   switch (ground) {
@@ -57,6 +57,7 @@ function wordNewWay(step: Step): string {
       return `${move} for ${formatDistance(metres)}${onward}`;
     }
     case "steps":
+      if (turn === "turn-back") return `${move} by ${named("the steps")}`;
       return `${turn === "straight" ? "Take" : `${move} and take`} ${named("the steps")}`;
     case "bridge":
       return cross(street?.match(/bridge|viaduct|híd/i) ? street : named("the bridge"));
