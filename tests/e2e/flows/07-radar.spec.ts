@@ -68,7 +68,7 @@ test("a find saved from the radar returns to the walk", async ({ page }) => {
   await tap(page, PROMPT);
   await tap(page, "Save");
   await expect(page).toHaveURL("/walk/veszprem");
-  await expect(text(page, /1\/3/).first()).toBeVisible();
+  await expect(text(page, /^Stop 2 of 3/)).toBeVisible();
   await page.goBack();
   await expect(page).toHaveURL("/walks");
 });
