@@ -3,8 +3,10 @@ import { gpx } from "@tmcw/togeojson";
 import { DOMParser, onWarningStopParsing } from "@xmldom/xmldom";
 import * as fc from "fast-check";
 import { walkToGpx } from "../src/walks/gpx";
+import { routeThemedWalk } from "../src/walks/routedWalk";
 
 const walk = {
+  stopIds: ["tank", "worm"],
   title: "Quay & <Castle>",
   summary: "Along the river",
   routeGeoJson: {
@@ -24,7 +26,7 @@ const tank = { title: "Szomorú tank", lat: 47.505437, lon: 19.03948, status: "A
 const worm = { title: "Főkukac", lat: 47.502405, lon: 19.03992, status: "ACTIVE" };
 
 function exported(changes = {}) {
-  const xml = walkToGpx(walk, new Map(Object.entries({ tank, worm, ...changes })));
+  const xml = walkToGpx(routeThemedWalk(walk), new Map(Object.entries({ tank, worm, ...changes })));
   const document = new DOMParser({ onError: onWarningStopParsing }).parseFromString(
     xml,
     "text/xml",

@@ -19,6 +19,8 @@ export interface Reception {
   rests?: boolean;
   /** There is no signal within this distance of a stop. */
   blindMetres?: number;
+  /** There is no fix for the middle half of the walk. */
+  pocketed?: boolean;
 }
 
 /** A report from the phone. `at` and `atMetres` are the truth; `fix` is null while the signal is lost. */

@@ -39,17 +39,19 @@ const RETRACTING_EFFORT = 5;
 const LEAP_WEIGHT = 1e-7;
 const NEGLIGIBLE_WEIGHT = 1e-6;
 const SAME_PASS_METRES = 20;
+/** How far out the place shown may be before any fix has borne it out. */
+const FIRST_STRIDE_METRES = 150;
 
 /** Metres from one place to another, counting more when they lead away from the stop. */
 const effortMetres = (from: number, to: number, backward: number): number =>
   to < from ? (from - to) * backward : to - from;
 
-/** Stays near the place last shown to the walker, until another is far likelier. */
-function choose(marks: WeightedMark[], best: Mark, shownAt: number): Mark {
+/** Stays near the place last shown to the walker, until another is far likelier or time has passed. */
+function choose(marks: WeightedMark[], best: Mark, shownAt: number, stride: number): Mark {
   let [chosen, mostAppeal] = [best, 0];
   for (const { mark, weight } of marks) {
     const effort = effortMetres(shownAt, mark.atMetres, RETRACTING_EFFORT);
-    const appeal = weight / (1 + (effort / SAME_PASS_METRES) ** 2) ** 2;
+    const appeal = weight / (1 + (effort / (SAME_PASS_METRES + stride)) ** 2) ** 2;
     if (appeal > mostAppeal) [chosen, mostAppeal] = [mark, appeal];
   }
   return chosen;
@@ -117,15 +119,13 @@ export function reviseBelief(
   const scatter = before?.scatterMetres ?? FIRST_SCATTER_METRES;
   const spread = spreadMetres(scatter, fix);
   const leap = before ? leapMetres(before, fix, spread) : 0;
-  const stride = before ? strideMetres(before, fix, leap) : 0;
+  const stride = before ? strideMetres(before, fix, leap) : FIRST_STRIDE_METRES;
   const doubt = before && leap === 0 ? DRIFT_ALLOWANCE * spread : spread;
   const candidates = near.map(({ mark }) => mark);
-  const priors = before
-    ? chancesOfReaching(candidates, before, stride)
-    : candidates.map(({ atMetres }) => 1 / (SAME_PASS_METRES + Math.abs(atMetres - shownAt)) ** 2);
+  const priors = before ? chancesOfReaching(candidates, before, stride) : [];
   const weighed = near.map(({ mark, awayMetres }, index) => ({
     mark,
-    weight: (priors[index] ?? 0) * Math.exp(-0.5 * (awayMetres / doubt) ** 2),
+    weight: (priors[index] ?? 1) * Math.exp(-0.5 * (awayMetres / doubt) ** 2),
   }));
   const best = weighed.reduce((a, b) => (b.weight > a.weight ? b : a));
 
@@ -137,7 +137,7 @@ export function reviseBelief(
   const share = 1 / Math.min(fixCount + 1, SCATTER_FIXES);
   return {
     marks,
-    likeliest: choose(marks, best.mark, shownAt),
+    likeliest: choose(marks, best.mark, shownAt, stride),
     scatterMetres: Math.sqrt((1 - share) * scatter ** 2 + share * offLine ** 2),
     fixCount,
     fix,

@@ -1,7 +1,7 @@
 import type { Fix } from "../geo/types";
 import { type Belief, reviseBelief } from "./belief";
 import { secondsBetween } from "./signal";
-import { marksNear, type Track } from "./track";
+import { marksNear, type NearMark, type Track } from "./track";
 
 /** Five times the noise that guidance is built for, and well short of the next street. */
 export const OFF_ROUTE_METRES = 50;
@@ -50,7 +50,7 @@ export const followingFrom = (atMetres: number): Following => ({
 });
 
 /** Follows movement towards the stop at once, and away from it only when that is plain. */
-function headway(before: Following, belief: Belief): Partial<Following> {
+function headway(before: Following, belief: Belief, near: NearMark[]): Partial<Following> {
   const { atMetres } = belief.likeliest;
   if (!before.belief) return { atMetres };
 
@@ -64,8 +64,9 @@ function headway(before: Following, belief: Belief): Partial<Following> {
   const secondsBehind = setback >= SETBACK_METRES ? before.secondsBehind + seconds : 0;
   const goesBack =
     wrongWay || setback >= PLAIN_SETBACK_METRES || before.secondsBehind >= SETBACK_SECONDS;
-  return {
-    atMetres: goesBack ? atMetres : Math.max(before.atMetres, atMetres),
+  // The belief leans forward. It must not carry a walker round a corner that the fixes miss.
+  const abreast = near.reduce((a, b) => (b.awayMetres < a.awayMetres ? b : a)).mark.atMetres;
+  return { atMetres: goesBack ? atMetres : Math.max(before.atMetres, Math.min(atMetres, abreast)),
     lostMetres,
     wrongWay,
     secondsBehind,
@@ -83,7 +84,7 @@ export function follow(track: Track, before: Following, fix: Fix): Partial<Follo
   const belief = reviseBelief(before.belief, before.atMetres, fix, near);
   const straying = belief ? "inside" : around.length > 0 ? "outside" : "plainly outside";
   const strays: Following["strays"] = [before.strays[1], straying];
-  if (belief) return { ...headway(before, belief), belief, strays, onRoute: true };
+  if (belief) return { ...headway(before, belief, near), belief, strays, onRoute: true };
   const onRoute = before.belief !== null && !hasLeft([...before.strays, straying]);
   return { strays, onRoute };
 }

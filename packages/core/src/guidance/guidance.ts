@@ -5,7 +5,7 @@ import { withHeading } from "../routing/directions";
 import type { Endpoint, Leg } from "../routing/leg";
 import { arrivesAlong, arrivesOffPath, isSearching } from "./arrival";
 import { follow, type Following, followingFrom } from "./follow";
-import { type Destination, type Itinerary, joinScenicLeg, legFrom } from "./itinerary";
+import { type Destination, type Itinerary, joinScenicLeg, legFrom, START_ID } from "./itinerary";
 import { shorterOrder } from "./order";
 import { headingBeyond, NOTHING_PASSED, type Passing, watchPassing } from "./passing";
 import { type Move, moveBetween, NO_SIGNAL, receive, type Signal } from "./signal";
@@ -97,7 +97,7 @@ export const arrive = (guidance: Guidance, arrived: Guidance["arrived"]): Guidan
 
 function moveAtStop(guidance: Guidance, { fix, witnesses, isUnseen }: Move): Guidance {
   if (witnesses.some((each) => isSearching(guidance.destination, each))) return guidance;
-  return reroute(guidance, fix, isUnseen ? "moved" : "strayed");
+  return reroute(guidance, fix, isUnseen || guidance.arrived === "by-hand" ? "moved" : "strayed");
 }
 
 function moveWithNoLeg(guidance: Guidance, { fix }: Move): Guidance {
@@ -114,13 +114,12 @@ function moveAlong(guidance: Guidance, leg: Leg, { fix, isUnseen }: Move): Guida
   const mark = onRoute && !offPath ? belief?.likeliest : undefined;
   if (mark ? arrivesAlong(leg, destination, fix, mark) : arrivesOffPath(destination, fix))
     return arrive(guidance, "by-fix");
-  if (!offPath)
-    return onRoute ? guidance : reroute(guidance, fix, isUnseen || !belief ? "moved" : "strayed");
+  if (!offPath && !onRoute) return reroute(guidance, fix, isUnseen || !belief ? "moved" : "strayed");
 
-  const keepsToDashes =
-    nearestMark(trackOf(leg), fix, OFF_DASHES_METRES) &&
-    !joinScenicLeg(itinerary, fix, destination);
-  if (keepsToDashes) return guidance;
+  const leavesDashes = offPath && !nearestMark(trackOf(leg), fix, OFF_DASHES_METRES);
+  const mayRejoin = offPath || (isUnseen && guidance.rerouted);
+  const scenic = mayRejoin && joinScenicLeg(itinerary, fix, destination);
+  if (!leavesDashes && (!scenic || scenic.leg.line === leg.line)) return guidance;
   return { ...leadFrom(guidance, fix), rerouted: isUnseen ? "moved" : guidance.rerouted };
 }
 
@@ -129,7 +128,7 @@ function believe(before: Guidance, signal: Signal, fix: Fix): Guidance {
   const move = moveBetween(before.signal.believed, fix);
   const following = leg && !arrived ? follow(trackOf(leg), before, fix) : null;
   const guidance = { ...before, ...following, signal, fix };
-  if (itinerary.isRevisit) {
+  if (itinerary.isRevisit && before.destination.id !== START_ID) {
     guidance.passing = watchPassing(before, guidance, move);
     if (guidance.passing.passedIds.length > 0)
       return { ...before, signal, fix, passing: guidance.passing };

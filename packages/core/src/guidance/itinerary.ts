@@ -24,6 +24,8 @@ export interface Itinerary {
   isWalk: boolean;
   /** No find will move it on, so it has to notice when a stop has been passed. */
   isRevisit: boolean;
+  /** No stop is behind the walker yet. */
+  isSettingOut: boolean;
   /** Whether the order is yet to be fitted to the walker: on joining, or again after a change. */
   ordering: "joining" | "changed" | "settled";
 }
@@ -39,6 +41,7 @@ export const itineraryTo = (
   stepFree,
   isWalk: false,
   isRevisit: false,
+  isSettingOut: true,
   ordering: "settled",
 });
 

@@ -37,7 +37,9 @@ function hasWalkedOn(itinerary: Itinerary, leg: Leg | null, fix: Point): boolean
 
 /** The stops before the first onward leg that a fix lies on. None if it lies on no such leg. */
 function stopsBehind(itinerary: Itinerary, fix: Point): string[] {
-  const index = onwardLegs(itinerary).findIndex((leg) => markOn(leg, fix, OFF_ROUTE_METRES));
+  // A loop ends where it begins, so someone setting out may well stand on its last leg.
+  const legs = onwardLegs(itinerary).slice(0, itinerary.isSettingOut ? 1 : undefined);
+  const index = legs.findIndex((leg) => markOn(leg, fix, OFF_ROUTE_METRES));
   return itinerary.destinations.slice(0, index + 1).map(({ id }) => id);
 }
 
@@ -65,8 +67,8 @@ export function watchPassing(before: Guidance, now: Guidance, move: Move): Passi
     .map(({ id }) => id);
 
   let { reappearedAt } = before.passing;
-  const metresLeft = (leg?.lengthMetres ?? Infinity) - before.atMetres;
-  if (leg && move.isUnseen && move.mostMetres + BEYOND_METRES >= metresLeft)
+  const metresLeft = (leg?.lengthMetres ?? 0) - before.atMetres;
+  if (move.isUnseen && move.mostMetres + BEYOND_METRES >= metresLeft)
     reappearedAt = atMetres;
   else if (before.belief && atMetres > (reappearedAt ?? 0) + PLAIN_MOVE_METRES) reappearedAt = null;
   else if (!before.belief && reappearedAt !== null) reappearedAt = atMetres;
@@ -78,10 +80,9 @@ export function watchPassing(before: Guidance, now: Guidance, move: Move): Passi
 
 /** Someone in mid-walk who turns up beyond the next stop was walking on. This is their heading. */
 export function headingBeyond(itinerary: Itinerary, fix: Point): number | null {
-  const { theme, destinations } = itinerary;
+  
   const [leg] = onwardLegs(itinerary);
   const mark = markOn(leg, fix, ON_LEG_METRES);
-  const isSettingOut = destinations.length === theme?.stopIds.length;
-  if (!leg || !mark || mark.atMetres < BEYOND_METRES || isSettingOut) return null;
+  if (!leg || !mark || mark.atMetres < BEYOND_METRES || itinerary.isSettingOut) return null;
   return bearingAlong(trackOf(leg), mark.atMetres - ON_LEG_METRES, mark.atMetres);
 }

@@ -18,12 +18,13 @@ export interface Outing {
 
 /** A made walk keeps its planned order. A themed one is fitted again after a find out of turn. */
 export function itineraryOf({ walk, records, network, statues }: Outing): Itinerary {
-  const { aheadIds, isRevisit } = walkStatus(walk, records, statues);
+  const { aheadIds, required, isRevisit } = walkStatus(walk, records, statues);
   const order = records.walks[walk.id]?.order;
   const isSettled =
     !walk.theme || order?.slice(order.length - aheadIds.length).join() === aheadIds.join();
   const ordering = isSettled ? "settled" : order ? "changed" : "joining";
-  return { ...itineraryThrough(walk, aheadIds, network, statues), isRevisit, ordering };
+  const itinerary = itineraryThrough(walk, aheadIds, network, statues);
+  return { ...itinerary, isRevisit, isSettingOut: aheadIds.length === required, ordering };
 }
 
 /** Of the stops that were still to come, the one logged last: the walker was there. */

@@ -6,7 +6,7 @@ import { beginGuidance } from "@statue-hunt/core/guidance/guidance";
 import { itineraryTo } from "@statue-hunt/core/guidance/itinerary";
 import type { Network } from "@statue-hunt/core/routing/network";
 import { Redirect, useLocalSearchParams } from "expo-router";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useNetwork } from "@/catalogue/network";
 import { statueById } from "@/catalogue/statues";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
@@ -16,6 +16,7 @@ import { Button } from "@/components/ui/Button";
 import { useLeaveWhenFound } from "@/hooks/useLeaveWhenFound";
 import { goBack } from "@/services/navigation";
 import { useGuidance } from "@/stores/guidance";
+import { askForPosition, usePosition } from "@/stores/position";
 import { RouteCredit } from "./detail/AboutWalk";
 import { AwaitingPaths } from "./guide/AwaitingPaths";
 import { GuideCard } from "./guide/GuideCard";
@@ -30,6 +31,10 @@ function Directions({ statue, network }: { statue: Statue; network: Network }) {
     return redirect(earlier ?? beginGuidance(itinerary, statue), itinerary, fix);
   });
   useLeaveWhenFound(statue.id);
+  const access = usePosition((state) => state.access);
+  useEffect(() => {
+    if (access === "unasked") void askForPosition();
+  }, [access]);
   if (!guidance) return null;
 
   const { leg, fix } = guidance;

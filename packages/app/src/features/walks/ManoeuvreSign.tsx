@@ -1,3 +1,4 @@
+import { RADIANS_PER_DEGREE } from "@statue-hunt/core/geo/sphere";
 import type { Manoeuvre } from "@statue-hunt/core/routing/wording";
 import { Path, Svg } from "@/components/ui/svg";
 import type { ColorName } from "@/theme/colors";
@@ -36,6 +37,29 @@ export function ManoeuvreSign({ manoeuvre, size, color }: ManoeuvreSignProps) {
         strokeLinecap="round"
         strokeLinejoin="round"
       />
+    </Svg>
+  );
+}
+
+/** A needle in a dial with north on top, as on the map. A plain arrow would be taken for a turn. */
+export function CompassSign({ bearing, size, color }: Omit<ManoeuvreSignProps, "manoeuvre"> & { bearing: number }) {
+  const ink = useTheme().colors[color];
+  const corner = (degrees: number, radius: number) => {
+    const angle = (bearing + degrees) * RADIANS_PER_DEGREE;
+    return `${12 + radius * Math.sin(angle)} ${13 - radius * Math.cos(angle)}`;
+  };
+  const needle = [corner(0, 6), corner(140, 5.5), corner(180, 2), corner(220, 5.5)];
+  return (
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
+      <Path
+        d="M16 3.84a10 10 0 1 1-8 0M10.4 5V1l3.2 4V1"
+        fill="none"
+        stroke={ink}
+        strokeWidth={1.3}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+      <Path d={`M${needle.join("L")}z`} fill={ink} />
     </Svg>
   );
 }

@@ -15,6 +15,8 @@ import { usePins, useStatuesNear } from "./usePins";
 /** About 300 m across a phone: the next corner or two. */
 export const STREET_ZOOM = 16;
 
+/** A very short walk is still shown with the streets round it. */
+const LIMITS = { maxZoom: STREET_ZOOM - 1 };
 const INSETS = { top: spacing.md, bottom: 0 };
 const BUTTON = { top: spacing.sm, right: spacing.md, width: size.floating, height: size.floating };
 const COVERED = [BUTTON];
@@ -49,7 +51,7 @@ export function RouteMap({ walk, label, selectedId, closeUpId, onPressStop }: Ro
   const closeUp = statueById.get(closeUpId ?? "");
   useEffect(() => {
     if (closeUp) map.current?.flyTo(closeUp, STREET_ZOOM);
-    else map.current?.fit([west, south, east, north]);
+    else map.current?.fit([west, south, east, north], LIMITS);
   }, [closeUp, west, south, east, north]);
 
   function press([id]: string[]) {
@@ -58,7 +60,7 @@ export function RouteMap({ walk, label, selectedId, closeUpId, onPressStop }: Ro
     else openStatue(id);
   }
   function showWhole() {
-    map.current?.fit(box);
+    map.current?.fit(box, LIMITS);
     setWasMoved(false);
   }
   return (
@@ -66,7 +68,7 @@ export function RouteMap({ walk, label, selectedId, closeUpId, onPressStop }: Ro
       <StatueMap
         ref={map}
         label={label ?? `Route of ${walk.title}`}
-        start={{ fit: box }}
+        start={{ fit: box, ...LIMITS }}
         insets={INSETS}
         covered={COVERED}
         pins={pins}

@@ -55,7 +55,7 @@ export function WalkSummary({ walk, progress, status }: WalkSummaryProps) {
   const endedAt = completedAt ?? progress.endedAt;
   const count = completedAt
     ? `${completed} of ${available} walks done`
-    : "Find the rest to complete it";
+    : "Not completed yet";
   return (
     <Card highlighted>
       <Row gap="md">
@@ -70,7 +70,7 @@ export function WalkSummary({ walk, progress, status }: WalkSummaryProps) {
         </Grow>
       </Row>
       <Row>
-        <Result value={`${status.found}/${status.required}`} name="found" />
+        {completedAt ? <Result value={`${status.found}/${status.required}`} name="found" /> : <Result value={`${status.required - status.found}`} name="still to find" />}
         <Result value={lengthOf(walk)} name="route" />
         {minutes !== null && <Result value={formatMinutes(minutes)} name="taken" />}
         {photos > 0 && <Result value={`${photos}`} name={photos === 1 ? "photo" : "photos"} />}

@@ -29,8 +29,10 @@ import { Heading, Text } from "@/components/ui/Text";
 import { useRecords } from "@/stores/records";
 import { size, spacing } from "@/theme/tokens";
 import { LARGEST_IN_BAR, useTextScale } from "@/theme/typography";
+import { useTheme } from "@/theme/useTheme";
 import { StartPicker } from "../StartPicker";
 import { StepList } from "../StepList";
+import { useIsRoomy } from "./TurnBanner";
 
 interface GuideCardProps {
   guidance: Guidance;
@@ -75,9 +77,7 @@ function WaysThere({
         <MapsAppButton statue={statue} />
       ) : (
         nearest && (
-          <Button
-            title="Start from a station or place"
-            variant="ghost"
+          <Button title="Start from a station or place" icon="train-outline" variant="primary"
             onPress={() => setPicking(true)}
           />
         )
@@ -120,6 +120,8 @@ export function GuideCard({
   const statue = statueById.get(destination.id);
   const found = useRecords(({ finds }) => destination.id in finds);
   const paddingBottom = useSafeAreaInsets().bottom + spacing.sm;
+  const isRoomy = useIsRoomy();
+  const borderColor = useTheme().colors.border;
   // Stacked buttons would leave enlarged text no room to scroll in.
   const pinsButtons = useTextScale() <= LARGEST_IN_BAR;
 
@@ -134,7 +136,7 @@ export function GuideCard({
     <HuntButtons statueId={statue.id} found={found} quiet={!arrived || found} />
   );
   const header = (
-    <Row style={styles.header}>
+    <Row style={[styles.header, isRoomy && [styles.roomyHeader, { borderColor }]]}>
       <Pressable
         label={`${left}, ${caption}, ${expanded ? "Show less" : "Show more"}`}
         aria-expanded={expanded}
@@ -142,7 +144,7 @@ export function GuideCard({
         style={styles.toggle}
       >
         <Grow>
-          <Text variant="strong" color="primaryText" maxFontSizeMultiplier={LARGEST_IN_BAR}>
+          <Text variant={isRoomy ? "heading" : "strong"} color="primaryText" maxFontSizeMultiplier={LARGEST_IN_BAR}>
             {left}
           </Text>
           <Text
@@ -171,7 +173,7 @@ export function GuideCard({
           key={moment}
           tabIndex={0}
           style={styles.scroller}
-          contentContainerStyle={styles.body}
+          contentContainerStyle={[styles.body, isRoomy && styles.roomyBody]}
         >
           <Row>
             {statue && <StatuePicture statue={statue} size={size.touch - spacing.xs} />}
@@ -222,6 +224,8 @@ const styles = StyleSheet.create({
   },
   // The grip's own margin is room enough above it.
   header: { marginTop: -spacing.sm, paddingHorizontal: spacing.md },
+  roomyHeader: { marginTop: -spacing.xs, paddingBottom: spacing.sm, borderBottomWidth: StyleSheet.hairlineWidth },
+  roomyBody: { paddingTop: spacing.md, paddingBottom: spacing.xs },
   toggle: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.xs },
   scroller: { flexGrow: 0 },
   body: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.xs },

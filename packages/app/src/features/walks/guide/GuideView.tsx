@@ -4,7 +4,6 @@ import { advise } from "@statue-hunt/core/guidance/advice";
 import { type Guidance, walkerOf } from "@statue-hunt/core/guidance/guidance";
 import { onwardLegs } from "@statue-hunt/core/guidance/itinerary";
 import { stepIndexAt } from "@statue-hunt/core/guidance/steps";
-import { formatWalkingDistance } from "@statue-hunt/core/walks/wording";
 import type { Flag } from "@statue-hunt/map/types";
 import type { Href } from "expo-router";
 import { type ReactNode, useState } from "react";
@@ -64,11 +63,11 @@ function NearbyChip({ guidance, nearby }: { guidance: Guidance; nearby: Statue[]
     .map((statue) => ({ statue, metres: distanceMetres(walker, statue) }))
     .sort((a, b) => a.metres - b.metres);
   if (!nearest || nearest.metres > MENTION_METRES) return null;
-  const { statue, metres } = nearest;
+  const { statue } = nearest;
   return (
     <MapChip
       icon="location-outline"
-      title={`Nearby: ${statue.title}, ${formatWalkingDistance(metres)}`}
+      title={`Nearby: ${statue.title}`}
       onPress={() => openStatue(statue.id)}
     />
   );
@@ -92,7 +91,7 @@ function StepByHand({ guidance, onStep }: Pick<GuideViewProps, "guidance" | "onS
       )}
       {!arrived && (
         <MapChip
-          look="primary"
+          look={leg ? "primary" : "plain"}
           repeatable={!isLast}
           icon={isLast ? "location" : "chevron-forward"}
           title={isLast ? "I'm there" : "Next step"}

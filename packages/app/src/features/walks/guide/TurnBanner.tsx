@@ -13,46 +13,39 @@ import { type ColorName, tones } from "@/theme/colors";
 import { radii, shadows, spacing } from "@/theme/tokens";
 import { useTextScale } from "@/theme/typography";
 import { useTheme } from "@/theme/useTheme";
-import { ManoeuvreSign } from "../ManoeuvreSign";
+import { CompassSign, ManoeuvreSign } from "../ManoeuvreSign";
 
-const SIGN_SIZE = 36;
-const ARROW_STEP_DEGREES = 15;
+
 /** A longer instruction, or a shorter screen, gets smaller type, to leave the map its room. */
 const LONG_TEXT = 44;
 const SHORT_SCREEN = 700;
 /** The banner cannot scroll. The same directions are in the card at any size. */
 const LARGEST = 1.5;
 
+export const useIsRoomy = (): boolean => useWindowDimensions().height / useTextScale() >= SHORT_SCREEN;
+
 const GOING = { background: "primary", text: "onPrimary" } as const;
 
-/** A turn, or an arrow that agrees with the north-up map. */
-function Sign({ advice, color }: { advice: Advice; color: ColorName }) {
-  const arrow = (bearing: number) => {
-    const degrees = Math.round(bearing / ARROW_STEP_DEGREES) * ARROW_STEP_DEGREES;
-    return (
-      <View style={{ transform: [{ rotate: `${degrees}deg` }] }}>
-        <ManoeuvreSign manoeuvre="straight" size={SIGN_SIZE} color={color} />
-      </View>
-    );
-  };
+function Sign({ advice, size, color }: { advice: Advice; size: number; color: ColorName }) {
+  const compass = (bearing: number) => <CompassSign bearing={bearing} size={size} color={color} />;
   switch (advice.kind) {
     case "step":
-      if (advice.step.turn === "depart") return arrow(advice.step.bearing);
-      return <ManoeuvreSign manoeuvre={manoeuvreOf(advice.step)} size={SIGN_SIZE} color={color} />;
+      if (advice.step.turn === "depart") return compass(advice.step.bearing);
+      return <ManoeuvreSign manoeuvre={manoeuvreOf(advice.step)} size={size} color={color} />;
     case "wrong-way":
-      return <ManoeuvreSign manoeuvre="turn-back" size={SIGN_SIZE} color={color} />;
+      return <ManoeuvreSign manoeuvre="turn-back" size={size} color={color} />;
     case "off-path":
     case "off-route":
-      return arrow(advice.step.bearing);
+      return compass(advice.step.bearing);
     case "approach":
-      return arrow(advice.bearing);
+      return compass(advice.bearing);
     case "arrived":
-      return <Icon name="location" size={SIGN_SIZE} color={color} />;
+      return <Icon name="location" size={size} color={color} />;
     case "no-route":
-      return <Icon name="compass-outline" size={SIGN_SIZE} color={color} />;
+      return <Icon name="map-outline" size={size} color={color} />;
     case "set-out":
     case "last-stretch":
-      return <Icon name="flag" size={SIGN_SIZE} color={color} />;
+      return <Icon name="flag" size={size} color={color} />;
   }
 }
 
@@ -64,7 +57,7 @@ interface TurnBannerProps {
 
 export function TurnBanner({ advice, destination, address }: TurnBannerProps) {
   const { colors } = useTheme();
-  const isShort = useWindowDimensions().height / useTextScale() < SHORT_SCREEN;
+  const isShort = !useIsRoomy();
   const distance = usePosition(({ fix }) => fix && formatDistanceFrom(fix, destination));
   const { figure, text, detail } = wordAdvice(advice, {
     title: destination.title,
@@ -83,7 +76,7 @@ export function TurnBanner({ advice, destination, address }: TurnBannerProps) {
       style={[styles.banner, !isShort && styles.roomy, { backgroundColor: colors[background] }]}
     >
       <View style={styles.sign}>
-        <Sign advice={advice} color={color} />
+        <Sign advice={advice} size={isShort ? 34 : 44} color={color} />
         {!!figure && (
           <Text variant="heading" color={color} maxFontSizeMultiplier={LARGEST}>
             {figure}
