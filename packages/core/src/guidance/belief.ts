@@ -76,36 +76,24 @@ function strideMetres(before: Belief, fix: Fix, leap: number): number {
 }
 
 /**
- * For each mark, the earlier weights that lie before it, each fading with its distance. Both lists
- * run the same way, so one pass does it.
+ * For each mark, the chance of having walked there: every earlier weight, fading with its distance.
+ * The fading is exponential, so one running sum in each direction adds them all.
  */
-function fadedWeights(marks: Mark[], earlier: WeightedMark[], way: 1 | -1, fadeMetres: number) {
-  let [sum, summedAt, index] = [0, -Infinity, 0];
-  function fadeTo({ atMetres }: Mark) {
-    sum *= Math.exp((summedAt - way * atMetres) / fadeMetres);
-    summedAt = way * atMetres;
-    return sum;
+function chancesOfReaching(near: NearMark[], before: Belief, stride: number): number[] {
+  const targets = near.map(({ mark }) => ({ at: mark.atMetres, weight: 0, chance: LEAP_WEIGHT }));
+  const sources = before.marks.map(({ mark, weight }) => ({ at: mark.atMetres, weight, chance: 0 }));
+  const places = sources.concat(targets).sort((a, b) => a.at - b.at);
+  for (const fadeMetres of [stride, stride / BACKWARD_EFFORT]) {
+    let sum = 0;
+    let lastAt = 0;
+    for (const place of places) {
+      sum = sum * Math.exp(-Math.abs(place.at - lastAt) / fadeMetres) + place.weight;
+      lastAt = place.at;
+      place.chance += sum;
+    }
+    places.reverse();
   }
-  return marks.map((mark) => {
-    // Standing still counts once, with the moves forward.
-    const isBefore = ({ atMetres }: Mark) =>
-      way === 1 ? atMetres <= mark.atMetres : atMetres > mark.atMetres;
-    for (let next = earlier[index]; next && isBefore(next.mark); next = earlier[++index])
-      sum = fadeTo(next.mark) + next.weight;
-    return fadeTo(mark);
-  });
-}
-
-function chancesOfReaching(marks: Mark[], before: Belief, stride: number): number[] {
-  const back = fadedWeights(
-    [...marks].reverse(),
-    [...before.marks].reverse(),
-    -1,
-    stride / BACKWARD_EFFORT,
-  );
-  return fadedWeights(marks, before.marks, 1, stride).map(
-    (forward, index) => LEAP_WEIGHT + forward + (back[marks.length - 1 - index] ?? 0),
-  );
+  return targets.map(({ chance }) => chance);
 }
 
 /** Takes in a fix, given the marks near it. Null when there are none. */
@@ -121,8 +109,7 @@ export function reviseBelief(
   const leap = before ? leapMetres(before, fix, spread) : 0;
   const stride = before ? strideMetres(before, fix, leap) : FIRST_STRIDE_METRES;
   const doubt = before && leap === 0 ? DRIFT_ALLOWANCE * spread : spread;
-  const candidates = near.map(({ mark }) => mark);
-  const priors = before ? chancesOfReaching(candidates, before, stride) : [];
+  const priors = before ? chancesOfReaching(near, before, stride) : [];
   const weighed = near.map(({ mark, awayMetres }, index) => ({
     mark,
     weight: (priors[index] ?? 1) * Math.exp(-0.5 * (awayMetres / doubt) ** 2),

@@ -37,8 +37,9 @@ function hasWalkedOn(itinerary: Itinerary, leg: Leg | null, fix: Point): boolean
 
 /** The stops before the first onward leg that a fix lies on. None if it lies on no such leg. */
 function stopsBehind(itinerary: Itinerary, fix: Point): string[] {
-  // A loop ends where it begins, so someone setting out may well stand on its last leg.
-  const legs = onwardLegs(itinerary).slice(0, itinerary.isSettingOut ? 1 : undefined);
+  // A loop ends where it begins, so someone setting out may well stand on its last legs.
+  const onward = onwardLegs(itinerary);
+  const legs = itinerary.isSettingOut ? onward.slice(0, Math.ceil(onward.length / 2)) : onward;
   const index = legs.findIndex((leg) => markOn(leg, fix, OFF_ROUTE_METRES));
   return itinerary.destinations.slice(0, index + 1).map(({ id }) => id);
 }

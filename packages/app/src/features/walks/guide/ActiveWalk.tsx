@@ -19,6 +19,7 @@ import { MadeWalkActions } from "../made/MadeWalkActions";
 import { flagOf } from "../RouteMap";
 import { useWalkRecords } from "../useWalk";
 import { finish, reorder, skip, stop } from "../walkActions";
+import { FoundMeter } from "../WalkFigures";
 import { GuideCard } from "./GuideCard";
 import { GuideView } from "./GuideView";
 import { MapChip } from "./MapChip";
@@ -160,7 +161,8 @@ export function ActiveWalk({ walk, network }: { walk: RoutedWalk; network: Netwo
         }
         onPickStart={startFrom}
       >
-        {isRevisit && <Button title="Stop walk" variant="danger" onPress={() => stop(walk)} />}
+        <FoundMeter status={status} />
+{isRevisit && <Button title="Stop walk" variant="danger" onPress={() => stop(walk)} />}
         <WholeWalk walk={walk} itinerary={itinerary} />
       </GuideCard>
     </GuideView>

@@ -71,8 +71,7 @@ export function TurnBanner({ advice, destination, address }: TurnBannerProps) {
     advice.kind === "arrived" ? tones.success : advice.kind === "no-route" ? tones.neutral : GOING;
   const { background, text: color } = isWarning(advice) ? tones.warning : calm;
   return (
-    <Row
-      gap={isShort ? "sm" : "md"}
+    <Row role="region" aria-label="Next instruction" gap={isShort ? "sm" : "md"}
       style={[styles.banner, !isShort && styles.roomy, { backgroundColor: colors[background] }]}
     >
       <View style={styles.sign}>
