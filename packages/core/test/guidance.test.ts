@@ -93,7 +93,7 @@ describe("by location", () => {
 
   test("a missed turn gets a new route, which opens with turning round", () => {
     const { said, events } = walk(halfWayToFork(), at(100, 0), at(270, 0));
-    expect(said).toEqual([LEFT, "Turn round along Low Street"]);
+    expect(said).toEqual([LEFT, "Turn round and go back along Low Street"]);
     expect(events).toEqual(["astray"]);
   });
 
@@ -116,7 +116,7 @@ describe("by location", () => {
     const search = walk(guideTo(B), A, FORK, B, at(150, 230), B);
     expect(search.said.at(-1)).toBe("Look for B");
     expect(search.events).toEqual(["arrived"]);
-    expect(walk(search.guidance, B, at(280, 200)).said.at(-1)).toBe("Turn round along High Street");
+    expect(walk(search.guidance, B, at(280, 200)).said.at(-1)).toBe("Turn round and go back along High Street");
   });
 
   test("an approximate pin's circle is an arrival off the path, up to 100 m", () => {

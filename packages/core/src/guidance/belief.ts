@@ -18,6 +18,8 @@ export interface Belief {
   /** In the order of the route. */
   marks: WeightedMark[];
   likeliest: Mark;
+  /** Near the place last shown to the walker, until another is far likelier. */
+  chosen: Mark;
   /** How far recent fixes fell from the route. Phones report their accuracy hopefully. */
   scatterMetres: number;
   fixCount: number;
@@ -27,8 +29,9 @@ export interface Belief {
 const FIRST_SCATTER_METRES = 10;
 const SCATTER_FIXES = 60;
 const LEAST_SPREAD_METRES = 3;
-/** An error lingers for many seconds, so a run of fixes that agree proves less than it seems to. */
+/** An error lingers for some seconds, so a quick run of fixes that agree proves less than it seems to. */
 const DRIFT_ALLOWANCE = 2;
+const DRIFT_SECONDS = 4;
 /** Brisk, because fixes that are trusted so little would leave a slower guess behind the walker. */
 const PACE_METRES_PER_SECOND = 2;
 /** How much less readily a walker moves away from the stop than towards it. */
@@ -46,7 +49,6 @@ const FIRST_STRIDE_METRES = 150;
 const effortMetres = (from: number, to: number, backward: number): number =>
   to < from ? (from - to) * backward : to - from;
 
-/** Stays near the place last shown to the walker, until another is far likelier or time has passed. */
 function choose(marks: WeightedMark[], best: Mark, shownAt: number, stride: number): Mark {
   let [chosen, mostAppeal] = [best, 0];
   for (const { mark, weight } of marks) {
@@ -108,7 +110,8 @@ export function reviseBelief(
   const spread = spreadMetres(scatter, fix);
   const leap = before ? leapMetres(before, fix, spread) : 0;
   const stride = before ? strideMetres(before, fix, leap) : FIRST_STRIDE_METRES;
-  const doubt = before && leap === 0 ? DRIFT_ALLOWANCE * spread : spread;
+  const followsOn = before && leap === 0 && secondsBetween(before.fix, fix) < DRIFT_SECONDS;
+  const doubt = followsOn ? DRIFT_ALLOWANCE * spread : spread;
   const priors = before ? chancesOfReaching(near, before, stride) : [];
   const weighed = near.map(({ mark, awayMetres }, index) => ({
     mark,
@@ -124,7 +127,8 @@ export function reviseBelief(
   const share = 1 / Math.min(fixCount + 1, SCATTER_FIXES);
   return {
     marks,
-    likeliest: choose(marks, best.mark, shownAt, stride),
+    likeliest: best.mark,
+    chosen: choose(marks, best.mark, shownAt, stride),
     scatterMetres: Math.sqrt((1 - share) * scatter ** 2 + share * offLine ** 2),
     fixCount,
     fix,

@@ -1,6 +1,5 @@
-import type { Fix } from "../geo/types";
 import { type Belief, reviseBelief } from "./belief";
-import { secondsBetween } from "./signal";
+import { type Move, secondsBetween } from "./signal";
 import { marksNear, type NearMark, type Track } from "./track";
 
 /** Five times the noise that guidance is built for, and well short of the next street. */
@@ -51,11 +50,11 @@ export const followingFrom = (atMetres: number): Following => ({
 
 /** Follows movement towards the stop at once, and away from it only when that is plain. */
 function headway(before: Following, belief: Belief, near: NearMark[]): Partial<Following> {
-  const { atMetres } = belief.likeliest;
+  const { atMetres } = belief.chosen;
   if (!before.belief) return { atMetres };
 
   const seconds = secondsBetween(before.belief.fix, belief.fix);
-  const back = Math.min(LONGEST_STEP_METRES, before.belief.likeliest.atMetres - atMetres);
+  const back = Math.min(LONGEST_STEP_METRES, before.belief.likeliest.atMetres - belief.likeliest.atMetres);
   const lost = before.lostMetres + back - DRIFT_METRES_PER_SECOND * seconds;
   const lostMetres = Math.max(0, Math.min(WRONG_WAY_METRES + WRONG_WAY_MARGIN_METRES, lost));
   const wrongWay = lostMetres >= WRONG_WAY_METRES - (before.wrongWay ? WRONG_WAY_MARGIN_METRES : 0);
@@ -77,14 +76,15 @@ const hasLeft = (fixes: Straying[]): boolean =>
   fixes.filter((fix) => fix !== "inside").length >= 2 && fixes.includes("plainly outside");
 
 /** What a believed fix changes. */
-export function follow(track: Track, before: Following, fix: Fix): Partial<Following> {
+export function follow(track: Track, before: Following, { fix, witnesses }: Move): Partial<Following> {
   const reach = Math.max(OFF_ROUTE_METRES, 1.5 * (fix.accuracyMetres ?? 0));
   const around = marksNear(track, fix, reach + PLAINLY_OFF_METRES);
   const near = around.filter(({ awayMetres }) => awayMetres <= reach);
   const belief = reviseBelief(before.belief, before.atMetres, fix, near);
-  const straying = belief ? "inside" : around.length > 0 ? "outside" : "plainly outside";
+  const straying: Straying = belief ? "inside" : around.length > 0 ? "outside" : "plainly outside";
   const strays: Following["strays"] = [before.strays[1], straying];
   if (belief) return { ...headway(before, belief, near), belief, strays, onRoute: true };
-  const onRoute = before.belief !== null && !hasLeft([...before.strays, straying]);
+  const earlier = witnesses.length > 1 ? before.strays : [straying];
+  const onRoute = before.belief !== null && !hasLeft([...earlier, straying]);
   return { strays, onRoute };
 }

@@ -126,7 +126,7 @@ function moveAlong(guidance: Guidance, leg: Leg, { fix, isUnseen }: Move): Guida
 function believe(before: Guidance, signal: Signal, fix: Fix): Guidance {
   const { leg, arrived, itinerary } = before;
   const move = moveBetween(before.signal.believed, fix);
-  const following = leg && !arrived ? follow(trackOf(leg), before, fix) : null;
+  const following = leg && !arrived ? follow(trackOf(leg), before, move) : null;
   const guidance = { ...before, ...following, signal, fix };
   if (itinerary.isRevisit && before.destination.id !== START_ID) {
     guidance.passing = watchPassing(before, guidance, move);

@@ -63,7 +63,7 @@ const BRISK_METRES_PER_SECOND = 2;
 export interface Move {
   fix: Fix;
   isUnseen: boolean;
-  /** The fix, and the one before it if that is recent. Both should agree before much is changed. */
+  /** The fixes that must all bear out a change. After a gap or a leap, one has been borne out already. */
   witnesses: Fix[];
   /** The furthest that the walker can have come between them, along winding streets. */
   mostMetres: number;
@@ -76,7 +76,7 @@ export function moveBetween(previous: Fix | null, fix: Fix): Move {
   return {
     fix,
     isUnseen,
-    witnesses: previous && !isUnseen ? [previous, fix] : [fix],
+    witnesses: previous && !isUnseen && agree(previous, fix) ? [previous, fix] : [fix],
     mostMetres: Math.max(seconds * BRISK_METRES_PER_SECOND, 2 * metres),
   };
 }

@@ -27,14 +27,16 @@ export function itineraryOf({ walk, records, network, statues }: Outing): Itiner
   return { ...itinerary, isRevisit, isSettingOut: aheadIds.length === required, ordering };
 }
 
-/** Of the stops that were still to come, the one logged last: the walker was there. */
+/** Of the stops that guidance had yet to reach, the one logged last: the walker was there. */
 function lastFound({ walk, records, statues }: Outing, earlier: Guidance | null) {
-  const progress = records.walks[walk.id];
-  const known = earlier?.itinerary.destinations.map(({ id }) => id) ?? progress?.order;
-  const [latest] = (known ?? walk.stopIds)
-    .flatMap((id) => records.finds[id] ?? [])
-    .filter(({ createdAt }) => known || createdAt >= (progress?.startedAt ?? ""))
-    .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+  const { order, bookmark, startedAt } = records.walks[walk.id] ?? {};
+  const findsOf = (ids: string[]) => ids.flatMap((id) => records.finds[id] ?? []);
+  const finds = earlier
+    ? findsOf(earlier.itinerary.destinations.map(({ id }) => id))
+    : findsOf(bookmark ? [bookmark.toId, ...(order ?? [])] : walk.stopIds).filter(
+        ({ createdAt }) => createdAt >= (startedAt ?? ""),
+      );
+  const [latest] = finds.sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
   return statues.get(latest?.statueId ?? "");
 }
 
