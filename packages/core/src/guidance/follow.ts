@@ -13,7 +13,7 @@ const WRONG_WAY_MARGIN_METRES = 7;
 /** Faster than a fix drifts for long, and slower than anyone walks. */
 const DRIFT_METRES_PER_SECOND = 0.35;
 /** More than this in one fix is the belief correcting itself. */
-const LONGEST_STEP_METRES = 20;
+const LONGEST_STEP_METRES = 30;
 
 /** A smaller setback is taken for noise, so that an instruction that is done does not come back. */
 const SETBACK_METRES = 20;

@@ -70,13 +70,17 @@ export function shorterOrder(itinerary: Itinerary, from: Endpoint): Order | null
   const { theme, destinations, ordering } = itinerary;
   if (!theme) return null;
   const measure = measureFrom(itinerary, from);
+  // An order must not win merely by leaving out a scenic detour.
+  const measureDirect = measureFrom({ ...itinerary, theme: null }, from);
   const present = measure(destinations);
-  const best = shortestOf(
-    destinations
-      .flatMap((first) => ordersFrom(itinerary, first).map(measure))
-      .filter(({ joinMetres }) => ordering === "changed" || joinMetres <= present.joinMetres / 2),
-  );
-  return best && best.metres <= present.metres - WORTH_SAVING_METRES ? best : null;
+  const mostMetres = measureDirect(destinations).metres - WORTH_SAVING_METRES;
+  const shorter = destinations
+    .flatMap((first) => ordersFrom(itinerary, first))
+    .filter((order) => measureDirect(order).metres <= mostMetres)
+    .map(measure)
+    .filter(({ metres }) => metres <= present.metres)
+    .filter(({ joinMetres }) => ordering === "changed" || joinMetres <= present.joinMetres / 2);
+  return shortestOf(shorter) ?? null;
 }
 
 /** The stops' order once the walker has chosen the next one, which may have been skipped. */

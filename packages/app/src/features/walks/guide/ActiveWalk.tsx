@@ -8,7 +8,6 @@ import { guideOuting, itineraryOf } from "@statue-hunt/core/walks/outing";
 import type { RoutedWalk } from "@statue-hunt/core/walks/routedWalk";
 import { walkStatus } from "@statue-hunt/core/walks/stops";
 import { describeOrder, formatWalkingDistance, OTHER_END } from "@statue-hunt/core/walks/wording";
-import { countOf } from "@statue-hunt/core/wording";
 import { useState } from "react";
 import { statueById } from "@/catalogue/statues";
 import { Button } from "@/components/ui/Button";
@@ -134,7 +133,7 @@ export function ActiveWalk({ walk, network }: { walk: RoutedWalk; network: Netwo
       <GuideCard
         guidance={guidance}
         caption={
-          isReturning ? walk.title : `${countOf(aheadIds.length, "stop")} left · ${direction}`
+          isReturning ? walk.title : `${aheadIds.length} left · ${direction}`
         }
         detail={isReturning ? `${found} of ${required} found` : describeStop(walk, guidance)}
         stop={walk.theme?.stops.find(({ statueId }) => statueId === destination.id)}

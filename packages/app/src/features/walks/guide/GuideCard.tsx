@@ -162,7 +162,7 @@ export function GuideCard({
     </Row>
   );
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, isRoomy && styles.roomyFrame]}>
       <DragSheet
         label="Guidance"
         header={header}
@@ -219,11 +219,12 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     width: "100%",
     maxWidth: size.column,
-    maxHeight: "68%",
+    maxHeight: "74%",
     alignSelf: "center",
   },
   // The grip's own margin is room enough above it.
   header: { marginTop: -spacing.sm, paddingHorizontal: spacing.md },
+  roomyFrame: { maxHeight: "64%" },
   roomyHeader: { marginTop: -spacing.xs, paddingBottom: spacing.sm, borderBottomWidth: StyleSheet.hairlineWidth },
   roomyBody: { paddingTop: spacing.md, paddingBottom: spacing.xs },
   toggle: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.xs },

@@ -52,13 +52,15 @@ function closeUp(guidance: Guidance): MapViewProps["start"] {
   return { lat, lon, zoom: STREET_ZOOM };
 }
 
+/** What the map keeps in view. It is free once the user has moved it. */
+export type CameraMode = "walker" | "route" | "free";
+
 interface GuideMapProps extends Pick<
   MapViewProps,
   "label" | "pins" | "flag" | "insets" | "covered" | "onUserMove"
 > {
   guidance: Guidance;
-  /** What to keep in view. It is free once the user has moved the map. */
-  camera: "walker" | "route" | "free";
+  camera: CameraMode;
   /** The map's own, since a change in it leaves the view off centre. */
   height: number;
 }

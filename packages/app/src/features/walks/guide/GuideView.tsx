@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ScreenRoot } from "@/components/layout/Screen";
 import { AfterPaint } from "@/components/map/AfterPaint";
 import { PositionNotice, usePositionProblem } from "@/components/position/PositionNotice";
+import { Covered } from "@/components/ui/Covered";
 import { IconButton } from "@/components/ui/IconButton";
 import { ModalSheet } from "@/components/ui/ModalSheet";
 import { Text } from "@/components/ui/Text";
@@ -20,7 +21,7 @@ import { goBack, openStatue } from "@/services/navigation";
 import { radii, size, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 import { usePins, useStatuesNear } from "../usePins";
-import { GuideMap } from "./GuideMap";
+import { type CameraMode, GuideMap } from "./GuideMap";
 import { MapChip } from "./MapChip";
 import { TurnBanner } from "./TurnBanner";
 
@@ -30,6 +31,9 @@ const MENTION_METRES = 120;
 const UNDER_WAY_METRES = 20;
 /** Room for the map's scale and credits, above the card's rounded corners. */
 const FOOT = radii.lg + spacing.xl + spacing.xs;
+
+/** A thinner strip between the controls and a tall card would show nothing but clutter. */
+const LEAST_MAP_HEIGHT = 100;
 
 function PositionChip() {
   const problem = usePositionProblem();
@@ -136,65 +140,45 @@ export function GuideView(props: GuideViewProps) {
   const pins = usePins(stopIds, nearby);
 
   // The user's choice lasts until guidance moves on to another stop.
-  const [choice, choose] = useState<{ camera: "walker" | "route" | "free"; forId: string }>();
-  const setCamera = (camera: "walker" | "route" | "free") =>
+  const [choice, choose] = useState<{ camera: CameraMode; forId: string }>();
+  const setCamera = (camera: CameraMode) =>
     choose({ camera, forId: destination.id });
   const isSettingOff =
     !!leg && !guidance.arrived && !guidance.rerouted && guidance.atMetres < UNDER_WAY_METRES;
   const usual = opensOnRoute && isSettingOff ? "route" : "walker";
   const camera = choice?.forId === destination.id ? choice.camera : usual;
 
-  const [height, setHeight] = useState(0);
-  const [bannerHeight, setBannerHeight] = useState(0);
-  const top = paddingTop + bannerHeight + spacing.sm + size.floating;
-  const byHand = !fix && hasProblem;
+  const [height, setHeight] = useState(Infinity);
+  const [top, setTop] = useState(0);
+  const isCramped = height - top < LEAST_MAP_HEIGHT;
+  const byHand = !fix && hasProblem && <StepByHand guidance={guidance} onStep={onStep} />;
+  const cameraButton =
+    camera === "walker" ? (
+      <IconButton floating icon="scan" label="Show the whole route" onPress={() => setCamera("route")} />
+    ) : (
+      <IconButton floating icon="navigate" color="primaryText" label="Follow me" onPress={() => setCamera("walker")} />
+    );
   return (
     <ScreenRoot>
       <View
-        style={[styles.map, { minHeight: top + FOOT, backgroundColor: colors.surfaceMuted }]}
+        style={[styles.map, { minHeight: top + spacing.sm + radii.lg, backgroundColor: colors.surfaceMuted }]}
         onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       >
-        <View style={[styles.top, { paddingTop }]}>
-          <View onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}>
-            <TurnBanner advice={advise(guidance)} destination={destination} address={address} />
-          </View>
+        <View style={[styles.top, { paddingTop }]} onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.height)}>
+          <TurnBanner advice={advise(guidance)} destination={destination} address={address} />
           <View style={styles.controls}>
-            <IconButton
-              floating
-              icon="arrow-back"
-              label="Back"
-              color="text"
-              onPress={() => goBack(parent)}
-            />
+            <IconButton floating icon="arrow-back" label="Back" color="text" onPress={() => goBack(parent)} />
             <View style={styles.chips}>
               <PositionChip />
               {offer}
               <NearbyChip guidance={guidance} nearby={nearby} />
             </View>
-            {camera === "walker" ? (
-              <IconButton
-                floating
-                icon="scan"
-                label="Show the whole route"
-                onPress={() => setCamera("route")}
-              />
-            ) : (
-              <IconButton
-                floating
-                icon="navigate"
-                color="primaryText"
-                label="Follow me"
-                onPress={() => setCamera("walker")}
-              />
-            )}
+            {isCramped ? guidance.arrived && byHand : cameraButton}
           </View>
         </View>
-        {byHand && (
-          <View style={styles.byHand}>
-            <StepByHand guidance={guidance} onStep={onStep} />
-          </View>
-        )}
-        <View style={StyleSheet.absoluteFill}>
+        {!isCramped && <View style={styles.byHand}>{byHand}</View>}
+        <View style={[StyleSheet.absoluteFill, isCramped && styles.hidden]}>
+          <Covered covered={isCramped}>
           <AfterPaint>
             <GuideMap
               guidance={guidance}
@@ -208,6 +192,7 @@ export function GuideView(props: GuideViewProps) {
               onUserMove={() => setCamera("free")}
             />
           </AfterPaint>
+          </Covered>
         </View>
       </View>
       {children}
@@ -219,8 +204,8 @@ const UNDER_STEP_BUTTONS = [{ right: spacing.sm, bottom: FOOT, width: 180, heigh
 
 const styles = StyleSheet.create({
   map: { flex: 1, marginBottom: -radii.lg },
-  top: {
-    zIndex: 1,
+  hidden: { opacity: 0, pointerEvents: "none" },
+  top: { zIndex: 1,
     width: "100%",
     maxWidth: size.column,
     alignSelf: "center",
