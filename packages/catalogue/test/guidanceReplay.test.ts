@@ -8,20 +8,32 @@ import { faultsIn, RECEPTIONS, replay } from "./support/replay";
 import { network, statues, Visitor, walks } from "./support/visitor";
 import { Walker } from "./support/walker";
 
-const SEEDS = Array.from({ length: Number(process.env.REPLAY_SEEDS ?? 1) }, (_, index) => 1000 + index);
+const SEEDS = Array.from(
+  { length: Number(process.env.REPLAY_SEEDS ?? 1) },
+  (_, index) => 1000 + index,
+);
 const PATIENCE_MS = 3_600_000;
 const STEADY = { ...RECEPTIONS["scattered error"], dropouts: 0 };
 
 /** Worked-out legs, over a bridge and up a hill, beside the editors' own. */
 const workedOut = routeMadeWalk(
-  { id: "made-1", stopIds: ["mr-beans-teddy", "pinocchio", "chief-worm", "no-compote"], start: null, choices: {} },
+  {
+    id: "made-1",
+    stopIds: ["mr-beans-teddy", "pinocchio", "chief-worm", "no-compote"],
+    start: null,
+    choices: {},
+  },
   network,
   statues,
 );
 const ROUTES = [...walks, workedOut];
 
 const faultsOf = (walk, reception, seed, isRevisit) =>
-  faultsIn(replay(walk, new Walker(reception, seed), isRevisit)).map((fault) => ({ ...fault, walk: walk.id, seed }));
+  faultsIn(replay(walk, new Walker(reception, seed), isRevisit)).map((fault) => ({
+    ...fault,
+    walk: walk.id,
+    seed,
+  }));
 
 describe.each([
   ["a first visit", false],
@@ -30,8 +42,12 @@ describe.each([
   test.each(Object.entries(RECEPTIONS))(
     "with %s has no false arrival, no dropped stop, and a lesser fault in under 1 walk in 1,000",
     (_name, reception) => {
-      const runs = ROUTES.flatMap((walk) => SEEDS.map((seed) => faultsOf(walk, reception, seed, isRevisit)));
-      expect(runs.flat().filter(({ kind }) => kind === "false arrival" || kind === "dropped stop")).toEqual([]);
+      const runs = ROUTES.flatMap((walk) =>
+        SEEDS.map((seed) => faultsOf(walk, reception, seed, isRevisit)),
+      );
+      expect(
+        runs.flat().filter(({ kind }) => kind === "false arrival" || kind === "dropped stop"),
+      ).toEqual([]);
       const faulty = runs.filter((faults) => faults.length > 0);
       expect(faulty.length / runs.length < 1 / 1000 ? [] : faulty).toEqual([]);
     },
@@ -49,7 +65,9 @@ test.each([
   ["liberty-bridge", "scattered error", [1099, 1178, 1234, 1288]],
 ])("seeds that once failed on %s with %s have no fault", (id, reception, seeds) => {
   const walk = ROUTES.find((each) => each.id === id);
-  const faults = seeds.flatMap((seed) => [false, true].flatMap((isRevisit) => faultsOf(walk, RECEPTIONS[reception], seed, isRevisit)));
+  const faults = seeds.flatMap((seed) =>
+    [false, true].flatMap((isRevisit) => faultsOf(walk, RECEPTIONS[reception], seed, isRevisit)),
+  );
   expect(faults).toEqual([]);
 });
 
@@ -59,13 +77,17 @@ function* partWay(reception) {
     for (const [id, leg] of plannedLegs(walk, network, statues)) {
       if (leg.lengthMetres < 500) continue;
       const done = walk.stopIds.slice(0, walk.stopIds.indexOf(id));
-      const { guidance: atStart } = done.reduce((visitor, each) => visitor.find(each), new Visitor(walk));
+      const { guidance: atStart } = done.reduce(
+        (visitor, each) => visitor.find(each),
+        new Visitor(walk),
+      );
       for (const seed of SEEDS) {
         const walker = new Walker(reception, seed + 1000 * done.length);
         const moments = [...walker.along(leg, 0, 350)];
         const guidance = moments.reduce((was, { fix }) => takeFix(was, fix), atStart);
         const name = `${walk.id} to ${id}, seed ${seed}`;
-        if (distanceMetres(moments.at(-1).at, statues.get(id)) > 200) yield { name, leg, walker, guidance, at: moments.at(-1).at };
+        if (distanceMetres(moments.at(-1).at, statues.get(id)) > 200)
+          yield { name, leg, walker, guidance, at: moments.at(-1).at };
       }
     }
   }
@@ -79,7 +101,9 @@ test.each([
   (_name, reception) => {
     const runs = [...partWay(reception)];
     const unnoticed = runs.filter(({ leg, walker, guidance }) =>
-      [...walker.along(leg, 350, 100)].every(({ fix }) => !isWarning(advise((guidance = takeFix(guidance, fix))))),
+      [...walker.along(leg, 350, 100)].every(
+        ({ fix }) => !isWarning(advise((guidance = takeFix(guidance, fix)))),
+      ),
     );
     expect(runs.length).toBeGreaterThan(10 * SEEDS.length);
     expect(unnoticed.map(({ name }) => name)).toEqual([]);

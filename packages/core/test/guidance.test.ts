@@ -15,9 +15,12 @@ import { buildNetwork } from "../src/routing/network";
 //          |      |      High Street on to D, and the Stairs down to C.
 //   A ---- + ---- C
 const at = (east, north) => offsetPoint({ lat: 47.5, lon: 19.04 }, east, north);
-const [A, B, C, D] = Object.entries({ A: at(0, 0), B: at(200, 200), C: at(400, 0), D: at(400, 200) }).map(
-  ([id, point]) => ({ id, title: id, ...point, accuracyMetres: 5 }),
-);
+const [A, B, C, D] = Object.entries({
+  A: at(0, 0),
+  B: at(200, 200),
+  C: at(400, 0),
+  D: at(400, 200),
+}).map(([id, point]) => ({ id, title: id, ...point, accuracyMetres: 5 }));
 const FORK = at(200, 0);
 const path = (street, points, ground = "street") => ({
   street,
@@ -26,12 +29,22 @@ const path = (street, points, ground = "street") => ({
   junctions: points.map((_, index) => index),
 });
 const NETWORK = buildNetwork({
-  paths: [path("Low Street", [A, FORK, C]), path("the Lane", [FORK, B]), path("High Street", [B, D]), path(null, [D, C], "steps")],
+  paths: [
+    path("Low Street", [A, FORK, C]),
+    path("the Lane", [FORK, B]),
+    path("High Street", [B, D]),
+    path(null, [D, C], "steps"),
+  ],
   stops: Object.fromEntries([A, B, C, D].map((stop) => [stop.id, toLonLat(stop)])),
 });
 
 let seconds = 0;
-const fixAt = (point, accuracyMetres = 5) => ({ lat: point.lat, lon: point.lon, accuracyMetres, takenAt: ++seconds * 1000 });
+const fixAt = (point, accuracyMetres = 5) => ({
+  lat: point.lat,
+  lon: point.lon,
+  accuracyMetres,
+  takenAt: ++seconds * 1000,
+});
 const through = (...stops) => itineraryTo(NETWORK, stops);
 const guideTo = (stop, from = null) => guideFrom(through(stop), from);
 const words = (guidance, distance = null) =>
@@ -88,7 +101,9 @@ describe("by location", () => {
   test("far from every path it says how far, and finds a route once one is in reach", () => {
     const { guidance } = stand(guideTo(B), at(-700, 0), 1);
     expect(words(guidance, "920 m").text).toBe("920 m away");
-    expect(words(walk(guidance, at(-700, 0), at(-500, 0)).guidance).text).toBe("Head east for 500 m to Low Street");
+    expect(words(walk(guidance, at(-700, 0), at(-500, 0)).guidance).text).toBe(
+      "Head east for 500 m to Low Street",
+    );
   });
 
   test("a missed turn gets a new route, which opens with turning round", () => {
@@ -99,7 +114,10 @@ describe("by location", () => {
 
   test("leaving for a street that the app does not know points back, until a path is regained", () => {
     const astray = walk(halfWayToFork(), at(100, 0), at(100, -65));
-    expect(words(astray.guidance)).toMatchObject({ text: "Off route", detail: "Head north for 60 m to Low Street" });
+    expect(words(astray.guidance)).toMatchObject({
+      text: "Off route",
+      detail: "Head north for 60 m to Low Street",
+    });
     const back = walk(astray.guidance, at(100, -65), at(100, -150), at(100, 0), at(150, 0));
     expect(back.said.at(-1)).toBe(LEFT);
     expect([...astray.events, ...back.events]).toEqual(["astray"]);
@@ -107,7 +125,10 @@ describe("by location", () => {
 
   test("walking the wrong way is noticed, and so is turning round", () => {
     const back = walk(guideTo(B), A, at(150, 0), at(70, 0));
-    expect(words(back.guidance)).toMatchObject({ text: "Wrong way", detail: "Turn round and head east for B" });
+    expect(words(back.guidance)).toMatchObject({
+      text: "Wrong way",
+      detail: "Turn round and head east for B",
+    });
     expect(walk(back.guidance, at(70, 0), at(100, 0)).said).toEqual(["Wrong way", LEFT]);
     expect(stand(back.guidance, at(70, 0), 60).said).toEqual(["Wrong way", LEFT]);
   });
@@ -116,7 +137,9 @@ describe("by location", () => {
     const search = walk(guideTo(B), A, FORK, B, at(150, 230), B);
     expect(search.said.at(-1)).toBe("Look for B");
     expect(search.events).toEqual(["arrived"]);
-    expect(walk(search.guidance, B, at(280, 200)).said.at(-1)).toBe("Turn round and go back along High Street");
+    expect(walk(search.guidance, B, at(280, 200)).said.at(-1)).toBe(
+      "Turn round and go back along High Street",
+    );
   });
 
   test("an approximate pin's circle is an arrival off the path, up to 100 m", () => {
@@ -135,7 +158,10 @@ describe("by location", () => {
   test("passing a stop gives the turn, and leaving it after a search gives the compass", () => {
     const { guidance } = walk(guideFrom(through(B, D), null), A, FORK, B);
     const onward = (found) => words(redirect(guidance, through(D), guidance.fix, found));
-    expect(onward()).toMatchObject({ text: "Turn right onto High Street", detail: "Head east for 200 m" });
+    expect(onward()).toMatchObject({
+      text: "Turn right onto High Street",
+      detail: "Head east for 200 m",
+    });
     expect(onward(B).text).toBe("Head east along High Street");
   });
 });
@@ -168,7 +194,10 @@ describe("with a poor signal", () => {
       const lost = takeFix(guidance, rough ? fixAt(B, 65) : null);
       expect(words(lost)).toMatchObject({ figure: null, text: words(guidance).text });
     };
-    await fc.assert(fc.property(fc.integer({ min: 1, max: 400 }), fc.boolean(), keepsStep), { seed: 9, numRuns: 40 });
+    await fc.assert(fc.property(fc.integer({ min: 1, max: 400 }), fc.boolean(), keepsStep), {
+      seed: 9,
+      numRuns: 40,
+    });
   });
 
   test("a clock set back an hour does not upset it", () => {
@@ -226,7 +255,9 @@ describe("the track", () => {
 
   test("cutting it anywhere gives two drawable lines of the right lengths", async () => {
     const lengthOf = (part) =>
-      part.slice(1).reduce((sum, to, index) => sum + distanceMetres(toPoint(part[index]), toPoint(to)), 0);
+      part
+        .slice(1)
+        .reduce((sum, to, index) => sum + distanceMetres(toPoint(part[index]), toPoint(to)), 0);
     const cuts = (cut) => {
       const parts = [lineBetween(line, 0, cut), lineBetween(line, cut, Infinity)];
       const done = Math.min(1000, Math.max(0, cut));

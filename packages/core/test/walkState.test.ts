@@ -2,10 +2,13 @@ import { describe, expect, test } from "bun:test";
 import * as fc from "fast-check";
 import { listWalks } from "../src/walks/listing";
 import { minutesFor, minutesOfLegs } from "../src/walks/pace";
-import { activeProgress,
+import {
+  activeProgress,
   countWalks,
   finishWalk,
-  orderStops, settleWalks, skipStops,
+  orderStops,
+  settleWalks,
+  skipStops,
   startWalk,
   stopWalk,
 } from "../src/walks/state";
@@ -43,16 +46,20 @@ class Hunter {
 
   #amend = (walk, rule) =>
     this.#change(() =>
-      this.state(walk) === "ACTIVE" ? { ...this.walks, [walk.id]: rule(this.walks[walk.id]) } : null,
+      this.state(walk) === "ACTIVE"
+        ? { ...this.walks, [walk.id]: rule(this.walks[walk.id]) }
+        : null,
     );
 
   status = (walk) => walkStatus(walk, this, this.statues);
   state = (walk) => this.walks[walk.id]?.state ?? "NOT_STARTED";
-  start = (walk) => this.#change((now) => startWalk(this.walks, walk.id, now, this.status(walk).allFound));
+  start = (walk) =>
+    this.#change((now) => startWalk(this.walks, walk.id, now, this.status(walk).allFound));
   stop = () => this.#change(() => stopWalk(this.walks));
   finish = (walk) => this.#change((now) => finishWalk(walk, this, this.statues, now));
   headFor = (walk, id) => this.#amend(walk, (progress) => orderStops(progress, [id]));
-  skip = (walk) => this.#amend(walk, (progress) => skipStops(progress, this.status(walk).aheadIds.slice(0, 1)));
+  skip = (walk) =>
+    this.#amend(walk, (progress) => skipStops(progress, this.status(walk).aheadIds.slice(0, 1)));
   find = (...ids) =>
     this.#change((createdAt) => {
       for (const statueId of ids) this.finds[statueId] ??= findOf({ statueId, createdAt });
@@ -79,7 +86,9 @@ describe("examples", () => {
 
   test("a skipped stop is left out, and offered again at the end", () => {
     const hunter = new Hunter(["d"]).start(QUAY).skip(QUAY).find("b");
-    const states = QUAY.stopIds.map((id) => stopStateOf(hunter.statues.get(id), hunter.status(QUAY), hunter));
+    const states = QUAY.stopIds.map((id) =>
+      stopStateOf(hunter.statues.get(id), hunter.status(QUAY), hunter),
+    );
     expect(states).toEqual(["skipped", "found", "next", "gone"]);
     expect(hunter.find("c").status(QUAY)).toMatchObject({ nextStopId: null, skippedIds: ["a"] });
     expect(hunter.headFor(QUAY, "a").status(QUAY).nextStopId).toBe("a");
@@ -89,13 +98,20 @@ describe("examples", () => {
   test("a stop that could not be found is passed over, and the outing ends uncompleted", () => {
     const hunter = new Hunter().start(QUAY).miss("a");
     expect(hunter.status(QUAY).nextStopId).toBe("b");
-    expect(hunter.find("b", "c", "d").walks.quay).toMatchObject({ state: "NOT_STARTED", completedAt: null, endedAt: minute(3) });
+    expect(hunter.find("b", "c", "d").walks.quay).toMatchObject({
+      state: "NOT_STARTED",
+      completedAt: null,
+      endedAt: minute(3),
+    });
     expect(minutesTaken(hunter.walks.quay)).toBe(2);
   });
 
   test("a made walk completes like any other, once it has led back, and counts as none", () => {
     const made = (back) => ({ id: "made-1", title: "Mine", stopIds: ["a"], choices: { back } });
-    const walked = (walk) => Object.assign(new Hunter(), { madeWalks: { [walk.id]: walk } }).start(walk).find("a");
+    const walked = (walk) =>
+      Object.assign(new Hunter(), { madeWalks: { [walk.id]: walk } })
+        .start(walk)
+        .find("a");
     expect(walked(made(false)).state(made(false))).toBe("COMPLETED");
 
     const [loop, hunter] = [made(true), walked(made(true))];
@@ -115,7 +131,9 @@ describe("examples", () => {
   test("a walk begun under format 1 completes by its last find, or waits if it had none to make", () => {
     const asFormatOne = (hunter) => ((hunter.walks.hill.startedAllFound = null), hunter);
     expect(asFormatOne(new Hunter().start(HILL)).find("e", "b").state(HILL)).toBe("COMPLETED");
-    expect(asFormatOne(new Hunter().find("e", "b").start(HILL)).find("a").state(HILL)).toBe("ACTIVE");
+    expect(asFormatOne(new Hunter().find("e", "b").start(HILL)).find("a").state(HILL)).toBe(
+      "ACTIVE",
+    );
   });
 
   test("the walks of the user's own town come first, completed or not", () => {
@@ -129,7 +147,9 @@ describe("examples", () => {
     const addsUp = (lengths) => {
       const minutes = minutesOfLegs(lengths);
       expect(sum(minutes)).toBe(minutesFor(sum(lengths), 0));
-      lengths.forEach((metres, index) => expect([0, 1]).toContain(minutesFor(metres, 0) - minutes[index]));
+      lengths.forEach((metres, index) =>
+        expect([0, 1]).toContain(minutesFor(metres, 0) - minutes[index]),
+      );
     };
     await fc.assert(fc.property(fc.array(fc.integer({ min: 0, max: 3000 })), addsUp), { seed: 9 });
   });

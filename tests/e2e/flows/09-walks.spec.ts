@@ -14,7 +14,9 @@ import { cutNetwork, installed, test as installedTest } from "../support/site";
 import { expect, test } from "../support/test";
 
 const DEAK = { lat: 47.4979, lon: 19.0547 };
-const network = readNetwork(JSON.parse(readFileSync("packages/catalogue/data/network.json", "utf8")));
+const network = readNetwork(
+  JSON.parse(readFileSync("packages/catalogue/data/network.json", "utf8")),
+);
 const walkOf = (id) => walks.find((walk) => walk.id === id);
 const statuesOf = ({ stopIds }) => stopIds.map(statueOf);
 const card = (page, { title }) => button(page, new RegExp(`^${title}`));
@@ -30,7 +32,8 @@ async function turnUpAt(page, point) {
 async function followTurns(page, leg) {
   for (const [index, step] of leg.steps.entries()) {
     // A turn just before the statue gives way to the hint for finding it.
-    if (!(leg.steps[index - 1]?.lengthMetres > 100) || step.atMetres > leg.lengthMetres - 120) continue;
+    if (!(leg.steps[index - 1]?.lengthMetres > 100) || step.atMetres > leg.lengthMetres - 120)
+      continue;
     await turnUpAt(page, markAt(trackOf(leg), step.atMetres - 15));
     await expect(instruction(page, wordStep(step))).toBeInViewport();
   }
@@ -103,7 +106,11 @@ installedTest(
     await expect(text(page, /^Stop 1 of 6 · \d+ m$/)).toBeVisible();
 
     for (const [index, stop] of walk.stops.entries()) {
-      if (index > 0) await followTurns(page, scenicLeg(network, walk.id, walk.stopIds[index - 1], stop.statueId));
+      if (index > 0)
+        await followTurns(
+          page,
+          scenicLeg(network, walk.id, walk.stopIds[index - 1], stop.statueId),
+        );
       await turnUpAt(page, statues[index]);
       await expect(instruction(page, `Look for ${statues[index].title}`)).toBeVisible();
       await expect(text(page, stop.lookFor)).toBeInViewport();
@@ -129,7 +136,9 @@ for (const viewport of [
   { width: 390, height: 844 },
   { width: 320, height: 568 },
 ]) {
-  test(`at ${viewport.width} points, the map between banner and card has 55% of the screen`, async ({ page }) => {
+  test(`at ${viewport.width} points, the map between banner and card has 55% of the screen`, async ({
+    page,
+  }) => {
     await page.setViewportSize(viewport);
     await moveTo(page, DEAK);
     await open(page, "/walk/city-centre");

@@ -26,7 +26,8 @@ const worm = statueById.get("chief-worm");
 let network;
 beforeEach(async () => void (network ??= await loadNetwork()));
 
-const along = ({ line, routeGeoJson }, metres) => markAt(trackOf({ line: line ?? routeGeoJson.coordinates }), metres);
+const along = ({ line, routeGeoJson }, metres) =>
+  markAt(trackOf({ line: line ?? routeGeoJson.coordinates }), metres);
 const starting = (words) => new RegExp(`^${words}`);
 const shows = (words) => expect(screen.getByText(words)).toBeVisible();
 const leadsTo = ({ title }) => expect(screen.getByRole("heading", { name: title })).toBeVisible();
@@ -47,7 +48,8 @@ async function startWalk({ id }) {
 /** Stands a few paces before each turn that is not hard on the last one, and expects to be told it. */
 async function followTurns(leg) {
   const turns = leg.steps.filter(
-    ({ atMetres }, index) => leg.steps[index - 1]?.lengthMetres > 50 && atMetres < leg.lengthMetres - 120,
+    ({ atMetres }, index) =>
+      leg.steps[index - 1]?.lengthMetres > 50 && atMetres < leg.lengthMetres - 120,
   );
   expect(turns).not.toEqual([]);
   for (const step of turns) {
@@ -95,7 +97,8 @@ describe("Take me there", () => {
     await open("/statue/chief-worm/go");
     shows(/^9\d\.\d km away$/);
     shows(/^Nearest station: Batthyány tér/);
-    for (const label of ["Radar", "Open in walking directions"]) expect(screen.getByLabelText(label)).toBeVisible();
+    for (const label of ["Radar", "Open in walking directions"])
+      expect(screen.getByLabelText(label)).toBeVisible();
   });
 
   test("with no position it starts from a station, and the active walk then resumes from the statue", async () => {
@@ -162,13 +165,20 @@ describe("a walk fits the walker", () => {
 
   test.each([
     ["liberty-bridge", ["lisa-simpson", "franz-joseph", "yoda"], "franz-joseph", "swinging-vuk"],
-    ["seventh-district", walkOf("seventh-district").stopIds.slice(0, -1), "theodor-herzl", "winnie-the-pooh"],
+    [
+      "seventh-district",
+      walkOf("seventh-district").stopIds.slice(0, -1),
+      "theodor-herzl",
+      "winnie-the-pooh",
+    ],
   ])("%s goes straight past what is found", async (id, finds, fromId, toId) => {
     seedRecords({ finds });
     await moveTo(network.stops.get(fromId).at);
     await startWalk({ id });
     leadsTo(statueById.get(toId));
-    shows(new RegExp(`^Stop .* · ${formatWalkingDistance(route(network, fromId, toId).lengthMetres)}$`));
+    shows(
+      new RegExp(`^Stop .* · ${formatWalkingDistance(route(network, fromId, toId).lengthMetres)}$`),
+    );
   });
 
   test("joining after stop 6 and logging 7 to 10 leads on from 6 down to 1", async () => {
@@ -186,7 +196,9 @@ describe("a walk fits the walker", () => {
   test("in Veszprém its walk is first", async () => {
     await moveTo(first);
     await open("/walks");
-    expect(screen.getAllByLabelText(/\d\/\d+ found$/)[0]).toHaveAccessibleName(starting(veszprem.title));
+    expect(screen.getAllByLabelText(/\d\/\d+ found$/)[0]).toHaveAccessibleName(
+      starting(veszprem.title),
+    );
   });
 
   test("Süsü is mentioned beside Kermit", async () => {

@@ -95,7 +95,8 @@ export function faultsIn(frames: Iterable<Frame>): Fault[] {
     if (last && last.stop !== frame.stop) {
       reached.add(last.stop.id);
       const hadGoodFix = last.fix && distanceMetres(last.fix, last.at) < 15;
-      if (hadGoodFix && !itinerary.isRevisit && !last.guidance.arrived) blame("never arrived", last);
+      if (hadGoodFix && !itinerary.isRevisit && !last.guidance.arrived)
+        blame("never arrived", last);
     }
     if (isNear(before.destination, frame)) reached.add(before.destination.id);
 

@@ -3,6 +3,7 @@ import type { Fix, Point } from "../geo/types";
 import { withHeading } from "../routing/directions";
 import type { Endpoint } from "../routing/leg";
 import type { Bookmark } from "../walks/progressSchema";
+import { leftToWalk } from "./advice";
 import { isSearching } from "./arrival";
 import { arrive, beginGuidance, type Guidance, leadFrom, takeFix, walkerOf } from "./guidance";
 import type { Destination, Itinerary } from "./itinerary";
@@ -11,6 +12,7 @@ import { bearingAlong, trackOf } from "./track";
 
 /** A heading is read from this much of the way just walked. */
 const HEADING_METRES = 20;
+const ROUNDING_METRES = 5;
 
 /** Guidance from a place, or from nowhere in particular until there is a fix. */
 export function guideFrom(itinerary: Itinerary, from: Endpoint | null): Guidance | null {
@@ -71,6 +73,18 @@ function headingOf({ leg, atMetres, arrived, wrongWay, passing }: Guidance): num
     : bearingAlong(trackOf(leg), atMetres - HEADING_METRES, atMetres);
 }
 
+/** One stop fewer must not mean more to walk, even if that costs a scenic leg. */
+function noLongerThan(earlier: Guidance, guidance: Guidance): Guidance {
+  const { itinerary, from } = guidance;
+  const hasFewerStops = itinerary.destinations.length < earlier.itinerary.destinations.length;
+  const addedMetres = leftToWalk(guidance).metres - leftToWalk(earlier).metres;
+  if (!from || !earlier.leg || !hasFewerStops || addedMetres < ROUNDING_METRES) return guidance;
+  return {
+    ...leadFrom({ ...guidance, itinerary: { ...itinerary, theme: null } }, from),
+    itinerary,
+  };
+}
+
 /**
  * Points guidance at a changed itinerary, from where the walker is or last was, and then takes in
  * the latest fix. `found` is a stop that they have just logged.
@@ -82,13 +96,16 @@ export function redirect(
   found?: Destination,
 ): Guidance | null {
   const now = takeFix(earlier, latest);
-  const begun = guideFrom(itinerary, departureOf(now, found));
-  if (!begun) return null;
+  const planned = guideFrom(itinerary, departureOf(now, found));
+  if (!planned) return null;
 
+  // With no fix, a find is the only news of where the walker has got to.
+  const hasMoved = !now.fix && found !== undefined;
   const isSameWay =
-    begun.destination.id === now.destination.id && itinerary.stepFree === now.itinerary.stepFree;
-  if (isSameWay && (now.fix || !found)) return { ...now, itinerary: begun.itinerary };
+    planned.destination.id === now.destination.id && itinerary.stepFree === now.itinerary.stepFree;
+  if (isSameWay && !hasMoved) return { ...now, itinerary: planned.itinerary };
 
+  const begun = hasMoved ? planned : noLongerThan(now, planned);
   const heading = found || begun.atMetres > 0 ? null : headingOf(now);
   const leg = begun.leg && heading !== null ? withHeading(begun.leg, heading) : begun.leg;
   const passing =

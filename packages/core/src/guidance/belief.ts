@@ -83,7 +83,11 @@ function strideMetres(before: Belief, fix: Fix, leap: number): number {
  */
 function chancesOfReaching(near: NearMark[], before: Belief, stride: number): number[] {
   const targets = near.map(({ mark }) => ({ at: mark.atMetres, weight: 0, chance: LEAP_WEIGHT }));
-  const sources = before.marks.map(({ mark, weight }) => ({ at: mark.atMetres, weight, chance: 0 }));
+  const sources = before.marks.map(({ mark, weight }) => ({
+    at: mark.atMetres,
+    weight,
+    chance: 0,
+  }));
   const places = sources.concat(targets).sort((a, b) => a.at - b.at);
   for (const fadeMetres of [stride, stride / BACKWARD_EFFORT]) {
     let sum = 0;

@@ -54,7 +54,10 @@ function headway(before: Following, belief: Belief, near: NearMark[]): Partial<F
   if (!before.belief) return { atMetres };
 
   const seconds = secondsBetween(before.belief.fix, belief.fix);
-  const back = Math.min(LONGEST_STEP_METRES, before.belief.likeliest.atMetres - belief.likeliest.atMetres);
+  const back = Math.min(
+    LONGEST_STEP_METRES,
+    before.belief.likeliest.atMetres - belief.likeliest.atMetres,
+  );
   const lost = before.lostMetres + back - DRIFT_METRES_PER_SECOND * seconds;
   const lostMetres = Math.max(0, Math.min(WRONG_WAY_METRES + WRONG_WAY_MARGIN_METRES, lost));
   const wrongWay = lostMetres >= WRONG_WAY_METRES - (before.wrongWay ? WRONG_WAY_MARGIN_METRES : 0);
@@ -65,7 +68,8 @@ function headway(before: Following, belief: Belief, near: NearMark[]): Partial<F
     wrongWay || setback >= PLAIN_SETBACK_METRES || before.secondsBehind >= SETBACK_SECONDS;
   // The belief leans forward. It must not carry a walker round a corner that the fixes miss.
   const abreast = near.reduce((a, b) => (b.awayMetres < a.awayMetres ? b : a)).mark.atMetres;
-  return { atMetres: goesBack ? atMetres : Math.max(before.atMetres, Math.min(atMetres, abreast)),
+  return {
+    atMetres: goesBack ? atMetres : Math.max(before.atMetres, Math.min(atMetres, abreast)),
     lostMetres,
     wrongWay,
     secondsBehind,
@@ -76,7 +80,11 @@ const hasLeft = (fixes: Straying[]): boolean =>
   fixes.filter((fix) => fix !== "inside").length >= 2 && fixes.includes("plainly outside");
 
 /** What a believed fix changes. */
-export function follow(track: Track, before: Following, { fix, witnesses }: Move): Partial<Following> {
+export function follow(
+  track: Track,
+  before: Following,
+  { fix, witnesses }: Move,
+): Partial<Following> {
   const reach = Math.max(OFF_ROUTE_METRES, 1.5 * (fix.accuracyMetres ?? 0));
   const around = marksNear(track, fix, reach + PLAINLY_OFF_METRES);
   const near = around.filter(({ awayMetres }) => awayMetres <= reach);

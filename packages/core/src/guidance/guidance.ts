@@ -114,7 +114,8 @@ function moveAlong(guidance: Guidance, leg: Leg, { fix, isUnseen }: Move): Guida
   const mark = onRoute && !offPath ? belief?.likeliest : undefined;
   if (mark ? arrivesAlong(leg, destination, fix, mark) : arrivesOffPath(destination, fix))
     return arrive(guidance, "by-fix");
-  if (!offPath && !onRoute) return reroute(guidance, fix, isUnseen || !belief ? "moved" : "strayed");
+  if (!offPath && !onRoute)
+    return reroute(guidance, fix, isUnseen || !belief ? "moved" : "strayed");
 
   const leavesDashes = offPath && !nearestMark(trackOf(leg), fix, OFF_DASHES_METRES);
   const mayRejoin = offPath || (isUnseen && guidance.rerouted);

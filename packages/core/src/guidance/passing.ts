@@ -69,8 +69,7 @@ export function watchPassing(before: Guidance, now: Guidance, move: Move): Passi
 
   let { reappearedAt } = before.passing;
   const metresLeft = (leg?.lengthMetres ?? 0) - before.atMetres;
-  if (move.isUnseen && move.mostMetres + BEYOND_METRES >= metresLeft)
-    reappearedAt = atMetres;
+  if (move.isUnseen && move.mostMetres + BEYOND_METRES >= metresLeft) reappearedAt = atMetres;
   else if (before.belief && atMetres > (reappearedAt ?? 0) + PLAIN_MOVE_METRES) reappearedAt = null;
   else if (!before.belief && reappearedAt !== null) reappearedAt = atMetres;
 
@@ -81,7 +80,6 @@ export function watchPassing(before: Guidance, now: Guidance, move: Move): Passi
 
 /** Someone in mid-walk who turns up beyond the next stop was walking on. This is their heading. */
 export function headingBeyond(itinerary: Itinerary, fix: Point): number | null {
-  
   const [leg] = onwardLegs(itinerary);
   const mark = markOn(leg, fix, ON_LEG_METRES);
   if (!leg || !mark || mark.atMetres < BEYOND_METRES || itinerary.isSettingOut) return null;

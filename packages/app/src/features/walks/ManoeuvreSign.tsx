@@ -42,7 +42,11 @@ export function ManoeuvreSign({ manoeuvre, size, color }: ManoeuvreSignProps) {
 }
 
 /** A needle in a dial with north on top, as on the map. A plain arrow would be taken for a turn. */
-export function CompassSign({ bearing, size, color }: Omit<ManoeuvreSignProps, "manoeuvre"> & { bearing: number }) {
+export function CompassSign({
+  bearing,
+  size,
+  color,
+}: Omit<ManoeuvreSignProps, "manoeuvre"> & { bearing: number }) {
   const ink = useTheme().colors[color];
   const corner = (degrees: number, radius: number) => {
     const angle = (bearing + degrees) * RADIANS_PER_DEGREE;

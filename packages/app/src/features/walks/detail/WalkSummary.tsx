@@ -53,9 +53,7 @@ export function WalkSummary({ walk, progress, status }: WalkSummaryProps) {
   const minutes = minutesTaken(progress);
   const { completedAt } = progress;
   const endedAt = completedAt ?? progress.endedAt;
-  const count = completedAt
-    ? `${completed} of ${available} walks done`
-    : "Not completed yet";
+  const count = completedAt ? `${completed} of ${available} walks done` : "Not completed yet";
   return (
     <Card highlighted>
       <Row gap="md">
@@ -70,7 +68,11 @@ export function WalkSummary({ walk, progress, status }: WalkSummaryProps) {
         </Grow>
       </Row>
       <Row>
-        {completedAt ? <Result value={`${status.found}/${status.required}`} name="found" /> : <Result value={`${status.required - status.found}`} name="still to find" />}
+        {completedAt ? (
+          <Result value={`${status.found}/${status.required}`} name="found" />
+        ) : (
+          <Result value={`${status.required - status.found}`} name="still to find" />
+        )}
         <Result value={lengthOf(walk)} name="route" />
         {minutes !== null && <Result value={formatMinutes(minutes)} name="taken" />}
         {photos > 0 && <Result value={`${photos}`} name={photos === 1 ? "photo" : "photos"} />}

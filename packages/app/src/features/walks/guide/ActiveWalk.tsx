@@ -132,9 +132,7 @@ export function ActiveWalk({ walk, network }: { walk: RoutedWalk; network: Netwo
     >
       <GuideCard
         guidance={guidance}
-        caption={
-          isReturning ? walk.title : `${aheadIds.length} left · ${direction}`
-        }
+        caption={isReturning ? walk.title : `${aheadIds.length} left · ${direction}`}
         detail={isReturning ? `${found} of ${required} found` : describeStop(walk, guidance)}
         stop={walk.theme?.stops.find(({ statueId }) => statueId === destination.id)}
         endButton={
@@ -161,7 +159,7 @@ export function ActiveWalk({ walk, network }: { walk: RoutedWalk; network: Netwo
         onPickStart={startFrom}
       >
         <FoundMeter status={status} />
-{isRevisit && <Button title="Stop walk" variant="danger" onPress={() => stop(walk)} />}
+        {isRevisit && <Button title="Stop walk" variant="danger" onPress={() => stop(walk)} />}
         <WholeWalk walk={walk} itinerary={itinerary} />
       </GuideCard>
     </GuideView>

@@ -77,7 +77,10 @@ function WaysThere({
         <MapsAppButton statue={statue} />
       ) : (
         nearest && (
-          <Button title="Start from a station or place" icon="train-outline" variant="primary"
+          <Button
+            title="Start from a station or place"
+            icon="train-outline"
+            variant="primary"
             onPress={() => setPicking(true)}
           />
         )
@@ -144,7 +147,11 @@ export function GuideCard({
         style={styles.toggle}
       >
         <Grow>
-          <Text variant={isRoomy ? "heading" : "strong"} color="primaryText" maxFontSizeMultiplier={LARGEST_IN_BAR}>
+          <Text
+            variant={isRoomy ? "heading" : "strong"}
+            color="primaryText"
+            maxFontSizeMultiplier={LARGEST_IN_BAR}
+          >
             {left}
           </Text>
           <Text
@@ -225,7 +232,11 @@ const styles = StyleSheet.create({
   // The grip's own margin is room enough above it.
   header: { marginTop: -spacing.sm, paddingHorizontal: spacing.md },
   roomyFrame: { maxHeight: "64%" },
-  roomyHeader: { marginTop: -spacing.xs, paddingBottom: spacing.sm, borderBottomWidth: StyleSheet.hairlineWidth },
+  roomyHeader: {
+    marginTop: -spacing.xs,
+    paddingBottom: spacing.sm,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
   roomyBody: { paddingTop: spacing.md, paddingBottom: spacing.xs },
   toggle: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.xs },
   scroller: { flexGrow: 0 },

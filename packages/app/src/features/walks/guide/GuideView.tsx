@@ -141,8 +141,7 @@ export function GuideView(props: GuideViewProps) {
 
   // The user's choice lasts until guidance moves on to another stop.
   const [choice, choose] = useState<{ camera: CameraMode; forId: string }>();
-  const setCamera = (camera: CameraMode) =>
-    choose({ camera, forId: destination.id });
+  const setCamera = (camera: CameraMode) => choose({ camera, forId: destination.id });
   const isSettingOff =
     !!leg && !guidance.arrived && !guidance.rerouted && guidance.atMetres < UNDER_WAY_METRES;
   const usual = opensOnRoute && isSettingOff ? "route" : "walker";
@@ -154,20 +153,43 @@ export function GuideView(props: GuideViewProps) {
   const byHand = !fix && hasProblem && <StepByHand guidance={guidance} onStep={onStep} />;
   const cameraButton =
     camera === "walker" ? (
-      <IconButton floating icon="scan" label="Show the whole route" onPress={() => setCamera("route")} />
+      <IconButton
+        floating
+        icon="scan"
+        label="Show the whole route"
+        onPress={() => setCamera("route")}
+      />
     ) : (
-      <IconButton floating icon="navigate" color="primaryText" label="Follow me" onPress={() => setCamera("walker")} />
+      <IconButton
+        floating
+        icon="navigate"
+        color="primaryText"
+        label="Follow me"
+        onPress={() => setCamera("walker")}
+      />
     );
   return (
     <ScreenRoot>
       <View
-        style={[styles.map, { minHeight: top + spacing.sm + radii.lg, backgroundColor: colors.surfaceMuted }]}
+        style={[
+          styles.map,
+          { minHeight: top + spacing.sm + radii.lg, backgroundColor: colors.surfaceMuted },
+        ]}
         onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       >
-        <View style={[styles.top, { paddingTop }]} onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.height)}>
+        <View
+          style={[styles.top, { paddingTop }]}
+          onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.height)}
+        >
           <TurnBanner advice={advise(guidance)} destination={destination} address={address} />
           <View style={styles.controls}>
-            <IconButton floating icon="arrow-back" label="Back" color="text" onPress={() => goBack(parent)} />
+            <IconButton
+              floating
+              icon="arrow-back"
+              label="Back"
+              color="text"
+              onPress={() => goBack(parent)}
+            />
             <View style={styles.chips}>
               <PositionChip />
               {offer}
@@ -179,19 +201,19 @@ export function GuideView(props: GuideViewProps) {
         {!isCramped && <View style={styles.byHand}>{byHand}</View>}
         <View style={[StyleSheet.absoluteFill, isCramped && styles.hidden]}>
           <Covered covered={isCramped}>
-          <AfterPaint>
-            <GuideMap
-              guidance={guidance}
-              camera={camera}
-              height={height}
-              label={label}
-              pins={pins}
-              flag={flag}
-              insets={{ top, bottom: radii.lg }}
-              covered={byHand ? UNDER_STEP_BUTTONS : undefined}
-              onUserMove={() => setCamera("free")}
-            />
-          </AfterPaint>
+            <AfterPaint>
+              <GuideMap
+                guidance={guidance}
+                camera={camera}
+                height={height}
+                label={label}
+                pins={pins}
+                flag={flag}
+                insets={{ top, bottom: radii.lg }}
+                covered={byHand ? UNDER_STEP_BUTTONS : undefined}
+                onUserMove={() => setCamera("free")}
+              />
+            </AfterPaint>
           </Covered>
         </View>
       </View>
@@ -205,7 +227,8 @@ const UNDER_STEP_BUTTONS = [{ right: spacing.sm, bottom: FOOT, width: 180, heigh
 const styles = StyleSheet.create({
   map: { flex: 1, marginBottom: -radii.lg },
   hidden: { opacity: 0, pointerEvents: "none" },
-  top: { zIndex: 1,
+  top: {
+    zIndex: 1,
     width: "100%",
     maxWidth: size.column,
     alignSelf: "center",

@@ -15,14 +15,14 @@ import { useTextScale } from "@/theme/typography";
 import { useTheme } from "@/theme/useTheme";
 import { CompassSign, ManoeuvreSign } from "../ManoeuvreSign";
 
-
 /** A longer instruction, or a shorter screen, gets smaller type, to leave the map its room. */
 const LONG_TEXT = 44;
 const SHORT_SCREEN = 700;
 /** The banner cannot scroll. The same directions are in the card at any size. */
 const LARGEST = 1.5;
 
-export const useIsRoomy = (): boolean => useWindowDimensions().height / useTextScale() >= SHORT_SCREEN;
+export const useIsRoomy = (): boolean =>
+  useWindowDimensions().height / useTextScale() >= SHORT_SCREEN;
 
 const GOING = { background: "primary", text: "onPrimary" } as const;
 
@@ -71,7 +71,10 @@ export function TurnBanner({ advice, destination, address }: TurnBannerProps) {
     advice.kind === "arrived" ? tones.success : advice.kind === "no-route" ? tones.neutral : GOING;
   const { background, text: color } = isWarning(advice) ? tones.warning : calm;
   return (
-    <Row role="region" aria-label="Next instruction" gap={isShort ? "sm" : "md"}
+    <Row
+      role="region"
+      aria-label="Next instruction"
+      gap={isShort ? "sm" : "md"}
       style={[styles.banner, !isShort && styles.roomy, { backgroundColor: colors[background] }]}
     >
       <View style={styles.sign}>
