@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useLayoutEffect, useState } from "react";
+import { useCallback, useLayoutEffect, useState } from "react";
 import { createPortal } from "react-dom";
 import { BrowserMap } from "./browser/BrowserMap";
 import { BrowserShapes } from "./browser/BrowserShapes";
@@ -6,23 +6,23 @@ import { STYLE_SHEET } from "./browser/styleSheet";
 import { useStreets } from "./browser/useStreets";
 import { mapColors } from "./look/colors";
 import { MapFooter } from "./parts/MapFooter";
-import { gridShape, riverShape } from "./scene/shapes";
+import type { Sheet } from "./scene/sheets";
+import { footerArea } from "./scene/useLabels";
 import { useScene } from "./scene/useScene";
 import type { MapViewProps } from "./types";
 
 export function MapView({ ref, ...props }: MapViewProps) {
-  const { label, dark, route, river, user, insets, interactive = true } = props;
+  const { label, dark, guide, interactive = true } = props;
   const scene = useScene(props, ref);
-  const { viewport, markers, selected } = scene;
+  const { viewport, sheets, markers, labels } = scene;
   const colors = mapColors(dark);
   const [map] = useState(() => new BrowserMap(scene, interactive));
   const mount = useCallback((element: HTMLDivElement) => map.mount(element), [map]);
 
   useLayoutEffect(() => map.markers.show(markers), [map, markers]);
-  useEffect(
-    () => map.ground.show((at) => [riverShape(river, at.camera, colors), gridShape(at, colors)]),
-    [map, river, colors],
-  );
+  useLayoutEffect(() => map.labels.show(labels), [map, labels]);
+  const paint = useCallback((sheet: Sheet) => guide?.groundOn(sheet, dark) ?? [], [guide, dark]);
+  useLayoutEffect(() => map.ground.show(sheets, paint), [map, sheets, paint]);
   const credits = useStreets(map, { ...props, scene });
 
   return (
@@ -38,14 +38,14 @@ export function MapView({ ref, ...props }: MapViewProps) {
         {...(interactive ? { role: "group", tabIndex: 0 } : { role: "img" })}
       />
       {createPortal(
-        <BrowserShapes {...{ map, route, user, selected, colors }} />,
+        <BrowserShapes {...props} {...{ map, scene, colors }} />,
         map.pinned.element,
       )}
       <MapFooter
         camera={viewport.camera}
         credits={credits}
         colors={colors}
-        bottom={insets?.bottom ?? 0}
+        bottom={footerArea(props).bottom}
       />
     </div>
   );

@@ -2,6 +2,7 @@ import type { Category } from "@statue-hunt/core/catalogue/kinds";
 import type { Box, Fix, LonLat, Point } from "@statue-hunt/core/geo/types";
 import type { Ref } from "react";
 import type { ImageSourcePropType } from "react-native";
+import type { GuideMap } from "./guide/GuideMap";
 
 /** Zoom counts 512-point tiles, as Mapbox does. */
 export interface Camera extends Point {
@@ -44,17 +45,13 @@ export interface RouteLines {
   approaches?: LonLat[][];
 }
 
-/** Lets the user's dot move without rendering the screen around the map again. */
-export interface FixSource {
-  get(): Fix | null;
+/** Lets the user's dot move and turn without rendering the screen around the map again. */
+export interface Source<Value> {
+  get(): Value | null;
   subscribe(onChange: () => void): () => void;
 }
 
-/** Which way the phone faces, in degrees clockwise from north. Null without a compass. */
-export interface HeadingSource {
-  get(): number | null;
-  subscribe(onChange: () => void): () => void;
-}
+export type FixSource = Source<Fix>;
 
 export type TileSource =
   | { kind: "none" }
@@ -81,6 +78,7 @@ export interface ZoomLimits {
   maxZoom?: number;
 }
 
+/** "grid" is the guide map, and squared paper beyond its towns. */
 export type Background = "streets" | "grid";
 
 export interface MapHandle {
@@ -98,13 +96,14 @@ export interface MapViewProps {
   pins: readonly Pin[];
   selectedId?: string | null;
   route?: RouteLines;
-  /** A schematic river, drawn on the grid only. */
-  river?: LonLat[];
+  /** The ground and every name. Until it has loaded, pins stand on a plain ground. */
+  guide?: GuideMap | null;
   flag?: Flag | null;
   user?: FixSource;
-  heading?: HeadingSource;
+  /** Which way the phone faces, in degrees clockwise from north. */
+  heading?: Source<number>;
   tiles: TileSource;
-  /** False forces the grid: offline, with the centre outside every finished pack. */
+  /** False forces the grid: offline, with no finished pack in view. */
   tilesReachable: boolean;
   /** False gives a still picture that takes no gestures. Read once, when the map appears. */
   interactive?: boolean;

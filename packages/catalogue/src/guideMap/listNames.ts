@@ -35,6 +35,7 @@ export function placeNames(content: ContentFolder, places: Place[]): GuideName[]
   const nameOf = ({ kind, name, lat, lon, lines }: Place): GuideName => ({
     ...{ kind, name, lat, lon },
     ...(lines.length > 0 && { lines }),
+    ...((kind === "park" || kind === "hill") && { major: true }),
   });
   const left = new Map(places.map((place) => [place.id, place]));
   const sights = content

@@ -87,9 +87,11 @@ export function loadGuideMap(
     ...countries.borders.map((line) => toFeature("border", line, COUNTRY_BITS)),
     ...sketches.flatMap(featuresOf),
   ];
+  const isSketchedBridge = (place: Place) =>
+    sketches.some(({ kind, name }) => kind === "bridge" && name === place.name);
   const guideNames = [
     ...towns,
-    ...placeNames(content, places),
+    ...placeNames(content, places.filter((place) => !isSketchedBridge(place))),
     ...sketchNames(sketches, places),
     ...countries.names,
   ].map((name) => ({
@@ -100,5 +102,5 @@ export function loadGuideMap(
   const rivers = sketches
     .filter(({ kind }) => kind === "river")
     .map(({ points }) => points.map(toLonLat));
-  return { files: { guideFeatures, guideNames, river: rivers[0] ?? [] }, rivers };
+  return { files: { guideFeatures, guideNames }, rivers };
 }

@@ -14,10 +14,11 @@ import type { CameraController } from "../camera/CameraController";
 import { MAX_ZOOM, MIN_ZOOM } from "../camera/projection";
 import type { Scene } from "../scene/useScene";
 import type { Camera } from "../types";
+import { LabelElements } from "./LabelElements";
 import { MarkerElements, type MarkerEvents } from "./MarkerElements";
 import { cameraOf, centreOf, resolutionAt } from "./olCamera";
 import { PinnedLayer } from "./PinnedLayer";
-import { ShapeLayer } from "./ShapeLayer";
+import { SheetLayer } from "./SheetLayer";
 
 /** A finger that slips by fewer points than this has still tapped. */
 const TAP_SLOP = 6;
@@ -35,11 +36,12 @@ function gestures() {
   ];
 }
 
-/** The OpenLayers map and its layers, tied to the pilot. Street tiles go in at z-index 1. */
+/** The OpenLayers map and its layers, tied to the camera. Street tiles go in at z-index 1. */
 export class BrowserMap {
-  readonly ground = new ShapeLayer(0);
-  readonly shapes = new ShapeLayer(2);
+  readonly ground = new SheetLayer(0);
+  readonly shapes = new SheetLayer(2);
   readonly pinned = new PinnedLayer(3);
+  readonly labels: LabelElements;
   readonly markers: MarkerElements;
   readonly ol: OlMap;
   /** A drag that starts on a pin carries the pin along, so the browser ends it with a click. */
@@ -50,7 +52,9 @@ export class BrowserMap {
   constructor({ controller, press, pressBackground }: Scene, interactive: boolean) {
     this.controller = controller;
     this.interactive = interactive;
-    this.markers = new MarkerElements(this.pinned, interactive ? this.markerEvents(press) : null);
+    const events = interactive ? this.markerEvents(press) : null;
+    this.labels = new LabelElements(this.pinned, events);
+    this.markers = new MarkerElements(this.pinned, events);
     const view = new View({
       resolutions: Array.from({ length: MAX_ZOOM + 1 }, (_, zoom) => resolutionAt(zoom)),
       minZoom: MIN_ZOOM,

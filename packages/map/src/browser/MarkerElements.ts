@@ -1,7 +1,19 @@
-import { markerBox } from "../look/markerBox";
+import { ART_SIZE, markerBox } from "../look/markerBox";
+import { emblemOf, markerDrawing } from "../look/markerDrawing";
 import { isSelected, type Marker } from "../scene/markers";
-import { markerPicture } from "./markerPicture";
 import type { PinnedLayer } from "./PinnedLayer";
+import { svgElement, svgOf } from "./svgElement";
+
+function markerPicture(marker: Marker): Element[] {
+  const { strokes, lettering } = markerDrawing(marker);
+  const art = svgOf(strokes, ART_SIZE);
+  for (const { text, ...font } of lettering) art.appendChild(svgElement("text", font)).append(text);
+  const emblem = emblemOf(marker);
+  if (typeof emblem?.source !== "object" || !("uri" in emblem.source)) return [art];
+  const image = Object.assign(new Image(), { src: emblem.source.uri, alt: "", decoding: "async" });
+  image.style.cssText = `left:${emblem.left}px;top:${emblem.top}px;width:${emblem.width}px`;
+  return [image, art];
+}
 
 export interface MarkerEvents {
   onClick(marker: Marker, event: MouseEvent): void;
@@ -11,7 +23,7 @@ export interface MarkerEvents {
 /** Keeps an element in the page for each marker. A filter swaps most of them, and React is slower. */
 export class MarkerElements {
   private readonly parent = document.createElement("div");
-  private readonly pictures = new WeakMap<Marker, Node>();
+  private readonly pictures = new WeakMap<Marker, Element[]>();
   private shown = new Map<string, { marker: Marker; element: HTMLElement }>();
   private readonly layer: PinnedLayer;
   private readonly events: MarkerEvents | null;
@@ -44,7 +56,7 @@ export class MarkerElements {
   private dress(element: HTMLElement, marker: Marker) {
     const picture = this.pictures.get(marker) ?? markerPicture(marker);
     this.pictures.set(marker, picture);
-    element.replaceChildren(picture);
+    element.replaceChildren(...picture);
     element.className = isSelected(marker) ? "map-pinned selected" : "map-pinned";
     this.layer.pin(element, marker, markerBox(marker));
 

@@ -2,6 +2,7 @@ import type { Point } from "@statue-hunt/core/geo/types";
 import Layer from "ol/layer/Layer";
 import type { FrameState } from "ol/Map";
 import { projector, type Viewport } from "../camera/projection";
+import type { Placement } from "../look/markerBox";
 import { viewportOf } from "./olCamera";
 
 /** Browsers place elements less exactly the further they are from the origin. */
@@ -11,16 +12,10 @@ const translate = (element: HTMLElement, x: number, y: number) => {
   element.style.transform = `translate(${Math.round(x)}px,${Math.round(y)}px)`;
 };
 
-/** The side of an element in points, and how far down it its place lies. */
-interface Square {
-  size: number;
-  anchorY: number;
-}
-
 /** Holds elements to places on the map. A pan slides them as one; only a zoom moves each. */
 export class PinnedLayer extends Layer {
   readonly element = document.createElement("div");
-  private readonly places = new Map<HTMLElement, [Point, Square]>();
+  private readonly places = new Map<HTMLElement, [Point, Placement]>();
   private origin: Viewport | null = null;
 
   constructor(zIndex: number) {
@@ -28,10 +23,11 @@ export class PinnedLayer extends Layer {
     this.element.style.cssText = "position:absolute;will-change:transform";
   }
 
-  pin(element: HTMLElement, place: Point, square: Square) {
-    this.places.set(element, [place, square]);
-    element.style.width = element.style.height = `${square.size}px`;
-    this.position(element, place, square);
+  pin(element: HTMLElement, place: Point, box: Placement) {
+    this.places.set(element, [place, box]);
+    element.style.width = `${box.width}px`;
+    element.style.height = `${box.height}px`;
+    this.position(element, place, box);
   }
 
   unpin(element: HTMLElement) {
@@ -52,9 +48,9 @@ export class PinnedLayer extends Layer {
     return this.element;
   }
 
-  private position(element: HTMLElement, place: Point, { size, anchorY }: Square) {
+  private position(element: HTMLElement, place: Point, { left, top }: Placement) {
     if (!this.origin) return;
     const { x, y } = projector(this.origin)(place);
-    translate(element, x - size / 2, y - size * anchorY);
+    translate(element, x + left, y + top);
   }
 }

@@ -1,3 +1,5 @@
+import type { Stroke } from "../look/drawing";
+
 const attributeOf = (prop: string) =>
   prop === "viewBox" ? prop : prop.replace(/[A-Z]/g, "-$&").toLowerCase();
 
@@ -7,4 +9,10 @@ export function svgElement(tag: string, props: object = {}): SVGElement {
   for (const [prop, value] of Object.entries(props))
     if (value !== undefined) element.setAttribute(attributeOf(prop), value);
   return element;
+}
+
+export function svgOf(strokes: Stroke[], side: number): SVGElement {
+  const svg = svgElement("svg", { viewBox: `0 0 ${side} ${side}` });
+  svg.append(...strokes.map((stroke) => svgElement("path", stroke)));
+  return svg;
 }

@@ -17,13 +17,24 @@ const REDRAW_AFTER = 40;
 const FLIGHT_MS = 350;
 /** A longer flight would be a blur, and would fetch every tile on the way. */
 const LONGEST_FLIGHT = 2000;
+/** A screen is called focused as it starts to slide in, while its map is still covered. */
+const SLIDE_IN_MS = 600;
+/** Until a zoom ends, sheets are stretched by up to this many zooms, and shrunk by this many. */
+const STRETCH = { most: 1.5, least: -0.5 };
+
+/** The viewport that the scene is worked out for. It changes far less often than the camera. */
+export interface SceneViewport extends Viewport {
+  /** The zoom to draw the ground at. */
+  sheetZoom: number;
+}
 
 /** Owns the camera, so that it follows the same rules on every renderer and outlives each. */
 export class CameraController implements MapHandle {
   /** The system asks for reduced motion. */
   private isStill = false;
   private live: Viewport;
-  private drawn: Viewport;
+  private coveredUntil = 0;
+  private drawn: SceneViewport;
   /** The app's last request, until the user takes over. */
   private framing: Framing | null;
   private destination: Camera | null = null;
@@ -38,13 +49,13 @@ export class CameraController implements MapHandle {
     const camera = "fit" in start ? fitting(start.fit, start)(unplaced, insets) : start;
     this.framing = "fit" in start ? fitting(start.fit, start) : null;
     this.insets = insets;
-    this.live = this.drawn = { ...size, camera };
+    this.live = { ...size, camera };
+    this.drawn = { ...this.live, sheetZoom: camera.zoom };
   }
 
   camera = (): Camera => this.live.camera;
 
-  /** The viewport to work out the scene for. It changes far less often than the camera. */
-  sceneViewport = (): Viewport => this.drawn;
+  sceneViewport = (): SceneViewport => this.drawn;
 
   onRedraw = (listener: () => void) => {
     this.drawListeners.add(listener);
@@ -80,7 +91,9 @@ export class CameraController implements MapHandle {
     const from = this.live.camera;
     const to = framing({ ...this.live, camera: this.heading() }, this.insets);
     const isNear = pointsApart(from, to, Math.min(from.zoom, to.zoom)) < LONGEST_FLIGHT;
-    this.go(to, isNear && !this.isStill ? FLIGHT_MS : 0);
+    // On iOS, Mapbox cancels a flight while its map is covered.
+    const isSeen = performance.now() >= this.coveredUntil;
+    this.go(to, isNear && isSeen && !this.isStill ? FLIGHT_MS : 0);
   }
 
   /** A hidden map has no size, and keeps its last one. */
@@ -102,6 +115,13 @@ export class CameraController implements MapHandle {
     this.isStill = isStill;
   };
 
+  setInFront(isInFront: boolean) {
+    this.coveredUntil = isInFront
+      ? Math.min(this.coveredUntil, performance.now() + SLIDE_IN_MS)
+      : Infinity;
+    if (!isInFront && this.destination) this.go(this.destination, 0);
+  }
+
   grabbed = () => {
     this.framing = this.destination = null;
     this.observer?.onGrab();
@@ -114,14 +134,17 @@ export class CameraController implements MapHandle {
       clusterZoom(camera.zoom) !== clusterZoom(before.zoom) ||
       before.zoom - camera.zoom > 0.2 ||
       pointsApart(before, camera, camera.zoom) > REDRAW_AFTER
-    )
-      this.redraw();
+    ) {
+      const stretch = camera.zoom - this.drawn.sheetZoom;
+      this.redraw(stretch > STRETCH.least && stretch < STRETCH.most);
+    }
   };
 
   rested = (camera: Camera) => {
     this.destination = null;
     this.live = { ...this.live, camera };
-    if (!looksSame(this.drawn, this.live)) this.redraw();
+    const areSheetsSharp = Math.abs(camera.zoom - this.drawn.sheetZoom) < 1e-6;
+    if (!areSheetsSharp || !looksSame(this.drawn, this.live)) this.redraw(areSheetsSharp);
     if (this.lastRest && looksSame(this.lastRest, this.live)) return;
     this.lastRest = this.live;
     this.observer?.onRest(this.live);
@@ -137,8 +160,9 @@ export class CameraController implements MapHandle {
     if (milliseconds === 0) this.rested(camera);
   }
 
-  private redraw() {
-    this.drawn = this.live;
+  private redraw(keepsSheets: boolean) {
+    const sheetZoom = keepsSheets ? this.drawn.sheetZoom : this.live.camera.zoom;
+    this.drawn = { ...this.live, sheetZoom };
     for (const listener of this.drawListeners) listener();
   }
 }

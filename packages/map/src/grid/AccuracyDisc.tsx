@@ -15,7 +15,7 @@ interface AccuracyDiscProps {
   colors: MapColors;
 }
 
-/** A stretched view. As a sheet, Android would paint a bitmap larger than the screen at every fix. */
+/** A stretched view. Drawn on the sheets, it would have Android paint them again at every fix. */
 export function AccuracyDisc({ pose, fix, colors }: AccuracyDiscProps) {
   const { color, fillOpacity } = accuracyShape(null, colors);
   const { x, y } = toWorld(fix);

@@ -1,49 +1,39 @@
-import { memo, useMemo, useState } from "react";
+import { memo, useCallback } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import type { SharedValue } from "react-native-reanimated";
 import { mapColors, type MapColors } from "../look/colors";
 import { markerBox } from "../look/markerBox";
 import { GRID_CREDITS } from "../parts/credits";
+import { LabelView } from "../parts/LabelView";
 import { MapFooter } from "../parts/MapFooter";
 import { MapPressable } from "../parts/MapPressable";
-import { MarkerButton, type MarkerButtonProps } from "../parts/MarkerButton";
-import { USER_DOT_SIZE, UserDot } from "../parts/UserDot";
-import { isSelected } from "../scene/markers";
-import { gridShape, riverShape, routeShapes, searchShape } from "../scene/shapes";
-import { sheetFor, sheetServes } from "../scene/sheet";
-import { useFix } from "../scene/useFix";
+import { MarkerButton } from "../parts/MarkerButton";
+import { USER_DOT_BOX, UserDot } from "../parts/UserDot";
+import { type Label, labelBox } from "../scene/labels";
+import { isSelected, type Marker } from "../scene/markers";
+import { routeShapes, searchShape, shapesOn } from "../scene/shapes";
+import { type Sheet, sheetKey } from "../scene/sheets";
+import { footerArea } from "../scene/useLabels";
 import type { RendererProps } from "../scene/useScene";
-import type { FixSource } from "../types";
+import { useSource } from "../scene/useSource";
 import { AccuracyDisc } from "./AccuracyDisc";
 import { Grounded } from "./Grounded";
 import type { Pose } from "./pose";
-import { ShapeSheet } from "./ShapeSheet";
+import { SheetView } from "./SheetView";
 import { useGridCamera } from "./useGridCamera";
 
 /** The phone's map when there are no streets to show. It needs no token, network or map library. */
-export function GridMap({
-  scene,
-  dark,
-  river,
-  route,
-  user,
-  insets,
-  interactive = true,
-}: RendererProps) {
-  const { viewport, markers, selected, press, pressBackground } = scene;
+export function GridMap(props: RendererProps) {
+  const { scene, dark, guide, route, user, heading, interactive = true } = props;
+  const { viewport, sheets, markers, labels, selected, press, pressBackground } = scene;
   const { pose, moves, doubleTap } = useGridCamera(scene, interactive);
   const colors = mapColors(dark);
-  const [sheet, setSheet] = useState(() => sheetFor(viewport));
-  if (!sheetServes(sheet, viewport)) setSheet(sheetFor(viewport));
-  const shapes = useMemo(
-    () => [
-      riverShape(river, sheet.camera, colors),
-      gridShape(sheet, colors),
-      searchShape(selected, colors),
-      ...routeShapes(route, colors),
-    ],
-    [sheet, river, selected, route, colors],
+  const onPress = interactive ? press : undefined;
+  const ground = useCallback((sheet: Sheet) => guide?.groundOn(sheet, dark) ?? [], [guide, dark]);
+  const shapes = useCallback(
+    (sheet: Sheet) => shapesOn(sheet, [searchShape(selected, colors), ...routeShapes(route, colors)]),
+    [selected, route, colors],
   );
   return (
     <>
@@ -63,15 +53,15 @@ export function GridMap({
               )}
             </View>
           </GestureDetector>
-          <ShapeSheet pose={pose} sheet={sheet} shapes={shapes} />
-          <UserOnGrid pose={pose} user={user} colors={colors} />
+          {sheets.map((sheet) => (
+            <SheetView key={sheetKey(sheet)} {...sheet} {...{ pose, ground, shapes }} />
+          ))}
+          <UserOnGrid {...{ pose, user, heading, colors }} />
+          {labels.map((label) => (
+            <GridLabel key={label.key} {...{ pose, label, onPress }} />
+          ))}
           {markers.map((marker) => (
-            <GridMarker
-              key={marker.key}
-              pose={pose}
-              marker={marker}
-              onPress={interactive ? press : undefined}
-            />
+            <GridMarker key={marker.key} {...{ pose, marker, onPress }} />
           ))}
         </View>
       </GestureDetector>
@@ -79,42 +69,52 @@ export function GridMap({
         camera={viewport.camera}
         credits={GRID_CREDITS}
         colors={colors}
-        bottom={insets?.bottom ?? 0}
+        bottom={footerArea(props).bottom}
       />
     </>
   );
 }
 
-const GridMarker = memo(function GridMarker({
-  pose,
-  ...button
-}: MarkerButtonProps & { pose: SharedValue<Pose> }) {
-  const { marker } = button;
+interface OnGrid {
+  pose: SharedValue<Pose>;
+  onPress: ((marker: Marker) => void) | undefined;
+}
+
+// React Compiler does not skip the unchanged items of a list, and a pan changes few of them.
+
+const GridMarker = memo(function GridMarker({ pose, marker, onPress }: OnGrid & { marker: Marker }) {
   return (
-    <Grounded pose={pose} at={marker} {...markerBox(marker)} zIndex={Number(isSelected(marker))}>
-      <MarkerButton {...button} />
+    <Grounded pose={pose} at={marker} box={markerBox(marker)} zIndex={Number(isSelected(marker))}>
+      <MarkerButton marker={marker} onPress={onPress} />
     </Grounded>
   );
 });
 
-interface UserOnGridProps {
+const GridLabel = memo(function GridLabel({ pose, label, onPress }: OnGrid & { label: Label }) {
+  return (
+    <Grounded pose={pose} at={label} box={labelBox(label)} zIndex={0}>
+      <LabelView label={label} onPress={onPress} />
+    </Grounded>
+  );
+});
+
+interface UserOnGridProps extends Pick<RendererProps, "user" | "heading"> {
   pose: SharedValue<Pose>;
-  user: FixSource | undefined;
   colors: MapColors;
 }
 
-const UserOnGrid = memo(function UserOnGrid({ pose, user, colors }: UserOnGridProps) {
-  const fix = useFix(user);
+function UserOnGrid({ pose, user, heading, colors }: UserOnGridProps) {
+  const fix = useSource(user);
   return (
     fix && (
       <>
         <AccuracyDisc pose={pose} fix={fix} colors={colors} />
-        <Grounded pose={pose} at={fix} size={USER_DOT_SIZE} anchorY={0.5} zIndex={2}>
-          <UserDot color={colors.user} />
+        <Grounded pose={pose} at={fix} box={USER_DOT_BOX} zIndex={2}>
+          <UserDot color={colors.user} heading={heading} />
         </Grounded>
       </>
     )
   );
-});
+}
 
 const styles = StyleSheet.create({ surface: { position: "absolute", inset: 0, zIndex: 0 } });

@@ -3,19 +3,19 @@ import type { Point } from "@statue-hunt/core/geo/types";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
+import type { Placement } from "../look/markerBox";
 import { carryTo, type Pose } from "./pose";
 
 interface GroundedProps {
   pose: SharedValue<Pose>;
   at: Point;
-  size: number;
-  anchorY: number;
+  box: Placement;
   zIndex: number;
   children: ReactNode;
 }
 
-/** A square that stays on its place as the grid moves. */
-export function Grounded({ pose, at, size, anchorY, zIndex, children }: GroundedProps) {
+/** A view that stays on its place as the grid moves. */
+export function Grounded({ pose, at, box, zIndex, children }: GroundedProps) {
   const { x, y } = toWorld(at);
   const carried = useAnimatedStyle(
     () => ({ transform: carryTo({ x, y }, pose.get()) }),
@@ -25,7 +25,7 @@ export function Grounded({ pose, at, size, anchorY, zIndex, children }: Grounded
     <Animated.View
       style={[
         styles.centred,
-        { marginLeft: -size / 2, marginTop: -size * anchorY, zIndex },
+        { marginLeft: box.left, marginTop: box.top, width: box.width, height: box.height, zIndex },
         carried,
       ]}
     >

@@ -1,35 +1,26 @@
+import { Image, View } from "react-native";
 import type { Marker } from "../scene/markers";
+import { DrawingArt } from "./DrawingArt";
 import { ART_SIZE, markerBox } from "./markerBox";
-import { markerDrawing } from "./markerDrawing";
-import { Path, Svg, Text } from "./svg";
+import { emblemOf, markerDrawing } from "./markerDrawing";
 
 export function MarkerArt({ marker }: { marker: Marker }) {
-  const { size } = markerBox(marker);
-  const { strokes, figure } = markerDrawing(marker);
+  const emblem = emblemOf(marker);
+  const art = (
+    <DrawingArt drawing={markerDrawing(marker)} scale={markerBox(marker).width / ART_SIZE} />
+  );
+  if (!emblem) return art;
+  const { source, ...box } = emblem;
   return (
-    <Svg
-      width={size}
-      height={size}
-      viewBox={`0 0 ${ART_SIZE} ${ART_SIZE}`}
-      fill="none"
-      strokeLinejoin="round"
-      aria-hidden
-    >
-      {strokes.map((stroke, place) => (
-        <Path key={place} {...stroke} />
-      ))}
-      {figure && (
-        <Text
-          x={figure.x}
-          y={figure.y}
-          fontSize={figure.fontSize}
-          fill={figure.fill}
-          fontWeight="700"
-          textAnchor="middle"
-        >
-          {figure.text}
-        </Text>
-      )}
-    </Svg>
+    <View>
+      <Image
+        aria-hidden
+        source={source}
+        resizeMethod="resize"
+        fadeDuration={0}
+        style={{ position: "absolute", ...box, borderRadius: box.width / 2 }}
+      />
+      <View>{art}</View>
+    </View>
   );
 }

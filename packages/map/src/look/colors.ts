@@ -1,9 +1,8 @@
 const light = {
-  ground: "#f1f5f9",
-  gridLine: "rgba(100, 116, 139, 0.17)",
-  river: "#d5e6f7",
+  ground: "#efe8da",
   route: "#15803d",
   routeEdge: "#ffffff",
+  routeLater: "#6fb88a",
   routeDone: "#64748b",
   search: "#b45309",
   user: "#0284c7",
@@ -16,11 +15,10 @@ const light = {
 export type MapColors = typeof light;
 
 const dark: MapColors = {
-  ground: "#14171c",
-  gridLine: "rgba(148, 163, 184, 0.13)",
-  river: "#16283b",
+  ground: "#1f242c",
   route: "#4ade80",
   routeEdge: "#052e16",
+  routeLater: "#2f8f57",
   routeDone: "#94a3b8",
   search: "#fcd34d",
   user: "#38bdf8",

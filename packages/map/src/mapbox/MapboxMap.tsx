@@ -3,6 +3,7 @@ import { useCallback, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { MAX_ZOOM, MIN_ZOOM } from "../camera/projection";
 import { MapFooter } from "../parts/MapFooter";
+import { footerArea } from "../scene/useLabels";
 import type { RendererProps } from "../scene/useScene";
 import type { Background } from "../types";
 import { MAPBOX_COLORS, MapboxContent } from "./MapboxContent";
@@ -20,13 +21,13 @@ interface MapboxMapProps extends RendererProps {
 }
 
 export function MapboxMap({ isShown, onStyle, onBackground, ...props }: MapboxMapProps) {
-  const { scene, insets, interactive = true } = props;
+  const { scene, interactive = true } = props;
   const { controller, viewport, pressBackground } = scene;
   const [hasStyle, setHasStyle] = useState(false);
   const [streets] = useState(() => new StreetWatch(controller.sceneViewport, onBackground));
   const follow = useCallback((map: MapView | null) => streets.follow(map), [streets]);
   const { camera, start, onMoved } = useMapboxCamera(scene, isShown, hasStyle);
-  const bottom = (insets?.bottom ?? 0) + LOGO.margin;
+  const bottom = footerArea(props).bottom + LOGO.margin;
 
   // The library calls into native code whenever one of these changes.
   const events = useMemo(
@@ -54,6 +55,8 @@ export function MapboxMap({ isShown, onStyle, onBackground, ...props }: MapboxMa
         style={StyleSheet.absoluteFill}
         styleURL={MAPBOX_STYLE_URL}
         projection="mercator"
+        // A still map lies in a scrolling page, where a SurfaceView on Android ignores its clipping.
+        surfaceView={interactive}
         scrollEnabled={interactive}
         zoomEnabled={interactive}
         rotateEnabled={false}

@@ -1,11 +1,10 @@
 import { FillLayer, LineLayer, ShapeSource } from "@rnmapbox/maps";
 import type { Feature } from "geojson";
-import { memo } from "react";
 import type { Shape } from "../scene/shapes";
 import { OWN_SHAPE } from "./StreetWatch";
 
 /** Stays mounted while its shape is empty, since Mapbox stacks layers in the order they arrive. */
-export const MapboxShape = memo(function MapboxShape({ shape }: { shape: Shape }) {
+export function MapboxShape({ shape }: { shape: Shape }) {
   const { id, lines, color, width, dash, fillOpacity } = shape;
   const features = lines.map((line): Feature => ({
     type: "Feature",
@@ -34,4 +33,4 @@ export const MapboxShape = memo(function MapboxShape({ shape }: { shape: Shape }
       {fillOpacity ? [fill, line] : line}
     </ShapeSource>
   );
-});
+}

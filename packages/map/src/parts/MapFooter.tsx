@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { Image, Linking, Pressable, StyleSheet, Text, View } from "react-native";
 import type { MapColors } from "../look/colors";
 import { scaleBar } from "../scene/scaleBar";
@@ -16,7 +15,7 @@ const linkTo = (url: string | undefined) =>
   url && ({ role: "link", onPress: () => void Linking.openURL(url) } as const);
 
 /** The scale bar and credits, in the bottom left corner. */
-export const MapFooter = memo(function MapFooter({
+export function MapFooter({
   camera,
   credits,
   colors,
@@ -56,19 +55,23 @@ export const MapFooter = memo(function MapFooter({
       </View>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   footer: {
     position: "absolute",
     left: 0,
     right: 0,
-    padding: 4,
-    gap: 3,
+    flexDirection: "row",
+    alignItems: "flex-end",
+    paddingHorizontal: 4,
+    paddingVertical: 2,
+    gap: 6,
     pointerEvents: "box-none",
   },
   scale: { alignItems: "flex-start", borderBottomWidth: 2, pointerEvents: "none" },
   credits: {
+    flexShrink: 1,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",

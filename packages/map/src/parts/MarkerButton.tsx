@@ -1,17 +1,16 @@
-import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { MarkerArt } from "../look/MarkerArt";
 import { isSelected, type Marker } from "../scene/markers";
 import { MapPressable } from "./MapPressable";
 
-export interface MarkerButtonProps {
+interface MarkerButtonProps {
   marker: Marker;
   /** Without it, the marker is part of a still picture. */
   onPress: ((marker: Marker) => void) | undefined;
 }
 
 /** A marker on either phone renderer. It is a real view, so it needs no map font and can be read out. */
-export const MarkerButton = memo(function MarkerButton({ marker, onPress }: MarkerButtonProps) {
+export function MarkerButton({ marker, onPress }: MarkerButtonProps) {
   if (!onPress) return <MarkerArt marker={marker} />;
   return (
     <MapPressable
@@ -24,6 +23,6 @@ export const MarkerButton = memo(function MarkerButton({ marker, onPress }: Mark
       <MarkerArt marker={marker} />
     </MapPressable>
   );
-});
+}
 
 const styles = StyleSheet.create({ pressed: { opacity: 0.65 } });

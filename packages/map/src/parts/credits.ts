@@ -9,7 +9,7 @@ export interface Credit {
   logo?: ImageSourcePropType;
 }
 
-/** Pins, routes and the river derive from OpenStreetMap, so the grid credits it too. */
+/** Pins, routes and the guide map derive from OpenStreetMap. */
 export const GRID_CREDITS: Credit[] = [{ text: "© OpenStreetMap contributors" }];
 
 export const OWN_TILE_CREDITS: Credit[] = [{ text: "© OpenMapTiles" }, ...GRID_CREDITS];

@@ -2,13 +2,18 @@ import type { Box } from "@statue-hunt/core/geo/types";
 import Supercluster, { type PointFeature } from "supercluster";
 import { MAX_ZOOM } from "../camera/projection";
 import type { Pin } from "../types";
-import { groupMarker, type Marker, pinMarker } from "./markers";
+import { groupMarker, type Marker, pinMarker, STREET_ZOOM } from "./markers";
+import { fanOut } from "./makeRoom";
 
 /** Pins closer than this many points would cover each other. */
 export const CLUSTER_RADIUS = 48;
 /** Enough pins to fill the screen with markers are gathered more widely: clearer, and faster. */
 export const CROWDED_RADIUS = 68;
 const CROWD = 200;
+/** Pins with emblems are larger. */
+const STREET_RADIUS = 58;
+/** Further out, a pin that leans would stand over another part of town. */
+const FAN_ZOOM = 12.5;
 
 export type PinFeature = PointFeature<{ pin: Pin }>;
 
@@ -17,25 +22,31 @@ export class ClusterLevel {
   private readonly clusters: Supercluster<{ pin: Pin }, object>;
   private readonly groups = new Map<number, Marker>();
   private readonly zoom: number;
+  private readonly fanned: Marker[] | undefined;
 
   constructor(features: PinFeature[], zoom: number) {
     this.zoom = zoom;
     // Supercluster knows only whole zooms, so the fraction goes into the radius.
     const whole = Math.floor(zoom);
-    const radius =
-      (features.length > CROWD && zoom < MAX_ZOOM ? CROWDED_RADIUS : CLUSTER_RADIUS) /
-      2 ** (zoom - whole);
+    const isCrowd = features.length > CROWD;
+    const usual = zoom >= STREET_ZOOM ? STREET_RADIUS : CLUSTER_RADIUS;
+    const radius = (isCrowd && zoom < MAX_ZOOM ? CROWDED_RADIUS : usual) / 2 ** (zoom - whole);
     this.clusters = new Supercluster({ radius, minZoom: whole, maxZoom: whole });
     this.clusters.load(features);
+    if (zoom >= FAN_ZOOM && !isCrowd) this.fanned = fanOut(this.clustered([-180, -90, 180, 90]), zoom);
   }
 
   /** The same marker is always the same object, which lets a renderer skip it during a pan. */
-  markersIn(box: Box): Marker[] {
+  markersAround(box: Box): Marker[] {
+    return this.fanned ?? this.clustered(box);
+  }
+
+  private clustered(box: Box): Marker[] {
     return this.clusters
       .getClusters(box, this.zoom)
       .map(({ properties, geometry }) =>
         "pin" in properties
-          ? pinMarker(properties.pin)
+          ? pinMarker(properties.pin, false, this.zoom)
           : this.group(properties.cluster_id, geometry.coordinates),
       );
   }

@@ -1,10 +1,11 @@
 import { boxHolds } from "@statue-hunt/core/geo/box";
 import { toLonLat } from "@statue-hunt/core/geo/sphere";
 import { clusterZoom, type Viewport, visibleBox } from "../camera/projection";
+import { leanOf } from "../look/markerBox";
 import type { Pin } from "../types";
 import { ClusterLevel, type PinFeature } from "./ClusterLevel";
 import { groupMarker, isStop, type Marker, pinMarker } from "./markers";
-import { spreadApart } from "./spreadApart";
+import { spreadApart, whereThereIsRoom } from "./makeRoom";
 
 /** Taking the selected pin out of a marker, not out of the index, leaves the others in place. */
 function without(selected: Pin, marker: Marker, zoom: number): Marker[] {
@@ -13,19 +14,21 @@ function without(selected: Pin, marker: Marker, zoom: number): Marker[] {
   const others = marker.pins.filter((pin) => pin !== selected);
   return others.length > 1
     ? [groupMarker(others, marker, zoom)]
-    : others.map((pin) => pinMarker(pin));
+    : others.map((pin) => pinMarker(pin, false, zoom));
 }
 
 /** Answers, for any viewport, which markers stand for a set of pins. */
 export class PinIndex {
   private readonly stops: Pin[];
+  private readonly quiet: Pin[];
   private readonly features: PinFeature[];
   private readonly levels = new Map<number, ClusterLevel>();
 
   constructor(pins: readonly Pin[]) {
     this.stops = pins.filter(isStop);
+    this.quiet = pins.filter((pin) => !isStop(pin) && pin.quiet);
     this.features = pins
-      .filter((pin) => !isStop(pin))
+      .filter((pin) => !isStop(pin) && !pin.quiet)
       .map((pin) => ({
         type: "Feature",
         properties: { pin },
@@ -39,16 +42,21 @@ export class PinIndex {
     const zoom = clusterZoom(viewport.camera.zoom);
     const level = this.levels.get(zoom) ?? new ClusterLevel(this.features, zoom);
     this.levels.set(zoom, level);
-    let markers = level.markersIn(box);
-    if (selected && !isStop(selected))
+    const isInView = (marker: Marker) => boxHolds(box, marker);
+    let markers = level.markersAround(box);
+    if (selected && !isStop(selected)) {
+      const own = markers.find((marker) => marker.type === "pin" && marker.pin === selected);
       markers = [
         ...markers.flatMap((marker) => without(selected, marker, zoom)),
-        pinMarker(selected, true),
+        pinMarker(selected, true, zoom, own && leanOf(own)),
       ];
+    }
     const stops = this.stops.map((stop) => pinMarker(stop, stop === selected));
-    return [
-      ...markers.sort((a, b) => b.lat - a.lat),
+    const main = [
+      ...markers.filter(isInView).sort((a, b) => b.lat - a.lat),
       ...spreadApart(stops, viewport.camera.zoom),
-    ].filter((marker) => boxHolds(box, marker));
+    ];
+    const quiet = this.quiet.filter((pin) => pin !== selected).map((pin) => pinMarker(pin));
+    return [...whereThereIsRoom(quiet, main, viewport.camera.zoom), ...main].filter(isInView);
   }
 }

@@ -12,6 +12,8 @@ export type PinKind = (typeof PIN_KINDS)[number];
 export const kindOf = (pin: Pin): PinKind => (pin.gone ? "GONE" : pin.category);
 
 export const SAME_SPOT_METRES = 12;
+/** From this zoom a pin shows its emblem and its name. */
+export const STREET_ZOOM = 15;
 
 interface Placed extends Point {
   key: string;
@@ -22,6 +24,9 @@ export interface PinMarker extends Placed {
   type: "pin";
   pin: Pin;
   selected: boolean;
+  /** Degrees clockwise that it leans from its tip, to make room for a neighbour. */
+  lean: number;
+  showsEmblem: boolean;
 }
 
 /** A cluster opens as the map zooms in. A spot holds statues too close together for that. */
@@ -32,24 +37,21 @@ export interface GroupMarker extends Placed {
 
 export type Marker = PinMarker | GroupMarker;
 
-const newPinMarker = (pin: Pin, selected: boolean): PinMarker => ({
-  type: "pin",
-  key: `pin ${pin.id}`,
-  label: pin.label,
-  lat: pin.lat,
-  lon: pin.lon,
-  pin,
-  selected,
-});
-
-const plainMarkers = new WeakMap<Pin, PinMarker>();
-const selectedMarkers = new WeakMap<Pin, PinMarker>();
+const knownMarkers = new WeakMap<Pin, Map<string, PinMarker>>();
 
 /** The same marker each time, so that a pin which outlasts a filter or a zoom is left alone. */
-export function pinMarker(pin: Pin, selected = false): PinMarker {
-  const known = selected ? selectedMarkers : plainMarkers;
-  const marker = known.get(pin) ?? newPinMarker(pin, selected);
-  known.set(pin, marker);
+export function pinMarker(pin: Pin, selected = false, zoom = 0, lean = 0): PinMarker {
+  const showsEmblem =
+    zoom >= STREET_ZOOM && !!pin.emblem && !isStop(pin) && (selected || !pin.quiet);
+  const known = knownMarkers.get(pin) ?? new Map<string, PinMarker>();
+  const look = `${selected} ${showsEmblem} ${lean}`;
+  const { id, label, lat, lon } = pin;
+  const marker = known.get(look) ?? {
+    type: "pin",
+    key: `pin ${id}`,
+    ...{ label, lat, lon, pin, selected, lean, showsEmblem },
+  };
+  knownMarkers.set(pin, known.set(look, marker));
   return marker;
 }
 

@@ -1,9 +1,10 @@
-import { fromWorld, toWorld } from "@statue-hunt/core/geo/mercator";
-import { offsetPoint, toLonLat } from "@statue-hunt/core/geo/sphere";
+import { offsetPoint, RADIANS_PER_DEGREE, toLonLat } from "@statue-hunt/core/geo/sphere";
 import type { Fix, LonLat, Point } from "@statue-hunt/core/geo/types";
-import { clamp, metresPerPoint, type Viewport, visibleBox, wholeZoom } from "../camera/projection";
+import { metresPerPoint } from "../camera/projection";
 import type { MapColors } from "../look/colors";
-import type { Camera, Pin, RouteLines } from "../types";
+import type { Stroke } from "../look/drawing";
+import type { Pin, RouteLines } from "../types";
+import { type Line, painted, pathOn, projectLine, type Sheet } from "./sheets";
 
 /** Lines on the ground. Widths and dashes are in points. */
 export interface Shape {
@@ -17,7 +18,8 @@ export interface Shape {
 }
 
 const CIRCLE_SIDES = 72;
-const RIVER_METRES = 300;
+/** The cone that shows which way the phone faces: its length in points, and half its angle. */
+export const CONE = { length: 40, degrees: 30 };
 
 const drawable = (line: LonLat[] = []) => (line.length > 1 ? [line] : []);
 
@@ -32,8 +34,11 @@ function circle(centre: Point, metres: number): LonLat[] {
 export function routeShapes(route: RouteLines | undefined, colors: MapColors): Shape[] {
   const done = drawable(route?.done);
   const remaining = drawable(route?.remaining);
+  const approaches = route?.approaches?.flatMap((line) => drawable(line)) ?? [];
   return [
     { id: "route-done", lines: done, color: colors.routeDone, width: 4, dash: [1, 7] },
+    { id: "route-later", lines: drawable(route?.later), color: colors.routeLater, width: 4 },
+    { id: "route-approach", lines: approaches, color: colors.route, width: 4, dash: [6, 9] },
     { id: "route-edge", lines: remaining, color: colors.routeEdge, width: 8 },
     { id: "route-remaining", lines: remaining, color: colors.route, width: 5 },
   ];
@@ -56,38 +61,29 @@ export const accuracyShape = (fix: Fix | null, colors: MapColors): Shape => ({
   fillOpacity: 0.12,
 });
 
-/** About as wide as the real river, but never so wide that it seems to mark the banks. */
-export const riverShape = (
-  river: LonLat[] | undefined,
-  camera: Camera,
-  colors: MapColors,
-): Shape => ({
-  id: "river",
-  lines: drawable(river),
-  color: colors.river,
-  width: clamp(RIVER_METRES / metresPerPoint(camera), 3, 96),
-});
-
-/** Squares fixed to the ground, which halve with each whole zoom. */
-export function gridShape(viewport: Viewport, colors: MapColors): Shape {
-  const [west, south, east, north] = visibleBox(viewport);
-  const from = toWorld({ lon: west, lat: north });
-  const to = toWorld({ lon: east, lat: south });
-  const step = 2 ** -(wholeZoom(viewport.camera.zoom) + 4) * 1.5;
-  const lines: LonLat[][] = [];
-  for (let x = Math.ceil(from.x / step) * step; x <= to.x; x += step) {
-    const { lon } = fromWorld({ x, y: 0 });
-    lines.push([
-      [lon, north],
-      [lon, south],
-    ]);
-  }
-  for (let y = Math.ceil(from.y / step) * step; y <= to.y; y += step) {
-    const { lat } = fromWorld({ x: 0, y });
-    lines.push([
-      [west, lat],
-      [east, lat],
-    ]);
-  }
-  return { id: "grid", lines, color: colors.gridLine, width: 1 };
+export function facingShape(at: Point | null, heading: number | null, zoom: number, colors: MapColors): Shape {
+  const shape = { id: "facing", color: colors.user, width: 0, fillOpacity: 0.35 };
+  if (!at || heading === null) return { ...shape, lines: [] };
+  const metres = CONE.length * metresPerPoint({ ...at, zoom });
+  const rim = [-1, -0.5, 0, 0.5, 1].map((share) => {
+    const angle = (heading + share * CONE.degrees) * RADIANS_PER_DEGREE;
+    return offsetPoint(at, metres * Math.sin(angle), metres * Math.cos(angle));
+  });
+  return { ...shape, lines: [[at, ...rim, at].map(toLonLat)] };
 }
+
+const projected = new WeakMap<LonLat[], Line>();
+
+/** Projects each line once, however many sheets it crosses. */
+export const linesOf = ({ lines }: Shape): Line[] =>
+  lines.map((positions) => {
+    const line = projected.get(positions) ?? projectLine(positions);
+    projected.set(positions, line);
+    return line;
+  });
+
+export const shapesOn = (sheet: Sheet, shapes: Shape[]): Stroke[] =>
+  shapes.flatMap((shape) => {
+    const fill = shape.fillOpacity ? shape.color : undefined;
+    return painted(pathOn(sheet, linesOf(shape), !!fill), { ...shape, fill });
+  });

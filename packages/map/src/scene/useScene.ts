@@ -13,15 +13,23 @@ import { revealing } from "../camera/framing";
 import { MARKER_OVERSCAN, CameraController } from "../camera/CameraController";
 import { type Viewport, visibleBox, widened } from "../camera/projection";
 import type { Background, MapViewProps, Pin } from "../types";
+import type { Label } from "./labels";
 import type { Marker } from "./markers";
 import { PinIndex } from "./PinIndex";
+import { type Sheet, sheetsOver } from "./sheets";
 import { opening, pinsUnder } from "./taps";
+import { useLabels } from "./useLabels";
+
+/** Sheets are ready this many points beyond each edge. */
+const SHEET_OVERSCAN = 80;
 
 /** All that a renderer draws, and what it calls when the user acts. */
 export interface Scene {
   controller: CameraController;
   viewport: Viewport;
+  sheets: Sheet[];
   markers: Marker[];
+  labels: Label[];
   selected: Pin | undefined;
   press(marker: Marker): void;
   pressBackground(): void;
@@ -31,7 +39,7 @@ export interface Scene {
 export type RendererProps = Omit<MapViewProps, "ref"> & { scene: Scene };
 
 export function useScene(props: Omit<MapViewProps, "ref">, ref: MapViewProps["ref"]): Scene {
-  const { start, pins, selectedId } = props;
+  const { start, pins, selectedId, inFront = true } = props;
   const { top = 0, bottom = 0, right = 0 } = props.insets ?? {};
   // The window stands in for the map's size until layout, so the first render has pins.
   const [controller] = useState(() => {
@@ -46,6 +54,13 @@ export function useScene(props: Omit<MapViewProps, "ref">, ref: MapViewProps["re
     [index, viewport, selected],
   );
 
+  const sheets = useMemo(
+    () => sheetsOver(widened(viewport, SHEET_OVERSCAN), viewport.sheetZoom),
+    [viewport],
+  );
+  const [hasStreets, setHasStreets] = useState(false);
+  const labels = useLabels(props, viewport, markers, hasStreets);
+
   // The handlers below never change, so that a marker is drawn again only when it differs.
   const latest = useRef(props);
   useLayoutEffect(() => {
@@ -54,6 +69,7 @@ export function useScene(props: Omit<MapViewProps, "ref">, ref: MapViewProps["re
 
   useImperativeHandle(ref, () => controller, [controller]);
   useLayoutEffect(() => controller.cover({ top, bottom, right }), [controller, top, bottom, right]);
+  useLayoutEffect(() => controller.setInFront(inFront), [controller, inFront]);
   useEffect(() => {
     controller.observe({
       onRest: (at) => latest.current.onCameraRest?.(at.camera, visibleBox(at)),
@@ -86,7 +102,8 @@ export function useScene(props: Omit<MapViewProps, "ref">, ref: MapViewProps["re
   const reportBackground = useCallback((background: Background) => {
     if (background !== reported.current) latest.current.onBackgroundChange?.(background);
     reported.current = background;
+    setHasStreets(background === "streets");
   }, []);
 
-  return { controller, viewport, markers, selected, press, pressBackground, reportBackground };
+  return { controller, viewport, sheets, markers, labels, selected, press, pressBackground, reportBackground };
 }

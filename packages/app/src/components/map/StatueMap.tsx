@@ -1,49 +1,86 @@
-import type { Point } from "@statue-hunt/core/geo/types";
-import type { MapViewProps } from "@statue-hunt/map/types";
+import type { Box, Point } from "@statue-hunt/core/geo/types";
+import type { MapViewProps, Source } from "@statue-hunt/map/types";
 import { MapView } from "@statue-hunt/map/view";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { river } from "@/catalogue/regions";
-import { useTileSource, useTilesReachable } from "@/stores/packs";
-import { fixSource } from "@/stores/position";
+import { type GestureResponderEvent, Platform, StyleSheet, View } from "react-native";
+import { useGuideMap } from "@/catalogue/guideMap";
+import { CompassWatch } from "@/components/position/CompassWatch";
+import { isDoubleTap } from "@/services/doubleTap";
+import { useInFront } from "@/services/useInFront";
+import { useCompass } from "@/stores/compass";
+import { useConnection } from "@/stores/connection";
+import { useStoredStreets, useTileSource } from "@/stores/packs";
+import { fixSource, usePosition } from "@/stores/position";
 import { size, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 import { GridBanner } from "./GridBanner";
 
 type StatueMapProps = Omit<
   MapViewProps,
-  | "dark"
-  | "tiles"
-  | "tilesReachable"
-  | "river"
-  | "user"
-  | "heading"
-  | "inFront"
-  | "onBackgroundChange"
+  "dark" | "tiles" | "tilesReachable" | "guide" | "user" | "heading" | "inFront" | "onBackgroundChange"
 >;
 
-/** The map with this app's tiles, theme and position, and the banner that explains the grid. */
-export function StatueMap({ onCameraRest, ...props }: StatueMapProps) {
-  const [centre, setCentre] = useState<Point | null>(null);
+/** The cone turns in steps of this many degrees, so that a trembling hand redraws nothing. */
+const HEADING_STEP = 5;
+
+const headingSource: Source<number> = {
+  get() {
+    const { heading } = useCompass.getState();
+    return heading && Math.round(heading.degrees / HEADING_STEP) * HEADING_STEP;
+  },
+  subscribe: useCompass.subscribe,
+};
+
+/** The second half of a double tap on a pin then leaves alone what has opened under the finger. */
+function noteTap({ nativeEvent: { pageX, pageY, timestamp }, timeStamp }: GestureResponderEvent) {
+  isDoubleTap({ pageX, pageY, timestamp: timestamp ?? timeStamp });
+}
+
+const NOTE_TAPS = Platform.OS === "web" ? { onClick: noteTap } : { onTouchEnd: noteTap };
+
+/** The map with this app's guide map, tiles, theme and position, and the banner for missing tiles. */
+export function StatueMap({ onCameraRest, covered = [], ...props }: StatueMapProps) {
+  const [view, setView] = useState<{ centre: Point; visible: Box } | null>(null);
   const [onGrid, setOnGrid] = useState(false);
+  const [bannerSize, setBannerSize] = useState({ width: 0, height: 0 });
+  const tiles = useTileSource();
+  const stored = useStoredStreets(view);
+  const online = useConnection((connection) => connection.online);
+  const hasFix = usePosition(({ fix }) => fix !== null);
+  const inFront = useInFront();
+
+  // With no source there were never any tiles to miss, until the device is offline as well.
+  const lacksTiles = !stored.atCentre || (onGrid && (!online || tiles.kind !== "none"));
+  const bannerCorner = { left: spacing.sm, top: props.insets?.top ?? 0 };
+  const showsHeading = hasFix && inFront && props.interactive !== false;
   return (
     <View style={styles.frame}>
-      <MapView
-        {...props}
-        dark={useTheme().dark}
-        tiles={useTileSource()}
-        tilesReachable={useTilesReachable(centre)}
-        river={river}
-        user={fixSource}
-        onBackgroundChange={(background) => setOnGrid(background === "grid")}
-        onCameraRest={(camera, visible) => {
-          setCentre(camera);
-          onCameraRest?.(camera, visible);
-        }}
-      />
-      {onGrid && (
-        <View aria-live="polite" style={[styles.banner, { top: props.insets?.top ?? 0 }]}>
-          <GridBanner />
+      <View style={styles.frame} {...NOTE_TAPS}>
+        <MapView
+          {...props}
+          dark={useTheme().dark}
+          guide={useGuideMap()}
+          tiles={tiles}
+          tilesReachable={stored.inView}
+          user={fixSource}
+          heading={showsHeading ? headingSource : undefined}
+          inFront={inFront}
+          covered={lacksTiles ? [...covered, { ...bannerCorner, ...bannerSize }] : covered}
+          onBackgroundChange={(background) => setOnGrid(background === "grid")}
+          onCameraRest={(camera, visible) => {
+            setView({ centre: camera, visible });
+            onCameraRest?.(camera, visible);
+          }}
+        />
+      </View>
+      {showsHeading && <CompassWatch />}
+      {lacksTiles && (
+        <View aria-live="polite" style={[styles.banner, bannerCorner]}>
+          <GridBanner
+            onLayout={({ nativeEvent: { layout } }) =>
+              setBannerSize({ width: layout.width, height: layout.height })
+            }
+          />
         </View>
       )}
     </View>
@@ -54,7 +91,6 @@ const styles = StyleSheet.create({
   frame: { flex: 1, overflow: "hidden" },
   banner: {
     position: "absolute",
-    left: spacing.sm,
     right: size.floating + spacing.lg,
     alignItems: "flex-start",
     pointerEvents: "box-none",

@@ -1,0 +1,7 @@
+import { lazyData } from "./lazyData";
+import { loadNetwork } from "./network";
+
+export const { useData: useGuideMap } = lazyData(async () => {
+  const [{ guideMapWith }, { paths }] = await Promise.all([import("./guideMapFile"), loadNetwork()]);
+  return guideMapWith(paths);
+});

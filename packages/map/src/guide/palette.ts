@@ -1,0 +1,66 @@
+import { mapColors } from "../look/colors";
+
+/** Soft, so that the pins and the route are the only strong colours on the map. */
+const light = {
+  land: "#f6f3ea",
+  gridLine: "#e3dfd4",
+  border: "#c3b3c9",
+  town: mapColors(false).ground,
+  townEdge: "#dccfb8",
+  water: "#a9d3ee",
+  bank: "#86b9dc",
+  park: "#c9e2b0",
+  hill: "#a98d4f",
+  hillEdge: "#c5b78f",
+  square: "#faf6ec",
+  building: "#dcb494",
+  buildingEdge: "#b98a66",
+  street: "#ffffff",
+  streetEdge: "#d8ccb6",
+  avenue: "#fde9a9",
+  avenueEdge: "#dcb968",
+  bridgeEdge: "#85755c",
+  railway: "#aaa59d",
+  halo: "#fbf8f1",
+  ink: "#111827",
+  streetName: "#57534e",
+  waterName: "#1f5684",
+  parkName: "#2f5f26",
+  areaName: "#73634c",
+  sight: "#7c4a21",
+  station: "#27405f",
+};
+
+export type Palette = typeof light;
+
+const dark: Palette = {
+  land: "#181c22",
+  gridLine: "#252a33",
+  border: "#5b5370",
+  town: mapColors(true).ground,
+  townEdge: "#2f3641",
+  water: "#143756",
+  bank: "#1f4c73",
+  park: "#1e3729",
+  hill: "#a99a6a",
+  hillEdge: "#464a3e",
+  square: "#2f3540",
+  building: "#5a4636",
+  buildingEdge: "#7d6249",
+  street: "#414957",
+  streetEdge: "#191d24",
+  avenue: "#6b6349",
+  avenueEdge: "#191d24",
+  bridgeEdge: "#0c0f14",
+  railway: "#555c69",
+  halo: "#14171c",
+  ink: "#f8fafc",
+  streetName: "#c5cdd9",
+  waterName: "#8fc2ea",
+  parkName: "#98cf9b",
+  areaName: "#a3abb9",
+  sight: "#e5b877",
+  station: "#bcd2f0",
+};
+
+export const paletteOf = (isDark: boolean): Palette => (isDark ? dark : light);

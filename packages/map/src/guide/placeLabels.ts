@@ -1,0 +1,110 @@
+import type { GuideName } from "@statue-hunt/core/catalogue/guideMap";
+import { toWorld } from "@statue-hunt/core/geo/mercator";
+import type { XY } from "@statue-hunt/core/geo/types";
+import { labelBox, type LabelRequest } from "../scene/labels";
+import { isStop, STREET_ZOOM } from "../scene/markers";
+import { overlaps } from "../scene/sheets";
+import { groupBy, type NamedLine } from "./features";
+import { bridgeWidth } from "./groundStyle";
+import { artOf, type LabelLayout } from "./LabelLayout";
+import { lineStyles, type NameStyle, statueFont } from "./labelStyle";
+import { symbolDrawing, written } from "./lettering";
+import { paletteOf } from "./palette";
+
+export interface StyledName extends NameStyle, XY, Pick<GuideName, "kind" | "major"> {
+  id: string;
+}
+
+type NamedKind = keyof ReturnType<typeof lineStyles>;
+
+/** What a user's own tiles lack. */
+const PLACE_KINDS = ["metro", "station", "landmark", "bridge"];
+const STOP_NAME_ZOOM = 13;
+/** How far, in points, a symbol may step out from under a pin, and an area's name may drift. */
+const SYMBOL_REACH = 28;
+const AREA_REACH = 56;
+const CLUSTER = { left: -22, top: -22, width: 44, height: 44 };
+/** On the street, or beside it where the route runs along it. */
+const STREET_OFFSETS = [0, 20, -20];
+
+/** Lays out every label that there is room for, the most useful first. */
+export function placeLabels(
+  layout: LabelLayout,
+  { viewport, dark, scope, markers, flag, routeLines = [] }: LabelRequest,
+  names: readonly StyledName[],
+  linesOf: (kind: NamedKind) => NamedLine[],
+) {
+  const { zoom } = viewport.camera;
+  const { view } = layout;
+  const colors = paletteOf(dark);
+  const shown = names.filter(
+    (name) =>
+      name.x > view.left &&
+      name.x < view.right &&
+      name.y > view.top &&
+      name.y < view.bottom &&
+      zoom >= (name.symbolZoom ?? name.minZoom) &&
+      zoom < (name.maxZoom ?? Infinity) &&
+      (scope === "everything" || (scope === "places" && PLACE_KINDS.includes(name.kind))),
+  );
+
+  function namePins(areSelected: boolean) {
+    for (const marker of markers) {
+      if (marker.type !== "pin" || marker.selected !== areSelected) continue;
+      const { pin, key } = marker;
+      if (pin.name && (areSelected || zoom >= (isStop(pin) ? STOP_NAME_ZOOM : STREET_ZOOM)))
+        layout.beside(key, toWorld(marker), artOf(marker), pin.name, statueFont(colors), marker);
+    }
+  }
+
+  function namePlaces(kinds: GuideName["kind"][], major?: boolean) {
+    for (const name of shown) {
+      if (!kinds.includes(name.kind) || (major !== undefined && major !== !!name.major)) continue;
+      const { id, text, font, symbol } = name;
+      const mark = symbol && layout.near(id, name, symbol, name.kind === "town" ? 0 : SYMBOL_REACH);
+      if (mark) {
+        if (!layout.beside(id, name, labelBox(mark), text, font) && !major) layout.remove(id);
+      } else if (name.kind === "town" ? !layout.beside(id, name, CLUSTER, text, font) : !symbol)
+        layout.near(`${id} name`, name, written(text, font, 0), AREA_REACH);
+    }
+  }
+
+  function nameLines(kind: NamedKind, offsets: number[]) {
+    const { minZoom, font } = lineStyles(colors)[kind];
+    if (zoom < minZoom || scope === "pins" || (scope === "places" && kind !== "bridge")) return;
+    const inView = linesOf(kind).filter(({ line }) => overlaps(line, view));
+    for (const [name, pieces] of groupBy(inView, ({ name }) => name)) {
+      const lines = pieces.map(({ line }) => line);
+      layout.along(name, lines, name, font, offsets, kind === "bridge");
+    }
+  }
+
+  if (flag) {
+    const id = `flag ${flag.name} ${flag.lat} ${flag.lon}`;
+    const pole = layout.plant(id, flag, symbolDrawing("flag", colors.ink, colors));
+    layout.beside(id, toWorld(flag), labelBox(pole), flag.name, statueFont(colors));
+  }
+  const stations = shown
+    .filter(({ kind }) => kind === "metro")
+    .map((name) => ({ name, plate: name.symbol && layout.near(name.id, name, name.symbol, SYMBOL_REACH / 2) }));
+  for (const line of routeLines) layout.avoid(line);
+  namePins(true);
+  namePins(false);
+  namePlaces(["town"]);
+  namePlaces(["landmark"], true);
+  const overWater = bridgeWidth(zoom) / 2 + 9;
+  nameLines("bridge", [overWater, -overWater, overWater + 9, -overWater - 9]);
+  namePlaces(["station"]);
+  nameLines("river", [0]);
+  for (const { name, plate } of stations)
+    if (plate && zoom >= name.minZoom) layout.beside(name.id, name, labelBox(plate), name.text, name.font);
+  namePlaces(["park", "hill", "lake"], true);
+  const offsets = routeLines.length > 0 ? STREET_OFFSETS : [0];
+  nameLines("avenue", offsets);
+  namePlaces(["landmark", "bridge"], false);
+  namePlaces(["district", "country"]);
+  namePlaces(["square", "quarter"]);
+  namePlaces(["park", "hill", "lake"], false);
+  nameLines("street", offsets);
+  nameLines("path", offsets);
+}
