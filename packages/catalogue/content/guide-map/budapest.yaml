@@ -92,7 +92,7 @@
     - 47.388, 19.000, 420
     - 47.384, 18.981, 430
 
-- name: Buda arm
+- name: Danube (Buda arm)
   kind: river
   points:
     - 47.5440, 19.0572, 320
@@ -106,7 +106,7 @@
     - 47.5138, 19.0418, 290
     - 47.5110, 19.0420, 320
 
-- name: Óbuda arm
+- name: Danube (Óbuda arm)
   kind: river
   points:
     - 47.5633, 19.0654, 160
@@ -121,7 +121,7 @@
     - 47.5360, 19.0481, 80
     - 47.5341, 19.0480, 80
 
-- name: Ráckeve Danube
+- name: Danube (Ráckeve arm)
   kind: river
   points:
     - 47.4619, 19.0639, 120

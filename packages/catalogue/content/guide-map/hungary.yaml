@@ -2,7 +2,7 @@
 # Our own sketches, model-labelled by eye from a map of data © OpenStreetMap contributors (ODbL).
 # docs/guide-map.md explains the fields.
 
-- name: Danube Bend
+- name: Danube (above Budapest)
   kind: river
   points:
     - 47.822, 17.607, 350
@@ -41,7 +41,7 @@
     - 47.5870, 19.0722, 480
     - 47.5800, 19.0700, 420
 
-- name: Szentendre Danube
+- name: Danube (Szentendre arm)
   kind: river
   points:
     - 47.799, 18.973, 180
@@ -61,7 +61,7 @@
     - 47.598, 19.072, 230
     - 47.5870, 19.0722, 230
 
-- name: Danube
+- name: Danube (below Budapest)
   kind: river
   points:
     - 47.388, 19.000, 400

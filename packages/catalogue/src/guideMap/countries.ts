@@ -16,6 +16,26 @@ const DETAIL = [
 const FAR = { tolerance: 0.45, smallestArea: 2 };
 const RUN = 60;
 
+/** Natural Earth's short or former names. */
+const NAMES: Record<string, string> = {
+  "Bosnia and Herz.": "Bosnia and Herzegovina",
+  "Central African Rep.": "Central African Republic",
+  "Dem. Rep. Congo": "DR Congo",
+  Macedonia: "North Macedonia",
+  "S. Sudan": "South Sudan",
+  "United States of America": "United States",
+};
+
+/** Natural Earth parts Crimea from Ukraine with a line that is no recognised border. */
+const isInCrimea = ({ lat, lon }: Point) => lat > 44 && lat < 46.5 && lon > 32 && lon < 37;
+
+/** Ground for a town on islands too small for the atlas, such as Stockholm. */
+const islandAt = ({ lat, lon }: Point): Point[] =>
+  Array.from({ length: 12 }, (_, hour) => ({
+    lat: lat + 0.05 * Math.cos((hour * Math.PI) / 6),
+    lon: lon + 0.1 * Math.sin((hour * Math.PI) / 6),
+  }));
+
 const toPoints = (line: number[][]): Point[] => line.map(([lon = 0, lat = 0]) => ({ lat, lon }));
 
 /** Russia's ring jumps across the date line, which would draw a stripe round the world. */
@@ -65,9 +85,11 @@ export function drawCountries(towns: Point[]) {
     .flatMap(({ rings }) => rings)
     .filter(({ area, centre }) => area > detailOf([centre]).smallestArea)
     .map(({ points }) => thinned(points));
-  const borders = mesh(atlas, atlas.objects.countries, (a, b) => a !== b).coordinates.map((line) =>
-    thinned(toPoints(line)),
-  );
+  land.push(...towns.filter((town) => !land.some((ring) => ringHolds(ring, town))).map(islandAt));
+  const borders = mesh(atlas, atlas.objects.countries, (a, b) => a !== b)
+    .coordinates.map(toPoints)
+    .filter((line) => !line.every(isInCrimea))
+    .map(thinned);
   const names = shapesOf(atlas, "countries")
     .flatMap(({ name, rings }) => {
       const [mainland] = rings.sort((a, b) => b.area - a.area);
@@ -78,7 +100,7 @@ export function drawCountries(towns: Point[]) {
     .sort((a, b) => Number(b.hasStatue) - Number(a.hasStatue) || b.area - a.area)
     .map(({ name, centre, area, hasStatue }): GuideName => ({
       kind: "country",
-      name,
+      name: NAMES[name] ?? name,
       ...centre,
       ...((hasStatue || area > 100) && { major: true }),
     }));

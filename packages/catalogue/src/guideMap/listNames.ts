@@ -14,6 +14,8 @@ const sightSchema = z.object({ place: id, symbol: oneOf(SIGHT_SYMBOLS), major: y
 /** A square this near a metro station is the station's namesake, and would say it twice. */
 const NAMESAKE_METRES = 110;
 
+const BANKS = ["Buda", "Pest"];
+
 const median = (values: number[]) => values.sort((a, b) => a - b)[values.length >> 1] ?? 0;
 
 /** Each town with a statue, named amid its statues. Those with the most come first. */
@@ -35,7 +37,7 @@ export function placeNames(content: ContentFolder, places: Place[]): GuideName[]
   const nameOf = ({ kind, name, lat, lon, lines }: Place): GuideName => ({
     ...{ kind, name, lat, lon },
     ...(lines.length > 0 && { lines }),
-    ...((kind === "park" || kind === "hill") && { major: true }),
+    ...((kind === "park" || kind === "hill" || BANKS.includes(name)) && { major: true }),
   });
   const left = new Map(places.map((place) => [place.id, place]));
   const sights = content

@@ -42,7 +42,8 @@ function outlineOf({ kind, points }: Sketch): Point[] {
 }
 
 function featuresOf(sketch: Sketch): GuideFeature[] {
-  const { kind, name, points } = sketch;
+  const { kind, points } = sketch;
+  const name = sketch.name.replace(/ \(.*\)$/, "");
   if (kind === "district") return [];
   if (isArea(sketch)) return [toFeature(kind, outlineOf(sketch))];
   if (kind !== "river") return [{ name, ...toFeature(kind, points) }];

@@ -95,8 +95,8 @@ export class LabelLayout {
     if (label) return label;
     const { width, height } = written(text, font, 0);
     for (const [across, down] of SIDES) {
-      const x = box.left + box.width / 2 + across * ((box.width + width) / 2 + 3);
-      const y = box.top + box.height / 2 + down * ((box.height + height) / 2 + 3);
+      const x = box.left + box.width / 2 + across * ((box.width + width) / 2 + 0.5);
+      const y = box.top + box.height / 2 + down * ((box.height + height) / 2 + 0.5);
       // Level with a pin's head, not with the middle of its box.
       const lift = marker && hasTip(marker) && down === 0 ? box.height * 0.07 : 0;
       if (!this.claim(place, x, y - lift, { width, height }, 0)) continue;
@@ -107,9 +107,9 @@ export class LabelLayout {
     return label;
   }
 
-  /** A name on one of some lines, or failing that `aside` points off it. */
-  along(id: string, lines: Line[], text: string, font: Font, aside: number[], mayOverhang = false) {
-    if (this.labels.has(`${this.look} ${id}`) || this.keep(id)) return;
+  /** A name along one of some lines, at the first of the distances `aside` that is free. */
+  along(id: string, lines: Line[], text: string, font: Font, aside: number[], mayOverhang = false): boolean {
+    if (this.labels.has(`${this.look} ${id}`) || this.keep(id)) return true;
     const drawing = written(text, font);
     for (const line of lines) {
       const room = lengthOf(line) * this.scale;
@@ -119,9 +119,10 @@ export class LabelLayout {
       for (const away of aside)
         for (const stretch of stretches) {
           const turn = (stretch.angle * Math.PI) / 180;
-          if (this.put(id, stretch, drawing, away * Math.sin(turn), -away * Math.cos(turn), stretch.angle)) return;
+          if (this.put(id, stretch, drawing, away * Math.sin(turn), -away * Math.cos(turn), stretch.angle)) return true;
         }
     }
+    return false;
   }
 
   remove(id: string) {

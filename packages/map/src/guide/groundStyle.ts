@@ -33,8 +33,8 @@ export function bridgeLayers(zoom: number, colors: Palette): GroundLayer[] {
 /** What to paint at a zoom, from the bottom up. */
 export function groundLayers(zoom: number, colors: Palette): GroundLayer[] {
   const avenue = avenueWidth(zoom);
-  const street = widthAt(zoom, 14, 1.2, 30);
-  const path = widthAt(zoom, 11, 1, 22);
+  const path = widthAt(zoom, 8.5, clamp(zoom - 11.3, 1, 2.6), 18);
+  const street = widthAt(zoom, 13, path, 26);
   const edge = zoom < 13 ? 1 : 1.6;
   const countries: GroundLayer[] = [
     ["land", { fill: colors.land, color: colors.bank, width: 0.75 }],

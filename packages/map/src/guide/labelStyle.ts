@@ -22,7 +22,6 @@ const fontOf = ({ halo }: Palette, fill: string, fontSize: number, more?: Partia
 
 const BOLD = { fontWeight: "700" } as const;
 const ITALIC = { fontStyle: "italic" } as const;
-const BANKS = ["Buda", "Pest"];
 
 export const statueFont = (colors: Palette): Font => fontOf(colors, colors.ink, 12, BOLD);
 
@@ -39,7 +38,7 @@ export function nameStyle({ kind, name, lines = [], symbol, major }: GuideName, 
     case "town":
       return { ...style(1, ink, 14, BOLD), maxZoom: 11, symbol: dotDrawing(ink, colors) };
     case "metro":
-      return { ...style(13.4, station, 10.5, BOLD), symbol: metroDrawing(lines, colors), symbolZoom: 12.4 };
+      return { ...style(13, station, 10.5, BOLD), symbol: metroDrawing(lines, colors), symbolZoom: 12.4 };
     case "station":
       return { ...style(11.8, station, 11, BOLD), symbol: symbolDrawing("train", station, colors) };
     case "bridge":
@@ -57,7 +56,7 @@ export function nameStyle({ kind, name, lines = [], symbol, major }: GuideName, 
     case "district":
       return { ...style(10.2, areaName, 15, { letterSpacing: 1 }), text: `${name}.`, maxZoom: 15 };
     case "quarter":
-      return BANKS.includes(name)
+      return major
         ? { ...style(11, areaName, 17, { ...BOLD, letterSpacing: 4 }), maxZoom: 12.8 }
         : { ...style(12.8, areaName, 10, { letterSpacing: 1.4 }), maxZoom: 15.5 };
   }

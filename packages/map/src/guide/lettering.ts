@@ -4,7 +4,7 @@ import type { Palette } from "./palette";
 
 export type Font = Omit<Lettering, "text" | "x" | "y">;
 
-const LONGEST_LINE = 15;
+const LONGEST_LINE = 13;
 
 /** In ems, a little over what the system fonts take, since a phone cannot measure text at once. */
 function widthOf(text: string, { fontSize, fontWeight, letterSpacing = 0 }: Font): number {
@@ -19,17 +19,17 @@ function widthOf(text: string, { fontSize, fontWeight, letterSpacing = 0 }: Font
 }
 
 /** Breaks a long name at the space nearest its middle. */
-function wrap(text: string): string[] {
+function wrap(text: string, longest: number): string[] {
   const middle = text.length / 2;
   const [space] = [text.lastIndexOf(" ", middle), text.indexOf(" ", middle)]
     .filter((at) => at > 0)
     .sort((a, b) => Math.abs(a - middle) - Math.abs(b - middle));
-  return text.length > LONGEST_LINE && space ? [text.slice(0, space), text.slice(space + 1)] : [text];
+  return text.length > longest && space ? [text.slice(0, space), text.slice(space + 1)] : [text];
 }
 
-/** `align` is -1 to range two lines left, 0 to centre them and 1 to range them right. */
-export function written(text: string, font: Font, align?: number): Drawing {
-  const lines = align === undefined ? [text] : wrap(text);
+/** One line, unless `align` is given: -1 to range two lines left, 0 to centre them and 1 to range them right. */
+export function written(text: string, font: Font, align?: number, longest = LONGEST_LINE): Drawing {
+  const lines = align === undefined ? [text] : wrap(text, longest);
   const widths = lines.map((line) => widthOf(line, font));
   const widest = Math.max(...widths);
   const width = Math.ceil(widest + HALO_WIDTH);

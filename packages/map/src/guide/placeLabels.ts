@@ -25,7 +25,7 @@ const SYMBOL_REACH = 28;
 const AREA_REACH = 56;
 const CLUSTER = { left: -22, top: -22, width: 44, height: 44 };
 /** On the street, or beside it where the route runs along it. */
-const STREET_OFFSETS = [0, 20, -20];
+const STREET_OFFSETS = [0, 15, -15];
 
 /** Lays out every label that there is room for, the most useful first. */
 export function placeLabels(
@@ -75,7 +75,12 @@ export function placeLabels(
     const inView = linesOf(kind).filter(({ line }) => overlaps(line, view));
     for (const [name, pieces] of groupBy(inView, ({ name }) => name)) {
       const lines = pieces.map(({ line }) => line);
-      layout.along(name, lines, name, font, offsets, kind === "bridge");
+      if (!layout.along(name, lines, name, font, offsets, kind === "bridge") && kind === "bridge") {
+        // Upright and on two lines, it may still fit between the pins at the bridge's ends.
+        const { left, top, right, bottom } = lines[0]!;
+        const middle = { x: (left + right) / 2, y: (top + bottom) / 2 };
+        layout.near(name, middle, written(name, font, 0, 0), SYMBOL_REACH);
+      }
     }
   }
 
@@ -91,9 +96,10 @@ export function placeLabels(
   namePins(true);
   namePins(false);
   namePlaces(["town"]);
-  namePlaces(["landmark"], true);
   const overWater = bridgeWidth(zoom) / 2 + 9;
-  nameLines("bridge", [overWater, -overWater, overWater + 9, -overWater - 9]);
+  nameLines("bridge", [overWater, -overWater, 0]);
+  namePlaces(["landmark"], true);
+  namePlaces(["quarter"], true);
   namePlaces(["station"]);
   nameLines("river", [0]);
   for (const { name, plate } of stations)

@@ -3,7 +3,7 @@ import Supercluster, { type PointFeature } from "supercluster";
 import { MAX_ZOOM } from "../camera/projection";
 import type { Pin } from "../types";
 import { groupMarker, type Marker, pinMarker, STREET_ZOOM } from "./markers";
-import { fanOut } from "./makeRoom";
+import { fanOut, spreadApart } from "./makeRoom";
 
 /** Pins closer than this many points would cover each other. */
 export const CLUSTER_RADIUS = 48;
@@ -22,7 +22,7 @@ export class ClusterLevel {
   private readonly clusters: Supercluster<{ pin: Pin }, object>;
   private readonly groups = new Map<number, Marker>();
   private readonly zoom: number;
-  private readonly fanned: Marker[] | undefined;
+  private readonly arranged: Marker[] | undefined;
 
   constructor(features: PinFeature[], zoom: number) {
     this.zoom = zoom;
@@ -33,12 +33,14 @@ export class ClusterLevel {
     const radius = (isCrowd && zoom < MAX_ZOOM ? CROWDED_RADIUS : usual) / 2 ** (zoom - whole);
     this.clusters = new Supercluster({ radius, minZoom: whole, maxZoom: whole });
     this.clusters.load(features);
-    if (zoom >= FAN_ZOOM && !isCrowd) this.fanned = fanOut(this.clustered([-180, -90, 180, 90]), zoom);
+    if (isCrowd) return;
+    const all = this.clustered([-180, -90, 180, 90]);
+    this.arranged = spreadApart(zoom >= FAN_ZOOM ? fanOut(all, zoom) : all, zoom);
   }
 
   /** The same marker is always the same object, which lets a renderer skip it during a pan. */
   markersAround(box: Box): Marker[] {
-    return this.fanned ?? this.clustered(box);
+    return this.arranged ?? this.clustered(box);
   }
 
   private clustered(box: Box): Marker[] {

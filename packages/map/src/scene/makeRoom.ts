@@ -1,14 +1,15 @@
 import { fromWorld, toWorld } from "@statue-hunt/core/geo/mercator";
 import { worldSize } from "../camera/projection";
-import { leastGap, markerBox } from "../look/markerBox";
+import { hasTip, leastGap, markerBox } from "../look/markerBox";
 import { type Marker, pinMarker, type PinMarker } from "./markers";
 
 const PASSES = 200;
+const NEIGHBOURHOOD = 200;
 const LEANS = [0, -35, 35, -65, 65];
 const MOST_FANNED = 3;
 
 /** A marker with its box, its place and its middle, in points from the world's corner. */
-function laidOut<Kind extends Marker>(marker: Kind, zoom: number) {
+function laidOut(marker: Marker, zoom: number) {
   const box = markerBox(marker);
   const { x, y } = toWorld(marker);
   const [right, down] = [box.left + box.width / 2, box.top + box.height / 2];
@@ -28,22 +29,25 @@ const gapBetween = (a: LaidOut, b: LaidOut, scale = 1) =>
 const areClear = (a: LaidOut, b: LaidOut) =>
   Math.min(gapBetween(a, b), gapBetween(a, b, Math.SQRT2)) >= leastGap(a.box, b.box);
 
-/** Stops never cluster, so those that would cover each other step aside instead. */
-export function spreadApart(stops: PinMarker[], zoom: number): PinMarker[] {
-  const places = stops.map((stop) => ({ ...laidOut(stop, zoom), moved: false }));
+/** Stops and clusters point at nothing, so those that would cover another marker step aside. */
+export function spreadApart(markers: Marker[], zoom: number): Marker[] {
+  const places = markers.map((marker) => ({ ...laidOut(marker, zoom), moved: false }));
+  const loose = places
+    .filter(({ marker }) => !hasTip(marker))
+    .map((a) => ({ a, near: places.filter((b) => b !== a && gapBetween(a, b) < NEIGHBOURHOOD) }));
   for (let pass = 0, crowded = true; crowded && pass < PASSES; pass++) {
     crowded = false;
-    for (const [index, a] of places.entries())
-      for (const b of places.slice(index + 1)) {
-        const shortfall = leastGap(a.box, b.box) - gapBetween(a, b);
+    for (const [index, { a, near }] of loose.entries())
+      for (const b of near) {
+        const gap = gapBetween(a, b);
+        const shortfall = leastGap(a.box, b.box) - gap;
         if (shortfall <= 0) continue;
-        const angle = gapBetween(a, b) < 0.01 ? index : Math.atan2(b.y - a.y, b.x - a.x);
-        const step = shortfall / 2 + 0.25;
-        a.x -= step * Math.cos(angle);
-        a.y -= step * Math.sin(angle);
-        b.x += step * Math.cos(angle);
-        b.y += step * Math.sin(angle);
-        crowded = a.moved = b.moved = true;
+        const away = Math.atan2(a.y + a.down - b.y - b.down, a.x + a.right - b.x - b.right);
+        // A little askew, or three in a row would only ever push along their line.
+        const angle = gap < 0.01 ? index : away + 0.1;
+        a.x += (shortfall / 2 + 0.5) * Math.cos(angle);
+        a.y += (shortfall / 2 + 0.5) * Math.sin(angle);
+        crowded = a.moved = true;
       }
   }
   const scale = worldSize(zoom);
@@ -79,7 +83,7 @@ export function fanOut(markers: Marker[], zoom: number): Marker[] {
     const { marker } = cluster;
     if (marker.type !== "cluster" || marker.pins.length > MOST_FANNED) continue;
     const others = standing.filter((other) => other !== cluster);
-    const near = others.filter((other) => gapBetween(cluster, other) < 4 * cluster.box.width);
+    const near = others.filter((other) => gapBetween(cluster, other) < NEIGHBOURHOOD);
     const fan = leastLeaning(
       marker.pins.map((pin) =>
         LEANS.map((lean) => laidOut(pinMarker(pin, false, zoom, lean), zoom)).filter((choice) =>

@@ -29,6 +29,7 @@ await Bun.build({
   outdir,
   splitting: true,
   minify: true,
+  reactCompiler: true,
   plugins: [pickPlatformFiles],
   define: { __DEV__: "false", global: "globalThis", "process.env.NODE_ENV": '"production"' },
   banner: "globalThis.process ??= { env: {} };",
@@ -37,6 +38,6 @@ await Bun.write(
   `${outdir}/index.html`,
   `<!doctype html><html lang="en"><title>Map</title><link rel="icon" href="data:,">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<body style="margin:0"><main style="display:flex;height:100vh"></main>
+<body style="margin:0;font-family:Roboto,Helvetica,Arial,sans-serif"><main style="display:flex;height:100vh"></main>
 <script type="module" src="page.js"></script>`,
 );
