@@ -37,10 +37,7 @@ export function MapView({ ref, ...props }: MapViewProps) {
         aria-label={label}
         {...(interactive ? { role: "group", tabIndex: 0 } : { role: "img" })}
       />
-      {createPortal(
-        <BrowserShapes {...props} {...{ map, scene, colors }} />,
-        map.pinned.element,
-      )}
+      {createPortal(<BrowserShapes {...props} {...{ map, scene, colors }} />, map.pinned.element)}
       <MapFooter
         camera={viewport.camera}
         credits={credits}

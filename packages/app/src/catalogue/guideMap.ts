@@ -2,6 +2,9 @@ import { lazyData } from "./lazyData";
 import { loadNetwork } from "./network";
 
 export const { useData: useGuideMap } = lazyData(async () => {
-  const [{ guideMapWith }, { paths }] = await Promise.all([import("./guideMapFile"), loadNetwork()]);
+  const [{ guideMapWith }, { paths }] = await Promise.all([
+    import("./guideMapFile"),
+    loadNetwork(),
+  ]);
   return guideMapWith(paths);
 });

@@ -92,7 +92,10 @@ export function loadGuideMap(
     sketches.some(({ kind, name }) => kind === "bridge" && name === place.name);
   const guideNames = [
     ...towns,
-    ...placeNames(content, places.filter((place) => !isSketchedBridge(place))),
+    ...placeNames(
+      content,
+      places.filter((place) => !isSketchedBridge(place)),
+    ),
     ...sketchNames(sketches, places),
     ...countries.names,
   ].map((name) => ({

@@ -26,7 +26,10 @@ export function BrowserShapes(props: BrowserShapesProps) {
       accuracyShape(fix, colors),
       ...routeShapes(route, colors),
     ];
-    return (sheet: Sheet) => [...(bridges?.bridgesOn(sheet, dark) ?? []), ...shapesOn(sheet, shapes)];
+    return (sheet: Sheet) => [
+      ...(bridges?.bridgesOn(sheet, dark) ?? []),
+      ...shapesOn(sheet, shapes),
+    ];
   }, [bridges, dark, route, fix, selected, colors]);
   useLayoutEffect(() => map.shapes.show(sheets, paint), [map, sheets, paint]);
   return (

@@ -16,7 +16,6 @@ function canvasOf({ width, height, strokes, lettering }: Drawing): HTMLCanvasEle
   const pen = canvas.getContext("2d", { willReadFrequently: true })!;
   pen.scale(density, density);
   pen.lineJoin = "round";
-  pen.textAlign = "center";
   for (const { d, fill, stroke, strokeWidth = 1, strokeLinecap = "butt" } of strokes) {
     const path = new Path2D(d);
     Object.assign(pen, { fillStyle: fill, strokeStyle: stroke });
@@ -27,8 +26,13 @@ function canvasOf({ width, height, strokes, lettering }: Drawing): HTMLCanvasEle
   pen.lineWidth = HALO_WIDTH;
   for (const isHalo of [true, false])
     for (const { text, x, y, fill, halo, letterSpacing = 0, ...font } of lettering) {
+      pen.textAlign = font.textAnchor === "middle" ? "center" : font.textAnchor;
       pen.font = `${font.fontStyle ?? ""} ${font.fontWeight} ${font.fontSize}px ${FONTS}`;
-      Object.assign(pen, { fillStyle: fill, strokeStyle: halo, letterSpacing: `${letterSpacing}px` });
+      Object.assign(pen, {
+        fillStyle: fill,
+        strokeStyle: halo,
+        letterSpacing: `${letterSpacing}px`,
+      });
       if (!isHalo) pen.fillText(text, x, y, width - HALO_WIDTH);
       else if (halo) pen.strokeText(text, x, y, width - HALO_WIDTH);
     }

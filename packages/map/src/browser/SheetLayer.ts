@@ -29,7 +29,8 @@ export class SheetLayer extends Layer {
   show(sheets: Sheet[], paint: Paint) {
     const before = this.shown;
     const isKept = (sheet: Sheet) => paint === this.paint && before.has(sheetKey(sheet));
-    if (!sheets.some((sheet) => before.has(sheetKey(sheet)))) this.origin = sheets[0] ?? this.origin;
+    if (!sheets.some((sheet) => before.has(sheetKey(sheet))))
+      this.origin = sheets[0] ?? this.origin;
     this.shown = new Map(
       sheets.map((sheet) => [
         sheetKey(sheet),
@@ -61,7 +62,8 @@ export class SheetLayer extends Layer {
     const { camera, width, height } = this.viewport;
     const centre = toWorld(camera);
     const scale = 2 ** (camera.zoom - this.origin.zoom);
-    const x = this.origin.column * SHEET_SIZE * scale - centre.x * worldSize(camera.zoom) + width / 2;
+    const x =
+      this.origin.column * SHEET_SIZE * scale - centre.x * worldSize(camera.zoom) + width / 2;
     const y = this.origin.row * SHEET_SIZE * scale - centre.y * worldSize(camera.zoom) + height / 2;
     this.element.style.transform = `translate(${Math.round(x)}px,${Math.round(y)}px) scale(${scale})`;
   }

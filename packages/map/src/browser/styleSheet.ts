@@ -5,7 +5,7 @@ export const STYLE_SHEET = `
 .map-surface[tabindex] { pointer-events: auto; touch-action: none; cursor: grab }
 .map-shapes { position: absolute; will-change: transform; pointer-events: none; stroke-linejoin: round }
 .map-shapes svg { position: absolute; contain: strict }
-.map-markers { fill: none; stroke-linejoin: round; text-anchor: middle }
+.map-markers { fill: none; stroke-linejoin: round }
 .map-pinned { position: absolute; left: 0; top: 0; pointer-events: none; contain: size layout style }
 .map-pinned.selected { z-index: 1 }
 .map-pinned.user { z-index: 2 }

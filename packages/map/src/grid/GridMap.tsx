@@ -32,7 +32,8 @@ export function GridMap(props: RendererProps) {
   const onPress = interactive ? press : undefined;
   const ground = useCallback((sheet: Sheet) => guide?.groundOn(sheet, dark) ?? [], [guide, dark]);
   const shapes = useCallback(
-    (sheet: Sheet) => shapesOn(sheet, [searchShape(selected, colors), ...routeShapes(route, colors)]),
+    (sheet: Sheet) =>
+      shapesOn(sheet, [searchShape(selected, colors), ...routeShapes(route, colors)]),
     [selected, route, colors],
   );
   return (
@@ -82,7 +83,11 @@ interface OnGrid {
 
 // React Compiler does not skip the unchanged items of a list, and a pan changes few of them.
 
-const GridMarker = memo(function GridMarker({ pose, marker, onPress }: OnGrid & { marker: Marker }) {
+const GridMarker = memo(function GridMarker({
+  pose,
+  marker,
+  onPress,
+}: OnGrid & { marker: Marker }) {
   return (
     <Grounded pose={pose} at={marker} box={markerBox(marker)} zIndex={Number(isSelected(marker))}>
       <MarkerButton marker={marker} onPress={onPress} />

@@ -4,7 +4,14 @@ import { wholeZoom } from "../camera/projection";
 import type { Stroke } from "../look/drawing";
 import type { Label, LabelRequest } from "../scene/labels";
 import { painted, pathOn, type Sheet, SHEET_SIZE, UNITS_PER_POINT } from "../scene/sheets";
-import { groupBy, joinPaths, type LayerKind, lineOf, type NamedLine, type WalkingPath } from "./features";
+import {
+  groupBy,
+  joinPaths,
+  type LayerKind,
+  lineOf,
+  type NamedLine,
+  type WalkingPath,
+} from "./features";
 import { bridgeLayers, type GroundLayer, groundLayers, LAST_COUNTRY_ZOOM } from "./groundStyle";
 import { LabelLayout } from "./LabelLayout";
 import { nameStyle } from "./labelStyle";
@@ -57,7 +64,10 @@ export function openGuideMap(data: GuideMapData, paths: readonly WalkingPath[]):
   ]);
   const namedLinesOf = remembered((kind: LayerKind): NamedLine[] => {
     if (kind !== "path")
-      return (sketches.get(kind) ?? []).map((sketch) => ({ name: sketch.name ?? "", line: lineOf(sketch) }));
+      return (sketches.get(kind) ?? []).map((sketch) => ({
+        name: sketch.name ?? "",
+        line: lineOf(sketch),
+      }));
     const streets = groupBy(paths, ({ street, ground }) => ground === "street" && street);
     return [...streets].flatMap(([name, pieces]) =>
       name ? joinPaths(pieces).map((line) => ({ name, line })) : [],

@@ -22,7 +22,12 @@ export function artOf(marker: Marker): Placement {
   const isSmall = marker.type === "pin" && marker.pin.quiet && !marker.selected;
   const across = width * (isSmall ? 0.26 : 0.08);
   const down = hasTip(marker) ? 1 : across;
-  return { left: left + across, top: top + down, width: width - 2 * across, height: height - 2 * down };
+  return {
+    left: left + across,
+    top: top + down,
+    width: width - 2 * across,
+    height: height - 2 * down,
+  };
 }
 
 /**
@@ -84,7 +89,8 @@ export class LabelLayout {
   near(id: string, place: XY, drawing: Drawing, reach: number): Label | undefined {
     let label = this.keep(id) ?? this.put(id, place, drawing, 0, 0);
     for (let away = 14; !label && away <= reach; away += 14)
-      for (const side of SIDES) label ??= this.put(id, place, drawing, side[0] * away, side[1] * away);
+      for (const side of SIDES)
+        label ??= this.put(id, place, drawing, side[0] * away, side[1] * away);
     return label;
   }
 
@@ -108,7 +114,14 @@ export class LabelLayout {
   }
 
   /** A name along one of some lines, at the first of the distances `aside` that is free. */
-  along(id: string, lines: Line[], text: string, font: Font, aside: number[], mayOverhang = false): boolean {
+  along(
+    id: string,
+    lines: Line[],
+    text: string,
+    font: Font,
+    aside: number[],
+    mayOverhang = false,
+  ): boolean {
     if (this.labels.has(`${this.look} ${id}`) || this.keep(id)) return true;
     const drawing = written(text, font);
     for (const line of lines) {
@@ -119,7 +132,17 @@ export class LabelLayout {
       for (const away of aside)
         for (const stretch of stretches) {
           const turn = (stretch.angle * Math.PI) / 180;
-          if (this.put(id, stretch, drawing, away * Math.sin(turn), -away * Math.cos(turn), stretch.angle)) return true;
+          if (
+            this.put(
+              id,
+              stretch,
+              drawing,
+              away * Math.sin(turn),
+              -away * Math.cos(turn),
+              stretch.angle,
+            )
+          )
+            return true;
         }
     }
     return false;
@@ -132,12 +155,22 @@ export class LabelLayout {
   private block(place: Point, { left, top, width, height }: Placement) {
     const { x, y } = toWorld(place);
     const { view, scale } = this;
-    this.space.block((x - view.left) * scale + left + width / 2, (y - view.top) * scale + top + height / 2, width, height);
+    this.space.block(
+      (x - view.left) * scale + left + width / 2,
+      (y - view.top) * scale + top + height / 2,
+      width,
+      height,
+    );
   }
 
   private claim(place: XY, x: number, y: number, size: Size, angle: number): boolean {
     const { view, scale } = this;
-    return this.space.claim((place.x - view.left) * scale + x, (place.y - view.top) * scale + y, size, angle);
+    return this.space.claim(
+      (place.x - view.left) * scale + x,
+      (place.y - view.top) * scale + y,
+      size,
+      angle,
+    );
   }
 
   private keep(id: string, marker?: Marker): Label | undefined {
@@ -150,7 +183,9 @@ export class LabelLayout {
   }
 
   private put(id: string, place: XY, drawing: Drawing, x: number, y: number, angle = 0) {
-    return this.claim(place, x, y, drawing, angle) ? this.add(id, place, drawing, x, y, angle) : undefined;
+    return this.claim(place, x, y, drawing, angle)
+      ? this.add(id, place, drawing, x, y, angle)
+      : undefined;
   }
 
   private add(id: string, place: XY, drawing: Drawing, x: number, y: number, angle: number): Label {

@@ -10,7 +10,8 @@ const LATITUDE = 47.5;
 
 export type GroundLayer = [kind: LayerKind, paint: Paint];
 
-const from = (zoom: number, least: number, ...layers: GroundLayer[]) => (zoom >= least ? layers : []);
+const from = (zoom: number, least: number, ...layers: GroundLayer[]) =>
+  zoom >= least ? layers : [];
 
 /** True to scale, but never too thin to see nor so wide that it fills the screen. */
 const widthAt = (zoom: number, metres: number, least: number, most: number) =>
@@ -18,14 +19,18 @@ const widthAt = (zoom: number, metres: number, least: number, most: number) =>
 
 const avenueWidth = (zoom: number) => widthAt(zoom, 26, clamp(zoom - 9.6, 0.8, 3.2), 56);
 
-export const bridgeWidth = (zoom: number): number => widthAt(zoom, 20, Math.min(4, avenueWidth(zoom)), 44);
+export const bridgeWidth = (zoom: number): number =>
+  widthAt(zoom, 20, Math.min(4, avenueWidth(zoom)), 44);
 
 export function bridgeLayers(zoom: number, colors: Palette): GroundLayer[] {
   const width = bridgeWidth(zoom);
   return from(
     zoom,
     10.5,
-    ["bridge", { color: colors.bridgeEdge, width: width + (zoom < 12 ? 1.2 : 2.4), squareEnds: true }],
+    [
+      "bridge",
+      { color: colors.bridgeEdge, width: width + (zoom < 12 ? 1.2 : 2.4), squareEnds: true },
+    ],
     ["bridge", { color: colors.avenue, width }],
   );
 }
@@ -43,9 +48,17 @@ export function groundLayers(zoom: number, colors: Palette): GroundLayer[] {
   return [
     ...(zoom < LAST_COUNTRY_ZOOM ? countries : []),
     ...from(zoom, 6, ["town", { fill: colors.town, color: colors.townEdge, width: 1.2 }]),
-    ...from(zoom, 10, ["park", { fill: colors.park }]),
-    ...from(zoom, 11.5, ["hill", { fill: colors.hill, fillOpacity: 0.16, color: colors.hillEdge, width: 0.8 }]),
-    ...from(zoom, 11, ["water", { fill: colors.bank, color: colors.bank, width: 2 }], ["lake", { fill: colors.bank, color: colors.bank, width: 2 }]),
+    ...from(zoom, 9, ["park", { fill: colors.park }]),
+    ...from(zoom, 11.5, [
+      "hill",
+      { fill: colors.hill, fillOpacity: 0.16, color: colors.hillEdge, width: 0.8 },
+    ]),
+    ...from(
+      zoom,
+      11,
+      ["water", { fill: colors.bank, color: colors.bank, width: 2 }],
+      ["lake", { fill: colors.bank, color: colors.bank, width: 2 }],
+    ),
     ...from(
       zoom,
       5,
@@ -56,7 +69,10 @@ export function groundLayers(zoom: number, colors: Palette): GroundLayer[] {
     ...from(zoom, 9, ["island", { fill: colors.park, color: colors.bank }]),
     ...from(zoom, 13, ["square", { fill: colors.square, color: colors.streetEdge, width: 0.8 }]),
     ...from(zoom, 11, ["railway", { color: colors.railway, width: zoom < 13 ? 0.9 : 3 }]),
-    ...from(zoom, 13, ["railway", { color: colors.town, width: 1.6, dash: [8, 8], squareEnds: true }]),
+    ...from(zoom, 13, [
+      "railway",
+      { color: colors.town, width: 1.6, dash: [8, 8], squareEnds: true },
+    ]),
     ...from(
       zoom,
       13.5,
@@ -71,8 +87,16 @@ export function groundLayers(zoom: number, colors: Palette): GroundLayer[] {
       ["steps", { color: colors.street, width: path / 2 }],
       ["street", { color: colors.street, width: street }],
     ),
-    ...from(zoom, 15.5, ["steps", { color: colors.streetEdge, width: path / 2, dash: [1.2, 2.4], squareEnds: true }]),
-    ...from(zoom, 10, ["avenue", { color: colors.avenueEdge, width: avenue + edge }], ["avenue", { color: colors.avenue, width: avenue }]),
+    ...from(zoom, 15.5, [
+      "steps",
+      { color: colors.streetEdge, width: path / 2, dash: [1.2, 2.4], squareEnds: true },
+    ]),
+    ...from(
+      zoom,
+      LAST_COUNTRY_ZOOM,
+      ["avenue", { color: colors.avenueEdge, width: avenue + edge }],
+      ["avenue", { color: colors.avenue, width: avenue }],
+    ),
     ...bridgeLayers(zoom, colors),
     ...from(zoom, 12.5, ["building", { fill: colors.building, color: colors.buildingEdge }]),
   ];

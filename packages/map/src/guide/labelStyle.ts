@@ -25,7 +25,10 @@ const ITALIC = { fontStyle: "italic" } as const;
 
 export const statueFont = (colors: Palette): Font => fontOf(colors, colors.ink, 12, BOLD);
 
-export function nameStyle({ kind, name, lines = [], symbol, major }: GuideName, colors: Palette): NameStyle {
+export function nameStyle(
+  { kind, name, lines = [], symbol, major }: GuideName,
+  colors: Palette,
+): NameStyle {
   const style = (minZoom: number, fill: string, size: number, more?: Partial<Font>) => ({
     text: more?.letterSpacing ? name.toUpperCase() : name,
     font: fontOf(colors, fill, size, more),
@@ -38,13 +41,20 @@ export function nameStyle({ kind, name, lines = [], symbol, major }: GuideName, 
     case "town":
       return { ...style(1, ink, 14, BOLD), maxZoom: 11, symbol: dotDrawing(ink, colors) };
     case "metro":
-      return { ...style(13, station, 10.5, BOLD), symbol: metroDrawing(lines, colors), symbolZoom: 12.4 };
+      return {
+        ...style(13, station, 10.5, BOLD),
+        symbol: metroDrawing(lines, colors),
+        symbolZoom: 12.4,
+      };
     case "station":
       return { ...style(11.8, station, 11, BOLD), symbol: symbolDrawing("train", station, colors) };
     case "bridge":
     case "landmark":
       return symbol
-        ? { ...style(major ? 11.5 : 13.4, sight, 11, BOLD), symbol: symbolDrawing(symbol, sight, colors) }
+        ? {
+            ...style(major ? 11.5 : 13.4, sight, 11, BOLD),
+            symbol: symbolDrawing(symbol, sight, colors),
+          }
         : { ...style(14, sight, 11), symbol: dotDrawing(sight, colors) };
     case "square":
       return style(14, colors.streetName, 11, ITALIC);
@@ -66,7 +76,10 @@ export function nameStyle({ kind, name, lines = [], symbol, major }: GuideName, 
 export const lineStyles = (colors: Palette) =>
   ({
     bridge: { minZoom: 11.8, font: fontOf(colors, colors.station, 10.5, BOLD) },
-    river: { minZoom: 8, font: fontOf(colors, colors.waterName, 13, { ...ITALIC, letterSpacing: 2 }) },
+    river: {
+      minZoom: 8,
+      font: fontOf(colors, colors.waterName, 13, { ...ITALIC, letterSpacing: 2 }),
+    },
     avenue: { minZoom: 12.4, font: fontOf(colors, colors.streetName, 11) },
     street: { minZoom: 13.6, font: fontOf(colors, colors.streetName, 10.5) },
     path: { minZoom: 14.2, font: fontOf(colors, colors.streetName, 10.5) },

@@ -2,7 +2,7 @@ import type { SightSymbol } from "@statue-hunt/core/catalogue/guideMap";
 import { baseline, disc, type Drawing, HALO_WIDTH, type Lettering } from "../look/drawing";
 import type { Palette } from "./palette";
 
-export type Font = Omit<Lettering, "text" | "x" | "y">;
+export type Font = Omit<Lettering, "text" | "x" | "y" | "textAnchor">;
 
 const LONGEST_LINE = 13;
 
@@ -30,9 +30,7 @@ function wrap(text: string, longest: number): string[] {
 /** One line, unless `align` is given: -1 to range two lines left, 0 to centre them and 1 to range them right. */
 export function written(text: string, font: Font, align?: number, longest = LONGEST_LINE): Drawing {
   const lines = align === undefined ? [text] : wrap(text, longest);
-  const widths = lines.map((line) => widthOf(line, font));
-  const widest = Math.max(...widths);
-  const width = Math.ceil(widest + HALO_WIDTH);
+  const width = Math.ceil(Math.max(...lines.map((line) => widthOf(line, font))) + HALO_WIDTH);
   const lineHeight = Math.round(font.fontSize * 1.12);
   return {
     width,
@@ -41,7 +39,8 @@ export function written(text: string, font: Font, align?: number, longest = LONG
     lettering: lines.map((line, index) => ({
       ...font,
       text: line,
-      x: (width + (align ?? 0) * (widest - widths[index]!)) / 2,
+      textAnchor: !align ? "middle" : align < 0 ? "start" : "end",
+      x: (width + (align ?? 0) * (width - HALO_WIDTH)) / 2,
       y: baseline((index + 0.5) * lineHeight + HALO_WIDTH / 2, font.fontSize),
     })),
   };
@@ -60,7 +59,11 @@ const SYMBOLS: Record<SightSymbol | "train" | "flag", string> = {
   flag: "M10 20V2h10.5l-3 4.5 3 4.5H12v9z",
 };
 
-export const symbolDrawing = (symbol: keyof typeof SYMBOLS, fill: string, { halo }: Palette): Drawing => ({
+export const symbolDrawing = (
+  symbol: keyof typeof SYMBOLS,
+  fill: string,
+  { halo }: Palette,
+): Drawing => ({
   width: 22,
   height: 22,
   strokes: [
@@ -109,6 +112,7 @@ export function metroDrawing(lines: string[], colors: Palette): Drawing {
       fill: figure,
       fontSize: 9,
       fontWeight: "700",
+      textAnchor: "middle",
     })),
   };
 }

@@ -1,6 +1,8 @@
 import type { GuideName } from "@statue-hunt/core/catalogue/guideMap";
-import { toWorld } from "@statue-hunt/core/geo/mercator";
-import type { XY } from "@statue-hunt/core/geo/types";
+import { fromWorld, toWorld } from "@statue-hunt/core/geo/mercator";
+import type { Point, XY } from "@statue-hunt/core/geo/types";
+import { clamp, metresPerPoint, pointsApart } from "../camera/projection";
+import { CLUSTER_RADIUS } from "../scene/ClusterLevel";
 import { labelBox, type LabelRequest } from "../scene/labels";
 import { isStop, STREET_ZOOM } from "../scene/markers";
 import { overlaps } from "../scene/sheets";
@@ -20,10 +22,10 @@ type NamedKind = keyof ReturnType<typeof lineStyles>;
 /** What a user's own tiles lack. */
 const PLACE_KINDS = ["metro", "station", "landmark", "bridge"];
 const STOP_NAME_ZOOM = 13;
-/** How far, in points, a symbol may step out from under a pin, and an area's name may drift. */
+/** How far, in points, a symbol may step out from under a pin. */
 const SYMBOL_REACH = 28;
-const AREA_REACH = 56;
-const CLUSTER = { left: -22, top: -22, width: 44, height: 44 };
+/** An area's name may drift this far to find room. */
+const DRIFT = { metres: 350, least: 14, most: 56 };
 /** On the street, or beside it where the route runs along it. */
 const STREET_OFFSETS = [0, 15, -15];
 
@@ -37,6 +39,7 @@ export function placeLabels(
   const { zoom } = viewport.camera;
   const { view } = layout;
   const colors = paletteOf(dark);
+  const drift = clamp(DRIFT.metres / metresPerPoint(viewport.camera), DRIFT.least, DRIFT.most);
   const shown = names.filter(
     (name) =>
       name.x > view.left &&
@@ -61,11 +64,32 @@ export function placeLabels(
     for (const name of shown) {
       if (!kinds.includes(name.kind) || (major !== undefined && major !== !!name.major)) continue;
       const { id, text, font, symbol } = name;
-      const mark = symbol && layout.near(id, name, symbol, name.kind === "town" ? 0 : SYMBOL_REACH);
-      if (mark) {
-        if (!layout.beside(id, name, labelBox(mark), text, font) && !major) layout.remove(id);
-      } else if (name.kind === "town" ? !layout.beside(id, name, CLUSTER, text, font) : !symbol)
-        layout.near(`${id} name`, name, written(text, font, 0), AREA_REACH);
+      if (!symbol) layout.near(id, name, written(text, font, 0), drift);
+      const mark = symbol && layout.near(id, name, symbol, SYMBOL_REACH);
+      if (mark && !layout.beside(id, name, labelBox(mark), text, font) && !major) layout.remove(id);
+    }
+  }
+
+  /** Of towns that share a cluster, only the first is named. */
+  function nameTowns() {
+    const towns = shown.filter(({ kind }) => kind === "town");
+    for (const [index, town] of towns.entries()) {
+      const { id, text, font, symbol } = town;
+      const away = (place: Point) => pointsApart(fromWorld(town), place, zoom);
+      if (towns.slice(0, index).some((other) => away(fromWorld(other)) < CLUSTER_RADIUS)) continue;
+      const [marker] = markers
+        .filter((each) => away(each) < SYMBOL_REACH)
+        .sort((a, b) => away(a) - away(b));
+      if (marker)
+        layout.beside(
+          `${id} ${marker.lat} ${marker.lon}`,
+          toWorld(marker),
+          artOf(marker),
+          text,
+          font,
+        );
+      const dot = !marker && symbol && layout.near(id, town, symbol, 0);
+      if (dot) layout.beside(id, town, labelBox(dot), text, font);
     }
   }
 
@@ -91,11 +115,14 @@ export function placeLabels(
   }
   const stations = shown
     .filter(({ kind }) => kind === "metro")
-    .map((name) => ({ name, plate: name.symbol && layout.near(name.id, name, name.symbol, SYMBOL_REACH / 2) }));
+    .map((name) => ({
+      name,
+      plate: name.symbol && layout.near(name.id, name, name.symbol, SYMBOL_REACH / 2),
+    }));
   for (const line of routeLines) layout.avoid(line);
   namePins(true);
   namePins(false);
-  namePlaces(["town"]);
+  nameTowns();
   const overWater = bridgeWidth(zoom) / 2 + 9;
   nameLines("bridge", [overWater, -overWater, 0]);
   namePlaces(["landmark"], true);
@@ -103,7 +130,8 @@ export function placeLabels(
   namePlaces(["station"]);
   nameLines("river", [0]);
   for (const { name, plate } of stations)
-    if (plate && zoom >= name.minZoom) layout.beside(name.id, name, labelBox(plate), name.text, name.font);
+    if (plate && zoom >= name.minZoom)
+      layout.beside(name.id, name, labelBox(plate), name.text, name.font);
   namePlaces(["park", "hill", "lake"], true);
   const offsets = routeLines.length > 0 ? STREET_OFFSETS : [0];
   nameLines("avenue", offsets);

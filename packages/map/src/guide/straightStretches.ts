@@ -18,7 +18,9 @@ function lengthsAlong(line: Line): number[] {
   const { points } = line;
   const sums = [0];
   for (let at = 2, sum = 0; at < points.length; at += 2)
-    sums.push((sum += Math.hypot(points[at]! - points[at - 2]!, points[at + 1]! - points[at - 1]!)));
+    sums.push(
+      (sum += Math.hypot(points[at]! - points[at - 2]!, points[at + 1]! - points[at - 1]!)),
+    );
   lengths.set(line, sums);
   return sums;
 }
@@ -33,11 +35,19 @@ function pointAt({ points }: Line, sums: number[], along: number, near: number):
   const share = (along - sums[index]!) / (sums[index + 1]! - sums[index]! || 1);
   const x = points[2 * index]!;
   const y = points[2 * index + 1]!;
-  return { x: x + (points[2 * index + 2]! - x) * share, y: y + (points[2 * index + 3]! - y) * share };
+  return {
+    x: x + (points[2 * index + 2]! - x) * share,
+    y: y + (points[2 * index + 3]! - y) * share,
+  };
 }
 
 /** The middles of the stretches in view that run straight for `width` points, the most central first. */
-export function straightStretches(line: Line, width: number, view: Bounds, scale: number): Stretch[] {
+export function straightStretches(
+  line: Line,
+  width: number,
+  view: Bounds,
+  scale: number,
+): Stretch[] {
   const sums = lengthsAlong(line);
   const half = width / 2 / scale;
   const step = STEP / scale;
@@ -48,7 +58,11 @@ export function straightStretches(line: Line, width: number, view: Bounds, scale
     const near = run.from / 2;
     const first = Math.max(half, sums[near]!);
     const last = Math.min(2 * middle - half, sums[run.to / 2]!);
-    for (let along = middle + Math.ceil((first - middle) / step) * step; along <= last; along += step) {
+    for (
+      let along = middle + Math.ceil((first - middle) / step) * step;
+      along <= last;
+      along += step
+    ) {
       const at = pointAt(line, sums, along, near);
       if (at.x < view.left || at.x > view.right || at.y < view.top || at.y > view.bottom) continue;
       const from = pointAt(line, sums, along - half, near);

@@ -18,13 +18,13 @@ export function DrawingArt({ drawing, scale = 1 }: { drawing: Drawing; scale?: n
       {lettering.map(
         ({ text, halo, ...font }, place) =>
           halo && (
-            <Text key={place} {...font} textAnchor="middle" stroke={halo} strokeWidth={HALO_WIDTH}>
+            <Text key={place} {...font} stroke={halo} strokeWidth={HALO_WIDTH}>
               {text}
             </Text>
           ),
       )}
       {lettering.map(({ text, halo, ...font }, place) => (
-        <Text key={place} {...font} textAnchor="middle">
+        <Text key={place} {...font}>
           {text}
         </Text>
       ))}

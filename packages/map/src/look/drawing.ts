@@ -10,7 +10,7 @@ export interface Stroke {
   transform?: string;
 }
 
-/** A line of text, centred on `x`, with its baseline at `y`. */
+/** A line of text, with its baseline at `y`. */
 export interface Lettering {
   text: string;
   x: number;
@@ -18,6 +18,7 @@ export interface Lettering {
   fill: string;
   fontSize: number;
   fontWeight: "500" | "700";
+  textAnchor: "start" | "middle" | "end";
   fontStyle?: "italic";
   letterSpacing?: number;
   /** An outline that keeps it legible over any ground. */

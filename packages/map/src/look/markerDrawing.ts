@@ -18,8 +18,9 @@ const SHADOW = "rgba(15, 23, 42, 0.22)";
 /** Plain to see on a light map and on a dark one. */
 const GOLD = "#fbbf24";
 const MIDDLE = ART_SIZE / 2;
-const DROP = "M22 41C20.4 37.2 18.3 34.2 14.6 31.5A14.5 14.5 0 1 1 29.4 31.5C25.7 34.2 23.6 37.2 22 41z";
-const EMBLEM_RADIUS = 11.25;
+const DROP =
+  "M22 41C20.4 37.2 18.3 34.2 14.6 31.5A14.5 14.5 0 1 1 29.4 31.5C25.7 34.2 23.6 37.2 22 41z";
+const EMBLEM_RADIUS = 11.5;
 const RING_GAP = 1.5;
 
 const STAR: Stroke = {
@@ -46,7 +47,15 @@ function symbolOf(kind: PinKind, x: number, y: number, size: number): Stroke {
 function figureOf(number: number, y: number, fill: string): Lettering {
   const text = number < 1000 ? `${number}` : `${Math.floor(number / 1000)}k`;
   const fontSize = text.length > 2 ? 12 : 14;
-  return { text, x: MIDDLE, y: baseline(y, fontSize), fontSize, fontWeight: "700", fill };
+  return {
+    text,
+    x: MIDDLE,
+    y: baseline(y, fontSize),
+    fontSize,
+    fontWeight: "700",
+    textAnchor: "middle",
+    fill,
+  };
 }
 
 const drawingOf = (strokes: Stroke[], ...lettering: Lettering[]): Drawing => ({
@@ -101,7 +110,8 @@ function pinDrawing(marker: PinMarker): Drawing {
       symbolOf(kind, MIDDLE, MIDDLE, 10),
       ...badges.map((badge) => ({ ...badge, transform: "translate(8.8 8.8) scale(0.6)" })),
     ]);
-  if (!showsEmblem) return drawingOf([...body(DROP), symbolOf(kind, HEAD.x, HEAD.y, 17), ...badges]);
+  if (!showsEmblem)
+    return drawingOf([...body(DROP), symbolOf(kind, HEAD.x, HEAD.y, 17), ...badges]);
   // The emblem lies under the drawing and shows through a hole. The symbol keeps off the tail.
   const symbolX = lean < 0 ? 9.5 : 34.5;
   return drawingOf([
@@ -118,7 +128,7 @@ export function emblemOf(marker: Marker) {
   if (!source) return undefined;
   const scale = markerBox(marker).width / ART_SIZE;
   // Wider than the hole, which crops the plaque's rim away.
-  const side = 2.4 * EMBLEM_RADIUS * scale;
+  const side = 2.5 * EMBLEM_RADIUS * scale;
   const [left, top] = [HEAD.x * scale - side / 2, HEAD.y * scale - side / 2];
   return { source, left, top, width: side, height: side };
 }

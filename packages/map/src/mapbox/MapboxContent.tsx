@@ -36,7 +36,9 @@ export function MapboxContent({ scene, route, user, heading, interactive = true 
         // An anchor cannot lie outside its view, so a name beside a pin gets a place of its own.
         <MarkerView
           key={label.key}
-          coordinate={toLonLat(shifted(label, label.offset.x, label.offset.y, viewport.camera.zoom))}
+          coordinate={toLonLat(
+            shifted(label, label.offset.x, label.offset.y, viewport.camera.zoom),
+          )}
           allowOverlap
         >
           <LabelView label={label} onPress={onPress} />

@@ -45,7 +45,7 @@ export function MapboxMap({ isShown, onStyle, onBackground, ...props }: MapboxMa
         if (hasStyle && !isShown) void streets.look();
       },
     }),
-    [streets, hasStyle, isShown, onStyle, onMoved],
+    [streets, hasStyle, setHasStyle, isShown, onStyle, onMoved],
   );
 
   return (

@@ -15,12 +15,7 @@ const linkTo = (url: string | undefined) =>
   url && ({ role: "link", onPress: () => void Linking.openURL(url) } as const);
 
 /** The scale bar and credits, in the bottom left corner. */
-export function MapFooter({
-  camera,
-  credits,
-  colors,
-  bottom,
-}: MapFooterProps) {
+export function MapFooter({ camera, credits, colors, bottom }: MapFooterProps) {
   const { width, text } = scaleBar(camera);
   const print = [styles.print, { color: colors.inkQuiet, backgroundColor: colors.plate }];
   return (

@@ -26,7 +26,10 @@ export function UserDot({ color, heading }: { color: string; heading?: Source<nu
   return (
     <View style={styles.inert}>
       {degrees !== null && (
-        <View testID="facing-cone" style={[styles.cone, { transform: [{ rotate: `${degrees}deg` }] }]}>
+        <View
+          testID="facing-cone"
+          style={[styles.cone, { transform: [{ rotate: `${degrees}deg` }] }]}
+        >
           <DrawingArt drawing={coneDrawing(color)} />
         </View>
       )}

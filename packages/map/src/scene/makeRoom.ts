@@ -66,7 +66,10 @@ export function whereThereIsRoom(extras: PinMarker[], markers: Marker[], zoom: n
 }
 
 /** One choice from each list, all clear of each other, with the least lean. */
-function leastLeaning([choices, ...rest]: LaidOut[][], chosen: LaidOut[] = []): LaidOut[] | undefined {
+function leastLeaning(
+  [choices, ...rest]: LaidOut[][],
+  chosen: LaidOut[] = [],
+): LaidOut[] | undefined {
   if (!choices) return chosen;
   const effort = (fan: LaidOut[]) => fan.reduce((sum, { right }) => sum + right * right, 0);
   return choices

@@ -61,7 +61,12 @@ export const accuracyShape = (fix: Fix | null, colors: MapColors): Shape => ({
   fillOpacity: 0.12,
 });
 
-export function facingShape(at: Point | null, heading: number | null, zoom: number, colors: MapColors): Shape {
+export function facingShape(
+  at: Point | null,
+  heading: number | null,
+  zoom: number,
+  colors: MapColors,
+): Shape {
   const shape = { id: "facing", color: colors.user, width: 0, fillOpacity: 0.35 };
   if (!at || heading === null) return { ...shape, lines: [] };
   const metres = CONE.length * metresPerPoint({ ...at, zoom });

@@ -42,7 +42,9 @@ export function markerBeneath(
   function gapTo(marker: Marker) {
     const { left, top, width: size } = markerBox(marker);
     const { x, y } = project(marker);
-    return Math.hypot(x + left + size / 2 - dot.x, y + top + size / 2 - dot.y) - (size + dotSize) / 2;
+    return (
+      Math.hypot(x + left + size / 2 - dot.x, y + top + size / 2 - dot.y) - (size + dotSize) / 2
+    );
   }
   return markers.filter((marker) => gapTo(marker) < 0).sort((a, b) => gapTo(a) - gapTo(b))[0];
 }

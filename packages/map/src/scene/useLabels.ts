@@ -49,5 +49,18 @@ export function useLabels(
         ],
       }) ?? []
     );
-  }, [labeller, viewport, isDark, scope, markers, flag, route, user, covered, insets, footerBottom, hasStreets]);
+  }, [
+    labeller,
+    viewport,
+    isDark,
+    scope,
+    markers,
+    flag,
+    route,
+    user,
+    covered,
+    insets,
+    footerBottom,
+    hasStreets,
+  ]);
 }

@@ -105,5 +105,15 @@ export function useScene(props: Omit<MapViewProps, "ref">, ref: MapViewProps["re
     setHasStreets(background === "streets");
   }, []);
 
-  return { controller, viewport, sheets, markers, labels, selected, press, pressBackground, reportBackground };
+  return {
+    controller,
+    viewport,
+    sheets,
+    markers,
+    labels,
+    selected,
+    press,
+    pressBackground,
+    reportBackground,
+  };
 }

@@ -10,7 +10,12 @@ const TEXT = "Map tiles unavailable offline";
 /** It leads to the downloads, which offer the streets or say why there are none. */
 export function GridBanner({ onLayout }: Pick<ViewProps, "onLayout">) {
   return (
-    <Pressable label={`${TEXT}, see offline maps`} onPress={openOfflineMaps} onLayout={onLayout} style={styles.target}>
+    <Pressable
+      label={`${TEXT}, see offline maps`}
+      onPress={openOfflineMaps}
+      onLayout={onLayout}
+      style={styles.target}
+    >
       <Pill
         tone="warning"
         icon="grid-outline"

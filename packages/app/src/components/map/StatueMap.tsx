@@ -17,7 +17,14 @@ import { GridBanner } from "./GridBanner";
 
 type StatueMapProps = Omit<
   MapViewProps,
-  "dark" | "tiles" | "tilesReachable" | "guide" | "user" | "heading" | "inFront" | "onBackgroundChange"
+  | "dark"
+  | "tiles"
+  | "tilesReachable"
+  | "guide"
+  | "user"
+  | "heading"
+  | "inFront"
+  | "onBackgroundChange"
 >;
 
 /** The cone turns in steps of this many degrees, so that a trembling hand redraws nothing. */
