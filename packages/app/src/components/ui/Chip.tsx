@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { radii, spacing } from "@/theme/tokens";
+import { useTextScale } from "@/theme/typography";
 import { useTheme } from "@/theme/useTheme";
 import { Icon, type IconName } from "./Icon";
 import { Pressable, type PressableProps } from "./Pressable";
@@ -32,13 +33,14 @@ export function Chip({
   ...rest
 }: ChipProps) {
   const { colors } = useTheme();
+  const paddingHorizontal = spacing.xs * useTextScale();
   const color = !chosen ? "text" : fill ? "onFill" : "background";
   const surface = chosen
     ? { backgroundColor: fill ?? colors.text, borderColor: fill ?? colors.text }
     : { backgroundColor: colors.surface, borderColor: colors.border };
   return (
     <Pressable {...rest} style={[styles.target, floating && styles.sharing]}>
-      <View style={[styles.chip, floating && styles.floating, badge && styles.withBadge, surface]}>
+      <View style={[styles.chip, floating && [styles.floating, { paddingHorizontal }], badge && styles.withBadge, surface]}>
         {badge && (
           <View
             style={[styles.badge, floating && styles.smallBadge, { backgroundColor: badge.color }]}
@@ -69,7 +71,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.full,
   },
-  floating: { gap: spacing.xs, paddingHorizontal: spacing.xs + spacing.xxs, ...CHIP_SHADOW },
+  floating: { gap: spacing.xs, ...CHIP_SHADOW },
   withBadge: { paddingLeft: spacing.xs },
   badge: {
     width: 24,

@@ -26,13 +26,11 @@ export class TileTracker {
     this.options = options;
   }
 
-  /** Notes how a tile's loading ends. One that cannot be decoded is as missing as one that never came. */
-  async track<Content>(address: Tile, loading: Promise<Content | null>): Promise<Content | null> {
-    const tile = await loading.catch(() => null);
-    if (!tile && !this.isMissing.get(keyOf(address))) this.resetBackoff();
-    this.isMissing.set(keyOf(address), !tile);
+  /** Notes how a tile's loading ended. */
+  note(address: Tile, found: boolean) {
+    if (!found && !this.isMissing.get(keyOf(address))) this.resetBackoff();
+    this.isMissing.set(keyOf(address), !found);
     this.watch(this.viewport);
-    return tile;
   }
 
   /** Null while the streets are hidden, which stops all reports and retries. */

@@ -1,5 +1,5 @@
 import LineString from "ol/geom/LineString";
-import type { PaintTarget } from "./painter";
+import type { PaintTarget } from "./paintGround";
 import { nameLookOf } from "./streetStyle";
 
 /** The middle of a name, and its slope in radians. */
@@ -70,7 +70,7 @@ export function paintNames({ context, groups, project, zoom, colors }: PaintTarg
   context.lineWidth = 3;
   const named = groups
     .flatMap(({ layer, kind, shapes }) => {
-      const look = nameLookOf(layer, kind, zoom, colors);
+      const look = nameLookOf(layer, kind, Math.round(zoom), colors);
       return look ? { ...look, shapes } : [];
     })
     .sort((a, b) => b.rank - a.rank);

@@ -1,86 +1,96 @@
+// Answers each request with one picture, and reports how each tile's loading ends.
 import type { Tile } from "@statue-hunt/core/geo/tiles";
-import { buffer, intersects } from "ol/extent";
+import { buffer, type Extent, getBottomRight, getTopLeft, intersects } from "ol/extent";
 import { loadVectorTile, tileUrl } from "../../packs/tileCache";
-import type { PaintRequest, PaintTarget } from "./painter";
+import { paintGround, type PaintTarget } from "./paintGround";
 import { paintNames } from "./paintNames";
-import { readVectorTile, type ShapeGroup } from "./readVectorTile";
+import { extentOf, readVectorTile, type ShapeGroup } from "./readVectorTile";
 import { streetColors } from "./streetColors";
-import { paintsOf } from "./streetStyle";
 
-const TILES_KEPT = 24;
+export interface PaintRequest {
+  tiles: Tile[];
+  urlTemplate: string;
+  extent: Extent;
+  /** Metres a point. */
+  resolution: number;
+  zoom: number;
+  pixelRatio: number;
+  dark: boolean;
+}
+
+export type PainterMessage = { picture: ImageBitmap } | { tile: Tile; found: boolean };
+
+/** Tiles kept besides those of the picture. */
+const SPARE_TILES = 12;
 /** Points by which a wide road can reach into a picture from outside it. */
 const REACH = 40;
+/** The last picture stays up this long, rather than give way to one with tiles still to come. */
+const PATIENCE_MS = 1000;
 
 /** By URL, the one used longest ago first. A missing tile is not kept, so it is asked for again. */
-const recent = new Map<string, Promise<ShapeGroup[] | null>>();
+const recent = new Map<string, ShapeGroup[]>();
+const loading = new Set<string>();
 
-async function shapesOf(tile: Tile, urlTemplate: string): Promise<ShapeGroup[] | null> {
-  const url = tileUrl(urlTemplate, tile);
-  const reading =
-    recent.get(url) ??
-    loadVectorTile(url)
-      .then((bytes) => bytes && readVectorTile(bytes, tile))
-      .catch(() => null);
-  recent.delete(url);
-  recent.set(url, reading);
-  if (recent.size > TILES_KEPT) recent.delete(recent.keys().next().value!);
-  if (!(await reading)) recent.delete(url);
-  return reading;
+const send = (message: PainterMessage, transfer: Transferable[] = []) =>
+  self.postMessage(message, { transfer });
+
+async function load(tile: Tile, url: string) {
+  if (recent.has(url) || loading.has(url)) return;
+  loading.add(url);
+  const groups = await loadVectorTile(url)
+    .then((bytes) => bytes && readVectorTile(bytes, tile))
+    .catch(() => null);
+  loading.delete(url);
+  if (groups) recent.set(url, groups);
+  send({ tile, found: !!groups });
 }
 
-/** Opaque, so that it hides the guide map exactly where there is a tile. */
-function paintGround({ context, groups, project, zoom, colors }: PaintTarget) {
-  context.fillStyle = colors.land;
-  context.fillRect(0, 0, context.canvas.width, context.canvas.height);
-  const passes = groups
-    .flatMap(({ layer, kind, shapes }) =>
-      paintsOf(layer, kind, zoom, colors).map((paint) => ({ ...paint, shapes })),
-    )
-    .sort((a, b) => a.order - b.order);
-
-  for (const { shapes, color, width, dash } of passes) {
-    context.fillStyle = context.strokeStyle = color;
-    context.lineWidth = width ?? 1;
-    context.lineCap = dash ? "butt" : "round";
-    context.setLineDash(dash ?? []);
-    for (const { lines } of shapes) {
-      context.beginPath();
-      for (const line of lines)
-        line.forEach((place, index) => context[index ? "lineTo" : "moveTo"](...project(place)));
-      if (width) context.stroke();
-      else context.fill();
-    }
-  }
+function tilesAtHand({ tiles, urlTemplate }: PaintRequest) {
+  const atHand = tiles.flatMap((tile) => {
+    const url = tileUrl(urlTemplate, tile);
+    const groups = recent.get(url);
+    if (!groups) return [];
+    recent.delete(url);
+    recent.set(url, groups);
+    return { square: extentOf(tile), groups };
+  });
+  for (const url of [...recent.keys()].slice(0, -tiles.length - SPARE_TILES)) recent.delete(url);
+  return atHand;
 }
 
-async function answer(request: PaintRequest): Promise<ImageBitmap | null> {
+function paint(request: PaintRequest): ImageBitmap {
   const { extent, resolution, pixelRatio, zoom } = request;
-  const read = await Promise.all(request.tiles.map((tile) => shapesOf(tile, request.urlTemplate)));
-  if (!read.some(Boolean)) return null;
-
   const [west = 0, south = 0, east = 0, north = 0] = extent;
+  const project: PaintTarget["project"] = ([x = 0, y = 0]) => [(x - west) / resolution, (north - y) / resolution];
   const pixels = (metres: number) => Math.round((metres / resolution) * pixelRatio);
   const canvas = new OffscreenCanvas(pixels(east - west), pixels(north - south));
   const context = canvas.getContext("2d")!;
   context.scale(pixelRatio, pixelRatio);
   context.lineJoin = "round";
+
+  // The picture stays clear exactly where there is no tile, and the guide map shows there.
+  const tiles = tilesAtHand(request);
+  for (const { square } of tiles) {
+    const [left = 0, top = 0, right = 0, bottom = 0] = [getTopLeft(square), getBottomRight(square)].flatMap(project).map(Math.round);
+    context.rect(left, top, right - left, bottom - top);
+  }
+  context.clip();
+
   const near = buffer(extent, REACH * resolution);
-  (request.what === "ground" ? paintGround : paintNames)({
-    context,
-    groups: read
-      .flatMap((groups) => groups ?? [])
-      .map((group) => ({
-        ...group,
-        shapes: group.shapes.filter((shape) => intersects(shape.extent, near)),
-      })),
-    project: ([x = 0, y = 0]) => [(x - west) / resolution, (north - y) / resolution],
-    zoom,
-    colors: streetColors(request.dark),
-  });
+  const groups = tiles
+    .flatMap((tile) => tile.groups)
+    .map((group) => ({ ...group, shapes: group.shapes.filter((shape) => intersects(shape.extent, near)) }));
+  const target = { context, groups, project, zoom, colors: streetColors(request.dark) };
+  paintGround(target);
+  paintNames(target);
   return canvas.transferToImageBitmap();
 }
 
-self.onmessage = async ({ data, ports: [port] }: MessageEvent<PaintRequest>) => {
-  const picture = await answer(data);
-  port?.postMessage(picture, picture ? [picture] : []);
+self.onmessage = async ({ data }: MessageEvent<PaintRequest>) => {
+  await Promise.race([
+    Promise.all(data.tiles.map((tile) => load(tile, tileUrl(data.urlTemplate, tile)))),
+    new Promise((resolve) => setTimeout(resolve, PATIENCE_MS)),
+  ]);
+  const picture = paint(data);
+  send({ picture }, [picture]);
 };

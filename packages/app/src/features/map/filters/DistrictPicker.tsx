@@ -89,7 +89,7 @@ function DistrictRow({ progress: { district, found, inPlace }, matches }: Distri
           {title}
         </Text>
         <Text variant="caption" color="textMuted">
-          {[...also, progress].join(" · ")}
+          {[...also, progress.replaceAll(" ", "\u00a0")].join(" · ")}
         </Text>
       </Grow>
       <Text color="textSecondary">{matches}</Text>
