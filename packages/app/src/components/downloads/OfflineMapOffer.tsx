@@ -14,6 +14,7 @@ import { useConnection } from "@/stores/connection";
 import { useCanDownload, usePacks } from "@/stores/packs";
 import { shadows, size, spacing } from "@/theme/tokens";
 import { LARGEST_IN_BAR } from "@/theme/typography";
+import { useTheme } from "@/theme/useTheme";
 import { useDownloadStatus } from "./useDownloadStatus";
 
 /** By region id, until the next launch. */
@@ -24,11 +25,13 @@ const decline = ({ id }: Region) => useDeclined.setState({ [id]: true });
 function Offer({ region, floating }: { region: Region; floating?: boolean }) {
   const { download, text, color, action, disabled, act } = useDownloadStatus(region);
   const isWide = useWindowDimensions().width >= 360;
+  const { colors } = useTheme();
   if (!action) return null;
+  const raised = { backgroundColor: colors.floating, borderColor: colors.floatingBorder };
   const title = `${action} ${region.name} map`;
   const largest = floating ? LARGEST_IN_BAR : undefined;
   return (
-    <Card style={[styles.card, floating && styles.floating]}>
+    <Card style={[styles.card, floating && [styles.floating, raised]]}>
       <Pressable
         label={title}
         accessibilityHint={text}

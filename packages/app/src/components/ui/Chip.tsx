@@ -37,7 +37,7 @@ export function Chip({
   const color = !chosen ? "text" : fill ? "onFill" : "background";
   const surface = chosen
     ? { backgroundColor: fill ?? colors.text, borderColor: fill ?? colors.text }
-    : { backgroundColor: colors.surface, borderColor: colors.border };
+    : { backgroundColor: floating ? colors.floating : colors.surface, borderColor: colors.floatingBorder };
   return (
     <Pressable {...rest} style={[styles.target, floating && styles.sharing]}>
       <View style={[styles.chip, floating && [styles.floating, { paddingHorizontal }], badge && styles.withBadge, surface]}>

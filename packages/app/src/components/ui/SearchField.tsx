@@ -21,8 +21,8 @@ interface SearchFieldProps extends TextInputProps {
 export function SearchField({ label, floating, caption, whileEmpty, ...input }: SearchFieldProps) {
   const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
-  const backgroundColor = floating ? colors.surface : colors.surfaceMuted;
-  const borderColor = focused ? colors.primary : colors.border;
+  const backgroundColor = floating ? colors.floating : colors.surfaceMuted;
+  const borderColor = focused ? colors.primary : colors.floatingBorder;
   return (
     <View style={[styles.field, floating && shadows.floating, { backgroundColor, borderColor }]}>
       <Icon name="search" size={20} />

@@ -18,7 +18,7 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       <View
-        style={[styles.track, { backgroundColor: colors.surface, borderColor: colors.border }]}
+        style={[styles.track, { backgroundColor: colors.floating, borderColor: colors.floatingBorder }]}
       />
       {options.map((option, index) => {
         const chosen = option.value === value;
@@ -37,7 +37,7 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
               style={[
                 styles.segment,
                 chosen && {
-                  backgroundColor: colors.surfaceMuted,
+                  backgroundColor: colors.floatingBorder,
                   borderColor: colors.borderStrong,
                 },
                 isLoud && { backgroundColor: colors.text, borderColor: colors.text },

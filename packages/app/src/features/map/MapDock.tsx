@@ -36,7 +36,7 @@ export function MapDock({ onNearest }: { onNearest(): void }) {
       <Button
         title="Make me a walk"
         icon={isWide ? "walk" : undefined}
-        style={[styles.button, { backgroundColor: colors.surface, borderColor: colors.border }]}
+        style={[styles.button, { backgroundColor: colors.floating, borderColor: colors.floatingBorder }]}
         onPress={() => openPlanner()}
       />
     </Row>
