@@ -37,10 +37,20 @@ export function Chip({
   const color = !chosen ? "text" : fill ? "onFill" : "background";
   const surface = chosen
     ? { backgroundColor: fill ?? colors.text, borderColor: fill ?? colors.text }
-    : { backgroundColor: floating ? colors.floating : colors.surface, borderColor: colors.floatingBorder };
+    : {
+        backgroundColor: floating ? colors.floating : colors.surface,
+        borderColor: colors.floatingBorder,
+      };
   return (
     <Pressable {...rest} style={[styles.target, floating && styles.sharing]}>
-      <View style={[styles.chip, floating && [styles.floating, { paddingHorizontal }], badge && styles.withBadge, surface]}>
+      <View
+        style={[
+          styles.chip,
+          floating && [styles.floating, { paddingHorizontal }],
+          badge && styles.withBadge,
+          surface,
+        ]}
+      >
         {badge && (
           <View
             style={[styles.badge, floating && styles.smallBadge, { backgroundColor: badge.color }]}

@@ -18,7 +18,10 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       <View
-        style={[styles.track, { backgroundColor: colors.floating, borderColor: colors.floatingBorder }]}
+        style={[
+          styles.track,
+          { backgroundColor: colors.floating, borderColor: colors.floatingBorder },
+        ]}
       />
       {options.map((option, index) => {
         const chosen = option.value === value;

@@ -30,7 +30,10 @@ export function MapControls({ room, locating, onZoom, onLayout }: MapControlsPro
       )}
       {buttons >= 3 && (
         <View
-          style={[styles.pair, { backgroundColor: colors.floating, borderColor: colors.floatingBorder }]}
+          style={[
+            styles.pair,
+            { backgroundColor: colors.floating, borderColor: colors.floatingBorder },
+          ]}
         >
           <IconButton repeatable icon="add" label="Zoom in" onPress={() => onZoom(1)} />
           <View style={[styles.divider, { backgroundColor: colors.floatingBorder }]} />

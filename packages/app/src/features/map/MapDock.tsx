@@ -36,7 +36,10 @@ export function MapDock({ onNearest }: { onNearest(): void }) {
       <Button
         title="Make me a walk"
         icon={isWide ? "walk" : undefined}
-        style={[styles.button, { backgroundColor: colors.floating, borderColor: colors.floatingBorder }]}
+        style={[
+          styles.button,
+          { backgroundColor: colors.floating, borderColor: colors.floatingBorder },
+        ]}
         onPress={() => openPlanner()}
       />
     </Row>

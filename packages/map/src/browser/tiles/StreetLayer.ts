@@ -51,7 +51,10 @@ export class StreetLayer extends Layer {
     if ((this.isStale || isOutgrown) && !this.awaited) this.ask(view, frame);
 
     if (shown) {
-      const [[west = 0, north = 0], [left = 0, top = 0]] = [getTopLeft(shown.extent), getTopLeft(view)];
+      const [[west = 0, north = 0], [left = 0, top = 0]] = [
+        getTopLeft(shown.extent),
+        getTopLeft(view),
+      ];
       const points = (metres: number) => Math.round(metres / resolution);
       const scale = shown.resolution / resolution / shown.pixelRatio;
       canvas.style.transform = `translate(${points(west - left)}px,${points(top - north)}px) scale(${scale})`;

@@ -61,7 +61,10 @@ function tilesAtHand({ tiles, urlTemplate }: PaintRequest) {
 function paint(request: PaintRequest): ImageBitmap {
   const { extent, resolution, pixelRatio, zoom } = request;
   const [west = 0, south = 0, east = 0, north = 0] = extent;
-  const project: PaintTarget["project"] = ([x = 0, y = 0]) => [(x - west) / resolution, (north - y) / resolution];
+  const project: PaintTarget["project"] = ([x = 0, y = 0]) => [
+    (x - west) / resolution,
+    (north - y) / resolution,
+  ];
   const pixels = (metres: number) => Math.round((metres / resolution) * pixelRatio);
   const canvas = new OffscreenCanvas(pixels(east - west), pixels(north - south));
   const context = canvas.getContext("2d")!;
@@ -71,7 +74,9 @@ function paint(request: PaintRequest): ImageBitmap {
   // The picture stays clear exactly where there is no tile, and the guide map shows there.
   const tiles = tilesAtHand(request);
   for (const { square } of tiles) {
-    const [left = 0, top = 0, right = 0, bottom = 0] = [getTopLeft(square), getBottomRight(square)].flatMap(project).map(Math.round);
+    const [left = 0, top = 0, right = 0, bottom = 0] = [getTopLeft(square), getBottomRight(square)]
+      .flatMap(project)
+      .map(Math.round);
     context.rect(left, top, right - left, bottom - top);
   }
   context.clip();
@@ -79,7 +84,10 @@ function paint(request: PaintRequest): ImageBitmap {
   const near = buffer(extent, REACH * resolution);
   const groups = tiles
     .flatMap((tile) => tile.groups)
-    .map((group) => ({ ...group, shapes: group.shapes.filter((shape) => intersects(shape.extent, near)) }));
+    .map((group) => ({
+      ...group,
+      shapes: group.shapes.filter((shape) => intersects(shape.extent, near)),
+    }));
   const target = { context, groups, project, zoom, colors: streetColors(request.dark) };
   paintGround(target);
   paintNames(target);
