@@ -72,6 +72,11 @@ describe("reaching a stop", () => {
     expect(metresOf(legsOn(ways, west, stopAt([150, 1])))).toBe(157);
   });
 
+  test("a pin beside stairs is reached without them", () => {
+    const ways = [footway("0,0 100,0 200,0"), line({ highway: "steps" }, "100,0 100,12 150,12")];
+    expect(legsOn(ways, west, stopAt([140, 10]))[0].hasSteps).toBe(false);
+  });
+
   test("standAt puts a stop on the quay under a bridge", () => {
     const ways = [footway("0,0 200,0"), footway("0,0 0,90 100,90 100,-90", { bridge: "yes" })];
     expect(metresOf(legsOn(ways, west, stopAt([100, 3])))).toBe(277);

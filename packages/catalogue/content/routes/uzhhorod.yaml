@@ -13,7 +13,7 @@ madeFor:
   - uzhhorod-mykola-shuhai at 48.620629, 22.303882
   - uzhhorod-chief-worm at 48.621585, 22.299434
 stops:
-  uzhhorod-svejk: 48.621392, 22.297427
+  uzhhorod-svejk: 48.621470, 22.297496
   uzhhorod-statue-of-liberty: 48.621207, 22.297866
   uzhhorod-mykolaichyk: 48.622071, 22.298200
   uzhhorod-jon-lord: 48.622532, 22.297014
@@ -25,28 +25,18 @@ stops:
   uzhhorod-chief-worm: 48.621605, 22.299488
 legs:
   - paths:
-      - ground: steps
-        line: _trv{Aet|oi@`FhC
-        junctions: "1"
+      - street: Kyivska Quay
+        line: "{xrv{Aox|oi@nCoMrCsF"
+        junctions: "2"
       - street: Sándor Petőfi Square
         ground: square
-        line: "}lrv{A{o|oi@lBy@"
-        junctions: 0 1
-      - line: oirv{Auq|oi@EeD
+        line: worv{Asn}oi@fAz@
         junctions: "0"
       - ground: steps
-        line: uirv{A{v|oi@AeF
-      - line: wirv{Aa~|oi@BwE
-        junctions: "1"
+        line: omrv{Awl}oi@`@cB
       - street: Sándor Petőfi Square
         ground: square
-        line: sirv{Ayd}oi@kBaBf@aCHFLJ
-        junctions: 0 1
-      - ground: steps
-        line: _krv{Aik}oi@fAr@
-      - street: Sándor Petőfi Square
-        ground: square
-        line: whrv{Aui}oi@b@}BY_A
+        line: mlrv{A{o}oi@hA_Ct@fC
         junctions: "1"
   - paths:
       - street: Sándor Petőfi Square

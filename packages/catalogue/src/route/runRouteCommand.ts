@@ -69,7 +69,7 @@ function planTown(
   const lines = [
     `${town.name}: joined ${town.statues.length - unreached.length} of ${town.statues.length} statues.`,
     ...unreached.map(
-      ({ name, reachMetres }) => `  No way comes within ${reachMetres} m of ${name}.`,
+      ({ name, reachMetres }) => `  The street file has no way within ${reachMetres} m of ${name}.`,
     ),
   ];
   return { files, streets, lines, routed: town.statues };

@@ -18,6 +18,8 @@ import type { Street } from "./streets";
 const DETOUR_METRES = 2000;
 /** Makes a pavement win over a road that is only a few metres nearer to a pin. */
 const KERB_METRES = 6;
+/** Likewise for a spot that can be reached without steps. */
+const STEPS_METRES = 15;
 
 export interface NearSegment {
   link: Link;
@@ -41,7 +43,7 @@ export function segmentsNear(network: Network, point: Point, radius: number): Ne
   );
 }
 
-function largestComponent({ nodes }: Network): Set<Node> {
+function largestComponent({ nodes }: Network, isOpen: (link: Link) => boolean): Set<Node> {
   const seen = new Set<Node>();
   let largest = new Set<Node>();
   for (const node of nodes) {
@@ -49,7 +51,7 @@ function largestComponent({ nodes }: Network): Set<Node> {
     const component = new Set([node]);
     for (const member of component) {
       seen.add(member);
-      for (const { from, to } of member.links) component.add(from).add(to);
+      for (const { from, to } of member.links.filter(isOpen)) component.add(from).add(to);
     }
     if (component.size > largest.size) largest = component;
   }
@@ -83,16 +85,18 @@ export function streetNetwork(allStreets: Street[], waypoints: Waypoint[]): Netw
   const streets = allStreets.filter(({ line }) => line.some((at) => boxHolds(area, toPoint(at))));
   const plain = buildNetwork({ paths: streets, stops: {} });
   // Courtyards and platforms are often mapped with no way in, so a stop must not land on one.
-  const connected = largestComponent(plain);
+  const connected = largestComponent(plain, () => true);
+  const stepFree = largestComponent(plain, ({ hasSteps }) => !hasSteps);
 
   const spots = waypoints.flatMap((waypoint) => {
     const near = segmentsNear(plain, waypoint, waypoint.reachMetres);
     const spot = lowest(
       near.filter(({ link }) => connected.has(link.from)),
-      ({ metres, segment: { path } }) => {
+      ({ metres, link, segment: { path } }) => {
         // An editor's point beside a lower quay means the promenade above it.
         if (!waypoint.isPin) return metres + (isLowerQuay(path.street) ? waypoint.reachMetres : 0);
-        return (metres + KERB_METRES) * (path.effort ?? 1);
+        const needsSteps = link.hasSteps || !stepFree.has(link.from);
+        return (metres + KERB_METRES) * (path.effort ?? 1) + (needsSteps ? STEPS_METRES : 0);
       },
     );
     return spot ? { ...spot, label: waypoint.label } : [];

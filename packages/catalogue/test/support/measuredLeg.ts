@@ -47,7 +47,7 @@ export function disagreements({ line, steps, offPath }) {
     faults.push({ at: pointAt(at), what, degrees: degrees.map(Math.round) });
 
   const announced = [start, end];
-  for (const { turn, secondTurn, bearing, atMetres, ground } of steps) {
+  for (const { turn, secondTurn, bearing, atMetres, lengthMetres, ground } of steps) {
     if (ground === "off-path") continue;
     const corners = turn === "depart" ? [] : [[turn, atMetres]];
     if (secondTurn) corners.push([secondTurn.side, atMetres + secondTurn.afterMetres]);
@@ -56,8 +56,10 @@ export function disagreements({ line, steps, offPath }) {
       if (!turnsAt(at).some((degrees) => means(word, degrees))) fault(at, word, turnsAt(at));
     }
     const from = Math.max(start, corners.at(-1)?.[1] ?? atMetres);
-    const errors = LOOKS.map((look) => signedAngle(heading(from, from + look) - bearing));
-    if (errors.every((degrees) => Math.abs(degrees) > (turn === "depart" ? 30 : 40)))
+    // A step shorter than the looks points to its own end.
+    const looks = [...LOOKS, Math.min(LOOKS.at(-1), atMetres + lengthMetres - from)];
+    const errors = looks.map((look) => signedAngle(heading(from, from + look) - bearing));
+    if (errors.every((degrees) => Math.abs(degrees) > (turn === "depart" ? 22 : 40)))
       fault(from, `bearing after ${turn}`, errors);
   }
 

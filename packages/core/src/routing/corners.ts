@@ -1,7 +1,7 @@
 import { headingOf } from "../geo/plane";
 import { signedAngle } from "../geo/sphere";
-import type { XY } from "../geo/types";
 import type { Side, Turn } from "./leg";
+import { headingAlong, indexAt, type Mark, pointAt } from "./marks";
 
 /** Smaller changes of direction go without saying. */
 const SLIGHT_DEGREES = 35;
@@ -18,13 +18,6 @@ const CURVE_METRES = 45;
 export const PACES_METRES = 12;
 /** Things this near to each other are at one street corner. */
 const KERB_METRES = 8;
-
-/** A vertex of a leg, on the plane. */
-export interface Mark extends XY {
-  atMetres: number;
-  isJunction: boolean;
-  isOnSquare: boolean;
-}
 
 export interface Corner {
   atMetres: number;
@@ -49,31 +42,6 @@ export const isPlainTurn = ({ degrees }: Corner): boolean =>
 
 const isFullTurn = ({ degrees }: Corner): boolean => Math.abs(degrees) >= CORNER_DEGREES;
 
-/** The index of the first mark at or beyond a distance along the line. */
-export function indexAt(marks: Mark[], atMetres: number): number {
-  let low = 0;
-  let high = marks.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if ((marks[middle]?.atMetres ?? Infinity) < atMetres) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
-function pointAt(marks: Mark[], atMetres: number): XY {
-  const index = indexAt(marks, atMetres);
-  const from = marks[index - 1];
-  const to = marks[index];
-  if (!from || !to) return from ?? to ?? { x: 0, y: 0 };
-  const share = (atMetres - from.atMetres) / (to.atMetres - from.atMetres);
-  return { x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share };
-}
-
-/** The way the line runs between two distances along it. */
-export const headingAlong = (marks: Mark[], fromMetres: number, toMetres: number): number =>
-  headingOf(pointAt(marks, fromMetres), pointAt(marks, toMetres));
-
 function bendAt(marks: Mark[], atMetres: number, behind: number, ahead = behind): Corner {
   const here = pointAt(marks, atMetres);
   const bearing = headingOf(here, pointAt(marks, atMetres + ahead));
@@ -93,8 +61,7 @@ export function cornerAt(marks: Mark[], atMetres: number, corners: Corner[]): Co
   const over = (look: number) =>
     bendAt(marks, atMetres, Math.min(look, behind), Math.min(look, ahead));
   const corner = over(LOOK_METRES);
-  const word = turnOf(corner.degrees);
-  if (!word.startsWith("slight")) return corner;
+  if (!turnOf(corner.degrees).startsWith("slight")) return corner;
 
   // It is a full turn if it is one on the spot, or by the end of a rounded corner.
   const full = [PACES_METRES, CURVE_METRES]

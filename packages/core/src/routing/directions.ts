@@ -1,19 +1,19 @@
 import { planeAround } from "../geo/plane";
 import { bearingDegrees, distanceMetres, signedAngle, toLonLat } from "../geo/sphere";
-import type { Point, XY } from "../geo/types";
+import type { Point } from "../geo/types";
 import {
   type Corner,
   cornerAt,
   cornersOf,
   finalHeading,
   isPlainTurn,
-  type Mark,
   PACES_METRES,
   sideOf,
   turnOf,
 } from "./corners";
 import type { Leg, Step } from "./leg";
-import { hasSteps, type Landmark, type Segment, type Vertex } from "./network";
+import { marksOf } from "./marks";
+import { hasSteps, type Landmark, type Segment } from "./network";
 import { APPROACH_METRES, sightOf } from "./sights";
 import { isLevel, isSameWay, lengthOf, mainStretch, type Stretch, stretchesOf } from "./stretches";
 
@@ -46,21 +46,6 @@ const openingAt = ({ atMetres, bearing, degrees }: Corner): Opening => ({
 
 const lastCornerOf = ({ atMetres, secondTurn }: Opening): number =>
   atMetres + (secondTurn?.afterMetres ?? 0);
-
-function marksOf(segments: Segment[], startMetres: number, toPlane: (point: Point) => XY): Mark[] {
-  const marks: Mark[] = [];
-  let atMetres = startMetres;
-  function mark(vertex: Vertex, isOnSquare: boolean) {
-    const { x, y } = toPlane(vertex);
-    marks.push({ x, y, atMetres, isJunction: vertex.isJunction ?? false, isOnSquare });
-  }
-  segments.forEach(({ from, to, metres, path }, index) => {
-    if (index === 0) mark(from, false);
-    atMetres += metres;
-    mark(to, path.ground === "square" && segments[index + 1]?.path.ground === "square");
-  });
-  return marks;
-}
 
 function turnsAt(corners: Corner[]): Opening[] {
   const turns: Opening[] = [];

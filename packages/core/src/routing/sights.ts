@@ -1,8 +1,9 @@
 import { gap, headingOf, nearestOnSegment } from "../geo/plane";
 import { signedAngle } from "../geo/sphere";
 import type { XY } from "../geo/types";
-import { headingAlong, indexAt, type Mark, sideOf } from "./corners";
+import { sideOf } from "./corners";
 import type { Sight } from "./leg";
+import { headingAlong, indexAt, type Mark } from "./marks";
 import type { Landmark } from "./network";
 
 /** A line this near to a landmark's middle goes through it, as through a gate. */

@@ -79,7 +79,7 @@ stops:
   balloon-dog: 47.497372, 19.047457
   dirty-fred: 47.500160, 19.045914
   pinocchio: 47.500701, 19.046246
-  skala-kope: 47.509940, 19.056038
+  skala-kope: 47.509918, 19.056081
   theodor-herzl: 47.495794, 19.059275
   diver: 47.499020, 19.070700
   fourteen-carat-car: 47.503715, 19.072650
@@ -731,6 +731,8 @@ routes:
         junctions: "0"
       - street: Teréz körút
         line: c{wryAawajc@ZiA
+      - ground: steps
+        line: gzwryAkyajc@j@uA
   - route: stalins-boots to urinal
     paths:
       - street: Dózsa György út
@@ -1929,8 +1931,6 @@ routes:
         junctions: 0 1 4 6 8 9 10
   - route: skala-kope to rezso-seress
     paths:
-      - ground: steps
-        line: gzwryAkyajc@j@uA
       - street: Teréz körút
         line: "{xwryAa|ajc@fAwGnAuJ"
       - line: ctwryAopbjc@MaE
@@ -3437,18 +3437,6 @@ routes:
         line: sfcsyAcntkc@uHbQ
       - line: ipcsyA_|skc@eBjD
         junctions: "1"
-  - route: Nyugati pályaudvar to skala-kope
-    paths:
-      - street: Nyugati aluljáró
-        ground: passage
-        line: wmyryAa_bjc@`BhA
-      - ground: steps
-        line: ujyryAw|ajc@jI`G
-        junctions: "1"
-      - street: Nyugati aluljáró
-        ground: passage
-        line: i`yryAutajc@dBUlKH~CtB`Fi@`C_C`CtA
-        junctions: 0 1 2 6
   - route: Széll Kálmán tér to mekk-elek
     paths:
       - line: ebrryAg{dhc@NoArBaGnFhA
@@ -3465,6 +3453,21 @@ routes:
         ground: square
         line: _z}qyAitwic@{C}I
         junctions: "1"
+  - route: Nyugati pályaudvar to skala-kope
+    paths:
+      - street: Váci út
+        line: ooyryA}yajc@lBpAb@TxE~FxB`E
+        junctions: 1 2 4
+      - street: Nyugati tér
+        line: i`yryAshajc@TtAF~CzBuA
+        junctions: 0 2 3
+      - street: Váci út
+        line: o{xryAscajc@]kH
+        junctions: 0 1
+      - street: Nyugati aluljáró
+        ground: passage
+        line: m|xryA_majc@L`F
+        junctions: 0 1
   - route: Batthyány Square to sad-tank
     paths:
       - street: Batthyány tér
@@ -3480,16 +3483,6 @@ routes:
     paths:
       - line: gfkpyA_a~jc@lPwOxQlItAkAzBvGhCkDnCt@
         junctions: 2 3 4 5 6
-  - route: Castle Garden Bazaar to no-compote
-    paths:
-      - street: Ybl Miklós tér
-        line: _ozqyAapgic@FC
-        junctions: "1"
-      - ground: steps
-        line: wnzqyAepgic@i@_D
-        junctions: "0"
-      - line: apzqyAeugic@UaB
-        junctions: "1"
   - route: Astoria to theodor-herzl
     paths:
       - street: Múzeum körút
@@ -3503,10 +3496,6 @@ routes:
       - street: Szent Gellért rakpart
         line: igoqyAahric@ub@xf@}A~A
         junctions: 1 2
-  - route: Erzsébet Square to mr-beans-teddy
-    paths:
-      - line: iaaryAgq{ic@qFt@
-        junctions: "1"
   - route: Nyugati Station to skala-kope
     paths:
       - line: q}xryAg`ejc@lDhHT_@vCuDjSdc@
@@ -3516,6 +3505,10 @@ routes:
         junctions: "1"
       - line: o|wryAw{cjc@T^
         junctions: 0 1
+  - route: Erzsébet Square to mr-beans-teddy
+    paths:
+      - line: iaaryAgq{ic@qFt@
+        junctions: "1"
   - route: Müpa to headphones
     paths:
       - street: Komor Marcell utca
@@ -3580,6 +3573,38 @@ routes:
         junctions: "3"
       - line: edbsyAkuwkc@wH^iEjAiCtBgAhCc@`EG`Fj@tDlDtHx@`CLtA?hB]`EwCjHy@jBq@~Ac@jB?rAL`A|AhB
         junctions: 0 4 7 8 9 12 13 19
+  - route: Castle Garden Bazaar to no-compote
+    paths:
+      - street: Ybl Miklós tér
+        line: cnzqyAklgic@HCfA_@
+        junctions: "1"
+      - ground: steps
+        line: qkzqyAomgic@`Ai@
+      - street: Ybl Miklós tér
+        line: oizqyAyngic@tRmI
+      - line: yuyqyAgygic@[uB
+      - street: Ybl Miklós tér
+        line: uvyqyA}|gic@aR`I
+      - ground: steps
+        line: wizqyA{rgic@gAj@
+      - street: Ybl Miklós tér
+        line: _lzqyAoqgic@wAh@
+        junctions: "1"
+      - ground: steps
+        line: wnzqyAepgic@i@_D
+        junctions: "0"
+      - line: apzqyAeugic@UaB
+        junctions: "1"
+  - route: Deák Square to mr-beans-teddy
+    paths:
+      - street: Deák Ferenc tér
+        ground: square
+        line: os_ryAst~ic@~DXiJph@mB^_AJ
+        junctions: 1 2 4
+      - street: Erzsébet tér
+        ground: square
+        line: g~_ryA{h}ic@iATE?{BR
+        junctions: 0 3
   - route: Liberty Bridge to franz-joseph
     paths:
       - street: Szabadság híd
@@ -3600,39 +3625,6 @@ routes:
       - street: Kelenhegyi út
         line: ukeqyAsuwic@}Ew^uFob@{Iqf@MaAOi@
         junctions: 1 5
-  - route: Vienna Gate to buda-dog-market
-    paths:
-      - street: Bécsi kapu
-        ground: bridge
-        line: "{fnryAscphc@U}C"
-      - street: Bécsi kapu
-        ground: steps
-        line: qgnryAqhphc@GSTKGS
-      - street: Babits Mihály sétány
-        line: kgnryAejphc@?K
-        junctions: "1"
-      - street: Bécsi kapu
-        ground: steps
-        line: kgnryAqjphc@rB_@
-        junctions: "0"
-      - street: Bécsi kapu tér
-        line: wcnryAqkphc@j@?
-      - street: Babits Mihály sétány
-        line: kbnryAqkphc@L~@
-        junctions: "1"
-      - street: Bécsi kapu tér
-        line: "}anryAqiphc@}A^"
-        junctions: "0"
-      - street: Ostrom utca
-        line: "{dnryAqhphc@sB^_A?wAI}ATmD~@eDtBwAjA"
-        junctions: 4 7
-      - street: Hunfalvy utca
-        line: q}nryAc_phc@uAK
-        junctions: 0 1
-      - street: Linzi lépcső
-        ground: steps
-        line: g`oryAo_phc@cE_Csf@k_Ac@_AiAKqb@uEoTkC
-        junctions: 0 2 3 4 5 6
   - route: Central Market Hall to lisa-simpson
     paths:
       - line: mijqyAangjc@fEaFzIwKhHaJzDtIhC`GnAtC
@@ -3674,25 +3666,32 @@ routes:
         ground: square
         line: wf~qyAqbwic@`JrXqE`K
         junctions: 1 2
-  - route: Deák Square to mr-beans-teddy
+  - route: Vienna Gate to buda-dog-market
     paths:
-      - ground: passage
-        line: ur_ryAky~ic@AMSkF
-      - ground: steps
-        line: ks_ryAea_jc@OmN
-      - ground: passage
-        line: "{s_ryAsp_jc@\\uBdI`Iy@~D"
-        junctions: 1 2
-      - ground: steps
-        line: qj_ryAgd_jc@q@tD
-      - street: Deák Ferenc tér
-        ground: square
-        line: cl_ryAq~~ic@~@`AkBtGiJph@mB^_AJ
-        junctions: 1 2 3 5
-      - street: Erzsébet tér
-        ground: square
-        line: g~_ryA{h}ic@iATE?{BR
-        junctions: 0 3
+      - street: Bécsi kapu
+        ground: steps
+        line: ghnryAeaphc@DT?HF?F?D?
+      - street: Anjou bástya
+        line: kgnryAe`phc@`A_@D?j@I
+        junctions: "2"
+      - street: Bécsi kapu tér
+        line: wcnryAoaphc@\I
+      - street: Bécsi kapu
+        ground: steps
+        line: ybnryAyaphc@ZK
+      - street: Bécsi kapu tér
+        line: "}anryAebphc@`AStArAx@SUkBSkDO_BwC~A}A^"
+        junctions: 2 3 5 6 7
+      - street: Ostrom utca
+        line: "{dnryAqhphc@sB^_A?wAI}ATmD~@eDtBwAjA"
+        junctions: 4 7
+      - street: Hunfalvy utca
+        line: q}nryAc_phc@uAK
+        junctions: 0 1
+      - street: Linzi lépcső
+        ground: steps
+        line: g`oryAo_phc@cE_Csf@k_Ac@_AiAKqb@uEoTkC
+        junctions: 0 2 3 4 5 6
   - route: Blaha Lujza Square to diver
     paths:
       - street: Blaha Lujza tér
@@ -3967,10 +3966,9 @@ routes:
         junctions: 0 7 8 9
   - route: Gül Baba's Tomb to wind-up-trabant
     paths:
-      - line: "{scsyAi}xhc@_GD"
       - ground: steps
-        line: "{{csyAc}xhc@qCk@eIuE"
-        junctions: 1 2
+        line: k~csyAuexhc@GwQy@aEeIuE
+        junctions: 2 3
       - street: Gül Baba utca
         line: sjdsyAeeyhc@TkATuCrBmhA?_A
         junctions: 0 3 4
@@ -4738,8 +4736,8 @@ routes:
         junctions: 0 1
       - street: Nyugati aluljáró
         ground: passage
-        line: c}xryAokbjc@T^q@tAlF`LzDtD
-        junctions: 0 3 4
+        line: c}xryAokbjc@T^q@tAlF`LzDtD~CtB`Fi@`C_C`CtA
+        junctions: 0 3 4 8
   - route: Petőfi Bridge to yoda
     paths:
       - street: Petőfi híd
@@ -5421,6 +5419,20 @@ routes:
         junctions: 0 5 6 8
       - line: "}umryAo_bic@HfD"
         junctions: "0"
+  - route: dead-squirrel to skala-kope, without steps
+    paths:
+      - street: Szent István körút
+        line: eyyryAaj~ic@zIe\zDmOhEwOrBuFlDmJ
+        junctions: 0 3 5
+      - street: Nyugati tér
+        line: ayxryAq{`jc@r@iBnAaDfCkG
+        junctions: 0 1 3
+      - street: Teréz körút
+        line: upxryAilajc@lBaExEaNbLy\
+        junctions: 0 1 3
+      - street: Jókai utca
+        line: iywryAg_cjc@fAKp@I
+        junctions: 0 2
   - route: paddington-and-bear to wind-up-trabant, without steps
     paths:
       - street: Bem rakpart
@@ -5613,8 +5625,8 @@ routes:
         line: iojryAawthc@eDtBaFvCcXvNcEhBaJ`EsBhAmBjAqEHgAjEyEbP_D`LcLff@kBjFkBjE}D`H
         junctions: 0 1 6 8 11 14
       - street: Bécsi kapu tér
-        line: k{mryA{mphc@y@h@wC~A
-        junctions: 1 2
+        line: k{mryA{mphc@y@h@
+        junctions: "1"
       - street: Fiáth János utca
         line: g`oryAo_phc@yE^qJlL}HtH}FvGaMlMaChCq@t@e@j@oOvQqC~CuH`JwHbJ
         junctions: 0 6 7 8 12
@@ -5656,46 +5668,6 @@ routes:
       - street: Lechner Ödön fasor
         line: mdupyAmg{jc@`HuE
         junctions: 0 1
-  - route: dead-squirrel to rezso-seress, without steps
-    paths:
-      - street: Nyugati tér
-        line: y}xryA_t_jc@dGiB
-        junctions: "0"
-      - street: Bajcsy-Zsilinszky út
-        line: suxryAiw_jc@dKhAfKj@
-        junctions: "2"
-      - street: Stollár Béla utca
-        line: odwryA_t_jc@T_E
-        junctions: 0 1
-      - street: Bajcsy-Zsilinszky út
-        line: ycwryA_z_jc@jr@~A|WIrGaB
-        junctions: 0 1 3
-      - street: Nagymező utca
-        line: uhrryAuz_jc@jGwIhHkK
-        junctions: 0 1 2
-  - route: dead-squirrel to hanna-szenes, without steps
-    paths:
-      - street: Nagy Ignác utca
-        line: ikzryAmt|ic@uA_As@k@
-        junctions: "0"
-      - street: Visegrádi utca
-        line: sozryAyw|ic@y@s@
-        junctions: "1"
-      - street: Szent István körút
-        line: mqzryAmy|ic@j@aCpJ{`@|CwLhTiz@
-        junctions: 0 4
-      - street: Nyugati tér
-        line: gjyryAmh`jc@zBwKjBkItAaHx@uDx@kD~AwH
-        junctions: 0 1 2 3 6
-      - street: Puczi Béla tér
-        line: uyxryAm}ajc@sBuFmB_C
-        junctions: 0 2
-      - street: Teréz körút
-        line: w`yryAcibjc@j@uA
-        junctions: 0 1
-      - street: Teréz körút
-        line: "}yxryAoqbjc@vHwL~OoV"
-        junctions: 0 1 2
   - route: swinging-vuk to mekk-elek, without steps
     paths:
       - street: Szent Gellért rakpart
@@ -5858,6 +5830,15 @@ routes:
       - street: Széll Kálmán tér
         line: casryA{b`hc@wAt@oA^cBt@k@Rq@TwAj@gAh@cE~By@`@q@^k@R
         junctions: 0 4 5 6 9 11
+  - route: Nyugati pályaudvar to skala-kope, without steps
+    paths:
+      - street: Váci út
+        line: "}jyryAuvajc@`A?xB?"
+        junctions: "0"
+      - line: aeyryAuvajc@~CaA
+      - street: Teréz körút
+        line: a`yryAwxajc@jEuCbLmYdIyPdDkH
+        junctions: 1 4
   - route: Széll Kálmán Square to mekk-elek, without steps
     paths:
       - street: Vérmező út
@@ -5878,6 +5859,44 @@ routes:
       - street: Kós Károly sétány
         line: iwdsyA_arkc@i@_C
         junctions: 0 1
+  - route: Castle Garden Bazaar to no-compote, without steps
+    paths:
+      - line: ymzqyAolgic@L~@T`B
+        junctions: 0 2
+      - street: Ybl Miklós tér
+        line: ulzqyAmggic@}Ah@qVjK
+        junctions: 0 1
+      - street: Öntőház udvar
+        line: eg{qyAwyfic@aAJ[kA]_C[uBk@aDMiA
+        junctions: 1 2 3 6
+  - route: Vienna Gate to buda-dog-market, without steps
+    paths:
+      - street: Ostrom utca
+        line: ghnryAeaphc@wCj@mB^yGjCqChCyBjEgAvDy@tC
+        junctions: "7"
+      - street: Lotharingiai Károly park
+        line: ueoryAieohc@wAu@
+        junctions: 0 1
+      - street: Ostrom utca
+        line: mhoryA_gohc@eD~A_DjGiCvGaCtH_D`L_FnS
+        junctions: 0 4 6
+      - street: Szabó Ilonka utca
+        line: _gpryAsgmhc@q@kBsNe^
+        junctions: 0 1 2
+  - route: Nyugati pályaudvar to dead-squirrel, without steps
+    paths:
+      - street: Nyugati tér
+        line: i`yryAshajc@uA`HkBjI{BvK
+        junctions: 0 1 2 3
+      - street: Szent István körút
+        line: gjyryAmh`jc@iThz@}CvLqJz`@k@`C
+        junctions: 0 4
+      - street: Visegrádi utca
+        line: mqzryAmy|ic@x@r@
+        junctions: "0"
+      - street: Nagy Ignác utca
+        line: sozryAyw|ic@r@j@tA~@
+        junctions: "2"
   - route: Fisherman's Bastion to chief-worm, without steps
     paths:
       - line: q|hryAakxhc@cCaP
@@ -5920,6 +5939,24 @@ routes:
       - street: Krisztina körút
         line: _leryAqychc@aCuAoA_AZkB\uFDaJ_AwH
         junctions: 2 3 6
+  - route: Gül Baba's Tomb to wind-up-trabant, without steps
+    paths:
+      - line: k~csyAuexhc@?jE
+      - street: Türbe tér
+        line: k~csyAi_xhc@c@`CqJxY
+        junctions: "2"
+      - street: Turbán utca
+        line: akdsyAm`whc@zNkBxGH`CtA`A`BDtDsBtz@E~B
+        junctions: 0 7
+      - street: Apostol utca
+        line: "{ocsyAkxthc@|FjArNtCd\\tE|A~ATjC"
+        junctions: 0 1 5
+      - street: Ankara utca
+        line: owasyAgcthc@zBkBfCiCpEaH
+        junctions: 0 3
+      - street: Margit utca
+        line: yhasyA_tthc@w@aLUyMnJk`AvAwPp@aKFuEFyS?wR
+        junctions: 0 1 5 6 8
   - route: Elisabeth Bridge to mr-beans-teddy, without steps
     paths:
       - street: Erzsébet híd
@@ -6033,6 +6070,36 @@ routes:
       - street: Dagály utca
         line: s~ntyAujljc@_AvGaAtG
         junctions: 0 1 2
+  - route: Lehel tér to skala-kope, without steps
+    paths:
+      - street: Lehel tér
+        ground: square
+        line: o_gsyAkrjjc@L_AjLtD
+        junctions: "0"
+      - street: Váci út
+        line: uqfsyAunjjc@fATj@UL_@
+      - street: Lehel tér
+        ground: square
+        line: smfsyAuojjc@?iA
+      - line: smfsyA_rjjc@Uu@[u@
+      - street: Lehel tér
+        ground: square
+        line: eofsyAkujjc@e@_AuAtB{B_AlDmJyBi@x@aGdDuHtFcLrB_ErB~@vA~@vEvG
+        junctions: 1 4 7 8 12
+      - street: Lehel tér
+        line: "{uesyAqzkjc@tDaHfFkC"
+        junctions: 0 1 2
+      - street: Lehel utca
+        line: "}hesyA_hljc@zWph@`AjB"
+        junctions: 0 1 2
+      - line: _ndsyAa{jjc@bE_C
+        junctions: 0 1
+      - street: Lehel utca
+        line: "{gdsyAa_kjc@lPnb@|CvHpJbZ"
+        junctions: 0 1 2 3
+      - street: Teréz körút
+        line: "}yxryAoqbjc@vHwL~OoV"
+        junctions: 0 1 2
   - route: Göncz Árpád városközpont to russian-warship, without steps
     paths:
       - street: Váci út
@@ -6074,20 +6141,6 @@ routes:
         junctions: 0 1
   - route: Lehel tér to dead-squirrel, without steps
     paths:
-      - street: Lehel tér
-        ground: square
-        line: o_gsyAkrjjc@L_AjLtD
-        junctions: "0"
-      - street: Váci út
-        line: uqfsyAunjjc@fATj@UL_@
-      - street: Lehel tér
-        ground: square
-        line: smfsyAuojjc@?iA
-      - line: smfsyA_rjjc@Uu@[u@
-      - street: Lehel tér
-        ground: square
-        line: eofsyAkujjc@e@_AuAtB{B_AlDmJyBi@x@aGdDuHtFcLrB_ErB~@vA~@vEvG
-        junctions: 1 4 7 8 12
       - street: Lehel tér
         line: "{uesyAqzkjc@y@~BkB`GiCjIuA`IoAjI"
         junctions: 0 5
@@ -6231,6 +6284,11 @@ routes:
       - ground: bridge
         line: k`asyAofiic@|AH
         junctions: 0 1
+  - route: Dózsa György út to skala-kope, without steps
+    paths:
+      - street: Váci út
+        line: qtjsyA{ukjc@jk@lQlDhA|^vK~VvGfM~DfM`ExEhA
+        junctions: 0 2 3 5 7
   - route: Citadella to swinging-vuk, without steps
     paths:
       - street: Citadella sétány

@@ -42,11 +42,11 @@ stops:
   uzhhorod-mykolaichyk: 48.622071, 22.298200
   uzhhorod-statue-of-liberty: 48.621207, 22.297866
   uzhhorod-franz-liszt: 48.624210, 22.297361
-  uzhhorod-svejk: 48.621392, 22.297427
+  uzhhorod-svejk: 48.621470, 22.297496
   uzhhorod-kroton-knot: 48.621551, 22.297235
   uzhhorod-havrylo-hliuk: 48.625816, 22.302826
   uzhhorod-carpathia: 48.622101, 22.298098
-  uzhhorod-jihlava-hedgehogs: 48.622278, 22.293941
+  uzhhorod-jihlava-hedgehogs: 48.622390, 22.294060
   uzhhorod-jon-lord: 48.622532, 22.297014
   uzhhorod-rubiks-cube: 48.621255, 22.297803
   uzhhorod-little-uzh: 48.625207, 22.298304
@@ -64,12 +64,12 @@ stops:
   uzhhorod-holy-crown: 48.620226, 22.299497
   uzhhorod-chief-worm: 48.621605, 22.299488
   uzhhorod-hanukkiah: 48.621605, 22.299488
-  uzhhorod-united-ukraine: 48.624534, 22.295679
+  uzhhorod-united-ukraine: 48.624446, 22.295599
   uzhhorod-hasta-la-vista-lenin: 48.609116, 22.298528
   uzhhorod-meteorite: 48.619847, 22.295652
   uzhhorod-eiffel-tower: 48.622883, 22.301661
   uzhhorod-hallom: 48.623700, 22.295050
-  uzhhorod-liberty-bell: 48.625038, 22.296608
+  uzhhorod-liberty-bell: 48.624996, 22.296621
   uzhhorod-al-idrisi: 48.624091, 22.298028
   uzhhorod-prince-laborets: 48.621086, 22.305651
   uzhhorod-swan-lake: 48.622139, 22.286953
@@ -91,6 +91,10 @@ routes:
       - street: Sándor Petőfi Square
         ground: square
         line: _krv{Aik}oi@MK
+  - route: uzhhorod-svejk to uzhhorod-kroton-knot
+    paths:
+      - street: Kyivska Quay
+        line: "{xrv{Aox|oi@aDhO"
   - route: uzhhorod-ferenc-erkel to uzhhorod-meteorite
     paths:
       - street: Sándor Petőfi Square
@@ -115,25 +119,6 @@ routes:
         ground: square
         line: omrv{Awl}oi@gA{@vCeP
         junctions: "1"
-  - route: uzhhorod-svejk to uzhhorod-rubiks-cube
-    paths:
-      - ground: steps
-        line: _trv{Aet|oi@`FhC
-        junctions: "1"
-      - street: Sándor Petőfi Square
-        ground: square
-        line: "}lrv{A{o|oi@lBy@"
-        junctions: 0 1
-      - line: oirv{Auq|oi@EeD
-        junctions: "0"
-      - ground: steps
-        line: uirv{A{v|oi@AeF
-      - line: wirv{Aa~|oi@BwE
-        junctions: "1"
-      - street: Sándor Petőfi Square
-        ground: square
-        line: sirv{Ayd}oi@kBaBf@aCHF
-        junctions: 0 1
   - route: uzhhorod-andy-warhol to uzhhorod-liberty-bell
     paths:
       - street: Pidhirna Street
@@ -142,10 +127,16 @@ routes:
       - street: Zhupanatska Square
         line: kizv{A{uzoi@pSwG
         junctions: "1"
-      - line: ytyv{As~zoi@MkB
+      - line: ytyv{As~zoi@MeB
         junctions: "0"
-      - ground: steps
-        line: guyv{A_b{oi@sA^
+  - route: uzhhorod-statue-of-liberty to uzhhorod-svejk
+    paths:
+      - street: Sándor Petőfi Square
+        ground: square
+        line: worv{Asn}oi@sCrF
+        junctions: "0"
+      - street: Kyivska Quay
+        line: ktrv{A_g}oi@oCnM
   - route: uzhhorod-franz-liszt to uzhhorod-al-idrisi
     paths:
       - street: Oleksandra Fedyntsia Street
@@ -162,14 +153,6 @@ routes:
         junctions: "0"
       - street: Pravoslavna Quay
         line: egrv{A}{}oi@dM}e@
-  - route: uzhhorod-statue-of-liberty to uzhhorod-kroton-knot
-    paths:
-      - street: Sándor Petőfi Square
-        ground: square
-        line: worv{Asn}oi@sCrF
-        junctions: "0"
-      - street: Kyivska Quay
-        line: ktrv{A_g}oi@qHx]
   - route: uzhhorod-michael-strank to uzhhorod-andy-warhol
     paths:
       - street: Zhupanatska Square
@@ -203,37 +186,21 @@ routes:
         line: uysv{Aoh~oi@bU~NvTvN
       - street: Sándor Petőfi Square
         ground: square
-        line: ymrv{Awh}oi@XZ
+        line: ymrv{Awh}oi@XZf@aCHF
         junctions: "1"
   - route: uzhhorod-franz-liszt to uzhhorod-little-uzh
     paths:
       - street: Oleksandra Fedyntsia Street
         line: cdxv{Aap|oi@kDjAeDfC_D~@wHEuE_BmCiB_EkGoEuLeCeJeHyZ
         junctions: 1 3 7 8 9
-  - route: uzhhorod-united-ukraine to uzhhorod-liberty-bell
+  - route: uzhhorod-franz-liszt to uzhhorod-united-ukraine
     paths:
+      - street: Zhupanatska Square
+        line: g{wv{Aqr|oi@WnM[xZE`CM|D
+        junctions: 0 1 2 3 4
       - street: Poshtova Square
-        line: kxxv{A}fyoi@y@hC
-      - ground: steps
-        line: ezxv{Asbyoi@MX
-      - street: Poshtova Square
-        line: szxv{Ayayoi@kCtD
-        junctions: "1"
-      - ground: steps
-        line: __yv{Ac|xoi@]_A
-        junctions: 0 1
-      - street: Poshtova Square
-        line: "}_yv{Ac~xoi@kIpK"
-        junctions: 0 1
-      - line: ijyv{Aqqxoi@uB{KM_B
-        junctions: "0"
-      - ground: steps
-        line: mnyv{Amayoi@s@RGg@
-      - line: ipyv{Aabyoi@oBwW~AYs@kL
-      - ground: passage
-        line: mryv{A_izoi@k@kM
-      - line: ysyv{Akwzoi@_@gF
-        junctions: "1"
+        line: o}wv{Ag~zoi@e@~EqBlKcGlRoGlT
+        junctions: 0 3
   - route: uzhhorod-mykolaichyk to uzhhorod-chief-worm
     paths:
       - street: Theatre Square
@@ -253,40 +220,34 @@ routes:
       - street: Zhupanatska Square
         line: sfxv{A_f|oi@R|CqFfJcGlCmGbBeXrDaVrF
         junctions: 1 6
-  - route: uzhhorod-franz-liszt to uzhhorod-united-ukraine
+  - route: uzhhorod-united-ukraine to uzhhorod-liberty-bell
     paths:
-      - street: Zhupanatska Square
-        line: g{wv{Aqr|oi@WnM[xZE`C
-        junctions: 0 1 2 3
-      - line: a}wv{Aed{oi@eEt@
-        junctions: 0 1
       - street: Poshtova Square
-        line: gcxv{Aob{oi@Yb@cEhO
-        junctions: 0 1 2
-      - line: ejxv{Aaqzoi@iBqB
-        junctions: "0"
-      - ground: steps
-        line: omxv{Astzoi@aAt@
-      - street: Poshtova Square
-        line: qoxv{A}rzoi@e@nC
+        line: "{rxv{A}ayoi@oChJ"
         junctions: "1"
-      - line: wpxv{Amnzoi@qBeA
-        junctions: 0 1
-      - street: Poshtova Square
-        line: itxv{Aspzoi@kDrQ
-        junctions: 0 1
-      - ground: steps
-        line: uyxv{A_~yoi@PjF
+      - line: kwxv{Asvxoi@wDE
         junctions: "0"
       - street: Poshtova Square
-        line: cyxv{Asvyoi@C\
+        line: c}xv{Ayvxoi@eBpCmOhMu@n@
+        junctions: "2"
+      - ground: steps
+        line: mryv{Ambxoi@sAmD
         junctions: "1"
-      - ground: steps
-        line: gyxv{Auuyoi@|AbE
-        junctions: "0"
-      - line: ivxv{Aqoyoi@\p@
       - street: Poshtova Square
-        line: kuxv{A_nyoi@_B`F
+        line: auyv{A{gxoi@|GcG
+        junctions: "0"
+      - ground: steps
+        line: clyv{A_pxoi@x@q@
+        junctions: "1"
+      - line: ijyv{Aqqxoi@uB{KM_B
+        junctions: "0"
+      - ground: steps
+        line: mnyv{Amayoi@s@RGg@
+      - line: ipyv{Aabyoi@oBwW~AYs@kL
+      - ground: passage
+        line: mryv{A_izoi@k@kM
+      - line: ysyv{Akwzoi@_@gF
+        junctions: "1"
   - route: uzhhorod-mykolaichyk to uzhhorod-mozart
     paths:
       - street: Theatre Square
@@ -361,49 +322,23 @@ routes:
         junctions: 0 1 2
   - route: uzhhorod-franz-liszt to uzhhorod-hallom
     paths:
-      - street: Zhupanatska Square
-        line: a}wv{Aed{oi@M|D
-        junctions: 0 1
       - line: o}wv{Ag~zoi@rTxHlOdG
         junctions: 0 1 2
       - street: Poshtova Square
         line: mwvv{Aglzoi@A~@MpX[zK
         junctions: 0 2 3
-  - route: uzhhorod-svejk to uzhhorod-jihlava-hedgehogs
+  - route: uzhhorod-kroton-knot to uzhhorod-jihlava-hedgehogs
     paths:
       - street: Kyivska Quay
-        line: "}lrv{A{o|oi@{DdMyDfPyDbRaI``@kKth@{ArJqC|PwCxS}Bpf@"
-        junctions: 0 2 3 4 6 7 9
-      - ground: steps
-        line: _etv{Asxuoi@mBq@
-        junctions: "0"
-      - street: Eduarda Mykhailiantsa Ln
-        line: mhtv{Aezuoi@}AC
+        line: "}}rv{Aeh|oi@u[t{A{QbmA{CrZ"
   - route: uzhhorod-istvan-laudon to uzhhorod-united-ukraine
     paths:
       - street: Ferentsa Rakotsi Street
         line: mv{v{Aypsoi@TgEhByLXeAfC_JvCeHfDuFfBuCpB{Cba@{i@fJwK`EoA
         junctions: 2 3 6 7 8 9 11
       - street: Poshtova Square
-        line: ciyv{Asfwoi@fBcI
-        junctions: 0 1
-      - line: "{eyv{Awpwoi@iEoI"
-        junctions: "0"
-      - ground: steps
-        line: elyv{Ag{woi@qCuG
-        junctions: "1"
-      - street: Poshtova Square
-        line: wpyv{A}cxoi@u@n@
-        junctions: "0"
-      - ground: steps
-        line: mryv{Ambxoi@sAmD
-        junctions: "1"
-      - street: Poshtova Square
-        line: auyv{A{gxoi@|GcG
-        junctions: "0"
-      - ground: steps
-        line: clyv{A_pxoi@x@q@
-        junctions: "1"
+        line: ciyv{Asfwoi@fBcInM{d@
+        junctions: 0 1 2
   - route: uzhhorod-eiffel-tower to uzhhorod-prince-laborets
     paths:
       - street: Kapitulna Street
@@ -423,7 +358,7 @@ routes:
       - street: Koriatovycha Square
         line: gkxv{Aioapi@gQfOrLfj@tQdw@Nz@
         junctions: 0 1 2
-  - route: uzhhorod-michael-strank to uzhhorod-istvan-laudon
+  - route: uzhhorod-andy-warhol to uzhhorod-istvan-laudon
     paths:
       - street: Sobranetska Street
         line: a}zv{Agwzoi@{AdIkJhWmI~WoKzb@qGhWyBvI
@@ -431,17 +366,6 @@ routes:
       - street: Klary Labyk St
         line: sn|v{Aytvoi@~\xXfLdMfBdD
         junctions: 0 1 2 3
-  - route: uzhhorod-svejk to uzhhorod-meteorite
-    paths:
-      - street: Eduarda Mykhailiantsa Ln
-        line: ohsv{Ag|yoi@~BtBhVzMlAvB|OzXrHdIve@vT
-        junctions: 0 1 2 3 4 5 6
-      - street: Ivana Chendeia St
-        line: mipv{Aclwoi@pEkXxCeK
-        junctions: 0 2
-      - street: Sándor Petőfi Square
-        line: a~ov{Auqxoi@rIqR
-        junctions: "0"
   - route: uzhhorod-havrylo-hliuk to uzhhorod-little-uzh
     paths:
       - street: Pidhirna Street
@@ -470,6 +394,34 @@ routes:
         junctions: 0 1
       - street: Kapitulna Street
         line: gztv{Ay}bpi@mM{b@eEaQiAaH
+        junctions: "0"
+  - route: uzhhorod-rubiks-cube to uzhhorod-meteorite
+    paths:
+      - street: Sándor Petőfi Square
+        ground: square
+        line: _mrv{A{g}oi@jB`B
+        junctions: 0 1
+      - line: sirv{Ayd}oi@CvE
+        junctions: "0"
+      - ground: steps
+        line: wirv{Aa~|oi@@dF
+      - line: uirv{A{v|oi@DdD
+        junctions: "1"
+      - street: Sándor Petőfi Square
+        ground: square
+        line: oirv{Auq|oi@mBx@
+        junctions: 0 1
+      - street: Kyivska Quay
+        line: "}lrv{A{o|oi@{DdMyDfPyDbRaI``@"
+        junctions: 0 2 3 4
+      - street: Eduarda Mykhailiantsa Ln
+        line: ohsv{Ag|yoi@~BtBhVzMlAvB|OzXrHdIve@vT
+        junctions: 0 1 2 3 4 5 6
+      - street: Ivana Chendeia St
+        line: mipv{Aclwoi@pEkXxCeK
+        junctions: 0 2
+      - street: Sándor Petőfi Square
+        line: a~ov{Auqxoi@rIqR
         junctions: "0"
   - route: uzhhorod-hallom to uzhhorod-mozart
     paths:
@@ -520,17 +472,6 @@ routes:
         junctions: 0 2 5
       - ground: steps
         line: a_sv{Aux`pi@gAtB
-  - route: uzhhorod-istvan-laudon to uzhhorod-hallom
-    paths:
-      - street: Klary Labyk St
-        line: c`{v{Asguoi@lBhC~GfGxFdFbYbWfEvAlSpAxFjB~D|B
-        junctions: 0 2 3 5 8
-      - street: Heroiv Nebesnoi Sotni Street
-        line: gixv{Acosoi@hJmg@bDeHx@cJpLao@
-        junctions: 0 2 4
-      - street: Poshtova Square
-        line: miwv{A}{voi@xFg[j@kD
-        junctions: 0 1 2
   - route: uzhhorod-franz-liszt to uzhhorod-chief-worm
     paths:
       - line: awvv{A_f{oi@lHcErWcc@
@@ -572,16 +513,6 @@ routes:
       - street: Zhupanatska Square
         line: g~{v{Ammzoi@nPeC
         junctions: 0 1
-  - route: uzhhorod-jihlava-hedgehogs to uzhhorod-harry-houdini
-    paths:
-      - street: Kyivska Quay
-        line: _etv{Asxuoi@[pFuCz[cIliAI`BcBxXsB~k@WzSEbV\~\F|AbDto@fDna@|Jlo@lDlIbFvH|G|F
-        junctions: 0 1 2 3 4 5 6 7 8 9 10 11 12 13 16
-      - street: Slovianska Quay
-        line: uosv{Aeshoi@o@tFtCdb@
-        junctions: 0 1 2
-      - line: olsv{Aihgoi@v[cRuAcG
-        junctions: 0 1
   - route: uzhhorod-ferenc-erkel to uzhhorod-ferenc-kolcsey
     paths:
       - street: Sándor Petőfi Square
@@ -592,6 +523,8 @@ routes:
         junctions: 0 1 3 4 5 6 7 8
   - route: uzhhorod-harry-houdini to uzhhorod-meteorite
     paths:
+      - line: mrrv{Aqchoi@tAbG
+        junctions: "1"
       - street: Bohdana Khmelnytskoho Square
         line: worv{Am{goi@xQcLrN}E
         junctions: 0 2
@@ -652,6 +585,8 @@ routes:
         junctions: 0 1 2 3
   - route: uzhhorod-harry-houdini to uzhhorod-swan-lake
     paths:
+      - line: worv{Am{goi@w[bR
+        junctions: 0 1
       - street: Slovianska Quay
         line: olsv{Aihgoi@|Jre@fI`]rKvd@~K`e@xMfj@dTd~@xJxd@
         junctions: 0 1 2 3 4 5 6 7
@@ -662,6 +597,9 @@ routes:
         junctions: 0 1 3 4 5
   - route: uzhhorod-harry-houdini to uzhhorod-istvan-laudon
     paths:
+      - street: Slovianska Quay
+        line: olsv{Aihgoi@uCeb@
+        junctions: 0 1
       - street: Bohdana Khmelnytskoho Square
         line: eqsv{Aokhoi@cIlCoD`C
         junctions: 0 1
@@ -729,6 +667,47 @@ routes:
       - street: Poshtova Square
         line: q|vv{Ag{woi@uBiA
         junctions: 0 1
+  - route: uzhhorod-jihlava-hedgehogs to uzhhorod-swan-lake
+    paths:
+      - street: Kyivska Quay
+        line: krtv{Awavoi@yLbmAkInzAyBtgB`H~eAxMjqA
+      - line: ovtv{Aavhoi@pk@|oCfd@rsA
+        junctions: "2"
+      - street: Slovianska Quay
+        line: udrv{Aopaoi@nSr^
+        junctions: "0"
+      - line: epqv{A{p`oi@xDrC
+        junctions: "1"
+      - street: Slovianska Quay
+        line: kjqv{Agl`oi@gUwaAm~@amD
+        junctions: 0 2
+  - route: uzhhorod-harry-houdini to uzhhorod-liberty-bell
+    paths:
+      - line: kbxv{Aq}moi@_@?
+        junctions: 0 1
+      - street: Independence Quay
+        line: kcxv{Aq}moi@Xqa@f@mNdEwf@~@_J|CeYNyA
+        junctions: 0 1 2 3 4 5 6
+      - street: skver Labortsia
+        line: uswv{Ai_roi@q@W
+        junctions: 0 1
+      - street: Independence Quay
+        line: guwv{Aa`roi@|Es]
+        junctions: 0 1
+      - street: skver Labortsia
+        line: inwv{Au~roi@wAy@_IiD
+        junctions: 0 2
+      - street: Klary Labyk St
+        line: a{wv{Ayesoi@eMiH_E}ByFkBmSqA
+        junctions: 0 1 4
+      - street: Oleksandra Dovzhenka Street
+        line: okyv{A_ysoi@`@g}Ah@kN
+        junctions: 0 2
+      - line: "{eyv{Awpwoi@iEoI"
+        junctions: "0"
+      - ground: steps
+        line: elyv{Ag{woi@qCuG
+        junctions: "1"
   - route: uzhhorod-istvan-laudon to uzhhorod-janos-arany
     paths:
       - street: Yuri Hoida Street
@@ -775,20 +754,6 @@ routes:
       - street: Koshytska Street
         line: "}h~v{Agmqoi@i`@d@"
         junctions: 0 1
-  - route: uzhhorod-kroton-knot to uzhhorod-swan-lake
-    paths:
-      - street: Kyivska Quay
-        line: "}}rv{Aeh|oi@u[t{A{QbmAuQvhBkInzAyBtgB`H~eAxMjqA"
-      - line: ovtv{Aavhoi@pk@|oCfd@rsA
-        junctions: "2"
-      - street: Slovianska Quay
-        line: udrv{Aopaoi@nSr^
-        junctions: "0"
-      - line: epqv{A{p`oi@xDrC
-        junctions: "1"
-      - street: Slovianska Quay
-        line: kjqv{Agl`oi@gUwaAm~@amD
-        junctions: 0 2
   - route: uzhhorod-harry-houdini to uzhhorod-hasta-la-vista-lenin
     paths:
       - street: Svobody Avenue
@@ -866,11 +831,6 @@ routes:
       - street: Zamkova Street
         line: qoqv{Acdhpi@eEwOiF}Y
         junctions: 0 2
-  - route: uzhhorod-franz-liszt to uzhhorod-istvan-laudon, without steps
-    paths:
-      - street: Poshtova Square
-        line: o}wv{Ag~zoi@e@~EqBlKcGlR_Lv_@oMzd@
-        junctions: 0 3 4 5
   - route: uzhhorod-statue-of-liberty to uzhhorod-meteorite, without steps
     paths:
       - street: Sándor Petőfi Square
@@ -882,7 +842,7 @@ routes:
       - street: Pravoslavna Quay
         line: wwpv{Ai~`pi@Du@rI_Oxp@gjAnGyKja@us@rIoSpB}EfYsr@vCoIdGaQzBqGbEoLrAoElEsOzIeb@|Jgr@`@yDnH}q@~Gw]nC_O
         junctions: 2 3 4 6 7 8 9 10 11 12 13 14 16 17 18 19 20
-  - route: uzhhorod-kroton-knot to uzhhorod-harry-houdini, without steps
+  - route: uzhhorod-jihlava-hedgehogs to uzhhorod-harry-houdini, without steps
     paths:
       - line: kjqv{Agl`oi@b@^
         junctions: 0 1

@@ -88,17 +88,8 @@ routes:
         junctions: "2"
   - route: Vác Station to vac-morzsa-and-hen
     paths:
-      - line: amlczAg`xnc@zFyY}Au@Tu@
-        junctions: "1"
-      - ground: steps
-        line: mglczAm~xnc@fAkG
-      - ground: passage
-        line: eelczAyfync@h@_CpGjDi@~B
-        junctions: 1 2
-      - ground: steps
-        line: s|kczAmaync@oAjG
-      - line: c_lczAayxnc@Ut@dB~@`CtAv@h@r@lLiC`M
-        junctions: 1 2 3 4 6
+      - line: sglczAw|wnc@tE}Ub@uBdB~@`CtAv@h@r@lLiC`M
+        junctions: 2 3 4 5 7
       - street: Széchenyi utca
         line: oykczA{uwnc@JF
         junctions: "0"
@@ -218,3 +209,54 @@ routes:
         ground: square
         line: s_bczAk~mnc@y@^}JjF
         junctions: 0 2
+  - route: Vác Station to vac-maria-theresa, without steps
+    paths:
+      - line: sglczAw|wnc@oHj_@U~@uAvEk@~FMvELtEL~B}A`K?`DNtBp@~C
+        junctions: "2"
+      - street: Naszály út
+        line: ivlczAk`unc@|\xYrB`BbBtAnChBxGvF`EtCtDjD
+        junctions: 1 2 3 4 5 6 7
+      - street: Galcsek utca
+        line: qxjczAujsnc@]hA_A`E
+        junctions: 0 1 2
+      - street: Zrínyi utca
+        line: o{jczAibsnc@cElPyBjIsB`IoCvI
+        junctions: 0 1 2 3 4
+      - street: Sziréna köz
+        line: qmkczAuqqnc@j@r@
+        junctions: 0 1
+      - street: Zrínyi utca
+        line: elkczAapqnc@aLz[G^Uh@gCjH
+        junctions: 0 4
+      - line: m~kczAogpnc@gAsA
+        junctions: 0 1
+      - street: Zrínyi utca
+        line: u`lczAcjpnc@mMn^mHvQkBjFcNnVqG`LU^s_Az`B_MxRcd@~s@aA^
+        junctions: 0 2 5 6 7 8 10
+      - street: II. Rákóczi Ferenc tér
+        line: cjqczAg_hnc@|A~C`AtB
+        junctions: 0 1 2
+      - street: Zrínyi utca
+        line: ceqczAqvgnc@aA~@
+        junctions: 0 1
+      - street: II. Rákóczi Ferenc tér
+        line: egqczAqtgnc@j@`BrF`OnHxSnCtGjD`J|HbRnA_B~@hC
+        junctions: 0 1 2 3 4 5 6 7 8
+      - street: Füredi Mihály utca
+        line: k|oczAmdenc@fA`D
+        junctions: 0 1
+      - street: II. Rákóczi Ferenc tér
+        line: czoczAk_enc@q@t@
+        junctions: 0 1
+      - street: Füredi Mihály utca
+        line: u{oczAu}dnc@h`@veA
+        junctions: 0 1
+      - street: Dózsa György út
+        line: kznczA}vbnc@x@aA
+        junctions: 0 1
+      - street: Füredi Mihály utca
+        line: qxnczA_ybnc@|AjE
+        junctions: 0 1
+      - street: Köztársaság út
+        line: sunczAsrbnc@jBuBlDuDd@m@
+        junctions: 0 1
