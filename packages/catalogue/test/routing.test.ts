@@ -39,6 +39,15 @@ describe("choosing the way", () => {
     expect(metresOf(legsOn([line(tags, "0,0 200,0"), detour], west, east))).toBe(metres);
   });
 
+  test.each([
+    ["a walking street 10 m short of the road is joined", { name: "Korzo" }, 190, 250],
+    ["a footway 5 m short of the road is joined", {}, 195, 250],
+    ["a footway 10 m short of the road is a dead end", {}, 190, 350],
+  ])("%s", (_, tags, end, metres) => {
+    const ways = [footway(`0,0 ${end},0`, tags), street("Ring", "0,0 0,50 200,50 200,-50")];
+    expect(metresOf(legsOn(ways, west, stopAt([200, -50])))).toBe(metres);
+  });
+
   test("a one-way street is walked either way", () => {
     const oneWay = line({ highway: "residential", oneway: "yes" }, "200,0 0,0");
     expect(metresOf(legsOn([oneWay, detour], west, east))).toBe(200);

@@ -12,7 +12,7 @@ import file from "../data/network.json";
 import places from "../data/places.json";
 import statues from "../data/statues.json";
 import walks from "../data/walks.json";
-import { segmentsNear } from "../src/route/streetNetwork";
+import { segmentsNear } from "../src/network/segmentsNear";
 import { disagreements, expectSoundLeg, measure } from "./support/measuredLeg";
 import { legsOf, network } from "./support/shippedNetwork";
 

@@ -30,8 +30,8 @@ legs:
         line: yx|qyAkggjc@sy@maAoj@sq@uD_E_PyQ{c@eg@sd@gh@a[e_@
         junctions: 0 1 2 3 4 5 7
       - street: Klauzál tér
-        line: e|cryA{fojc@oh@sm@sDuDaAiA
-        junctions: 0 2 3
+        line: e|cryA{fojc@kZw]cM{NsDuDaAiA
+        junctions: 0 1 3 4
       - street: Dob utca
         line: kmeryAo}pjc@q@uAyXin@
         junctions: 0 2

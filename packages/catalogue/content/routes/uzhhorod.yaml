@@ -69,24 +69,14 @@ legs:
         line: g{tv{Akz{oi@Se@u@uA
         junctions: "2"
       - street: Korzo Street
-        line: q}tv{Ag~{oi@Wk@{IsRiCuF
-        junctions: 0 1 2 3
-      - street: Theatre Square
-        ground: square
-        line: omuv{A}z|oi@u@fA
-        junctions: "0"
-      - ground: passage
-        line: eouv{Aux|oi@yDlG
-      - line: _uuv{Agp|oi@sWbc@mHbEGpP
-        junctions: 2 3
-      - street: Poshtova Square
-        line: iwvv{Amtzoi@A`EAbA
-        junctions: 0 1 2
-      - line: mwvv{Aglzoi@mOeGsTyH
-        junctions: 0 1 2
-      - street: Zhupanatska Square
-        line: o}wv{Ag~zoi@L}DDaCZyZVoM
-        junctions: 0 1 2 3 4
+        line: q}tv{Ag~{oi@Wk@{IsRiCuFkD{LsEgJmBqDsEoIeLcRyC_FiJkO
+        junctions: 0 1 2 3 4 5 6 7 9 10
+      - street: Avhustyna Voloshyna Street
+        line: "{`wv{Asn_pi@gX|k@aC`B"
+        junctions: 0 2
+      - street: Koriatovycha Square
+        line: e~wv{As~}oi@^~ANz@vA`JBbEm@~T
+        junctions: 0 5
       - street: Oleksandra Fedyntsia Street
         line: g{wv{Aqr|oi@wBFcDfA
         junctions: "0"
@@ -99,14 +89,14 @@ legs:
         junctions: "0"
   - paths:
       - street: Koriatovycha Square
-        line: u|wv{Awy}oi@O{@uQew@sLgj@fQgO
-        junctions: 2 3 4
-      - street: Oleksandra Dukhnovycha Street
-        line: gkxv{Aioapi@dBiBvIwInJeMxd@mz@`I_L`OkJ
-        junctions: 0 1 5 6
+        line: u|wv{Awy}oi@O{@_@_B
+        junctions: "2"
+      - street: Avhustyna Voloshyna Street
+        line: e~wv{As~}oi@`CaBfX}k@l@oFfIsOdJqQ`@s@fB_DvHeN~EcIxDmGlRyVjAaA
+        junctions: 0 2 4 5 7 8 9 10 12
       - street: Kapitulna Street
-        line: "{quv{Ak_epi@TpA"
-        junctions: "0"
+        line: iytv{Aq{bpi@CIY}@mM{b@eEaQiAaH
+        junctions: 0 1 2
   - paths:
       - street: Kapitulna Street
         line: equv{Ay|dpi@UqA`E_KfDuJz@cGGeF

@@ -6,7 +6,7 @@ import {
   type Path,
   segmentsAlong,
 } from "@statue-hunt/core/routing/network";
-import { segmentsNear } from "../route/streetNetwork";
+import { segmentsNear } from "./segmentsNear";
 
 const BRIDGE_HALF_WIDTH_METRES = 30;
 const STREET_WIDTH_METRES = 35;

@@ -4,7 +4,7 @@ import type { Point } from "@statue-hunt/core/geo/types";
 import type { Network, Path, Segment } from "@statue-hunt/core/routing/network";
 import { isLevel } from "@statue-hunt/core/routing/stretches";
 import { isLowerQuay } from "./effort";
-import { lowest, type NearSegment, segmentsNear } from "./streetNetwork";
+import { lowest, type NearSegment, segmentsNear } from "../network/segmentsNear";
 
 const SAMPLE_METRES = 8;
 const ALONGSIDE_METRES = 35;

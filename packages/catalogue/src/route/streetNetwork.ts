@@ -1,5 +1,4 @@
 import { boxAround, boxHolds, growBox } from "@statue-hunt/core/geo/box";
-import { nearestOnSegment, partWay, planeAround } from "@statue-hunt/core/geo/plane";
 import { distanceMetres, toLonLat, toPoint } from "@statue-hunt/core/geo/sphere";
 import type { LonLat, Point } from "@statue-hunt/core/geo/types";
 import {
@@ -10,8 +9,10 @@ import {
   type Node,
   type Segment,
 } from "@statue-hunt/core/routing/network";
+import { lowest, type NearSegment, segmentsNear } from "../network/segmentsNear";
 import type { Waypoint } from "../walks/waypoints";
 import { isLowerQuay } from "./effort";
+import { gapsAtKerbs } from "./gaps";
 import type { Street } from "./streets";
 
 /** How far beyond its waypoints a route may go, to find a bridge for instance. */
@@ -20,28 +21,8 @@ const DETOUR_METRES = 2000;
 const KERB_METRES = 6;
 /** Likewise for a spot that can be reached without steps. */
 const STEPS_METRES = 15;
-
-export interface NearSegment {
-  link: Link;
-  segment: Segment;
-  /** The point of the segment that is nearest. */
-  at: Point;
-  metres: number;
-}
-
-export const lowest = <T>(items: T[], score: (item: T) => number): T | undefined =>
-  items.toSorted((a, b) => score(a) - score(b))[0];
-
-export function segmentsNear(network: Network, point: Point, radius: number): NearSegment[] {
-  const toPlane = planeAround(point);
-  return network.linksNear(point, radius).flatMap((link) =>
-    link.segments.flatMap((segment) => {
-      const { from, to } = segment;
-      const { share, metres } = nearestOnSegment(toPlane(from), toPlane(to), toPlane(point));
-      return metres <= radius ? { link, segment, at: partWay(from, to, share), metres } : [];
-    }),
-  );
-}
+/** A join that the map lacks is taken only to save a real detour. */
+const GAP_EFFORT = 5;
 
 function largestComponent({ nodes }: Network, isOpen: (link: Link) => boolean): Set<Node> {
   const seen = new Set<Node>();
@@ -79,10 +60,25 @@ function withVertices(streets: Street[], spots: NearSegment[]): Street[] {
   }));
 }
 
+function withGapsClosed(streets: Street[]): Street[] {
+  const gaps = gapsAtKerbs(buildNetwork({ paths: streets, stops: {} }), streets);
+  const crossings = gaps.map(({ end, at }): Street => ({
+    line: [toLonLat(end), rounded(at)],
+    street: null,
+    ground: "street",
+    junctions: [],
+    effort: GAP_EFFORT,
+    isRoad: false,
+  }));
+  return [...withVertices(streets, gaps), ...crossings];
+}
+
 /** The streets around some waypoints. Each that a street comes near is a stop, under its label. */
 export function streetNetwork(allStreets: Street[], waypoints: Waypoint[]): Network {
   const area = growBox(boxAround(waypoints), DETOUR_METRES);
-  const streets = allStreets.filter(({ line }) => line.some((at) => boxHolds(area, toPoint(at))));
+  const streets = withGapsClosed(
+    allStreets.filter(({ line }) => line.some((at) => boxHolds(area, toPoint(at)))),
+  );
   const plain = buildNetwork({ paths: streets, stops: {} });
   // Courtyards and platforms are often mapped with no way in, so a stop must not land on one.
   const connected = largestComponent(plain, () => true);

@@ -27,7 +27,9 @@ type Way = z.infer<typeof wayFeature>;
 export type Tags = Way["properties"];
 
 /** A way of the street file that may be walked. */
-export type Street = Required<Path>;
+export interface Street extends Required<Path> {
+  isRoad: boolean;
+}
 
 /** What the street sign says, or its English form where a visitor could not read that. */
 function nameOf({ name, "name:en": english, highway }: Tags): string | null {
@@ -54,6 +56,7 @@ export const toStreets = (ways: Way[]): Street[] =>
       ground: groundOf(tags),
       junctions: [],
       effort,
+      isRoad: !isForWalkers(tags),
     };
   });
 

@@ -9,7 +9,11 @@ export interface Mark extends XY {
   isOnSquare: boolean;
 }
 
-export function marksOf(segments: Segment[], startMetres: number, toPlane: (point: Point) => XY): Mark[] {
+export function marksOf(
+  segments: Segment[],
+  startMetres: number,
+  toPlane: (point: Point) => XY,
+): Mark[] {
   const marks: Mark[] = [];
   let atMetres = startMetres;
   function mark(vertex: Vertex, isOnSquare: boolean) {
@@ -48,4 +52,3 @@ export function pointAt(marks: Mark[], atMetres: number): XY {
 /** The way the line runs between two distances along it. */
 export const headingAlong = (marks: Mark[], fromMetres: number, toMetres: number): number =>
   headingOf(pointAt(marks, fromMetres), pointAt(marks, toMetres));
-

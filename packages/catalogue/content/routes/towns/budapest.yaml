@@ -1054,8 +1054,8 @@ routes:
         line: whfryAoorjc@xXhn@p@tA
         junctions: 0 2
       - street: Klauzál tér
-        line: kmeryAo}pjc@`AhArDtDnh@rm@
-        junctions: 0 1 3
+        line: kmeryAo}pjc@`AhArDtDbMzNjZv]
+        junctions: 0 1 3 4
       - street: Dob utca
         line: e|cryA{fojc@`[d_@rd@fh@
         junctions: 0 2
@@ -1593,34 +1593,36 @@ routes:
         line: yhwryA}uwhc@LvETjEvCph@
         junctions: 0 1 3
       - street: Varsányi Irén utca
-        line: "}bwryAg_vhc@~H~w@bG|q@vAbQbLdvA"
-        junctions: 0 1 2 3 4
-      - street: Jurányi utca
-        line: "}`vryA_johc@aAKuA^o`@`I}FjAiV~EiCj@"
-        junctions: 0 1 3 4 5 6
-      - street: Margit körút
-        line: wjxryAqtnhc@rIbZ
+        line: "}bwryAg_vhc@~H~w@"
         junctions: 0 1
-      - street: Kis Rókus utca
-        line: c`xryAmymhc@q@jAk@~@y@tAsB`F
-        junctions: 0 3 4
-      - street: Margit körút
-        line: ohxryAikmhc@nA~E
+      - street: Szász Károly utca
+        line: "}xvryAgfthc@}AR"
         junctions: 0 1
-      - street: Kis Rókus utca
-        line: _fxryAidmhc@y@tBeBjEoOda@qHxPyB~FeB`EuAtCyCjHiE`KoA`Dc@t@Ut@
-        junctions: 0 2 4 5 6 9 10 12
-      - street: Fény utca
-        line: e~yryAsuihc@_AaA
+      - street: Varsányi Irén utca
+        line: "{{vryAsethc@TvC"
+        junctions: 0 1
+      - street: Szász Károly utca
+        line: e{vryA{`thc@gt@jJ
         junctions: "0"
-      - line: e`zryAuwihc@UJ
-        junctions: "1"
-      - street: Fény utca
-        line: "{`zryAiwihc@]_@"
+      - line: mpxryAoushc@Mt@
+      - street: Szász Károly utca
+        line: "{pxryAysshc@sN~BcLHwH`CqCtBy@h@q@j@q@t@aAr@"
+        junctions: 3 4 6 8
+      - street: Keleti Károly utca
+        line: "}bzryAwashc@aCtBy@jBcE`IGtAmDbTeFxYeGx[}Ffb@[tEs@~BaCbQ}M``A[pB"
+        junctions: 0 1 7 9 13
+      - street: Kitaibel Pál utca
+        line: ib|ryAo|khc@s@[
+        junctions: 0 1
+      - street: Keleti Károly utca
+        line: "}c|ryAk}khc@UhA}CnUgFx_@?Tc@tC{I|q@gArLuDja@"
+        junctions: 0 1 6 7 8
+      - street: Tizedes utca
+        line: wd}ryAm{fhc@pb@zb@
         junctions: 0 1
       - street: Kis Rókus utca
-        line: yazryAixihc@mRdg@oW~o@qQnd@
-        junctions: 0 2 3
+        line: ea|ryAqwehc@ZaA
+        junctions: 0 1
       - street: Millenáris park
         line: i`|ryAsyehc@rBjBjQlQfM`L
         junctions: 0 2 3
@@ -2093,21 +2095,6 @@ routes:
       - street: Margit körút
         line: ikzryAcishc@TjBj@~AfAtC
         junctions: 1 2 3
-      - street: Keleti Károly utca
-        line: _gzryAa~rhc@y@jBcE`IGtAmDbTeFxYeGx[}Ffb@[tE
-        junctions: 0 6 8
-      - street: Fényes Elek utca
-        line: yl{ryAgwnhc@oAkA
-        junctions: 0 1
-      - street: Keleti Károly utca
-        line: io{ryAsynhc@oAlKiJrp@eDxUs@jFUhA}CnUgFx_@?Tc@tC{I|q@}F~n@
-        junctions: 0 4 5 10 11
-      - street: Tizedes utca
-        line: wd}ryAm{fhc@pb@zb@
-        junctions: 0 1
-      - street: Kis Rókus utca
-        line: ea|ryAqwehc@ZaA
-        junctions: 0 1
   - route: skala-kope to hanna-szenes
     paths:
       - street: Teréz körút
@@ -3905,8 +3892,8 @@ routes:
   - route: Kodály körönd to hanna-szenes
     paths:
       - street: Rózsa utca
-        line: qttryAagyjc@lB_Cjf@us@v[{f@hMwP
-        junctions: 0 1 2 3 4
+        line: qttryAagyjc@lB_Cjf@us@jLqQjNiThMwP
+        junctions: 0 1 2 3 4 5
   - route: Kálvin Square to franz-joseph
     paths:
       - street: Kálvin tér
@@ -4066,11 +4053,11 @@ routes:
   - route: Vörösmarty utca to hanna-szenes
     paths:
       - street: Andrássy út
-        line: _prryAm{ujc@m`@io@sBuD
-        junctions: "2"
-      - street: Izabella utca
-        line: ausryAmqwjc@nAiB
-        junctions: 0 1
+        line: _prryAm{ujc@}BwD
+        junctions: "1"
+      - street: Vörösmarty utca
+        line: "}srryAeavjc@`@s@j@u@"
+        junctions: 0 2
   - route: Ferenciek tere to mr-beans-teddy
     paths:
       - street: Ferenciek tere
@@ -4225,6 +4212,11 @@ routes:
         junctions: 0 1
       - line: cngryAulvhc@{BwOq@uE`EkE
         junctions: 0 2 3
+  - route: Vörösmarty utca to fourteen-carat-car
+    paths:
+      - street: Izabella utca
+        line: qrsryAwtwjc@|AaC~C_FtiAieB|c@sq@fo@u_Anq@uaAdBkC
+        junctions: 0 1 3 4 5 7
   - route: Bajza utca to stalins-boots
     paths:
       - street: Andrássy út
@@ -4249,14 +4241,6 @@ routes:
       - street: Vázsonyi Vilmos sétány
         line: ubdsyA_gpkc@|AkA`FuD
         junctions: 0 1 2
-  - route: Vörösmarty utca to fourteen-carat-car
-    paths:
-      - street: Andrássy út
-        line: _prryAm{ujc@fBtCrBjD
-        junctions: "2"
-      - street: Vörösmarty utca
-        line: cirryAkqujc@~@uBhAkBbB_Cd@u@b_@{f@pi@kw@ve@qo@xp@a}@hq@uaA
-        junctions: 0 1 2 5 6 7 8 9
   - route: Bajza utca to winnie-the-pooh
     paths:
       - street: Bajza utca
@@ -4670,6 +4654,12 @@ routes:
         junctions: 0 2 4 6 7 8
   - route: Vörösmarty utca to diver
     paths:
+      - street: Andrássy út
+        line: _prryAm{ujc@fBtCrBjD
+        junctions: "2"
+      - street: Vörösmarty utca
+        line: cirryAkqujc@~@uBhAkBbB_Cd@u@b_@{f@
+        junctions: 0 1 2 5
       - street: Hunyadi tér
         line: k`qryA_fwjc@vCtF
         junctions: 0 1
@@ -5231,8 +5221,8 @@ routes:
         line: quipyAoynjc@bCi@
         junctions: 0 1
       - street: Neumann János utca
-        line: mqipyAyznjc@RwOlAmy@
-        junctions: "0"
+        line: mqipyAyznjc@RwO?ELaJ~@en@
+        junctions: 0 2 3
   - route: Dózsa György út to russian-warship
     paths:
       - street: Váci út
@@ -6247,20 +6237,31 @@ routes:
       - line: svmsyAiomic@pJlO
         junctions: "1"
       - street: Schulek Frigyes sétány
-        line: akmsyA{~lic@bLtCnx@nYjBj@jLtEvH`Jb@h@lI`FfH~A`OtBxQ^xEIdD?
-        junctions: 0 1 2 4 5 6 9 11 12
-      - street: Margitsziget
-        line: gfhsyAy|jic@?~AMtCoAvF
-        junctions: 0 3
+        line: akmsyA{~lic@bLtCnx@nYjBj@jLtEvH`Jb@h@lI`FfH~A`OtB
+        junctions: 0 1 2 4 5 6 9
+      - line: aeisyAo}jic@nAuI
+        junctions: 0 1
       - street: Schulek Frigyes sétány
-        line: eihsyAkmjic@dDkAjG_DlGuCpEaCxGiB~E_@dB?vHr@pw@lQnFjApJjC
-        junctions: 0 2 4 7 10 11
-      - street: Margitsziget
-        line: gddsyA_gjic@xBtA
+        line: qbisyAehkic@bCk@rBiB
         junctions: "0"
+      - line: yzhsyA{lkic@tAaD
+      - street: Margitsziget
+        line: cxhsyA}qkic@p@uD
+        junctions: "1"
       - street: Schulek Frigyes sétány
-        line: m`dsyAidjic@j@Rp@^vAj@dDt@xL~BvA^tATpC?nCUnFjA
-        junctions: "9"
+        line: qvhsyAswkic@pJhB
+        junctions: 0 1
+      - street: Margitsziget
+        line: _khsyAitkic@L_A`A_DtAkD~A_Bx@k@xBi@|AUrB?b@H`AJnAh@p@^fA`B|A~BvA~B|A`C`CtCfD~CjDtB
+        junctions: 0 4 9
+      - street: Schulek Frigyes sétány
+        line: yufsyAqgkic@lD`BxCr@fOjCzUjFhT`F~JtB~E^tD^
+        junctions: "5"
+      - line: mvcsyAkjjic@p@tB
+        junctions: "1"
+      - street: Schulek Frigyes sétány
+        line: "{tcsyAufjic@fMtBvA^|Aj@tF~DnFjA"
+        junctions: 0 4
       - street: Schulek Frigyes sétány
         ground: bridge
         line: wqbsyAgxiic@ja@jI

@@ -49,7 +49,7 @@ stops:
   uzhhorod-jihlava-hedgehogs: 48.622390, 22.294060
   uzhhorod-jon-lord: 48.622532, 22.297014
   uzhhorod-rubiks-cube: 48.621255, 22.297803
-  uzhhorod-little-uzh: 48.625207, 22.298304
+  uzhhorod-little-uzh: 48.625095, 22.298405
   uzhhorod-michael-strank: 48.625927, 22.296455
   uzhhorod-bela-bartok: 48.620428, 22.299637
   uzhhorod-harry-houdini: 48.621367, 22.286921
@@ -188,11 +188,6 @@ routes:
         ground: square
         line: ymrv{Awh}oi@XZf@aCHF
         junctions: "1"
-  - route: uzhhorod-franz-liszt to uzhhorod-little-uzh
-    paths:
-      - street: Oleksandra Fedyntsia Street
-        line: cdxv{Aap|oi@kDjAeDfC_D~@wHEuE_BmCiB_EkGoEuLeCeJeHyZ
-        junctions: 1 3 7 8 9
   - route: uzhhorod-franz-liszt to uzhhorod-united-ukraine
     paths:
       - street: Zhupanatska Square
@@ -201,6 +196,24 @@ routes:
       - street: Poshtova Square
         line: o}wv{Ag~zoi@e@~EqBlKcGlRoGlT
         junctions: 0 3
+  - route: uzhhorod-little-uzh to uzhhorod-al-idrisi
+    paths:
+      - street: Hirchychne Zerno Lane
+        line: m{yv{Aiq~oi@NK
+      - street: Hirchychne Zerno Lane
+        ground: passage
+        line: "}zyv{Auq~oi@fBmA"
+      - street: Hirchychne Zerno Lane
+        line: uwyv{Act~oi@jYiS
+      - street: Hirchychne Zerno Lane
+        ground: passage
+        line: i}xv{Amh_pi@fFwD
+      - street: Hirchychne Zerno Lane
+        line: avxv{Aen_pi@f@UfD_C
+        junctions: "2"
+      - street: Koriatovycha Square
+        line: qoxv{A{r_pi@|J~b@lDfO^~ANz@
+        junctions: 0 1 2
   - route: uzhhorod-mykolaichyk to uzhhorod-chief-worm
     paths:
       - street: Theatre Square
@@ -211,8 +224,19 @@ routes:
         ground: square
         line: spsv{A{aapi@zIbHlCvB
         junctions: 0 1
+  - route: uzhhorod-al-idrisi to uzhhorod-mozart
+    paths:
+      - street: Avhustyna Voloshyna Street
+        line: e~wv{As~}oi@`CaBfX}k@l@oFfIsOdJqQ`@s@fB_D
+        junctions: 0 2 4 5 7
+      - street: Pasazh Ln
+        line: uevv{A}_api@eCiE
+        junctions: "0"
   - route: uzhhorod-franz-liszt to uzhhorod-andy-warhol
     paths:
+      - street: Oleksandra Fedyntsia Street
+        line: cdxv{Aap|oi@kDjA
+        junctions: "1"
       - line: oixv{Aum|oi@fAnD
         junctions: "0"
       - ground: steps
@@ -220,6 +244,14 @@ routes:
       - street: Zhupanatska Square
         line: sfxv{A_f|oi@R|CqFfJcGlCmGbBeXrDaVrF
         junctions: 1 6
+  - route: uzhhorod-eiffel-tower to uzhhorod-mozart
+    paths:
+      - street: Kapitulna Street
+        line: equv{Ay|dpi@hA`HdE`QlMzb@X|@BH
+        junctions: 3 4 5
+      - street: Avhustyna Voloshyna Street
+        line: iytv{Aq{bpi@kA`AmRxVyDlG_FbIwHdN
+        junctions: 0 2 3 4 5
   - route: uzhhorod-united-ukraine to uzhhorod-liberty-bell
     paths:
       - street: Poshtova Square
@@ -270,12 +302,6 @@ routes:
       - street: Pasazh Ln
         line: kyuv{Ackapi@qA_C
         junctions: "1"
-      - street: Avhustyna Voloshyna Street
-        line: "}{uv{Acoapi@wHdN"
-        junctions: 0 1
-      - street: Pasazh Ln
-        line: uevv{A}_api@eCiE
-        junctions: "0"
   - route: uzhhorod-mykola-shuhai to uzhhorod-prince-laborets
     paths:
       - street: Ivana Olbrakhta Street
@@ -331,14 +357,44 @@ routes:
     paths:
       - street: Kyivska Quay
         line: "}}rv{Aeh|oi@u[t{A{QbmA{CrZ"
+  - route: uzhhorod-jon-lord to uzhhorod-al-idrisi
+    paths:
+      - street: Korzo Street
+        line: q}tv{Ag~{oi@Wk@{IsRiCuFkD{LsEgJmBqDsEoIeLcRyC_FiJkO
+        junctions: 0 1 2 3 4 5 6 7 9 10
   - route: uzhhorod-istvan-laudon to uzhhorod-united-ukraine
     paths:
       - street: Ferentsa Rakotsi Street
-        line: mv{v{Aypsoi@TgEhByLXeAfC_JvCeHfDuFfBuCpB{Cba@{i@fJwK`EoA
-        junctions: 2 3 6 7 8 9 11
+        line: mv{v{Aypsoi@TgEhByLXeAfC_JvCeHfDuFfBuCpB{Cf_@og@z@kAfJwK`EoA
+        junctions: 2 3 6 7 8 9 10 12
       - street: Poshtova Square
         line: ciyv{Asfwoi@fBcInM{d@
         junctions: 0 1 2
+  - route: uzhhorod-michael-strank to uzhhorod-istvan-laudon
+    paths:
+      - street: Zhupanatska Square
+        line: wl{v{Asqzoi@gBV
+        junctions: 0 1
+      - street: Daibozka Street
+        line: _p{v{A{pzoi@HvA
+        junctions: "0"
+      - street: Sobranetska Street
+        line: uo{v{Acnzoi@?zA
+        junctions: "1"
+      - street: Zhupanatska Square
+        line: uo{v{Agkzoi@d@rBzBdC
+        junctions: 0 1
+      - ground: steps
+        line: sj{v{Amczoi@d@f@
+      - street: Zhupanatska Square
+        line: mi{v{Aebzoi@TPhAnA
+        junctions: "2"
+      - street: Sobranetska Street
+        line: mf{v{Ac_zoi@sCzHGNmI~WoKzb@K`@eGfVyBvI
+        junctions: 0 1 4 5 6 7
+      - street: Klary Labyk St
+        line: sn|v{Aytvoi@~\xXfLdMfBdD
+        junctions: 0 1 2 3
   - route: uzhhorod-eiffel-tower to uzhhorod-prince-laborets
     paths:
       - street: Kapitulna Street
@@ -350,22 +406,27 @@ routes:
       - street: Kapitulna Street
         line: cfuv{Aqgfpi@w@}ZzMst@nMgZbHkJbI_HzWuQn\wy@
         junctions: 0 1
-  - route: uzhhorod-eiffel-tower to uzhhorod-al-idrisi
+  - route: uzhhorod-little-uzh to uzhhorod-eiffel-tower
     paths:
-      - street: Oleksandra Dukhnovycha Street
-        line: "{quv{Ak_epi@aOjJaI~Kyd@lz@oJdMwIvIeBhB"
-        junctions: 0 1 5 6
       - street: Koriatovycha Square
-        line: gkxv{Aioapi@gQfOrLfj@tQdw@Nz@
-        junctions: 0 1 2
-  - route: uzhhorod-andy-warhol to uzhhorod-istvan-laudon
-    paths:
-      - street: Sobranetska Street
-        line: a}zv{Agwzoi@{AdIkJhWmI~WoKzb@qGhWyBvI
-        junctions: 0 4 5 6
-      - street: Klary Labyk St
-        line: sn|v{Aytvoi@~\xXfLdMfBdD
+        line: qoxv{A{r_pi@I]sLgj@fQgO
         junctions: 0 1 2 3
+      - street: Oleksandra Dukhnovycha Street
+        line: gkxv{Aioapi@FG|AaBvIwInJeMxd@mz@`I_L`OkJ
+        junctions: 0 1 2 6 7
+  - route: uzhhorod-mykola-shuhai to uzhhorod-eiffel-tower
+    paths:
+      - street: Ivana Olbrakhta Street
+        line: ycqv{Aggipi@wJbb@
+        junctions: "1"
+      - street: Avhustyna Voloshyna Street
+        line: qoqv{Acdhpi@uChLoGzTuJzTaRzYiAdBaU~]aDtE_G|IcCtD
+        junctions: 0 1 4 5 6 7 8 9
+      - line: aetv{Auvcpi@c@}@
+        junctions: 0 1
+      - street: Avhustyna Voloshyna Street
+        line: eftv{Asxcpi@aSxY
+        junctions: 0 1
   - route: uzhhorod-havrylo-hliuk to uzhhorod-little-uzh
     paths:
       - street: Pidhirna Street
@@ -377,23 +438,10 @@ routes:
         line: g~zv{Ayegpi@b[`a@jBpC
         junctions: 0 1 2
       - street: Oleksandra Fedyntsia Street
-        line: w~yv{Ae_fpi@{DpI}ApEc@nAq@hC_BdGsCvMeAvIo@hIMzBw@lN[nRK|JR~ElBrYnDz^tDb\~E|\H\
-        junctions: 0 1 2 8 9 11 15
-  - route: uzhhorod-mykola-shuhai to uzhhorod-eiffel-tower
-    paths:
-      - street: Ivana Olbrakhta Street
-        line: ycqv{Aggipi@wJbb@
-        junctions: "1"
-      - street: Avhustyna Voloshyna Street
-        line: qoqv{Acdhpi@uChLoGzTuJzTaRzYkWda@aDtE_G|IcCtD
-        junctions: 0 1 4 5 6 7 8
-      - line: aetv{Auvcpi@c@}@
-        junctions: 0 1
-      - street: Avhustyna Voloshyna Street
-        line: eftv{Asxcpi@aSxY
-        junctions: 0 1
-      - street: Kapitulna Street
-        line: gztv{Ay}bpi@mM{b@eEaQiAaH
+        line: w~yv{Ae_fpi@{DpI}ApEc@nAq@hC_BdGsCvMeAvIo@hIMzBSrDc@xH[nRK|JR~ElBrYnDz^tDb\xEb\
+        junctions: 0 1 2 8 9 10 12 16 18
+      - street: Hirchychne Zerno Lane
+        line: "}bzv{Awl~oi@xCqAtA_A"
         junctions: "0"
   - route: uzhhorod-rubiks-cube to uzhhorod-meteorite
     paths:
@@ -423,29 +471,6 @@ routes:
       - street: Sándor Petőfi Square
         line: a~ov{Auqxoi@rIqR
         junctions: "0"
-  - route: uzhhorod-hallom to uzhhorod-mozart
-    paths:
-      - street: Poshtova Square
-        line: mwvv{Aglzoi@@cA@aE
-        junctions: 0 1 2
-      - line: iwvv{Amtzoi@FqPW_GiB}K
-        junctions: 0 1 3
-      - ground: steps
-        line: c{vv{A}z{oi@bCcE
-        junctions: "0"
-      - line: _wvv{Aaa|oi@tN_XpEiL
-      - ground: passage
-        line: w`vv{Akg}oi@dD_H
-      - street: Theatre Square
-        ground: square
-        line: q{uv{Akp}oi@`AuB
-        junctions: "1"
-      - street: Korzo Street
-        line: oyuv{Aat}oi@mBqDsEoIeLcRyC_FiJkO
-        junctions: 0 1 2 4 5
-      - street: Avhustyna Voloshyna Street
-        line: "{`wv{Asn_pi@l@oFfIsOdJqQ`@s@fB_D"
-        junctions: 0 2 3 5
   - route: uzhhorod-havrylo-hliuk to uzhhorod-al-idrisi
     paths:
       - street: Volodymyra Hnatyuka Street
@@ -455,8 +480,8 @@ routes:
         line: ouyv{Ausepi@}AhI
         junctions: 0 1
       - street: Koriatovycha Square
-        line: mxyv{Akiepi@IjETvE~Hx`@jBpe@dLxs@
-        junctions: 0 3 4 5
+        line: mxyv{Akiepi@IjETvEh@nC`FvVr@pDjBpe@dLxs@
+        junctions: 0 3 4 5 6 7
   - route: uzhhorod-mykola-shuhai to uzhhorod-chief-worm
     paths:
       - street: Ivana Olbrakhta Street
@@ -472,23 +497,23 @@ routes:
         junctions: 0 2 5
       - ground: steps
         line: a_sv{Aux`pi@gAtB
-  - route: uzhhorod-franz-liszt to uzhhorod-chief-worm
+  - route: uzhhorod-chief-worm to uzhhorod-united-ukraine
     paths:
-      - line: awvv{A_f{oi@lHcErWcc@
+      - street: Theatre Square
+        ground: square
+        line: gltv{Aq~~oi@cQ`YsEhHkArBoGxK_B|@
+        junctions: 0 1 2 3 5
+      - street: Theatre Square
+        ground: square
+        line: omuv{A}z|oi@u@fA
         junctions: "0"
       - ground: passage
-        line: _uuv{Agp|oi@xDmG
-      - street: Theatre Square
-        ground: square
-        line: eouv{Aux|oi@t@gA
-        junctions: "1"
-      - street: Korzo Street
-        line: omuv{A}z|oi@kD{L
-        junctions: 0 1
-      - street: Theatre Square
-        ground: square
-        line: "{ruv{Ayh}oi@~A}@nGyKjAsBrEiHbQaY"
-        junctions: 0 2 3 4 5
+        line: eouv{Aux|oi@yDlG
+      - line: _uuv{Agp|oi@sWbc@mHbEGpP
+        junctions: 2 3
+      - street: Poshtova Square
+        line: iwvv{Amtzoi@A`EAbA
+        junctions: 0 1 2
   - route: uzhhorod-havrylo-hliuk to uzhhorod-michael-strank
     paths:
       - street: Pidhirna Street
@@ -502,8 +527,8 @@ routes:
         line: qf{v{A_ogpi@{@_AmHwC
         junctions: 0 2
       - street: Pidhirna Street
-        line: "{q{v{Awugpi@v@pPj@j`@WzSaCdq@{@|[yAln@PxJl@`I"
-        junctions: 0 1 4 5 8
+        line: "{q{v{Awugpi@v@pPj@j`@WzSaCdq@s@dXGvBW|KaAna@PxJl@`I"
+        junctions: 0 1 4 5 6 7 10
       - street: Mykoly Hoholia St
         line: gv{v{Aoy`pi@eDxKuCnUsFrr@wDjw@qAjV
         junctions: 0 4 5
@@ -511,7 +536,7 @@ routes:
         line: ap|v{Ayr{oi@xPjd@
         junctions: 0 1
       - street: Zhupanatska Square
-        line: g~{v{Ammzoi@nPeC
+        line: g~{v{Ammzoi@fMmB
         junctions: 0 1
   - route: uzhhorod-ferenc-erkel to uzhhorod-ferenc-kolcsey
     paths:
@@ -519,8 +544,8 @@ routes:
         line: eiov{Ayxyoi@|LqYv[iy@~EuLzAoDtK{VxHqO
         junctions: 2 4 5 6
       - street: Mukachivska Street
-        line: c~lv{Aii~oi@jD}FhFuI~LoMjGoFfe@w]zMqKtn@qb@jr@ye@p]wV
-        junctions: 0 1 3 4 5 6 7 8
+        line: c~lv{Aii~oi@jD}FhFuIbDgDzGgHjGoFb^_XbFwDzMqKtn@qb@jr@ye@p]wV
+        junctions: 0 1 3 4 5 6 7 8 9 10
   - route: uzhhorod-harry-houdini to uzhhorod-meteorite
     paths:
       - line: mrrv{Aqchoi@tAbG
@@ -546,8 +571,8 @@ routes:
         line: idkv{Ac|dpi@q_@|P_d@rY{O`M
         junctions: 0 1 3
       - street: Pravoslavna Quay
-        line: wzmv{Aoacpi@UR}oA~fA
-        junctions: 0 1 2
+        line: wzmv{Aoacpi@UR_kArbA}CjC
+        junctions: 0 1 2 3
   - route: uzhhorod-havrylo-hliuk to uzhhorod-prince-laborets
     paths:
       - street: Oleksandra Fedyntsia Street
@@ -575,8 +600,8 @@ routes:
         line: idfv{Ak_dpi@tc@q[zv@kj@pd@k\
         junctions: 1 2 3
       - street: Stantsiina Street
-        line: ebbv{Audgpi@bB`H~@rBzHrHfVjNbc@hU`h@jXpt@t_@bCrBhEfHlN`XtD~LvTxl@
-        junctions: 0 3 5 6 9 10 12
+        line: ebbv{Audgpi@bB`H~@rBzHrHfVjNbc@hU`h@jXpt@t_@bCrBhEfHr@tAxLjUtD~LvTxl@
+        junctions: 0 3 5 6 9 10 11 13
       - street: Heorhiia Kirpy Square
         line: "{c{u{A{l`pi@lAjEtBxCvA|@zA`@`B@zAWxAw@"
         junctions: 0 2 7
@@ -607,54 +632,33 @@ routes:
         ground: bridge
         line: y`tv{A_choi@sl@j`@kl@d`@
       - street: Zakhysnykiv Ukrainy Sq
-        line: y{vv{Am`foi@aFdD
-        junctions: "1"
-      - street: Independence Quay
-        line: "{bwv{Ag{eoi@s@{FwCc]e@}C[wC"
-        junctions: 0 1 2 3 4
-      - street: Yuri Hoida Street
-        line: ikwv{A}jgoi@oAl@
-        junctions: 0 1
-      - street: Independence Quay
-        line: ymwv{Aoigoi@sDwYqC_R
-        junctions: 0 1 2
-      - street: Petra Skuntsia St
-        line: _xwv{Agwhoi@a|@?
-        junctions: 0 1
-      - street: Volodymyra Hoshovskoho Street
-        line: auyv{Agwhoi@C{C
-        junctions: 0 1
-      - street: Petra Skuntsia St
-        line: euyv{Ac|hoi@oF@
-        junctions: 0 1
-      - street: Narodna Square
-        line: u|yv{Aa|hoi@}@@Yye@
-        junctions: 0 1 2
-      - line: m_zv{Aybjoi@UgQK{H@yN
-        junctions: 0 2 3
-      - street: Narodna Square
-        line: m`zv{Awnkoi@sRCuME
-        junctions: 0 1 2
-      - line: wb{v{Aaokoi@@eE
-        junctions: 0 1
-      - street: Narodna Square
-        line: ub{v{Agukoi@oEBQgC
-        junctions: 0 1
-      - line: wi{v{Akykoi@eF}H
-      - street: Narodna Square
-        line: "}p{v{Aicloi@?qFiF@"
+        line: y{vv{Am`foi@EBqAz@
         junctions: 1 2
-      - street: Ferentsa Rakotsi Street
-        line: gx{v{Ayjloi@QyMI_HRktA?gv@@mUB{Xz@gP
+      - street: Independence Quay
+        line: q~vv{Am~eoi@i@cCqFw[s@oF_Fk^wE__@sDwc@kBu]McFk@aYWwq@
+        junctions: 0 2 3 4 5 6 7 9 10
+      - line: kbxv{Aq}moi@_@?
+        junctions: 0 1
+      - street: Independence Quay
+        line: kcxv{Aq}moi@Xqa@f@mN
+        junctions: 0 1 2
+      - street: Yuliia Stavrovskoho-Popradova Street
+        line: iaxv{Aqoooi@qCCyB@o]AgB?
+        junctions: 0 1 3 4
+      - street: Oleksandra Dovzhenka Street
+        line: mkyv{Auoooi@?eHAsP?{K@mH@cP@qR
         junctions: 0 1 2 3 4 5 6
+      - street: Brothers Braschaikiv Street
+        line: ikyv{Aoeroi@yXAaA?kKAc^AwD?
+        junctions: 0 1 2 3 4 5
+      - street: Ferentsa Rakotsi Street
+        line: mx{v{Aueroi@B{Xz@gP
+        junctions: 0 1
   - route: uzhhorod-harry-houdini to uzhhorod-hallom
     paths:
-      - street: Yuri Hoida Street
-        line: mjwv{Aefgoi@j@S
-        junctions: 0 1
       - street: Independence Quay
-        line: aiwv{Ayfgoi@_Fk^wE__@sDwc@kBu]McFk@aYWwq@Zsa@l@mNdEif@bF{c@tHuj@rDcU
-        junctions: 0 1 2 3 4 6 7 8 9 10 11 12 13
+        line: kbxv{Aq}moi@Zsa@l@mNdEif@bF{c@tHuj@rDcU
+        junctions: 0 1 2 3 4 5 6
       - line: mcwv{As}soi@]Q
         junctions: 0 1
       - street: Independence Quay
@@ -683,11 +687,9 @@ routes:
         junctions: 0 2
   - route: uzhhorod-harry-houdini to uzhhorod-liberty-bell
     paths:
-      - line: kbxv{Aq}moi@_@?
-        junctions: 0 1
       - street: Independence Quay
-        line: kcxv{Aq}moi@Xqa@f@mNdEwf@~@_J|CeYNyA
-        junctions: 0 1 2 3 4 5 6
+        line: iaxv{Aqoooi@dEwf@~@_J|CeYNyA
+        junctions: 0 1 2 3 4
       - street: skver Labortsia
         line: uswv{Ai_roi@q@W
         junctions: 0 1
@@ -710,6 +712,9 @@ routes:
         junctions: "1"
   - route: uzhhorod-istvan-laudon to uzhhorod-janos-arany
     paths:
+      - street: Ferentsa Rakotsi Street
+        line: mx{v{Aueroi@AlU?`]?dX
+        junctions: 0 1 2 3
       - street: Yuri Hoida Street
         line: ox{v{A_xooi@kMb@sInA_LtDwHxEwN~LeH`K
         junctions: 0 3 6
@@ -746,11 +751,11 @@ routes:
       - street: Teodora Romzhi St
         line: "}}jw{Am`ooi@cHiByT{GoMsIia@iFGE"
         junctions: 1 3
-  - route: uzhhorod-andy-warhol to uzhhorod-janos-arany
+  - route: uzhhorod-michael-strank to uzhhorod-janos-arany
     paths:
       - street: Sobranetska Street
-        line: sn|v{Aytvoi@_Ptm@c[`mAeLxi@
-        junctions: 0 1 3
+        line: sn|v{Aytvoi@_Ptm@_EtO}Ih]eJ`^eLxi@
+        junctions: 0 1 2 3 5
       - street: Koshytska Street
         line: "}h~v{Agmqoi@i`@d@"
         junctions: 0 1
@@ -767,17 +772,17 @@ routes:
   - route: uzhhorod-mykola-shuhai to uzhhorod-hasta-la-vista-lenin
     paths:
       - street: Ivana Olbrakhta Street
-        line: a`qv{Agripi@hRyk@|@{EJ{Kg@eRTwExAyCxPsP`a@ok@fEaJnS}m@zGkTbDgQf@_E
-        junctions: 0 10 11 13
+        line: a`qv{Agripi@hRyk@d@eCVuAJ{Kg@eRTwExAyCxPsP`a@ok@fEaJnS}m@zGkTbDgQf@_E
+        junctions: 0 2 11 12 14
       - street: Pidhradska Street
-        line: ijmv{Aiwqpi@xYrG
-        junctions: "0"
+        line: ijmv{Aiwqpi@jOfDlIjB
+        junctions: 0 1
       - street: 2nd Transport Bridge
         ground: bridge
         line: oolv{Aunqpi@~iAxU
       - street: Akademika Shpenyka Street
-        line: odjv{A{wppi@pJjC`RzGbThM`KrIjIpJnVnZtHvJrZdj@jSt^vh@v`AlGxJrE`Hrd@ne@bDlGjBvH
-        junctions: 1 2 5 6 8 9 11 12 15
+        line: odjv{A{wppi@dAX|@VlFxA`RzGbThM`KrIjIpJnVnZtHvJrZdj@jSt^vh@v`AlGxJrE`Hrd@ne@bDlGjBvH
+        junctions: 1 2 3 4 7 8 10 11 13 14 17
   - route: Holy Cross Cathedral to uzhhorod-eiffel-tower
     paths:
       - street: Andrii Bachynskyi Square
@@ -800,6 +805,25 @@ routes:
         junctions: "1"
       - line: s`rv{Awylpi@^b@
         junctions: "1"
+  - route: Narodna Square to uzhhorod-istvan-laudon
+    paths:
+      - line: c`zv{Aaujoi@K{H@yN
+        junctions: 1 2
+      - street: Narodna Square
+        line: m`zv{Awnkoi@sRCuME
+        junctions: 0 1 2
+      - line: wb{v{Aaokoi@@eE
+        junctions: 0 1
+      - street: Narodna Square
+        line: ub{v{Agukoi@oEBQgC
+        junctions: 0 1
+      - line: wi{v{Akykoi@eF}H
+      - street: Narodna Square
+        line: "}p{v{Aicloi@?qFiF@"
+        junctions: 1 2
+      - street: Ferentsa Rakotsi Street
+        line: gx{v{Ayjloi@QyMI_HDoTL{~@
+        junctions: 0 1 2 3 4
   - route: Uzhhorod Station to uzhhorod-ferenc-kolcsey
     paths:
       - line: oyzu{Aq}dpi@_c@_ZsIeD_c@qKuf@iHsH_C_i@{\}HoHqFsE
@@ -821,15 +845,15 @@ routes:
       - street: Zhupanatska Square
         line: _|wv{Aad|oi@uE^iB~@
         junctions: 0 2
-  - route: uzhhorod-mykolaichyk to uzhhorod-jon-lord, without steps
-    paths:
-      - street: Korzo Street
-        line: omuv{A}z|oi@hCtFzIrRVj@
-        junctions: 0 1 2 3
   - route: uzhhorod-mykola-shuhai to uzhhorod-prince-laborets, without steps
     paths:
       - street: Zamkova Street
         line: qoqv{Acdhpi@eEwOiF}Y
+        junctions: 0 2
+  - route: uzhhorod-andy-warhol to uzhhorod-istvan-laudon, without steps
+    paths:
+      - street: Sobranetska Street
+        line: a}zv{Agwzoi@{AdIoE|L
         junctions: 0 2
   - route: uzhhorod-statue-of-liberty to uzhhorod-meteorite, without steps
     paths:
@@ -837,11 +861,6 @@ routes:
         ground: square
         line: wnqv{Aun|oi@yK|@}L}C
         junctions: 0 2
-  - route: uzhhorod-bela-bartok to uzhhorod-mykola-shuhai, without steps
-    paths:
-      - street: Pravoslavna Quay
-        line: wwpv{Ai~`pi@Du@rI_Oxp@gjAnGyKja@us@rIoSpB}EfYsr@vCoIdGaQzBqGbEoLrAoElEsOzIeb@|Jgr@`@yDnH}q@~Gw]nC_O
-        junctions: 2 3 4 6 7 8 9 10 11 12 13 14 16 17 18 19 20
   - route: uzhhorod-jihlava-hedgehogs to uzhhorod-harry-houdini, without steps
     paths:
       - line: kjqv{Agl`oi@b@^
