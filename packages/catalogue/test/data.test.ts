@@ -5,9 +5,10 @@ import artist from "../data/artist.json";
 import badges from "../data/badges.json";
 import mapStatues from "../data/mapStatues.json";
 import places from "../data/places.json";
-import river from "../data/river.json";
 import statues from "../data/statues.json";
 import walks from "../data/walks.json";
+import { ContentFolder } from "../src/content/ContentFolder";
+import { readSketches } from "../src/guideMap/readSketches";
 
 test("the emblems average under 3.5 kB, which keeps the app within its size budget", () => {
   const sizes = statues
@@ -49,12 +50,13 @@ test("badges mark each milestone of finds, photos and walks", () => {
   expect(thresholds("CATEGORY_COMPLETE")).toHaveLength(4);
 });
 
-test("the schematic Danube has Buda's statues and stations to its west and Pest's to its east", () => {
+test("the Danube has Buda's statues and stations to its west and Pest's to its east", () => {
+  const stretches = readSketches(new ContentFolder(`${import.meta.dir}/../content`))
+    .filter(({ value }) => value.kind === "river" && value.name === "Danube")
+    .flatMap(({ value: { points } }) => points.slice(1).map((to, index) => [points[index], to]));
   const riverLonAt = (lat) => {
-    const south = river.findIndex(([, pointLat]) => pointLat <= lat);
-    if (south < 1) return undefined;
-    const [[lonA, latA], [lonB, latB]] = river.slice(south - 1);
-    return lonA + ((lonB - lonA) * (lat - latA)) / (latB - latA);
+    const [a, b] = stretches.find(([from, to]) => from.lat > lat !== to.lat > lat) ?? [];
+    return a && a.lon + ((b.lon - a.lon) * (lat - a.lat)) / (b.lat - a.lat);
   };
   const alongside = [...statues, ...places].filter((s) => s.bank && riverLonAt(s.lat));
   const isInBuda = ({ bank }) => bank === "Buda";
