@@ -16,6 +16,7 @@ test.each([
 ])("the %s page says what it must", async (page, statements) => {
   await open(`/about/${page}`);
   for (const statement of statements) expect(screen.getByText(statement)).toBeVisible();
+  expect(screen.queryAllByText(/\n/, { normalizer: (text) => text })).toHaveLength(0);
 });
 
 test("the credits page holds the libraries' licence texts", async () => {

@@ -22,8 +22,9 @@ export function CreditsScreen() {
           guide's own.
         </Text>
         <Text color="textSecondary">
-          Categories, pin accuracies, what each statue looks like, how high it sits and the English
-          names of places are model-labelled: estimated by an AI model, not checked on site.
+          Categories, pin accuracies, what each statue looks like, how high it sits, the guide map's
+          sketches and the English names of places are model-labelled: estimated by an AI model, not
+          checked on site.
         </Text>
       </Section>
       {Object.entries(CREDITS).map(([title, credits]) => (

@@ -11,6 +11,9 @@ interface PassageProps {
   body: string;
 }
 
+// The library would break the line wherever the source does.
+const RULES = { softbreak: () => " " };
+
 /** A headed stretch of reading. */
 export function Passage({ heading, body }: PassageProps) {
   const { colors } = useTheme();
@@ -18,6 +21,7 @@ export function Passage({ heading, body }: PassageProps) {
     <View style={styles.passage}>
       <Heading>{heading}</Heading>
       <Markdown
+        rules={RULES}
         style={{
           ...markdownStyles,
           body: { ...typography.body, color: colors.textSecondary },
