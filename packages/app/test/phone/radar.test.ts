@@ -184,7 +184,7 @@ describe("arriving", () => {
   });
 
   test("what to look for shows from 50 m, and stays through jitter and a lost signal", async () => {
-    const clues = () => [worm.looksLike, worm.spot, "Look down: waist height"].filter(shows);
+    const clues = () => [worm.looksLike, worm.spot, "At waist height"].filter(shows);
     await openRadar(55);
     expect(clues()).toHaveLength(0);
     for (const [metres, accuracy] of [

@@ -28,6 +28,11 @@ test.each([
   expect(screen.getByText(words)).toBeVisible();
 });
 
+test("a statue across the Danube is not offered as near", async () => {
+  await open("/statue/chief-worm");
+  expect(["Sad Tank", "Pinocchio"].filter(shows)).toEqual(["Sad Tank"]);
+});
+
 test("what is not known is left out", async () => {
   await open("/statue/munich-pumuckl");
   expect(screen.getByText("Near Lenbachplatz")).toBeVisible();

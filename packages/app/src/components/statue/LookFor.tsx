@@ -15,8 +15,8 @@ import { approximateHint } from "./statueWording";
 const GLANCES: Record<Level, { icon: IconName; text: string }> = {
   ground: { icon: "arrow-down", text: "Look down: ground level" },
   knee: { icon: "arrow-down", text: "Look down: knee height" },
-  waist: { icon: "arrow-down", text: "Look down: waist height" },
-  eye: { icon: "eye-outline", text: "Look at eye level" },
+  waist: { icon: "eye-outline", text: "At waist height" },
+  eye: { icon: "eye-outline", text: "At eye level" },
   overhead: { icon: "arrow-up", text: "Look up" },
 };
 

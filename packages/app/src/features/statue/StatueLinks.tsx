@@ -11,7 +11,8 @@ import { StatueRow } from "@/components/statue/StatueRow";
 /** Where to go next: the walks that stop here, and the statues close by. */
 export function StatueLinks({ statue }: { statue: Statue }) {
   const walks = walkOutlines.filter((walk) => walk.stopIds.includes(statue.id));
-  const nearby = nearbyStatues(statues, statue);
+  const onThisBank = statues.filter(({ bank }) => bank === statue.bank);
+  const nearby = nearbyStatues(onThisBank, statue);
   return (
     <>
       {walks.length > 0 && (
