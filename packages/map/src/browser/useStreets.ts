@@ -1,10 +1,13 @@
-import { useEffect, useState } from "react";
+import type { Point } from "@statue-hunt/core/geo/types";
+import { useEffect, useRef, useState } from "react";
+import { markerBox, type Placement } from "../look/markerBox";
 import {
   type Credit,
   GRID_CREDITS,
   MAPBOX_RASTER_CREDITS,
   OWN_TILE_CREDITS,
 } from "../parts/credits";
+import { labelBox } from "../scene/labels";
 import type { RendererProps } from "../scene/useScene";
 import type { TileSource } from "../types";
 import type { BrowserMap } from "./BrowserMap";
@@ -14,6 +17,16 @@ export interface StreetSource {
   urlTemplate: string;
   dark: boolean;
 }
+
+/** A pin or one of the guide map's names, which the streets' own names keep off. */
+export type Obstacle = Point & Placement;
+
+export interface Streets {
+  avoid(obstacles: Obstacle[]): void;
+  remove(): void;
+}
+
+const obstacleAt = ({ lat, lon }: Point, box: Placement): Obstacle => ({ lat, lon, ...box });
 
 function urlTemplateOf(tiles: TileSource, dark: boolean): string | null {
   if (tiles.kind !== "mapbox") return tiles.kind === "own" ? tiles.urlTemplate : null;
@@ -26,20 +39,26 @@ export function useStreets(
   map: BrowserMap,
   { scene, tiles, tilesReachable, dark }: RendererProps,
 ): Credit[] {
-  const { reportBackground } = scene;
+  const { reportBackground, markers, labels } = scene;
   const isVector = tiles.kind === "own";
   // Own tiles are always asked for: a pack's wider zooms reach far beyond its boxes.
   const urlTemplate = isVector || tilesReachable ? urlTemplateOf(tiles, dark) : null;
   const [attempt, setAttempt] = useState(0);
+  const [streets, setStreets] = useState<Streets | null>(null);
+  const hadSource = useRef(false);
 
   useEffect(() => {
-    if (!urlTemplate) return reportBackground("grid");
+    // Until a first source is known nothing is missing, and no banner should flash when it comes.
+    if (!urlTemplate) return hadSource.current ? reportBackground("grid") : undefined;
+    hadSource.current = true;
     const wanted = new AbortController();
     const { signal } = wanted;
     import("./tiles/addStreets").then(
       ({ addStreets }) => {
         if (signal.aborted) return;
-        signal.onabort = addStreets(map.ol, { isVector, urlTemplate, dark }, reportBackground);
+        const added = addStreets(map.ol, { isVector, urlTemplate, dark }, reportBackground);
+        signal.onabort = added.remove;
+        setStreets(added);
       },
       () => {
         if (signal.aborted) return;
@@ -49,6 +68,13 @@ export function useStreets(
     );
     return () => wanted.abort();
   }, [map, isVector, urlTemplate, dark, attempt, reportBackground]);
+
+  useEffect(() => {
+    streets?.avoid([
+      ...markers.map((marker) => obstacleAt(marker, markerBox(marker))),
+      ...labels.map((label) => obstacleAt(label, labelBox(label))),
+    ]);
+  }, [streets, markers, labels]);
 
   if (!urlTemplate) return GRID_CREDITS;
   return isVector ? OWN_TILE_CREDITS : MAPBOX_RASTER_CREDITS;

@@ -3,6 +3,7 @@ import * as fc from "fast-check";
 import { paintNames, spotsAlong } from "../../src/browser/tiles/paintNames";
 import { joinLines } from "../../src/browser/tiles/readVectorTile";
 import { streetColors } from "../../src/browser/tiles/streetColors";
+import { Space } from "../../src/guide/Space";
 
 const LETTER = 6;
 
@@ -23,7 +24,8 @@ function written(zoom, ...rows) {
     kind,
     shapes: [{ name, lines: [line] }],
   }));
-  paintNames({ context, groups, zoom, project: (point) => point, colors: streetColors(false) });
+  const project = (point) => point.map((value) => value + 100);
+  paintNames({ context, groups, zoom, project, colors: streetColors(false) }, new Space({ width: 500, height: 500 }));
   return names;
 }
 

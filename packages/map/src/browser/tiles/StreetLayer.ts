@@ -6,7 +6,7 @@ import type { FrameState } from "ol/Map";
 import { transformExtent } from "ol/proj";
 import { clamp, wholeZoom } from "../../camera/projection";
 import { LAST_VECTOR_ZOOM } from "../../ownTileServer";
-import type { StreetSource } from "../useStreets";
+import type { Obstacle, StreetSource } from "../useStreets";
 import type { PainterMessage, PaintRequest } from "./painterWorker";
 import type { TileTracker } from "./TileTracker";
 
@@ -25,6 +25,7 @@ export class StreetLayer extends Layer {
   private shown: PaintRequest | null = null;
   private awaited: PaintRequest | null = null;
   private isStale = true;
+  private obstacles: Obstacle[] = [];
 
   constructor(
     private readonly tracker: TileTracker,
@@ -39,6 +40,11 @@ export class StreetLayer extends Layer {
     this.changed();
   }
 
+  avoid(obstacles: Obstacle[]) {
+    this.obstacles = obstacles;
+    this.changed();
+  }
+
   override render(frame: FrameState) {
     const { extent: view } = frame;
     const { resolution } = frame.viewState;
@@ -48,7 +54,9 @@ export class StreetLayer extends Layer {
       shown &&
       (shown.resolution !== resolution ||
         !containsExtent(shown.extent, buffer(view, (MARGIN / 2) * resolution)));
-    if ((this.isStale || isOutgrown) && !this.awaited) this.ask(view, frame);
+    // Obstacles change all through a pan, so the names make way for them only at rest.
+    const isCrowded = shown && shown.obstacles !== this.obstacles && !frame.viewHints.some(Boolean);
+    if ((this.isStale || isOutgrown || isCrowded) && !this.awaited) this.ask(view, frame);
 
     if (shown) {
       const [[west = 0, north = 0], [left = 0, top = 0]] = [
@@ -75,6 +83,7 @@ export class StreetLayer extends Layer {
       ...this.streets,
       tiles: tilesCovering([transformExtent(extent, "EPSG:3857", "EPSG:4326") as Box], [z, z]),
       pixelRatio: clamp(pixelRatio, 1, MAX_PIXEL_RATIO),
+      obstacles: this.obstacles,
       extent,
       resolution,
       zoom,

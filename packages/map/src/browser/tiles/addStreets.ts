@@ -7,7 +7,7 @@ import { LAST_VECTOR_ZOOM } from "../../ownTileServer";
 import { fetchTile, loadVectorTile, tileUrl } from "../../packs/tileCache";
 import type { Background } from "../../types";
 import { viewportOf } from "../olCamera";
-import type { StreetSource } from "../useStreets";
+import type { Streets, StreetSource } from "../useStreets";
 import { StreetLayer } from "./StreetLayer";
 import { TileTracker } from "./TileTracker";
 
@@ -41,7 +41,7 @@ export function addStreets(
   ol: OlMap,
   source: StreetSource,
   onBackground: (background: Background) => void,
-) {
+): Streets {
   const { isVector, urlTemplate } = source;
   const tracker = new TileTracker({
     maxZoom: isVector ? LAST_VECTOR_ZOOM : MAX_ZOOM,
@@ -60,11 +60,14 @@ export function addStreets(
     tracker.watch(frameState ? viewportOf(frameState) : null),
   );
   addEventListener("online", onOnline);
-  return () => {
-    removeEventListener("online", onOnline);
-    unByKey(watching);
-    tracker.watch(null);
-    ol.removeLayer(layer);
-    layer.dispose();
+  return {
+    avoid: (obstacles) => layer instanceof StreetLayer && layer.avoid(obstacles),
+    remove() {
+      removeEventListener("online", onOnline);
+      unByKey(watching);
+      tracker.watch(null);
+      ol.removeLayer(layer);
+      layer.dispose();
+    },
   };
 }

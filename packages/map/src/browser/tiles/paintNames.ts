@@ -1,4 +1,5 @@
 import LineString from "ol/geom/LineString";
+import type { Space } from "../../guide/Space";
 import type { PaintTarget } from "./paintGround";
 import { nameLookOf } from "./streetStyle";
 
@@ -15,8 +16,8 @@ const REPEAT = 260;
 const STEP = 40;
 /** A stretch is straight enough when its ends are this share of its length apart. */
 const STRAIGHT = 0.99;
-/** Names keep apart by claiming the squares of a grid with this side. */
-const CELL = 8;
+/** Points kept free around a name. */
+const PADDING = 10;
 
 /** The straight stretches of a line that have room for a text, from its middle outwards. */
 export function spotsAlong(points: [number, number][], width: number): Spot[] {
@@ -34,27 +35,15 @@ export function spotsAlong(points: [number, number][], width: number): Spot[] {
   });
 }
 
-function cellsUnder({ x, y, angle }: Spot, width: number, height: number): string[] {
-  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-  const cell = (points: number) => Math.floor(points / CELL);
-  const cells: string[] = [];
-  for (let along = -width / 2 - CELL; along <= width / 2 + CELL; along += CELL / 2)
-    for (const across of [-height / 2, 0, height / 2])
-      cells.push(`${cell(x + along * cos - across * sin)} ${cell(y + along * sin + across * cos)}`);
-  return cells;
-}
-
 /** Writes as many names as fit without touching, the most important first. */
-export function paintNames({ context, groups, project, zoom, colors }: PaintTarget): void {
-  const taken = new Set<string>();
+export function paintNames({ context, groups, project, zoom, colors }: PaintTarget, space: Space): void {
   const written = new Map<string, Spot[]>();
 
   function write(name: string, spot: Spot, width: number, height: number) {
     const same = written.get(name) ?? [];
     if (same.some(({ x, y }) => Math.hypot(x - spot.x, y - spot.y) < REPEAT)) return;
-    const cells = cellsUnder(spot, width, height);
-    if (cells.some((cell) => taken.has(cell))) return;
-    for (const cell of cells) taken.add(cell);
+    const room = { width: width + PADDING, height: height + PADDING };
+    if (!space.claim(spot.x, spot.y, room, (spot.angle * 180) / Math.PI)) return;
     written.set(name, [...same, spot]);
     context.save();
     context.translate(spot.x, spot.y);

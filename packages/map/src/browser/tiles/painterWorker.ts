@@ -1,7 +1,10 @@
 // Answers each request with one picture, and reports how each tile's loading ends.
 import type { Tile } from "@statue-hunt/core/geo/tiles";
 import { buffer, type Extent, getBottomRight, getTopLeft, intersects } from "ol/extent";
+import { fromLonLat } from "ol/proj";
+import { Space } from "../../guide/Space";
 import { loadVectorTile, tileUrl } from "../../packs/tileCache";
+import type { Obstacle } from "../useStreets";
 import { paintGround, type PaintTarget } from "./paintGround";
 import { paintNames } from "./paintNames";
 import { extentOf, readVectorTile, type ShapeGroup } from "./readVectorTile";
@@ -16,6 +19,7 @@ export interface PaintRequest {
   zoom: number;
   pixelRatio: number;
   dark: boolean;
+  obstacles: Obstacle[];
 }
 
 export type PainterMessage = { picture: ImageBitmap } | { tile: Tile; found: boolean };
@@ -90,7 +94,13 @@ function paint(request: PaintRequest): ImageBitmap {
     }));
   const target = { context, groups, project, zoom, colors: streetColors(request.dark) };
   paintGround(target);
-  paintNames(target);
+
+  const space = new Space({ width: canvas.width / pixelRatio, height: canvas.height / pixelRatio });
+  for (const { lat, lon, left, top, width, height } of request.obstacles) {
+    const [x, y] = project(fromLonLat([lon, lat]));
+    space.block(x + left + width / 2, y + top + height / 2, width, height);
+  }
+  paintNames(target, space);
   return canvas.transferToImageBitmap();
 }
 

@@ -53,12 +53,14 @@ export function joinLines(lines: Coordinate[][]): Coordinate[][] {
   return joined;
 }
 
+const shapeOf = (line: Coordinate[], name?: string): Shape => ({ name, lines: [line], extent: boundingExtent(line) });
+
 /** Tiles cut a street into pieces too short to carry its name. */
 function wholeStreets(pieces: Shape[]): Shape[] {
   const streets = new Map<string | undefined, Coordinate[][]>();
   for (const { name, lines } of pieces) streets.set(name, [...(streets.get(name) ?? []), ...lines]);
   return [...streets].flatMap(([name, lines]) =>
-    joinLines(lines).map((line) => ({ name, lines: [line], extent: boundingExtent(line) })),
+    joinLines(lines).map((line) => shapeOf(line, name)),
   );
 }
 
@@ -79,7 +81,9 @@ export function readVectorTile(bytes: ArrayBuffer, tile: Tile): ShapeGroup[] {
       feature.getEnds() ?? [],
       2,
     );
-    group.shapes.push({ lines, name, extent: feature.getExtent() });
+    // One feature can hold every street of a tile, which is far slower to stroke as one path.
+    if (feature.getType() === "Polygon") group.shapes.push({ lines, name, extent: feature.getExtent() });
+    else for (const line of lines) group.shapes.push(shapeOf(line, name));
   }
   return [...groups.values()].map((group) =>
     group.layer === "transportation_name"

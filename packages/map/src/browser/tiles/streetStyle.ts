@@ -1,4 +1,4 @@
-// How each layer and class of the OpenMapTiles schema looks at each whole zoom.
+// How each layer and class of the OpenMapTiles schema looks at each zoom.
 import type { StreetColors } from "./streetColors";
 
 /** A fill, or a stroke when it has a width. Those with a higher `order` are painted later. */
