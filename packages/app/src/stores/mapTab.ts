@@ -39,7 +39,7 @@ export function resetMapTab(): void {
 }
 
 export const pickStatues = (pickedIds: string[]): void =>
-  useMapTab.setState({ pickedIds, suggesting: false });
+  useMapTab.setState({ pickedIds, suggesting: false, framesUser: false });
 
 /** Closes the sheet and the suggestions. */
 export function clearPick(): void {
@@ -58,7 +58,7 @@ export function showOnMap(statueId: string, ...others: Point[]): void {
   const statue = statueById.get(statueId);
   if (!statue) return;
   searchFor("");
-  useMapTab.setState({ pickedIds: [statueId], suggesting: false, view: "map" });
+  useMapTab.setState({ pickedIds: [statueId], destination: null, suggesting: false, view: "map" });
   const [west, south, east, north] = circleBox(
     statue,
     isApproximate(statue) ? statue.accuracyMetres : 0,

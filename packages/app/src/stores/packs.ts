@@ -123,16 +123,6 @@ export const useTileSource = (): TileSource =>
     }),
   );
 
-/** False while offline with the centre outside every finished pack. */
-export function useTilesReachable(centre: Point | null): boolean {
-  const online = useConnection((connection) => connection.online);
-  const packsServeSource = useTileSource().kind === "own" || !ownServer;
-  return usePacks((state) => {
-    if (online || !centre || !state.listed) return true;
-    return packsServeSource && coveredBoxes(state).some((box) => boxHolds(box, centre));
-  });
-}
-
 /** Whether tiles can be had anywhere in a view, and at its centre. Offline, that takes a finished pack. */
 export function useStoredStreets(view: { centre: Point; visible: Box } | null) {
   const online = useConnection((connection) => connection.online);

@@ -142,12 +142,14 @@ test("a place brings the map there, and its list stays until it is closed", asyn
   expect(sheet("Make me a walk")).toBeVisible();
 });
 
-test("an area lists and frames its statues, and leaves the filters alone", async () => {
+test("an area shows only its statues, for as long as its sheet is open", async () => {
   await open();
   await type("Search statues", "veszprem");
   await tap("Veszprém, 3 statues");
   expect(markers().total).toBe(3);
   expect(within(sheet("Veszprém")).getAllByLabelText(/ · Veszprém/)).toHaveLength(3);
+  expect(counter(3)).toBeVisible();
+  await tap("Close");
   expect(counter(statues.length)).toBeVisible();
 });
 
@@ -193,6 +195,35 @@ test("Nearest not found passes over a statue that the user could not find", asyn
   await open();
   await tap("Nearest not found");
   expect(sheet("Rubik's Cube")).toBeVisible();
+});
+
+test("a double tap on Nearest not found does not press the sheet that opens, but zooms twice", async () => {
+  seedRecords({ settings: { mapCamera: { lat: 47.5, lon: 19.04, zoom: 12 } } });
+  await moveTo(statue("sad-tank"));
+  const app = await open();
+  await tap("Zoom in");
+  await tap("Zoom in", 200);
+  await wait(1000);
+  expect(storedRecords().settings.mapCamera.zoom).toBeCloseTo(14);
+  await tap("Nearest not found");
+  await tap("Take me there", 200);
+  expect(app.getPathname()).toBe("/");
+});
+
+test("the legend says what the guide map leaves out", async () => {
+  await open();
+  await tap("Legend");
+  expect(screen.getByText("It shows main streets and walking paths only.")).toBeVisible();
+});
+
+test("a fix that comes after the user has moved on takes the map nowhere", async () => {
+  await open();
+  await tap("Nearest not found");
+  expect(screen.getByText("Waiting for GPS")).toBeVisible();
+  await searchAndPick("garfield", "Garfield");
+  expect(screen.queryByText("Waiting for GPS")).toBeNull();
+  await moveTo(statue("sad-tank"));
+  expect(sheet("Garfield")).toBeVisible();
 });
 
 test("a first start in another town opens there, even if location comes only at a later launch", async () => {

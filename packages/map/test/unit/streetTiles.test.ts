@@ -25,7 +25,10 @@ function written(zoom, ...rows) {
     shapes: [{ name, lines: [line] }],
   }));
   const project = (point) => point.map((value) => value + 100);
-  paintNames({ context, groups, zoom, project, colors: streetColors(false) }, new Space({ width: 500, height: 500 }));
+  paintNames(
+    { context, groups, zoom, project, colors: streetColors(false) },
+    new Space({ width: 500, height: 500 }),
+  );
   return names;
 }
 

@@ -3,8 +3,8 @@ import { StyleSheet, View, type ViewProps } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
 import { radii, shadows, size, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
-import { Legend } from "./Legend";
 import type { Locating } from "./useLocating";
+import { usePanels } from "./usePanels";
 
 interface MapControlsProps extends Pick<ViewProps, "onLayout"> {
   /** The height that they may take. The legend gives way first, then the zoom buttons. */
@@ -17,6 +17,7 @@ interface MapControlsProps extends Pick<ViewProps, "onLayout"> {
 export function MapControls({ room, locating, onZoom, onLayout }: MapControlsProps) {
   const { colors } = useTheme();
   const [explaining, setExplaining] = useState(false);
+  const panels = usePanels();
   const buttons = room / (size.floating + spacing.sm);
   return (
     <View style={styles.column} onLayout={onLayout}>
@@ -46,7 +47,7 @@ export function MapControls({ room, locating, onZoom, onLayout }: MapControlsPro
         label={locating.waiting ? "Stop looking for my position" : "Show my position"}
         onPress={locating.waiting ? locating.stopWaiting : locating.showUser}
       />
-      {explaining && <Legend onClose={() => setExplaining(false)} />}
+      {explaining && panels && <panels.Legend onClose={() => setExplaining(false)} />}
     </View>
   );
 }

@@ -13,9 +13,9 @@ import { size, spacing } from "@/theme/tokens";
 import { useHeight } from "./layout";
 import { MapControls } from "./MapControls";
 import { MapDock } from "./MapDock";
-import { MapSheet } from "./sheet/MapSheet";
 import { useLocating } from "./useLocating";
 import { mapCamera, rememberCamera, useMapCamera } from "./useMapCamera";
+import { usePanels } from "./usePanels";
 
 const CONTROLS_WIDTH = size.floating + spacing.sm;
 
@@ -61,6 +61,7 @@ export function MapPane({ shown, top }: MapPaneProps) {
   const [start] = useState(mapCamera);
   useMapCamera(map);
   const locating = useLocating();
+  const panels = usePanels();
   const hasSheet = useHasSheet();
   const selected = useMapTab(({ pickedIds: [id = "", another] }) =>
     another ? undefined : statueById.get(id),
@@ -112,7 +113,11 @@ export function MapPane({ shown, top }: MapPaneProps) {
           />
         </View>
         <View style={styles.foot} onLayout={measureFoot}>
-          {hasSheet ? <MapSheet shown={shown} /> : <MapDock onNearest={locating.showNearest} />}
+          {hasSheet && panels ? (
+            <panels.MapSheet shown={shown} />
+          ) : (
+            <MapDock onNearest={locating.showNearest} />
+          )}
         </View>
       </View>
     </View>
@@ -136,7 +141,7 @@ const styles = StyleSheet.create({
     alignSelf: "center",
     width: "100%",
     maxWidth: size.column,
-    maxHeight: "60%",
+    maxHeight: "65%",
     pointerEvents: "box-none",
   },
 });

@@ -13,14 +13,14 @@ import { useFiltered } from "./filters/useFilters";
 import { useHeight, useIsTall } from "./layout";
 import { MapPane } from "./MapPane";
 import { SEARCH_BAR_HEIGHT, SearchBar } from "./search/SearchBar";
-import { Suggestions } from "./search/Suggestions";
-import { StatueList } from "./StatueList";
+import { usePanels } from "./usePanels";
 
 export function MapScreen() {
   const { colors } = useTheme();
   const statusBar = useSafeAreaInsets().top;
   const isTall = useIsTall();
   const [searchBar, measureSearchBar] = useHeight(SEARCH_BAR_HEIGHT);
+  const panels = usePanels();
   const filtered = useFiltered();
   const listing = useMapTab((tab) => tab.view === "list");
   const hasSheet = useHasSheet() && !listing;
@@ -49,7 +49,7 @@ export function MapScreen() {
               <FilterBar filtered={filtered} />
             </View>
           )}
-          {(suggesting || isEmptyMap) && <Suggestions shown={filtered.shown} />}
+          {(suggesting || isEmptyMap) && panels && <panels.Suggestions shown={filtered.shown} />}
         </View>
       </View>
       <View style={StyleSheet.absoluteFill}>
@@ -64,7 +64,7 @@ export function MapScreen() {
           style={[styles.statusBar, { height: statusBar, backgroundColor: colors.background }]}
         />
       </View>
-      {listing && <StatueList shown={filtered.shown} />}
+      {listing && panels && <panels.StatueList shown={filtered.shown} />}
     </ScreenRoot>
   );
 }

@@ -43,7 +43,15 @@ export function useLocating() {
       setPending(null);
       pending.action(fix);
     });
-    return stop;
+    // A late fix must not take the map away from what the user has turned to since.
+    const stopWatchingTab = useMapTab.subscribe((now, before) => {
+      if (now.pickedIds !== before.pickedIds || (now.suggesting && !before.suggesting))
+        setPending(null);
+    });
+    return () => {
+      stop();
+      stopWatchingTab();
+    };
   }, [pending]);
 
   async function withFix(action: Action, withoutLocation?: () => void) {

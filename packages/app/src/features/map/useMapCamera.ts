@@ -8,9 +8,9 @@ import { frame, useMapTab } from "@/stores/mapTab";
 import { usePosition } from "@/stores/position";
 import { updateSettings, useRecords } from "@/stores/records";
 
-const CENTRAL_BUDAPEST: Camera = { lat: 47.5015, lon: 19.053, zoom: 12.6 };
+const CENTRAL_BUDAPEST: Camera = { lat: 47.5025, lon: 19.0475, zoom: 13.2 };
 /** Close enough for a pin's emblem and name, with a few streets around it. */
-const STREET_ZOOM = 15.5;
+const CLOSE_ZOOM = 15.5;
 
 const storedCamera = () => useRecords.getState().settings.mapCamera;
 
@@ -37,7 +37,7 @@ export function useMapCamera(map: RefObject<MapHandle | null>): void {
   const framed = useMapTab((tab) => tab.framed);
   const hasFix = usePosition(({ fix }) => fix !== null);
   useEffect(() => {
-    if (framed) map.current?.fit(framed, { maxZoom: Math.max(STREET_ZOOM, mapCamera().zoom) });
+    if (framed) map.current?.fit(framed, { maxZoom: Math.max(CLOSE_ZOOM, mapCamera().zoom) });
   }, [map, framed]);
   useEffect(() => {
     if (hasFix) openNearUser();

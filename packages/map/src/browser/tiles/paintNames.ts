@@ -36,7 +36,10 @@ export function spotsAlong(points: [number, number][], width: number): Spot[] {
 }
 
 /** Writes as many names as fit without touching, the most important first. */
-export function paintNames({ context, groups, project, zoom, colors }: PaintTarget, space: Space): void {
+export function paintNames(
+  { context, groups, project, zoom, colors }: PaintTarget,
+  space: Space,
+): void {
   const written = new Map<string, Spot[]>();
 
   function write(name: string, spot: Spot, width: number, height: number) {

@@ -53,7 +53,11 @@ export function joinLines(lines: Coordinate[][]): Coordinate[][] {
   return joined;
 }
 
-const shapeOf = (line: Coordinate[], name?: string): Shape => ({ name, lines: [line], extent: boundingExtent(line) });
+const shapeOf = (line: Coordinate[], name?: string): Shape => ({
+  name,
+  lines: [line],
+  extent: boundingExtent(line),
+});
 
 /** Tiles cut a street into pieces too short to carry its name. */
 function wholeStreets(pieces: Shape[]): Shape[] {
@@ -82,7 +86,8 @@ export function readVectorTile(bytes: ArrayBuffer, tile: Tile): ShapeGroup[] {
       2,
     );
     // One feature can hold every street of a tile, which is far slower to stroke as one path.
-    if (feature.getType() === "Polygon") group.shapes.push({ lines, name, extent: feature.getExtent() });
+    if (feature.getType() === "Polygon")
+      group.shapes.push({ lines, name, extent: feature.getExtent() });
     else for (const line of lines) group.shapes.push(shapeOf(line, name));
   }
   return [...groups.values()].map((group) =>

@@ -12,7 +12,7 @@ import { frame } from "@/stores/mapTab";
 import { useRecords } from "@/stores/records";
 import { size, spacing } from "@/theme/tokens";
 import { useIsWide } from "../layout";
-import { DistrictPicker } from "./DistrictPicker";
+import { usePanels } from "../usePanels";
 import { changeFiltersInView, currentFilters, shownNow, useFilters } from "./useFilters";
 
 export const FILTER_BAR_HEIGHT = 2 * size.touch;
@@ -70,6 +70,7 @@ function CategoryChip({ category, count, isWide }: CategoryChipProps) {
 
 export function FilterBar({ filtered }: { filtered: Filtered }) {
   const { filterDistricts, filterFound, filterStarred } = useFilters();
+  const panels = usePanels();
   const isWide = useIsWide();
   /** While the picker is open, the districts that it opened with. */
   const [before, setBefore] = useState<string[] | null>(null);
@@ -118,8 +119,8 @@ export function FilterBar({ filtered }: { filtered: Filtered }) {
           onPress={() => changeFiltersInView({ filterStarred: !filterStarred })}
         />
       </ChipRow>
-      {before && (
-        <DistrictPicker filtered={filtered} chosen={filterDistricts} onClose={closePicker} />
+      {before && panels && (
+        <panels.DistrictPicker filtered={filtered} chosen={filterDistricts} onClose={closePicker} />
       )}
     </>
   );

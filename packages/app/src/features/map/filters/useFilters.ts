@@ -1,6 +1,7 @@
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import { applyFilters, type Filtered, type Filters } from "@statue-hunt/core/filters/applyFilters";
 import { boxHolds } from "@statue-hunt/core/geo/box";
+import type { Area } from "@statue-hunt/core/search/types";
 import { useShallow } from "zustand/react/shallow";
 import { districtById, statues } from "@/catalogue/statues";
 import { clearPick, frame, useMapTab } from "@/stores/mapTab";
@@ -12,6 +13,9 @@ const withKnownDistricts = (filters: Filters): Filters => ({
   ...filters,
   filterDistricts: filters.filterDistricts.filter((id) => districtById.has(id)),
 });
+
+export const statuesIn = ({ districtIds }: Area, among: readonly Statue[]): Statue[] =>
+  among.filter(({ districtId }) => districtIds.includes(districtId));
 
 export function useFilters(): Filters {
   const stored = useRecords(
@@ -27,10 +31,14 @@ export function useFilters(): Filters {
   return withKnownDistricts(stored);
 }
 
-/** What the search and the filters leave. */
+/** What the filters leave of the search's matches, or of the area that it led to. */
 export function useFiltered(): Filtered {
   const filters = useFilters();
-  const matches = useSearch(({ results }) => results?.statues ?? statues);
+  const found = useSearch(({ results }) => results?.statues);
+  const area = useMapTab(({ destination }) =>
+    destination && "districtIds" in destination ? destination : null,
+  );
+  const matches = area ? statuesIn(area, statues) : (found ?? statues);
   const finds = useRecords((records) => records.finds);
   const starred = useRecords((records) => records.starred);
   return applyFilters(matches, filters, { finds, starred });

@@ -8,7 +8,7 @@ import { statues } from "@/catalogue/statues";
 import { clearPick, frame, showOnMap, useMapTab } from "@/stores/mapTab";
 import { freshFix } from "@/stores/position";
 import { prepareSearch, searchFor, useSearch } from "@/stores/search";
-import { passingFilters, shownNow } from "../filters/useFilters";
+import { passingFilters, shownNow, statuesIn } from "../filters/useFilters";
 import { mapCamera } from "../useMapCamera";
 
 /** A place is framed with this many of the statues near it, which keeps its own streets legible. */
@@ -30,8 +30,7 @@ export function statuesAt(
   among: readonly Statue[],
 ): { statue: Statue; metres?: number }[] {
   if ("kind" in destination) return statuesNear(among, destination);
-  const within = among.filter(({ districtId }) => destination.districtIds.includes(districtId));
-  return goneLast(within.map((statue) => ({ statue })));
+  return goneLast(statuesIn(destination, among).map((statue) => ({ statue })));
 }
 
 export function chooseDestination(destination: Place | Area): void {

@@ -20,6 +20,13 @@ interface Shown {
   shown: readonly Statue[];
 }
 
+/** Keeps the destination, so that its flag stays in view and its list comes back. */
+function showFromDestination(statueId: string) {
+  const { destination } = useMapTab.getState();
+  showOnMap(statueId, ...(destination && "kind" in destination ? [destination] : []));
+  useMapTab.setState({ destination });
+}
+
 /** The statues in an area or near a place. A place with none near it offers the nearest. */
 function DestinationSheet({ destination, shown }: Shown & { destination: Place | Area }) {
   const place = "kind" in destination ? destination : null;
@@ -27,7 +34,6 @@ function DestinationSheet({ destination, shown }: Shown & { destination: Place |
   const hidden = statuesAt(destination, statues).length - there.length;
   const rows =
     place && there.length === 0 ? nearestFirst(shown.filter(isInPlace), place).slice(0, 1) : there;
-  const show = (statueId: string) => (place ? showOnMap(statueId, place) : showOnMap(statueId));
   return (
     <SheetFrame
       title={destination.name}
@@ -44,7 +50,7 @@ function DestinationSheet({ destination, shown }: Shown & { destination: Place |
         </Text>
       )}
       {rows.map((row) => (
-        <StatueRow key={row.statue.id} {...row} onPress={show} />
+        <StatueRow key={row.statue.id} {...row} onPress={showFromDestination} />
       ))}
       {hidden > 0 && (
         <Button
