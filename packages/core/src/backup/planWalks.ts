@@ -2,7 +2,7 @@ import { isMadeWalkId, type MadeWalk } from "../planner/madeWalkSchema";
 import type { WalkProgress } from "../records/schema";
 import type { Logbook } from "../storage/Logbook";
 import { walkProgressSchema } from "../walks/progressSchema";
-import { activeProgress, stopWalk } from "../walks/state";
+import { activeProgress, settleWalks, stopWalk } from "../walks/state";
 import type { Manifest } from "./manifest";
 
 export interface WalksPlan {
@@ -29,9 +29,14 @@ function withFirstResult(walk: WalkProgress, other: WalkProgress): WalkProgress 
 }
 
 /** Whether the outing that is under way in the file has since been walked to its end here. */
-function endedHere(local: WalkProgress, active: WalkProgress): boolean {
-  const ends = [withFirstResult(local, active).completedAt, local.endedAt];
-  return ends.some((end) => end !== null && isEarlier(active.startedAt, end));
+function endedHere(book: Logbook, local: WalkProgress, active: WalkProgress): boolean {
+  const ends = [withFirstResult(local, active).completedAt, local.endedAt].filter((end) => end);
+  if (ends.length === 0) return false;
+  if (ends.some((end) => isEarlier(active.startedAt, end))) return true;
+  // A second completion is not dated, but the finds show it.
+  const { outlines, statueById } = book.catalogue;
+  const resumed = { ...book.records, walks: { [active.walkId]: active } };
+  return !activeProgress(settleWalks(resumed, outlines, statueById, book.nowIso()));
 }
 
 export function planWalks(book: Logbook, manifest: Manifest): WalksPlan {
@@ -55,7 +60,7 @@ export function planWalks(book: Logbook, manifest: Manifest): WalksPlan {
     if (isMadeWalkId(walkId) && !newIds.has(walkId) && !book.madeWalks.get(walkId)) continue;
 
     const local = book.walks.get(walkId);
-    const isUnderWay = incoming.state === "ACTIVE" && !(local && endedHere(local, incoming));
+    const isUnderWay = incoming.state === "ACTIVE" && !(local && endedHere(book, local, incoming));
     const resumes = isUnderWay && !activeId;
     if (resumes) activeId = walkId;
     else if (isUnderWay && activeId !== walkId) plan.leavesWalkStopped = true;

@@ -5,7 +5,7 @@ import { clearLeftovers } from "@/stores/clearLeftovers";
 import { runJob } from "@/stores/dataJob";
 import { logbook } from "@/storage/logbook";
 import { restartScreens } from "@/stores/launch";
-import { useMapTab } from "@/stores/mapTab";
+import { resetMapTab } from "@/stores/mapTab";
 import { commit, useRecords } from "@/stores/records";
 
 const FAILURE = "Couldn't delete all your data";
@@ -32,7 +32,7 @@ export const deleteData = (): Promise<void> =>
       await eraseEverything(logbook, clearLeftovers);
       useRecords.setState({ unsavedSettings: null });
     });
-    useMapTab.setState(useMapTab.getInitialState());
+    resetMapTab();
     router.navigate("/");
     restartScreens();
     return null;
