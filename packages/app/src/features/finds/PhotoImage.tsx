@@ -7,6 +7,7 @@ import type { PhotoSize } from "@/services/photoFiles/types";
 import { usePhotoStorage } from "@/stores/photoStorage";
 import { spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
+import { Thumbnail } from "./Thumbnail";
 
 interface PhotoImageProps {
   path: string;
@@ -38,15 +39,9 @@ function StoredImage({ path, size }: PhotoImageProps) {
   const [isBroken, setBroken] = useState(false);
   if (uri === undefined) return null;
   if (uri === null || isBroken) return <Missing size={size} />;
-  return (
-    <Image
-      aria-hidden
-      source={{ uri }}
-      resizeMode={size === "full" ? "contain" : "cover"}
-      onError={() => setBroken(true)}
-      style={styles.fill}
-    />
-  );
+  const onError = () => setBroken(true);
+  if (size === "thumbnail") return <Thumbnail uri={uri} onError={onError} />;
+  return <Image aria-hidden source={{ uri }} resizeMode="contain" onError={onError} style={styles.fill} />;
 }
 
 /** Fills its parent, which carries the label. A thumbnail is square. */
