@@ -30,8 +30,7 @@ export const exportData = (): Promise<void> =>
   runJob(FAILURE, async () => {
     const name = `statue-hunt-${calendarDay(new Date())}.zip`;
     const { manifest, unreadablePhotos } = await shareExport(name);
-    // Without this, the worst that follows is a needless reminder.
-    await commit(FAILURE, () => rememberExport(logbook, manifest)).catch(() => {});
+    await commit(FAILURE, () => rememberExport(logbook, manifest));
     // The share sheet does not say whether the user saved the file or cancelled.
     const advice = `Check that ${name} is saved somewhere other than this device.`;
     if (unreadablePhotos === 0) return advice;

@@ -69,7 +69,7 @@ export function describePlan(manifest: Manifest, plan: RestorePlan, exportDay: s
     changesNothing(plan) && "It holds nothing that this device lacks.",
     adds &&
       `New to this device: ${adds}.${replaced || redated ? "" : " Nothing here is removed or overwritten."}`,
-    redated && `The export's earlier or corrected date is taken for: ${redated}.`,
+    redated && `These take the export's earlier or corrected date: ${redated}.`,
     replaced && `The export has a later version of your note, which replaces it: ${replaced}.`,
     joined && `Two notes were written apart, and both are kept: ${joined}.`,
     overLimits > 0 &&

@@ -6,7 +6,10 @@ import type { Manifest } from "./manifest";
 export const unexportedFinds = (finds: FindsByStatue, last: LastExport | null): Find[] =>
   Object.values(finds).filter((find) => last?.finds[find.statueId] !== find.updatedAt);
 
-/** Notes that a file, just written or restored, holds these finds. */
+/**
+ * Notes that a file, just written or restored, holds these finds. A failure to note it costs only a
+ * needless reminder, so it is not reported.
+ */
 export async function rememberExport(book: Logbook, manifest: Manifest): Promise<void> {
   const last = book.records.lastExport;
   const held = manifest.finds.filter(
@@ -17,5 +20,5 @@ export async function rememberExport(book: Logbook, manifest: Manifest): Promise
   const isLastLater =
     last && last.exportedAt > manifest.exportedAt && last.exportedAt <= book.nowIso();
   const { exportedAt } = isLastLater ? last : manifest;
-  await book.lastExport.put({ exportedAt, finds: { ...last?.finds, ...stamps } });
+  await book.lastExport.put({ exportedAt, finds: { ...last?.finds, ...stamps } }).catch(() => {});
 }

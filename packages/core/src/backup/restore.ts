@@ -44,6 +44,5 @@ export async function restore(
   } finally {
     await deleteUnheld(book, [...copied]).catch(() => {});
   }
-  // Without this, the worst that follows is a needless reminder.
-  await rememberExport(book, file.manifest).catch(() => {});
+  await rememberExport(book, file.manifest);
 }

@@ -23,8 +23,8 @@ export function joinNotes(first: string, second: string): string {
 }
 
 /** Format 1 kept no edits, so the times of a find's first and last save stand in for them. */
-export const noteEditsOf = (find: Find): string[] =>
-  find.noteEdits ?? [...new Set([find.createdAt, find.updatedAt])];
+export const noteEditsOf = ({ noteEdits, createdAt, updatedAt }: Find): string[] =>
+  noteEdits ?? (updatedAt === createdAt ? [createdAt] : [createdAt, `${createdAt}/${updatedAt}`]);
 
 export const photosNotIn = (photos: readonly Photo[], others: readonly Photo[] = []): Photo[] =>
   photos.filter(({ fileUri }) => !others.some((other) => other.fileUri === fileUri));

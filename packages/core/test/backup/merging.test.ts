@@ -110,7 +110,7 @@ describe("dates", () => {
 
     const zip = await exportOf(old);
     expect((await preview(book, zip)).text).toEndWith(
-      "taken for: The frog, 1 completed walk, 2 badges.",
+      "date: The frog, 1 completed walk, 2 badges.",
     );
     await restoreInto(book, zip);
     expect(book.finds.get("frog").foundAt).toBe("2024-07-10");

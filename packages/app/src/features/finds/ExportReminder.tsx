@@ -27,7 +27,8 @@ export function ExportReminder() {
   const mayBeCleared = usePhotoStorage((storage) => storage.mayBeCleared);
   const all = Object.keys(finds).length;
   const atRisk = unexportedFinds(finds, lastExport).length;
-  if (all < remindAtFinds || atRisk < (mayBeCleared ? 1 : FINDS_WORTH_A_REMINDER)) return null;
+  const worthReminding = mayBeCleared && !lastExport ? 1 : FINDS_WORTH_A_REMINDER;
+  if (all < remindAtFinds || atRisk < worthReminding) return null;
   return (
     <Notice
       tone={mayBeCleared ? "warning" : "neutral"}
