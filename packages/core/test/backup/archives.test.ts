@@ -41,7 +41,7 @@ function expectRestored({ records, device }, from = { records: expected, photos 
   expect(device.files).toEqual(from.photos);
 }
 
-test.each([1])("format %i opens whole, as stored and as exported", async (format) => {
+test.each([1, 2])("format %i opens whole, as stored and as exported", async (format) => {
   const released = readFormat(format, `${import.meta.dir}/../..`);
   const { book, report } = await launch(deviceWith(released.entries), noBadges);
   expect(report.damagedKeys).toEqual([]);
