@@ -28,7 +28,7 @@ import {
   storedEntries,
 } from "../support/records";
 
-const HISTORIES = 1200;
+const HISTORIES = 1400;
 const same = Bun.deepEquals;
 
 const oldFinds = [
