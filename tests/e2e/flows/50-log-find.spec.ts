@@ -10,7 +10,8 @@ const AT_THE_WORM = { mapCamera: { lat: 47.502405, lon: 19.03992, zoom: 18 } };
 const thumbnails = (page) => button(page, /^View photo/);
 const storedFiles = async (page) =>
   Object.values(await storedPhotos(page)).map((bytes) => Buffer.from(bytes));
-const drawnWidth = (thumbnail) => thumbnail.locator("img, canvas").evaluate((drawn) => drawn.naturalWidth ?? drawn.width);
+const drawnWidth = (thumbnail) =>
+  thumbnail.locator("img, canvas").evaluate((drawn) => drawn.naturalWidth ?? drawn.width);
 
 async function openForm(page) {
   await open(page, DETAIL);
@@ -135,7 +136,8 @@ test("a photo is kept upright at 2,048 pixels, with no tags and no other copy", 
 
   expect(others).toEqual([]);
   await expect.poll(() => drawnWidth(thumbnails(page))).toBe(352);
-  const held = () => page.evaluate((size) => [...window.heldBlobs.values()].map((each) => each < size), kept.length);
+  const held = () =>
+    page.evaluate((size) => [...window.heldBlobs.values()].map((each) => each < size), kept.length);
   await expect.poll(held, "Only the thumbnail is held").toEqual([true]);
   expect(await page.evaluate(() => caches.keys())).toEqual([]);
 });

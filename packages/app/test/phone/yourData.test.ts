@@ -72,8 +72,7 @@ test("check 12: deleting all data leaves no record, photo or copy, and shows onb
 
   await deleteAll();
   expect(await screen.findByText(ONBOARDING)).toBeVisible();
-  expect([...stored.keys()].filter((key) => !/settings|schemaVersion|logId/.test(key))).toEqual([]);
-  expect(storedRecords().settings).toMatchObject({ onboardingDone: false, filterCategories: [] });
+  expect([...stored.keys()]).toEqual([]);
   expect(disk.size).toBe(0);
   expect(mapbox.calls).toEqual([]);
   await tap("Skip");

@@ -41,7 +41,15 @@ function StoredImage({ path, size }: PhotoImageProps) {
   if (uri === null || isBroken) return <Missing size={size} />;
   const onError = () => setBroken(true);
   if (size === "thumbnail") return <Thumbnail uri={uri} onError={onError} />;
-  return <Image aria-hidden source={{ uri }} resizeMode="contain" onError={onError} style={styles.fill} />;
+  return (
+    <Image
+      aria-hidden
+      source={{ uri }}
+      resizeMode="contain"
+      onError={onError}
+      style={styles.fill}
+    />
+  );
 }
 
 /** Fills its parent, which carries the label. A thumbnail is square. */

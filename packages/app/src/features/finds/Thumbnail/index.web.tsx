@@ -29,4 +29,9 @@ export function Thumbnail({ uri, onError }: ThumbnailProps) {
   return <canvas ref={canvas} aria-hidden width={0} height={0} style={fill} />;
 }
 
-const fill: CSSProperties = { position: "absolute", width: "100%", height: "100%", objectFit: "cover" };
+const fill: CSSProperties = {
+  position: "absolute",
+  width: "100%",
+  height: "100%",
+  objectFit: "cover",
+};
