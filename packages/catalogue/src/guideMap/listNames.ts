@@ -24,8 +24,9 @@ export function townNames(districts: DistrictsById, statues: Statue[]): GuideNam
   return [...new Set(statues.map(townOf))]
     .map((name) => ({ name, own: statues.filter((statue) => townOf(statue) === name) }))
     .sort((a, b) => b.own.length - a.own.length)
-    .map(({ name, own }) => ({
+    .map(({ name, own }, rank) => ({
       kind: "town",
+      ...(rank === 0 && { major: true }),
       name,
       lat: median(own.map(({ lat }) => lat)),
       lon: median(own.map(({ lon }) => lon)),
@@ -37,7 +38,7 @@ export function placeNames(content: ContentFolder, places: Place[]): GuideName[]
   const nameOf = ({ kind, name, lat, lon, lines }: Place): GuideName => ({
     ...{ kind, name, lat, lon },
     ...(lines.length > 0 && { lines }),
-    ...((kind === "park" || kind === "hill" || BANKS.includes(name)) && { major: true }),
+    ...((["station", "park", "hill"].includes(kind) || BANKS.includes(name)) && { major: true }),
   });
   const left = new Map(places.map((place) => [place.id, place]));
   const sights = content

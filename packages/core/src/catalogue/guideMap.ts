@@ -29,7 +29,7 @@ export interface GuideName extends Point {
   /** Metro lines, such as "M2". */
   lines?: string[];
   symbol?: SightSymbol;
-  /** Shown from further out than others of its kind. */
+  /** Belongs to a wider view than others of its kind. */
   major?: boolean;
 }
 

@@ -84,9 +84,10 @@ export function openGuideMap(data: GuideMapData, paths: readonly WalkingPath[]):
   );
 
   function paint(sheet: Sheet, layers: GroundLayer[]): Stroke[] {
+    // A line's edge comes first and is the wider, so its path serves for the middle too.
     const drawn = new Map<LayerKind, string>();
     return layers.flatMap(([kind, style]) => {
-      const path = drawn.get(kind) ?? pathOn(sheet, linesOf(kind), !!style.fill);
+      const path = drawn.get(kind) ?? pathOn(sheet, linesOf(kind), style.width ?? 1, !!style.fill);
       drawn.set(kind, path);
       return painted(path, style);
     });

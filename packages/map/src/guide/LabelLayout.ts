@@ -12,7 +12,7 @@ import { lengthOf, straightStretches } from "./straightStretches";
 
 /** Right, left, below and above, then the corners. */
 // prettier-ignore
-const SIDES = [[1, 0], [-1, 0], [0, 1], [0, -1], [1, 0.7], [-1, 0.7], [1, -0.7], [-1, -0.7]] as const;
+const SIDES = [[1, 0], [-1, 0], [0, 1], [0, -1], [1, 0.5], [-1, 0.5], [1, -0.5], [-1, -0.5]] as const;
 const USER_DOT = 24;
 const ROUTE_WIDTH = 4;
 

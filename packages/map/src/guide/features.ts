@@ -31,36 +31,40 @@ export function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) =
   return groups;
 }
 
-const vertexKey = (at: LonLat) => Math.round(at[0] * 1e5) * 2e7 + Math.round(at[1] * 1e5);
-
-const direction = (from: LonLat, to: LonLat) => Math.atan2(to[1] - from[1], to[0] - from[0]);
+const vertexKey = (at: LonLat) => at[0] * 1e8 + at[1];
 
 /** The network is cut at every fork. This joins its pieces again, going straight on where it can. */
 export function joinPaths(paths: readonly WalkingPath[]): Line[] {
-  const ways = paths.flatMap((path) => [
-    { path, line: path.line },
-    { path, line: [...path.line].reverse() },
-  ]);
-  const leaving = groupBy(ways, ({ line }) => vertexKey(line[0]!));
-  const left = new Set(paths);
+  const pieces = paths.map(({ line }) => line);
+  const starting = groupBy(pieces, (piece) => vertexKey(piece[0]!));
+  const ending = groupBy(pieces, (piece) => vertexKey(piece[piece.length - 1]!));
+  const left = new Set(pieces);
 
   function extend(line: LonLat[]): LonLat[] {
-    const course = direction(line.at(-2)!, line.at(-1)!);
-    const straightness = (way: { line: LonLat[] }) =>
-      Math.cos(direction(way.line[0]!, way.line[1]!) - course);
-    const [next] = (leaving.get(vertexKey(line.at(-1)!)) ?? [])
-      .filter(({ path }) => left.has(path))
-      .sort((a, b) => straightness(b) - straightness(a));
-    if (!next) return line;
-    left.delete(next.path);
-    line.push(...next.line.slice(1));
+    const before = line[line.length - 2]!;
+    const end = line[line.length - 1]!;
+    let best: { piece: LonLat[]; isForwards: boolean; onward: number } | undefined;
+    for (const meeting of [starting, ending])
+      for (const piece of meeting.get(vertexKey(end)) ?? []) {
+        if (!left.has(piece)) continue;
+        const isForwards = meeting === starting;
+        const next = piece[isForwards ? 1 : piece.length - 2]!;
+        const east = next[0] - end[0];
+        const north = next[1] - end[1];
+        const onward = (east * (end[0] - before[0]) + north * (end[1] - before[1])) / Math.hypot(east, north);
+        if (!best || onward > best.onward) best = { piece, isForwards, onward };
+      }
+    if (!best) return line;
+    const { piece, isForwards } = best;
+    left.delete(piece);
+    line.push(...(isForwards ? piece.slice(1) : piece.slice(0, -1).reverse()));
     return extend(line);
   }
 
   const joined = [];
-  for (const path of left) {
-    left.delete(path);
-    joined.push(projectLine(extend(extend([...path.line]).reverse())));
+  for (const piece of left) {
+    left.delete(piece);
+    joined.push(projectLine(extend(extend([...piece]).reverse())));
   }
   return joined;
 }

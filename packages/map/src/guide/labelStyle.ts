@@ -39,7 +39,7 @@ export function nameStyle(
     case "country":
       return { ...style(major ? 1 : 2.8, areaName, 10.5, { letterSpacing: 1.2 }), maxZoom: 8 };
     case "town":
-      return { ...style(1, ink, 14, BOLD), maxZoom: 11, symbol: dotDrawing(ink, colors) };
+      return { ...style(1, ink, 14, BOLD), maxZoom: major ? 11 : 13, symbol: dotDrawing(ink, colors) };
     case "metro":
       return {
         ...style(13, station, 10.5, BOLD),
@@ -47,7 +47,7 @@ export function nameStyle(
         symbolZoom: 12.4,
       };
     case "station":
-      return { ...style(11.8, station, 11, BOLD), symbol: symbolDrawing("train", station, colors) };
+      return { ...style(11.5, station, 11, BOLD), symbol: symbolDrawing("train", station, colors) };
     case "bridge":
     case "landmark":
       return symbol

@@ -1,7 +1,7 @@
 import type { GuideName } from "@statue-hunt/core/catalogue/guideMap";
 import { fromWorld, toWorld } from "@statue-hunt/core/geo/mercator";
 import type { Point, XY } from "@statue-hunt/core/geo/types";
-import { clamp, metresPerPoint, pointsApart } from "../camera/projection";
+import { clamp, metresPerPoint, pointsApart, worldSize } from "../camera/projection";
 import { CLUSTER_RADIUS } from "../scene/ClusterLevel";
 import { labelBox, type LabelRequest } from "../scene/labels";
 import { isStop, STREET_ZOOM } from "../scene/markers";
@@ -12,6 +12,7 @@ import { artOf, type LabelLayout } from "./LabelLayout";
 import { lineStyles, type NameStyle, statueFont } from "./labelStyle";
 import { symbolDrawing, written } from "./lettering";
 import { paletteOf } from "./palette";
+import { lengthOf } from "./straightStretches";
 
 export interface StyledName extends NameStyle, XY, Pick<GuideName, "kind" | "major"> {
   id: string;
@@ -22,6 +23,8 @@ type NamedKind = keyof ReturnType<typeof lineStyles>;
 /** What a user's own tiles lack. */
 const PLACE_KINDS = ["metro", "station", "landmark", "bridge"];
 const STOP_NAME_ZOOM = 13;
+/** In points. A name beside a shorter bridge would seem to belong to the road. */
+const SHORTEST_NAMED = 18;
 /** How far, in points, a symbol may step out from under a pin. */
 const SYMBOL_REACH = 28;
 /** An area's name may drift this far to find room. */
@@ -39,13 +42,13 @@ export function placeLabels(
   const { zoom } = viewport.camera;
   const { view } = layout;
   const colors = paletteOf(dark);
+  const shortest = SHORTEST_NAMED / worldSize(zoom);
   const drift = clamp(DRIFT.metres / metresPerPoint(viewport.camera), DRIFT.least, DRIFT.most);
+  const isInView = (at: XY) => at.x > view.left && at.x < view.right && at.y > view.top && at.y < view.bottom;
   const shown = names.filter(
     (name) =>
-      name.x > view.left &&
-      name.x < view.right &&
-      name.y > view.top &&
-      name.y < view.bottom &&
+      isInView(name) &&
+      (name.text !== flag?.name || name.kind === "metro") &&
       zoom >= (name.symbolZoom ?? name.minZoom) &&
       zoom < (name.maxZoom ?? Infinity) &&
       (scope === "everything" || (scope === "places" && PLACE_KINDS.includes(name.kind))),
@@ -55,8 +58,10 @@ export function placeLabels(
     for (const marker of markers) {
       if (marker.type !== "pin" || marker.selected !== areSelected) continue;
       const { pin, key } = marker;
+      const place = toWorld(marker);
+      if (!isInView(place)) continue;
       if (pin.name && (areSelected || zoom >= (isStop(pin) ? STOP_NAME_ZOOM : STREET_ZOOM)))
-        layout.beside(key, toWorld(marker), artOf(marker), pin.name, statueFont(colors), marker);
+        layout.beside(key, place, artOf(marker), pin.name, statueFont(colors), marker);
     }
   }
 
@@ -96,7 +101,7 @@ export function placeLabels(
   function nameLines(kind: NamedKind, offsets: number[]) {
     const { minZoom, font } = lineStyles(colors)[kind];
     if (zoom < minZoom || scope === "pins" || (scope === "places" && kind !== "bridge")) return;
-    const inView = linesOf(kind).filter(({ line }) => overlaps(line, view));
+    const inView = linesOf(kind).filter(({ line }) => overlaps(line, view) && lengthOf(line) > shortest);
     for (const [name, pieces] of groupBy(inView, ({ name }) => name)) {
       const lines = pieces.map(({ line }) => line);
       if (!layout.along(name, lines, name, font, offsets, kind === "bridge") && kind === "bridge") {
@@ -127,10 +132,10 @@ export function placeLabels(
   nameLines("bridge", [overWater, -overWater, 0]);
   namePlaces(["landmark"], true);
   namePlaces(["quarter"], true);
-  namePlaces(["station"]);
+  namePlaces(["station"], true);
   nameLines("river", [0]);
   for (const { name, plate } of stations)
-    if (plate && zoom >= name.minZoom)
+    if (plate && zoom >= name.minZoom && name.text !== flag?.name)
       layout.beside(name.id, name, labelBox(plate), name.text, name.font);
   namePlaces(["park", "hill", "lake"], true);
   const offsets = routeLines.length > 0 ? STREET_OFFSETS : [0];

@@ -4,7 +4,7 @@ import { hasTip, leastGap, markerBox } from "../look/markerBox";
 import { type Marker, pinMarker, type PinMarker } from "./markers";
 
 const PASSES = 200;
-const NEIGHBOURHOOD = 200;
+const NEIGHBOURHOOD = 160;
 const LEANS = [0, -35, 35, -65, 65];
 const MOST_FANNED = 3;
 
@@ -25,6 +25,9 @@ const gapBetween = (a: LaidOut, b: LaidOut, scale = 1) =>
     Math.abs((b.y - a.y) * scale + b.down - a.down),
   );
 
+const areNear = (a: LaidOut, b: LaidOut) =>
+  (a.x - b.x) * (a.x - b.x) + (a.y - b.y) * (a.y - b.y) < NEIGHBOURHOOD * NEIGHBOURHOOD;
+
 /** Clusters hold for half a zoom, so the gap must too. */
 const areClear = (a: LaidOut, b: LaidOut) =>
   Math.min(gapBetween(a, b), gapBetween(a, b, Math.SQRT2)) >= leastGap(a.box, b.box);
@@ -34,7 +37,7 @@ export function spreadApart(markers: Marker[], zoom: number): Marker[] {
   const places = markers.map((marker) => ({ ...laidOut(marker, zoom), moved: false }));
   const loose = places
     .filter(({ marker }) => !hasTip(marker))
-    .map((a) => ({ a, near: places.filter((b) => b !== a && gapBetween(a, b) < NEIGHBOURHOOD) }));
+    .map((a) => ({ a, near: places.filter((b) => b !== a && areNear(a, b)) }));
   for (let pass = 0, crowded = true; crowded && pass < PASSES; pass++) {
     crowded = false;
     for (const [index, { a, near }] of loose.entries())
@@ -86,7 +89,7 @@ export function fanOut(markers: Marker[], zoom: number): Marker[] {
     const { marker } = cluster;
     if (marker.type !== "cluster" || marker.pins.length > MOST_FANNED) continue;
     const others = standing.filter((other) => other !== cluster);
-    const near = others.filter((other) => gapBetween(cluster, other) < NEIGHBOURHOOD);
+    const near = others.filter((other) => areNear(cluster, other));
     const fan = leastLeaning(
       marker.pins.map((pin) =>
         LEANS.map((lean) => laidOut(pinMarker(pin, false, zoom, lean), zoom)).filter((choice) =>

@@ -90,5 +90,5 @@ export const linesOf = ({ lines }: Shape): Line[] =>
 export const shapesOn = (sheet: Sheet, shapes: Shape[]): Stroke[] =>
   shapes.flatMap((shape) => {
     const fill = shape.fillOpacity ? shape.color : undefined;
-    return painted(pathOn(sheet, linesOf(shape), !!fill), { ...shape, fill });
+    return painted(pathOn(sheet, linesOf(shape), shape.width, !!fill), { ...shape, fill });
   });

@@ -1,6 +1,6 @@
 import { toWorld } from "@statue-hunt/core/geo/mercator";
 import type { LonLat } from "@statue-hunt/core/geo/types";
-import { type Viewport, worldSize } from "../camera/projection";
+import { type Viewport, widened, worldSize } from "../camera/projection";
 import type { Stroke } from "../look/drawing";
 
 /**
@@ -10,8 +10,8 @@ import type { Stroke } from "../look/drawing";
 export const SHEET_SIZE = 256;
 /** A sheet's paths count in quarter points, since whole numbers are quicker to write. */
 export const UNITS_PER_POINT = 4;
-/** Half the widest line. */
-const REACH = 40;
+/** Sheets are ready this many points beyond each edge. */
+const OVERSCAN = 80;
 const RUN_POINTS = 12;
 
 export interface Sheet {
@@ -56,15 +56,9 @@ export function viewportBounds({ camera, width, height }: Viewport): Bounds {
   return { left: x - across, top: y - down, right: x + across, bottom: y + down };
 }
 
-export function sheetBounds({ zoom, column, row }: Sheet): Bounds {
-  const [side, reach] = [SHEET_SIZE / worldSize(zoom), REACH / worldSize(zoom)];
-  const [left, top] = [column * side - reach, row * side - reach];
-  return { left, top, right: left + side + 2 * reach, bottom: top + side + 2 * reach };
-}
-
 /** The sheets, drawn at `zoom`, that cover a viewport. */
 export function sheetsOver(viewport: Viewport, zoom: number): Sheet[] {
-  const { left, top, right, bottom } = viewportBounds(viewport);
+  const { left, top, right, bottom } = viewportBounds(widened(viewport, OVERSCAN));
   const count = worldSize(zoom) / SHEET_SIZE;
   const sheets = [];
   for (let row = Math.floor(top * count); row < bottom * count; row++)
@@ -104,16 +98,22 @@ export function projectLine(positions: readonly LonLat[]): Line {
   return toLine(points);
 }
 
-/** Lines as SVG path data on a sheet, less what is out of sight or too fine to see. */
-export function pathOn(sheet: Sheet, lines: readonly Line[], areRings = false): string {
-  const bounds = sheetBounds(sheet);
+/** Lines `width` points wide as SVG path data, less what is off the sheet or too fine to see. */
+export function pathOn(sheet: Sheet, lines: readonly Line[], width: number, areRings = false): string {
   const scale = worldSize(sheet.zoom) * UNITS_PER_POINT;
-  const left = sheet.column * SHEET_SIZE * UNITS_PER_POINT;
-  const top = sheet.row * SHEET_SIZE * UNITS_PER_POINT;
+  const side = SHEET_SIZE * UNITS_PER_POINT;
+  const left = sheet.column * side;
+  const top = sheet.row * side;
+  const reach = (width / 2 + 2) * UNITS_PER_POINT;
+  const west = (left - reach) / scale;
+  const east = (left + side + reach) / scale;
+  const bounds = { left: west, right: east, top: (top - reach) / scale, bottom: (top + side + reach) / scale };
   const finest = (1.5 * UNITS_PER_POINT) ** 2;
   let path = "";
-  for (const line of lines) {
-    if (!overlaps(line, bounds)) continue;
+  // Written for an interpreter, where calls and iterators cost more than the sums.
+  for (let index = 0; index < lines.length; index++) {
+    const line = lines[index]!;
+    if (line.left > east || line.right < west || !overlaps(line, bounds)) continue;
     const { points } = line;
     let penDown = false;
     let penX = 0;
@@ -131,7 +131,7 @@ export function pathOn(sheet: Sheet, lines: readonly Line[], areRings = false): 
         const y = points[at + 1]! * scale - top;
         if (penDown && at < run.to && (x - penX) * (x - penX) + (y - penY) * (y - penY) < finest)
           continue;
-        path += `${penDown ? "L" : "M"}${Math.round(x)} ${Math.round(y)}`;
+        path += (penDown ? "L" : "M") + (x | 0) + " " + (y | 0);
         penDown = true;
         penX = x;
         penY = y;

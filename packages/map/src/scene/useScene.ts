@@ -20,9 +20,6 @@ import { type Sheet, sheetsOver } from "./sheets";
 import { opening, pinsUnder } from "./taps";
 import { useLabels } from "./useLabels";
 
-/** Sheets are ready this many points beyond each edge. */
-const SHEET_OVERSCAN = 80;
-
 /** All that a renderer draws, and what it calls when the user acts. */
 export interface Scene {
   controller: CameraController;
@@ -55,7 +52,7 @@ export function useScene(props: Omit<MapViewProps, "ref">, ref: MapViewProps["re
   );
 
   const sheets = useMemo(
-    () => sheetsOver(widened(viewport, SHEET_OVERSCAN), viewport.sheetZoom),
+    () => sheetsOver(viewport, viewport.sheetZoom),
     [viewport],
   );
   const [hasStreets, setHasStreets] = useState(false);

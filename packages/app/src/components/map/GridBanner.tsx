@@ -1,4 +1,4 @@
-import { StyleSheet, type ViewProps } from "react-native";
+import { StyleSheet } from "react-native";
 import { openOfflineMaps } from "@/services/navigation";
 import { Pill } from "@/components/ui/Pill";
 import { Pressable } from "@/components/ui/Pressable";
@@ -8,14 +8,9 @@ import { LARGEST_IN_BAR } from "@/theme/typography";
 const TEXT = "Map tiles unavailable offline";
 
 /** It leads to the downloads, which offer the streets or say why there are none. */
-export function GridBanner({ onLayout }: Pick<ViewProps, "onLayout">) {
+export function GridBanner() {
   return (
-    <Pressable
-      label={`${TEXT}, see offline maps`}
-      onPress={openOfflineMaps}
-      onLayout={onLayout}
-      style={styles.target}
-    >
+    <Pressable label={`${TEXT}, see offline maps`} onPress={openOfflineMaps} style={styles.target}>
       <Pill
         tone="warning"
         icon="grid-outline"

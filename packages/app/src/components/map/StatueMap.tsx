@@ -27,6 +27,9 @@ type StatueMapProps = Omit<
   | "onBackgroundChange"
 >;
 
+const NO_INSETS = { top: 0, bottom: 0 };
+/** The pill, without the rest of its touch target. */
+const BANNER_HEIGHT = 34;
 /** The cone turns in steps of this many degrees, so that a trembling hand redraws nothing. */
 const HEADING_STEP = 5;
 
@@ -46,11 +49,10 @@ function noteTap({ nativeEvent: { pageX, pageY, timestamp }, timeStamp }: Gestur
 const NOTE_TAPS = Platform.OS === "web" ? { onClick: noteTap } : { onTouchEnd: noteTap };
 
 /** The map with this app's guide map, tiles, theme and position, and the banner for missing tiles. */
-export function StatueMap({ onCameraRest, covered = [], ...props }: StatueMapProps) {
+export function StatueMap({ onCameraRest, insets = NO_INSETS, ...props }: StatueMapProps) {
   const [view, setView] = useState<{ centre: Point; visible: Box } | null>(null);
   const [onGrid, setOnGrid] = useState(false);
-  const [bannerSize, setBannerSize] = useState({ width: 0, height: 0 });
-  const tiles = useTileSource();
+    const tiles = useTileSource();
   const stored = useStoredStreets(view);
   const online = useConnection((connection) => connection.online);
   const hasFix = usePosition(({ fix }) => fix !== null);
@@ -58,7 +60,6 @@ export function StatueMap({ onCameraRest, covered = [], ...props }: StatueMapPro
 
   // With no source there were never any tiles to miss, until the device is offline as well.
   const lacksTiles = !stored.atCentre || (onGrid && (!online || tiles.kind !== "none"));
-  const bannerCorner = { left: spacing.sm, top: props.insets?.top ?? 0 };
   const showsHeading = hasFix && inFront && props.interactive !== false;
   return (
     <View style={styles.frame}>
@@ -72,7 +73,7 @@ export function StatueMap({ onCameraRest, covered = [], ...props }: StatueMapPro
           user={fixSource}
           heading={showsHeading ? headingSource : undefined}
           inFront={inFront}
-          covered={lacksTiles ? [...covered, { ...bannerCorner, ...bannerSize }] : covered}
+          insets={lacksTiles ? { ...insets, top: insets.top + BANNER_HEIGHT } : insets}
           onBackgroundChange={(background) => setOnGrid(background === "grid")}
           onCameraRest={(camera, visible) => {
             setView({ centre: camera, visible });
@@ -82,12 +83,8 @@ export function StatueMap({ onCameraRest, covered = [], ...props }: StatueMapPro
       </View>
       {showsHeading && <CompassWatch />}
       {lacksTiles && (
-        <View aria-live="polite" style={[styles.banner, bannerCorner]}>
-          <GridBanner
-            onLayout={({ nativeEvent: { layout } }) =>
-              setBannerSize({ width: layout.width, height: layout.height })
-            }
-          />
+        <View aria-live="polite" style={[styles.banner, { top: insets.top }]}>
+          <GridBanner />
         </View>
       )}
     </View>
@@ -98,6 +95,7 @@ const styles = StyleSheet.create({
   frame: { flex: 1, overflow: "hidden" },
   banner: {
     position: "absolute",
+    left: spacing.sm,
     right: size.floating + spacing.lg,
     alignItems: "flex-start",
     pointerEvents: "box-none",
