@@ -64,6 +64,8 @@ export interface Insets {
   bottom: number;
   /** A column of floating buttons, which framed pins keep clear of. */
   right?: number;
+  /** A banner below the top inset. Pins are framed clear of it, but its coming moves nothing. */
+  banner?: number;
 }
 
 /** A control that floats over the map, placed like an absolutely positioned view. */

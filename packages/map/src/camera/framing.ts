@@ -15,9 +15,11 @@ import {
 export type Framing = (viewport: Viewport, insets: Insets) => Camera;
 
 /** Room for a whole pin, which stands above its point, and for the credits below. */
-const MARGIN = { side: 40, top: 56, bottom: 36 };
+const MARGIN = { side: 40, top: 64, bottom: 36 };
 const CLOSEST_FIT = 17;
 const LEAST_ROOM = 48;
+
+const topMargin = ({ top, banner = 0 }: Insets) => top + banner + MARGIN.top;
 
 export const centring =
   (point: Point, wantedZoom: number): Framing =>
@@ -32,7 +34,7 @@ export const fitting =
     { minZoom = MIN_ZOOM, maxZoom = CLOSEST_FIT }: ZoomLimits = {},
   ): Framing =>
   (viewport, insets) => {
-    const top = insets.top + MARGIN.top;
+    const top = topMargin(insets);
     const bottom = insets.bottom + MARGIN.bottom;
     const right = insets.right ?? 0;
     const from = toWorld({ lon: west, lat: north });
@@ -54,7 +56,7 @@ export const revealing =
     const { camera, width, height } = viewport;
     const { x, y } = projector(viewport)(point);
     const right = x - clamp(x, MARGIN.side, width - MARGIN.side - (insets.right ?? 0));
-    const down = y - clamp(y, insets.top + MARGIN.top, height - insets.bottom - MARGIN.bottom);
+    const down = y - clamp(y, topMargin(insets), height - insets.bottom - MARGIN.bottom);
     return { ...shifted(camera, right, down, camera.zoom), zoom: camera.zoom };
   };
 

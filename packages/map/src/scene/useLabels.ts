@@ -44,7 +44,7 @@ export function useLabels(
         covered: [
           ...(covered ?? []),
           hasStreets ? { ...footer, width } : footer,
-          { left: 0, top: 0, width, height: insets?.top ?? 0 },
+          { left: 0, top: 0, width, height: (insets?.top ?? 0) + (insets?.banner ?? 0) },
           { left: 0, bottom: 0, width, height: insets?.bottom ?? 0 },
         ],
       }) ?? []

@@ -37,11 +37,11 @@ export type RendererProps = Omit<MapViewProps, "ref"> & { scene: Scene };
 
 export function useScene(props: Omit<MapViewProps, "ref">, ref: MapViewProps["ref"]): Scene {
   const { start, pins, selectedId, inFront = true } = props;
-  const { top = 0, bottom = 0, right = 0 } = props.insets ?? {};
+  const { top = 0, bottom = 0, right = 0, banner = 0 } = props.insets ?? {};
   // The window stands in for the map's size until layout, so the first render has pins.
   const [controller] = useState(() => {
     const { width, height } = Dimensions.get("window");
-    return new CameraController(start, { width, height }, { top, bottom, right });
+    return new CameraController(start, { width, height }, { top, bottom, right, banner });
   });
   const viewport = useSyncExternalStore(controller.onRedraw, controller.sceneViewport);
   const index = useMemo(() => new PinIndex(pins), [pins]);
@@ -65,7 +65,7 @@ export function useScene(props: Omit<MapViewProps, "ref">, ref: MapViewProps["re
   });
 
   useImperativeHandle(ref, () => controller, [controller]);
-  useLayoutEffect(() => controller.cover({ top, bottom, right }), [controller, top, bottom, right]);
+  useLayoutEffect(() => controller.cover({ top, bottom, right, banner }), [controller, top, bottom, right, banner]);
   useLayoutEffect(() => controller.setInFront(inFront), [controller, inFront]);
   useEffect(() => {
     controller.observe({

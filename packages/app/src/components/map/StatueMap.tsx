@@ -51,8 +51,8 @@ const NOTE_TAPS = Platform.OS === "web" ? { onClick: noteTap } : { onTouchEnd: n
 /** The map with this app's guide map, tiles, theme and position, and the banner for missing tiles. */
 export function StatueMap({ onCameraRest, insets = NO_INSETS, ...props }: StatueMapProps) {
   const [view, setView] = useState<{ centre: Point; visible: Box } | null>(null);
-  const [onGrid, setOnGrid] = useState(false);
     const tiles = useTileSource();
+  const [onGrid, setOnGrid] = useState(tiles.kind === "none");
   const stored = useStoredStreets(view);
   const online = useConnection((connection) => connection.online);
   const hasFix = usePosition(({ fix }) => fix !== null);
@@ -73,7 +73,7 @@ export function StatueMap({ onCameraRest, insets = NO_INSETS, ...props }: Statue
           user={fixSource}
           heading={showsHeading ? headingSource : undefined}
           inFront={inFront}
-          insets={lacksTiles ? { ...insets, top: insets.top + BANNER_HEIGHT } : insets}
+          insets={lacksTiles ? { ...insets, banner: BANNER_HEIGHT } : insets}
           onBackgroundChange={(background) => setOnGrid(background === "grid")}
           onCameraRest={(camera, visible) => {
             setView({ centre: camera, visible });
