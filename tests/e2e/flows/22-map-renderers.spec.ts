@@ -1,8 +1,10 @@
 import { AxeBuilder } from "@axe-core/playwright";
+import { readFileSync } from "node:fs";
 import { PNG } from "pngjs";
 import { HOME, pinAt, STACKED } from "../../../packages/core/test/support/pins";
+import { paletteOf } from "../../../packages/map/src/guide/palette";
 import { middleOf, slideFingers } from "../../../scripts/fingers";
-import { button } from "../support/app";
+import { button, open } from "../support/app";
 import { heard, test } from "../support/mapHarness";
 import { expect } from "../support/test";
 
@@ -13,6 +15,13 @@ const PINS = [
   pinAt("Tank", 360, 600, { category: "HISTORY" }),
 ];
 const zoomOf = async (page) => (await heard(page)).camera.zoom;
+
+const data = (name) => JSON.parse(readFileSync(`packages/catalogue/data/${name}.json`, "utf8"));
+
+async function colorAt(page, x, y) {
+  const { data } = PNG.sync.read(await page.screenshot({ clip: { x, y, width: 1, height: 1 } }));
+  return `#${data.subarray(0, 3).toString("hex")}`;
+}
 
 test.use({ deviceScaleFactor: 2 });
 
@@ -69,6 +78,21 @@ for (const [platform, name] of [
       await expect.poll(async () => (await heard(page)).backgroundPresses).toBe(1);
     });
 
+    test("paints the guide map in both themes, and a tap on a pin's name selects it", async ({ page, showMap }) => {
+      const guide = { features: data("guideFeatures"), names: data("guideNames"), paths: [] };
+      const midstream = { lat: 47.511, lon: 19.0427, zoom: 15 };
+      const pins = [{ ...pinAt("Worm", 0, 0, { name: "Chief Worm" }), lat: 47.5095, lon: 19.04 }];
+      const { width, height } = page.viewportSize();
+      for (const dark of [false, true]) {
+        await showMap({ start: midstream, guide, pins, dark });
+        await expect.poll(() => colorAt(page, width / 2 + 80, height / 2)).toBe(paletteOf(dark).water);
+        expect(await colorAt(page, width / 2 + 170, height / 2)).toBe(paletteOf(dark).town);
+      }
+      const { x, y } = await middleOf(button(page, "Worm"));
+      await page.touchscreen.tap(x + 70, y - 4);
+      await expect.poll(async () => (await heard(page)).pins).toEqual([["Worm"]]);
+    });
+
     test("has new pins ready beyond the edge, for the start of a pan", async ({
       page,
       showMap,
@@ -101,6 +125,36 @@ for (const [platform, name] of [
           expect(a.filter((isLight, at) => isLight !== b[at]).length).toBeGreaterThan(150);
     });
   });
+
+test.describe("in the app", () => {
+  const mapName = (page, name) => page.locator(`.map-labels canvas[data-text="${name}"]`);
+
+  test.use({ serviceWorkers: "block" });
+
+  test("the pins do not wait for the guide map, which comes later if it failed at first", async ({ page, context }) => {
+    let isReachable = false;
+    await page.route(/guideMapFile/, (route) => (isReachable ? route.fallback() : route.abort()));
+    const failed = page.waitForEvent("requestfailed", (request) => /guideMapFile/.test(request.url()));
+    await open(page);
+    await failed;
+    await expect(page.locator(".map-surface button").first()).toBeAttached();
+    await expect(mapName(page, "Parliament")).toHaveCount(0);
+
+    await context.setOffline(true);
+    await expect(button(page, /^Map tiles unavailable offline/)).toBeVisible();
+    isReachable = true;
+    await context.setOffline(false);
+    await expect(mapName(page, "Parliament")).toBeVisible();
+  });
+
+  test("a walk's numbered stops each have room to be tapped", async ({ page }) => {
+    await open(page, "/walk/city-centre");
+    await expect(mapName(page, "Danube")).toBeVisible();
+    const { violations, passes } = await new AxeBuilder({ page }).include(".map-surface").withRules("target-size").analyze();
+    expect(violations).toEqual([]);
+    expect(passes[0].nodes.length).toBeGreaterThanOrEqual(10);
+  });
+});
 
 test.describe("the browser's map", () => {
   test("works by keyboard alone, and passes axe", async ({ page, showMap }) => {
@@ -159,12 +213,7 @@ test.describe("the browser's map", () => {
       },
       [...PNG.sync.write(red)],
     );
-    const isStreetAt = async (x) => {
-      const { data } = PNG.sync.read(
-        await page.screenshot({ clip: { x, y: 400, width: 1, height: 1 } }),
-      );
-      return data[1] === 0;
-    };
+    const isStreetAt = async (x) => (await colorAt(page, x, 400)) === "#ff0000";
     const background = async () => (await heard(page)).background;
 
     // Ten points east of where column 9058 begins.

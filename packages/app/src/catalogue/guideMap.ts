@@ -1,7 +1,7 @@
 import { lazyData } from "./lazyData";
 import { loadNetwork } from "./network";
 
-export const { useData: useGuideMap } = lazyData(async () => {
+export const { load: loadGuideMap, useData: useGuideMap } = lazyData(async () => {
   const [{ guideMapWith }, { paths }] = await Promise.all([
     import("./guideMapFile"),
     loadNetwork(),

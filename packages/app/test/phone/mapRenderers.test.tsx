@@ -181,6 +181,46 @@ test("the camera stays put from Mapbox to the grid and back", async () => {
   expect(map.backgrounds()).toEqual(["streets", "grid", "streets"]);
 });
 
+test("a Mapbox map behind another screen, or still sliding in, jumps to where it is sent", async () => {
+  const ref = { current: null };
+  const map = await show({ ref, inFront: false });
+  async function expectToReach(east) {
+    const { lat, lon } = pinAt("", east, 0);
+    await act(async () => ref.current.flyTo({ lat, lon }));
+    await wait(200);
+    expect(map.onCameraRest.mock.lastCall[0].lon).toBeCloseTo(lon, 6);
+    return mapbox.calls.findLast(([name]) => name === "setCamera")[1].animationMode;
+  }
+  mapbox.isCovered = true;
+  await expectToReach(300);
+  await map.change({ inFront: true });
+  await expectToReach(600);
+
+  mapbox.isCovered = false;
+  await wait(1000);
+  expect(await expectToReach(900)).toBe("easeTo");
+});
+
+test.each([true, false])("Mapbox has a surface of its own only if interactive: %s", async (interactive) => {
+  await show({ interactive });
+  expect(screen.getByTestId("mapbox").props.surfaceView).toBe(interactive);
+});
+
+test("on the grid, a pan keeps the sheets that stay in view, and none is larger than 257 points", async () => {
+  const ref = { current: null };
+  const guide = { groundOn: jest.fn(() => [{ d: "M0 0H9" }]), createLabeller: () => () => [] };
+  await show({ ref, guide, pins: [], tiles: { kind: "none" }, inFront: false });
+  const before = screen.UNSAFE_getAllByType(Svg);
+  expect(before.map(({ props }) => Math.max(props.width, props.height))).toEqual(before.map(() => 257));
+
+  guide.groundOn.mockClear();
+  // At zoom 15 in Budapest, 412 m is one sheet.
+  await act(async () => ref.current.flyTo(pinAt("", 0, 412)));
+  const added = screen.UNSAFE_getAllByType(Svg).filter((sheet) => !before.includes(sheet));
+  expect(new Set(guide.groundOn.mock.calls.map(([{ row }]) => row)).size).toBe(1);
+  expect(guide.groundOn).toHaveBeenCalledTimes(added.length);
+});
+
 test("on the grid, the position's accuracy is drawn to scale without a sheet of its own", async () => {
   // At zoom 15 in Budapest, a point is 1.61 m.
   const fix = { ...HOME, accuracyMetres: 161 };

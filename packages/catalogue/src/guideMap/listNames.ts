@@ -14,7 +14,6 @@ const sightSchema = z.object({ place: id, symbol: oneOf(SIGHT_SYMBOLS), major: y
 /** A square this near a metro station is the station's namesake, and would say it twice. */
 const NAMESAKE_METRES = 110;
 
-const BANKS = ["Buda", "Pest"];
 
 const median = (values: number[]) => values.sort((a, b) => a - b)[values.length >> 1] ?? 0;
 
@@ -38,7 +37,7 @@ export function placeNames(content: ContentFolder, places: Place[]): GuideName[]
   const nameOf = ({ kind, name, lat, lon, lines }: Place): GuideName => ({
     ...{ kind, name, lat, lon },
     ...(lines.length > 0 && { lines }),
-    ...((["station", "park", "hill"].includes(kind) || BANKS.includes(name)) && { major: true }),
+    ...((["station", "park", "hill"].includes(kind)) && { major: true }),
   });
   const left = new Map(places.map((place) => [place.id, place]));
   const sights = content
@@ -58,9 +57,11 @@ export function placeNames(content: ContentFolder, places: Place[]): GuideName[]
   return [...sights, ...[...left.values()].filter((place) => !isNamesake(place)).map(nameOf)];
 }
 
-/** District numbers, and the parks and lakes that no place names. */
+/** Buda and Pest, district numbers, and the parks and lakes that no place names. */
 export const sketchNames = (sketches: Sketch[], places: Place[]): GuideName[] =>
   sketches.flatMap(({ kind, name, points }): GuideName[] => {
+    if (kind === "bank")
+      return points.map(({ lat, lon }) => ({ kind: "quarter", name, lat, lon, major: true }));
     if (kind === "district") return points.map(({ lat, lon }) => ({ kind, name, lat, lon }));
     if ((kind !== "park" && kind !== "lake") || places.some((place) => place.name === name))
       return [];

@@ -44,7 +44,7 @@ function outlineOf({ kind, points }: Sketch): Point[] {
 function featuresOf(sketch: Sketch): GuideFeature[] {
   const { kind, points } = sketch;
   const name = sketch.name.replace(/ \(.*\)$/, "");
-  if (kind === "district") return [];
+  if (kind === "district" || kind === "bank") return [];
   if (isArea(sketch)) return [toFeature(kind, outlineOf(sketch))];
   if (kind !== "river") return [{ name, ...toFeature(kind, points) }];
   return [
@@ -54,10 +54,10 @@ function featuresOf(sketch: Sketch): GuideFeature[] {
 }
 
 function checkStatuesAreAshore(sketches: Entry<Sketch>[], statues: Statue[]) {
-  const bridges = sketches
-    .filter(({ value }) => value.kind === "bridge")
+  const dry = sketches
+    .filter(({ value }) => value.kind === "bridge" || value.kind === "island")
     .map(({ value }) => growBox(boxAround(value.points), BANK_METRES));
-  const ashore = statues.filter((statue) => !bridges.some((box) => boxHolds(box, statue)));
+  const ashore = statues.filter((statue) => !dry.some((box) => boxHolds(box, statue)));
   for (const { value, complain } of sketches) {
     if (value.kind !== "river" && value.kind !== "lake") continue;
     const water = outlineOf(value);
@@ -88,13 +88,13 @@ export function loadGuideMap(
     ...countries.borders.map((line) => toFeature("border", line, COUNTRY_BITS)),
     ...sketches.flatMap(featuresOf),
   ];
-  const isSketchedBridge = (place: Place) =>
-    sketches.some(({ kind, name }) => kind === "bridge" && name === place.name);
+  const isSketched = (place: Place) =>
+    sketches.some(({ kind, name }) => (kind === "bridge" || kind === "bank") && name === place.name);
   const guideNames = [
     ...towns,
     ...placeNames(
       content,
-      places.filter((place) => !isSketchedBridge(place)),
+      places.filter((place) => !isSketched(place)),
     ),
     ...sketchNames(sketches, places),
     ...countries.names,

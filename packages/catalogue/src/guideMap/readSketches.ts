@@ -3,6 +3,7 @@ import { distanceMetres } from "@statue-hunt/core/geo/sphere";
 import { z } from "zod/v3";
 import type { ContentFolder, Entry } from "../content/ContentFolder";
 import { oneOf, optional, position, text, wholeNumber } from "../content/fields";
+import { measureRing } from "./curves";
 
 /** More would make a copy of the map that it was drawn from. */
 const MOST_POINTS = 48;
@@ -20,8 +21,14 @@ const point = text
 const sketchSchema = z
   .object({
     name: text,
-    kind: oneOf([...AREA_KINDS, ...LINE_KINDS, "district"]),
-    points: z.array(point).max(MOST_POINTS, `may hold at most ${MOST_POINTS}, as this is a sketch`),
+    kind: oneOf([...AREA_KINDS, ...LINE_KINDS, "district", "bank"]),
+    points: z
+      .array(point)
+      .max(MOST_POINTS, `may hold at most ${MOST_POINTS}, as this is a sketch`)
+      // Drawing tools close a ring by giving its first point again.
+      .transform((points) =>
+        points.filter((a, index) => points.findIndex((b) => distanceMetres(a, b) === 0) === index),
+      ),
   })
   .strict();
 
@@ -31,8 +38,8 @@ export const isArea = ({ kind }: Sketch): boolean => AREA_KINDS.some((area) => a
 
 function faultOf(sketch: Sketch): string | undefined {
   const { kind, points } = sketch;
-  if (kind === "district")
-    return points.length === 1 ? undefined : "a district has one point, where its number goes";
+  if (kind === "district" || kind === "bank")
+    return points.length === 1 ? undefined : `a ${kind} has one point, where its name goes`;
   const fewest = isArea(sketch) ? 3 : 2;
   if (points.length < fewest) return `needs ${fewest} points or more`;
   for (const [index, point] of points.entries()) {
@@ -40,13 +47,12 @@ function faultOf(sketch: Sketch): string | undefined {
     if (kind === "river" && !point.widthMetres)
       return `${which} needs the river's width in metres, like 47.4990, 19.0437, 360`;
     if (kind !== "river" && point.widthMetres) return `${which} has a width, which only rivers do`;
-    const before = points.at(index - 1) ?? point;
-    const km = distanceMetres(before, point) / 1000;
-    if (km === 0) return `${which} is the same as the ${index ? "one before" : "last"}`;
-    if (km > LONGEST_STEP_KM && index > 0)
-      return `${which} is ${Math.round(km)} km from the one before`;
+    const km = distanceMetres(points[index - 1] ?? point, point) / 1000;
+    if (km > LONGEST_STEP_KM) return `${which} is ${Math.round(km)} km from the one before`;
   }
-  return undefined;
+  return isArea(sketch) && Math.abs(measureRing(points).area) < 1e-10
+    ? "encloses nothing"
+    : undefined;
 }
 
 export const readSketches = (content: ContentFolder): Entry<Sketch>[] =>

@@ -6,13 +6,23 @@ import { hasTip, markerBox, type Placement } from "../look/markerBox";
 import { type Label, labelBox, type LabelRequest } from "../scene/labels";
 import type { Marker } from "../scene/markers";
 import { type Bounds, type Line, overlaps, viewportBounds } from "../scene/sheets";
-import { type Font, written } from "./lettering";
+import { type Font, settingsOf, written } from "./lettering";
 import { Space } from "./Space";
 import { lengthOf, straightStretches } from "./straightStretches";
 
 /** Right, left, below and above, then the corners. */
 // prettier-ignore
 const SIDES = [[1, 0], [-1, 0], [0, 1], [0, -1], [1, 0.5], [-1, 0.5], [1, -0.5], [-1, -0.5]] as const;
+/** Steps away from a place, the shortest first. */
+const NUDGES = [
+  { away: 0, x: 0, y: 0 },
+  ...[7, 14, 28, 42, 56].flatMap((away) =>
+    SIDES.map(([across, down]) => ({ away, x: across * away, y: down * away })),
+  ),
+];
+/** A symbol moves no further than this merely to make room for its name. */
+const NUDGE_FOR_NAME = 14;
+const NAME_GAP = 1.5;
 const USER_DOT = 24;
 const ROUTE_WIDTH = 4;
 
@@ -87,30 +97,51 @@ export class LabelLayout {
 
   /** On a place, or at most `reach` points from it. */
   near(id: string, place: XY, drawing: Drawing, reach: number): Label | undefined {
-    let label = this.keep(id) ?? this.put(id, place, drawing, 0, 0);
-    for (let away = 14; !label && away <= reach; away += 14)
-      for (const side of SIDES)
-        label ??= this.put(id, place, drawing, side[0] * away, side[1] * away);
+    let label = this.keep(id);
+    for (const { away, x, y } of NUDGES) {
+      if (label || away > reach) break;
+      label = this.put(id, place, drawing, x, y);
+    }
     return label;
   }
 
   /** A name on whichever side of a pin or symbol is free. */
   beside(id: string, place: XY, box: Placement, text: string, font: Font, marker?: Marker) {
     const own = `${id} beside ${box.left} ${box.top}`;
-    let label = this.keep(own, marker);
-    if (label) return label;
-    const { width, height } = written(text, font, 0);
-    for (const [across, down] of SIDES) {
-      const x = box.left + box.width / 2 + across * ((box.width + width) / 2 + 0.5);
-      const y = box.top + box.height / 2 + down * ((box.height + height) / 2 + 0.5);
-      // Level with a pin's head, not with the middle of its box.
-      const lift = marker && hasTip(marker) && down === 0 ? box.height * 0.07 : 0;
-      if (!this.claim(place, x, y - lift, { width, height }, 0)) continue;
-      label = this.add(own, place, written(text, font, -across), x, y - lift, 0);
-      label.marker = marker;
-      break;
+    const kept = this.keep(own, marker);
+    if (kept) return kept;
+    for (const { lines, size } of settingsOf(text, font))
+      for (const side of SIDES) {
+        const x = box.left + box.width / 2 + side[0] * ((box.width + size.width) / 2 + NAME_GAP);
+        // Level with a pin's head, not with the middle of its box.
+        const middle = marker && hasTip(marker) && side[1] === 0 ? 0.43 : 0.5;
+        const y = box.top + box.height * middle + (side[1] * (box.height + size.height + 1)) / 2;
+        if (!this.claim(place, x, y, size, 0)) continue;
+        return Object.assign(this.add(own, place, written(lines, font, -side[0]), x, y, 0), {
+          marker,
+        });
+      }
+    return undefined;
+  }
+
+  /** A symbol with its name beside it, or neither. */
+  named(id: string, place: XY, symbol: Drawing, text: string, font: Font, reach: number): boolean {
+    const { width, height } = symbol;
+    const last = this.before.get(`${this.look} ${id}`)?.offset;
+    let furthest = reach;
+    for (const { away, x, y } of last ? [{ away: 0, ...last }, ...NUDGES] : NUDGES) {
+      if (away > furthest) break;
+      const at = this.onScreen(place);
+      if (!this.space.isFree(at.x + x, at.y + y, width, height)) continue;
+      furthest = Math.max(away, NUDGE_FOR_NAME);
+      const box = { left: x - width / 2, top: y - height / 2, width, height };
+      if (!this.beside(id, place, box, text, font)) continue;
+      return !!(
+        (last?.x === x && last.y === y && this.keep(id)) ||
+        this.put(id, place, symbol, x, y)
+      );
     }
-    return label;
+    return false;
   }
 
   /** A name along one of some lines, at the first of the distances `aside` that is free. */
@@ -123,7 +154,7 @@ export class LabelLayout {
     mayOverhang = false,
   ): boolean {
     if (this.labels.has(`${this.look} ${id}`) || this.keep(id)) return true;
-    const drawing = written(text, font);
+    const drawing = written([text], font);
     for (const line of lines) {
       const room = lengthOf(line) * this.scale;
       const width = mayOverhang ? Math.min(drawing.width, room / 3) : drawing.width;
@@ -148,29 +179,18 @@ export class LabelLayout {
     return false;
   }
 
-  remove(id: string) {
-    this.labels.delete(`${this.look} ${id}`);
+  private onScreen({ x, y }: XY): XY {
+    return { x: (x - this.view.left) * this.scale, y: (y - this.view.top) * this.scale };
   }
 
   private block(place: Point, { left, top, width, height }: Placement) {
-    const { x, y } = toWorld(place);
-    const { view, scale } = this;
-    this.space.block(
-      (x - view.left) * scale + left + width / 2,
-      (y - view.top) * scale + top + height / 2,
-      width,
-      height,
-    );
+    const { x, y } = this.onScreen(toWorld(place));
+    this.space.block(x + left + width / 2, y + top + height / 2, width, height);
   }
 
-  private claim(place: XY, x: number, y: number, size: Size, angle: number): boolean {
-    const { view, scale } = this;
-    return this.space.claim(
-      (place.x - view.left) * scale + x,
-      (place.y - view.top) * scale + y,
-      size,
-      angle,
-    );
+  private claim(place: XY, right: number, down: number, size: Size, angle: number): boolean {
+    const { x, y } = this.onScreen(place);
+    return this.space.claim(x + right, y + down, size, angle);
   }
 
   private keep(id: string, marker?: Marker): Label | undefined {

@@ -26,21 +26,25 @@ export class Space {
 
   /** Takes a rectangle that is turned about its middle, if all of it is free and on the screen. */
   claim(x: number, y: number, { width, height }: Size, degrees: number): boolean {
+    if (degrees === 0) {
+      const isFree = this.isFree(x, y, width, height);
+      if (isFree) this.block(x, y, width, height);
+      return isFree;
+    }
     const across = Math.cos((degrees * Math.PI) / 180);
     const down = Math.sin((degrees * Math.PI) / 180);
     // A slanted name is taken as a row of overlapping upright squares.
-    const high = height / (Math.abs(across) + Math.abs(down));
-    const wide = degrees === 0 ? width : high;
-    const reach = (width - wide) / 2;
-    const step = reach / Math.ceil((2 * reach) / wide) || 1;
+    const side = (height + 2) / (Math.abs(across) + Math.abs(down));
+    const reach = (width - side) / 2;
+    const step = reach / Math.ceil((2 * reach) / side) || 1;
     for (let along = -reach; along < reach + 0.5; along += step)
-      if (!this.isFree(x + along * across, y + along * down, wide, high)) return false;
+      if (!this.isFree(x + along * across, y + along * down, side, side)) return false;
     for (let along = -reach; along < reach + 0.5; along += step)
-      this.block(x + along * across, y + along * down, wide, high);
+      this.block(x + along * across, y + along * down, side, side);
     return true;
   }
 
-  private isFree(x: number, y: number, width: number, height: number): boolean {
+  isFree(x: number, y: number, width: number, height: number): boolean {
     const from = Math.round((x - width / 2) / CELL);
     const to = Math.round((x + width / 2) / CELL);
     const first = Math.round((y - height / 2) / CELL);

@@ -51,7 +51,8 @@ export function joinPaths(paths: readonly WalkingPath[]): Line[] {
         const next = piece[isForwards ? 1 : piece.length - 2]!;
         const east = next[0] - end[0];
         const north = next[1] - end[1];
-        const onward = (east * (end[0] - before[0]) + north * (end[1] - before[1])) / Math.hypot(east, north);
+        const onward =
+          (east * (end[0] - before[0]) + north * (end[1] - before[1])) / Math.hypot(east, north);
         if (!best || onward > best.onward) best = { piece, isForwards, onward };
       }
     if (!best) return line;

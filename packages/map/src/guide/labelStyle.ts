@@ -39,12 +39,16 @@ export function nameStyle(
     case "country":
       return { ...style(major ? 1 : 2.8, areaName, 10.5, { letterSpacing: 1.2 }), maxZoom: 8 };
     case "town":
-      return { ...style(1, ink, 14, BOLD), maxZoom: major ? 11 : 13, symbol: dotDrawing(ink, colors) };
+      return {
+        ...style(1, ink, 14, BOLD),
+        maxZoom: major ? 11 : 13,
+        symbol: dotDrawing(ink, colors),
+      };
     case "metro":
       return {
         ...style(13, station, 10.5, BOLD),
         symbol: metroDrawing(lines, colors),
-        symbolZoom: 12.4,
+        symbolZoom: 12.5,
       };
     case "station":
       return { ...style(11.5, station, 11, BOLD), symbol: symbolDrawing("train", station, colors) };
@@ -82,5 +86,5 @@ export const lineStyles = (colors: Palette) =>
     },
     avenue: { minZoom: 12.4, font: fontOf(colors, colors.streetName, 11) },
     street: { minZoom: 13.6, font: fontOf(colors, colors.streetName, 10.5) },
-    path: { minZoom: 14.2, font: fontOf(colors, colors.streetName, 10.5) },
+    path: { minZoom: 13.8, font: fontOf(colors, colors.streetName, 10.5) },
   }) satisfies Partial<Record<LayerKind, { minZoom: number; font: Font }>>;

@@ -1,4 +1,5 @@
 import type { SightSymbol } from "@statue-hunt/core/catalogue/guideMap";
+import type { Size } from "../camera/projection";
 import { baseline, disc, type Drawing, HALO_WIDTH, type Lettering } from "../look/drawing";
 import type { Palette } from "./palette";
 
@@ -18,18 +19,26 @@ function widthOf(text: string, { fontSize, fontWeight, letterSpacing = 0 }: Font
   return ems * fontSize * (fontWeight === "700" ? 1.06 : 1) + letterSpacing * text.length;
 }
 
-/** Breaks a long name at the space nearest its middle. */
-function wrap(text: string, longest: number): string[] {
+const settings = new Map<string, { lines: string[]; size: Size }[]>();
+
+/** The ways to set a name, the better first: on one line, or broken at the space nearest its middle. */
+export function settingsOf(text: string, font: Font): { lines: string[]; size: Size }[] {
+  const key = `${font.fontSize} ${font.fontWeight} ${text}`;
+  const known = settings.get(key);
+  if (known) return known;
   const middle = text.length / 2;
   const [space] = [text.lastIndexOf(" ", middle), text.indexOf(" ", middle)]
-    .filter((at) => at > 0)
+    .filter((at) => at > 3 && at < text.length - 4)
     .sort((a, b) => Math.abs(a - middle) - Math.abs(b - middle));
-  return text.length > longest && space ? [text.slice(0, space), text.slice(space + 1)] : [text];
+  const ways = space ? [[text], [text.slice(0, space), text.slice(space + 1)]] : [[text]];
+  if (text.length > LONGEST_LINE) ways.reverse();
+  const measured = ways.map((lines) => ({ lines, size: written(lines, font) }));
+  settings.set(key, measured);
+  return measured;
 }
 
-/** One line, unless `align` is given: -1 to range two lines left, 0 to centre them and 1 to range them right. */
-export function written(text: string, font: Font, align?: number, longest = LONGEST_LINE): Drawing {
-  const lines = align === undefined ? [text] : wrap(text, longest);
+/** `align` is -1 to range the lines left, and 1 to range them right. */
+export function written(lines: string[], font: Font, align = 0): Drawing {
   const width = Math.ceil(Math.max(...lines.map((line) => widthOf(line, font))) + HALO_WIDTH);
   const lineHeight = Math.round(font.fontSize * 1.12);
   return {
@@ -40,7 +49,7 @@ export function written(text: string, font: Font, align?: number, longest = LONG
       ...font,
       text: line,
       textAnchor: !align ? "middle" : align < 0 ? "start" : "end",
-      x: (width + (align ?? 0) * (width - HALO_WIDTH)) / 2,
+      x: (width + align * (width - HALO_WIDTH)) / 2,
       y: baseline((index + 0.5) * lineHeight + HALO_WIDTH / 2, font.fontSize),
     })),
   };

@@ -10,7 +10,7 @@ import { groupBy, type NamedLine } from "./features";
 import { bridgeWidth } from "./groundStyle";
 import { artOf, type LabelLayout } from "./LabelLayout";
 import { lineStyles, type NameStyle, statueFont } from "./labelStyle";
-import { symbolDrawing, written } from "./lettering";
+import { type Font, settingsOf, symbolDrawing, written } from "./lettering";
 import { paletteOf } from "./palette";
 import { lengthOf } from "./straightStretches";
 
@@ -44,7 +44,8 @@ export function placeLabels(
   const colors = paletteOf(dark);
   const shortest = SHORTEST_NAMED / worldSize(zoom);
   const drift = clamp(DRIFT.metres / metresPerPoint(viewport.camera), DRIFT.least, DRIFT.most);
-  const isInView = (at: XY) => at.x > view.left && at.x < view.right && at.y > view.top && at.y < view.bottom;
+  const isInView = (at: XY) =>
+    at.x > view.left && at.x < view.right && at.y > view.top && at.y < view.bottom;
   const shown = names.filter(
     (name) =>
       isInView(name) &&
@@ -53,6 +54,9 @@ export function placeLabels(
       zoom < (name.maxZoom ?? Infinity) &&
       (scope === "everything" || (scope === "places" && PLACE_KINDS.includes(name.kind))),
   );
+
+  const float = (id: string, place: XY, text: string, font: Font, reach: number) =>
+    settingsOf(text, font).some(({ lines }) => layout.near(id, place, written(lines, font), reach));
 
   function namePins(areSelected: boolean) {
     for (const marker of markers) {
@@ -69,11 +73,19 @@ export function placeLabels(
     for (const name of shown) {
       if (!kinds.includes(name.kind) || (major !== undefined && major !== !!name.major)) continue;
       const { id, text, font, symbol } = name;
-      if (!symbol) layout.near(id, name, written(text, font, 0), drift);
-      const mark = symbol && layout.near(id, name, symbol, SYMBOL_REACH);
-      if (mark && !layout.beside(id, name, labelBox(mark), text, font) && !major) layout.remove(id);
+      if (!symbol) float(id, name, text, font, drift);
+      else if (!layout.named(id, name, symbol, text, font, SYMBOL_REACH) && major)
+        layout.near(id, name, symbol, SYMBOL_REACH);
     }
   }
+
+  const placeStations = (areNamed: boolean) =>
+    shown
+      .filter(({ kind, minZoom }) => kind === "metro" && areNamed === zoom >= minZoom)
+      .map((name) => ({
+        name,
+        plate: name.symbol && layout.near(name.id, name, name.symbol, SYMBOL_REACH),
+      }));
 
   /** Of towns that share a cluster, only the first is named. */
   function nameTowns() {
@@ -101,14 +113,16 @@ export function placeLabels(
   function nameLines(kind: NamedKind, offsets: number[]) {
     const { minZoom, font } = lineStyles(colors)[kind];
     if (zoom < minZoom || scope === "pins" || (scope === "places" && kind !== "bridge")) return;
-    const inView = linesOf(kind).filter(({ line }) => overlaps(line, view) && lengthOf(line) > shortest);
+    const inView = linesOf(kind).filter(
+      ({ line }) => overlaps(line, view) && lengthOf(line) > shortest,
+    );
     for (const [name, pieces] of groupBy(inView, ({ name }) => name)) {
       const lines = pieces.map(({ line }) => line);
       if (!layout.along(name, lines, name, font, offsets, kind === "bridge") && kind === "bridge") {
         // Upright and on two lines, it may still fit between the pins at the bridge's ends.
         const { left, top, right, bottom } = lines[0]!;
         const middle = { x: (left + right) / 2, y: (top + bottom) / 2 };
-        layout.near(name, middle, written(name, font, 0, 0), SYMBOL_REACH);
+        float(name, middle, name, font, SYMBOL_REACH);
       }
     }
   }
@@ -118,12 +132,8 @@ export function placeLabels(
     const pole = layout.plant(id, flag, symbolDrawing("flag", colors.ink, colors));
     layout.beside(id, toWorld(flag), labelBox(pole), flag.name, statueFont(colors));
   }
-  const stations = shown
-    .filter(({ kind }) => kind === "metro")
-    .map((name) => ({
-      name,
-      plate: name.symbol && layout.near(name.id, name, name.symbol, SYMBOL_REACH / 2),
-    }));
+  // Once stations have their names they are what a walker steers by, and go before the sights.
+  const namedStations = placeStations(true);
   for (const line of routeLines) layout.avoid(line);
   namePins(true);
   namePins(false);
@@ -134,12 +144,13 @@ export function placeLabels(
   namePlaces(["quarter"], true);
   namePlaces(["station"], true);
   nameLines("river", [0]);
-  for (const { name, plate } of stations)
-    if (plate && zoom >= name.minZoom && name.text !== flag?.name)
+  for (const { name, plate } of namedStations)
+    if (plate && name.text !== flag?.name)
       layout.beside(name.id, name, labelBox(plate), name.text, name.font);
   namePlaces(["park", "hill", "lake"], true);
   const offsets = routeLines.length > 0 ? STREET_OFFSETS : [0];
   nameLines("avenue", offsets);
+  placeStations(false);
   namePlaces(["landmark", "bridge"], false);
   namePlaces(["district", "country"]);
   namePlaces(["square", "quarter"]);

@@ -4,17 +4,22 @@ import { clusterZoom, type Viewport, visibleBox } from "../camera/projection";
 import { leanOf } from "../look/markerBox";
 import type { Pin } from "../types";
 import { ClusterLevel, type PinFeature } from "./ClusterLevel";
-import { groupMarker, isStop, type Marker, pinMarker } from "./markers";
-import { spreadApart, whereThereIsRoom } from "./makeRoom";
+import { groupMarker, isStop, type Marker, pinMarker, pinsOf } from "./markers";
+import { leaningClear, spreadApart, whereThereIsRoom } from "./makeRoom";
 
 /** Taking the selected pin out of a marker, not out of the index, leaves the others in place. */
-function without(selected: Pin, marker: Marker, zoom: number): Marker[] {
-  if (marker.type === "pin") return marker.pin === selected ? [] : [marker];
-  if (!marker.pins.includes(selected)) return [marker];
-  const others = marker.pins.filter((pin) => pin !== selected);
-  return others.length > 1
-    ? [groupMarker(others, marker, zoom)]
-    : others.map((pin) => pinMarker(pin, false, zoom));
+function withSelected(selected: Pin, markers: Marker[], zoom: number): Marker[] {
+  const holder = markers.find((marker) => pinsOf(marker).includes(selected));
+  const others = holder ? pinsOf(holder).filter((pin) => pin !== selected) : [];
+  const shown = [
+    ...markers.filter((marker) => marker !== holder),
+    pinMarker(selected, true, zoom, holder && leanOf(holder)),
+  ];
+  const rest =
+    holder && others.length > 1
+      ? [groupMarker(others, holder, zoom)]
+      : others.map((pin) => leaningClear(pin, shown, zoom));
+  return spreadApart([...shown, ...rest], zoom);
 }
 
 /** Answers, for any viewport, which markers stand for a set of pins. */
@@ -43,17 +48,11 @@ export class PinIndex {
     const level = this.levels.get(zoom) ?? new ClusterLevel(this.features, zoom);
     this.levels.set(zoom, level);
     const isInView = (marker: Marker) => boxHolds(box, marker);
-    let markers = level.markersAround(box);
-    if (selected && !isStop(selected)) {
-      const own = markers.find((marker) => marker.type === "pin" && marker.pin === selected);
-      markers = [
-        ...markers.flatMap((marker) => without(selected, marker, zoom)),
-        pinMarker(selected, true, zoom, own && leanOf(own)),
-      ];
-    }
+    const near = level.markersAround(box).filter(isInView);
+    const markers = selected && !isStop(selected) ? withSelected(selected, near, zoom) : near;
     const stops = this.stops.map((stop) => pinMarker(stop, stop === selected));
     const main = [
-      ...markers.filter(isInView).sort((a, b) => b.lat - a.lat),
+      ...markers.sort((a, b) => b.lat - a.lat),
       ...spreadApart(stops, viewport.camera.zoom),
     ];
     const quiet = this.quiet.filter((pin) => pin !== selected).map((pin) => pinMarker(pin));

@@ -1,6 +1,7 @@
 import { fromWorld, toWorld } from "@statue-hunt/core/geo/mercator";
 import { worldSize } from "../camera/projection";
 import { hasTip, leastGap, markerBox } from "../look/markerBox";
+import type { Pin } from "../types";
 import { type Marker, pinMarker, type PinMarker } from "./markers";
 
 const PASSES = 200;
@@ -17,6 +18,9 @@ function laidOut(marker: Marker, zoom: number) {
 }
 
 type LaidOut = ReturnType<typeof laidOut>;
+
+const leansOf = (pin: Pin, zoom: number) =>
+  LEANS.map((lean) => laidOut(pinMarker(pin, false, zoom, lean), zoom));
 
 /** Across or down, whichever is more, since touch targets are squares. */
 const gapBetween = (a: LaidOut, b: LaidOut, scale = 1) =>
@@ -68,6 +72,14 @@ export function whereThereIsRoom(extras: PinMarker[], markers: Marker[], zoom: n
   });
 }
 
+/** A pin that leans as little as it takes to clear some markers, or else as best it can. */
+export function leaningClear(pin: Pin, markers: Marker[], zoom: number): Marker {
+  const others = markers.map((marker) => laidOut(marker, zoom));
+  const shortfall = (a: LaidOut) =>
+    Math.max(0, ...others.map((b) => leastGap(a.box, b.box) - gapBetween(a, b)));
+  return leansOf(pin, zoom).reduce((a, b) => (shortfall(b) < shortfall(a) ? b : a)).marker;
+}
+
 /** One choice from each list, all clear of each other, with the least lean. */
 function leastLeaning(
   [choices, ...rest]: LaidOut[][],
@@ -92,7 +104,7 @@ export function fanOut(markers: Marker[], zoom: number): Marker[] {
     const near = others.filter((other) => areNear(cluster, other));
     const fan = leastLeaning(
       marker.pins.map((pin) =>
-        LEANS.map((lean) => laidOut(pinMarker(pin, false, zoom, lean), zoom)).filter((choice) =>
+        leansOf(pin, zoom).filter((choice) =>
           near.every((other) => areClear(choice, other)),
         ),
       ),

@@ -6,7 +6,7 @@ import { pointsApart, projector, type Viewport } from "../camera/projection";
 import { markerBox } from "../look/markerBox";
 import type { Pin } from "../types";
 import { CLUSTER_RADIUS, CROWDED_RADIUS } from "./ClusterLevel";
-import { type GroupMarker, isStop, type Marker, SAME_SPOT_METRES } from "./markers";
+import { type GroupMarker, isStop, type Marker, pinsOf, SAME_SPOT_METRES } from "./markers";
 
 /** Shows all of a cluster's pins, and comes close enough to part them even on a small map. */
 export function opening({ pins }: GroupMarker): Framing {
@@ -21,7 +21,7 @@ export function opening({ pins }: GroupMarker): Framing {
 
 /** The pins that a tap may have meant, nearest first. Stops step apart, so they cover nothing. */
 export function pinsUnder(marker: Marker, pins: readonly Pin[], zoom: number): Pin[] {
-  const own = marker.type === "pin" ? [marker.pin] : marker.pins;
+  const own = pinsOf(marker);
   if (own.some(isStop)) return own;
   const away = (pin: Pin) => distanceMetres(marker, pin);
   const covered = pins.filter(

@@ -1,8 +1,9 @@
 import { describe, expect, test } from "bun:test";
 import { readFileSync } from "node:fs";
 import * as fc from "fast-check";
-import { MAX_ZOOM, MIN_ZOOM, pointsApart } from "../../src/camera/projection";
-import { markerDrawing } from "../../src/look/markerDrawing";
+import { MAX_ZOOM, MIN_ZOOM, projector } from "../../src/camera/projection";
+import { markerBox } from "../../src/look/markerBox";
+import { emblemOf, markerDrawing } from "../../src/look/markerDrawing";
 import { SYMBOL_PATHS } from "../../src/look/symbols";
 import { PinIndex } from "../../src/scene/PinIndex";
 import { opening, pinsUnder } from "../../src/scene/taps";
@@ -25,6 +26,18 @@ const everywhere = (zoom) => ({ camera: { ...HOME, zoom }, width: 1e6, height: 1
 const pinsOf = (marker) => marker.pins ?? [marker.pin];
 const ids = (pins) => pins.map((pin) => pin.id).sort();
 
+/** Whether each marker keeps a square of 24 points at its middle that no other covers. */
+function expectRoomToTap(markers, zoom) {
+  const boxes = markers.map((marker) => {
+    const { left, top, width } = markerBox(marker);
+    const { x, y } = projector(everywhere(zoom))(marker);
+    return { x: x + left + width / 2, y: y + top + width / 2, width };
+  });
+  for (const a of boxes)
+    for (const b of boxes.filter((other) => other !== a))
+      expect(Math.max(Math.abs(a.x - b.x), Math.abs(a.y - b.y))).toBeGreaterThan(b.width / 2 + 12);
+}
+
 describe("markers", () => {
   test("stand for every pin exactly once, and never hide the selected one", async () => {
     await fc.assert(
@@ -41,7 +54,7 @@ describe("markers", () => {
   test("a cluster counts its pins, less the selected one", () => {
     const pins = [pinAt("a", 0, 0), pinAt("b", 50, 0), pinAt("c", 0, 50)];
     const labels = (selected) =>
-      new PinIndex(pins).markersIn(everywhere(12), selected).map((marker) => marker.label);
+      new PinIndex(pins).markersIn(everywhere(12), selected).map((marker) => marker.label).sort();
     expect(labels(undefined)).toEqual(["3 statues, zoom in"]);
     expect(labels(pins[0])).toEqual(["2 statues, zoom in", "a"]);
   });
@@ -64,11 +77,40 @@ describe("markers", () => {
         const stops = pins.map((pin, n) => ({ ...pin, stopNumber: n + 1 }));
         const markers = new PinIndex(stops).markersIn(everywhere(zoom), stops[0]);
         expect(markers.map((marker) => marker.pin)).toEqual(stops);
-        for (const [n, a] of markers.entries())
-          for (const b of markers.slice(n + 1)) expect(pointsApart(a, b, zoom)).toBeGreaterThan(24);
+        expectRoomToTap(markers, zoom);
       }),
       SEED,
     );
+  });
+
+  test("two close statues lean apart with their tips in place, and cluster further out", () => {
+    const pins = [pinAt("a", 0, 20), pinAt("b", 60, 0)];
+    const markers = new PinIndex(pins).markersIn(everywhere(13));
+    expect(markers).toMatchObject(pins.map(({ lat, lon }) => ({ type: "pin", lat, lon })));
+    expectRoomToTap(markers, 13);
+    expect(new PinIndex(pins).markersIn(everywhere(12))).toMatchObject([{ type: "cluster" }]);
+  });
+
+  test("what is left of a cluster moves out from under its selected pin", () => {
+    const pins = [0, 30, 60, 90].map((north) => pinAt(`${north}`, 0, -north));
+    expectRoomToTap(new PinIndex(pins).markersIn(everywhere(13), pins[3]), 13);
+    const pair = [pinAt("a", 0, 0), pinAt("b", 330, 0)];
+    expectRoomToTap(new PinIndex(pair).markersIn(everywhere(12), pair[0]), 12);
+  });
+
+  test("a quiet pin gives way to a stop, unless it is selected", () => {
+    const quiet = [pinAt("near", 20, 0, { quiet: true }), pinAt("far", 300, 0, { quiet: true })];
+    const index = new PinIndex([pinAt("stop", 0, 0, { stopNumber: 1 }), ...quiet]);
+    const shown = (selected) => ids(index.markersIn(everywhere(14), selected).flatMap(pinsOf));
+    expect(shown()).toEqual(["far", "stop"]);
+    expect(shown(quiet[0])).toEqual(["far", "near", "stop"]);
+  });
+
+  test("from street zoom a pin shows its emblem, still with its category's symbol", () => {
+    const index = new PinIndex([pinAt("a", 0, 0, { emblem: 7, category: "HISTORY" })]);
+    const [[far], [near]] = [14.9, 15].map((zoom) => index.markersIn(everywhere(zoom)));
+    expect([emblemOf(far), emblemOf(near).source]).toEqual([undefined, 7]);
+    expect(markerDrawing(near).strokes.map(({ d }) => d)).toContain(SYMBOL_PATHS.hourglass);
   });
 
   test("a stop with room stays exactly on its statue", () => {
@@ -85,7 +127,7 @@ test("markers look alike only when nothing that they show differs", () => {
   const plain = pin();
   const looks = [
     lookOf([plain], plain),
-    ...[{}, { found: true }, { gone: true }, { category: "HISTORY" }].flatMap((changes) => [
+    ...[{}, { found: true }, { gone: true }, { starred: true }, { category: "HISTORY" }].flatMap((changes) => [
       lookOf([pin(changes)]),
       lookOf([pin(changes), pin(changes, 5)]),
       lookOf([pin(changes), pin(changes, 50)]),

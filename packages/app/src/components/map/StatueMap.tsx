@@ -1,9 +1,9 @@
 import type { Box, Point } from "@statue-hunt/core/geo/types";
 import type { MapViewProps, Source } from "@statue-hunt/map/types";
 import { MapView } from "@statue-hunt/map/view";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { type GestureResponderEvent, Platform, StyleSheet, View } from "react-native";
-import { useGuideMap } from "@/catalogue/guideMap";
+import { loadGuideMap, useGuideMap } from "@/catalogue/guideMap";
 import { CompassWatch } from "@/components/position/CompassWatch";
 import { isDoubleTap } from "@/services/doubleTap";
 import { useInFront } from "@/services/useInFront";
@@ -57,6 +57,11 @@ export function StatueMap({ onCameraRest, insets = NO_INSETS, ...props }: Statue
   const online = useConnection((connection) => connection.online);
   const hasFix = usePosition(({ fix }) => fix !== null);
   const inFront = useInFront();
+
+  // A first visit may lose its connection between the app and the guide map.
+  useEffect(() => {
+    if (online) loadGuideMap().catch(() => {});
+  }, [online]);
 
   // With no source there were never any tiles to miss, until the device is offline as well.
   const lacksTiles = !stored.atCentre || (onGrid && (!online || tiles.kind !== "none"));

@@ -1,7 +1,7 @@
 import { act } from "@testing-library/react-native";
 
 /** What the app has asked of Mapbox, and whether its style and its tiles can be loaded. */
-const mockMapbox = { calls: [], styleLoads: true, hasTilesAt: null, maps: new Set() };
+const mockMapbox = { calls: [], styleLoads: true, hasTilesAt: null, isCovered: false, maps: new Set() };
 export const mapbox = mockMapbox;
 
 // Like Android's real map, this one draws nothing without a style, and never says that loading failed.
@@ -48,6 +48,8 @@ jest.mock("@rnmapbox/maps", () => {
     React.useImperativeHandle(ref, () => ({
       setCamera(stop) {
         mockMapbox.calls.push(["setCamera", stop]);
+        // As on iOS, where a map that is out of its window cancels every animation.
+        if (mockMapbox.isCovered && stop.animationDuration > 0) return;
         mockMove(map, stop.centerCoordinate, stop.zoomLevel, false);
       },
     }));
@@ -89,6 +91,7 @@ function mockMove(map, center, zoom, isGestureActive) {
 beforeEach(() => {
   mockMapbox.calls = [];
   mockMapbox.styleLoads = true;
+  mockMapbox.isCovered = false;
   mockMapbox.hasTilesAt = () => true;
 });
 
