@@ -26,12 +26,20 @@ const requestAt = (camera, more) => ({
   ...{ dark: false, scope: "everything", covered: [], ...more },
 });
 const textOf = ({ drawing }) => drawing.lettering.map(({ text }) => text).join(" ");
-const namesAt = (place, zoom, more) => guide.createLabeller()(requestAt({ ...place, zoom }, more)).map(textOf);
+const namesAt = (place, zoom, more) =>
+  guide
+    .createLabeller()(requestAt({ ...place, zoom }, more))
+    .map(textOf);
 
 /** A rectangle's corners, turned about its middle and less its halo. */
 function cornersOf({ x, y }, { left, top, width, height }, degrees = 0) {
   const [cos, sin] = [Math.cos, Math.sin].map((of) => of((degrees * Math.PI) / 180));
-  return [[-1, -1], [1, -1], [1, 1], [-1, 1]].map(([across, down]) => {
+  return [
+    [-1, -1],
+    [1, -1],
+    [1, 1],
+    [-1, 1],
+  ].map(([across, down]) => {
     const [a, b] = [across * (width / 2 - 2), down * (height / 2 - 2)];
     return [x + left + width / 2 + a * cos - b * sin, y + top + height / 2 + a * sin + b * cos];
   });
@@ -39,10 +47,16 @@ function cornersOf({ x, y }, { left, top, width, height }, degrees = 0) {
 
 const areApart = (a, b) =>
   [a, b]
-    .flatMap(([first, second, third]) => [first, third].map(([x, y]) => [x - second[0], y - second[1]]))
+    .flatMap(([first, second, third]) =>
+      [first, third].map(([x, y]) => [x - second[0], y - second[1]]),
+    )
     .some((axis) => {
-      const [alongA, alongB] = [a, b].map((corners) => corners.map(([x, y]) => x * axis[0] + y * axis[1]));
-      return Math.max(...alongA) <= Math.min(...alongB) || Math.max(...alongB) <= Math.min(...alongA);
+      const [alongA, alongB] = [a, b].map((corners) =>
+        corners.map(([x, y]) => x * axis[0] + y * axis[1]),
+      );
+      return (
+        Math.max(...alongA) <= Math.min(...alongB) || Math.max(...alongB) <= Math.min(...alongA)
+      );
     });
 
 test("no label overlaps another, a pin or a control, or leaves the screen, before or after a move", async () => {
@@ -50,24 +64,36 @@ test("no label overlaps another, a pin or a control, or leaves the screen, befor
   const zooms = fc.oneof(fc.integer({ min: 10, max: 190 }), fc.integer({ min: 120, max: 160 }));
   const pan = fc.integer({ min: -150, max: 150 });
   await fc.assert(
-    fc.property(fc.constantFrom(...statues), zooms, pan, pan, ({ lat, lon }, tenths, right, down) => {
-      const label = guide.createLabeller();
-      const zoom = tenths / 10;
-      for (const camera of [{ lat, lon, zoom }, { ...shifted({ lat, lon }, right, down, zoom), zoom: zoom - 0.1 }]) {
-        const request = requestAt(camera, { covered: [control] });
-        const project = projector(request.viewport);
-        const taken = [
-          cornersOf({ x: 0, y: 0 }, control),
-          ...request.markers.map((marker) => cornersOf(project(marker), artOf(marker))),
-        ];
-        for (const each of label(request)) {
-          const corners = cornersOf(project(each), labelBox(each), each.angle);
-          expect(taken.every((other) => areApart(corners, other)), textOf(each)).toBe(true);
-          expect(corners.every(([x, y]) => x > -1 && x < 391 && y > -1 && y < 701)).toBe(true);
-          taken.push(corners);
+    fc.property(
+      fc.constantFrom(...statues),
+      zooms,
+      pan,
+      pan,
+      ({ lat, lon }, tenths, right, down) => {
+        const label = guide.createLabeller();
+        const zoom = tenths / 10;
+        for (const camera of [
+          { lat, lon, zoom },
+          { ...shifted({ lat, lon }, right, down, zoom), zoom: zoom - 0.1 },
+        ]) {
+          const request = requestAt(camera, { covered: [control] });
+          const project = projector(request.viewport);
+          const taken = [
+            cornersOf({ x: 0, y: 0 }, control),
+            ...request.markers.map((marker) => cornersOf(project(marker), artOf(marker))),
+          ];
+          for (const each of label(request)) {
+            const corners = cornersOf(project(each), labelBox(each), each.angle);
+            expect(
+              taken.every((other) => areApart(corners, other)),
+              textOf(each),
+            ).toBe(true);
+            expect(corners.every(([x, y]) => x > -1 && x < 391 && y > -1 && y < 701)).toBe(true);
+            taken.push(corners);
+          }
         }
-      }
-    }),
+      },
+    ),
     { seed: 11, numRuns: 300 },
   );
 });
@@ -89,7 +115,9 @@ test("every bridge, station and landmark is named when the map is on it", () => 
       const { left, right, top, bottom } = lineOf(bridge);
       return { name: bridge.name, ...fromWorld({ x: (left + right) / 2, y: (top + bottom) / 2 }) };
     });
-  const places = names.filter(({ kind }) => ["metro", "station", "landmark", "bridge"].includes(kind));
+  const places = names.filter(({ kind }) =>
+    ["metro", "station", "landmark", "bridge"].includes(kind),
+  );
   const isUnnamed = (place) => !namesAt(place, 16, { markers: [] }).includes(place.name);
   expect([...bridges, ...places].filter(isUnnamed)).toEqual([]);
 });
@@ -117,7 +145,12 @@ test("a short pan leaves nearly every label as it was", () => {
 
 test("the pieces of a street join up past a fork, whatever their order and direction", async () => {
   const street = Array.from({ length: 7 }, (_, lon) => [lon, 0]);
-  const pieces = [street.slice(0, 3), street.slice(2, 4).reverse(), street.slice(3, 6), street.slice(5).reverse()];
+  const pieces = [
+    street.slice(0, 3),
+    street.slice(2, 4).reverse(),
+    street.slice(3, 6),
+    street.slice(5).reverse(),
+  ];
   await fc.assert(
     fc.property(fc.shuffledSubarray(pieces, { minLength: 4 }), (lines) => {
       const joined = joinPaths([...lines, [street[3], [3, 1]]].map((line) => ({ line })));
@@ -134,7 +167,15 @@ test.each([false, true])("every name holds 4.5:1 against its halo (dark: %s)", (
       return sum + weight * ((level + 0.055) / 1.055) ** 2.4;
     }, 0.05);
   const colors = paletteOf(dark);
-  for (const ink of ["ink", "streetName", "waterName", "parkName", "areaName", "sight", "station"]) {
+  for (const ink of [
+    "ink",
+    "streetName",
+    "waterName",
+    "parkName",
+    "areaName",
+    "sight",
+    "station",
+  ]) {
     const ratio = luminance(colors[ink]) / luminance(colors.halo);
     expect(Math.max(ratio, 1 / ratio), ink).toBeGreaterThan(4.5);
   }

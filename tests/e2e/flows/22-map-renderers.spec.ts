@@ -78,14 +78,19 @@ for (const [platform, name] of [
       await expect.poll(async () => (await heard(page)).backgroundPresses).toBe(1);
     });
 
-    test("paints the guide map in both themes, and a tap on a pin's name selects it", async ({ page, showMap }) => {
+    test("paints the guide map in both themes, and a tap on a pin's name selects it", async ({
+      page,
+      showMap,
+    }) => {
       const guide = { features: data("guideFeatures"), names: data("guideNames"), paths: [] };
       const midstream = { lat: 47.511, lon: 19.0427, zoom: 15 };
       const pins = [{ ...pinAt("Worm", 0, 0, { name: "Chief Worm" }), lat: 47.5095, lon: 19.04 }];
       const { width, height } = page.viewportSize();
       for (const dark of [false, true]) {
         await showMap({ start: midstream, guide, pins, dark });
-        await expect.poll(() => colorAt(page, width / 2 + 80, height / 2)).toBe(paletteOf(dark).water);
+        await expect
+          .poll(() => colorAt(page, width / 2 + 80, height / 2))
+          .toBe(paletteOf(dark).water);
         expect(await colorAt(page, width / 2 + 170, height / 2)).toBe(paletteOf(dark).town);
       }
       const { x, y } = await middleOf(button(page, "Worm"));
@@ -131,10 +136,15 @@ test.describe("in the app", () => {
 
   test.use({ serviceWorkers: "block" });
 
-  test("the pins do not wait for the guide map, which comes later if it failed at first", async ({ page, context }) => {
+  test("the pins do not wait for the guide map, which comes later if it failed at first", async ({
+    page,
+    context,
+  }) => {
     let isReachable = false;
     await page.route(/guideMapFile/, (route) => (isReachable ? route.fallback() : route.abort()));
-    const failed = page.waitForEvent("requestfailed", (request) => /guideMapFile/.test(request.url()));
+    const failed = page.waitForEvent("requestfailed", (request) =>
+      /guideMapFile/.test(request.url()),
+    );
     await open(page);
     await failed;
     await expect(page.locator(".map-surface button").first()).toBeAttached();
@@ -150,7 +160,10 @@ test.describe("in the app", () => {
   test("a walk's numbered stops each have room to be tapped", async ({ page }) => {
     await open(page, "/walk/city-centre");
     await expect(mapName(page, "Danube")).toBeVisible();
-    const { violations, passes } = await new AxeBuilder({ page }).include(".map-surface").withRules("target-size").analyze();
+    const { violations, passes } = await new AxeBuilder({ page })
+      .include(".map-surface")
+      .withRules("target-size")
+      .analyze();
     expect(violations).toEqual([]);
     expect(passes[0].nodes.length).toBeGreaterThanOrEqual(10);
   });

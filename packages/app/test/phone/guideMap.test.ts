@@ -5,7 +5,8 @@ import { allowLocation, face, moveTo } from "../support/fakes/location";
 import { setOnline } from "../support/fakes/network";
 
 const BANNER = "Map tiles unavailable offline";
-const mapNames = () => screen.UNSAFE_root.findAllByType("RNSVGTSpan").map(({ props }) => props.content);
+const mapNames = () =>
+  screen.UNSAFE_root.findAllByType("RNSVGTSpan").map(({ props }) => props.content);
 
 test("with no token the guide map is there, and the banner only while offline", async () => {
   await open();

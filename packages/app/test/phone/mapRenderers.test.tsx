@@ -201,17 +201,22 @@ test("a Mapbox map behind another screen, or still sliding in, jumps to where it
   expect(await expectToReach(900)).toBe("easeTo");
 });
 
-test.each([true, false])("Mapbox has a surface of its own only if interactive: %s", async (interactive) => {
-  await show({ interactive });
-  expect(screen.getByTestId("mapbox").props.surfaceView).toBe(interactive);
-});
+test.each([true, false])(
+  "Mapbox has a surface of its own only if interactive: %s",
+  async (interactive) => {
+    await show({ interactive });
+    expect(screen.getByTestId("mapbox").props.surfaceView).toBe(interactive);
+  },
+);
 
 test("on the grid, a pan keeps the sheets that stay in view, and none is larger than 257 points", async () => {
   const ref = { current: null };
   const guide = { groundOn: jest.fn(() => [{ d: "M0 0H9" }]), createLabeller: () => () => [] };
   await show({ ref, guide, pins: [], tiles: { kind: "none" }, inFront: false });
   const before = screen.UNSAFE_getAllByType(Svg);
-  expect(before.map(({ props }) => Math.max(props.width, props.height))).toEqual(before.map(() => 257));
+  expect(before.map(({ props }) => Math.max(props.width, props.height))).toEqual(
+    before.map(() => 257),
+  );
 
   guide.groundOn.mockClear();
   // At zoom 15 in Budapest, 412 m is one sheet.

@@ -14,7 +14,6 @@ const sightSchema = z.object({ place: id, symbol: oneOf(SIGHT_SYMBOLS), major: y
 /** A square this near a metro station is the station's namesake, and would say it twice. */
 const NAMESAKE_METRES = 110;
 
-
 const median = (values: number[]) => values.sort((a, b) => a - b)[values.length >> 1] ?? 0;
 
 /** Each town with a statue, named amid its statues. Those with the most come first. */
@@ -37,7 +36,7 @@ export function placeNames(content: ContentFolder, places: Place[]): GuideName[]
   const nameOf = ({ kind, name, lat, lon, lines }: Place): GuideName => ({
     ...{ kind, name, lat, lon },
     ...(lines.length > 0 && { lines }),
-    ...((["station", "park", "hill"].includes(kind)) && { major: true }),
+    ...(["station", "park", "hill"].includes(kind) && { major: true }),
   });
   const left = new Map(places.map((place) => [place.id, place]));
   const sights = content

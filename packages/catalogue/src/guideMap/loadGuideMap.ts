@@ -89,7 +89,9 @@ export function loadGuideMap(
     ...sketches.flatMap(featuresOf),
   ];
   const isSketched = (place: Place) =>
-    sketches.some(({ kind, name }) => (kind === "bridge" || kind === "bank") && name === place.name);
+    sketches.some(
+      ({ kind, name }) => (kind === "bridge" || kind === "bank") && name === place.name,
+    );
   const guideNames = [
     ...towns,
     ...placeNames(

@@ -104,9 +104,7 @@ export function fanOut(markers: Marker[], zoom: number): Marker[] {
     const near = others.filter((other) => areNear(cluster, other));
     const fan = leastLeaning(
       marker.pins.map((pin) =>
-        leansOf(pin, zoom).filter((choice) =>
-          near.every((other) => areClear(choice, other)),
-        ),
+        leansOf(pin, zoom).filter((choice) => near.every((other) => areClear(choice, other))),
       ),
     );
     if (fan) standing = [...others, ...fan];

@@ -63,7 +63,8 @@ export function groupMarker(pins: Pin[], { lat, lon }: Point, zoom: number): Gro
   return { type, key: `group ${pins[0]?.id}`, label, lat, lon, pins };
 }
 
-export const pinsOf = (marker: Marker): Pin[] => (marker.type === "pin" ? [marker.pin] : marker.pins);
+export const pinsOf = (marker: Marker): Pin[] =>
+  marker.type === "pin" ? [marker.pin] : marker.pins;
 
 export const isSelected = (marker: Marker): boolean => marker.type === "pin" && marker.selected;
 

@@ -99,7 +99,12 @@ export function projectLine(positions: readonly LonLat[]): Line {
 }
 
 /** Lines `width` points wide as SVG path data, less what is off the sheet or too fine to see. */
-export function pathOn(sheet: Sheet, lines: readonly Line[], width: number, areRings = false): string {
+export function pathOn(
+  sheet: Sheet,
+  lines: readonly Line[],
+  width: number,
+  areRings = false,
+): string {
   const scale = worldSize(sheet.zoom) * UNITS_PER_POINT;
   const side = SHEET_SIZE * UNITS_PER_POINT;
   const left = sheet.column * side;
@@ -107,7 +112,12 @@ export function pathOn(sheet: Sheet, lines: readonly Line[], width: number, areR
   const reach = (width / 2 + 2) * UNITS_PER_POINT;
   const west = (left - reach) / scale;
   const east = (left + side + reach) / scale;
-  const bounds = { left: west, right: east, top: (top - reach) / scale, bottom: (top + side + reach) / scale };
+  const bounds = {
+    left: west,
+    right: east,
+    top: (top - reach) / scale,
+    bottom: (top + side + reach) / scale,
+  };
   const finest = (1.5 * UNITS_PER_POINT) ** 2;
   let path = "";
   // Written for an interpreter, where calls and iterators cost more than the sums.

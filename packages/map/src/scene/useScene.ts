@@ -51,10 +51,7 @@ export function useScene(props: Omit<MapViewProps, "ref">, ref: MapViewProps["re
     [index, viewport, selected],
   );
 
-  const sheets = useMemo(
-    () => sheetsOver(viewport, viewport.sheetZoom),
-    [viewport],
-  );
+  const sheets = useMemo(() => sheetsOver(viewport, viewport.sheetZoom), [viewport]);
   const [hasStreets, setHasStreets] = useState(false);
   const labels = useLabels(props, viewport, markers, hasStreets);
 
@@ -65,7 +62,10 @@ export function useScene(props: Omit<MapViewProps, "ref">, ref: MapViewProps["re
   });
 
   useImperativeHandle(ref, () => controller, [controller]);
-  useLayoutEffect(() => controller.cover({ top, bottom, right, banner }), [controller, top, bottom, right, banner]);
+  useLayoutEffect(
+    () => controller.cover({ top, bottom, right, banner }),
+    [controller, top, bottom, right, banner],
+  );
   useLayoutEffect(() => controller.setInFront(inFront), [controller, inFront]);
   useEffect(() => {
     controller.observe({

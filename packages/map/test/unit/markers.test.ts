@@ -54,7 +54,10 @@ describe("markers", () => {
   test("a cluster counts its pins, less the selected one", () => {
     const pins = [pinAt("a", 0, 0), pinAt("b", 50, 0), pinAt("c", 0, 50)];
     const labels = (selected) =>
-      new PinIndex(pins).markersIn(everywhere(12), selected).map((marker) => marker.label).sort();
+      new PinIndex(pins)
+        .markersIn(everywhere(12), selected)
+        .map((marker) => marker.label)
+        .sort();
     expect(labels(undefined)).toEqual(["3 statues, zoom in"]);
     expect(labels(pins[0])).toEqual(["2 statues, zoom in", "a"]);
   });
@@ -127,12 +130,14 @@ test("markers look alike only when nothing that they show differs", () => {
   const plain = pin();
   const looks = [
     lookOf([plain], plain),
-    ...[{}, { found: true }, { gone: true }, { starred: true }, { category: "HISTORY" }].flatMap((changes) => [
-      lookOf([pin(changes)]),
-      lookOf([pin(changes), pin(changes, 5)]),
-      lookOf([pin(changes), pin(changes, 50)]),
-      lookOf([pin(changes), pin(changes, 50), pin(changes, 60)]),
-    ]),
+    ...[{}, { found: true }, { gone: true }, { starred: true }, { category: "HISTORY" }].flatMap(
+      (changes) => [
+        lookOf([pin(changes)]),
+        lookOf([pin(changes), pin(changes, 5)]),
+        lookOf([pin(changes), pin(changes, 50)]),
+        lookOf([pin(changes), pin(changes, 50), pin(changes, 60)]),
+      ],
+    ),
     ...[1, 2].map((stopNumber) => lookOf([pin({ stopNumber })])),
   ];
   expect(new Set(looks).size).toBe(looks.length);

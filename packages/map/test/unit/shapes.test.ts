@@ -52,12 +52,17 @@ describe("sheets", () => {
   const loop = lineThrough([[100, 10], ...beyond, [100, 180]]);
 
   test("drop the part of a line that is out of sight, and keep a ring closed", () => {
-    expect(pathOn(SHEET, [loop], 1)).toMatch(/^M400 40(L\d+ \d+){12}M\d+ \d+(L\d+ \d+){11}L400 720$/);
+    expect(pathOn(SHEET, [loop], 1)).toMatch(
+      /^M400 40(L\d+ \d+){12}M\d+ \d+(L\d+ \d+){11}L400 720$/,
+    );
     expect(pathOn(SHEET, [loop], 1, true)).toMatch(/^M400 40(L\d+ \d+){24}L400 720z$/);
   });
 
   test("draw a line beyond their edge only if it is wide enough to reach in", () => {
-    const line = lineThrough([[266, 0], [266, 100]]);
+    const line = lineThrough([
+      [266, 0],
+      [266, 100],
+    ]);
     expect([4, 24].map((width) => pathOn(SHEET, [line], width))).toEqual(["", "M1064 0L1064 400"]);
   });
 
@@ -93,4 +98,3 @@ test("the scale bar is as long as it says", async () => {
     { seed: 3 },
   );
 });
-

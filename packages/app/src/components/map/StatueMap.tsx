@@ -51,7 +51,7 @@ const NOTE_TAPS = Platform.OS === "web" ? { onClick: noteTap } : { onTouchEnd: n
 /** The map with this app's guide map, tiles, theme and position, and the banner for missing tiles. */
 export function StatueMap({ onCameraRest, insets = NO_INSETS, ...props }: StatueMapProps) {
   const [view, setView] = useState<{ centre: Point; visible: Box } | null>(null);
-    const tiles = useTileSource();
+  const tiles = useTileSource();
   const [onGrid, setOnGrid] = useState(tiles.kind === "none");
   const stored = useStoredStreets(view);
   const online = useConnection((connection) => connection.online);

@@ -1,7 +1,13 @@
 import { act } from "@testing-library/react-native";
 
 /** What the app has asked of Mapbox, and whether its style and its tiles can be loaded. */
-const mockMapbox = { calls: [], styleLoads: true, hasTilesAt: null, isCovered: false, maps: new Set() };
+const mockMapbox = {
+  calls: [],
+  styleLoads: true,
+  hasTilesAt: null,
+  isCovered: false,
+  maps: new Set(),
+};
 export const mapbox = mockMapbox;
 
 // Like Android's real map, this one draws nothing without a style, and never says that loading failed.
