@@ -20,8 +20,8 @@ const LOOSE_FROM_LETTERS = 4;
 /** In shorter words another first letter makes another word. */
 const FIRST_LETTER_SLIPS_FROM = 6;
 const TWO_SLIPS_FROM = 7;
-/** "ruinal" is a slip for "urinal", not "ruin" and "al". */
-const SHORTEST_LAST_PART = 3;
+/** Also bounds the work: a long run of letters can be parted in very many ways. */
+const MOST_PARTS = 4;
 
 const ENDING = /(e|ed|en|er|i|ie|ing|ian|y)$/;
 
@@ -29,7 +29,7 @@ export interface Match {
   /** From 0 to 1. */
   strength: number;
   inName: boolean;
-  /** False when only the start of the word was typed. */
+  /** False when only the start of the word was typed, or another real word. */
   finished: boolean;
 }
 
@@ -45,7 +45,10 @@ const swapsOf = (word: string): string[] =>
     (_, at) => word.slice(0, at) + word[at + 1] + word[at] + word.slice(at + 2),
   );
 
-/** Finds the entries that hold a word, or something close to it. */
+/**
+ * Finds the entries that hold a word, or something close to it. It uses MiniSearch's term tree but
+ * not its BM25 scores, which never tie, so that nearness could not decide between equal names.
+ */
 export class WordIndex<Entry> {
   private readonly terms = new SearchableMap<Term<Entry>>();
 
@@ -68,7 +71,7 @@ export class WordIndex<Entry> {
       if (next && this.isName(word + next) && !(this.isName(word) && this.beginsName(next))) {
         spaced.push(word + next);
         at++;
-      } else spaced.push(...((!this.begins(word) && this.part(word)) || [word]));
+      } else spaced.push(...((this.isUnknown(word) && this.part(word)) || [word]));
     }
     return spaced;
   }
@@ -102,11 +105,11 @@ export class WordIndex<Entry> {
     if (stem.length >= LOOSE_FROM_LETTERS) takeBeginning(stem, WORTH.stem);
 
     const slip = isRealWord ? WORTH.slipOfRealWord : WORTH.slip;
-    for (const swapped of swapsOf(typed)) take(terms.get(singular(swapped)), slip);
+    for (const swapped of swapsOf(typed)) take(terms.get(singular(swapped)), slip, !isRealWord);
     const most = !isRealWord && typed.length >= TWO_SLIPS_FROM ? 2 : 1;
     terms.fuzzyGet(word, most).forEach(([term, slips], near) => {
       if (near[0] !== word[0] && (slips > 1 || word.length < FIRST_LETTER_SLIPS_FROM)) return;
-      if (slips === 1) take(term, slip);
+      if (slips === 1) take(term, slip, !isRealWord);
       else if (slips === 2 && term.inName) take(term, WORTH.twoSlips);
     });
 
@@ -123,8 +126,10 @@ export class WordIndex<Entry> {
     return this.terms.get(singular(word))?.inName ?? false;
   }
 
-  private begins(start: string): boolean {
-    return !this.terms.atPrefix(singular(start)).keys().next().done;
+  /** "ruinal" is not: it is a slip for "urinal", rather than "ruin" and "al". */
+  private isUnknown(word: string): boolean {
+    const beginsNoWord = !!this.terms.atPrefix(singular(word)).keys().next().done;
+    return beginsNoWord && ![...this.find(word, false).values()].some(({ inName }) => inName);
   }
 
   private beginsName(start: string): boolean {
@@ -132,12 +137,12 @@ export class WordIndex<Entry> {
   }
 
   /** The names and fillers that a run of letters is made of. */
-  private part(letters: string): string[] | null {
-    if (letters.length < SHORTEST_LAST_PART) return null;
+  private part(letters: string, mostParts = MOST_PARTS): string[] | null {
+    if (mostParts === 0) return null;
     for (let end = letters.length; end >= 2; end--) {
       const head = letters.slice(0, end);
       if (!FILLER_WORDS.has(head) && !this.isName(head)) continue;
-      const tail = end === letters.length ? [] : this.part(letters.slice(end));
+      const tail = end === letters.length ? [] : this.part(letters.slice(end), mostParts - 1);
       if (tail) return [head, ...tail];
     }
     return null;

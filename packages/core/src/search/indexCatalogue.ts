@@ -63,13 +63,13 @@ export async function indexCatalogue(
     index.add({ area, length: words.length }, words, WEIGHTS.title);
   }
   for (const place of places) {
-    const town = wordsOf(place.town);
+    const otherWords = wordsOfAll(place.town, place.name, ...place.aliases);
     for (const name of [place.name, place.localName, ...place.aliases]) {
       if (!name) continue;
       const words = wordsOf(name);
       const entry = { place, length: words.length };
       index.add(entry, words, name === place.name ? WEIGHTS.title : WEIGHTS.alias);
-      index.add(entry, town, WEIGHTS.town);
+      index.add(entry, otherWords, WEIGHTS.town);
     }
   }
 
