@@ -1,6 +1,5 @@
 import { isStation, type Place } from "../catalogue/place";
 import { isInPlace } from "../catalogue/statue";
-import type { Statue } from "../catalogue/types";
 import { distanceMetres } from "../geo/sphere";
 import type { Point } from "../geo/types";
 import { type Catalogue, indexCatalogue } from "./indexCatalogue";

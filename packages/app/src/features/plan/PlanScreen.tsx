@@ -8,6 +8,7 @@ import { countOf } from "@statue-hunt/core/wording";
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { useNetwork } from "@/catalogue/network";
 import { districtById } from "@/catalogue/statues";
 import { Screen } from "@/components/layout/Screen";
 import { AfterPaint } from "@/components/map/AfterPaint";
@@ -19,6 +20,7 @@ import { Notice } from "@/components/ui/Notice";
 import { Page } from "@/components/ui/Page";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
+import { AwaitingPaths } from "@/features/walks/guide/AwaitingPaths";
 import { RouteMap } from "@/features/walks/RouteMap";
 import { StartPicker } from "@/features/walks/StartPicker";
 import { askForPosition } from "@/stores/position";
@@ -31,6 +33,8 @@ import { StatueChoice, ToggleChip } from "./StatueChoice";
 import { TimeChoice } from "./TimeChoice";
 import { usePlan } from "./usePlan";
 import { useStart } from "./useStart";
+
+const TITLE = "Make me a walk";
 
 const figuresOf = ({ stopIds, lengthMetres, minutes }: RoutedWalk) =>
   [countOf(stopIds.length, "stop"), formatDistance(lengthMetres), formatMinutes(minutes)].join(
@@ -47,8 +51,9 @@ export function PlanScreen() {
     categories: filterCategories,
     districts: filterDistricts.filter((id) => districtById.has(id)),
   });
+  if (!useNetwork()) return <AwaitingPaths title={TITLE} parent="/walks" />;
   return (
-    <Screen title="Make me a walk" parent="/walks">
+    <Screen title={TITLE} parent="/walks">
       <PositionWatch />
       <Planning key={JSON.stringify(query)} link={link} />
     </Screen>

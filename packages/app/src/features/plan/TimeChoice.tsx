@@ -31,7 +31,7 @@ export function TimeChoice({ planner, minutes, offerAll, onChange }: TimeChoiceP
           planner={planner}
           minutes={option}
           chosen={option === minutes}
-          waitMs={PLAN_EVERY_MS * (index + 1)}
+          waitMs={option === minutes ? 0 : PLAN_EVERY_MS * (index + 1)}
           onPress={() => onChange(option)}
         />
       ))}
