@@ -18,9 +18,13 @@ async function walkTo(page, point) {
     await page.evaluate(
       (lon) =>
         new Promise((delivered) => {
-          const watch = navigator.geolocation.watchPosition(({ coords }) => {
-            if (coords.longitude === lon) delivered(navigator.geolocation.clearWatch(watch));
-          }, null, { maximumAge: Infinity });
+          const watch = navigator.geolocation.watchPosition(
+            ({ coords }) => {
+              if (coords.longitude === lon) delivered(navigator.geolocation.clearWatch(watch));
+            },
+            null,
+            { maximumAge: Infinity },
+          );
         }),
       spot.lon,
     );
@@ -70,7 +74,9 @@ installedTest(
   },
 );
 
-test("on a small phone with location off, a Fairy Tale walk is planned, kept and renamed", async ({ page }) => {
+test("on a small phone with location off, a Fairy Tale walk is planned, kept and renamed", async ({
+  page,
+}) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await denyLocation(page);
   await open(page, "/plan?minutes=120&back=nonsense");
@@ -93,4 +99,5 @@ test("on a small phone with location off, a Fairy Tale walk is planned, kept and
   await expect(page.getByRole("heading", { name: "<i>Sunday</i> with Zoë" })).toBeVisible();
   await page.goto("/walks");
   await expect(button(page, /^<i>Sunday<\/i> with Zoë/)).toBeVisible();
+  await expectAccessible(page);
 });

@@ -14,7 +14,9 @@ const deakSquare = places.find(({ id }) => id === "deak-square");
 const shows = (words) => expect(screen.getByText(words)).toBeVisible();
 const madeWalks = () => Object.values(storedRecords().madeWalks);
 const plannedTitles = () =>
-  screen.queryAllByLabelText(/^Drop /).map(({ props }) => props.accessibilityLabel.slice("Drop ".length));
+  screen
+    .queryAllByLabelText(/^Drop /)
+    .map(({ props }) => props.accessibilityLabel.slice("Drop ".length));
 
 /** Guidance takes one far fix for a jump of GPS, and believes a second beside it. */
 async function walkTo(point) {
@@ -26,7 +28,7 @@ async function walkTo(point) {
 test("a 1 h loop from Deák tér outlasts a restart, passes over a missing statue and leads back", async () => {
   await moveTo(deakSquare);
   await open("/walks");
-  await tap("Make me a walk");
+  await tap(/^Make me a walk,/);
   await tap("End where I start");
   shows(/^5 stops · 2\.\d km · 5\d min$/);
   await tap("Start walk");
@@ -56,8 +58,13 @@ test("a 1 h loop from Deák tér outlasts a restart, passes over a missing statu
   expect(Object.keys(badges)).toEqual(["first-find"]);
 
   await tap("Export GPX");
-  const [, lat, lon] = /<trkpt lat="(.*?)" lon="(.*?)"/.exec(Buffer.from(shared[0].bytes).toString());
-  expect([Number(lat), Number(lon)]).toEqual([expect.closeTo(stops[0].lat, 3), expect.closeTo(stops[0].lon, 3)]);
+  const [, lat, lon] = /<trkpt lat="(.*?)" lon="(.*?)"/.exec(
+    Buffer.from(shared[0].bytes).toString(),
+  );
+  expect([Number(lat), Number(lon)]).toEqual([
+    expect.closeTo(stops[0].lat, 3),
+    expect.closeTo(stops[0].lon, 3),
+  ]);
 });
 
 test("the map's filters are in force, and the walk follows each choice but not a wobble of GPS", async () => {
@@ -147,7 +154,7 @@ test("a walk is renamed in the user's own words, and deleted after a question", 
   expect((await answerDialog("Delete walk")).message).toContain(name);
   await wait();
   expect(madeWalks()).toEqual([]);
-  expect(screen.getByLabelText("Make me a walk")).toBeVisible();
+  expect(screen.getByLabelText(/^Make me a walk,/)).toBeVisible();
 });
 
 test("a walk whose statues have all gone can still be deleted", async () => {

@@ -32,7 +32,12 @@ interface Tally {
 }
 
 /** Adds up each word's best match in each entry. Rare words weigh most. */
-export function tallyWords(index: WordIndex<Entry>, words: string[], typing: boolean, size: number) {
+export function tallyWords(
+  index: WordIndex<Entry>,
+  words: string[],
+  typing: boolean,
+  size: number,
+) {
   const tallies = new Map<Entry, Tally>();
   let [keyWords, fullScore] = [0, 0];
   for (const [at, word] of words.entries()) {
@@ -71,7 +76,10 @@ const bestFirst = <Item>(a: Ranked<Item>, b: Ranked<Item>) =>
   b.score - a.score || a.metres - b.metres;
 
 /** The statues, places and areas that answer a query, each best first. */
-export function rank({ tallies, keyWords, fullScore }: ReturnType<typeof tallyWords>, near: Point | null) {
+export function rank(
+  { tallies, keyWords, fullScore }: ReturnType<typeof tallyWords>,
+  near: Point | null,
+) {
   const namedAreas = [...tallies].flatMap(([entry, tally]): Ranked<Area>[] =>
     "area" in entry && tally.finished >= entry.length
       ? [{ item: entry.area, tally, score: tally.score * FACTORS.wholeArea, metres: 0 }]
@@ -80,13 +88,22 @@ export function rank({ tallies, keyWords, fullScore }: ReturnType<typeof tallyWo
   // A town in the query says where to look better than the user's position does.
   const meantDistricts = new Set(namedAreas.flatMap(({ item }) => item.districtIds));
 
-  function ranked<Item extends Statue | Place>(item: Item, tally: Tally, factor: number): Ranked<Item> {
+  function ranked<Item extends Statue | Place>(
+    item: Item,
+    tally: Tally,
+    factor: number,
+  ): Ranked<Item> {
     const metres = near ? distanceMetres(near, item) : 0;
     const isElsewhere =
       "districtId" in item && meantDistricts.size > 0
         ? !meantDistricts.has(item.districtId)
         : metres > SAME_TOWN_METRES && meantDistricts.size === 0;
-    return { item, tally, metres, score: tally.score * factor * (isElsewhere ? FACTORS.elsewhere : 1) };
+    return {
+      item,
+      tally,
+      metres,
+      score: tally.score * factor * (isElsewhere ? FACTORS.elsewhere : 1),
+    };
   }
 
   const statues: Ranked<Statue>[] = [];

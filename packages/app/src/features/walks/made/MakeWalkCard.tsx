@@ -10,6 +10,8 @@ import { useRecords } from "@/stores/records";
 import { radii, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
+const PROMISE = "The most statues in the time you have";
+
 /** The ways into the planner, at the top of Walks. */
 export function MakeWalkCard() {
   const { colors } = useTheme();
@@ -17,7 +19,7 @@ export function MakeWalkCard() {
   return (
     <View style={styles.stack}>
       <Pressable
-        label="Make me a walk"
+        label={`Make me a walk, ${PROMISE}`}
         onPress={() => openPlanner()}
         style={[styles.card, { backgroundColor: colors.primary }]}
       >
@@ -26,7 +28,7 @@ export function MakeWalkCard() {
           <Text variant="heading" color="onPrimary">
             Make me a walk
           </Text>
-          <Text color="onPrimary">The most statues in the time you have</Text>
+          <Text color="onPrimary">{PROMISE}</Text>
         </Grow>
         <Icon name="chevron-forward" color="onPrimary" />
       </Pressable>
