@@ -11,6 +11,8 @@ interface MapTab {
   /** Whether the best matches hang under the search field. */
   suggesting: boolean;
   view: "map" | "list";
+  /** While the district picker is open, the districts that it opened with. */
+  districtsBefore: string[] | null;
   /** One statue for the preview, or several on one spot to choose from. */
   pickedIds: string[];
   /** Where a search led. Its statues are listed whenever none is picked. */
@@ -26,6 +28,7 @@ interface MapTab {
 export const useMapTab = create<MapTab>(() => ({
   suggesting: false,
   view: "map",
+  districtsBefore: null,
   pickedIds: [],
   destination: null,
   framed: null,

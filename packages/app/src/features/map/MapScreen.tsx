@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ScreenRoot } from "@/components/layout/Screen";
@@ -15,6 +16,13 @@ import { MapPane } from "./MapPane";
 import { SEARCH_BAR_HEIGHT, SearchBar } from "./search/SearchBar";
 import { usePanels } from "./usePanels";
 
+/** The value, or for as long as `isHeld` lasts, the one from when it began. */
+function useHeld<Value>(value: Value, isHeld: boolean): Value {
+  const [held, setHeld] = useState<Value | null>(null);
+  if (isHeld !== (held !== null)) setHeld(isHeld ? value : null);
+  return held ?? value;
+}
+
 export function MapScreen() {
   const { colors } = useTheme();
   const statusBar = useSafeAreaInsets().top;
@@ -23,6 +31,9 @@ export function MapScreen() {
   const panels = usePanels();
   const filtered = useFiltered();
   const listing = useMapTab((tab) => tab.view === "list");
+  const picking = useMapTab((tab) => tab.districtsBefore !== null);
+  // Pins that the list or the picker hides are not worth redrawing at every tap.
+  const pinned = useHeld(filtered.shown, listing || picking);
   const hasSheet = useHasSheet() && !listing;
   const hasResults = useSearch(({ results }) => results !== null);
   const suggesting = useMapTab((tab) => tab.suggesting) && hasResults && !listing;
@@ -55,7 +66,7 @@ export function MapScreen() {
       <View style={StyleSheet.absoluteFill}>
         <Covered covered={listing}>
           <MapPane
-            shown={filtered.shown}
+            shown={pinned}
             top={statusBar + searchBar + (roomForFilters ? FILTER_BAR_HEIGHT : 0)}
           />
         </Covered>

@@ -21,6 +21,7 @@ export function StatueList({ shown }: { shown: readonly Statue[] }) {
   const { colors } = useTheme();
   const list = useRef<FlatList>(null);
   const [centre] = useState(mapCamera);
+  const [isScrolled, setScrolled] = useState(false);
   const fix = usePosition((position) => position.fix);
   const results = useSearch((search) => search.results);
   const filters = useFilters();
@@ -60,8 +61,11 @@ export function StatueList({ shown }: { shown: readonly Statue[] }) {
         </>
       }
       ListFooterComponent={<DestinationRows />}
-      initialNumToRender={10}
-      windowSize={5}
+      // At its top the list draws one screenful, and a new filter rewrites those rows in place.
+      keyExtractor={(_statue, index) => String(index)}
+      initialNumToRender={12}
+      windowSize={isScrolled ? 7 : 1}
+      onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       style={[styles.list, { backgroundColor: colors.background }]}

@@ -3,12 +3,12 @@ import { type Filtered, toggled } from "@statue-hunt/core/filters/applyFilters";
 import { summariseDistricts } from "@statue-hunt/core/filters/districtGroups";
 import { countOf } from "@statue-hunt/core/wording";
 import { CATEGORY_LOOK } from "@statue-hunt/map/categoryLook";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { districts } from "@/catalogue/statues";
 import { Chip } from "@/components/ui/Chip";
 import { Segmented } from "@/components/ui/Segmented";
-import { frame } from "@/stores/mapTab";
+import { frame, useMapTab } from "@/stores/mapTab";
 import { useRecords } from "@/stores/records";
 import { size, spacing } from "@/theme/tokens";
 import { useIsWide } from "../layout";
@@ -68,18 +68,21 @@ function CategoryChip({ category, count, isWide }: CategoryChipProps) {
   );
 }
 
+const openPicker = () => useMapTab.setState({ districtsBefore: currentFilters().filterDistricts });
+
+function closePicker() {
+  const { districtsBefore } = useMapTab.getState();
+  const chosen = currentFilters().filterDistricts;
+  useMapTab.setState({ districtsBefore: null });
+  if (chosen.length > 0 && String(chosen) !== String(districtsBefore)) frame(shownNow());
+}
+
 export function FilterBar({ filtered }: { filtered: Filtered }) {
   const { filterDistricts, filterFound, filterStarred } = useFilters();
   const panels = usePanels();
   const isWide = useIsWide();
-  /** While the picker is open, the districts that it opened with. */
-  const [before, setBefore] = useState<string[] | null>(null);
+  const picking = useMapTab((tab) => tab.districtsBefore !== null);
   const where = summariseDistricts(districts, filterDistricts);
-
-  function closePicker() {
-    setBefore(null);
-    if (where && String(before) !== String(filterDistricts)) frame(shownNow());
-  }
 
   return (
     <>
@@ -100,7 +103,7 @@ export function FilterBar({ filtered }: { filtered: Filtered }) {
           label={where ? `Districts: ${where}` : "Districts"}
           chosen={!!where}
           trailingIcon={isWide ? "chevron-down" : undefined}
-          onPress={() => setBefore(currentFilters().filterDistricts)}
+          onPress={openPicker}
         />
         <Segmented
           label="Show"
@@ -119,7 +122,7 @@ export function FilterBar({ filtered }: { filtered: Filtered }) {
           onPress={() => changeFiltersInView({ filterStarred: !filterStarred })}
         />
       </ChipRow>
-      {before && panels && (
+      {picking && panels && (
         <panels.DistrictPicker filtered={filtered} chosen={filterDistricts} onClose={closePicker} />
       )}
     </>
