@@ -1,5 +1,5 @@
 import { button, open, openTab, tap, text } from "../support/app";
-import { photoOf, seedRecords } from "../support/records";
+import { photoOf, seedRecords, storedRecords } from "../support/records";
 import { expect, test } from "../support/test";
 
 test("check 1: a fresh install has no finds, and every badge is locked", async ({ page }) => {
@@ -27,6 +27,8 @@ test("the map loads under onboarding, out of the keyboard's reach", async ({ pag
   await expect(text(page, /no tie to Mihály Kolodko/)).toBeVisible();
   await tap(page, "Continue");
   await expect(button(page, /statues, zoom in$/).first()).toBeVisible();
+  // A setting shows at once and is saved behind.
+  await expect.poll(async () => (await storedRecords(page)).settings?.onboardingDone).toBe(true);
   await page.reload();
   await expect(page.getByRole("tab")).toHaveCount(5);
 });
