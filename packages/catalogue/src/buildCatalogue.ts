@@ -50,7 +50,11 @@ export async function buildCatalogue(
   const outlines = walks.map(({ id, title, stopIds }) => ({ id, title, stopIds }));
   const lists = {
     statues,
-    mapStatues: statues.map((statue) => ({ ...statue, description: undefined })),
+    mapStatues: statues.map((statue) => ({
+      ...statue,
+      description: undefined,
+      keywords: undefined,
+    })),
     districts,
     walks,
     outlines,

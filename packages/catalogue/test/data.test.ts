@@ -17,8 +17,10 @@ test("the emblems average under 3.5 kB, which keeps the app within its size budg
   expect(sizes.reduce((sum, size) => sum + size) / sizes.length).toBeLessThan(3500);
 });
 
-test("the map's copy of the statues lacks only their descriptions", () => {
-  expect(mapStatues).toEqual(statues.map((statue) => ({ ...statue, description: undefined })));
+test("the map's copy of the statues lacks only their descriptions and keywords", () => {
+  expect(mapStatues).toEqual(
+    statues.map((statue) => ({ ...statue, description: undefined, keywords: undefined })),
+  );
 });
 
 test("a statue that may be gone says why, and is on no walk", () => {

@@ -13,7 +13,12 @@ const WALK = walks.find(({ id }) => id === "veszprem");
 
 const DISPLAYS = [
   { name: "320 wide", viewport: { width: 320, height: 568 }, colorScheme: "light" },
-  { name: "desktop, dark", viewport: { width: 1280, height: 800 }, colorScheme: "dark", tiles: true },
+  {
+    name: "desktop, dark",
+    viewport: { width: 1280, height: 800 },
+    colorScheme: "dark",
+    tiles: true,
+  },
   { name: "200% text", viewport: { width: 390, height: 844 }, colorScheme: "light", fontSize: 32 },
 ];
 
@@ -151,8 +156,8 @@ for (const { name, fontSize = 16, tiles = false, ...display } of DISPLAYS)
       await devtools.send("Page.setFontSizes", { fontSizes: { standard: fontSize } });
       await context.grantPermissions(["camera"]);
       await moveTo(page, DEAK);
-await site.stop();
-await site.start({ tiles });
+      await site.stop();
+      await site.start({ tiles });
 
       await arrive(page, look, tiles);
       await expect(text(page, "Disclaimer")).toHaveCSS("font-size", `${(14 * fontSize) / 16}px`);
@@ -161,7 +166,7 @@ await site.start({ tiles });
       await expect(text(page, "Offline")).toBeVisible();
       await browse(page, look);
       await makeAWalk(page, look);
-await followAWalk(page, look);
+      await followAWalk(page, look);
       await lookBack(page, look);
 
       const { walks: progress } = await storedRecords(page);

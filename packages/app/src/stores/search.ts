@@ -1,7 +1,7 @@
 import type { Point } from "@statue-hunt/core/geo/types";
 import type { Search, SearchResults } from "@statue-hunt/core/search/types";
 import { create } from "zustand";
-import { loadDescriptions } from "@/catalogue/descriptions";
+import { loadStatueTexts } from "@/catalogue/statueTexts";
 import { lazyData } from "@/catalogue/lazyData";
 import { loadPlaces } from "@/catalogue/places";
 import { districts, statues } from "@/catalogue/statues";
@@ -25,12 +25,12 @@ export const useSearch = create<SearchState>(() => ({
 const nextTask = () => new Promise<void>((resume) => setTimeout(resume, 0));
 
 const { load } = lazyData(async () => {
-  const [{ createSearch }, places, descriptionById] = await Promise.all([
+  const [{ createSearch }, places, textsById] = await Promise.all([
     import("@statue-hunt/core/search/createSearch"),
     loadPlaces(),
-    loadDescriptions(),
+    loadStatueTexts(),
   ]);
-  return createSearch({ statues, districts, places, descriptionById }, nextTask);
+  return createSearch({ statues, districts, places, textsById }, nextTask);
 });
 
 /** Loads search, which the first map does not wait for, and answers what was typed meanwhile. */

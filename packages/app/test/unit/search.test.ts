@@ -7,8 +7,8 @@ import { expect, test } from "bun:test";
 import * as fc from "fast-check";
 import phrasings from "../fixtures/visitorPhrasings.txt";
 
-const descriptionById = new Map(statues.map(({ id, description }) => [id, description]));
-const search = await createSearch({ statues, districts, places, descriptionById });
+const textsById = new Map(statues.map((statue) => [statue.id, statue]));
+const search = await createSearch({ statues, districts, places, textsById });
 const deakSquare = places.find(({ id }) => id === "deak-square");
 const statue = (id) => statues.find((one) => one.id === id);
 const ids = (query, near = deakSquare) => search(query, near).statues.map(({ id }) => id);
@@ -91,14 +91,14 @@ test("every place is found by its name", () => {
   }
 });
 
-test("over nine in ten of visitors' phrasings find what they mean first", () => {
+test("95% of visitors' phrasings find what they mean first", () => {
   const rows = phrasings.trim().split("\n").slice(1);
   const missed = rows.filter((row) => {
     const [query, meant] = row.split("|");
     const { first, places, statues } = search(query, deakSquare);
     return meant !== (first === "place" ? `place:${places[0].id}` : statues[0]?.id);
   });
-  expect(missed.length, missed.join("\n")).toBeLessThanOrEqual(rows.length * 0.08);
+  expect(missed.length, missed.join("\n")).toBeLessThanOrEqual(rows.length * 0.05);
 });
 
 test("of equal names the nearest comes first, and a standing statue before a gone one", () => {

@@ -1,5 +1,5 @@
 # Statues outside Hungary. docs/catalogue.md explains each field.
-# Nobody has checked these on site. Categories and accuracies are model-labelled.
+# Nobody has checked these on site. Categories, accuracies and keywords are model-labelled.
 # Pins from OpenStreetMap are © OpenStreetMap contributors (ODbL).
 #
 # Left out until its position is known: the original of the Budapest frog, in Perechyn, Ukraine
@@ -12,6 +12,7 @@
   aliases:
     - Mininobel
   subject: founder of the Nobel Prize
+  keywords: dynamite, inventor, chemist
   category: history
   district: stockholm
   address: Nobelgatan, Hungarian Embassy
@@ -41,6 +42,7 @@
   title: Franz Liszt (Seoul)
   localTitle: Liszt Ferenc
   subject: composer
+  keywords: pianist, musician
   category: culture
   district: seoul
   address: In front of UNESCO House
@@ -63,6 +65,7 @@
 - id: pula-legionary
   title: Roman Legionary (Pula)
   subject: drunk Roman legionary
+  keywords: soldier, centurion, legionnaire, wine, tipsy, drunken
   category: history
   district: pula
   address: Pula Arena
@@ -89,6 +92,7 @@
     - Freddie Mercury
     - Montserrat Caballé
   subject: two singers
+  keywords: duet, rock, opera, soprano
   category: pop culture
   district: barcelona
   address: Magic Fountain of Montjuïc
@@ -123,6 +127,7 @@
     - Santa's helper
     - Mikulás
   subject: St Nicholas's helper
+  keywords: elf, Christmas, assistant
   category: fairy tale
   district: uzhhorod
   address: Teatralna Square
@@ -156,6 +161,7 @@
     - Leuchtturm Ungvar
     - Szabadság-szobor
   subject: tiny Statue of Liberty
+  keywords: freedom, lady, beacon, torch
   category: pop culture
   district: uzhhorod
   address: Pravoslavna Embankment 1
@@ -189,6 +195,7 @@
     - Ferenc Liszt
     - Liszt Ferenc
   subject: composer
+  keywords: pianist, musician
   category: culture
   district: uzhhorod
   address: Zhupanatska Square
@@ -298,6 +305,7 @@
     - Glück Gábor
     - Havryil Hliuk
   subject: painter in a jeep
+  keywords: artist, car
   category: culture
   district: uzhhorod
   address: Havryla Hliuka Square
@@ -325,6 +333,7 @@
     - Carpathia gőzhajó
     - steamboat
   subject: Titanic rescue ship
+  keywords: steamer, steamship, liner
   category: history
   district: uzhhorod
   address: Teatralna Square
@@ -386,6 +395,7 @@
     - John Lord
     - Deep Purple
   subject: Deep Purple keyboardist
+  keywords: rock, organist, musician
   category: pop culture
   district: uzhhorod
   address: Nezalezhnosti Embankment
@@ -472,6 +482,7 @@
   aliases:
     - Michael Strenk
   subject: Iwo Jima marine
+  keywords: soldier, flag, American
   category: history
   district: uzhhorod
   address: Tykha Street
@@ -498,6 +509,7 @@
     - Bartók Béla
     - Beila Bartok
   subject: composer
+  keywords: pianist, musician
   category: culture
   district: uzhhorod
   address: Pravoslavna Embankment 12
@@ -533,6 +545,7 @@
   aliases:
     - Houdini
   subject: escape artist
+  keywords: magician, illusionist, escapologist
   category: culture
   district: uzhhorod
   address: Bohdan Khmelnytsky Square
@@ -592,6 +605,7 @@
     - Mykola Shuhay
     - Suhaj
   subject: Carpathian outlaw
+  keywords: bandit, robber, brigand
   category: history
   district: uzhhorod
   address: Olbrachta Street
@@ -618,6 +632,7 @@
     - Csontváry Kosztka Tivadar
     - Tivadar Chontavari Kostka
   subject: painter on skates
+  keywords: artist, skater, skating
   category: culture
   district: uzhhorod
   address: Pravoslavna Embankment
@@ -679,6 +694,7 @@
     - Bercsényi Miklós és Csáky Krisztina
     - Miklos Berceny and Christina Csaki
   subject: noble lovers
+  keywords: count, countess, couple
   category: history
   district: uzhhorod
   address: Pravoslavna Embankment
@@ -706,6 +722,7 @@
   aliases:
     - Erkel Ferenc
   subject: opera composer
+  keywords: musician, anthem
   category: culture
   district: uzhhorod
   address: Petőfi Square 20
@@ -734,6 +751,7 @@
     - Kölcsey Ferenc
     - Ferenc Kelcey
   subject: poet
+  keywords: writer, anthem
   category: culture
   district: uzhhorod
   address: Hungarian House
@@ -760,6 +778,7 @@
     - Arany János
     - Janos Aran
   subject: poet
+  keywords: writer
   category: culture
   district: uzhhorod
   address: Uzhhorod National University, Universytetska Street 14
@@ -792,6 +811,7 @@
   aliases:
     - Crown of Saint Stephen
   subject: Hungarian crown on a cushion
+  keywords: royal, Saint Stephen
   category: history
   district: uzhhorod
   address: Pravoslavna Embankment
@@ -823,6 +843,7 @@
     - The Little Worm Kukots
     - Főkukac
   subject: cartoon bait worm
+  keywords: earthworm, grub, larva, fishing, angler
   category: fairy tale
   district: uzhhorod
   address: Embankment by the Philharmonic
@@ -854,6 +875,7 @@
     - menorah
     - Chanukia
   subject: Hanukkah lamp
+  keywords: menorah, candelabrum, candlestick, Jewish
   category: culture
   district: uzhhorod
   address: Yevhen Fentsyk Square
@@ -883,6 +905,7 @@
     - United Chocolate
     - The Only One
   subject: chocolate bar shaped like Ukraine
+  keywords: map, candy
   category: history
   district: uzhhorod
   address: Dovzhenka Street, opposite Poshtova Square
@@ -914,6 +937,7 @@
     - Auf Wiedersehen Lenin
     - railway carriage
   subject: Lenin's railway carriage
+  keywords: train, wagon, communist
   category: history
   district: uzhhorod
   address: By the bus and railway stations
@@ -939,6 +963,7 @@
     - Napoleon Bonaparte
     - Napóleon
   subject: French emperor
+  keywords: Bonaparte
   category: history
   district: uzhhorod
   address: Korytnianska Street 6, on the southern edge of town
@@ -965,6 +990,7 @@
   title: Kniahynia Meteorite
   localTitle: Метеорит «Княгиня»
   subject: meteorite and its finder
+  keywords: meteor, asteroid, space rock
   category: history
   district: uzhhorod
   address: Petőfi Square
@@ -988,6 +1014,7 @@
   title: Eiffel Tower
   localTitle: Ейфелева вежа
   subject: tiny Eiffel Tower
+  keywords: Paris
   category: culture
   district: uzhhorod
   address: Kapitulna Street 9, at Dukhnovycha Street
@@ -1073,6 +1100,7 @@
   title: Muhammad al-Idrisi
   localTitle: Мухаммад аль-Ідрісі
   subject: Arab mapmaker
+  keywords: cartographer, geographer
   category: history
   district: uzhhorod
   address: Koriatovycha Square 1
@@ -1102,6 +1130,7 @@
   title: One Step to Europe (Manneken Pis)
   localTitle: За крок до Європи
   subject: copy of the Brussels boy
+  keywords: peeing, pissing, Belgian
   category: culture
   district: uzhhorod
   address: Dytiacha Street 1H
@@ -1157,6 +1186,7 @@
   title: Swan Lake
   localTitle: Лебедине озеро
   subject: television showing a ballet
+  keywords: ballerinas, dancers
   category: history
   district: uzhhorod
   address: Kyivska Embankment at Masaryk Bridge
@@ -1186,6 +1216,7 @@
   title: Wolfgang Amadeus Mozart
   localTitle: Амадей Моцарт
   subject: composer
+  keywords: musician
   category: culture
   district: uzhhorod
   address: Voloshyna Street 11
@@ -1211,6 +1242,7 @@
   title: Pumuckl (Thirst)
   localTitle: Pumuckl - Durst
   subject: cartoon goblin
+  keywords: kobold, imp, gnome, elf
   category: fairy tale
   district: munich
   address: Near Lenbachplatz

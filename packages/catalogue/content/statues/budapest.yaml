@@ -1,5 +1,5 @@
 # Statues in Budapest. docs/catalogue.md explains each field.
-# Nobody has checked these on site. Categories and accuracies are model-labelled.
+# Nobody has checked these on site. Categories, accuracies and keywords are model-labelled.
 # Pins from OpenStreetMap are © OpenStreetMap contributors (ODbL).
 
 - id: chief-worm
@@ -11,6 +11,7 @@
     - kukac
     - csalikukac
   subject: cartoon bait worm
+  keywords: earthworm, grub, larva, fishing, angler
   category: fairy tale
   district: budapest-1
   address: Bem rakpart 15
@@ -55,6 +56,7 @@
     - tank
     - Ruszkik haza
   subject: tank with a drooping gun
+  keywords: army, military, panzer, barrel, bent, limp
   category: history
   district: budapest-1
   address: Bem rakpart 27
@@ -99,6 +101,7 @@
     - Zauberwürfel
     - Würfel
   subject: the Hungarian puzzle cube
+  keywords: toy, game, magic
   category: culture
   district: budapest-1
   address: Bem rakpart at Vám utca, south of Batthyány tér
@@ -139,6 +142,7 @@
     - Kockásfülű nyúl
     - rabbit
   subject: cartoon rabbit with a spyglass
+  keywords: plaid, chequered, checked, tartan, long-eared
   category: fairy tale
   district: budapest-1
   address: Szent György tér, Buda Castle
@@ -181,6 +185,7 @@
     - Már a spájzban vannak az oroszok
     - orosz katona
   subject: soldier hiding in a pantry
+  keywords: larder, cupboard, jam, jars, preserves
   category: history
   district: budapest-1
   address: Friedrich Born rakpart, opposite Várkert Bazár
@@ -221,6 +226,7 @@
     - patkány
     - gastro egér
   subject: Remy the rat as a graffiti artist
+  keywords: rodent, chef, cook, Pixar, Disney, spray paint
   category: pop culture
   district: budapest-1
   address: Döbrentei tér quay, Buda foot of Elisabeth Bridge
@@ -259,6 +265,7 @@
     - fox cub
     - róka
   subject: fox cub riding a bomb
+  keywords: kit, wrecking ball, missile
   category: fairy tale
   district: budapest-1
   address: Szent Gellért rakpart, behind Rudas Baths
@@ -298,6 +305,7 @@
     - dogs
     - kutyavásár
   subject: four small dog sculptures
+  keywords: pets, pups, fair
   category: fairy tale
   district: budapest-1
   address: Batthyány utca 26, corner of Hattyú utca
@@ -336,6 +344,7 @@
     - Mekk Elek, az ezermester
     - handyman goat
   subject: puppet goat handyman
+  keywords: repairman, jack of all trades, craftsman, billy
   category: fairy tale
   district: budapest-2
   address: Széll Kálmán tér
@@ -377,6 +386,7 @@
     - Paddington Bear
     - Masha and the Bear
   subject: two storybook bears
+  keywords: marmalade, Misha
   category: fairy tale
   district: budapest-2
   address: Medve utca, corner of Vitéz utca
@@ -409,6 +419,7 @@
     - Trabant
     - Rusty Old Wind-Up Toy
   subject: limestone toy Trabant
+  keywords: Trabi, clockwork, East German, DDR, vehicle
   category: history
   district: budapest-2
   address: Angelo Rotta rakpart, Buda foot of Margaret Bridge
@@ -450,6 +461,7 @@
     - Queen Elizabeth II
     - Yellow Submarine
   subject: the Queen on a yellow submarine
+  keywords: monarch, British, English, royal, Beatles
   category: pop culture
   district: budapest-2
   address: Millenáris Park
@@ -487,6 +499,7 @@
     - A pasaréti virágárus házaspár
     - Aranka Néni and Béla Bácsi
   subject: flower-seller couple
+  keywords: florists, vendors, bouquet
   category: culture
   district: budapest-2
   address: Pasaréti tér
@@ -515,6 +528,7 @@
   aliases:
     - Roman legionary
   subject: drunk Roman legionary
+  keywords: soldier, centurion, legionnaire, wine, tipsy, drunken, sleeping
   category: history
   district: budapest-3
   address: Military amphitheatre, Pacsirtamező utca / Nagyszombat utca
@@ -544,6 +558,7 @@
   aliases:
     - Tied-Up Chuck Norris
   subject: action hero in ropes
+  keywords: actor, karate, Texas Ranger, bound
   category: pop culture
   district: budapest-4
   address: Megyeri Bridge, Pest end
@@ -578,6 +593,7 @@
     - öngyilkos mókus
     - Das tote Eichhörnchen
   subject: squirrel crime scene
+  keywords: murder, shot, suicide, detective, chalk outline
   category: pop culture
   district: budapest-5
   address: Falk Miksa utca at Szent István körút
@@ -619,6 +635,7 @@
     - usánka
     - fur hat with frog legs
   subject: fur hat with frog legs
+  keywords: Russian, Soviet, winter, earflaps
   category: history
   district: budapest-5
   address: Id. Antall József rakpart
@@ -658,6 +675,7 @@
     - orosz katonai sapka
     - usanka
   subject: Soviet fur hat on a cushion
+  keywords: Russian, winter, earflaps
   category: history
   district: budapest-5
   address: Szabadság tér 15
@@ -698,6 +716,7 @@
     - mini balta
     - ax
   subject: axe on a cushion
+  keywords: chopper
   category: history
   district: budapest-5
   address: Szabadság tér 15
@@ -742,6 +761,7 @@
     - Der Frosch
     - Muppet
   subject: Muppet frog
+  keywords: Muppets, puppet
   category: pop culture
   district: budapest-5
   address: Szabadság tér 10
@@ -785,6 +805,7 @@
     - Süsü
     - Bodrogi Gyula
   subject: actor in a dragon costume
+  keywords: one-headed, puppet
   category: fairy tale
   district: budapest-5
   address: Szabadság tér, former Hungarian Television building
@@ -823,6 +844,7 @@
     - holdautó
     - Hold utca miniszobra
   subject: astronaut in a moon buggy
+  keywords: Apollo, NASA, space, spaceman, car, vehicle
   category: history
   district: budapest-5
   address: Hold utca 12, corner of Aulich utca
@@ -863,6 +885,7 @@
     - Pénzseprő
     - leaf blower
   subject: worker blowing away banknotes
+  keywords: cash, bills, leaf blower, sweeper
   category: history
   district: budapest-5
   address: Hold utca at Bank utca, National Bank
@@ -897,6 +920,7 @@
     - Teddy
     - Mackó
   subject: the TV teddy bear
+  keywords: plush, stuffed, cuddly toy
   category: pop culture
   district: budapest-5
   address: Harmincad utca 6
@@ -936,6 +960,7 @@
     - Libidó
     - Balloon Dog with a Bone
   subject: balloon dog and bone
+  keywords: Koons, inflatable, poodle, animal
   category: pop culture
   district: budapest-5
   address: Dunakorzó, by the InterContinental hotel
@@ -973,6 +998,7 @@
     - Piszkos Fred
     - Dirty Fred
   subject: pulp-novel sea captain
+  keywords: sailor, seaman, skipper, pirate, filthy
   category: culture
   district: budapest-5
   address: Széchenyi István tér, edge of Id. Antall József rakpart
@@ -1014,6 +1040,7 @@
     - wooden puppet
     - fabábu
   subject: long-nosed puppet
+  keywords: marionette, wooden boy, liar, nose
   category: fairy tale
   district: budapest-5
   address: Széchenyi István tér, tram 2 stop
@@ -1050,6 +1077,7 @@
   aliases:
     - mascot
   subject: department-store mascot
+  keywords: shop, advertising, heart
   category: pop culture
   district: budapest-6
   address: Nyugati tér
@@ -1086,6 +1114,7 @@
   aliases:
     - Tivadar Herzl
   subject: Herzl with a bicycle
+  keywords: Zionist, cyclist, journalist
   category: history
   district: budapest-7
   address: Dohány utca at Károly körút
@@ -1119,6 +1148,7 @@
     - Búvár
     - deep-sea diver
   subject: deep-sea diver with a key
+  keywords: scuba, frogman, diving suit, helmet
   category: culture
   district: budapest-7
   address: Dohány utca 53, corner of Osvát utca
@@ -1161,6 +1191,7 @@
     - Alfa Romeo
     - Fourteen Carat Car
   subject: roadster from a novel
+  keywords: gold, golden, karat, convertible, vintage, vehicle
   category: culture
   district: budapest-7
   address: Hevesi Sándor tér
@@ -1195,6 +1226,7 @@
   aliases:
     - ark
   subject: the ark
+  keywords: Bible, biblical, flood, boat, rainbow
   category: culture
   district: budapest-7
   address: Bethlen Gábor tér
@@ -1233,6 +1265,7 @@
   aliases:
     - paratrooper
   subject: poet and parachutist
+  keywords: paratrooper, parachute, woman, heroine
   category: history
   district: budapest-7
   address: Szenes Hanna park
@@ -1267,6 +1300,7 @@
     - Gloomy Sunday
     - Szomorú vasárnap
   subject: composer of Gloomy Sunday
+  keywords: songwriter, pianist, musician
   category: culture
   district: budapest-7
   address: Akácfa utca 38
@@ -1300,6 +1334,7 @@
     - Csacsi öreg medve
     - Pooh
   subject: the honey-loving bear
+  keywords: Milne, honeypot
   category: fairy tale
   district: budapest-7
   address: Damjanich utca 27
@@ -1337,6 +1372,7 @@
     - Garfield macska
     - cat
   subject: comic-strip cat
+  keywords: lasagne, fat, lazy, cartoon
   category: pop culture
   district: budapest-7
   address: Opposite Dembinszky utca 2
@@ -1369,6 +1405,7 @@
   aliases:
     - stained-glass master
   subject: stained-glass master
+  keywords: glazier, glassmaker, window, mosaic, artist
   category: culture
   district: budapest-7
   address: Róth Miksa Memorial House, Nefelejcs utca
@@ -1400,6 +1437,7 @@
     - Houdini
     - illusionist
   subject: escape artist
+  keywords: magician, illusionist, escapologist, chains
   category: culture
   district: budapest-7
   address: K11 cultural centre, Király utca 11
@@ -1428,6 +1466,7 @@
   aliases:
     - Trabant
   subject: small Trabant-like car
+  keywords: Back to the Future, DeLorean, time machine, Trabi
   category: pop culture
   district: budapest-8
   address: Baross tér, in front of Keleti station
@@ -1458,6 +1497,7 @@
   aliases:
     - hátizsákos szurikáta
   subject: meerkat mascot
+  keywords: suricate, mongoose
   category: culture
   district: budapest-8
   address: Bókay János utca 53, Semmelweis children's clinic
@@ -1495,6 +1535,7 @@
     - Franz Joseph
     - I. Ferenc József
   subject: emperor in a hammock
+  keywords: Kaiser, Habsburg, monarch, Francis
   category: history
   district: budapest-9
   address: Liberty Bridge, Pest half
@@ -1540,6 +1581,7 @@
     - Jeanne d'Arc
     - Saint Joan of Arc
   subject: Lisa tied to a stake
+  keywords: Simpsons, cartoon, girl, Jeanne
   category: pop culture
   district: budapest-9
   address: Fővám tér 13, south corner of Corvinus University
@@ -1580,6 +1622,7 @@
     - Headphone
     - fejhallgató
   subject: headphones that play music
+  keywords: headset, earphones
   category: culture
   district: budapest-9
   address: Müpa, Komor Marcell utca 1
@@ -1618,6 +1661,7 @@
     - Draft Horses
     - sörös lovak
   subject: dray horses and beer cart
+  keywords: wagon, carriage, barrels
   category: history
   district: budapest-10
   address: Dreher Brewery, Dreher Antal út 3
@@ -1654,6 +1698,7 @@
   aliases:
     - idősebb Dreher Antal
   subject: brewery founder on a barrel
+  keywords: brewer, beer, keg
   category: history
   district: budapest-10
   address: Dreher Brewery, Kőbánya
@@ -1688,6 +1733,7 @@
     - Jedi Master
     - Star Wars
   subject: Jedi master
+  keywords: Star Wars
   category: pop culture
   district: budapest-11
   address: Szent Gellért tér, metro 4 station
@@ -1726,6 +1772,7 @@
   aliases:
     - Khanty hunter
   subject: Khanty hunter carrying a deer
+  keywords: footstep, stag, reindeer
   category: culture
   district: budapest-11
   address: Buda end of Rákóczi Bridge
@@ -1760,6 +1807,7 @@
     - Circus caravan
     - circus lion
   subject: circus lion and his trainer
+  keywords: tamer, cartoon
   category: fairy tale
   district: budapest-11
   address: Kopaszi-gát
@@ -1791,6 +1839,7 @@
     - Putin
     - Moskva
   subject: warship on a stone finger
+  keywords: Moskva, battleship, cruiser, ship, middle finger
   category: history
   district: budapest-13
   address: Moszkva sétány
@@ -1828,6 +1877,7 @@
     - Lugosi Béla
     - Béla Lugosi
   subject: Béla Lugosi reading
+  keywords: vampire, count, book
   category: pop culture
   district: budapest-14
   address: Vajdahunyad Castle, City Park
@@ -1869,6 +1919,7 @@
     - Közöttünk
     - Sztálin csizmája
   subject: boots on a skateboard
+  keywords: skate, dictator
   category: history
   district: budapest-14
   address: Ötvenhatosok tere, Museum of Ethnography
@@ -1907,6 +1958,7 @@
   title: Urinal
   localTitle: Piszoár
   subject: miniature urinal
+  keywords: Duchamp, Fountain, pissoir, loo, WC
   category: culture
   district: budapest-14
   address: City Park, by Vajdahunyad Castle
@@ -1939,6 +1991,7 @@
   aliases:
     - bather
   subject: well-driller as a bather
+  keywords: engineer, spa, thermal baths, swimmer
   category: history
   district: budapest-14
   address: City Park, opposite Széchenyi Baths
@@ -1973,6 +2026,7 @@
     - Dr. Bubó és a gyógyuló nyúl
     - owl doctor
   subject: owl doctor and patient
+  keywords: bird, physician, vet
   category: fairy tale
   district: budapest-14
   address: Bethesda Children's Hospital
@@ -2005,6 +2059,7 @@
   aliases:
     - Saint Nicholas
   subject: Saint Nicholas charm
+  keywords: Claus, Father Christmas, bishop
   category: fairy tale
   district: budapest-16
   address: Erzsébetligeti Theatre
@@ -2035,6 +2090,7 @@
   aliases:
     - Ferenc Liszt
   subject: composer on a suitcase
+  keywords: pianist, musician
   category: culture
   district: budapest-18
   address: Liszt Ferenc Airport, Terminal 2A

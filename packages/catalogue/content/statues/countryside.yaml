@@ -1,5 +1,5 @@
 # Statues in other Hungarian towns. docs/catalogue.md explains each field.
-# Nobody has checked these on site. Categories and accuracies are model-labelled.
+# Nobody has checked these on site. Categories, accuracies and keywords are model-labelled.
 # Pins from OpenStreetMap are © OpenStreetMap contributors (ODbL).
 
 - id: veszprem-erno-guard
@@ -10,6 +10,7 @@
     - Ernő őr
     - The Guard
   subject: crown guard
+  keywords: soldier, sentry, watchman, guardsman
   category: history
   district: veszprem
   address: Heroes' Gate, Vár utca 2
@@ -47,6 +48,7 @@
     - Straßenmusiker
     - utcazenész
   subject: street musician
+  keywords: performer, player
   category: culture
   district: veszprem
   address: Kossuth Lajos utca, lower end
@@ -112,6 +114,7 @@
   aliases:
     - Pom Pom meséi
   subject: chocolate-loving cartoon bird
+  keywords: Arthur, dumpling, fat, round
   category: fairy tale
   district: tihany
   address: Pisky sétány
@@ -145,6 +148,7 @@
     - Volkswagen Golf
     - lakókocsi
   subject: Volkswagen towing a caravan
+  keywords: VW, camping, holiday
   category: pop culture
   district: szigliget
   address: Szigliget Castle
@@ -180,6 +184,7 @@
   aliases:
     - empress
   subject: swooning empress
+  keywords: fainting, Habsburg, monarch
   category: history
   district: vac
   address: Triumphal Arch (Kőkapu), Köztársaság út
@@ -212,6 +217,7 @@
   title: Slingshot
   localTitle: Csúzli
   subject: slingshot
+  keywords: catapult, sling
   category: culture
   district: vac
   address: Pannónia House, Köztársaság út 19

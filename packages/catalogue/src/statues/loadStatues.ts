@@ -46,6 +46,7 @@ export function loadStatues(content: ContentFolder, districts: DistrictsById) {
       visitorNote: record.visitorNote,
       yearInstalled: record.year,
       description: record.description,
+      keywords: record.keywords,
       imageAsset: picture.asset,
       photoCredit: record.photoCredit,
       status: record.status,

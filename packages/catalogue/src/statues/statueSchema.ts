@@ -24,6 +24,7 @@ export const statueSchema = z
     localTitle: optional(text),
     aliases: textList,
     subject: text,
+    keywords: optional(text),
     category: oneOf(CATEGORIES),
     district: id,
     address: text,

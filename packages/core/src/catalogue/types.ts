@@ -10,7 +10,13 @@ import type {
   StatueStatus,
 } from "./kinds";
 
-/** All but the description, which only the detail page reads and the map need not wait for. */
+/** Only the detail page and search read these, so the map need not wait for them. */
+export interface StatueTexts {
+  description: string;
+  /** Everyday words for its subject. They are searched, and never shown. */
+  keywords: string | null;
+}
+
 export interface Statue extends Point {
   id: string;
   title: string;
@@ -43,9 +49,7 @@ export interface Statue extends Point {
   mayBeGone: boolean;
 }
 
-export interface DescribedStatue extends Statue {
-  description: string;
-}
+export type DescribedStatue = Statue & StatueTexts;
 
 export interface District {
   id: string;

@@ -1,5 +1,5 @@
 import type { Place } from "../catalogue/place";
-import type { District, Statue } from "../catalogue/types";
+import type { District, Statue, StatueTexts } from "../catalogue/types";
 import { distanceMetres, METRES_PER_DEGREE } from "../geo/sphere";
 import type { Area } from "./types";
 import { NAME_WEIGHT, WordIndex } from "./WordIndex";
@@ -9,7 +9,7 @@ export interface Catalogue {
   statues: readonly Statue[];
   districts: readonly District[];
   places: readonly Place[];
-  descriptionById: ReadonlyMap<string, string>;
+  textsById: ReadonlyMap<string, StatueTexts>;
 }
 
 /** A place or an area has an entry for each of its names, which has `length` words. */
@@ -21,6 +21,7 @@ const WEIGHTS = {
   alias: NAME_WEIGHT,
   subject: 0.7,
   address: 0.7,
+  keyword: 0.65,
   looksLike: 0.55,
   spot: 0.5,
   town: 0.5,
@@ -55,7 +56,7 @@ export async function indexCatalogue(
   catalogue: Catalogue,
   pause?: () => Promise<void>,
 ): Promise<WordIndex<Entry>> {
-  const { statues, districts, places, descriptionById } = catalogue;
+  const { statues, districts, places, textsById } = catalogue;
   const index = new WordIndex<Entry>();
 
   for (const [name, area] of areasOf(districts)) {
@@ -92,7 +93,9 @@ export async function indexCatalogue(
     index.add(entry, wordsOf(statue.addressHint), WEIGHTS.address);
     index.add(entry, wordsOfAll(statue.looksLike), WEIGHTS.looksLike);
     index.add(entry, wordsOfAll(statue.spot), WEIGHTS.spot);
-    index.add(entry, wordsOfAll(descriptionById.get(statue.id)), WEIGHTS.description);
+    const texts = textsById.get(statue.id);
+    index.add(entry, wordsOfAll(texts?.keywords), WEIGHTS.keyword);
+    index.add(entry, wordsOfAll(texts?.description), WEIGHTS.description);
     index.add(entry, district?.town ?? [], WEIGHTS.town);
     index.add(entry, district?.knownAs ?? [], WEIGHTS.surroundings);
     for (const sight of sights) {

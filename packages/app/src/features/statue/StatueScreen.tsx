@@ -1,7 +1,7 @@
 import { isInPlace } from "@statue-hunt/core/catalogue/statue";
 import { useLocalSearchParams } from "expo-router";
 import { View } from "react-native";
-import { useDescriptions } from "@/catalogue/descriptions";
+import { useStatueTexts } from "@/catalogue/statueTexts";
 import { statueById } from "@/catalogue/statues";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Screen } from "@/components/layout/Screen";
@@ -25,7 +25,7 @@ export function StatueScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const statue = statueById.get(id);
   const find = useRecords((records) => statue && records.finds[statue.id]);
-  const description = useDescriptions()?.get(id);
+  const description = useStatueTexts()?.get(id)?.description;
   if (!statue) return <NotFoundScreen what="statue" />;
   return (
     <Screen title="Statue" parent="/">
