@@ -13,6 +13,8 @@ const PINS = [
   pinAt("Worm", 0, 0),
   pinAt("Duck", 300, 600, { category: "POP_CULTURE" }),
   pinAt("Tank", 360, 600, { category: "HISTORY" }),
+  pinAt("Cube", 300, 540),
+  pinAt("Car", 360, 540),
 ];
 const zoomOf = async (page) => (await heard(page)).camera.zoom;
 
@@ -64,7 +66,7 @@ for (const [platform, name] of [
       showMap,
     }) => {
       await showMap({ start: START, pins: PINS });
-      await button(page, "2 statues, zoom in").tap();
+      await button(page, "4 statues, zoom in").tap();
       await expect.poll(() => zoomOf(page)).toBe(17);
       await button(page, "Tank").tap();
       await expect.poll(async () => (await heard(page)).pins).toEqual([["Tank"]]);
@@ -141,7 +143,9 @@ test.describe("in the app", () => {
     context,
   }) => {
     let isReachable = false;
-    await page.route(/guideMapFile/, (route) => (isReachable ? route.fallback() : route.abort()));
+    await page.route(/guideMapFile/, (route) =>
+      isReachable ? route.fallback() : route.abort("internetdisconnected"),
+    );
     const failed = page.waitForEvent("requestfailed", (request) =>
       /guideMapFile/.test(request.url()),
     );
@@ -155,6 +159,19 @@ test.describe("in the app", () => {
     isReachable = true;
     await context.setOffline(false);
     await expect(mapName(page, "Parliament")).toBeVisible();
+  });
+
+  test("a double tap on a pin leaves alone the button that opens under the finger", async ({
+    page,
+  }) => {
+    const clickOnOneSpot = (target) =>
+      target.dispatchEvent("click", { clientX: 200, clientY: 600, detail: 1 });
+    await open(page);
+    await clickOnOneSpot(page.locator('.map-surface [aria-label$="not found"]').first());
+    await page.evaluate(() => (window.nextClickAfterMs = 200));
+    await clickOnOneSpot(button(page, "Close"));
+    await clickOnOneSpot(button(page, "Details"));
+    await expect(page).toHaveURL(/\/statue\//);
   });
 
   test("a walk's numbered stops each have room to be tapped", async ({ page }) => {

@@ -209,7 +209,7 @@ export class LabelLayout {
   }
 
   private add(id: string, place: XY, drawing: Drawing, x: number, y: number, angle: number): Label {
-    const key = [this.look, id, place.x, place.y, x, y].join(" ");
+    const key = [this.look, id, place.x, place.y, x, y, drawing.width].join(" ");
     const label = { key, ...fromWorld(place), drawing, offset: { x, y }, angle };
     this.labels.set(`${this.look} ${id}`, label);
     return label;

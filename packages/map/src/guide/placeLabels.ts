@@ -140,10 +140,10 @@ export function placeLabels(
   nameTowns();
   const overWater = bridgeWidth(zoom) / 2 + 9;
   nameLines("bridge", [overWater, -overWater, 0]);
+  nameLines("river", [0]);
   namePlaces(["landmark"], true);
   namePlaces(["quarter"], true);
   namePlaces(["station"], true);
-  nameLines("river", [0]);
   for (const { name, plate } of namedStations)
     if (plate && name.text !== flag?.name)
       layout.beside(name.id, name, labelBox(plate), name.text, name.font);
