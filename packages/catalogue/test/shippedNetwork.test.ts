@@ -52,6 +52,10 @@ test("has a path beside every station within 2.5 km of Deák tér", () => {
     expect(route(network, station, "kermit").offPath.startMetres).toBeLessThan(60);
 });
 
+test("leads across the square from Kermit to Süsü, not round by the road", () => {
+  expect(route(network, "kermit", "susu-dragon").lengthMetres).toBeLessThan(100);
+});
+
 test("crosses a river only on a bridge", () => {
   const wet = network.links
     .flatMap(({ segments }) => segments)

@@ -195,8 +195,8 @@ legs:
       - line: sjeryA{{nic@OuA
         junctions: 0 1
       - street: Széchenyi István tér
-        line: ckeryAq~nic@gAaIuA_DoAwJc@wGBmAH}Dj@kE]_D~E_AbC_@rDaAdG_AdNkCpGiB`FkBPIf@UjGuC`HuEjGwEhCiBfFaDjGuC~EIpC^dDjCvCjG|AjDvCtK
-        junctions: 0 8 10 12 20 23 27 29
+        line: ckeryAq~nic@gAaIuA_DoAwJc@wGBmAH}Dj@kE]_D~E_AbC_@rDaAdG_AdNkCpGiB`FkBPIrHkD`HuEjGwEhCiBfFaDjGuC~EIpC^dDjCvCjG|AjDvCtK
+        junctions: 0 8 10 12 19 22 26 28
       - street: Eötvös tér
         line: inaryAuhqic@hCtBdBt@tAJr@_@
         junctions: 0 3 4

@@ -10,7 +10,7 @@ madeFor:
 stops:
   winnie-the-pooh: 47.507781, 19.078532
   vilmos-zsigmondy: 47.517693, 19.082464
-  dr-bubo: 47.517364, 19.087506
+  dr-bubo: 47.517382, 19.087479
 legs:
   - paths:
       - street: Damjanich utca
@@ -88,5 +88,5 @@ legs:
         line: oyhsyAwm{kc@`C_E
         junctions: 0 1
       - street: Hermina út
-        line: muhsyAws{kc@zBaInHmMvOcWnHmMr]gm@xBkDb@u@
+        line: muhsyAws{kc@zBaInHmMvOcWnHmMr]gm@xBkD
         junctions: 0 1 2 3 5 6

@@ -18,7 +18,7 @@ import type { Street } from "./streets";
 /** How far beyond its waypoints a route may go, to find a bridge for instance. */
 const DETOUR_METRES = 2000;
 /** Makes a pavement win over a road that is only a few metres nearer to a pin. */
-const KERB_METRES = 6;
+const KERB_METRES = 10;
 /** Likewise for a spot that can be reached without steps. */
 const STEPS_METRES = 15;
 /** A join that the map lacks is taken only to save a real detour. */

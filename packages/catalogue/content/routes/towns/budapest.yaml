@@ -72,7 +72,7 @@ stops:
   ushanka-returns: 47.509327, 19.045566
   axe: 47.505052, 19.049960
   kermit: 47.503882, 19.050248
-  susu-dragon: 47.503670, 19.049769
+  susu-dragon: 47.503675, 19.049840
   lunar-rover: 47.505760, 19.052235
   money-blower: 47.503367, 19.052651
   mr-beans-teddy: 47.497394, 19.051501
@@ -101,8 +101,31 @@ stops:
   stalins-boots: 47.512469, 19.079583
   urinal: 47.516116, 19.081714
   vilmos-zsigmondy: 47.517693, 19.082464
-  dr-bubo: 47.517364, 19.087506
+  dr-bubo: 47.517382, 19.087479
 routes:
+  - route: kermit to susu-dragon
+    paths:
+      - street: Szabadság tér
+        ground: square
+        line: s_lryAoovic@tBY
+        junctions: "1"
+      - line: "}{kryAipvic@LtCFjC"
+        junctions: 0 1 2
+      - street: Szabadság tér
+        ground: square
+        line: g{kryAggvic@p@?
+        junctions: "0"
+      - line: uykryAggvic@b@Tb@^\t@L~@
+        junctions: "4"
+      - street: Szabadság tér
+        ground: square
+        line: avkryA{avic@lIkA
+        junctions: 0 1
+      - line: skkryAgdvic@FtA?jBOjB[tB
+        junctions: 0 4
+      - street: Szabadság tér
+        line: wlkryAcwuic@}Db@
+        junctions: "0"
   - route: sad-tank to rubiks-cube
     paths:
       - street: Bem rakpart
@@ -155,31 +178,12 @@ routes:
         line: c`nryAwnuic@~CtC
         junctions: 0 1
       - street: Szabadság tér
-        line: c{mryAajuic@`C~AlD~@~CTbEH
-        junctions: 0 3 4
+        line: c{mryAajuic@`C~AlD~@~CTbEHzDS`HkAnOkBr@s@ZuA
+        junctions: 0 3 4 5 6
+      - line: qdlryAwnuic@FaA
       - street: Szabadság tér
-        ground: square
-        line: ofmryAaduic@D`C
-        junctions: 0 1
-      - street: Szabadság tér
-        line: ifmryA_`uic@ta@aGhCuE|KyA
-        junctions: "0"
-  - route: kermit to susu-dragon
-    paths:
-      - street: Szabadság tér
-        ground: square
-        line: s_lryAoovic@tBYt\kE
-        junctions: 1 2
-      - street: Szabadság tér
-        line: g~jryAuvvic@LtC
-        junctions: 0 1
-      - street: Szabadság tér
-        ground: square
-        line: y}jryA_rvic@bJiAx@HlAU
-        junctions: 0 1 2 3
-      - street: Szabadság tér
-        line: mnjryAutvic@`AbPFjIR`Ea]jEcEkDuAP
-        junctions: 0 2 3
+        line: idlryAypuic@Li@b@IvHkAhEe@
+        junctions: "1"
   - route: axe to lunar-rover
     paths:
       - street: Szabadság tér
@@ -230,6 +234,10 @@ routes:
         junctions: 0 1 2
   - route: kermit to money-blower
     paths:
+      - street: Szabadság tér
+        ground: square
+        line: "}{kryAipvic@t\\kE"
+        junctions: 0 1
       - street: Szabadság tér
         line: g~jryAuvvic@}Ao[O_D
         junctions: 0 1 2
@@ -383,7 +391,7 @@ routes:
         line: oyhsyAwm{kc@`C_E
         junctions: 0 1
       - street: Hermina út
-        line: muhsyAws{kc@zBaInHmMvOcWnHmMr]gm@xBkDb@u@
+        line: muhsyAws{kc@zBaInHmMvOcWnHmMr]gm@xBkD
         junctions: 0 1 2 3 5 6
   - route: buda-dog-market to paddington-and-bear
     paths:
@@ -547,28 +555,6 @@ routes:
       - street: Nefelejcs utca
         line: "{wrryAezkkc@xn@gn@pn@}m@bn@sm@rm@gm@"
         junctions: 0 1 2 3 4
-  - route: susu-dragon to pinocchio
-    paths:
-      - street: Szabadság tér
-        line: okjryAcsuic@rE``A
-        junctions: 0 1
-      - street: Nádor utca
-        line: "{djryAarsic@lAaBnAs@pOaCfc@uFjr@mJ"
-        junctions: 0 3 4 5
-      - street: Vigyázó Ferenc utca
-        line: wwfryA}mtic@zDdw@dBh]zBfc@F~A
-        junctions: 0 2 4
-      - street: Széchenyi István tér
-        line: qjfryAeppic@mBh@
-        junctions: "0"
-      - street: Vigyázó Ferenc utca
-        line: _nfryA{npic@LjDTjE
-        junctions: "1"
-      - line: "{lfryAccpic@vAd[p@lOdB~@`Ah@|A`A"
-        junctions: 1 3 4
-      - street: Széchenyi István tér
-        line: k`fryAcqnic@fAk@
-        junctions: "1"
   - route: dead-squirrel to ushanka-returns
     paths:
       - street: Szent István körút
@@ -682,6 +668,42 @@ routes:
       - street: Vitéz utca
         line: "}gvryAev|hc@?j@q@lfA"
         junctions: 0 1
+  - route: susu-dragon to pinocchio
+    paths:
+      - street: Szabadság tér
+        ground: square
+        line: skkryAgdvic@lFs@
+        junctions: 0 1
+      - line: edkryA{evic@?uA\uA
+        junctions: "0"
+      - street: Szabadság tér
+        ground: square
+        line: gckryAgkvic@p@u@r@UtAU
+        junctions: "3"
+      - street: Szabadság tér
+        line: k}jryAinvic@MuB
+        junctions: 0 1
+      - street: Szabadság tér
+        ground: square
+        line: y}jryA_rvic@bJiAx@HlAUx@Ij@aGFjA~O_CbBb[nFvfA
+        junctions: 0 1 2 3 5 7 9
+      - street: Nádor utca
+        line: koiryAyzsic@fc@uFjr@mJ
+        junctions: 0 1 2
+      - street: Vigyázó Ferenc utca
+        line: wwfryA}mtic@zDdw@dBh]zBfc@F~A
+        junctions: 0 2 4
+      - street: Széchenyi István tér
+        line: qjfryAeppic@mBh@
+        junctions: "0"
+      - street: Vigyázó Ferenc utca
+        line: _nfryA{npic@LjDTjE
+        junctions: "1"
+      - line: "{lfryAccpic@vAd[p@lOdB~@`Ah@|A`A"
+        junctions: 1 3 4
+      - street: Széchenyi István tér
+        line: k`fryAcqnic@fAk@
+        junctions: "1"
   - route: hanna-szenes to winnie-the-pooh
     paths:
       - street: Rózsa utca
@@ -853,6 +875,15 @@ routes:
       - street: Batthyány utca
         line: q{qryAw}vhc@qGboAcCzf@
         junctions: 0 1 2
+  - route: money-blower to pinocchio
+    paths:
+      - street: Hercegprímás utca
+        line: "{zjryAm}zic@`TuC"
+        junctions: 0 1
+      - street: Szabadság tér
+        ground: square
+        line: yejryAcb{ic@|An_@fAz]hAxZxBzb@NjC
+        junctions: 0 1 2 3 4 5
   - route: lunar-rover to skala-kope
     paths:
       - street: Hold utca
@@ -949,8 +980,8 @@ routes:
   - route: money-blower to mr-beans-teddy
     paths:
       - street: Hercegprímás utca
-        line: "{zjryAm}zic@`TuCbd@aG|fA_P`BW|RkCdI_ApJuAnM_BbEk@nx@aLnF_@"
-        junctions: 0 1 2 4 5 6 7 8 11
+        line: yejryAcb{ic@bd@aG|fA_P`BW|RkCdI_ApJuAnM_BbEk@nx@aLnF_@
+        junctions: 0 1 3 4 5 6 7 10
       - street: Erzsébet tér
         ground: square
         line: kvbryAmw|ic@`HkA
@@ -972,12 +1003,12 @@ routes:
       - street: Erzsébet tér
         line: qb`ryA{pyic@vJiAnA`HdDa@dBS
         junctions: 0 1 2 4
-  - route: kermit to mr-beans-teddy
+  - route: susu-dragon to mr-beans-teddy
     paths:
       - street: Szabadság tér
         ground: square
-        line: mnjryAutvic@x@Ij@aGrB_BbL_BhMkB
-        junctions: 0 2 4 5
+        line: gkjryAa}vic@rB_BbL_BhMkB
+        junctions: 0 2 3
       - street: Október 6. utca
         line: eliryAmfwic@tW_DbeByTps@wK`JiAb]aFlBU
         junctions: 0 1 2 3 4 6
@@ -1632,8 +1663,8 @@ routes:
         line: ckeryAq~nic@gAaIuA_DoAwJc@wGBmAH}Dj@kE]_D[kDzPaGlI_D
         junctions: 0 8 9 11
       - street: Zrínyi utca
-        line: kwdryAihqic@OaCiCqf@[_Hq@cNcCqe@SuEUaGGu@}Ac^yA{[iBea@{Bk_A
-        junctions: 0 2 6 8 11 12
+        line: kwdryAihqic@OaCaAaRgAoS[_Hq@cNcCqe@SuEUaGGu@}Ac^yA{[iBea@{Bk_A
+        junctions: 0 3 7 9 12 13
       - street: Szent István tér
         ground: square
         line: gqeryAsazic@kCqk@}@cS
@@ -2020,8 +2051,8 @@ routes:
       - line: ubdsyAet_lc@iC_By@u@mFkDUuBc@kBeBiB}AuB{BaBUs@MkBaCkEkBuC
         junctions: 0 1 3 11 12
       - street: Hermina út
-        line: sdesyAm_alc@sd@hv@
-        junctions: "0"
+        line: sdesyAm_alc@we@~w@
+        junctions: 0 1
   - route: skala-kope to harry-houdini
     paths:
       - street: Bajcsy-Zsilinszky út
@@ -3506,10 +3537,6 @@ routes:
       - street: Széchenyi István tér
         line: ozcryAihqic@QHaFjBqGhBeNjCeG~@sD`AcC^_F~@
         junctions: 4 6 8
-  - route: Gresham Palace to pinocchio
-    paths:
-      - street: Széchenyi István tér
-        line: gycryA_iqic@g@T
   - route: Semmelweis Klinikák to meerkat
     paths:
       - street: Üllői út
@@ -3519,8 +3546,8 @@ routes:
     paths:
       - street: Podmaniczky Frigyes tér
         ground: square
-        line: aljryA_e_jc@mV]yB?
-        junctions: 1 2
+        line: iljryAwh_jc@cTDaArAyB?
+        junctions: 2 3
   - route: Deák Ferenc tér to mr-beans-teddy
     paths:
       - street: Deák Ferenc tér
@@ -3951,31 +3978,6 @@ routes:
         ground: square
         line: guasyAq}mkc@}AuBc@Uc@UaASy@?kB~@y@hAsB`Dq@tA
         junctions: 0 7 8 9
-  - route: Gül Baba's Tomb to wind-up-trabant
-    paths:
-      - ground: steps
-        line: k~csyAuexhc@GwQy@aEeIuE
-        junctions: 2 3
-      - street: Gül Baba utca
-        line: sjdsyAeeyhc@TkATuCrBmhA?_A
-        junctions: 0 3 4
-      - street: Török utca
-        line: sedsyAuw{hc@_F_FgDaIS_@
-        junctions: 0 3
-      - street: Üstökös utca
-        line: ordsyAwi|hc@?k@O_B
-        junctions: 0 2
-      - street: Frankel Leó út
-        line: _sdsyAcn|hc@vA_Ab|@wNp@KvAUfHsA
-        junctions: 0 2 3
-      - street: Vidra utca
-        line: qebsyAqc}hc@nAuA
-        junctions: "1"
-      - line: acbsyAgf}hc@b@h@TT
-        junctions: 0 2
-      - street: Vidra utca
-        line: gabsyAgd}hc@`AuDZaEMuDeDqg@
-        junctions: 0 4
   - route: Mexikói út to dr-bubo
     paths:
       - line: yvjsyAcjflc@uD`@gFh@y@H
@@ -4010,6 +4012,31 @@ routes:
       - street: Bethesda utca
         line: m}gsyAudblc@nj@p|Ab@~@r@`C
         junctions: 0 2 3
+  - route: Gül Baba's Tomb to wind-up-trabant
+    paths:
+      - ground: steps
+        line: k~csyAuexhc@GwQy@aEeIuE
+        junctions: 2 3
+      - street: Gül Baba utca
+        line: sjdsyAeeyhc@TkATuCrBmhA?_A
+        junctions: 0 3 4
+      - street: Török utca
+        line: sedsyAuw{hc@_F_FgDaIS_@
+        junctions: 0 3
+      - street: Üstökös utca
+        line: ordsyAwi|hc@?k@O_B
+        junctions: 0 2
+      - street: Frankel Leó út
+        line: _sdsyAcn|hc@vA_Ab|@wNp@KvAUfHsA
+        junctions: 0 2 3
+      - street: Vidra utca
+        line: qebsyAqc}hc@nAuA
+        junctions: "1"
+      - line: acbsyAgf}hc@b@h@TT
+        junctions: 0 2
+      - street: Vidra utca
+        line: gabsyAgd}hc@`AuDZaEMuDeDqg@
+        junctions: 0 4
   - route: Opera House to harry-houdini
     paths:
       - street: Dalszínház utca
@@ -4188,8 +4215,8 @@ routes:
     paths:
       - street: Podmaniczky Frigyes tér
         ground: square
-        line: aljryA_e_jc@zYb@T?xBH|DH
-        junctions: 1 3 4
+        line: iljryAwh_jc@dREdBj@vCtBT?xBH|DH
+        junctions: 3 5 6
       - street: Podmaniczky Frigyes tér
         line: wfiryAgc_jc@DaO
         junctions: 0 1
@@ -4212,25 +4239,19 @@ routes:
         junctions: 0 1
       - line: cngryAulvhc@{BwOq@uE`EkE
         junctions: 0 2 3
+  - route: Bajza utca to stalins-boots
+    paths:
+      - street: Andrássy út
+        line: _nzryAeabkc@eB{Cmt@cnA
+        junctions: 1 2
+      - street: Munkácsy Mihály utca
+        line: sf|ryAeudkc@bBkCbb@qm@vYgb@
+        junctions: 0 1 2 3
   - route: Vörösmarty utca to fourteen-carat-car
     paths:
       - street: Izabella utca
         line: qrsryAwtwjc@|AaC~C_FtiAieB|c@sq@fo@u_Anq@uaAdBkC
         junctions: 0 1 3 4 5 7
-  - route: Bajza utca to stalins-boots
-    paths:
-      - street: Andrássy út
-        line: oqzryAc|akc@tBnD
-        junctions: "1"
-      - street: Bajza utca
-        line: ymzryAsvakc@zBkC
-        junctions: 0 1
-      - street: Andrássy út
-        line: "}izryA_{akc@gFaJmt@cnA"
-        junctions: 0 1 2
-      - street: Munkácsy Mihály utca
-        line: sf|ryAeudkc@bBkCbb@qm@vYgb@
-        junctions: 0 1 2 3
   - route: Széchenyi fürdő to stalins-boots
     paths:
       - line: qdfsyAwkrkc@rGlIvE`IfFjIjGvJlD~C~E`DlN~FnCjA
@@ -4243,6 +4264,9 @@ routes:
         junctions: 0 1 2
   - route: Bajza utca to winnie-the-pooh
     paths:
+      - street: Andrássy út
+        line: _nzryAeabkc@`CdE
+        junctions: "1"
       - street: Bajza utca
         line: "}izryA_{akc@jBkCjB_C"
         junctions: 0 1
