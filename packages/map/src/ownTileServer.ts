@@ -1,4 +1,4 @@
-/** Where `npm start -- --tiles <folder>` serves tiles, beside the app. */
+/** Where `npm start -- --tiles <path>` serves tiles, beside the app. */
 export const TILES_PATH = "/tiles";
 
 /** OpenMapTiles stops here. Closer views are drawn from these tiles. */

@@ -206,6 +206,8 @@ test("a new position redraws the dot and its circle, and nothing else", async ({
   await open(page);
   const dot = page.getByLabel("Your position");
   await expect(dot).toBeVisible();
+  // The guide map's names are the last part of the screen to arrive.
+  await expect(page.locator('.map-labels [data-text="Parliament"]')).toBeAttached();
   const { y } = await dot.boundingBox();
   const redrawn = await page.evaluateHandle(() => {
     const others = [];

@@ -51,6 +51,16 @@ export function clearPick(): void {
     useMapTab.setState({ pickedIds: [], destination: null, suggesting: false });
 }
 
+/** Closes whatever is uppermost: the list, a statue's sheet, then a place's. False with nothing open. */
+export function closeUppermost(): boolean {
+  const { view, pickedIds, destination } = useMapTab.getState();
+  if (view === "list") useMapTab.setState({ view: "map" });
+  else if (pickedIds.length > 0) pickStatues([]);
+  else if (destination) clearPick();
+  else return false;
+  return true;
+}
+
 /** Brings the points into the part of the map that no control covers. */
 export function frame(points: readonly Point[], framesUser = false): void {
   if (points.length > 0) useMapTab.setState({ framed: boxAround(points), framesUser });

@@ -2,7 +2,7 @@ import districts from "@statue-hunt/catalogue/data/districts.json";
 import statues from "@statue-hunt/catalogue/data/statues.json";
 import { distanceMetres, offsetPoint } from "@statue-hunt/core/geo/sphere";
 import { act, fireEvent, within } from "@testing-library/react-native";
-import { Linking, Platform } from "react-native";
+import { BackHandler, Linking, Platform } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { launch, open, screen, settle, tap, type, wait } from "../support/app";
 import { denyLocation, moveTo } from "../support/fakes/location";
@@ -127,7 +127,7 @@ test("choosing a result ends the search, so Nearest not found looks at every sta
 });
 
 test("a place brings the map there, and its list stays until it is closed", async () => {
-  seedRecords({ settings: { mapCamera: { lat: 48.62, lon: 22.3, zoom: 14 } } });
+  seedRecords({ settings: { mapCamera: { lat: 47.43, lon: 19.26, zoom: 14 } } });
   await open();
   await type("Search statues", "liberty square");
   await pressEnter();
@@ -209,6 +209,21 @@ test("a double tap on Nearest not found does not press the sheet that opens, but
   await tap("Take me there", 200);
   expect(app.getPathname()).toBe("/");
 });
+
+if (Platform.OS === "android")
+  test("Back closes the list, then the sheet, and only then leaves", async () => {
+    const listen = jest.spyOn(BackHandler, "addEventListener");
+    const pressBack = () =>
+      act(async () => listen.mock.calls.toReversed().some(([, handle]) => handle()));
+    await open();
+    await searchAndPick("garfield", "Garfield");
+    await tap("Show as list");
+    await pressBack();
+    expect(sheet("Garfield")).toBeVisible();
+    await pressBack();
+    expect(sheet("Garfield")).toBeNull();
+    expect(await pressBack()).toBe(false);
+  });
 
 test("the legend says what the guide map leaves out", async () => {
   await open();

@@ -1,11 +1,12 @@
+import { useFocusEffect } from "expo-router";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { BackHandler, Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ScreenRoot } from "@/components/layout/Screen";
 import { PositionWatch } from "@/components/position/PositionWatch";
 import { Covered } from "@/components/ui/Covered";
 import { Heading } from "@/components/ui/Text";
-import { useHasSheet, useMapTab } from "@/stores/mapTab";
+import { closeUppermost, useHasSheet, useMapTab } from "@/stores/mapTab";
 import { useSearch } from "@/stores/search";
 import { size } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
@@ -23,7 +24,14 @@ function useHeld<Value>(value: Value, isHeld: boolean): Value {
   return held ?? value;
 }
 
+function closeOnHardwareBack() {
+  if (Platform.OS !== "android") return;
+  const subscription = BackHandler.addEventListener("hardwareBackPress", closeUppermost);
+  return () => subscription.remove();
+}
+
 export function MapScreen() {
+  useFocusEffect(closeOnHardwareBack);
   const { colors } = useTheme();
   const statusBar = useSafeAreaInsets().top;
   const isTall = useIsTall();

@@ -31,12 +31,13 @@ function GuideMapCard() {
 function Availability() {
   const online = useConnection((connection) => connection.online);
   const canDownload = useCanDownload();
-  const showsOnline = useTileSource().kind === "mapbox";
+  const ownTilesServed = usePacks((packs) => packs.ownTilesServed);
+  const showsOnline = useTileSource().kind === "mapbox" || ownTilesServed;
   if (!canDownload)
     return (
       <Text color="textSecondary">
         {showsOnline
-          ? "Full street maps show while you are online, but a browser cannot download them."
+          ? "Full street maps show while you are online, but this browser cannot download them."
           : "Full street maps are not part of this version, so there is nothing to download."}
       </Text>
     );

@@ -1,11 +1,10 @@
-import { useFocusEffect } from "expo-router";
 import type { ReactNode } from "react";
-import { BackHandler, Platform, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { DragSheet } from "@/components/ui/DragSheet";
 import { IconButton } from "@/components/ui/IconButton";
 import { Grow, Row } from "@/components/ui/Row";
 import { Heading } from "@/components/ui/Text";
-import { clearPick, pickStatues, useMapTab } from "@/stores/mapTab";
+import { closeUppermost } from "@/stores/mapTab";
 import { spacing } from "@/theme/tokens";
 import { LARGEST_IN_BAR, useTextScale } from "@/theme/typography";
 
@@ -13,21 +12,6 @@ import { LARGEST_IN_BAR, useTextScale } from "@/theme/typography";
 const TALLEST_BODY = 200;
 /** The header does not scroll, so it must leave room for the buttons. */
 const LARGEST_TITLE = 1.6;
-
-/** A statue's sheet closes back to the list of the place that led to it. */
-function closeSheet() {
-  if (useMapTab.getState().pickedIds.length > 0) pickStatues([]);
-  else clearPick();
-}
-
-function closeOnHardwareBack() {
-  if (Platform.OS !== "android") return;
-  const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-    closeSheet();
-    return true;
-  });
-  return () => subscription.remove();
-}
 
 interface SheetFrameProps {
   title: string;
@@ -50,7 +34,6 @@ export function SheetFrame({
   footer,
   onExpand,
 }: SheetFrameProps) {
-  useFocusEffect(closeOnHardwareBack);
   const textScale = useTextScale();
   const header = (
     <Row gap="md" style={styles.header}>
@@ -63,12 +46,12 @@ export function SheetFrame({
       </Grow>
       <View style={styles.buttons}>
         {beforeClose}
-        <IconButton icon="close" label="Close" onPress={closeSheet} />
+        <IconButton icon="close" label="Close" onPress={closeUppermost} />
       </View>
     </Row>
   );
   return (
-    <DragSheet label={title} header={header} onClose={closeSheet} onExpand={onExpand}>
+    <DragSheet label={title} header={header} onClose={closeUppermost} onExpand={onExpand}>
       <ScrollView
         key={title}
         tabIndex={0}
