@@ -161,8 +161,8 @@ describe("skipping, finding or giving up a stop", () => {
       const start = offsetPoint(along(walk, (percent * walk.lengthMetres) / 100), east, north);
       const visitor = appear(new Visitor(walk), start);
       for (const [name, index, onward] of history) {
-        if (!visitor.guidance) return;
-        const { leg, atMetres } = visitor.guidance;
+        if (!visitor.guidance?.leg) return;
+ const { leg, atMetres } = visitor.guidance;
         appear(visitor, along(leg, atMetres + (onward * (leg.lengthMetres - atMetres)) / 100));
         expectNoLonger(visitor, name, index, 100);
       }

@@ -38,6 +38,12 @@ export const isNewStep = (before: Guidance | null, now: Guidance): boolean =>
   before.arrived !== now.arrived ||
   (!!now.leg && stepIndexAt(now.leg, before.atMetres) !== stepIndexAt(now.leg, now.atMetres));
 
+/** The shortest leg from a place, even where a scenic one passes it. */
+function leadDirectly(guidance: Guidance, from: Endpoint): Guidance {
+  const { itinerary } = guidance;
+  return { ...leadFrom({ ...guidance, itinerary: { ...itinerary, theme: null } }, from), itinerary };
+}
+
 /** The guidance that a bookmark was made from, which led to `destination`. */
 export function reopen(
   itinerary: Itinerary,
@@ -50,7 +56,9 @@ export function reopen(
     destinations: [destination, ...others],
     ordering: "settled",
   };
-  const guidance = leadFrom(beginGuidance(then, destination), bookmark.from);
+  const joined = leadFrom(beginGuidance(then, destination), bookmark.from);
+  const isSameLeg = distanceMetres(bookmarkOf(joined)?.from ?? bookmark.from, bookmark.from) < 1;
+  const guidance = isSameLeg ? joined : leadDirectly(joined, bookmark.from);
   if (bookmark.arrived) return arrive(guidance, "by-hand");
   return { ...guidance, atMetres: Math.min(bookmark.atMetres, guidance.leg?.lengthMetres ?? 0) };
 }
@@ -79,10 +87,7 @@ function noLongerThan(earlier: Guidance, guidance: Guidance): Guidance {
   const hasFewerStops = itinerary.destinations.length < earlier.itinerary.destinations.length;
   const addedMetres = leftToWalk(guidance).metres - leftToWalk(earlier).metres;
   if (!from || !earlier.leg || !hasFewerStops || addedMetres < ROUNDING_METRES) return guidance;
-  return {
-    ...leadFrom({ ...guidance, itinerary: { ...itinerary, theme: null } }, from),
-    itinerary,
-  };
+  return leadDirectly(guidance, from);
 }
 
 /**

@@ -14,6 +14,7 @@ const WRONG_WAY_MARGIN_METRES = 7;
 const DRIFT_METRES_PER_SECOND = 0.35;
 /** More than this in one fix is the belief correcting itself. */
 const LONGEST_STEP_METRES = 30;
+const SETTLING_FIXES = 5;
 
 /** A smaller setback is taken for noise, so that an instruction that is done does not come back. */
 const SETBACK_METRES = 20;
@@ -53,16 +54,19 @@ function headway(before: Following, belief: Belief, near: NearMark[]): Partial<F
   const { atMetres } = belief.chosen;
   if (!before.belief) return { atMetres };
 
+  // The first few fixes may move the belief a long way while the walker stands still.
+  const longestStep = belief.fixCount > SETTLING_FIXES ? LONGEST_STEP_METRES : 0;
   const seconds = secondsBetween(before.belief.fix, belief.fix);
-  const back = Math.min(
-    LONGEST_STEP_METRES,
+  const back = Math.min(longestStep,
     before.belief.likeliest.atMetres - belief.likeliest.atMetres,
   );
   const lost = before.lostMetres + back - DRIFT_METRES_PER_SECOND * seconds;
   const lostMetres = Math.max(0, Math.min(WRONG_WAY_METRES + WRONG_WAY_MARGIN_METRES, lost));
-  const wrongWay = lostMetres >= WRONG_WAY_METRES - (before.wrongWay ? WRONG_WAY_MARGIN_METRES : 0);
-
   const setback = before.atMetres - atMetres;
+  const wrongWay = before.wrongWay
+    ? lostMetres >= WRONG_WAY_METRES - WRONG_WAY_MARGIN_METRES
+    : Math.min(before.lostMetres, lostMetres) >= WRONG_WAY_METRES;
+
   const secondsBehind = setback >= SETBACK_METRES ? before.secondsBehind + seconds : 0;
   const goesBack =
     wrongWay || setback >= PLAIN_SETBACK_METRES || before.secondsBehind >= SETBACK_SECONDS;

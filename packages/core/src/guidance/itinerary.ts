@@ -46,7 +46,7 @@ export const itineraryTo = (
 });
 
 /** A walker this near to a scenic leg is on it. */
-const ON_SCENIC_LEG_METRES = 30;
+const ON_SCENIC_LEG_METRES = 20;
 
 const endpointOf = ({ id, lat, lon }: Destination): Endpoint =>
   id === START_ID ? { lat, lon } : id;
