@@ -146,7 +146,9 @@ describe("skipping, finding or giving up a stop", () => {
       const visitor = appear(new Visitor(walk), along(walk, fromEnd ? Infinity : 0));
       for (const [name, index, onward] of history) {
         if (!visitor.guidance) return;
-        if (onward > 50) appear(visitor, network.stops.get(visitor.status.nextStopId).at);
+        const { aheadIds } = visitor.status;
+        const { at } = network.stops.get(aheadIds[index % aheadIds.length]);
+        if (name === "find" || onward > 50) appear(visitor, at);
         expectNoLonger(visitor, name, index, 10);
       }
     };

@@ -56,9 +56,10 @@ describe.each([
 });
 
 test.each([
-  ["castle-district", "drifting error", [1147, 1180]],
+  ["castle-district", "drifting error", [1039, 1147, 1180]],
   ["liberty-bridge", "drifting error", [1128]],
-  ["castle-district", "scattered error", [1223]],
+  ["castle-district", "scattered error", [1031, 1223]],
+["city-centre", "drifting error", [1028]],
   ["city-centre", "scattered error", [1223]],
   ["vac", "the phone pocketed for half the way", [1223]],
   ["seventh-district", "scattered error", [1010]],

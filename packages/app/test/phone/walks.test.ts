@@ -310,6 +310,17 @@ test("a made walk has the same bar, guidance and summary, leads back, and earns 
   expect(Object.keys(storedRecords().badges)).toEqual(["first-find"]);
 });
 
+test("a double tap on Start walk opens nothing more, and one on Skip skips one stop", async () => {
+  denyLocation();
+  const app = await open("/walk/veszprem");
+  await tap("Start walk");
+  await tap("Mark as found", 200);
+  expect(app.getPathname()).toBe("/walk/veszprem");
+  await tap("Skip for now");
+  await tap("Skip for now", 200);
+  leadsTo(second);
+});
+
 test("starting another walk names the one being left, and puts the new one first", async () => {
   await open("/walk/castle-district");
   await tap("Start walk");

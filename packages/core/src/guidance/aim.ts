@@ -1,4 +1,4 @@
-import { toPoint } from "../geo/sphere";
+import { distanceMetres, toPoint } from "../geo/sphere";
 import type { Fix, Point } from "../geo/types";
 import { withHeading } from "../routing/directions";
 import type { Endpoint } from "../routing/leg";

@@ -43,7 +43,7 @@ const LEAP_WEIGHT = 1e-7;
 const NEGLIGIBLE_WEIGHT = 1e-6;
 const SAME_PASS_METRES = 20;
 /** How far out the place shown may be before any fix has borne it out. */
-const FIRST_STRIDE_METRES = 150;
+const FIRST_STRIDE_METRES = 40;
 
 /** Metres from one place to another, counting more when they lead away from the stop. */
 const effortMetres = (from: number, to: number, backward: number): number =>

@@ -45,18 +45,18 @@ function stopsBehind(itinerary: Itinerary, fix: Point): string[] {
 }
 
 /** A stop is passed only if the walker may have been to it, and is now on the way on from it. */
-function passedStops(
-  guidance: Guidance,
-  move: Move,
-  mayHaveBeen: boolean,
-  leaves: boolean,
-): string[] {
-  const { itinerary, destination, leg, arrived } = guidance;
-  if (!arrived && !mayHaveBeen) return [];
-  const walksOn = move.witnesses.every((fix) => hasWalkedOn(itinerary, leg, fix));
-  if (!arrived) return walksOn || leaves ? stopsBehind(itinerary, move.fix) : [];
-  const hasLeft = !move.witnesses.some((fix) => isSearching(destination, fix));
-  return walksOn || hasLeft ? [destination.id] : [];
+function passedStops(before: Guidance, now: Guidance, move: Move): string[] {
+  const { itinerary, destination, leg, atMetres, arrived, passing } = now;
+  const walksOn = () => move.witnesses.every((fix) => hasWalkedOn(itinerary, leg, fix));
+  if (arrived) {
+    const hasLeft = !move.witnesses.some((fix) => isSearching(destination, fix));
+    return hasLeft || walksOn() ? [destination.id] : [];
+  }
+  const hasReappeared = passing.reappearedAt !== null;
+  if (!hasReappeared && !passing.nearedIds.includes(destination.id)) return [];
+  const leavesLeg = now.wrongWay || !now.onRoute || atMetres <= before.atMetres - PLAIN_MOVE_METRES;
+  const isAtEnd = atMetres >= (leg?.lengthMetres ?? 0) - BEYOND_METRES;
+  return leavesLeg || ((hasReappeared || isAtEnd) && walksOn()) ? stopsBehind(itinerary, move.fix) : [];
 }
 
 /** `now` has followed the move along the leg, and nothing more. */
@@ -73,9 +73,8 @@ export function watchPassing(before: Guidance, now: Guidance, move: Move): Passi
   else if (before.belief && atMetres > (reappearedAt ?? 0) + PLAIN_MOVE_METRES) reappearedAt = null;
   else if (!before.belief && reappearedAt !== null) reappearedAt = atMetres;
 
-  const mayHaveBeen = reappearedAt !== null || nearedIds.includes(destination.id);
-  const leaves = now.wrongWay || !now.onRoute || atMetres <= before.atMetres - PLAIN_MOVE_METRES;
-  return { nearedIds, reappearedAt, passedIds: passedStops(now, move, mayHaveBeen, leaves) };
+  const passing = { nearedIds, reappearedAt, passedIds: [] };
+  return { ...passing, passedIds: passedStops(before, { ...now, passing }, move) };
 }
 
 /** Someone in mid-walk who turns up beyond the next stop was walking on. This is their heading. */
