@@ -16,8 +16,8 @@ const DRIFT_METRES_PER_SECOND = 0.35;
 /** More than this in one fix is the belief correcting itself. */
 const LONGEST_STEP_METRES = 30;
 const SETTLING_FIXES = 5;
-/** A mark this much further by the route than in a straight line is beyond a hairpin, not a corner. */
-const DOUBLING_METRES = 50;
+/** Round a right angle, the route is at most 1.41 times the straight line. */
+const HAIRPIN_RATIO = 1.5;
 
 /** A smaller setback is taken for noise, so that an instruction that is done does not come back. */
 const SETBACK_METRES = 20;
@@ -53,13 +53,10 @@ export const followingFrom = (atMetres: number): Following => ({
 });
 
 /** A running count that walking backwards raises, and that time and walking on wear down. */
-function groundLost(lostMetres: number, before: Belief, belief: Belief, near: NearMark[], abreast: number) {
-  // Over the first few fixes, and where the leg doubles back, the belief moves though nobody does.
-  const doublesBack = near.some(
-    ({ mark, awayMetres }) => Math.abs(mark.atMetres - abreast) > awayMetres + DOUBLING_METRES,
-  );
+function groundLost(lostMetres: number, before: Belief, belief: Belief): number {
   const back = before.likeliest.atMetres - belief.likeliest.atMetres;
-  const isStep = belief.fixCount > SETTLING_FIXES && !doublesBack && back < 1.5 * distanceMetres(before.likeliest, belief.likeliest);
+  // Over the first few fixes, and across a hairpin, the belief moves though nobody does.
+  const isStep = belief.fixCount > SETTLING_FIXES && back < HAIRPIN_RATIO * distanceMetres(before.likeliest, belief.likeliest);
   const drift = DRIFT_METRES_PER_SECOND * secondsBetween(before.fix, belief.fix);
   const lost = lostMetres + Math.min(back, isStep ? LONGEST_STEP_METRES : 0) - drift;
   return Math.max(0, Math.min(WRONG_WAY_METRES + WRONG_WAY_MARGIN_METRES, lost));
@@ -70,8 +67,7 @@ function headway(before: Following, belief: Belief, near: NearMark[]): Partial<F
   const { atMetres } = belief.chosen;
   if (!before.belief) return { atMetres };
 
-  const abreast = near.reduce((a, b) => (b.awayMetres < a.awayMetres ? b : a)).mark.atMetres;
-  const lostMetres = groundLost(before.lostMetres, before.belief, belief, near, abreast);
+  const lostMetres = groundLost(before.lostMetres, before.belief, belief);
   const wrongWay = before.wrongWay
     ? lostMetres >= WRONG_WAY_METRES - WRONG_WAY_MARGIN_METRES
     : Math.min(before.lostMetres, lostMetres) >= WRONG_WAY_METRES;
@@ -81,6 +77,7 @@ function headway(before: Following, belief: Belief, near: NearMark[]): Partial<F
   const secondsBehind = setback >= SETBACK_METRES ? before.secondsBehind + seconds : 0;
   const goesBack = wrongWay || setback >= PLAIN_SETBACK_METRES || before.secondsBehind >= SETBACK_SECONDS;
   // The belief leans forward. It must not carry a walker round a corner that the fixes miss.
+  const abreast = near.reduce((a, b) => (b.awayMetres < a.awayMetres ? b : a)).mark.atMetres;
   const onward = Math.max(before.atMetres, Math.min(atMetres, abreast));
   return { atMetres: goesBack ? atMetres : onward, lostMetres, wrongWay, secondsBehind };
 }

@@ -4,7 +4,7 @@ import type { Fix, Point } from "../geo/types";
 import { withHeading } from "../routing/directions";
 import type { Endpoint, Leg } from "../routing/leg";
 import { arrivesAlong, arrivesOffPath, isSearching } from "./arrival";
-import { follow, type Following, followingFrom } from "./follow";
+import { follow, type Following, followingFrom, OFF_ROUTE_METRES } from "./follow";
 import { type Destination, type Itinerary, joinScenicLeg, legFrom, START_ID } from "./itinerary";
 import { shorterOrder } from "./order";
 import { headingBeyond, NOTHING_PASSED, type Passing, watchPassing } from "./passing";
@@ -96,8 +96,11 @@ export const arrive = (guidance: Guidance, arrived: Guidance["arrived"]): Guidan
 });
 
 function moveAtStop(guidance: Guidance, { fix, witnesses, isUnseen }: Move): Guidance {
-  if (witnesses.some((each) => isSearching(guidance.destination, each))) return guidance;
-  return reroute(guidance, fix, isUnseen || guidance.arrived === "by-hand" ? "moved" : "strayed");
+  const { destination, leg, arrived } = guidance;
+  if (witnesses.some((each) => isSearching(destination, each))) return guidance;
+  // Back on the way in, it may be the arrival that was wrong, and not the walker.
+  const wasMistaken = arrived === "by-hand" || (leg && nearestMark(trackOf(leg), fix, OFF_ROUTE_METRES));
+  return reroute(guidance, fix, isUnseen || wasMistaken ? "moved" : "strayed");
 }
 
 function moveWithNoLeg(guidance: Guidance, { fix }: Move): Guidance {
