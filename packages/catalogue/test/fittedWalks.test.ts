@@ -290,6 +290,12 @@ describe("a made walk", () => {
     expect(guidance.leg.lengthMetres).toBeCloseTo(route(network, "kermit", HOTEL).lengthMetres, -1);
   });
 
+  test("goes back to a stop whose \"Couldn't find it\" is undone", () => {
+    const visitor = setOut(made({})).miss("checkered-eared-rabbit");
+    visitor.records.missed = {};
+    expect(numbers(visitor.restart())).toEqual([1, 2, 3]);
+  });
+
   test("has no steps when asked", () => {
     const { guidance } = setOut(made({ stepFree: true }));
     expect(made({ stepFree: false }).hasSteps).toBe(true);

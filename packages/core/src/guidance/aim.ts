@@ -41,7 +41,10 @@ export const isNewStep = (before: Guidance | null, now: Guidance): boolean =>
 /** The shortest leg from a place, even where a scenic one passes it. */
 function leadDirectly(guidance: Guidance, from: Endpoint): Guidance {
   const { itinerary } = guidance;
-  return { ...leadFrom({ ...guidance, itinerary: { ...itinerary, theme: null } }, from), itinerary };
+  return {
+    ...leadFrom({ ...guidance, itinerary: { ...itinerary, theme: null } }, from),
+    itinerary,
+  };
 }
 
 /** The guidance that a bookmark was made from, which led to `destination`. */
@@ -64,9 +67,9 @@ export function reopen(
 }
 
 /** Where a new leg begins: at the stop that the walker is at, or else wherever they are. */
-function departureOf(earlier: Guidance, found: Destination | undefined): Endpoint | null {
+function departureOf(earlier: Guidance, searched: Destination | undefined): Endpoint | null {
   const { fix, arrived, destination, passing, itinerary } = earlier;
-  const stop = found ?? (arrived ? destination : undefined);
+  const stop = searched ?? (arrived ? destination : undefined);
   const isAtStop = stop && (!fix || isSearching(stop, fix));
   if (isAtStop && itinerary.network.stops.has(stop.id)) return stop.id;
   return passing.passedIds.at(-1) ?? walkerOf(earlier) ?? earlier.from;
@@ -92,26 +95,26 @@ function noLongerThan(earlier: Guidance, guidance: Guidance): Guidance {
 
 /**
  * Points guidance at a changed itinerary, from where the walker is or last was, and then takes in
- * the latest fix. `found` is a stop that they have just logged.
+ * the latest fix. `searched` is a stop that they have just logged, or looked for in vain.
  */
 export function redirect(
   earlier: Guidance,
   itinerary: Itinerary,
   latest: Fix | null,
-  found?: Destination,
+  searched?: Destination,
 ): Guidance | null {
   const now = takeFix(earlier, latest);
-  const planned = guideFrom(itinerary, departureOf(now, found));
+  const planned = guideFrom(itinerary, departureOf(now, searched));
   if (!planned) return null;
 
-  // With no fix, a find is the only news of where the walker has got to.
-  const hasMoved = !now.fix && found !== undefined;
+  // With no fix, that is the only news of where the walker has got to.
+  const hasMoved = !now.fix && searched !== undefined;
   const isSameWay =
     planned.destination.id === now.destination.id && itinerary.stepFree === now.itinerary.stepFree;
   if (isSameWay && !hasMoved) return { ...now, itinerary: planned.itinerary };
 
   const begun = hasMoved ? planned : noLongerThan(now, planned);
-  const heading = found || begun.atMetres > 0 ? null : headingOf(now);
+  const heading = searched || begun.atMetres > 0 ? null : headingOf(now);
   const leg = begun.leg && heading !== null ? withHeading(begun.leg, heading) : begun.leg;
   const passing =
     now.passing.passedIds.length > 0 ? { ...now.passing, passedIds: [] } : begun.passing;

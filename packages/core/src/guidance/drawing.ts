@@ -5,7 +5,7 @@ import type { Leg } from "../routing/leg";
 import { lineBetween, nearestMark, trackOf } from "./track";
 
 /** About a minute's detour. */
-export const NEAR_ROUTE_METRES = 80;
+const NEAR_ROUTE_METRES = 80;
 
 /** The part of a leg between two distances that follows known paths. */
 export const pathOf = (leg: Leg, fromMetres = 0, toMetres = Infinity): LonLat[] =>

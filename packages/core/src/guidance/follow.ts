@@ -56,7 +56,9 @@ export const followingFrom = (atMetres: number): Following => ({
 function groundLost(lostMetres: number, before: Belief, belief: Belief): number {
   const back = before.likeliest.atMetres - belief.likeliest.atMetres;
   // Over the first few fixes, and across a hairpin, the belief moves though nobody does.
-  const isStep = belief.fixCount > SETTLING_FIXES && back < HAIRPIN_RATIO * distanceMetres(before.likeliest, belief.likeliest);
+  const isStep =
+    belief.fixCount > SETTLING_FIXES &&
+    back < HAIRPIN_RATIO * distanceMetres(before.likeliest, belief.likeliest);
   const drift = DRIFT_METRES_PER_SECOND * secondsBetween(before.fix, belief.fix);
   const lost = lostMetres + Math.min(back, isStep ? LONGEST_STEP_METRES : 0) - drift;
   return Math.max(0, Math.min(WRONG_WAY_METRES + WRONG_WAY_MARGIN_METRES, lost));
@@ -75,7 +77,8 @@ function headway(before: Following, belief: Belief, near: NearMark[]): Partial<F
   const setback = before.atMetres - atMetres;
   const seconds = secondsBetween(before.belief.fix, belief.fix);
   const secondsBehind = setback >= SETBACK_METRES ? before.secondsBehind + seconds : 0;
-  const goesBack = wrongWay || setback >= PLAIN_SETBACK_METRES || before.secondsBehind >= SETBACK_SECONDS;
+  const goesBack =
+    wrongWay || setback >= PLAIN_SETBACK_METRES || before.secondsBehind >= SETBACK_SECONDS;
   // The belief leans forward. It must not carry a walker round a corner that the fixes miss.
   const abreast = near.reduce((a, b) => (b.awayMetres < a.awayMetres ? b : a)).mark.atMetres;
   const onward = Math.max(before.atMetres, Math.min(atMetres, abreast));

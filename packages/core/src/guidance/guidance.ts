@@ -99,7 +99,8 @@ function moveAtStop(guidance: Guidance, { fix, witnesses, isUnseen }: Move): Gui
   const { destination, leg, arrived } = guidance;
   if (witnesses.some((each) => isSearching(destination, each))) return guidance;
   // Back on the way in, it may be the arrival that was wrong, and not the walker.
-  const wasMistaken = arrived === "by-hand" || (leg && nearestMark(trackOf(leg), fix, OFF_ROUTE_METRES));
+  const wasMistaken =
+    arrived === "by-hand" || (leg && nearestMark(trackOf(leg), fix, OFF_ROUTE_METRES));
   return reroute(guidance, fix, isUnseen || wasMistaken ? "moved" : "strayed");
 }
 

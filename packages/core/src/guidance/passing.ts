@@ -56,12 +56,14 @@ function passedStops(before: Guidance, now: Guidance, move: Move): string[] {
   if (!hasReappeared && !passing.nearedIds.includes(destination.id)) return [];
   const leavesLeg = now.wrongWay || !now.onRoute || atMetres <= before.atMetres - PLAIN_MOVE_METRES;
   const isAtEnd = atMetres >= (leg?.lengthMetres ?? 0) - BEYOND_METRES;
-  return leavesLeg || ((hasReappeared || isAtEnd) && walksOn()) ? stopsBehind(itinerary, move.fix) : [];
+  return leavesLeg || ((hasReappeared || isAtEnd) && walksOn())
+    ? stopsBehind(itinerary, move.fix)
+    : [];
 }
 
 /** `now` has followed the move along the leg, and nothing more. */
 export function watchPassing(before: Guidance, now: Guidance, move: Move): Passing {
-  const { itinerary, destination, leg, atMetres } = now;
+  const { itinerary, leg, atMetres } = now;
   const nearedIds = itinerary.destinations
     .slice(0, 2)
     .filter((stop) => before.passing.nearedIds.includes(stop.id) || isSearching(stop, move.fix))
@@ -70,8 +72,10 @@ export function watchPassing(before: Guidance, now: Guidance, move: Move): Passi
   let { reappearedAt } = before.passing;
   const metresLeft = (leg?.lengthMetres ?? 0) - before.atMetres;
   if (move.isUnseen && move.mostMetres + BEYOND_METRES >= metresLeft) reappearedAt = atMetres;
-  else if (before.belief && atMetres > (reappearedAt ?? 0) + PLAIN_MOVE_METRES) reappearedAt = null;
+  // One gap may hide several stops, so the doubt carries over to a new leg.
   else if (!before.belief && reappearedAt !== null) reappearedAt = atMetres;
+  // Someone who keeps coming towards the stop has not been there yet.
+  else if (atMetres > (reappearedAt ?? 0) + PLAIN_MOVE_METRES) reappearedAt = null;
 
   const passing = { nearedIds, reappearedAt, passedIds: [] };
   return { ...passing, passedIds: passedStops(before, { ...now, passing }, move) };

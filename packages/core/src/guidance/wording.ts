@@ -50,8 +50,8 @@ export function wordAdvice(
       );
     case "no-route":
       return distance
-        ? words(`${distance} away`, "The app knows no way on foot from here")
-        : words(`No known way to ${title}`, "The app's paths do not lead there from here");
+        ? words(`${distance} away`, "No directions from here. The radar points the way")
+        : words(`Make your way to ${title}`, "No directions from here");
     case "step":
       return wordTurn(advice);
     case "off-path":

@@ -58,7 +58,8 @@ export function guideOuting(
   const before =
     earlier ?? (ledTo ? reopen(itinerary, ledTo, bookmark) : guideFrom(itinerary, walk.start));
   const found = itinerary.isRevisit ? undefined : lastFound(outing, earlier);
-  return before && redirect(before, itinerary, fix, found);
+  const givenUp = before?.arrived && records.missed[before.destination.id] ? before.destination : undefined;
+  return before && redirect(before, itinerary, fix, found ?? givenUp);
 }
 
 /** What the walk's record should keep of a change in guidance. Null for most fixes. */

@@ -46,9 +46,9 @@ export function walkStatus(
 
   const wanted = isRevisit ? required : unfound.filter((id) => !missed[id]);
   const isSkipped = (id: string) => progress?.skippedStopIds.includes(id);
-  const aheadIds = [...new Set([...(progress?.order ?? []), ...wanted])].filter(
-    (id) => wanted.includes(id) && !isSkipped(id),
-  );
+  const order = progress?.order ?? [];
+  // A stop that is wanted again, as after an Undo, comes next.
+  const aheadIds = [...wanted].sort((a, b) => order.indexOf(a) - order.indexOf(b)).filter((id) => !isSkipped(id));
   return {
     found: required.length - unfound.length,
     required: required.length,

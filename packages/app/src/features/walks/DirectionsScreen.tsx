@@ -66,7 +66,7 @@ function Directions({ statue, network }: { statue: Statue; network: Network }) {
             onPress={() => setStepFree(!stepFree)}
           />
         )}
-        {(leg || !fix) && <MapsAppButton statue={statue} />}
+        {leg && <MapsAppButton statue={statue} />}
         <RouteCredit />
       </GuideCard>
     </GuideView>

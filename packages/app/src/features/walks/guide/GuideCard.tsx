@@ -58,13 +58,10 @@ function describeLeft(guidance: Guidance): string {
 }
 
 /** Other ways to get there, while there is no route. */
-function WaysThere({
-  statue,
-  hasFix,
-  onPickStart,
-}: { statue: Statue; hasFix: boolean } & Pick<GuideCardProps, "onPickStart">) {
+function WaysThere({ statue, guidance, onPickStart }: { statue: Statue } & Pick<GuideCardProps, "guidance" | "onPickStart">) {
   const nearest = nearestStation(usePlaces(), statue);
   const [picking, setPicking] = useState(false);
+  const needsStart = !guidance.fix && guidance.itinerary.network.stops.has(statue.id);
   return (
     <>
       {nearest && (
@@ -73,17 +70,10 @@ function WaysThere({
           text={`Nearest station: ${stationName(nearest.station)}, ${formatWalkingDistance(nearest.metres)} from it`}
         />
       )}
-      {hasFix ? (
-        <MapsAppButton statue={statue} />
+      {needsStart ? (
+        <Button title="Start from a station or place" icon="train-outline" variant="primary" onPress={() => setPicking(true)} />
       ) : (
-        nearest && (
-          <Button
-            title="Start from a station or place"
-            icon="train-outline"
-            variant="primary"
-            onPress={() => setPicking(true)}
-          />
-        )
+        <MapsAppButton statue={statue} />
       )}
       <StartPicker
         visible={picking}
@@ -201,7 +191,7 @@ export function GuideCard({
             />
           )}
           {statue && !leg && !arrived && (
-            <WaysThere statue={statue} hasFix={!!guidance.fix} onPickStart={onPickStart} />
+            <WaysThere statue={statue} guidance={guidance} onPickStart={onPickStart} />
           )}
           {statue && arrived && (
             <>
