@@ -60,6 +60,7 @@ test.each([
   ["liberty-bridge", "drifting error", [1128]],
   ["castle-district", "scattered error", [1031, 1223]],
 ["city-centre", "drifting error", [1028]],
+["storybook-buda", "slow fixes and jumps", [1134]],
 ["castle-district", "a long rest in slow drift", [1072]],
   ["city-centre", "scattered error", [1223]],
   ["vac", "the phone pocketed for half the way", [1223]],

@@ -229,7 +229,7 @@ test("guidance hands over at the stop, ignores one wild fix, and points back fro
   shows(departure);
   await moveTo(along(veszprem, 0));
 
-  await turnUpAt(offsetPoint(first, 110, 0));
+  for (const metres of [109, 110]) await moveTo(offsetPoint(first, metres, 0));
   shows("Off route");
   await turnUpAt(along(veszprem, 0));
   shows(departure);

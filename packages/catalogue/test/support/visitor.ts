@@ -13,7 +13,7 @@ import networkData from "../../data/network.json";
 import statueData from "../../data/statues.json";
 import walkData from "../../data/walks.json";
 
-export const network = readNetwork(networkData as NetworkFile);
+export const network = readNetwork(networkData as unknown as NetworkFile);
 export const statues = new Map((statueData as Statue[]).map((statue) => [statue.id, statue]));
 export const walks = (walkData as Walk[]).map(routeThemedWalk);
 

@@ -128,9 +128,9 @@ function moveAlong(guidance: Guidance, leg: Leg, { fix, isUnseen }: Move): Guida
   return { ...leadFrom(guidance, fix), rerouted: isUnseen ? "moved" : guidance.rerouted };
 }
 
-function believe(before: Guidance, signal: Signal, fix: Fix): Guidance {
+function believe(before: Guidance, signal: Signal, move: Move): Guidance {
   const { leg, arrived, itinerary } = before;
-  const move = moveBetween(before.signal.believed, fix);
+  const { fix } = move;
   const following = leg && !arrived ? follow(trackOf(leg), before, move) : null;
   const guidance = { ...before, ...following, signal, fix };
   if (itinerary.isRevisit && before.destination.id !== START_ID) {
@@ -153,16 +153,17 @@ export function takeFix(guidance: Guidance, fix: Fix | null): Guidance {
   }
   if (fix === guidance.fix) return guidance;
   const signal = fix === before.latest ? before : receive(before, fix);
-  return signal.believed === fix ? believe(guidance, signal, fix) : { ...guidance, signal };
+  if (signal.believed !== fix) return { ...guidance, signal };
+  return believe(guidance, signal, moveBetween(before.believed, fix));
 }
 
-/** For a doubted fix that no other has corrected in time. */
+/** Believes a doubted fix that none has corrected in time. Nobody is told off on its word alone. */
 export function trustLatestFix(guidance: Guidance): Guidance {
   const { signal } = guidance;
   const fix = signal.latest;
-  return fix && fix !== signal.believed
-    ? believe(guidance, { ...signal, believed: fix }, fix)
-    : guidance;
+  if (!fix || fix === signal.believed) return guidance;
+  const move = { ...moveBetween(signal.believed, fix), isUnseen: true };
+  return believe(guidance, { ...signal, believed: fix }, move);
 }
 
 /** One step on or back. The step after the last is the arrival. */

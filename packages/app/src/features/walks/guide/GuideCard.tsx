@@ -124,6 +124,9 @@ export function GuideCard({
   if (expandedAt && expandedAt !== moment) setExpandedAt(null);
   const expanded = expandedAt === moment;
 
+  const tallest = isRoomy ? "64%" : "74%";
+  const maxHeight = expanded || arrived || !leg ? tallest : "42%";
+
   const left = describeLeft(guidance);
   const buttons = statue && (
     <HuntButtons statueId={statue.id} found={found} quiet={!arrived || found} />
@@ -159,7 +162,7 @@ export function GuideCard({
     </Row>
   );
   return (
-    <View style={[styles.frame, isRoomy && styles.roomyFrame]}>
+    <View style={[styles.frame, { maxHeight }]}>
       <DragSheet
         label="Guidance"
         header={header}
@@ -216,12 +219,12 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     width: "100%",
     maxWidth: size.column,
-    maxHeight: "74%",
+    
     alignSelf: "center",
   },
   // The grip's own margin is room enough above it.
   header: { marginTop: -spacing.sm, paddingHorizontal: spacing.md },
-  roomyFrame: { maxHeight: "64%" },
+  
   roomyHeader: {
     marginTop: -spacing.xs,
     paddingBottom: spacing.sm,

@@ -29,8 +29,10 @@ import { TurnBanner } from "./TurnBanner";
 const MENTION_METRES = 120;
 /** A route shown whole gives way to the walker once they have come this far. */
 const UNDER_WAY_METRES = 20;
-/** Room for the map's scale and credits, above the card's rounded corners. */
-const FOOT = radii.lg + spacing.xl + spacing.xs;
+/** The map runs on under the card's rounded corners. */
+const LOW_FOOT = radii.lg + spacing.sm;
+/** Clear of the map's scale and credits too. */
+const FOOT = LOW_FOOT + 20;
 
 /** A thinner strip between the controls and a tall card would show nothing but clutter. */
 const LEAST_MAP_HEIGHT = 100;
@@ -129,7 +131,7 @@ interface GuideViewProps {
 export function GuideView(props: GuideViewProps) {
   const { guidance, label, stopIds, address, flag, parent, opensOnRoute, offer, children, onStep } =
     props;
-  const { itinerary, leg, destination, fix } = guidance;
+  const { itinerary, leg, destination, fix, arrived } = guidance;
   const { colors } = useTheme();
   const paddingTop = useSafeAreaInsets().top + spacing.xs;
   const hasProblem = usePositionProblem() !== null;
@@ -143,7 +145,7 @@ export function GuideView(props: GuideViewProps) {
   const [choice, choose] = useState<{ camera: CameraMode; forId: string }>();
   const setCamera = (camera: CameraMode) => choose({ camera, forId: destination.id });
   const isSettingOff =
-    !!leg && !guidance.arrived && !guidance.rerouted && guidance.atMetres < UNDER_WAY_METRES;
+    !!leg && !arrived && !guidance.rerouted && guidance.atMetres < UNDER_WAY_METRES;
   const usual = opensOnRoute && isSettingOff ? "route" : "walker";
   const camera = choice?.forId === destination.id ? choice.camera : usual;
 
@@ -151,6 +153,10 @@ export function GuideView(props: GuideViewProps) {
   const [top, setTop] = useState(0);
   const isCramped = height - top < LEAST_MAP_HEIGHT;
   const byHand = !fix && hasProblem && <StepByHand guidance={guidance} onStep={onStep} />;
+  // However cramped, there is a row for stepping on. After arriving, only "Previous step" is left.
+  const stepsInRow = byHand && !(isCramped && arrived);
+  const minHeight = top + LOW_FOOT + (byHand && !arrived ? size.floating + spacing.sm : 0);
+  const stepReached = byHand && !arrived && guidance.atMetres > 0 && walkerOf(guidance);
   const cameraButton =
     camera === "walker" ? (
       <IconButton
@@ -173,7 +179,7 @@ export function GuideView(props: GuideViewProps) {
       <View
         style={[
           styles.map,
-          { minHeight: top + spacing.sm + radii.lg, backgroundColor: colors.surfaceMuted },
+          { minHeight, backgroundColor: colors.surfaceMuted },
         ]}
         onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       >
@@ -195,10 +201,10 @@ export function GuideView(props: GuideViewProps) {
               {offer}
               <NearbyChip guidance={guidance} nearby={nearby} />
             </View>
-            {isCramped ? guidance.arrived && byHand : cameraButton}
+            {isCramped ? !stepsInRow && byHand : cameraButton}
           </View>
         </View>
-        {!isCramped && <View style={styles.byHand}>{byHand}</View>}
+        {stepsInRow && <View style={[styles.byHand, { bottom: isCramped ? LOW_FOOT : FOOT }]}>{byHand}</View>}
         <View style={[StyleSheet.absoluteFill, isCramped && styles.hidden]}>
           <Covered covered={isCramped}>
             <AfterPaint>
@@ -208,7 +214,7 @@ export function GuideView(props: GuideViewProps) {
                 height={height}
                 label={label}
                 pins={pins}
-                flag={flag}
+                flag={stepReached ? { ...stepReached, name: "This step" } : flag}
                 insets={{ top, bottom: radii.lg }}
                 covered={byHand ? UNDER_STEP_BUTTONS : undefined}
                 onUserMove={() => setCamera("free")}
@@ -247,10 +253,7 @@ const styles = StyleSheet.create({
   byHand: {
     position: "absolute",
     zIndex: 1,
-    right: spacing.sm,
-    bottom: FOOT,
-    height: size.floating,
-    flexDirection: "row",
+    right: spacing.sm, height: size.floating, flexDirection: "row",
     gap: spacing.sm,
     pointerEvents: "box-none",
   },
