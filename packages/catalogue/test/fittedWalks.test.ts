@@ -164,7 +164,7 @@ describe("skipping, finding or giving up a stop", () => {
       const visitor = appear(new Visitor(walk), start);
       for (const [name, index, onward] of history) {
         if (!visitor.guidance?.leg) return;
- const { leg, atMetres } = visitor.guidance;
+        const { leg, atMetres } = visitor.guidance;
         appear(visitor, along(leg, atMetres + (onward * (leg.lengthMetres - atMetres)) / 100));
         expectNoLonger(visitor, name, index, 100);
       }
@@ -290,7 +290,7 @@ describe("a made walk", () => {
     expect(guidance.leg.lengthMetres).toBeCloseTo(route(network, "kermit", HOTEL).lengthMetres, -1);
   });
 
-  test("goes back to a stop whose \"Couldn't find it\" is undone", () => {
+  test('goes back to a stop whose "Couldn\'t find it" is undone', () => {
     const visitor = setOut(made({})).miss("checkered-eared-rabbit");
     visitor.records.missed = {};
     expect(numbers(visitor.restart())).toEqual([1, 2, 3]);

@@ -97,7 +97,10 @@ installedTest(
 
     for (const [index, stop] of walk.stops.entries()) {
       if (stop.atMetres - walk.stops[index - 1]?.atMetres > 500) {
-        await turnUpAt(page, markAt(trackOf({ line: walk.routeGeoJson.coordinates }), stop.atMetres - 250));
+        await turnUpAt(
+          page,
+          markAt(trackOf({ line: walk.routeGeoJson.coordinates }), stop.atMetres - 250),
+        );
         await expect(text(page, new RegExp(`^Stop ${index + 1} of 6 · 2[3-7]0 m$`))).toBeVisible();
       }
       await turnUpAt(page, statues[index]);

@@ -58,7 +58,8 @@ export function guideOuting(
   const before =
     earlier ?? (ledTo ? reopen(itinerary, ledTo, bookmark) : guideFrom(itinerary, walk.start));
   const found = itinerary.isRevisit ? undefined : lastFound(outing, earlier);
-  const givenUp = before?.arrived && records.missed[before.destination.id] ? before.destination : undefined;
+  const givenUp =
+    before?.arrived && records.missed[before.destination.id] ? before.destination : undefined;
   return before && redirect(before, itinerary, fix, found ?? givenUp);
 }
 

@@ -48,7 +48,9 @@ export function walkStatus(
   const isSkipped = (id: string) => progress?.skippedStopIds.includes(id);
   const order = progress?.order ?? [];
   // A stop that is wanted again, as after an Undo, comes next.
-  const aheadIds = [...wanted].sort((a, b) => order.indexOf(a) - order.indexOf(b)).filter((id) => !isSkipped(id));
+  const aheadIds = [...wanted]
+    .sort((a, b) => order.indexOf(a) - order.indexOf(b))
+    .filter((id) => !isSkipped(id));
   return {
     found: required.length - unfound.length,
     required: required.length,

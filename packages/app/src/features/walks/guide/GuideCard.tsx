@@ -58,7 +58,11 @@ function describeLeft(guidance: Guidance): string {
 }
 
 /** Other ways to get there, while there is no route. */
-function WaysThere({ statue, guidance, onPickStart }: { statue: Statue } & Pick<GuideCardProps, "guidance" | "onPickStart">) {
+function WaysThere({
+  statue,
+  guidance,
+  onPickStart,
+}: { statue: Statue } & Pick<GuideCardProps, "guidance" | "onPickStart">) {
   const nearest = nearestStation(usePlaces(), statue);
   const [picking, setPicking] = useState(false);
   const needsStart = !guidance.fix && guidance.itinerary.network.stops.has(statue.id);
@@ -71,7 +75,12 @@ function WaysThere({ statue, guidance, onPickStart }: { statue: Statue } & Pick<
         />
       )}
       {needsStart ? (
-        <Button title="Start from a station or place" icon="train-outline" variant="primary" onPress={() => setPicking(true)} />
+        <Button
+          title="Start from a station or place"
+          icon="train-outline"
+          variant="primary"
+          onPress={() => setPicking(true)}
+        />
       ) : (
         <MapsAppButton statue={statue} />
       )}
@@ -219,12 +228,12 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     width: "100%",
     maxWidth: size.column,
-    
+
     alignSelf: "center",
   },
   // The grip's own margin is room enough above it.
   header: { marginTop: -spacing.sm, paddingHorizontal: spacing.md },
-  
+
   roomyHeader: {
     marginTop: -spacing.xs,
     paddingBottom: spacing.sm,

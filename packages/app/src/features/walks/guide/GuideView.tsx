@@ -177,10 +177,7 @@ export function GuideView(props: GuideViewProps) {
   return (
     <ScreenRoot>
       <View
-        style={[
-          styles.map,
-          { minHeight, backgroundColor: colors.surfaceMuted },
-        ]}
+        style={[styles.map, { minHeight, backgroundColor: colors.surfaceMuted }]}
         onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       >
         <View
@@ -204,7 +201,9 @@ export function GuideView(props: GuideViewProps) {
             {isCramped ? !stepsInRow && byHand : cameraButton}
           </View>
         </View>
-        {stepsInRow && <View style={[styles.byHand, { bottom: isCramped ? LOW_FOOT : FOOT }]}>{byHand}</View>}
+        {stepsInRow && (
+          <View style={[styles.byHand, { bottom: isCramped ? LOW_FOOT : FOOT }]}>{byHand}</View>
+        )}
         <View style={[StyleSheet.absoluteFill, isCramped && styles.hidden]}>
           <Covered covered={isCramped}>
             <AfterPaint>
@@ -253,7 +252,9 @@ const styles = StyleSheet.create({
   byHand: {
     position: "absolute",
     zIndex: 1,
-    right: spacing.sm, height: size.floating, flexDirection: "row",
+    right: spacing.sm,
+    height: size.floating,
+    flexDirection: "row",
     gap: spacing.sm,
     pointerEvents: "box-none",
   },
