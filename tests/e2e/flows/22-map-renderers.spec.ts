@@ -134,7 +134,7 @@ for (const [platform, name] of [
   });
 
 test.describe("in the app", () => {
-  const mapName = (page, name) => page.locator(`.map-labels canvas[data-text="${name}"]`);
+  const mapName = (page, name) => page.locator(`.map-labels [data-text="${name}"]`);
 
   test.use({ serviceWorkers: "block" });
 

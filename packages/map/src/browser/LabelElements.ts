@@ -1,44 +1,7 @@
-import { type Drawing, HALO_WIDTH } from "../look/drawing";
 import { type Label, labelBox } from "../scene/labels";
 import type { MarkerEvents } from "./MarkerElements";
 import type { PinnedLayer } from "./PinnedLayer";
-
-const FONTS = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
-
-/** A canvas can narrow a name to the room kept for it, whatever font the browser has. */
-function canvasOf({ width, height, strokes, lettering }: Drawing): HTMLCanvasElement {
-  const canvas = document.createElement("canvas");
-  // Twice the pixels at least, or a name that is turned would blur.
-  const density = Math.max(2, devicePixelRatio);
-  canvas.width = Math.round(width * density);
-  canvas.height = Math.round(height * density);
-  // Kept off the graphics card, where each name would become a layer of its own.
-  const pen = canvas.getContext("2d", { willReadFrequently: true })!;
-  pen.scale(density, density);
-  pen.lineJoin = "round";
-  for (const { d, fill, stroke, strokeWidth = 1, strokeLinecap = "butt" } of strokes) {
-    const path = new Path2D(d);
-    Object.assign(pen, { fillStyle: fill, strokeStyle: stroke });
-    Object.assign(pen, { lineWidth: strokeWidth, lineCap: strokeLinecap });
-    if (fill) pen.fill(path);
-    if (stroke) pen.stroke(path);
-  }
-  pen.lineWidth = HALO_WIDTH;
-  for (const isHalo of [true, false])
-    for (const { text, x, y, fill, halo, letterSpacing = 0, ...font } of lettering) {
-      pen.textAlign = font.textAnchor === "middle" ? "center" : font.textAnchor;
-      pen.font = `${font.fontStyle ?? ""} ${font.fontWeight} ${font.fontSize}px ${FONTS}`;
-      Object.assign(pen, {
-        fillStyle: fill,
-        strokeStyle: halo,
-        letterSpacing: `${letterSpacing}px`,
-      });
-      if (!isHalo) pen.fillText(text, x, y, width - HALO_WIDTH);
-      else if (halo) pen.strokeText(text, x, y, width - HALO_WIDTH);
-    }
-  canvas.dataset.text = lettering.map(({ text }) => text).join(" ");
-  return canvas;
-}
+import { svgOfDrawing } from "./svgElement";
 
 /** Keeps an element in the page for each label. A label's key changes whenever its look does. */
 export class LabelElements {
@@ -74,8 +37,11 @@ export class LabelElements {
   private add(label: Label): HTMLElement {
     const element = document.createElement("div");
     element.className = label.marker && this.events ? "map-pinned name" : "map-pinned";
-    const canvas = element.appendChild(canvasOf(label.drawing));
-    if (label.angle) canvas.style.rotate = `${label.angle}deg`;
+    const picture = svgOfDrawing(label.drawing);
+    picture.style.cssText = `display:block;overflow:visible;rotate:${label.angle ? `${label.angle}deg` : "none"}`;
+    // A label is a picture, so its words are kept out of the page's text.
+    element.attachShadow({ mode: "closed" }).append(picture);
+    element.dataset.text = label.drawing.lettering.map(({ text }) => text).join(" ");
     this.layer.pin(element, label, labelBox(label));
     return this.parent.appendChild(element);
   }

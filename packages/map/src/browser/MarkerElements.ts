@@ -1,13 +1,11 @@
-import { ART_SIZE, markerBox } from "../look/markerBox";
+import { markerBox } from "../look/markerBox";
 import { emblemOf, markerDrawing } from "../look/markerDrawing";
 import { isSelected, type Marker } from "../scene/markers";
 import type { PinnedLayer } from "./PinnedLayer";
-import { svgElement, svgOf } from "./svgElement";
+import { svgOfDrawing } from "./svgElement";
 
 function markerPicture(marker: Marker): Element[] {
-  const { strokes, lettering } = markerDrawing(marker);
-  const art = svgOf(strokes, ART_SIZE);
-  for (const { text, ...font } of lettering) art.appendChild(svgElement("text", font)).append(text);
+  const art = svgOfDrawing(markerDrawing(marker));
   const emblem = emblemOf(marker);
   if (typeof emblem?.source !== "object" || !("uri" in emblem.source)) return [art];
   const image = Object.assign(new Image(), { src: emblem.source.uri, alt: "", decoding: "async" });

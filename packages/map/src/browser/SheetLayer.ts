@@ -5,7 +5,7 @@ import { type Viewport, worldSize } from "../camera/projection";
 import type { Stroke } from "../look/drawing";
 import { type Sheet, SHEET_SIZE, sheetKey, UNITS_PER_POINT } from "../scene/sheets";
 import { viewportOf } from "./olCamera";
-import { svgOf } from "./svgElement";
+import { svgOfDrawing } from "./svgElement";
 
 type Paint = (sheet: Sheet) => Stroke[];
 
@@ -50,7 +50,8 @@ export class SheetLayer extends Layer {
 
   private add({ column, row }: Sheet, strokes: Stroke[]) {
     if (strokes.length === 0) return null;
-    const svg = svgOf(strokes, SHEET_SIZE * UNITS_PER_POINT);
+    const side = SHEET_SIZE * UNITS_PER_POINT;
+    const svg = svgOfDrawing({ width: side, height: side, strokes, lettering: [] });
     svg.style.left = `${(column - this.origin.column) * SHEET_SIZE}px`;
     svg.style.top = `${(row - this.origin.row) * SHEET_SIZE}px`;
     svg.style.width = svg.style.height = `${SHEET_SIZE}px`;

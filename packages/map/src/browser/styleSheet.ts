@@ -5,13 +5,13 @@ export const STYLE_SHEET = `
 .map-surface[tabindex] { pointer-events: auto; touch-action: none; cursor: grab }
 .map-shapes { position: absolute; will-change: transform; pointer-events: none; stroke-linejoin: round }
 .map-shapes svg { position: absolute; contain: strict }
-.map-markers { fill: none; stroke-linejoin: round }
+.map-markers, .map-labels { fill: none; stroke-linejoin: round;
+  font-family: -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif }
 .map-pinned { position: absolute; left: 0; top: 0; pointer-events: none; contain: size layout style }
 .map-pinned.selected { z-index: 1 }
 .map-pinned.user { z-index: 2 }
 .map-pinned svg { position: relative; display: block; pointer-events: none }
 .map-pinned img { position: absolute; aspect-ratio: 1; border-radius: 50%; background: #40290f; pointer-events: none }
-.map-pinned canvas { display: block; width: 100%; height: 100% }
 .map-pinned.name { cursor: pointer; pointer-events: auto }
 button.map-pinned { appearance: none; padding: 0; border: 0; border-radius: 50%; background: none;
   font: inherit; color: inherit; cursor: pointer; pointer-events: auto }

@@ -14,6 +14,8 @@ interface Observer {
 /** Markers are kept this many points beyond each edge, and topped up in small steps during a pan. */
 export const MARKER_OVERSCAN = 56;
 const REDRAW_AFTER = 40;
+/** Labels cost more, so a pan carries them along for this far before they are laid out again. */
+const RELABEL_AFTER = 280;
 const FLIGHT_MS = 350;
 /** A longer flight would be a blur, and would fetch every tile on the way. */
 const LONGEST_FLIGHT = 2000;
@@ -26,6 +28,8 @@ const STRETCH = { most: 1.5, least: -0.5 };
 export interface SceneViewport extends Viewport {
   /** The zoom to draw the ground at. */
   sheetZoom: number;
+  /** The viewport to lay the labels out for. */
+  labelled: Viewport;
 }
 
 /** Owns the camera, so that it follows the same rules on every renderer and outlives each. */
@@ -50,7 +54,7 @@ export class CameraController implements MapHandle {
     this.framing = "fit" in start ? fitting(start.fit, start) : null;
     this.insets = insets;
     this.live = { ...size, camera };
-    this.drawn = { ...this.live, sheetZoom: camera.zoom };
+    this.drawn = { ...this.live, sheetZoom: camera.zoom, labelled: this.live };
   }
 
   camera = (): Camera => this.live.camera;
@@ -129,22 +133,26 @@ export class CameraController implements MapHandle {
 
   moved = (camera: Camera) => {
     this.live = { ...this.live, camera };
-    const before = this.drawn.camera;
-    if (
-      clusterZoom(camera.zoom) !== clusterZoom(before.zoom) ||
-      before.zoom - camera.zoom > 0.2 ||
-      pointsApart(before, camera, camera.zoom) > REDRAW_AFTER
-    ) {
-      const stretch = camera.zoom - this.drawn.sheetZoom;
-      this.redraw(stretch > STRETCH.least && stretch < STRETCH.most);
-    }
+    const { camera: before, sheetZoom, labelled } = this.drawn;
+    const hasZoomed =
+      clusterZoom(camera.zoom) !== clusterZoom(before.zoom) || before.zoom - camera.zoom > 0.2;
+    if (!hasZoomed && pointsApart(before, camera, camera.zoom) <= REDRAW_AFTER) return;
+    const stretch = camera.zoom - sheetZoom;
+    const keepsLabels =
+      !hasZoomed && pointsApart(labelled.camera, camera, camera.zoom) < RELABEL_AFTER;
+    this.redraw(
+      stretch > STRETCH.least && stretch < STRETCH.most ? sheetZoom : camera.zoom,
+      keepsLabels ? labelled : this.live,
+    );
   };
 
   rested = (camera: Camera) => {
     this.destination = null;
     this.live = { ...this.live, camera };
-    const areSheetsSharp = Math.abs(camera.zoom - this.drawn.sheetZoom) < 1e-6;
-    if (!areSheetsSharp || !looksSame(this.drawn, this.live)) this.redraw(areSheetsSharp);
+    const { sheetZoom, labelled } = this.drawn;
+    const areSheetsSharp = Math.abs(camera.zoom - sheetZoom) < 1e-6;
+    if (!areSheetsSharp || !looksSame(this.drawn, this.live) || !looksSame(labelled, this.live))
+      this.redraw(areSheetsSharp ? sheetZoom : camera.zoom, this.live);
     if (this.lastRest && looksSame(this.lastRest, this.live)) return;
     this.lastRest = this.live;
     this.observer?.onRest(this.live);
@@ -160,9 +168,8 @@ export class CameraController implements MapHandle {
     if (milliseconds === 0) this.rested(camera);
   }
 
-  private redraw(keepsSheets: boolean) {
-    const sheetZoom = keepsSheets ? this.drawn.sheetZoom : this.live.camera.zoom;
-    this.drawn = { ...this.live, sheetZoom };
+  private redraw(sheetZoom: number, labelled: Viewport) {
+    this.drawn = { ...this.live, sheetZoom, labelled };
     for (const listener of this.drawListeners) listener();
   }
 }

@@ -35,7 +35,7 @@ export class Space {
     const down = Math.sin((degrees * Math.PI) / 180);
     // A slanted name is taken as a row of overlapping upright squares, enough to hold its corners.
     const side = (height + 2) / (Math.abs(across) + Math.abs(down));
-    const reach = width / 2 - side / 4;
+    const reach = width / 2 - side / 6;
     const step = reach / Math.ceil((3 * reach) / side) || 1;
     for (let along = -reach; along < reach + 0.5; along += step)
       if (!this.isFree(x + along * across, y + along * down, side, side)) return false;

@@ -1,4 +1,4 @@
-import { type Drawing, HALO_WIDTH } from "./drawing";
+import { type Drawing, withHalos } from "./drawing";
 import { Path, Svg, Text } from "./svg";
 
 export function DrawingArt({ drawing, scale = 1 }: { drawing: Drawing; scale?: number }) {
@@ -15,15 +15,7 @@ export function DrawingArt({ drawing, scale = 1 }: { drawing: Drawing; scale?: n
       {strokes.map((stroke, place) => (
         <Path key={place} {...stroke} />
       ))}
-      {lettering.map(
-        ({ text, halo, ...font }, place) =>
-          halo && (
-            <Text key={place} {...font} stroke={halo} strokeWidth={HALO_WIDTH}>
-              {text}
-            </Text>
-          ),
-      )}
-      {lettering.map(({ text, halo, ...font }, place) => (
+      {withHalos(lettering).map(({ text, ...font }, place) => (
         <Text key={place} {...font}>
           {text}
         </Text>

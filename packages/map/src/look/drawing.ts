@@ -27,6 +27,14 @@ export interface Lettering {
 
 export const HALO_WIDTH = 3;
 
+/** SVG texts, by their attributes: first the halos, so that none covers a letter. */
+export const withHalos = (lettering: Lettering[]) => [
+  ...lettering.flatMap(({ halo, ...font }) =>
+    halo ? { ...font, stroke: halo, strokeWidth: HALO_WIDTH } : [],
+  ),
+  ...lettering.map(({ halo, ...font }) => font),
+];
+
 /** A small picture that every renderer can paint. */
 export interface Drawing {
   width: number;

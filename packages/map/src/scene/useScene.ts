@@ -53,7 +53,12 @@ export function useScene(props: Omit<MapViewProps, "ref">, ref: MapViewProps["re
 
   const sheets = useMemo(() => sheetsOver(viewport, viewport.sheetZoom), [viewport]);
   const [hasStreets, setHasStreets] = useState(false);
-  const labels = useLabels(props, viewport, markers, hasStreets);
+  const { labelled } = viewport;
+  const labelledMarkers = useMemo(
+    () => index.markersIn(widened(labelled, MARKER_OVERSCAN), selected),
+    [index, labelled, selected],
+  );
+  const labels = useLabels(props, labelled, labelledMarkers, hasStreets);
 
   // The handlers below never change, so that a marker is drawn again only when it differs.
   const latest = useRef(props);

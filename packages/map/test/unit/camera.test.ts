@@ -130,6 +130,23 @@ describe("the pilot", () => {
     expect(next).toHaveBeenCalledWith(last()[0], 0);
   });
 
+  test("carries labels through a short pan and stretches sheets through a pinch, until it rests", () => {
+    const { controller } = fly();
+    const panned = { ...shifted(HOME, 100, 0, 14), zoom: 14 };
+    controller.moved(panned);
+    expect(controller.sceneViewport()).toMatchObject({
+      camera: panned,
+      labelled: { camera: START },
+    });
+    controller.rested(panned);
+    expect(controller.sceneViewport().labelled.camera).toEqual(panned);
+
+    controller.moved({ ...panned, zoom: 15.2 });
+    expect(controller.sceneViewport().sheetZoom).toBe(14);
+    controller.rested({ ...panned, zoom: 15.2 });
+    expect(controller.sceneViewport().sheetZoom).toBe(15.2);
+  });
+
   test("asks for a new scene only after a real move, and reports each rest once", () => {
     const { controller, onRest } = fly();
     const redraw = mock();
@@ -138,9 +155,10 @@ describe("the pilot", () => {
     expect(redraw).toHaveBeenCalledTimes(0);
     const further = { ...shifted(HOME, 100, 0, 14), zoom: 14 };
     controller.moved(further);
-    controller.rested(further);
-    controller.rested(further);
     expect(redraw).toHaveBeenCalledTimes(1);
+    controller.rested(further);
+    controller.rested(further);
+    expect(redraw).toHaveBeenCalledTimes(2);
     expect(onRest.mock.calls.map(([at]) => at.camera)).toEqual([START, further]);
   });
 });
