@@ -17,7 +17,7 @@ const config: ExpoConfig = {
   name: "Statue Hunt",
   slug: "statue-hunt",
   scheme: "statuehunt",
-  version: "1.0.0",
+  version: "1.1.0",
   // The radar reads the compass and the camera for a phone held upright.
   orientation: "portrait",
   userInterfaceStyle: "automatic",
