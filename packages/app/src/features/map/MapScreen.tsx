@@ -11,7 +11,7 @@ import { useSearch } from "@/stores/search";
 import { size } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 import { FILTER_BAR_HEIGHT, FilterBar } from "./filters/FilterBar";
-import { useFiltered } from "./filters/useFilters";
+import { useFiltered, useStatuesInScope } from "./filters/useFilters";
 import { useHeight, useIsTall } from "./layout";
 import { MapPane } from "./MapPane";
 import { SEARCH_BAR_HEIGHT, SearchBar } from "./search/SearchBar";
@@ -37,14 +37,18 @@ export function MapScreen() {
   const isTall = useIsTall();
   const [searchBar, measureSearchBar] = useHeight(SEARCH_BAR_HEIGHT);
   const panels = usePanels();
-  const filtered = useFiltered();
   const listing = useMapTab((tab) => tab.view === "list");
   const picking = useMapTab((tab) => tab.districtsBefore !== null);
-  // Pins that the list or the picker hides are not worth redrawing at every tap.
-  const pinned = useHeld(filtered.shown, listing || picking);
   const hasSheet = useHasSheet() && !listing;
-  const hasResults = useSearch(({ results }) => results !== null);
-  const suggesting = useMapTab((tab) => tab.suggesting) && hasResults && !listing;
+  const results = useSearch((search) => search.results);
+  const suggesting = useMapTab((tab) => tab.suggesting) && !!results && !listing;
+
+  const unsearched = useFiltered(useStatuesInScope());
+  const searched = useFiltered(results?.statues ?? []);
+  const filtered = results ? searched : unsearched;
+  // Pins under the suggestions, the list or the picker are not worth redrawing at every key or tap.
+  const pinned = useHeld((suggesting ? unsearched : filtered).shown, listing || picking);
+
   const roomForFilters = isTall || !hasSheet;
   const isEmptyMap = filtered.shown.length === 0 && !listing && !hasSheet;
 

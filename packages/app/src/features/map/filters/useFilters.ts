@@ -31,17 +31,19 @@ export function useFilters(): Filters {
   return withKnownDistricts(stored);
 }
 
-/** What the filters leave of the search's matches, or of the area that it led to. */
-export function useFiltered(): Filtered {
+export function useFiltered(among: readonly Statue[]): Filtered {
   const filters = useFilters();
-  const found = useSearch(({ results }) => results?.statues);
+  const finds = useRecords((records) => records.finds);
+  const starred = useRecords((records) => records.starred);
+  return applyFilters(among, filters, { finds, starred });
+}
+
+/** Every statue, or those of the area that a search led to. */
+export function useStatuesInScope(): readonly Statue[] {
   const area = useMapTab(({ destination }) =>
     destination && "districtIds" in destination ? destination : null,
   );
-  const matches = area ? statuesIn(area, statues) : (found ?? statues);
-  const finds = useRecords((records) => records.finds);
-  const starred = useRecords((records) => records.starred);
-  return applyFilters(matches, filters, { finds, starred });
+  return area ? statuesIn(area, statues) : statues;
 }
 
 export const currentFilters = (): Filters => withKnownDistricts(useRecords.getState().settings);
