@@ -329,7 +329,7 @@
     - 47.4594, 19.0581
     - 47.4638, 19.0592
 
-- name: Gellért Hill Park
+- name: Gellért Hill
   kind: park
   points:
     - 47.48972, 19.03635

@@ -28,7 +28,7 @@ const SHORTEST_NAMED = 18;
 /** How far, in points, a symbol may step out from under a pin. */
 const SYMBOL_REACH = 28;
 /** An area's name may drift this far to find room. */
-const DRIFT = { metres: 350, least: 14, most: 56 };
+const DRIFT = { metres: 350, countryMetres: 70_000, least: 14, most: 56 };
 /** On the street, or beside it where the route runs along it. */
 const STREET_OFFSETS = [0, 15, -15];
 
@@ -43,7 +43,12 @@ export function placeLabels(
   const { view } = layout;
   const colors = paletteOf(dark);
   const shortest = SHORTEST_NAMED / worldSize(zoom);
-  const drift = clamp(DRIFT.metres / metresPerPoint(viewport.camera), DRIFT.least, DRIFT.most);
+  const driftOf = ({ kind }: StyledName) =>
+    clamp(
+      (kind === "country" ? DRIFT.countryMetres : DRIFT.metres) / metresPerPoint(viewport.camera),
+      DRIFT.least,
+      DRIFT.most,
+    );
   const isInView = (at: XY) =>
     at.x > view.left && at.x < view.right && at.y > view.top && at.y < view.bottom;
   const shown = names.filter(
@@ -73,7 +78,7 @@ export function placeLabels(
     for (const name of shown) {
       if (!kinds.includes(name.kind) || (major !== undefined && major !== !!name.major)) continue;
       const { id, text, font, symbol } = name;
-      if (!symbol) float(id, name, text, font, drift);
+      if (!symbol) float(id, name, text, font, driftOf(name));
       else if (!layout.named(id, name, symbol, text, font, SYMBOL_REACH) && major)
         layout.near(id, name, symbol, SYMBOL_REACH);
     }

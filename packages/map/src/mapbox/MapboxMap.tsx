@@ -1,5 +1,5 @@
 import { Camera as MapboxCamera, type MapState, MapView } from "@rnmapbox/maps";
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { MAX_ZOOM, MIN_ZOOM } from "../camera/projection";
 import { MapFooter } from "../parts/MapFooter";
@@ -29,24 +29,20 @@ export function MapboxMap({ isShown, onStyle, onBackground, ...props }: MapboxMa
   const { camera, start, onMoved } = useMapboxCamera(scene, isShown, hasStyle);
   const bottom = footerArea(props).bottom + LOGO.margin;
 
-  // The library calls into native code whenever one of these changes.
-  const events = useMemo(
-    () => ({
-      onDidFinishLoadingStyle() {
-        setHasStyle(true);
-        onStyle();
-        streets.lookSoon();
-      },
-      onCameraChanged(state: MapState) {
-        onMoved(state);
-        if (hasStyle) streets.lookSoon();
-      },
-      onMapIdle() {
-        if (hasStyle && !isShown) void streets.look();
-      },
-    }),
-    [streets, hasStyle, setHasStyle, isShown, onStyle, onMoved],
-  );
+  const events = {
+    onDidFinishLoadingStyle() {
+      setHasStyle(true);
+      onStyle();
+      streets.lookSoon();
+    },
+    onCameraChanged(state: MapState) {
+      onMoved(state);
+      if (hasStyle) streets.lookSoon();
+    },
+    onMapIdle() {
+      if (hasStyle && !isShown) void streets.look();
+    },
+  };
 
   return (
     <View aria-hidden={!isShown} collapsable={false} style={StyleSheet.absoluteFill}>
@@ -55,7 +51,7 @@ export function MapboxMap({ isShown, onStyle, onBackground, ...props }: MapboxMa
         style={StyleSheet.absoluteFill}
         styleURL={MAPBOX_STYLE_URL}
         projection="mercator"
-        // A still map lies in a scrolling page, where a SurfaceView on Android ignores its clipping.
+        // A still map lies in a scrolling page, which Android's SurfaceView does not follow.
         surfaceView={interactive}
         scrollEnabled={interactive}
         zoomEnabled={interactive}

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from "react";
+import { useEffect, useState } from "react";
 import type { Background } from "../types";
 import { prepareMapbox } from "./setup";
 
@@ -34,6 +34,6 @@ export function useMapboxBackground(token: string) {
   }, [token, hasStreets]);
 
   // A style that comes in time is trusted to bring tiles. After a failure, they must be seen first.
-  const onStyle = useCallback(() => setBackground((known) => known ?? "streets"), []);
+  const onStyle = () => setBackground((known) => known ?? "streets");
   return { isPrepared, background, attempt, onStyle, onBackground: setBackground };
 }

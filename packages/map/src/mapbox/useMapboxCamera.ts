@@ -1,6 +1,6 @@
 import type { Camera as MapboxCamera, MapState } from "@rnmapbox/maps";
 import { toLonLat } from "@statue-hunt/core/geo/sphere";
-import { type ComponentRef, useCallback, useEffect, useRef, useState } from "react";
+import { type ComponentRef, useEffect, useRef, useState } from "react";
 import type { Scene } from "../scene/useScene";
 import type { Camera } from "../types";
 
@@ -48,20 +48,17 @@ export function useMapboxCamera(
     if (hasStyle && !isShown) camera.current?.setCamera(stopAt(viewport.camera));
   }, [hasStyle, isShown, viewport.camera]);
 
-  const onMoved = useCallback(
-    (state: MapState) => {
-      if (!isShown) return;
-      if (state.gestures.isGestureActive && !isGrabbed.current) controller.grabbed();
-      isGrabbed.current = state.gestures.isGestureActive;
-      controller.moved(cameraOf(state));
-      clearTimeout(restTimer.current);
-      restTimer.current = setTimeout(() => {
-        isGrabbed.current = false;
-        controller.rested(controller.camera());
-      }, REST_AFTER_MS);
-    },
-    [controller, isShown],
-  );
+  function onMoved(state: MapState) {
+    if (!isShown) return;
+    if (state.gestures.isGestureActive && !isGrabbed.current) controller.grabbed();
+    isGrabbed.current = state.gestures.isGestureActive;
+    controller.moved(cameraOf(state));
+    clearTimeout(restTimer.current);
+    restTimer.current = setTimeout(() => {
+      isGrabbed.current = false;
+      controller.rested(controller.camera());
+    }, REST_AFTER_MS);
+  }
 
   return { camera, start, onMoved };
 }
