@@ -35,6 +35,6 @@ test("the dot shows which way the phone faces once the compass says", async () =
 test("a touch on a pin counts as the first half of a double tap", async () => {
   await open();
   const touch = { pageX: 300, pageY: 600, timestamp: 5e6 };
-  fireEvent(screen.getAllByLabelText(/, not found$/)[0], "touchEnd", { nativeEvent: touch });
+  fireEvent(screen.getAllByLabelText(/, not found$/)[0], "touchEndCapture", { nativeEvent: touch });
   expect(isDoubleTap({ ...touch, timestamp: touch.timestamp + 200 })).toBe(true);
 });

@@ -70,7 +70,7 @@ function UserOnMapbox({
   const fix = useSource(user);
   const facing = facingShape(fix, useSource(heading), scene.viewport.camera.zoom, MAPBOX_COLORS);
 
-  // A MarkerView takes touches whatever its `pointerEvents`.
+  // The dot lies above the pins, and only Android's MarkerView has code to let a touch through.
   function passTapOn() {
     const marker = fix && markerBeneath(fix, USER_DOT_SIZE, scene.markers, scene.viewport);
     if (marker) scene.press(marker);

@@ -46,7 +46,8 @@ function noteTap({ nativeEvent: { pageX, pageY, timestamp }, timeStamp }: Gestur
   isDoubleTap({ pageX, pageY, timestamp: timestamp ?? timeStamp });
 }
 
-const NOTE_TAPS = Platform.OS === "web" ? { onClick: noteTap } : { onTouchEnd: noteTap };
+// Captured on a phone, because Mapbox's markers stop a touch from bubbling.
+const NOTE_TAPS = Platform.OS === "web" ? { onClick: noteTap } : { onTouchEndCapture: noteTap };
 
 /** The map with this app's guide map, tiles, theme and position, and the banner for missing tiles. */
 export function StatueMap({ onCameraRest, insets = NO_INSETS, ...props }: StatueMapProps) {
