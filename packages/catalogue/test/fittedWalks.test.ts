@@ -261,6 +261,76 @@ describe("guidance says nothing wrong", () => {
   });
 });
 
+function goNext(visitor, id) {
+  const order = orderStartingAt(visitor.guidance.itinerary, statues.get(id)).map((stop) => stop.id);
+  return visitor.amend((progress) => orderStops(progress, order));
+}
+const stepOn = (visitor) => visitor.update((guidance) => stepByHand(guidance, 1));
+
+describe("a second visit drops no stop that there was no time to reach", () => {
+  test("when the first fix is far along the first leg", () => {
+    const park = walkOf("city-park");
+    const visitor = appear(new Visitor(park, park.stopIds), { lat: 47.51757, lon: 19.08252 });
+    expect(numbers(visitor)).toHaveLength(park.stopIds.length);
+  });
+
+  test.each([
+    [10, 2],
+    [60, 9],
+  ])("reopened 3.3 km on and %d minutes later, it leads to stop %d", (minutes, number) => {
+    const visitor = stroll(new Visitor(centre, centre.stopIds), 0, 200);
+    seconds += 60 * minutes;
+    stroll(visitor.restart(fixAt(along(centre, 3500))), 3500, 3600);
+    expect(numbers(visitor)[0]).toBe(number);
+  });
+});
+
+describe("the walker's place", () => {
+  test("survives a restart on a scenic leg from a stop that is still to be found", () => {
+    const visitor = goNext(stepOn(goNext(new Visitor(castle), "chief-worm")), "checkered-eared-rabbit");
+    for (let steps = 0; steps < 8; steps++) stepOn(visitor);
+    const { step } = advise(visitor.guidance);
+    expect(advise(visitor.restart().guidance).step).toEqual(step);
+  });
+
+  test("is where guidance resumes when the leg has changed since", () => {
+    const visitor = stepOn(stepOn(new Visitor(centre).find("dead-squirrel")));
+    const before = metresLeft(visitor);
+    visitor.records.walks[centre.id].bookmark.from = DEAK;
+    expect(metresLeft(visitor.restart())).toBeCloseTo(before, -1);
+  });
+
+  test("is given up for a rough fix far away, but not against the walker's word after it", () => {
+    const visitor = stepOn(new Visitor(walkOf("storybook-buda")));
+    expect(advise(visitor.restart(fixAt(DEAK, 65)).guidance).kind).toBe("set-out");
+    expect(stepOn(visitor).see(fixAt(DEAK, 65)).guidance.arrived).toBe("by-hand");
+
+    const plan = { id: "made-1", stopIds: ["chief-worm"], start: statues.get("mekk-elek"), choices: {} };
+    const { guidance } = new Visitor(routeMadeWalk(plan, network, statues)).see(fixAt(DEAK, 65));
+    expect(advise(guidance).kind).toBe("set-out");
+  });
+
+  test("does not move to a stop that a rough fix shows was logged from afar", () => {
+    const visitor = new Visitor(centre).see(fixAt(along(centre, 0), 65)).find(centre.stopIds[7]);
+    expect([visitor.guidance.leg, numbers(visitor)[0]]).toEqual([null, 1]);
+  });
+
+  test("is an arrival, and stays one, at the spot that any statue is seen from", () => {
+    for (const [id, { at }] of network.stops) {
+      if (statues.get(id)?.status !== "ACTIVE") continue;
+      const visitor = new Visitor({ id, stopIds: [id], theme: null, start: null });
+      const arrivals = [1, 2, 3].map(() => visitor.see(fixAt(at)).guidance.arrived);
+      expect([id, ...arrivals]).toEqual([id, "by-fix", "by-fix", "by-fix"]);
+    }
+  });
+});
+
+test("a chosen stop whose \"Couldn't find it\" is undone is next again", () => {
+  const visitor = goNext(appear(new Visitor(centre), along(centre, 0)), "dirty-fred").miss("dirty-fred");
+  visitor.records.missed = {};
+  expect(visitor.restart(fixAt(along(centre, 0))).guidance.destination.id).toBe("dirty-fred");
+});
+
 describe("a made walk", () => {
   const HOTEL = { lat: 47.50123, lon: 19.06234, name: null };
   const made = (

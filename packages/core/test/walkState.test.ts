@@ -106,6 +106,12 @@ describe("examples", () => {
     expect(minutesTaken(hunter.walks.quay)).toBe(2);
   });
 
+  test("its last stop, found after all, completes it on that outing but not days later", () => {
+    const ended = () => new Hunter().start(HILL).find("e").miss("b");
+    expect(ended().find("b").state(HILL)).toBe("COMPLETED");
+    expect(Object.assign(ended(), { minutes: 3000 }).find("b").state(HILL)).toBe("NOT_STARTED");
+  });
+
   test("a made walk completes like any other, once it has led back, and counts as none", () => {
     const made = (back) => ({ id: "made-1", title: "Mine", stopIds: ["a"], choices: { back } });
     const walked = (walk) =>
@@ -237,8 +243,7 @@ describe("after any history", () => {
       if (before.completedAt) return;
       const lastFind = action === "find" && !before.allFound;
       const finished = action === "finish" && args[0] === walk;
-      const due =
-        before.state === "ACTIVE" && hunter.status(walk).allFound && (lastFind || finished);
+      const due = (before.state === "ACTIVE" || !!before.endedAt) && hunter.status(walk).allFound && (lastFind || finished);
       expect(hunter.state(walk) === "COMPLETED").toBe(due);
     },
   );

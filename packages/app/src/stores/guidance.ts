@@ -48,7 +48,7 @@ function createGuide(purpose: "walk" | "detour") {
     if (purpose === "walk") {
       const change = progressChange(before, now);
       if (change) amendActiveWalk(change);
-    } else if ((now.atMetres > 0 || now.arrived) && isNewStep(before, now)) {
+    } else if ((now.fix || now.arrived) && isNewStep(before, now)) {
       knownMoves = ++detourMoves;
       amendActiveWalk((progress) => ({ ...progress, bookmark: bookmarkOf(now) }));
     }

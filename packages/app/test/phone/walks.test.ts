@@ -8,8 +8,8 @@ import { act } from "expo-router/testing-library";
 import { loadNetwork } from "@/catalogue/network";
 import { statueById } from "@/catalogue/statues";
 import { walks } from "@/catalogue/walks";
-import { madeWalkOf } from "../../../core/test/support/records";
-import { launch, open, screen, settle, tap, wait } from "../support/app";
+import { madeWalkOf, progressOf } from "../../../core/test/support/records";
+import { launch, open, screen, settle, tap, type, wait } from "../support/app";
 import { answerDialog } from "../support/fakes/alerts";
 import { setAppState } from "../support/fakes/appState";
 import { denyLocation, locationUse, moveTo } from "../support/fakes/location";
@@ -105,6 +105,14 @@ describe("Take me there", () => {
     denyLocation();
     await startWalk(castle);
     act(() => router.navigate("/statue/mekk-elek/go"));
+    await tap("Start from a station or place");
+    await type("Search stations and places", "Kelenföld");
+    shows(/^No route starts from there/);
+    await tap("Clear search");
+    await tap(/^Déli pályaudvar/);
+    await tap("Next step");
+    expect(storedRecords().walks[castle.id].bookmark).toBeNull();
+    await tap(/Show more$/);
     await tap("Start from a station or place");
     await tap(/^Batthyány tér, M2/);
     while (screen.queryByLabelText("Next step")) await tap("Next step");
@@ -278,6 +286,10 @@ test("a walk found beforehand moves on by itself, waits for Finish, and counts o
   await startWalk(veszprem);
   await turnUpAt(along(veszprem, 150));
   shows(/^Stop 2 of 3/);
+  await tap(/Show more$/);
+  await tap(`1. ${first.title}, Found`);
+  await tap("Go here next");
+  shows(/^Stop 1 of 3/);
   jest.setSystemTime(Date.now() + 25 * 60_000);
   await tap("Finish");
   await tap("Walk it again");
@@ -308,6 +320,15 @@ test("a made walk has the same bar, guidance and summary, leads back, and earns 
   await tap("Finish");
   shows("Completed");
   expect(Object.keys(storedRecords().badges)).toEqual(["first-find"]);
+});
+
+test("the buttons and questions promise only what will happen", async () => {
+  const made = madeWalkOf({ stopIds: [worm.id], kept: false });
+  const done = progressOf(veszprem.id, { state: "COMPLETED", completedAt: made.createdAt });
+  seedRecords({ finds: [first.id, second.id], madeWalks: [made], walks: [done, progressOf(made.id)] });
+  await open("/walk/veszprem");
+  await tap("Find the missing stop");
+  expect((await answerDialog("Switch walks")).message).toContain("unless you keep it");
 });
 
 test("a double tap on Start walk opens nothing more, and one on Skip skips one stop", async () => {

@@ -1,4 +1,4 @@
-import { distanceMetres, toPoint } from "../geo/sphere";
+import { distanceMetres } from "../geo/sphere";
 import type { Fix, Point } from "../geo/types";
 import { withHeading } from "../routing/directions";
 import type { Endpoint } from "../routing/leg";
@@ -7,8 +7,10 @@ import { leftToWalk } from "./advice";
 import { isSearching } from "./arrival";
 import { arrive, beginGuidance, type Guidance, leadFrom, takeFix, walkerOf } from "./guidance";
 import type { Destination, Itinerary } from "./itinerary";
+import { NOTHING_PASSED } from "./passing";
+import { reachOfRoughFix } from "./signal";
 import { isOffPath, stepIndexAt } from "./steps";
-import { bearingAlong, trackOf } from "./track";
+import { bearingAlong, markAt, trackOf } from "./track";
 
 /** A heading is read from this much of the way just walked. */
 const HEADING_METRES = 20;
@@ -23,12 +25,20 @@ export function guideFrom(itinerary: Itinerary, from: Endpoint | null): Guidance
 }
 
 /** Null until the walker has a place. */
-export function bookmarkOf({ leg, destination, atMetres, arrived }: Guidance): Bookmark | null {
-  const start = leg?.line[0];
-  const from: Point | null = start ? toPoint(start) : arrived && destination;
-  if (!from) return null;
-  const { lat, lon } = from;
-  return { from: { lat, lon }, toId: destination.id, atMetres, arrived: arrived === "by-hand" };
+export function bookmarkOf({ leg, destination, atMetres, arrived, fix }: Guidance): Bookmark | null {
+  if (!leg && !arrived) return null;
+  const placeAt = (metres: number): Point => {
+    const { lat, lon } = leg ? markAt(trackOf(leg), metres) : destination;
+    return { lat, lon };
+  };
+  return {
+    from: placeAt(0),
+    toId: destination.id,
+    atMetres,
+    at: placeAt(atMetres),
+    seenAt: fix?.takenAt ?? null,
+    arrived: arrived === "by-hand",
+  };
 }
 
 /** Whether guidance has come far enough for a new bookmark. */
@@ -59,11 +69,14 @@ export function reopen(
     destinations: [destination, ...others],
     ordering: "settled",
   };
-  const joined = leadFrom(beginGuidance(then, destination), bookmark.from);
-  const isSameLeg = distanceMetres(bookmarkOf(joined)?.from ?? bookmark.from, bookmark.from) < 1;
-  const guidance = isSameLeg ? joined : leadDirectly(joined, bookmark.from);
-  if (bookmark.arrived) return arrive(guidance, "by-hand");
-  return { ...guidance, atMetres: Math.min(bookmark.atMetres, guidance.leg?.lengthMetres ?? 0) };
+  const { from, atMetres, at, seenAt } = bookmark;
+  const begun = { ...beginGuidance(then, destination), passing: { ...NOTHING_PASSED, seenAt } };
+  const [stopId] = [...then.network.stops].find(([, stop]) => distanceMetres(stop.at, from) < 1) ?? [];
+  const same = [leadFrom(begun, stopId ?? from), leadDirectly(begun, from)].find(
+    ({ leg }) => leg && (!at || distanceMetres(markAt(trackOf(leg), atMetres), at) < ROUNDING_METRES),
+  );
+  const guidance = same ? { ...same, atMetres } : leadFrom(begun, at ?? from);
+  return bookmark.arrived ? arrive(guidance, "by-hand") : guidance;
 }
 
 /** Where a new leg begins: at the stop that the walker is at, or else wherever they are. */
@@ -95,15 +108,17 @@ function noLongerThan(earlier: Guidance, guidance: Guidance): Guidance {
 
 /**
  * Points guidance at a changed itinerary, from where the walker is or last was, and then takes in
- * the latest fix. `searched` is a stop that they have just logged, or looked for in vain.
+ * the latest fix. `logged` is a stop that they have just found, or looked for in vain.
  */
 export function redirect(
   earlier: Guidance,
   itinerary: Itinerary,
   latest: Fix | null,
-  searched?: Destination,
+  logged?: Destination,
 ): Guidance | null {
   const now = takeFix(earlier, latest);
+  const isFromAfar = logged && latest && distanceMetres(latest, logged) > reachOfRoughFix(latest);
+  const searched = isFromAfar && !now.fix ? undefined : logged;
   const planned = guideFrom(itinerary, departureOf(now, searched));
   if (!planned) return null;
 

@@ -1,7 +1,7 @@
 import { distanceMetres } from "../geo/sphere";
 import type { Point } from "../geo/types";
 import type { Leg } from "../routing/leg";
-import type { Destination } from "./itinerary";
+import type { Destination, Itinerary } from "./itinerary";
 import type { Mark } from "./track";
 
 export const ARRIVAL_METRES = 20;
@@ -18,9 +18,11 @@ const outsideSearch = (destination: Destination, point: Point): number =>
   distanceMetres(point, destination) -
   Math.min(WIDEST_SEARCH_METRES, Math.max(ARRIVAL_METRES, destination.accuracyMetres));
 
-/** With no path to follow, the whole search circle counts. */
-export const arrivesOffPath = (destination: Destination, fix: Point): boolean =>
-  outsideSearch(destination, fix) <= 0;
+/** With no path to follow, the whole search circle counts, and so does the spot that it is seen from. */
+export function arrivesOffPath({ itinerary, destination }: { itinerary: Itinerary; destination: Destination }, fix: Point): boolean {
+  const spot = itinerary.network.stops.get(destination.id)?.at ?? destination;
+  return outsideSearch(destination, fix) <= 0 || distanceMetres(fix, spot) <= ARRIVAL_METRES;
+}
 
 /** `mark` is where on the leg the walker is believed to be. */
 export function arrivesAlong(leg: Leg, destination: Destination, fix: Point, mark: Mark): boolean {

@@ -8,7 +8,7 @@ import { follow, type Following, followingFrom, OFF_ROUTE_METRES } from "./follo
 import { type Destination, type Itinerary, joinScenicLeg, legFrom, START_ID } from "./itinerary";
 import { shorterOrder } from "./order";
 import { headingBeyond, NOTHING_PASSED, type Passing, watchPassing } from "./passing";
-import { type Move, moveBetween, NO_SIGNAL, receive, type Signal } from "./signal";
+import { type Move, moveBetween, NO_SIGNAL, reachOfRoughFix, receive, type Signal } from "./signal";
 import { isOffPath, stepIndexAt } from "./steps";
 import { markAt, nearestMark, trackOf } from "./track";
 
@@ -78,8 +78,8 @@ export function walkerOf({ fix, arrived, destination, leg, atMetres }: Guidance)
 /** A new leg from the fix. It opens with "Turn round" where it leads back the way the walker came. */
 function reroute(before: Guidance, fix: Fix, rerouted: Guidance["rerouted"]): Guidance {
   const guidance = { ...leadFrom(before, fix), rerouted };
-  const { leg, destination } = guidance;
-  if (arrivesOffPath(destination, fix)) return arrive(guidance, "by-fix");
+  const { leg } = guidance;
+  if (arrivesOffPath(guidance, fix)) return arrive(guidance, "by-fix");
   const heading =
     rerouted === "strayed" && before.leg
       ? bearingDegrees(markAt(trackOf(before.leg), before.atMetres), fix)
@@ -105,10 +105,10 @@ function moveAtStop(guidance: Guidance, { fix, witnesses, isUnseen }: Move): Gui
 }
 
 function moveWithNoLeg(guidance: Guidance, { fix }: Move): Guidance {
-  const { from, destination } = guidance;
+  const { from } = guidance;
   const isWhereTried =
     from && typeof from !== "string" && distanceMetres(from, fix) < OFF_DASHES_METRES;
-  if (isWhereTried && !arrivesOffPath(destination, fix)) return guidance;
+  if (isWhereTried && !arrivesOffPath(guidance, fix)) return guidance;
   return reroute(guidance, fix, from ? "moved" : null);
 }
 
@@ -116,7 +116,7 @@ function moveAlong(guidance: Guidance, leg: Leg, { fix, isUnseen }: Move): Guida
   const { itinerary, destination, atMetres, belief, onRoute } = guidance;
   const offPath = isOffPath(leg, atMetres);
   const mark = onRoute && !offPath ? belief?.likeliest : undefined;
-  if (mark ? arrivesAlong(leg, destination, fix, mark) : arrivesOffPath(destination, fix))
+  if (mark ? arrivesAlong(leg, destination, fix, mark) : arrivesOffPath(guidance, fix))
     return arrive(guidance, "by-fix");
   if (!offPath && !onRoute)
     return reroute(guidance, fix, isUnseen || !belief ? "moved" : "strayed");
@@ -142,15 +142,33 @@ function believe(before: Guidance, signal: Signal, move: Move): Guidance {
   return leg ? moveAlong(guidance, leg, move) : moveWithNoLeg(guidance, move);
 }
 
-/** One guidance update. A missing or rough fix leaves everything as it was, to go on by hand. */
+function loseFix(guidance: Guidance): Guidance {
+  const { signal } = guidance;
+  if (!guidance.fix && signal.latest === signal.believed) return guidance;
+  return { ...guidance, fix: null, signal: { ...signal, latest: signal.believed } };
+}
+
+/**
+ * A rough fix cannot guide, but it can show that the walker is nowhere near. It counts once for each
+ * place, so that their own word after it stands.
+ */
+function heedRoughFix(guidance: Guidance, fix: Fix): Guidance {
+  const { itinerary, destination, leg, arrived } = guidance;
+  const { rough } = guidance.signal;
+  const reach = reachOfRoughFix(fix);
+  if (rough && distanceMetres(rough, fix) < reach && reach > reachOfRoughFix(rough) / 2) return guidance;
+  const isElsewhere = arrived
+    ? distanceMetres(fix, destination) > reach
+    : leg && !nearestMark(trackOf(leg), fix, reach);
+  const kept = isElsewhere ? beginGuidance(itinerary, destination) : guidance;
+  return { ...kept, signal: { ...guidance.signal, rough: fix } };
+}
+
+/** One guidance update. With no good fix, the walker goes on by hand from the same step. */
 export function takeFix(guidance: Guidance, fix: Fix | null): Guidance {
+  if (!fix) return loseFix(guidance);
+  if (!isPrecise(fix)) return heedRoughFix(loseFix(guidance), fix);
   const before = guidance.signal;
-  if (!fix || !isPrecise(fix)) {
-    const isUnchanged = !guidance.fix && before.latest === before.believed;
-    return isUnchanged
-      ? guidance
-      : { ...guidance, fix: null, signal: { ...before, latest: before.believed } };
-  }
   if (fix === guidance.fix) return guidance;
   const signal = fix === before.latest ? before : receive(before, fix);
   if (signal.believed !== fix) return { ...guidance, signal };

@@ -19,13 +19,18 @@ export interface Signal {
   doubts: number;
   /** How often the phone has been reporting. */
   intervalSeconds: number;
+  /** The last rough fix that was held against the walker's place. */
+  rough: Fix | null;
 }
 
-export const NO_SIGNAL: Signal = { latest: null, believed: null, doubts: 0, intervalSeconds: 0 };
+export const NO_SIGNAL: Signal = { latest: null, believed: null, doubts: 0, intervalSeconds: 0, rough: null };
 
 /** Never negative, even when the clock has been set back. */
 export const secondsBetween = (a: Pick<Fix, "takenAt">, b: Pick<Fix, "takenAt">): number =>
   Math.abs(b.takenAt - a.takenAt) / 1000;
+
+/** However rough a fix, the walker is no further from it than this. */
+export const reachOfRoughFix = ({ accuracyMetres }: Fix): number => 200 + 2 * (accuracyMetres ?? 0);
 
 function agree(earlier: Fix, fix: Fix): boolean {
   const seconds = Math.min(SLOWEST_INTERVAL_SECONDS, secondsBetween(earlier, fix));
@@ -44,7 +49,7 @@ export function receive(signal: Signal, fix: Fix): Signal {
     };
   const seconds = secondsBetween(latest, fix);
   const intervalSeconds = seconds <= SLOWEST_INTERVAL_SECONDS ? seconds : signal.intervalSeconds;
-  return { latest: fix, believed: fix, doubts: 0, intervalSeconds };
+  return { ...signal, latest: fix, believed: fix, doubts: 0, intervalSeconds };
 }
 
 /**
@@ -57,7 +62,7 @@ export const patienceMs = ({ latest, believed, intervalSeconds }: Signal): numbe
 /** Beyond either of these between two fixes, the walker's way from one to the other is unknown. */
 const UNSEEN_SECONDS = 15;
 const UNSEEN_METRES = 120;
-const BRISK_METRES_PER_SECOND = 2;
+
 
 /** How one believed fix follows from the one before. */
 export interface Move {
@@ -65,8 +70,7 @@ export interface Move {
   isUnseen: boolean;
   /** The fixes that must all bear out a change. After a gap or a leap, one has been borne out already. */
   witnesses: Fix[];
-  /** The furthest that the walker can have come between them, along winding streets. */
-  mostMetres: number;
+  
 }
 
 export function moveBetween(previous: Fix | null, fix: Fix): Move {
@@ -77,6 +81,6 @@ export function moveBetween(previous: Fix | null, fix: Fix): Move {
     fix,
     isUnseen,
     witnesses: previous && !isUnseen && agree(previous, fix) ? [previous, fix] : [fix],
-    mostMetres: Math.max(seconds * BRISK_METRES_PER_SECOND, 2 * metres),
+    
   };
 }

@@ -20,8 +20,9 @@ export interface Outing {
 export function itineraryOf({ walk, records, network, statues }: Outing): Itinerary {
   const { aheadIds, required, isRevisit } = walkStatus(walk, records, statues);
   const order = records.walks[walk.id]?.order;
-  const isSettled =
-    !walk.theme || order?.slice(order.length - aheadIds.length).join() === aheadIds.join();
+  const isInTurn = order?.slice(order.length - aheadIds.length).join() === aheadIds.join();
+  const hasStopBack = order && aheadIds.some((id) => !order.includes(id));
+  const isSettled = !walk.theme || isInTurn || hasStopBack;
   const ordering = isSettled ? "settled" : order ? "changed" : "joining";
   const itinerary = itineraryThrough(walk, aheadIds, network, statues);
   return { ...itinerary, isRevisit, isSettingOut: aheadIds.length === required, ordering };

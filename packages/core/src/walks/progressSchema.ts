@@ -1,11 +1,17 @@
 import { z } from "zod/v3";
 import { catalogueId, instant } from "../records/fields";
 
+const point = z.object({ lat: z.number(), lon: z.number() });
+
 /** The leg being followed and the step reached on it, from which guidance resumes with no location. */
 const bookmarkSchema = z.object({
-  from: z.object({ lat: z.number(), lon: z.number() }),
+  from: point,
   toId: z.string(),
   atMetres: z.number().nonnegative(),
+  /** Where that is, which tells whether a leg worked out again is the same one. */
+  at: point.nullable().default(null),
+  /** The time of the fix that put the walker there. Null by hand. */
+  seenAt: z.number().nullable().default(null),
   /** By the walker's own word. An arrival by location is not kept, since it goes out of date. */
   arrived: z.boolean().default(false),
 });

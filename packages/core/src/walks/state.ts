@@ -2,6 +2,9 @@ import type { WalkOutline } from "../catalogue/walk";
 import type { ProgressByWalk, Records, WalkProgress } from "../records/schema";
 import { isAvailable, type StatusById, type WalkRecords, walkStatus } from "./stops";
 
+/** Longer than this, and the walk was spread over days rather than walked. */
+export const ONE_OUTING_MINUTES = 12 * 60;
+
 /** True from the first completion on, also while the walk is being followed again. */
 export const wasCompleted = (progress: WalkProgress | undefined): boolean =>
   progress?.completedAt != null;
@@ -110,18 +113,31 @@ const beganAllFound = (progress: WalkProgress, walk: WalkOutline, { finds }: Wal
     (id) => Date.parse(finds[id]?.createdAt ?? "") >= Date.parse(progress.startedAt ?? ""),
   );
 
+/** A stop that turns up after all, on the same outing, still completes the walk. */
+function completeEnded(records: WalkRecords, all: readonly WalkOutline[], statues: StatusById, now: string): ProgressByWalk {
+  return all.reduce((walks, walk) => {
+    const progress = walks[walk.id];
+    if (progress?.state !== "NOT_STARTED" || !progress.endedAt) return walks;
+    const isSameOuting = Math.abs(Date.parse(now) - Date.parse(progress.endedAt)) <= ONE_OUTING_MINUTES * 60_000;
+    if (!isSameOuting || !walkStatus(walk, records, statues).allFound) return walks;
+    return { ...walks, [walk.id]: { ...progress, state: "COMPLETED", completedAt: now, endedAt: null } };
+  }, records.walks);
+}
+
 /**
  * Finishes the active walk once its last stop has been found or given up. It waits for "Finish"
  * if it began with nothing to find, has skipped stops to offer, or still leads back to its start.
- * Returns `records.walks` itself when nothing changes.
+ * Returns `before.walks` itself when nothing changes.
  */
 export function settleWalks(
-  records: WalkRecords & Pick<Records, "madeWalks">,
+  before: WalkRecords & Pick<Records, "madeWalks">,
   outlines: readonly WalkOutline[],
   statues: StatusById,
   now: string,
 ): ProgressByWalk {
-  const { walks, madeWalks } = records;
+  const { madeWalks } = before;
+  const walks = completeEnded(before, [...outlines, ...Object.values(madeWalks)], statues, now);
+  const records = { ...before, walks };
   const walk = activeWalk(records, outlines);
   const progress = walk && walks[walk.id];
   if (!progress || !isAvailable(walk, statues)) return walks;

@@ -1,8 +1,6 @@
 import type { Badge } from "../catalogue/types";
 import type { EarnedByBadge, ProgressByWalk, WalkProgress } from "../records/schema";
-
-/** Longer than this, and the walk was spread over days rather than walked. */
-const ONE_OUTING_MINUTES = 12 * 60;
+import { ONE_OUTING_MINUTES } from "./state";
 
 /** From Start to the first completion or the outing's end. Null where that says nothing. */
 export function minutesTaken({ startedAt, completedAt, endedAt }: WalkProgress): number | null {

@@ -1,8 +1,11 @@
 import { isStation, type Place } from "@statue-hunt/core/catalogue/place";
 import { distanceMetres } from "@statue-hunt/core/geo/sphere";
 import type { Point } from "@statue-hunt/core/geo/types";
+import { entriesFrom } from "@statue-hunt/core/routing/entries";
+import type { Network } from "@statue-hunt/core/routing/network";
 import { wordsOf } from "@statue-hunt/core/search/words";
 import { useState } from "react";
+import { useNetwork } from "@/catalogue/network";
 import { usePlaces } from "@/catalogue/places";
 import { Icon } from "@/components/ui/Icon";
 import { LinkRow } from "@/components/ui/LinkRow";
@@ -30,18 +33,27 @@ function matches({ name, localName, aliases, town }: Place, typed: string[]): bo
   return typed.every((start) => words.some((word) => word.startsWith(start)));
 }
 
+/** The first few places that a route can begin at. Each costs a search, so the rest are not tried. */
+function firstOnPaths(network: Network | null, places: Place[]): Place[] {
+  const kept: Place[] = [];
+  for (const place of places)
+    if (network && kept.length < MOST_OF_A_KIND && entriesFrom(network, place, false).length > 0) kept.push(place);
+  return kept;
+}
+
 function PlaceList({ near, onPick, onPickHere }: Omit<StartPickerProps, "visible" | "onClose">) {
   const [text, setText] = useState("");
+  const network = useNetwork();
   const typed = wordsOf(text);
   const places = usePlaces()
     .filter((place) => place.kind !== "quarter" && matches(place, typed))
     .sort((a, b) => distanceMetres(a, near) - distanceMetres(b, near));
   const groups = [
-    { title: "Stations", icon: "train-outline", list: places.filter(isStation) },
+    { title: "Stations", icon: "train-outline", list: firstOnPaths(network, places.filter(isStation)) },
     {
       title: "Places",
       icon: "location-outline",
-      list: places.filter((place) => !isStation(place)),
+      list: firstOnPaths(network, places.filter((place) => !isStation(place))),
     },
   ] as const;
   return (
@@ -59,16 +71,16 @@ function PlaceList({ near, onPick, onPickHere }: Omit<StartPickerProps, "visible
           onPress={onPickHere}
         />
       )}
-      {places.length === 0 && (
+      {groups.every(({ list }) => list.length === 0) && (
         <Text color="textSecondary">
-          Nothing by that name. Try a metro station or a square nearby.
+          No route starts from there. Try a station or a square nearer the statues.
         </Text>
       )}
       {groups.map(
         ({ title, icon, list }) =>
           list.length > 0 && (
             <Section key={title} title={title}>
-              {list.slice(0, MOST_OF_A_KIND).map((place) => (
+              {list.map((place) => (
                 <LinkRow
                   key={place.id}
                   title={place.name}

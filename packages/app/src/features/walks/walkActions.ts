@@ -38,13 +38,20 @@ const amend = ({ id }: WalkOutline, rule: (progress: WalkProgress) => WalkProgre
     return progress?.state === "ACTIVE" ? { ...walks, [id]: rule(progress) } : walks;
   });
 
+function whatRemainsOf({ id }: WalkOutline): string {
+  const isUnkept = useRecords.getState().madeWalks[id]?.kept === false;
+  return isUnkept
+    ? "Your finds stay, but the walk will go unless you keep it under My walks."
+    : "Your finds are kept, and you can start it again at any time.";
+}
+
 /** Asks before another walk is left for this one. */
 export async function confirmSwitch(walkId: string): Promise<boolean> {
   const left = activeWalk(useRecords.getState(), walkOutlines);
   if (!left || left.id === walkId) return true;
   return dialogs.confirm({
     title: "Start another walk?",
-    message: `You will leave “${left.title}”. Its finds are kept, and you can start it again at any time.`,
+    message: `You will leave “${left.title}”. ${whatRemainsOf(left)}`,
     yes: "Switch walks",
   });
 }
@@ -68,7 +75,7 @@ export const start = async (walk: WalkOutline): Promise<boolean> =>
 export async function stop(walk: WalkOutline): Promise<void> {
   const agrees = await dialogs.confirm({
     title: "Stop this walk?",
-    message: `Your finds are kept, and you can start “${walk.title}” again at any time.`,
+    message: whatRemainsOf(walk),
     yes: "Stop walk",
     no: "Keep walking",
   });

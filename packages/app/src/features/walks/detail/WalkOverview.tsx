@@ -2,6 +2,7 @@ import { isPrecise } from "@statue-hunt/core/geo/fix";
 import { shorterOrder } from "@statue-hunt/core/guidance/order";
 import { itineraryOf } from "@statue-hunt/core/walks/outing";
 import type { RoutedWalk } from "@statue-hunt/core/walks/routedWalk";
+import type { WalkStatus } from "@statue-hunt/core/walks/stops";
 import {
   describeOrder,
   describeWalk,
@@ -52,6 +53,12 @@ function JoiningNotice({ walk }: { walk: RoutedWalk }) {
   );
 }
 
+function nameOfStart({ aheadIds, allFound }: WalkStatus, completed: boolean): string {
+  if (aheadIds.length === 0) return "Look again";
+  if (!completed) return "Start walk";
+  return allFound ? "Walk it again" : `Find the missing ${aheadIds.length === 1 ? "stop" : "stops"}`;
+}
+
 /** The top of the page for a walk that is not under way. */
 export function WalkOverview({ walk }: { walk: RoutedWalk }) {
   const progress = useRecords(({ walks }) => walks[walk.id]);
@@ -59,11 +66,7 @@ export function WalkOverview({ walk }: { walk: RoutedWalk }) {
   const figures = useFigures(walk);
   const completed = progress?.state === "COMPLETED";
   const hasSummary = completed || (!!progress?.endedAt && !status.allFound);
-  const action = completed
-    ? "Walk it again"
-    : status.aheadIds.length === 0
-      ? "Look again"
-      : "Start walk";
+  
   return (
     <>
       <Heading variant="title">{walk.title}</Heading>
@@ -73,7 +76,7 @@ export function WalkOverview({ walk }: { walk: RoutedWalk }) {
       <WalkFigures figures={figures} />
       {!hasSummary && <FoundMeter status={status} />}
       <Button
-        title={action}
+        title={nameOfStart(status, completed)}
         icon="walk"
         variant={hasSummary ? "secondary" : "primary"}
         onPress={() => start(walk)}

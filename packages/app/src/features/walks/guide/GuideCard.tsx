@@ -77,8 +77,7 @@ function WaysThere({
       {needsStart ? (
         <Button
           title="Start from a station or place"
-          icon="train-outline"
-          variant="primary"
+          icon="train-outline" variant={guidance.leg ? "secondary" : "primary"}
           onPress={() => setPicking(true)}
         />
       ) : (
@@ -202,7 +201,7 @@ export function GuideCard({
               text="The only way known from here has steps."
             />
           )}
-          {statue && !leg && !arrived && (
+          {statue && !arrived && (!leg || (expanded && !guidance.fix)) && (
             <WaysThere statue={statue} guidance={guidance} onPickStart={onPickStart} />
           )}
           {statue && arrived && (
