@@ -287,7 +287,10 @@ describe("a second visit drops no stop that there was no time to reach", () => {
 
 describe("the walker's place", () => {
   test("survives a restart on a scenic leg from a stop that is still to be found", () => {
-    const visitor = goNext(stepOn(goNext(new Visitor(castle), "chief-worm")), "checkered-eared-rabbit");
+    const visitor = goNext(
+      stepOn(goNext(new Visitor(castle), "chief-worm")),
+      "checkered-eared-rabbit",
+    );
     for (let steps = 0; steps < 8; steps++) stepOn(visitor);
     const { step } = advise(visitor.guidance);
     expect(advise(visitor.restart().guidance).step).toEqual(step);
@@ -305,7 +308,12 @@ describe("the walker's place", () => {
     expect(advise(visitor.restart(fixAt(DEAK, 65)).guidance).kind).toBe("set-out");
     expect(stepOn(visitor).see(fixAt(DEAK, 65)).guidance.arrived).toBe("by-hand");
 
-    const plan = { id: "made-1", stopIds: ["chief-worm"], start: statues.get("mekk-elek"), choices: {} };
+    const plan = {
+      id: "made-1",
+      stopIds: ["chief-worm"],
+      start: statues.get("mekk-elek"),
+      choices: {},
+    };
     const { guidance } = new Visitor(routeMadeWalk(plan, network, statues)).see(fixAt(DEAK, 65));
     expect(advise(guidance).kind).toBe("set-out");
   });
@@ -325,8 +333,10 @@ describe("the walker's place", () => {
   });
 });
 
-test("a chosen stop whose \"Couldn't find it\" is undone is next again", () => {
-  const visitor = goNext(appear(new Visitor(centre), along(centre, 0)), "dirty-fred").miss("dirty-fred");
+test('a chosen stop whose "Couldn\'t find it" is undone is next again', () => {
+  const visitor = goNext(appear(new Visitor(centre), along(centre, 0)), "dirty-fred").miss(
+    "dirty-fred",
+  );
   visitor.records.missed = {};
   expect(visitor.restart(fixAt(along(centre, 0))).guidance.destination.id).toBe("dirty-fred");
 });

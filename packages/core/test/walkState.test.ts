@@ -243,7 +243,10 @@ describe("after any history", () => {
       if (before.completedAt) return;
       const lastFind = action === "find" && !before.allFound;
       const finished = action === "finish" && args[0] === walk;
-      const due = (before.state === "ACTIVE" || !!before.endedAt) && hunter.status(walk).allFound && (lastFind || finished);
+      const due =
+        (before.state === "ACTIVE" || !!before.endedAt) &&
+        hunter.status(walk).allFound &&
+        (lastFind || finished);
       expect(hunter.state(walk) === "COMPLETED").toBe(due);
     },
   );

@@ -325,7 +325,11 @@ test("a made walk has the same bar, guidance and summary, leads back, and earns 
 test("the buttons and questions promise only what will happen", async () => {
   const made = madeWalkOf({ stopIds: [worm.id], kept: false });
   const done = progressOf(veszprem.id, { state: "COMPLETED", completedAt: made.createdAt });
-  seedRecords({ finds: [first.id, second.id], madeWalks: [made], walks: [done, progressOf(made.id)] });
+  seedRecords({
+    finds: [first.id, second.id],
+    madeWalks: [made],
+    walks: [done, progressOf(made.id)],
+  });
   await open("/walk/veszprem");
   await tap("Find the missing stop");
   expect((await answerDialog("Switch walks")).message).toContain("unless you keep it");

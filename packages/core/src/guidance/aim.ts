@@ -25,7 +25,13 @@ export function guideFrom(itinerary: Itinerary, from: Endpoint | null): Guidance
 }
 
 /** Null until the walker has a place. */
-export function bookmarkOf({ leg, destination, atMetres, arrived, fix }: Guidance): Bookmark | null {
+export function bookmarkOf({
+  leg,
+  destination,
+  atMetres,
+  arrived,
+  fix,
+}: Guidance): Bookmark | null {
   if (!leg && !arrived) return null;
   const placeAt = (metres: number): Point => {
     const { lat, lon } = leg ? markAt(trackOf(leg), metres) : destination;
@@ -71,9 +77,11 @@ export function reopen(
   };
   const { from, atMetres, at, seenAt } = bookmark;
   const begun = { ...beginGuidance(then, destination), passing: { ...NOTHING_PASSED, seenAt } };
-  const [stopId] = [...then.network.stops].find(([, stop]) => distanceMetres(stop.at, from) < 1) ?? [];
+  const [stopId] =
+    [...then.network.stops].find(([, stop]) => distanceMetres(stop.at, from) < 1) ?? [];
   const same = [leadFrom(begun, stopId ?? from), leadDirectly(begun, from)].find(
-    ({ leg }) => leg && (!at || distanceMetres(markAt(trackOf(leg), atMetres), at) < ROUNDING_METRES),
+    ({ leg }) =>
+      leg && (!at || distanceMetres(markAt(trackOf(leg), atMetres), at) < ROUNDING_METRES),
   );
   const guidance = same ? { ...same, atMetres } : leadFrom(begun, at ?? from);
   return bookmark.arrived ? arrive(guidance, "by-hand") : guidance;

@@ -19,7 +19,10 @@ const outsideSearch = (destination: Destination, point: Point): number =>
   Math.min(WIDEST_SEARCH_METRES, Math.max(ARRIVAL_METRES, destination.accuracyMetres));
 
 /** With no path to follow, the whole search circle counts, and so does the spot that it is seen from. */
-export function arrivesOffPath({ itinerary, destination }: { itinerary: Itinerary; destination: Destination }, fix: Point): boolean {
+export function arrivesOffPath(
+  { itinerary, destination }: { itinerary: Itinerary; destination: Destination },
+  fix: Point,
+): boolean {
   const spot = itinerary.network.stops.get(destination.id)?.at ?? destination;
   return outsideSearch(destination, fix) <= 0 || distanceMetres(fix, spot) <= ARRIVAL_METRES;
 }

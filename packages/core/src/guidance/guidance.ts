@@ -156,7 +156,8 @@ function heedRoughFix(guidance: Guidance, fix: Fix): Guidance {
   const { itinerary, destination, leg, arrived } = guidance;
   const { rough } = guidance.signal;
   const reach = reachOfRoughFix(fix);
-  if (rough && distanceMetres(rough, fix) < reach && reach > reachOfRoughFix(rough) / 2) return guidance;
+  if (rough && distanceMetres(rough, fix) < reach && reach > reachOfRoughFix(rough) / 2)
+    return guidance;
   const isElsewhere = arrived
     ? distanceMetres(fix, destination) > reach
     : leg && !nearestMark(trackOf(leg), fix, reach);

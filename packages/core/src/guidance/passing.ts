@@ -55,7 +55,8 @@ function passedStops(before: Guidance, now: Guidance, move: Move): string[] {
     const hasLeft = !move.witnesses.some((fix) => isSearching(destination, fix));
     return hasLeft || walksOn() ? [destination.id] : [];
   }
-  const mayHaveBeenTo = (id: string) => passing.nearedIds.includes(id) || passing.gap?.stopIds.includes(id);
+  const mayHaveBeenTo = (id: string) =>
+    passing.nearedIds.includes(id) || passing.gap?.stopIds.includes(id);
   if (!mayHaveBeenTo(destination.id)) return [];
   const leavesLeg = now.wrongWay || !now.onRoute || atMetres <= before.atMetres - PLAIN_MOVE_METRES;
   const isAtEnd = atMetres >= (leg?.lengthMetres ?? 0) - BEYOND_METRES;
@@ -65,10 +66,14 @@ function passedStops(before: Guidance, now: Guidance, move: Move): string[] {
 }
 
 /** The stops that there was time to reach on foot since the walker was last seen. */
-function stopsInReach({ itinerary, destination, leg, atMetres, passing }: Guidance, fix: Fix): string[] {
+function stopsInReach(
+  { itinerary, destination, leg, atMetres, passing }: Guidance,
+  fix: Fix,
+): string[] {
   if (!leg || passing.seenAt === null)
     return distanceMetres(fix, destination) <= HEAD_START_METRES ? [destination.id] : [];
-  const reach = secondsBetween({ takenAt: passing.seenAt }, fix) * BRISK_METRES_PER_SECOND + BEYOND_METRES;
+  const reach =
+    secondsBetween({ takenAt: passing.seenAt }, fix) * BRISK_METRES_PER_SECOND + BEYOND_METRES;
   const legs = [leg, ...onwardLegs(itinerary)];
   return itinerary.destinations
     .filter((_, index) => totalMetres(legs.slice(0, index + 1)) - atMetres <= reach)
@@ -79,7 +84,10 @@ function gapAfter(before: Guidance, atMetres: number, move: Move): Passing["gap"
   const { gap } = before.passing;
   const inReach = move.isUnseen ? stopsInReach(before, move.fix) : [];
   if (inReach.length > 0)
-    return { stopIds: [...new Set([...(gap?.stopIds ?? []), ...inReach])], endedAtMetres: atMetres };
+    return {
+      stopIds: [...new Set([...(gap?.stopIds ?? []), ...inReach])],
+      endedAtMetres: atMetres,
+    };
   // One gap may hide several stops, so it carries over to a new leg.
   if (gap && !before.belief) return { ...gap, endedAtMetres: atMetres };
   // Someone who keeps coming towards the stop has not been there yet.
@@ -88,7 +96,9 @@ function gapAfter(before: Guidance, atMetres: number, move: Move): Passing["gap"
 
 /** `now` has followed the move along the leg, and nothing more. */
 export function watchPassing(before: Guidance, now: Guidance, move: Move): Passing {
-  const nearedIds = now.itinerary.destinations.slice(0, 2).filter((stop) => before.passing.nearedIds.includes(stop.id) || isSearching(stop, move.fix))
+  const nearedIds = now.itinerary.destinations
+    .slice(0, 2)
+    .filter((stop) => before.passing.nearedIds.includes(stop.id) || isSearching(stop, move.fix))
     .map(({ id }) => id);
   const gap = gapAfter(before, now.atMetres, move);
   const passing = { nearedIds, gap, seenAt: move.fix.takenAt, passedIds: [] };

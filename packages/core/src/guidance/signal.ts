@@ -23,7 +23,13 @@ export interface Signal {
   rough: Fix | null;
 }
 
-export const NO_SIGNAL: Signal = { latest: null, believed: null, doubts: 0, intervalSeconds: 0, rough: null };
+export const NO_SIGNAL: Signal = {
+  latest: null,
+  believed: null,
+  doubts: 0,
+  intervalSeconds: 0,
+  rough: null,
+};
 
 /** Never negative, even when the clock has been set back. */
 export const secondsBetween = (a: Pick<Fix, "takenAt">, b: Pick<Fix, "takenAt">): number =>
@@ -63,14 +69,12 @@ export const patienceMs = ({ latest, believed, intervalSeconds }: Signal): numbe
 const UNSEEN_SECONDS = 15;
 const UNSEEN_METRES = 120;
 
-
 /** How one believed fix follows from the one before. */
 export interface Move {
   fix: Fix;
   isUnseen: boolean;
   /** The fixes that must all bear out a change. After a gap or a leap, one has been borne out already. */
   witnesses: Fix[];
-  
 }
 
 export function moveBetween(previous: Fix | null, fix: Fix): Move {
@@ -81,6 +85,5 @@ export function moveBetween(previous: Fix | null, fix: Fix): Move {
     fix,
     isUnseen,
     witnesses: previous && !isUnseen && agree(previous, fix) ? [previous, fix] : [fix],
-    
   };
 }

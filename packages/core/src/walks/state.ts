@@ -114,13 +114,22 @@ const beganAllFound = (progress: WalkProgress, walk: WalkOutline, { finds }: Wal
   );
 
 /** A stop that turns up after all, on the same outing, still completes the walk. */
-function completeEnded(records: WalkRecords, all: readonly WalkOutline[], statues: StatusById, now: string): ProgressByWalk {
+function completeEnded(
+  records: WalkRecords,
+  all: readonly WalkOutline[],
+  statues: StatusById,
+  now: string,
+): ProgressByWalk {
   return all.reduce((walks, walk) => {
     const progress = walks[walk.id];
     if (progress?.state !== "NOT_STARTED" || !progress.endedAt) return walks;
-    const isSameOuting = Math.abs(Date.parse(now) - Date.parse(progress.endedAt)) <= ONE_OUTING_MINUTES * 60_000;
+    const isSameOuting =
+      Math.abs(Date.parse(now) - Date.parse(progress.endedAt)) <= ONE_OUTING_MINUTES * 60_000;
     if (!isSameOuting || !walkStatus(walk, records, statues).allFound) return walks;
-    return { ...walks, [walk.id]: { ...progress, state: "COMPLETED", completedAt: now, endedAt: null } };
+    return {
+      ...walks,
+      [walk.id]: { ...progress, state: "COMPLETED", completedAt: now, endedAt: null },
+    };
   }, records.walks);
 }
 

@@ -37,7 +37,8 @@ function matches({ name, localName, aliases, town }: Place, typed: string[]): bo
 function firstOnPaths(network: Network | null, places: Place[]): Place[] {
   const kept: Place[] = [];
   for (const place of places)
-    if (network && kept.length < MOST_OF_A_KIND && entriesFrom(network, place, false).length > 0) kept.push(place);
+    if (network && kept.length < MOST_OF_A_KIND && entriesFrom(network, place, false).length > 0)
+      kept.push(place);
   return kept;
 }
 
@@ -49,11 +50,18 @@ function PlaceList({ near, onPick, onPickHere }: Omit<StartPickerProps, "visible
     .filter((place) => place.kind !== "quarter" && matches(place, typed))
     .sort((a, b) => distanceMetres(a, near) - distanceMetres(b, near));
   const groups = [
-    { title: "Stations", icon: "train-outline", list: firstOnPaths(network, places.filter(isStation)) },
+    {
+      title: "Stations",
+      icon: "train-outline",
+      list: firstOnPaths(network, places.filter(isStation)),
+    },
     {
       title: "Places",
       icon: "location-outline",
-      list: firstOnPaths(network, places.filter((place) => !isStation(place))),
+      list: firstOnPaths(
+        network,
+        places.filter((place) => !isStation(place)),
+      ),
     },
   ] as const;
   return (

@@ -34,7 +34,11 @@ export function StopList({ walk, selectedId, onSelect, onShown, onGoNext }: Stop
   const records = useWalkRecords();
   const network = useNetwork();
   const status = walkStatus(walk, records, statueById);
-  const laterIds = (status.isRevisit ? requiredStopIds(walk, statueById) : [...status.aheadIds, ...status.skippedIds]).filter((id) => id !== status.nextStopId);
+  const laterIds = (
+    status.isRevisit
+      ? requiredStopIds(walk, statueById)
+      : [...status.aheadIds, ...status.skippedIds]
+  ).filter((id) => id !== status.nextStopId);
   const legs = network ? [...plannedLegs(walk, network, statueById)] : [];
   const minutes = minutesOfLegs(legs.map(([, leg]) => leg.lengthMetres));
   const legRows = new Map(

@@ -56,7 +56,9 @@ function JoiningNotice({ walk }: { walk: RoutedWalk }) {
 function nameOfStart({ aheadIds, allFound }: WalkStatus, completed: boolean): string {
   if (aheadIds.length === 0) return "Look again";
   if (!completed) return "Start walk";
-  return allFound ? "Walk it again" : `Find the missing ${aheadIds.length === 1 ? "stop" : "stops"}`;
+  return allFound
+    ? "Walk it again"
+    : `Find the missing ${aheadIds.length === 1 ? "stop" : "stops"}`;
 }
 
 /** The top of the page for a walk that is not under way. */
@@ -66,7 +68,7 @@ export function WalkOverview({ walk }: { walk: RoutedWalk }) {
   const figures = useFigures(walk);
   const completed = progress?.state === "COMPLETED";
   const hasSummary = completed || (!!progress?.endedAt && !status.allFound);
-  
+
   return (
     <>
       <Heading variant="title">{walk.title}</Heading>

@@ -77,7 +77,8 @@ function WaysThere({
       {needsStart ? (
         <Button
           title="Start from a station or place"
-          icon="train-outline" variant={guidance.leg ? "secondary" : "primary"}
+          icon="train-outline"
+          variant={guidance.leg ? "secondary" : "primary"}
           onPress={() => setPicking(true)}
         />
       ) : (
