@@ -2,4 +2,3 @@ import walksJson from "@statue-hunt/catalogue/data/walks.json";
 import type { Walk } from "@statue-hunt/core/catalogue/walk";
 
 export const walks = walksJson as Walk[];
-export const walkById = new Map(walks.map((walk) => [walk.id, walk]));

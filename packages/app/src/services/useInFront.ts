@@ -2,7 +2,7 @@ import { useIsFocused } from "expo-router";
 import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 
-function subscribe(onChange: () => void) {
+export function watchAppState(onChange: () => void): () => void {
   const subscription = AppState.addEventListener("change", onChange);
   return () => subscription.remove();
 }
@@ -13,5 +13,5 @@ const isAppOpen = () => AppState.currentState !== "background";
 /** Whether this screen is the one being looked at. Sensors and timers run only then. */
 export function useInFront(): boolean {
   const focused = useIsFocused();
-  return useSyncExternalStore(subscribe, isAppOpen) && focused;
+  return useSyncExternalStore(watchAppState, isAppOpen) && focused;
 }

@@ -30,8 +30,8 @@ export const exportData = (): Promise<void> =>
   runJob(FAILURE, async () => {
     const name = `statue-hunt-${calendarDay(new Date())}.zip`;
     const { manifest, unreadablePhotos } = await shareExport(name);
+    if (!(await share.wasKept(name))) return "Nothing was exported.";
     await commit(FAILURE, () => rememberExport(logbook, manifest));
-    // The share sheet does not say whether the user saved the file or cancelled.
     const advice = `Check that ${name} is saved somewhere other than this device.`;
     if (unreadablePhotos === 0) return advice;
     const leftOut = countOf(unreadablePhotos, "photo");

@@ -184,3 +184,11 @@ test("'Couldn't find it' is dated, can be undone, and is cleared by a find", asy
   await logFind();
   expect(storedRecords().missed).toEqual({});
 });
+
+test("with no location, a town whose station has no path is planned from a place that has", async () => {
+  denyLocation();
+  const { lat, lon } = statueById.get("veszprem-erno-guard");
+  seedRecords({ settings: { mapCamera: { lat, lon, zoom: 14 } } });
+  await open("/plan");
+  shows(/^3 stops · /);
+});

@@ -36,6 +36,7 @@ const photoBytes = () => new Map(storedPhotos().map((path) => [path, disk.get(do
 
 async function exportData() {
   await tap("Export my data");
+  await answerDialog("I saved it");
   await screen.findByText(/is saved somewhere other than this device/);
   const { "records.json": json, ...photos } = unzipSync(shared.at(-1).bytes);
   return { ...shared.at(-1), manifest: JSON.parse(strFromU8(json)), photos };
@@ -286,6 +287,11 @@ test("a reminder leads to an export, which keeps the screen awake and is remembe
   const awakeAtWrites = new Set();
   failDisk((operation) => void (operation === "write" && awakeAtWrites.add(isKeptAwake())));
   await tap("Export now");
+  await answerDialog("Not yet");
+  expect(await screen.findByText("Nothing was exported.")).toBeVisible();
+  expect(screen.queryByText(/^Last export: /)).toBeNull();
+  await tap("Export my data");
+  await answerDialog("I saved it");
   expect(await screen.findByText(/^Last export: .* No find is newer/)).toBeVisible();
   expect([[...awakeAtWrites], isKeptAwake()]).toEqual([[true], false]);
 

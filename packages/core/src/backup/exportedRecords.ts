@@ -6,12 +6,18 @@ import { EXPORT_FORMAT, EXPORT_KIND, type Manifest, manifestSchema } from "./man
 
 /** Three longer distances, logged from one sofa, would give away where the sofa is. */
 const MAX_EXPORTED_METRES = 200;
+/** So would shorter ones where statues stand close together, unless they are rounded. */
+const ROUNDED_TO_METRES = 50;
+const AT_THE_STATUE_METRES = 30;
 
 /** A number in JSON, known by either of its ends, since the damage may be at the other. */
-const JSON_NUMBER = /(?<=": ?)\d[\d.]{0,24}|\d[\d.]{0,24}(?=,"|\}|$)/g;
+const JSON_NUMBER = /(?<=": ?)\d[\d.]{0,24}|\d[\d.]{0,24}(?=,"|\})/g;
 
-const withoutFarDistance = (find: Find): Find =>
-  (find.foundWithinMetres ?? 0) > MAX_EXPORTED_METRES ? { ...find, foundWithinMetres: null } : find;
+function exportedMetres({ foundWithinMetres: metres }: Find): number | null {
+  if (metres === null || metres > MAX_EXPORTED_METRES) return null;
+  if (metres <= AT_THE_STATUE_METRES) return metres;
+  return Math.ceil(metres / ROUNDED_TO_METRES) * ROUNDED_TO_METRES;
+}
 
 /** Damaged text has no fields to pick from. It is kept for the user's words, without its numbers. */
 function salvage(book: Logbook, { key, text }: Damage) {
@@ -26,7 +32,7 @@ export async function exportedRecords(book: Logbook): Promise<Manifest> {
     kind: EXPORT_KIND,
     format: EXPORT_FORMAT,
     exportedAt: book.nowIso(),
-    finds: book.finds.rows.map(withoutFarDistance),
+    finds: book.finds.rows.map((find) => ({ ...find, foundWithinMetres: exportedMetres(find) })),
     walks: book.walks.rows,
     badges: book.badges.rows,
     starred: book.starred.rows,

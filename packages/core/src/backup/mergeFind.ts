@@ -11,8 +11,9 @@ function continues(a: Find, b: Find): boolean {
 export function mergeNotes(local: Find, incoming: Find): Pick<Find, "note" | "noteEdits"> {
   const all = new Set([...noteEditsOf(local), ...noteEditsOf(incoming)]);
   const noteEdits = [...all].slice(-MAX_NOTE_EDITS);
-  if (continues(local, incoming)) return { note: local.note, noteEdits };
-  if (continues(incoming, local)) return { note: incoming.note, noteEdits };
+  // An emptied note never wins, since a restore is how words erased by accident come back.
+  if (local.note && continues(local, incoming)) return { note: local.note, noteEdits };
+  if (incoming.note && continues(incoming, local)) return { note: incoming.note, noteEdits };
   return { note: joinNotes(local.note, incoming.note), noteEdits };
 }
 

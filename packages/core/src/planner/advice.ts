@@ -72,6 +72,6 @@ export function adviseOn({ nearestMetres, leftOut }: Plan, choices: WalkChoices)
   const text =
     leftOut.length === 0
       ? "No statue matches these filters."
-      : "These statues are all found, gone or off the street.";
+      : "These statues are all found, searched for in vain, gone or off the street.";
   return { title: "Nothing to look for", text, ...(isNarrowed ? USE_ALL : OTHER_START) };
 }

@@ -110,6 +110,10 @@ export function distancesFrom(
   });
 }
 
+/** Whether any statue can be walked to from a position. */
+export const canWalkFrom = (network: Network, start: Point): boolean =>
+  distancesFrom(network, start, [...network.stops.keys()]).some(Number.isFinite);
+
 /** A themed walk's own way between two stops, in either direction, if they are consecutive. */
 export function scenicLeg(
   network: Network,

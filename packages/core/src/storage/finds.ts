@@ -28,7 +28,7 @@ const metresAway = ({ fix, foundAt }: FindInput, statue: Statue | undefined, tod
 /** What lets a restore tell a later version of this find from one that was written apart. */
 function historyAfter(book: Logbook, edit: FindEdit, stored: Find | undefined) {
   const earlier = stored ? noteEditsOf(stored) : [];
-  const latest = edit.note === stored?.note ? [] : [book.device.newId().slice(-8)];
+  const latest = edit.note === (stored?.note ?? "") ? [] : [book.device.newId().slice(-8)];
   const isCorrected = stored && edit.foundAt !== stored.foundAt;
   return {
     noteEdits: [...earlier, ...latest].slice(-MAX_NOTE_EDITS),

@@ -20,7 +20,7 @@ async function twins(note) {
 
 describe("a note", () => {
   test("is left as last written by every earlier export, and ends so on a new phone", () => {
-    const wording = fc.constantFrom("By the rail.", "By the rail. Wet day.", "By the gate.", "");
+    const wording = fc.constantFrom("By the rail.", "By the rail. Wet day.", "By the gate.");
     return fc.assert(
       fc.property(fc.array(wording, { minLength: 2 }), fc.boolean(), async (notes, backwards) => {
         const [book, fresh] = [await phoneWith({}), await phoneWith({})];
@@ -35,6 +35,24 @@ describe("a note", () => {
       }),
       { seed: 17, numRuns: 100 },
     );
+  });
+
+  test("that was erased comes back from an export", async () => {
+    const [book] = await twins("By the rail.");
+    const zip = await exportOf(book);
+    await save(book, "worm", { note: "" });
+    await restoreInto(book, zip);
+    expect(noteOn(book)).toBe("By the rail.");
+  });
+
+  test("is replaced on a phone that logged the statue without one", async () => {
+    const [one, two] = [await phoneWith({}), await phoneWith({})];
+    await save(two, "worm");
+    for (const note of ["By the rail.", "By the wall."]) {
+      await save(one, "worm", { note });
+      await restoreInto(two, await exportOf(one));
+      expect(noteOn(two)).toBe(note);
+    }
   });
 
   test("edited on one phone replaces the other's, though that one gained a photo", async () => {

@@ -37,12 +37,20 @@ test("an export holds nothing that tells where the user was", async () => {
   });
 });
 
-test("a distance is exported up to 200 m, and stays whole on the device", async () => {
-  const distances = [0, 200, 201, 3683];
+test("a distance is exported up to 200 m, roughly unless at the statue, and stays whole on the device", async () => {
+  const distances = [0, 12, 77, 172, 200, 201, 3683];
   const finds = distances.map((metres) => ({ statueId: `s${metres}`, foundWithinMetres: metres }));
   const book = await phoneWith({ finds });
   const exported = JSON.parse(await jsonOf(book)).finds;
-  expect(exported.map((find) => find.foundWithinMetres)).toEqual([0, 200, null, null]);
+  expect(exported.map((find) => find.foundWithinMetres)).toEqual([
+    0,
+    12,
+    100,
+    200,
+    200,
+    null,
+    null,
+  ]);
   await restoreInto(book, await exportOf(book));
   expect(book.finds.rows.map((find) => find.foundWithinMetres)).toEqual(distances);
 });

@@ -1,8 +1,9 @@
-import { nearestStation } from "@statue-hunt/core/catalogue/place";
+import { isStation, type Place } from "@statue-hunt/core/catalogue/place";
 import { distanceMetres } from "@statue-hunt/core/geo/sphere";
-import type { Fix } from "@statue-hunt/core/geo/types";
+import type { Fix, Point } from "@statue-hunt/core/geo/types";
 import type { WalkStart } from "@statue-hunt/core/planner/madeWalkSchema";
-import { distancesFrom } from "@statue-hunt/core/routing/route";
+import type { Network } from "@statue-hunt/core/routing/network";
+import { canWalkFrom } from "@statue-hunt/core/routing/route";
 import { useEffect, useState } from "react";
 import { useNetwork } from "@/catalogue/network";
 import { usePlaces } from "@/catalogue/places";
@@ -14,6 +15,7 @@ const CENTRAL_STATION_ID = "metro-deak-ferenc-ter";
 const ROUGHEST_METRES = 200;
 /** The walk on the screen must not change with every wobble of GPS. */
 const MOVED_METRES = 50;
+const SAME_TOWN_METRES = 5000;
 
 function followFix(here: WalkStart | null, fix: Fix | null): WalkStart | null {
   if (!fix || (fix.accuracyMetres ?? 0) > ROUGHEST_METRES) return here;
@@ -30,10 +32,13 @@ function useHere(): WalkStart | null {
   return here;
 }
 
-function useCanWalkFrom(here: WalkStart | null): boolean {
-  const network = useNetwork();
-  if (!here) return false;
-  return !network || distancesFrom(network, here, [...network.stops.keys()]).some(Number.isFinite);
+/** The nearest station that paths lead from, or in a town without one, its nearest such place. */
+function startNear(network: Network, places: readonly Place[], centre: Point): Place | undefined {
+  return places
+    .map((place) => ({ place, metres: distanceMetres(place, centre) }))
+    .filter(({ place, metres }) => metres <= SAME_TOWN_METRES && place.kind !== "quarter")
+    .sort((a, b) => Number(isStation(b.place)) - Number(isStation(a.place)) || a.metres - b.metres)
+    .find(({ place }) => canWalkFrom(network, place))?.place;
 }
 
 /**
@@ -44,10 +49,11 @@ export function useStart(placeId: string | undefined) {
   const places = usePlaces();
   const mapCentre = useRecords((records) => records.settings.mapCamera);
   const here = useHere();
-  const canWalk = useCanWalkFrom(here);
+  const network = useNetwork();
+  const canWalk = !!here && (!network || canWalkFrom(network, here));
   const chosen = places.find(({ id }) => id === placeId);
   const standIn =
-    (mapCentre && nearestStation(places, mapCentre)?.station) ??
+    (mapCentre && network && startNear(network, places, mapCentre)) ??
     places.find(({ id }) => id === CENTRAL_STATION_ID);
   const elsewhere: WalkStart | null = chosen ?? standIn ?? null;
   const isHere = canWalk && !chosen;

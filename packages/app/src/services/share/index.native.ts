@@ -1,5 +1,6 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { dialogs } from "../dialogs";
 import { removeIfPresent } from "../photoFiles/removeIfPresent";
 import type { Share } from "./types";
 
@@ -33,6 +34,14 @@ export const share: Share = {
     await shareAsync(file.uri, { mimeType });
     return result;
   },
+
+  wasKept: (name) =>
+    dialogs.confirm({
+      title: "Did you save the file?",
+      message: `${name} is safe only once it is somewhere other than this phone.`,
+      yes: "I saved it",
+      no: "Not yet",
+    }),
 
   clearCopies: async () => removeIfPresent(outbox()),
 };

@@ -20,5 +20,7 @@ export const share: Share = {
     return result;
   },
 
+  wasKept: async () => true,
+
   clearCopies: async () => URL.revokeObjectURL(lastUrl),
 };

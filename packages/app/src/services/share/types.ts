@@ -13,6 +13,8 @@ export interface Share {
     file: FileLabel,
     fill: (append: (bytes: Bytes) => void) => Promise<Result>,
   ): Promise<Result>;
+  /** Whether the file last handed over was kept. A share sheet does not say, so a phone asks. */
+  wasKept(name: string): Promise<boolean>;
   /** Removes the app's own copies of what it shared. */
   clearCopies(): Promise<void>;
 }

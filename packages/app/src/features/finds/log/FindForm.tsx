@@ -1,8 +1,9 @@
 import { calendarDay, dayProblem } from "@statue-hunt/core/records/findRules";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useSyncExternalStore } from "react";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { goBack } from "@/services/navigation";
+import { watchAppState } from "@/services/useInFront";
 import { StatuePicture } from "@/components/statue/StatuePicture";
 import { Button } from "@/components/ui/Button";
 import { Text, Heading } from "@/components/ui/Text";
@@ -35,7 +36,7 @@ export function FindForm({ session }: { session: FindSession }) {
     if (phase === "written") goBack(`/statue/${statue.id}`);
   }, [phase, statue]);
 
-  const today = calendarDay(new Date());
+  const today = useSyncExternalStore(watchAppState, () => calendarDay(new Date()));
   const busy = phase !== "ready" || photoImport.busy;
 
   async function remove() {
