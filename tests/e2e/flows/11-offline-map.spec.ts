@@ -30,7 +30,7 @@ async function panNorth(page, points) {
 
 async function downloadBudapest(page) {
   await open(page, "/offline-maps");
-  await tap(page, "Download Budapest map");
+  await tap(page, /^Download Budapest map/);
   await expect(downloaded(page)).toBeVisible();
 }
 
@@ -42,7 +42,7 @@ test("check 11: offline, streets show inside a downloaded region and the grid ou
   await seedRecords(page, { settings: { mapCamera: { lat: 47.5, lon: 19.04, zoom: 12.3 } } });
   await open(page, "/more");
   await tap(page, /^Download offline map/);
-  await tap(page, "Download Budapest map");
+  await tap(page, /^Download Budapest map/);
   await expect(downloaded(page)).toBeVisible();
   await installed(page);
 
@@ -68,20 +68,20 @@ test("the map offers its region, and Retry fetches only what a failure left out"
   site,
 }) => {
   await open(page, "/");
-  await expect(button(page, "Download Budapest map")).toBeVisible();
+  await expect(button(page, /^Download Budapest map/)).toBeVisible();
   await expectStreets(page);
   site.hangsUpOn = (path) => path.startsWith("/tiles/14/");
-  await tap(page, "Download Budapest map");
+  await tap(page, /^Download Budapest map/);
   await expect(text(page, /^Failed at \d+%\. Check your connection\.$/)).toBeVisible();
 
   await page.goto("/offline-maps");
   await expect(text(page, /^Paused at \d+%/)).toBeVisible();
-  await tap(page, "Resume Budapest map");
-  await expect(button(page, "Retry Budapest map")).toBeVisible();
+  await tap(page, /^Resume Budapest map/);
+  await expect(button(page, /^Retry Budapest map/)).toBeVisible();
   await expectAccessible(page);
 
   Object.assign(site, { hangsUpOn: () => false, answered: [] });
-  await tap(page, "Retry Budapest map");
+  await tap(page, /^Retry Budapest map/);
   await expect(downloaded(page)).toBeVisible();
   const zooms = site.answered.flatMap((path) => /^\/tiles\/(\d+)/.exec(path)?.[1] ?? []);
   expect(new Set(zooms)).toEqual(new Set(["14"]));
@@ -89,13 +89,13 @@ test("the map offers its region, and Retry fetches only what a failure left out"
 
   await tap(page, "Remove Budapest map");
   await tap(page, "Remove");
-  await expect(button(page, "Download Budapest map")).toBeVisible();
+  await expect(button(page, /^Download Budapest map/)).toBeVisible();
   expect(await page.evaluate(() => caches.match("/tiles/0/0/0.pbf"))).toBeUndefined();
 });
 
 test("a region that the tile server lacks is not called downloaded", async ({ page }) => {
   await open(page, "/offline-maps");
-  await tap(page, "Download Veszprém map");
+  await tap(page, /^Download Veszprém map/);
   await expect(text(page, "Failed. Your tile server has no streets here.")).toBeVisible();
   await expect(text(page, "0 kB used")).toBeVisible();
 });
@@ -103,11 +103,11 @@ test("a region that the tile server lacks is not called downloaded", async ({ pa
 test("a Wi-Fi sign-in page fails the download, and is not stored", async ({ page, site }) => {
   await open(page, "/offline-maps");
   site.asksToSignIn = (path) => path.startsWith("/tiles/");
-  await tap(page, "Download Budapest map");
+  await tap(page, /^Download Budapest map/);
   await expect(text(page, /^Failed\. .* sign-in page/)).toBeVisible();
   expect(await page.evaluate(() => caches.match("/tiles/0/0/0.pbf"))).toBeUndefined();
   site.asksToSignIn = () => false;
-  await tap(page, "Retry Budapest map");
+  await tap(page, /^Retry Budapest map/);
   await expect(text(page, "The Budapest map is ready offline")).toBeVisible();
 });
 
@@ -118,13 +118,13 @@ test("a download names the statues that its tiles lack, and Retry fills the gap"
   const EAST_OF_THE_CITY = 9066;
   site.lacks = (path) => Number(/^\/tiles\/14\/(\d+)/.exec(path)?.[1]) > EAST_OF_THE_CITY;
   await open(page, "/offline-maps");
-  await tap(page, "Download Budapest map");
+  await tap(page, /^Download Budapest map/);
   await expect(text(page, /^The Budapest map is saved, but .* 1 statue$/)).toBeVisible();
   await page.reload();
   await expect(text(page, /^Partly downloaded/)).toBeVisible();
   await expect(text(page, "Franz Liszt")).toBeVisible();
   site.lacks = () => false;
-  await tap(page, "Retry Budapest map");
+  await tap(page, /^Retry Budapest map/);
   await expect(downloaded(page)).toBeVisible();
 });
 
@@ -162,7 +162,7 @@ test("a map that the browser has dropped is offered again", async ({ page }) => 
   await expect.poll(() => downloadedRegions(page)).toEqual(["budapest"]);
   await page.evaluate(() => caches.delete("map-pack/budapest"));
   await page.reload();
-  await expect(button(page, "Download Budapest map")).toBeVisible();
+  await expect(button(page, /^Download Budapest map/)).toBeVisible();
   await expect.poll(() => downloadedRegions(page)).toEqual([]);
 });
 

@@ -22,7 +22,7 @@ test.describe("when a screen cannot be fetched", () => {
     await page.unrouteAll();
     await tap(page, "Try again");
     await openTab(page, "Walks");
-    await expect(page.getByRole("heading", { name: "Walks" })).toBeVisible();
+    await expect(page.getByRole("heading", { name: "Walks", level: 1 })).toBeVisible();
   });
 });
 

@@ -47,7 +47,7 @@ async function arrive(page, look, tiles) {
 async function browse(page, look) {
   await openTab(page, "Map");
   await tap(page, "Legend");
-  await look("legend", text(page, "Search circle"));
+  await look("legend", text(page, /main streets and walking paths only/));
   await tap(page, "Close");
   await tap(page, "Districts");
   await page.getByRole("checkbox", { name: /^District V ·/ }).click();
@@ -139,7 +139,8 @@ for (const { name, fontSize = 16, tiles = false, ...display } of DISPLAYS)
       context,
       site,
     }) => {
-      test.slow();
+      // axe takes seconds on each of thirty screens.
+      test.setTimeout(900_000);
       let screens = 0;
       async function look(screen, landmark) {
         await expect(landmark).toBeVisible();

@@ -32,7 +32,7 @@ test("check 11: offline, streets show inside a downloaded region and the grid ou
   await open("/more");
   await tap(/^Download offline map/);
   expect(screen.getAllByText(/^About \d+ MB$/)[0]).toBeVisible();
-  await press("Download Budapest map");
+  await press(/^Download Budapest map/);
   expect(screen.getByText(/^Downloaded · \d+ MB$/)).toBeVisible();
   expect(screen.getByText(/^1 of \d+ regions$/)).toBeVisible();
   expect(downloadedRegions()).toEqual(["budapest"]);
@@ -60,12 +60,12 @@ test("the map offers the region in view, and says when it is downloaded", async 
   expect(screen.queryByText("Download Budapest map")).toBeNull();
   await panMapboxTo({ lat: 47.78, lon: 19.13, zoom: 14 });
   offline.line.allow(100);
-  await press("Download Vác map");
+  await press(/^Download Vác map/);
   expect(screen.getByText("50% · 1.0 MB")).toBeVisible();
-  await press("Pause Vác map");
+  await press(/^Pause Vác map/);
   expect(screen.getByText("Paused at 50% · 1.0 MB")).toBeVisible();
   offline.line.allow();
-  await press("Resume Vác map");
+  await press(/^Resume Vác map/);
   expect(screen.queryByLabelText("Hide the offline map offer")).toBeNull();
   expect(screen.getByText("The Vác map is ready offline")).toBeVisible();
   expect(downloadedRegions()).toEqual(["vac"]);
@@ -74,19 +74,19 @@ test("the map offers the region in view, and says when it is downloaded", async 
 test("a download stuck just short of the end reads 99%, blocks no other, and retries", async () => {
   await open("/offline-maps");
   offline.line.allow(996);
-  await press("Download Budapest map");
+  await press(/^Download Budapest map/);
   expect(screen.getByText(/^99% · /)).toBeVisible();
-  expect(screen.queryByLabelText("Retry Budapest map")).toBeNull();
+  expect(screen.queryByLabelText(/^Retry Budapest map/)).toBeNull();
   await wait(60_000);
   expect(screen.getByText("Stalled at 99%. Check your connection.")).toBeVisible();
 
   // Only downloads that start from now on use the new line.
   offline.line = createLine();
-  await press("Download Vác map");
+  await press(/^Download Vác map/);
   expect(downloadedRegions()).toEqual(["vac"]);
 
   const created = offline.created.length;
-  await press("Retry Budapest map");
+  await press(/^Retry Budapest map/);
   expect(downloadedRegions()).toEqual(["budapest", "vac"]);
   expect(offline.created).toHaveLength(created);
   expect(offline.line.delivered).toBe(200 + 4);
@@ -95,7 +95,7 @@ test("a download stuck just short of the end reads 99%, blocks no other, and ret
 test("a pack that claims to be complete with nothing in it is not downloaded", async () => {
   await open("/offline-maps");
   offline.line.allow(0);
-  await press("Download Vác map");
+  await press(/^Download Vác map/);
   await act(async () => sendProgress(offline.created[0].name, { completed: 0, required: 0 }));
   await wait(1000);
   expect(screen.getByText("0% · 0 kB")).toBeVisible();
@@ -109,11 +109,11 @@ test("a pack that claims to be complete with nothing in it is not downloaded", a
 test("a download cut off by a restart offers Resume, and creates no second pack", async () => {
   await open("/offline-maps");
   offline.line.allow(80);
-  await press("Download Vác map");
+  await press(/^Download Vác map/);
   await restart("/offline-maps");
   expect(screen.getByText("Paused at 40% · 800 kB")).toBeVisible();
   offline.line.allow();
-  await press("Resume Vác map");
+  await press(/^Resume Vác map/);
   expect(screen.getByText("Downloaded · 2.0 MB")).toBeVisible();
   expect(offline.created).toHaveLength(1);
 });
@@ -121,7 +121,7 @@ test("a download cut off by a restart offers Resume, and creates no second pack"
 test("a map that the settings list but the phone has lost is offered again", async () => {
   seedRecords({ settings: { downloadedRegions: ["budapest"] } });
   await open("/offline-maps");
-  expect(screen.getByLabelText("Download Budapest map")).toBeVisible();
+  expect(screen.getByLabelText(/^Download Budapest map/)).toBeVisible();
   expect(screen.queryByText(/Downloaded/)).toBeNull();
   expect(downloadedRegions()).toEqual([]);
 });
@@ -129,7 +129,7 @@ test("a map that the settings list but the phone has lost is offered again", asy
 test("a full phone fails the download, which can be retried and then removed", async () => {
   await open("/offline-maps");
   offline.line.allow(20);
-  await press("Download Vác map");
+  await press(/^Download Vác map/);
   setFreeBytes(50_000);
   offline.line.allow(0, "no-space");
   await wait(1000);
@@ -137,7 +137,7 @@ test("a full phone fails the download, which can be retried and then removed", a
   setFreeBytes();
   offline.line.allow();
   expect(lastAnnounced()).toMatch(/^Vác\. \w/);
-  await press("Retry Vác map");
+  await press(/^Retry Vác map/);
   expect(screen.getByText("2.0 MB used")).toBeVisible();
 
   await tap("Remove Vác map");
@@ -151,12 +151,12 @@ test("downloads wait for a connection, also one that changed while the app slept
   await open("/offline-maps");
   await setOnline(false);
   expect(screen.getByText("Connect to download a map.")).toBeVisible();
-  expect(screen.getByLabelText("Download Vác map")).toBeDisabled();
+  expect(screen.getByLabelText(/^Download Vác map/)).toBeDisabled();
 
   await setAppState("background");
   setOnlineUnheard(true);
   await setAppState("active");
-  expect(screen.getByLabelText("Download Vác map")).toBeEnabled();
+  expect(screen.getByLabelText(/^Download Vác map/)).toBeEnabled();
 });
 
 test("with no token the guide map is ready, nothing is offered, and Mapbox is never called", async () => {
@@ -164,7 +164,7 @@ test("with no token the guide map is ready, nothing is offered, and Mapbox is ne
   await open("/offline-maps");
   expect(screen.getByText("Ready")).toBeVisible();
   expect(screen.getByText(/^Full street maps are not part of this version/)).toBeVisible();
-  expect(screen.queryByLabelText("Download Budapest map")).toBeNull();
+  expect(screen.queryByLabelText(/^Download Budapest map/)).toBeNull();
   expect(mapbox.calls).toEqual([]);
 });
 
@@ -182,9 +182,9 @@ test("a slow first reading of the connection does not overrule a newer event", a
 
 test("removing every pack stops a running download, and leaves the settings to the caller", async () => {
   await open("/offline-maps");
-  await press("Download Vác map");
+  await press(/^Download Vác map/);
   offline.line.allow(300);
-  await press("Download Budapest map");
+  await press(/^Download Budapest map/);
   await act(async () => {
     const removal = removeAllPacks();
     await jest.advanceTimersByTimeAsync(1000);

@@ -33,8 +33,7 @@ function Offer({ region, floating }: { region: Region; floating?: boolean }) {
   return (
     <Card style={[styles.card, floating && [styles.floating, raised]]}>
       <Pressable
-        label={title}
-        accessibilityHint={text}
+        label={`${title}, ${text}`}
         disabled={disabled}
         onPress={act}
         style={styles.action}
