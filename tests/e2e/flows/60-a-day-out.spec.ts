@@ -88,6 +88,7 @@ async function findWithRadar(page, look, statue) {
   await look("radar", text(page, "40 m"));
   await page.getByRole("switch", { name: "Camera view" }).click();
   await moveTo(page, offsetPoint(statue, 0, 5));
+  await expect(page.locator("video")).toBeInViewport({ ratio: 0.5 });
   await look("camera view", button(page, /^You're here/));
   await tap(page, /^You're here/);
   await noteField(page).fill("Smaller than we thought.");

@@ -1,7 +1,7 @@
 import type { Statue } from "@statue-hunt/core/catalogue/types";
 import { useLocalSearchParams } from "expo-router";
-import { useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { useEffect, useRef, useState } from "react";
+import { type ScrollView, StyleSheet, View } from "react-native";
 import { statueById } from "@/catalogue/statues";
 import { CompassWatch } from "@/components/position/CompassWatch";
 import { PositionNotice } from "@/components/position/PositionNotice";
@@ -44,9 +44,10 @@ function Hunt({ statue }: { statue: Statue }) {
   useEffect(() => {
     if (access === "unasked") void askForPosition();
   }, [access]);
+  const page = useRef<ScrollView>(null);
 
   return (
-    <Page contentContainerStyle={styles.page}>
+    <Page ref={page} contentContainerStyle={styles.page}>
       <View>
         <Heading variant="title">{statue.title}</Heading>
         <Text color="textSecondary">{statue.addressHint}</Text>
@@ -54,7 +55,10 @@ function Hunt({ statue }: { statue: Statue }) {
       <PinNotice statue={statue} />
       {access &&
         (givesFixes(access) ? (
-          <Instruments statue={statue} />
+          <Instruments
+            statue={statue}
+            showScope={() => page.current?.scrollTo({ y: 0, animated: false })}
+          />
         ) : (
           <>
             <PositionNotice />
@@ -66,7 +70,7 @@ function Hunt({ statue }: { statue: Statue }) {
   );
 }
 
-function Instruments({ statue }: { statue: Statue }) {
+function Instruments({ statue, showScope }: { statue: Statue; showScope(): void }) {
   useStayAwake();
   const compassAccess = useCompass((state) => state.access);
   useEffect(() => void askForCompass(), []);
@@ -77,6 +81,8 @@ function Instruments({ statue }: { statue: Statue }) {
     if (mode === "on") return setMode("off");
     const access = await camera.ask();
     setMode(access === "granted" ? "on" : access);
+    // On a short screen the switch is far below the picture that it turns on.
+    if (access === "granted") showScope();
   }
 
   return (
