@@ -1,5 +1,5 @@
 import { isStation, type Place } from "../catalogue/place";
-import { isInPlace } from "../catalogue/statue";
+import { goneLast, nearestFirst } from "../filters/nearest";
 import { distanceMetres } from "../geo/sphere";
 import type { Point } from "../geo/types";
 import { type Catalogue, indexCatalogue } from "./indexCatalogue";
@@ -41,13 +41,9 @@ export async function createSearch(
   const index = await indexCatalogue(catalogue, pause);
 
   function inArea(area: Area, near: Point | null): SearchResults {
-    const inside = statues
-      .filter((statue) => area.districtIds.includes(statue.districtId))
-      .map((statue) => ({ statue, metres: near ? distanceMetres(near, statue) : 0 }))
-      .sort(
-        (a, b) => Number(isInPlace(b.statue)) - Number(isInPlace(a.statue)) || a.metres - b.metres,
-      );
-    return { first: "area", statues: inside.map(({ statue }) => statue), places: [], area };
+    const inside = statues.filter((statue) => area.districtIds.includes(statue.districtId));
+    const rows = goneLast(near ? nearestFirst(inside, near) : inside.map((statue) => ({ statue })));
+    return { first: "area", statues: rows.map(({ statue }) => statue), places: [], area };
   }
 
   function searchWords(words: string[], typing: boolean, near: Point | null): SearchResults {

@@ -1,6 +1,5 @@
-import { isInPlace } from "../catalogue/statue";
 import type { Statue } from "../catalogue/types";
-import { nearestFirst } from "../filters/nearest";
+import { goneLast, nearestFirst } from "../filters/nearest";
 import type { Point } from "../geo/types";
 
 /** About a quarter of an hour on foot. */
@@ -11,6 +10,4 @@ export const statuesNear = (
   statues: readonly Statue[],
   place: Point,
 ): { statue: Statue; metres: number }[] =>
-  nearestFirst(statues, place)
-    .filter(({ metres }) => metres <= NEAR_A_PLACE_METRES)
-    .sort((a, b) => Number(isInPlace(b.statue)) - Number(isInPlace(a.statue)));
+  goneLast(nearestFirst(statues, place).filter(({ metres }) => metres <= NEAR_A_PLACE_METRES));

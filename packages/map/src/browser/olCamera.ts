@@ -8,8 +8,6 @@ import type { Camera } from "../types";
 
 export const resolutionAt = (zoom: number): number => (2 * HALF_SIZE) / worldSize(zoom);
 
-export const zoomAt = (resolution: number): number => Math.log2(resolutionAt(0) / resolution);
-
 export const centreOf = ({ lat, lon }: Camera): Coordinate => fromLonLat([lon, lat]);
 
 export function cameraOf({ center, zoom }: State): Camera {
